@@ -1,0 +1,3 @@
+export * from './text/fold';
+export * from './units/quantities';
+export * from './units/read-number';

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { idField, instantField, textField } from './fields';
+import { saying } from './problems';
+
+export const emailField = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const displayNameField = textField(2, 30);
+
+export const codeRequestSchema = z.strictObject({ email: emailField });
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
+
+/** `terminal` when the server has no mail server and prints codes instead. */
+export const codeReplySchema = z.object({ delivery: z.enum(['mail', 'terminal']) });
+export type CodeReply = z.infer<typeof codeReplySchema>;
+
+export const verifyRequestSchema = z.strictObject({
+  email: emailField,
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .refine(
+      (code) => /^\d{6}$/.test(code),
+      saying({ en: 'The code has six digits.', de: 'Der Code hat sechs Ziffern.' }),
+    ),
+});
+export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
+
+export const userSchema = z.object({
+  id: idField,
+  email: z.string(),
+  displayName: z.string(),
+  isModerator: z.boolean(),
+  createdAt: instantField,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const profileChangeSchema = z.strictObject({ displayName: displayNameField });
+export type ProfileChange = z.infer<typeof profileChangeSchema>;

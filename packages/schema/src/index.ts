@@ -1,0 +1,5 @@
+export * from './account';
+export * from './fields';
+export * from './language';
+export * from './problems';
+export * from './records';

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { odometerField, textField } from '../fields';
+import { saying } from '../problems';
+
+export const zoneCodes = ['Z1', 'Z2', 'Z3', 'Z4', 'Z5', 'Z6', 'Z7'] as const;
+export const zoneCodeField = z.enum(zoneCodes);
+export type ZoneCode = z.infer<typeof zoneCodeField>;
+
+const offsetMm = z.int().min(-12_000).max(12_000);
+
+/** x is the distance ahead of the axle and y to the left of the centre line; polygon is [x, y][]. */
+export const zoneSchema = z.strictObject({
+  code: zoneCodeField,
+  label: textField(0, 40),
+  xMm: offsetMm,
+  yMm: offsetMm,
+  polygon: z.array(z.tuple([z.number(), z.number()])).max(16),
+});
+export type Zone = z.infer<typeof zoneSchema>;
+
+export const regions = ['europe', 'northAmerica', 'australia'] as const;
+export type Region = (typeof regions)[number];
+export const doorSides = ['left', 'right'] as const;
+export type DoorSide = (typeof doorSides)[number];
+/** `roof` is a flat roof panel, which gains nothing from turning. */
+export const panelSides = ['left', 'right', 'front', 'rear', 'roof'] as const;
+export type PanelSide = (typeof panelSides)[number];
+
+export const licences = ['B', 'B96', 'BE'] as const;
+export type Licence = (typeof licences)[number];
+
+export const towCarSchema = z.strictObject({
+  towingLimitKg: z.number().min(100).max(15_000).nullable().default(null),
+  emptyMassKg: z.number().min(400).max(10_000).nullable().default(null),
+  gvmKg: z.number().min(400).max(15_000).nullable().default(null),
+  licence: z.enum(licences).nullable().default(null),
+});
+export type TowCar = z.infer<typeof towCarSchema>;
+
+/** Figures that a template can only guess. Each stays marked until the owner enters or measures it. */
+export const estimableFigures = [
+  'emptyMassKg',
+  'gvmKg',
+  'emptyTongueKg',
+  'axleToCouplingMm',
+  'couplingMaxTongueKg',
+] as const;
+export type EstimableFigure = (typeof estimableFigures)[number];
+
+const caravanMassKg = z.number().min(100).max(10_000);
+const tongueLimitKg = z.number().min(20).max(1_500);
+
+export const caravanSchema = z
+  .strictObject({
+    name: textField(1, 60),
+    templateId: textField(1, 80).nullable().default(null),
+    zones: z
+      .array(zoneSchema)
+      .length(zoneCodes.length)
+      .refine(
+        (zones) => new Set(zones.map((zone) => zone.code)).size === zones.length,
+        saying({ en: 'Each zone may appear once.', de: 'Jede Zone darf nur einmal vorkommen.' }),
+      ),
+    emptyMassKg: caravanMassKg,
+    gvmKg: caravanMassKg,
+    axleToCouplingMm: z.int().min(2000).max(6000),
+    emptyTongueKg: z.number().positive().max(1_500),
+    carMaxTongueKg: tongueLimitKg,
+    couplingMaxTongueKg: tongueLimitKg,
+    /** The body, without the drawbar. */
+    lengthMm: z.int().min(1500).max(12_000),
+    widthMm: z.int().min(1000).max(3000),
+    odometerKm: odometerField.nullable().default(null),
+    axles: z.literal([1, 2]).default(1),
+    doorSide: z.enum(doorSides).default('right'),
+    panelSide: z.enum(panelSides).default('roof'),
+    region: z.enum(regions).default('europe'),
+    towCar: towCarSchema.nullable().default(null),
+    estimates: z.array(z.enum(estimableFigures)).max(estimableFigures.length).default([]),
+  })
+  .refine((caravan) => caravan.gvmKg > caravan.emptyMassKg, {
+    path: ['gvmKg'],
+    ...saying({
+      en: 'This must be more than the empty mass.',
+      de: 'Sie muss über der Leermasse liegen.',
+    }),
+  });

@@ -1,0 +1,55 @@
+import type { z } from 'zod';
+import { caravanSchema } from './caravan';
+import { checklistItemSchema, checklistRunSchema, checklistTickSchema } from './checklist';
+import { diaryEntrySchema, tripSchema } from './diary';
+import { loadItemSchema, loadPlanSchema } from './load';
+import { maintenanceTaskSchema, serviceRecordSchema } from './maintenance';
+import { savedPitchSchema } from './saved-pitch';
+import { settingsSchema } from './settings';
+
+/** Every kind of personal record. An entry here is stored, synced, exported and erased. */
+export const recordSchemas = {
+  settings: settingsSchema,
+  caravan: caravanSchema,
+  loadPlan: loadPlanSchema,
+  loadItem: loadItemSchema,
+  maintenanceTask: maintenanceTaskSchema,
+  serviceRecord: serviceRecordSchema,
+  checklistItem: checklistItemSchema,
+  checklistRun: checklistRunSchema,
+  checklistTick: checklistTickSchema,
+  trip: tripSchema,
+  diaryEntry: diaryEntrySchema,
+  savedPitch: savedPitchSchema,
+};
+
+export type RecordType = keyof typeof recordSchemas;
+export const recordTypes = Object.keys(recordSchemas) as RecordType[];
+
+export type RecordData<Type extends RecordType> = z.output<(typeof recordSchemas)[Type]>;
+export type RecordInput<Type extends RecordType> = z.input<(typeof recordSchemas)[Type]>;
+
+/** A live record as screens see it. */
+export type Entity<Type extends RecordType> = RecordData<Type> & { id: string; updatedAt: string };
+
+/** Deleting a parent deletes its children. `field` holds the parent's id and never changes. */
+export const recordParents: {
+  [Type in RecordType]?: { type: RecordType; field: keyof RecordData<Type> & string };
+} = {
+  loadPlan: { type: 'caravan', field: 'caravanId' },
+  loadItem: { type: 'loadPlan', field: 'planId' },
+  maintenanceTask: { type: 'caravan', field: 'caravanId' },
+  serviceRecord: { type: 'maintenanceTask', field: 'taskId' },
+  checklistTick: { type: 'checklistRun', field: 'runId' },
+  diaryEntry: { type: 'trip', field: 'tripId' },
+};
+
+/** The id of the record's parent, if its type has one. */
+export function parentIdOf(type: RecordType, data: object): string | undefined {
+  const parent = recordParents[type];
+  return parent && (data as Record<string, string>)[parent.field];
+}
+
+export type Caravan = Entity<'caravan'>;
+export type LoadPlan = Entity<'loadPlan'>;
+export type LoadItem = Entity<'loadItem'>;

@@ -1,0 +1,5 @@
+export * from './chromium';
+export * from './mailbox';
+export * from './postgres';
+export * from './scratch';
+export * from './server-process';

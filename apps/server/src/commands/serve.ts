@@ -1,0 +1,16 @@
+import type { Config } from '../core/config/config';
+import { OperatorError } from '../core/errors/operator-error';
+import { createServer } from '../create-server';
+
+export async function serve(config: Config): Promise<void> {
+  const server = await createServer(config);
+  server.enableShutdownHooks(['SIGINT', 'SIGTERM']);
+  try {
+    await server.listen(config.PORT, config.HOST);
+  } catch (error) {
+    await server.close();
+    throw new OperatorError(`${(error as Error).message}. Set another PORT or HOST.`);
+  }
+  console.log(`Caravan Load is running: ${await server.getUrl()}/app/`);
+  if (!config.SMTP_URL) console.log('No mail server is set, so sign-in codes appear here.');
+}

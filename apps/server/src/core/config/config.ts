@@ -1,0 +1,60 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from '../errors/operator-error';
+
+const loopbackHosts = ['127.0.0.1', '::1', 'localhost'];
+
+const environmentSchema = z
+  .object({
+    NODE_ENV: z.string().default('development'),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    DATA_DIR: z
+      .string()
+      .default('data')
+      .transform((folder) => resolve(folder)),
+    DATABASE_URL: z
+      .url({
+        protocol: /^postgres(ql)?$/,
+        error: 'Expected postgres://user:password@host/database',
+      })
+      .optional(),
+    SMTP_URL: z
+      .url({
+        protocol: /^smtps?$/,
+        error: 'Expected smtp://host:port or smtps://user:password@host',
+      })
+      .optional(),
+    MAIL_FROM: z.string().default('Caravan Load <no-reply@localhost>'),
+    /** How many proxies stand in front, whose X-Forwarded-For entries are believed. */
+    TRUSTED_PROXIES: z.coerce.number().int().min(0).max(5).default(0),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+  })
+  .superRefine((env, context) => {
+    const refuse = (name: string, message: string) =>
+      context.addIssue({ code: 'custom', path: [name], message });
+    if (env.NODE_ENV === 'production') {
+      if (!env.DATABASE_URL) refuse('DATABASE_URL', 'Production needs PostgreSQL');
+      if (!env.SMTP_URL) refuse('SMTP_URL', 'Production needs a mail server');
+    }
+    if (!env.SMTP_URL && !loopbackHosts.includes(env.HOST)) {
+      refuse('HOST', 'Without SMTP_URL codes are printed, so the server listens on loopback only');
+    }
+  });
+
+export type Config = Readonly<z.output<typeof environmentSchema>>;
+
+/** The injection token for `Config`. */
+export const CONFIG = Symbol('Config');
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  // An empty line such as `SMTP_URL=` in an .env file means "not set".
+  const given = Object.entries(environment).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()] as const] : [],
+  );
+  const parsed = environmentSchema.safeParse(Object.fromEntries(given));
+  if (!parsed.success) {
+    throw new OperatorError(`The configuration is not valid:\n${z.prettifyError(parsed.error)}`);
+  }
+  return parsed.data;
+}

@@ -1,0 +1,57 @@
+import { Injectable } from '@nestjs/common';
+import { lt, sql } from 'drizzle-orm';
+import { Database } from '../database/database';
+import { digest } from '../digest';
+import { Refusal } from '../errors/refusal';
+import { Housekeeping } from '../housekeeping.service';
+import { rateCounters } from './rate-counters.table';
+
+export interface Allowance {
+  name: string;
+  times: number;
+  perMinutes: number;
+}
+
+/** Rate limits. They are counted in the database, so that all server processes share them. */
+@Injectable()
+export class AllowancesService {
+  constructor(
+    private readonly database: Database,
+    housekeeping: Housekeeping,
+  ) {
+    housekeeping.add('rate counters', () =>
+      database.orm.delete(rateCounters).where(lt(rateCounters.resetsAt, sql`now()`)),
+    );
+  }
+
+  /** Counts one use by a user, e-mail address or IP address, and refuses past the allowance. */
+  async spend({ name, times, perMinutes }: Allowance, who: string): Promise<void> {
+    const { count, resetsAt } = rateCounters;
+    const windowEnd = sql`now() + make_interval(mins => ${perMinutes})`;
+    const [counter] = await this.database.orm
+      .insert(rateCounters)
+      .values({ key: digest(`${name}:${who}`), count: 1, resetsAt: windowEnd })
+      .onConflictDoUpdate({
+        target: rateCounters.key,
+        set: {
+          count: sql`case when ${resetsAt} < now() then 1 else ${count} + 1 end`,
+          resetsAt: sql`case when ${resetsAt} < now() then ${windowEnd} else ${resetsAt} end`,
+        },
+      })
+      .returning({
+        count,
+        secondsLeft: sql<number>`ceil(extract(epoch from ${resetsAt} - now()))::int`,
+      });
+    if (!counter || counter.count <= times) return;
+
+    const minutes = Math.ceil(counter.secondsLeft / 60);
+    throw new Refusal(
+      429,
+      {
+        en: `Too many requests. Try again in ${minutes} min.`,
+        de: `Zu viele Anfragen. Bitte in ${minutes} Min. noch einmal versuchen.`,
+      },
+      counter.secondsLeft,
+    );
+  }
+}

@@ -1,0 +1,46 @@
+import type { CodeReply } from '@caravan/schema';
+import { Inject, Injectable } from '@nestjs/common';
+import { createTransport } from 'nodemailer';
+import type { Logger } from 'pino';
+import { CONFIG, type Config } from '../config/config';
+import { Refusal } from '../errors/refusal';
+import { LOGGER } from '../logging/logger';
+
+export interface Letter {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+// Shorter than the app's own wait, so that it hears why.
+const timeouts = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000 };
+
+@Injectable()
+export class Mailer {
+  private readonly transport;
+
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    @Inject(LOGGER) private readonly log: Logger,
+  ) {
+    this.transport = config.SMTP_URL && createTransport({ url: config.SMTP_URL, ...timeouts });
+  }
+
+  /** Sends plain text, or prints it where no mail server is set. */
+  async send(letter: Letter): Promise<CodeReply['delivery']> {
+    if (!this.transport) {
+      console.log(`\n${letter.text}\n`);
+      return 'terminal';
+    }
+    try {
+      await this.transport.sendMail({ from: this.config.MAIL_FROM, ...letter });
+      return 'mail';
+    } catch (error) {
+      this.log.error({ err: error }, 'mail not sent');
+      throw new Refusal(503, {
+        en: 'The e-mail could not be sent. Check the address, or try again in a few minutes.',
+        de: 'Die E-Mail ließ sich nicht senden. Bitte die Adresse prüfen oder es in ein paar Minuten noch einmal versuchen.',
+      });
+    }
+  }
+}

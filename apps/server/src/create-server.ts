@@ -1,0 +1,64 @@
+import 'reflect-metadata';
+import { randomUUID } from 'node:crypto';
+import helmet from '@fastify/helmet';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { LogController } from 'fastify';
+import { AppModule } from './app.module';
+import type { Config } from './core/config/config';
+import { servePreview } from './core/http/preview';
+import { createLogger } from './core/logging/logger';
+
+function serveApiReference(app: NestFastifyApplication): void {
+  const about = new DocumentBuilder()
+    .setTitle('Caravan Load API')
+    .addBearerAuth()
+    .addSecurityRequirements('bearer')
+    .build();
+  SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, about));
+}
+
+/** The whole server, migrated and ready to listen. */
+export async function createServer(
+  config: Config,
+  log = createLogger(config),
+): Promise<NestFastifyApplication> {
+  const adapter = new FastifyAdapter({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: (_address: string, hop: number) => hop < config.TRUSTED_PROXIES,
+    requestTimeout: 120_000,
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.with(config, log),
+    adapter,
+    { abortOnError: false, logger: false },
+  );
+
+  const fastify = adapter.getInstance();
+  fastify.addHook('onResponse', (request, reply, done) => {
+    // The route's pattern, never its address: queries hold coordinates and paths hold ids.
+    const { method, routeOptions } = request;
+    request.log.info({
+      method,
+      route: routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await servePreview(fastify);
+  serveApiReference(app);
+  return app.init();
+}

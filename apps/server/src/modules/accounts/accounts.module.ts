@@ -1,0 +1,23 @@
+import { Module } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+import { ProfileService } from './application/profile.service';
+import { SignInService } from './application/sign-in.service';
+import { AccessTokensRepository } from './infrastructure/access-tokens.repository';
+import { SignInCodesRepository } from './infrastructure/sign-in-codes.repository';
+import { UsersRepository } from './infrastructure/users.repository';
+import { BearerGuard } from './presentation/bearer.guard';
+import { MeController } from './presentation/me.controller';
+import { SignInController } from './presentation/sign-in.controller';
+
+@Module({
+  controllers: [SignInController, MeController],
+  providers: [
+    AccessTokensRepository,
+    ProfileService,
+    SignInCodesRepository,
+    SignInService,
+    UsersRepository,
+    { provide: APP_GUARD, useClass: BearerGuard },
+  ],
+})
+export class AccountsModule {}

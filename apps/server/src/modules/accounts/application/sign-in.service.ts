@@ -1,0 +1,81 @@
+import { randomBytes, randomInt, scrypt } from 'node:crypto';
+import { promisify } from 'node:util';
+import type { CodeReply, Language, Session, User, VerifyRequest } from '@caravan/schema';
+import { Injectable } from '@nestjs/common';
+import { Refusal } from '../../../core/errors/refusal';
+import { Housekeeping } from '../../../core/housekeeping.service';
+import { AllowancesService } from '../../../core/limits/allowances.service';
+import { Mailer } from '../../../core/mail/mailer.service';
+import { AccessTokensRepository } from '../infrastructure/access-tokens.repository';
+import { SignInCodesRepository } from '../infrastructure/sign-in-codes.repository';
+import { UsersRepository } from '../infrastructure/users.repository';
+import { codeLetter } from './code-letter';
+
+const codeValidMinutes = 10;
+const mostTries = 5;
+
+const codesPerAddressHourly = { name: 'codes per address, hourly', times: 10, perMinutes: 60 };
+const codesPerAddressDaily = { name: 'codes per address, daily', times: 30, perMinutes: 24 * 60 };
+// A whole campsite's Wi-Fi is one IP address.
+const codesPerIp = { name: 'codes per IP', times: 600, perMinutes: 60 };
+const triesPerIp = { name: 'tries per IP', times: 3000, perMinutes: 60 };
+
+// One reply for every cause, so that it tells nothing about the address.
+const wrongCode = new Refusal(422, {
+  en: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  de: 'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
+});
+
+/** A slow hash, since there are only a million codes to try against a stolen row. */
+async function hashCode(code: string, salt: string): Promise<string> {
+  return ((await promisify(scrypt)(code, salt, 32)) as Buffer).toString('base64url');
+}
+
+@Injectable()
+export class SignInService {
+  constructor(
+    private readonly codes: SignInCodesRepository,
+    private readonly tokens: AccessTokensRepository,
+    private readonly users: UsersRepository,
+    private readonly allowances: AllowancesService,
+    private readonly mailer: Mailer,
+    housekeeping: Housekeeping,
+  ) {
+    housekeeping.add('expired codes', () => codes.removeExpired());
+    housekeeping.add('expired tokens', () => tokens.removeExpired());
+  }
+
+  async sendCode(email: string, ip: string, language: Language): Promise<CodeReply> {
+    await this.allowances.spend(codesPerIp, ip);
+    await this.allowances.spend(codesPerAddressHourly, email);
+    await this.allowances.spend(codesPerAddressDaily, email);
+
+    const code = String(randomInt(1_000_000)).padStart(6, '0');
+    const salt = randomBytes(16).toString('base64url');
+    await this.codes.store(email, { salt, codeHash: await hashCode(code, salt) }, codeValidMinutes);
+    return {
+      delivery: await this.mailer.send(codeLetter(email, code, codeValidMinutes, language)),
+    };
+  }
+
+  async verify({ email, code }: VerifyRequest, ip: string): Promise<Session> {
+    await this.allowances.spend(triesPerIp, ip);
+    const stored = await this.codes.takeTry(email, mostTries);
+    if (!stored || !(await this.codes.redeem(email, await hashCode(code, stored.salt))))
+      throw wrongCode;
+
+    // Display names are public, so this one says nothing about the address.
+    const user = await this.users.findOrCreate(email, `Camper ${randomInt(1000, 10_000)}`);
+    const token = randomBytes(32).toString('base64url');
+    await this.tokens.grant(token, user.id);
+    return { token, user };
+  }
+
+  identify(token: string): Promise<User | undefined> {
+    return this.tokens.holderOf(token);
+  }
+
+  signOut(token: string): Promise<void> {
+    return this.tokens.revoke(token);
+  }
+}

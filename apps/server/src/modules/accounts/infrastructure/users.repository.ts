@@ -1,0 +1,29 @@
+import type { User } from '@caravan/schema';
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { Database } from '../../../core/database/database';
+import { users } from '../../../core/database/users.table';
+
+export function toUser(row: typeof users.$inferSelect): User {
+  const { id, email, displayName, isModerator, createdAt } = row;
+  return { id, email, displayName, isModerator, createdAt: createdAt.toISOString() };
+}
+
+@Injectable()
+export class UsersRepository {
+  constructor(private readonly database: Database) {}
+
+  async findOrCreate(email: string, firstDisplayName: string): Promise<User> {
+    const [row] = await this.database.orm
+      .insert(users)
+      .values({ email, displayName: firstDisplayName })
+      .onConflictDoUpdate({ target: users.email, set: { email } })
+      .returning();
+    if (!row) throw new Error('An upsert returned no row');
+    return toUser(row);
+  }
+
+  async rename(id: string, displayName: string): Promise<void> {
+    await this.database.orm.update(users).set({ displayName }).where(eq(users.id, id));
+  }
+}

@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+import { boundsAround, boundsCentre, boundsContain, boundsOf, longitudeSpan } from './bounds';
+import { destinationOf, distanceKm } from './distance';
+import { boundsInView, cameraShowing, fromViewPoint, toViewPoint } from './projection';
+
+const between = (min, max) => fc.integer({ min: min * 1e4, max: max * 1e4 }).map((n) => n / 1e4);
+const positions = (limit) => fc.record({ lat: between(-limit, limit), lon: between(-180, 180) });
+const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 180 });
+const size = { width: 390, height: 500 };
+
+test.each([
+  ['Berlin to Paris', { lat: 52.52, lon: 13.405 }, { lat: 48.8566, lon: 2.3522 }, 877.5],
+  ['across 180°', { lat: 0, lon: 179.5 }, { lat: 0, lon: -179.5 }, 111.2],
+  ['to the antipode', { lat: 10, lon: 20 }, { lat: -10, lon: -160 }, 20015.1],
+])('measures %s', (_, from, to, km) => {
+  expect(distanceKm(from, to)).toBeCloseTo(km, 1);
+});
+
+test('a destination lies at the distance travelled, inside the box around that circle', () => {
+  holds(positions(90), between(0, 360), between(0, 9000), (from, bearing, km) => {
+    const to = destinationOf(from, bearing, km);
+    expect(distanceKm(from, to)).toBeCloseTo(km, 5);
+    expect(boundsContain(boundsAround(from, km + 0.001), to)).toBe(true);
+  });
+});
+
+test('a box around Fiji takes the short way across 180°', () => {
+  const bounds = boundsOf([
+    { lat: -17, lon: 178 },
+    { lat: -16, lon: -179 },
+  ]);
+  expect(longitudeSpan(bounds)).toBe(3);
+  expect(boundsCentre(bounds)).toEqual({ lat: -16.5, lon: 179.5 });
+  expect(boundsContain(bounds, { lat: -16.5, lon: 0 })).toBe(false);
+  expect(boundsOf([])).toBeNull();
+});
+
+test('a camera fitted to positions shows them all', () => {
+  holds(fc.array(positions(80), { minLength: 1 }), (all) => {
+    const camera = cameraShowing(boundsOf(all), size, 15);
+    const inView = boundsInView(camera, { width: size.width + 1, height: size.height + 1 });
+    expect(all.filter((position) => !boundsContain(inView, position))).toEqual([]);
+  });
+});
+
+test('a tapped point maps to the position that is drawn there', () => {
+  holds(positions(70), between(4, 18), between(0, 390), between(0, 500), (centre, zoom, x, y) => {
+    const camera = { ...centre, zoom };
+    const drawn = toViewPoint(fromViewPoint({ x, y }, camera, size), camera, size);
+    expect(Math.hypot(drawn.x - x, drawn.y - y)).toBeLessThan(0.001);
+  });
+});

@@ -2,6 +2,7 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import type { Logger } from 'pino';
+import { AccountData } from './account-data.service';
 import { CONFIG, type Config } from './config/config';
 import { Database } from './database/database';
 import { openDatabase } from './database/open-database';
@@ -19,6 +20,7 @@ export class CoreModule {
       { provide: CONFIG, useValue: config },
       { provide: LOGGER, useValue: log },
       { provide: Database, useFactory: () => openDatabase(config, log) },
+      AccountData,
       AllowancesService,
       Housekeeping,
       Mailer,

@@ -3,3 +3,4 @@ export * from './fields';
 export * from './language';
 export * from './problems';
 export * from './records';
+export * from './sync';

@@ -1,6 +1,7 @@
 export * from './caravan';
 export * from './checklist';
 export * from './diary';
+export * from './diary-version';
 export * from './load';
 export * from './maintenance';
 export * from './registry';

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { caravanSchema } from './caravan';
 import { checklistItemSchema, checklistRunSchema, checklistTickSchema } from './checklist';
 import { diaryEntrySchema, tripSchema } from './diary';
+import { diaryEntryVersionSchema } from './diary-version';
 import { loadItemSchema, loadPlanSchema } from './load';
 import { maintenanceTaskSchema, serviceRecordSchema } from './maintenance';
 import { savedPitchSchema } from './saved-pitch';
@@ -20,6 +21,7 @@ export const recordSchemas = {
   checklistTick: checklistTickSchema,
   trip: tripSchema,
   diaryEntry: diaryEntrySchema,
+  diaryEntryVersion: diaryEntryVersionSchema,
   savedPitch: savedPitchSchema,
 };
 
@@ -42,6 +44,7 @@ export const recordParents: {
   serviceRecord: { type: 'maintenanceTask', field: 'taskId' },
   checklistTick: { type: 'checklistRun', field: 'runId' },
   diaryEntry: { type: 'trip', field: 'tripId' },
+  diaryEntryVersion: { type: 'trip', field: 'tripId' },
 };
 
 /** The id of the record's parent, if its type has one. */
@@ -49,6 +52,15 @@ export function parentIdOf(type: RecordType, data: object): string | undefined {
   const parent = recordParents[type];
   return parent && (data as Record<string, string>)[parent.field];
 }
+
+/** How many ancestors a record of this type has. Sync handles parents first. */
+export function depthOf(type: RecordType): number {
+  const parent = recordParents[type];
+  return parent ? depthOf(parent.type) + 1 : 0;
+}
+
+/** Types that are switched on and off under a derived id, where deleting only means "off". */
+export const switchTypes: readonly RecordType[] = ['checklistTick', 'savedPitch'];
 
 export type Caravan = Entity<'caravan'>;
 export type LoadPlan = Entity<'loadPlan'>;

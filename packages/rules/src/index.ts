@@ -1,3 +1,4 @@
+export * from './community';
 export * from './geo';
 export * from './sync/who-wins';
 export * from './text/fold';

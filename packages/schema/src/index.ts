@@ -1,4 +1,5 @@
 export * from './account';
+export * from './community';
 export * from './fields';
 export * from './language';
 export * from './problems';

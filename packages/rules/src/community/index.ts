@@ -1,0 +1,4 @@
+export * from './clusters';
+export * from './fit';
+export * from './rating';
+export * from './search';

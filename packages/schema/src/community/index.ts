@@ -1,0 +1,5 @@
+export * from './moderation';
+export * from './pitch';
+export * from './query';
+export * from './review';
+export * from './search';

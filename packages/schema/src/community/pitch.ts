@@ -1,0 +1,149 @@
+import { z } from 'zod';
+import { idField, instantField, latitudeField, longitudeField, textField } from '../fields';
+import { saying } from '../problems';
+import { reviewSchema } from './review';
+
+export const pitchLimits = { nameLength: 120, descriptionLength: 2000, photos: 10 } as const;
+
+export const pitchTypes = ['campsite', 'aire', 'free'] as const;
+export type PitchType = (typeof pitchTypes)[number];
+
+export const facilities = [
+  'power',
+  'water',
+  'toilets',
+  'showers',
+  'waste',
+  'wifi',
+  'dogs',
+] as const;
+export type Facility = (typeof facilities)[number];
+
+/** People type "example.com". Only http and https pass, since the app opens the address. */
+export const websiteField = textField(1, 300)
+  .overwrite((address) =>
+    /^[a-z][a-z+-]*:/i.test(address)
+      ? address.replace(/^https?:/i, (scheme) => scheme.toLowerCase())
+      : `https://${address}`,
+  )
+  .refine(
+    (address) =>
+      address.length <= 300 && /^https?:\/\/[^\s/@.]+(\.[^\s/@.]+)+([/?#]\S*)?$/.test(address),
+    saying({
+      en: 'Enter a web address such as example.com.',
+      de: 'Bitte eine Webadresse wie example.com eingeben.',
+    }),
+  );
+
+const yesOrNo = z.boolean().nullable();
+
+/** Null is "not known", which is never shown as yes or as no. */
+export const pitchFactsSchema = z.strictObject({
+  caravansAllowed: yesOrNo,
+  /** The longest outfit, car and caravan together, that can get in. */
+  maxLengthM: z.number().min(3).max(30).nullable(),
+  power: yesOrNo,
+  water: yesOrNo,
+  toilets: yesOrNo,
+  showers: yesOrNo,
+  waste: yesOrNo,
+  wifi: yesOrNo,
+  dogs: yesOrNo,
+  /** As the site words it, such as "18 EUR a night". */
+  price: textField(1, 120).nullable(),
+  season: textField(1, 120).nullable(),
+  website: websiteField.nullable(),
+});
+export type PitchFacts = z.infer<typeof pitchFactsSchema>;
+export type FactName = keyof PitchFacts;
+export const factNames = pitchFactsSchema.keyof().options;
+
+export const unknownFacts = Object.fromEntries(factNames.map((name) => [name, null])) as Readonly<
+  Record<FactName, null>
+>;
+
+/**
+ * `PATCH /pitches/:id/facts` → PitchDetail. Anyone may give the facts in the detail's
+ * `editableFacts`; changing another one is a 409.
+ */
+export const factsChangeSchema = pitchFactsSchema.partial();
+export type FactsChange = z.infer<typeof factsChangeSchema>;
+
+const editable = {
+  name: textField(1, pitchLimits.nameLength),
+  lat: latitudeField,
+  lon: longitudeField,
+  type: z.enum(pitchTypes),
+  description: textField(0, pitchLimits.descriptionLength),
+  facts: factsChangeSchema,
+};
+
+/** `POST /pitches` → PitchDetail. */
+export const pitchInputSchema = z.strictObject({
+  ...editable,
+  /** Chosen by the app, so that sending the same form again does not add a second pitch. */
+  id: idField.optional(),
+  description: editable.description.default(''),
+  facts: editable.facts.default({}),
+  photoKeys: z.array(idField).max(pitchLimits.photos).default([]),
+});
+export type PitchInput = z.infer<typeof pitchInputSchema>;
+
+/**
+ * `PATCH /pitches/:id` → PitchDetail, where `canEdit`.
+ * `DELETE /pitches/:id` → 204 for its creator; a 409 once someone else has added to it.
+ */
+export const pitchChangeSchema = z.strictObject(editable).partial();
+export type PitchChange = z.infer<typeof pitchChangeSchema>;
+
+/**
+ * `POST /pitches/:id/photos` → PitchDetail, with a key from `POST /media`; safe to repeat.
+ * `DELETE /pitches/:id/photos/:photoKey` → PitchDetail, for a key in `removablePhotoKeys`.
+ */
+export const pitchPhotoInputSchema = z.strictObject({ photoKey: idField });
+export type PitchPhotoInput = z.infer<typeof pitchPhotoInputSchema>;
+
+/** `osm` must be credited to OpenStreetMap, and `sample` is made up for the demo. */
+export const pitchSources = ['community', 'osm', 'sample'] as const;
+export type PitchSource = (typeof pitchSources)[number];
+
+export const pitchSchema = z.object({
+  id: idField,
+  /** Null if it was imported or its creator has left. */
+  creatorId: idField.nullable(),
+  source: z.enum(pitchSources),
+  name: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  type: z.enum(pitchTypes),
+  description: z.string(),
+  facts: pitchFactsSchema,
+  photoKeys: z.array(idField),
+  /** The plain mean; 0 without reviews. */
+  avgRating: z.number(),
+  reviewCount: z.int(),
+  /** The text of the most helpful tip. */
+  topTip: z.string().nullable(),
+  /** Only its creator and moderators can open a hidden pitch. */
+  hidden: z.boolean(),
+});
+export type Pitch = z.infer<typeof pitchSchema>;
+
+/** `GET /pitches/:id`. */
+export const pitchDetailSchema = pitchSchema.extend({
+  creatorName: z.string().nullable(),
+  /** Such as `way/330823764`. */
+  osmId: z.string().nullable(),
+  /** How many reviews gave one star, two stars and so on. */
+  histogram: z.array(z.int()).length(5),
+  tipCount: z.int(),
+  myReview: reviewSchema.nullable(),
+  /** For its creator and for moderators. */
+  canEdit: z.boolean(),
+  /** Those that are unknown or that the caller filled in; all of them where `canEdit`. */
+  editableFacts: z.array(z.enum(factNames)),
+  removablePhotoKeys: z.array(idField),
+  createdAt: instantField,
+  updatedAt: instantField,
+});
+export type PitchDetail = z.infer<typeof pitchDetailSchema>;

@@ -9,6 +9,8 @@ export const checklistItemSchema = z.strictObject({
   text: textField(1, 120),
   order: z.int(),
   isDefault: z.boolean().default(false),
+  /** Names the bundled wording that is shown in place of `text`; null once the item is reworded. */
+  defaultKey: textField(1, 40).nullable().default(null),
 });
 
 export const checklistRunSchema = z.strictObject({

@@ -6,6 +6,7 @@ export const maintenanceTaskSchema = z.strictObject({
   name: textField(1, 80),
   intervalMonths: z.int().min(1).max(240).nullable().default(null),
   intervalKm: z.int().min(1).max(500_000).nullable().default(null),
+  /** As typed into the task. A newer service record takes its place. */
   lastDoneAt: dateField.nullable().default(null),
   lastDoneKm: odometerField.nullable().default(null),
 });

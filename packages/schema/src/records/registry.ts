@@ -65,3 +65,7 @@ export const switchTypes: readonly RecordType[] = ['checklistTick', 'savedPitch'
 export type Caravan = Entity<'caravan'>;
 export type LoadPlan = Entity<'loadPlan'>;
 export type LoadItem = Entity<'loadItem'>;
+export type MaintenanceTask = Entity<'maintenanceTask'>;
+export type ServiceRecord = Entity<'serviceRecord'>;
+export type ChecklistItem = Entity<'checklistItem'>;
+export type ChecklistRun = Entity<'checklistRun'>;

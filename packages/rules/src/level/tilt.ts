@@ -1,0 +1,51 @@
+/** The direction of "up" in the device's axes: x to the right, y to the top edge, z out of the screen. */
+interface Up {
+  x: number;
+  y: number;
+  z: number;
+}
+
+/** Pitch is positive with the front (the phone's top edge) high, roll with the left side high. */
+export interface Tilt {
+  pitchDeg: number;
+  rollDeg: number;
+}
+
+export const noTilt: Tilt = { pitchDeg: 0, rollDeg: 0 };
+
+const degreesPerRadian = 180 / Math.PI;
+/** No caravan stands this steep: beyond it the phone is in someone's hand. */
+const steepestFloorDeg = 20;
+/** A camera bump or a case tilts a phone by a few degrees; more than this is the surface. */
+const largestOffsetDeg = 10;
+const largestWobbleDeg = 0.75;
+
+export function tiltOf({ x, y, z }: Up, zero: Tilt = noTilt): Tilt {
+  return {
+    pitchDeg: Math.atan2(y, Math.hypot(x, z)) * degreesPerRadian - zero.pitchDeg,
+    rollDeg: Math.atan2(-x, Math.hypot(y, z)) * degreesPerRadian - zero.rollDeg,
+  };
+}
+
+function angleFromFlatDeg({ x, y, z }: Up): number {
+  return Math.atan2(Math.hypot(x, y), z) * degreesPerRadian;
+}
+
+export function liesFlat(up: Up): boolean {
+  return angleFromFlatDeg(up) <= steepestFloorDeg;
+}
+
+export type Calibration = { zero: Tilt } | { problem: 'noReading' | 'moved' | 'notFlat' };
+
+/** The phone's own tilt, from readings taken while it rests on a level surface. */
+export function calibrateLevel(samples: readonly Up[]): Calibration {
+  if (samples.length === 0) return { problem: 'noReading' };
+  const sum = samples.reduce((a, b) => ({ x: a.x + b.x, y: a.y + b.y, z: a.z + b.z }));
+  const zero = tiltOf(sum);
+  const moved = samples.some((sample) => {
+    const { pitchDeg, rollDeg } = tiltOf(sample, zero);
+    return Math.hypot(pitchDeg, rollDeg) > largestWobbleDeg;
+  });
+  if (moved) return { problem: 'moved' };
+  return angleFromFlatDeg(sum) > largestOffsetDeg ? { problem: 'notFlat' } : { zero };
+}

@@ -1,0 +1,42 @@
+import type { MaintenanceTask } from '@caravan/schema';
+import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
+import { subDays } from 'date-fns/subDays';
+import { taskDueDate } from './task-status';
+
+/** iOS keeps 64 pending notifications and Android about 50; the rest would be dropped unseen. */
+const mostReminders = 48;
+const reminderHour = 9;
+const daysAhead = { weekBefore: 7, dueDay: 0 };
+export type ReminderKind = keyof typeof daysAhead;
+
+export interface PlannedReminder<Task> {
+  /** The same for a task and kind on every rebuild. */
+  id: string;
+  kind: ReminderKind;
+  task: Task;
+  dueAt: string;
+  at: Date;
+}
+
+/** The soonest reminders still to come, each at 09:00 on the device's clock. */
+export function planReminders<
+  Task extends Pick<MaintenanceTask, 'id' | 'lastDoneAt' | 'intervalMonths'>,
+>(tasks: readonly Task[], now: Date): PlannedReminder<Task>[] {
+  return tasks
+    .flatMap((task) => {
+      const dueAt = taskDueDate(task);
+      if (dueAt === null) return [];
+      return (Object.keys(daysAhead) as ReminderKind[]).map((kind) => ({
+        id: `${task.id}:${kind}`,
+        kind,
+        task,
+        dueAt,
+        // Calendar days, not 168 hours, which would be an hour off across a clock change.
+        at: setHours(subDays(parseISO(dueAt), daysAhead[kind]), reminderHour),
+      }));
+    })
+    .filter(({ at }) => at > now)
+    .sort((a, b) => a.at.getTime() - b.at.getTime())
+    .slice(0, mostReminders);
+}

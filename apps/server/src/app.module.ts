@@ -3,10 +3,14 @@ import type { Logger } from 'pino';
 import type { Config } from './core/config/config';
 import { CoreModule } from './core/core.module';
 import { AccountsModule } from './modules/accounts/accounts.module';
+import { MediaModule } from './modules/media/media.module';
 
 @Module({})
 export class AppModule {
   static with(config: Config, log: Logger): DynamicModule {
-    return { module: AppModule, imports: [CoreModule.with(config, log), AccountsModule] };
+    return {
+      module: AppModule,
+      imports: [CoreModule.with(config, log), AccountsModule, MediaModule],
+    };
   }
 }

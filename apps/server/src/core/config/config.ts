@@ -26,6 +26,13 @@ const environmentSchema = z
       })
       .optional(),
     MAIL_FROM: z.string().default('Caravan Load <no-reply@localhost>'),
+    /** With a bucket, photos go to an S3-compatible store instead of DATA_DIR. */
+    S3_BUCKET: z.string().optional(),
+    S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'Expected https://host' }).optional(),
+    S3_REGION: z.string().default('eu-central-1'),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
+    PHOTO_QUOTA_MB: z.coerce.number().positive().default(2048),
     /** How many proxies stand in front, whose X-Forwarded-For entries are believed. */
     TRUSTED_PROXIES: z.coerce.number().int().min(0).max(5).default(0),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
@@ -36,6 +43,10 @@ const environmentSchema = z
     if (env.NODE_ENV === 'production') {
       if (!env.DATABASE_URL) refuse('DATABASE_URL', 'Production needs PostgreSQL');
       if (!env.SMTP_URL) refuse('SMTP_URL', 'Production needs a mail server');
+    }
+    const s3 = ['S3_BUCKET', 'S3_ENDPOINT', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
+    if (s3.some((name) => env[name])) {
+      for (const name of s3) if (!env[name]) refuse(name, 'An S3 store needs this setting too');
     }
     if (!env.SMTP_URL && !loopbackHosts.includes(env.HOST)) {
       refuse('HOST', 'Without SMTP_URL codes are printed, so the server listens on loopback only');

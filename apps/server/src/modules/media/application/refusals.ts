@@ -1,0 +1,38 @@
+import { Refusal } from '../../../core/errors/refusal';
+import { MAX_MEGAPIXELS } from '../infrastructure/render-photo';
+
+export const noFile = new Refusal(422, {
+  en: 'Send one photo as multipart form data, in a field named “file”.',
+  de: 'Bitte ein Foto als Multipart-Formular im Feld „file“ senden.',
+});
+
+export const tooLarge = new Refusal(413, {
+  en: 'This photo is larger than 5 MB. Choose a smaller one.',
+  de: 'Dieses Foto ist größer als 5 MB. Bitte wähle ein kleineres.',
+});
+
+export const notAPhoto = new Refusal(422, {
+  en: `This file cannot be read as a photo. Use a complete JPEG, PNG or WebP image of up to ${MAX_MEGAPIXELS} megapixels.`,
+  de: `Diese Datei ist nicht als Foto lesbar. Bitte nimm ein vollständiges JPEG-, PNG- oder WebP-Bild mit höchstens ${MAX_MEGAPIXELS} Megapixeln.`,
+});
+
+export const keyTaken = new Refusal(409, {
+  en: 'This photo key is taken. Add the photo again.',
+  de: 'Dieser Foto-Schlüssel ist vergeben. Bitte füge das Foto noch einmal hinzu.',
+});
+
+export const noSuchPhoto = new Refusal(404, {
+  en: 'This photo is not available.',
+  de: 'Dieses Foto ist nicht verfügbar.',
+});
+
+export const storeAway = new Refusal(503, {
+  en: 'The server cannot reach its photo storage. Try again in a moment.',
+  de: 'Der Server erreicht seinen Fotospeicher nicht. Bitte gleich noch einmal versuchen.',
+});
+
+export const overQuota = (quotaMb: number) =>
+  new Refusal(403, {
+    en: `Your ${quotaMb} MB of photo storage is full. Remove photos that you no longer need.`,
+    de: `Deine ${quotaMb} MB Fotospeicher sind voll. Entferne Fotos, die du nicht mehr brauchst.`,
+  });

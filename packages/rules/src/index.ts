@@ -1,3 +1,5 @@
+export * from './caravans';
+export * from './catalogue';
 export * from './checklists/default-items';
 export * from './checklists/ordering';
 export * from './checklists/runs';

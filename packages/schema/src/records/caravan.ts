@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { odometerField, textField } from '../fields';
+import { dateField, odometerField, textField } from '../fields';
 import { saying } from '../problems';
 
 export const zoneCodes = ['Z1', 'Z2', 'Z3', 'Z4', 'Z5', 'Z6', 'Z7'] as const;
@@ -47,8 +47,31 @@ export const estimableFigures = [
 ] as const;
 export type EstimableFigure = (typeof estimableFigures)[number];
 
+/** The kinds of floor plan that the app can draw. `open` has no furniture. */
+export const layoutFamilies = [
+  'endBedroom',
+  'islandBed',
+  'frenchBed',
+  'twinBeds',
+  'frontTwinBeds',
+  'bunks',
+  'endWashroom',
+  'rearLounge',
+  'compact',
+  'open',
+] as const;
+export type LayoutFamily = (typeof layoutFamilies)[number];
+
 const caravanMassKg = z.number().min(100).max(10_000);
 const tongueLimitKg = z.number().min(20).max(1_500);
+
+/** What the scales showed for the load of that day. The empty figures already reflect it. */
+export const measurementSchema = z.strictObject({
+  date: dateField,
+  tongueKg: z.number().min(1).max(1_500),
+  totalKg: caravanMassKg.nullable().default(null),
+});
+export type Measurement = z.infer<typeof measurementSchema>;
 
 export const caravanSchema = z
   .strictObject({
@@ -72,10 +95,12 @@ export const caravanSchema = z
     widthMm: z.int().min(1000).max(3000),
     odometerKm: odometerField.nullable().default(null),
     axles: z.literal([1, 2]).default(1),
+    layout: z.enum(layoutFamilies).default('open'),
     doorSide: z.enum(doorSides).default('right'),
     panelSide: z.enum(panelSides).default('roof'),
     region: z.enum(regions).default('europe'),
     towCar: towCarSchema.nullable().default(null),
+    measurement: measurementSchema.nullable().default(null),
     estimates: z.array(z.enum(estimableFigures)).max(estimableFigures.length).default([]),
   })
   .refine((caravan) => caravan.gvmKg > caravan.emptyMassKg, {

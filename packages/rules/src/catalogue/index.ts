@@ -1,0 +1,3 @@
+export * from './catalogue';
+export * from './starter-kits';
+export { catalogueCategories, type CatalogueCategory } from './usual-items';

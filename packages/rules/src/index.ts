@@ -7,6 +7,7 @@ export * from './community';
 export * from './geo';
 export * from './level/levelling';
 export * from './level/tilt';
+export * from './load';
 export * from './maintenance/due-date';
 export * from './maintenance/history';
 export * from './maintenance/reminders';

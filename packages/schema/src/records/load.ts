@@ -16,4 +16,6 @@ export const loadItemSchema = z.strictObject({
   qty: z.int().min(1).max(99),
   pinned: z.boolean().default(false),
   place: z.enum(itemPlaces).default('caravan'),
+  /** Advice put it in the tail, so it counts against what later advice may put there. */
+  advisedToTail: z.boolean().optional(),
 });

@@ -1,0 +1,7 @@
+export * from './assess';
+export { isAboard, massOf, sumMass, tailAllowanceKg } from './cargo';
+export type { Cargo, LoadCaravan, LoadTotals, Move, ZonePosition } from './cargo';
+export * from './balance/balance';
+export * from './rearrange';
+export * from './recommend';
+export * from './suggest-moves';

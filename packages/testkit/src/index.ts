@@ -1,5 +1,6 @@
 export * from './chromium';
 export * from './mailbox';
+export * from './object-store';
 export * from './postgres';
 export * from './scratch';
 export * from './server-process';

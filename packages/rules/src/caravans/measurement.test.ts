@@ -1,0 +1,39 @@
+import { correctEmptyFigures } from './measurement';
+
+const caravan = {
+  emptyMassKg: 1200,
+  gvmKg: 1500,
+  emptyTongueKg: 50,
+  estimates: ['emptyMassKg', 'emptyTongueKg', 'axleToCouplingMm'],
+};
+const measure = (tongueKg, totalKg = null) =>
+  correctEmptyFigures(
+    caravan,
+    { tongueKg: 80, totalKg: 1350 },
+    { date: '2027-05-01', tongueKg, totalKg },
+  );
+
+test('weighing the nose corrects the empty tongue load only', () => {
+  expect(measure(92.5).figures).toMatchObject({
+    emptyTongueKg: 62.5,
+    emptyMassKg: 1200,
+    estimates: ['emptyMassKg', 'axleToCouplingMm'],
+  });
+});
+
+test('a weighbridge mass corrects the empty mass too, even of an overloaded caravan', () => {
+  expect(measure(70, 1540).figures).toMatchObject({
+    emptyTongueKg: 40,
+    emptyMassKg: 1390,
+    estimates: ['axleToCouplingMm'],
+  });
+});
+
+test.each([
+  [30, null, 'noseTooLight'],
+  [800, null, 'noseTooHeavy'],
+  [80, 135, 'massTooLow'],
+  [80, 3100, 'massOverPlate'],
+])('%d kg on the nose and %s kg in all is refused as %s', (tongueKg, totalKg, problem) => {
+  expect(measure(tongueKg, totalKg)).toEqual({ problem });
+});

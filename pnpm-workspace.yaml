@@ -4,8 +4,6 @@ packages:
   - e2e
   - bench
 
-savePrefix: ''
-
 # Their binaries arrive as registry packages, so their install scripts have nothing to do.
 ignoredBuiltDependencies:
   - '@nestjs/core'
@@ -14,3 +12,8 @@ ignoredBuiltDependencies:
   - '@swc/core'
   - esbuild
   - sharp
+patchedDependencies:
+  react-native-compass-heading@2.0.2: patches/react-native-compass-heading@2.0.2.patch
+  react-native-sensors@7.3.6: patches/react-native-sensors@7.3.6.patch
+
+savePrefix: ''

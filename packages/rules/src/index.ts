@@ -12,6 +12,7 @@ export * from './maintenance/due-date';
 export * from './maintenance/history';
 export * from './maintenance/reminders';
 export * from './maintenance/task-status';
+export * from './sky';
 export * from './sync/who-wins';
 export * from './text/fold';
 export * from './units/quantities';

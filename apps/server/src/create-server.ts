@@ -8,6 +8,7 @@ import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { LogController } from 'fastify';
 import { AppModule } from './app.module';
 import type { Config } from './core/config/config';
+import { honourBodyLimits } from './core/http/body-limit';
 import { servePreview } from './core/http/preview';
 import { createLogger } from './core/logging/logger';
 
@@ -50,6 +51,7 @@ export async function createServer(
     });
     done();
   });
+  honourBodyLimits(fastify);
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {

@@ -3,8 +3,15 @@ import type { Orm } from './database/database';
 
 /** What one module holds about an account. */
 export interface AccountHolding {
-  /** Sections of the export file by name, such as `{ reviews: [...] }`. */
-  export?: (orm: Orm, userId: string) => Promise<Record<string, unknown>>;
+  /**
+   * Sections of the export file by name, such as `{ reviews: [...] }`. `soFar` has those of the
+   * services that this one is built on; a section of the same name replaces theirs.
+   */
+  export?: (
+    orm: Orm,
+    userId: string,
+    soFar: Record<string, unknown>,
+  ) => Promise<Record<string, unknown>>;
   /**
    * Removes or anonymises, inside the transaction that then deletes the user's row. Rows that
    * refer to `users` with `onDelete: 'cascade'` or `'set null'` need nothing here. Files are left
@@ -25,7 +32,7 @@ export class AccountData {
   async export(orm: Orm, userId: string): Promise<Record<string, unknown>> {
     const sections = {};
     for (const holding of this.holdings)
-      Object.assign(sections, await holding.export?.(orm, userId));
+      Object.assign(sections, await holding.export?.(orm, userId, sections));
     return sections;
   }
 

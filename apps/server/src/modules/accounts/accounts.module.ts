@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
+import { PrivacyService } from './application/privacy.service';
 import { ProfileService } from './application/profile.service';
 import { SignInService } from './application/sign-in.service';
 import { AccessTokensRepository } from './infrastructure/access-tokens.repository';
@@ -13,6 +14,7 @@ import { SignInController } from './presentation/sign-in.controller';
   controllers: [SignInController, MeController],
   providers: [
     AccessTokensRepository,
+    PrivacyService,
     ProfileService,
     SignInCodesRepository,
     SignInService,

@@ -1,7 +1,7 @@
 import type { User } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
-import { Database } from '../../../core/database/database';
+import { Database, type Orm } from '../../../core/database/database';
 import { users } from '../../../core/database/users.table';
 import { digest } from '../../../core/digest';
 import { accessTokens } from './sign-in.table';
@@ -53,5 +53,12 @@ export class AccessTokensRepository {
 
   async removeExpired(): Promise<void> {
     await this.database.orm.delete(accessTokens).where(lt(accessTokens.expiresAt, sql`now()`));
+  }
+
+  expiriesOf(orm: Orm, userId: string): Promise<{ expiresAt: Date }[]> {
+    return orm
+      .select({ expiresAt: accessTokens.expiresAt })
+      .from(accessTokens)
+      .where(eq(accessTokens.userId, userId));
   }
 }

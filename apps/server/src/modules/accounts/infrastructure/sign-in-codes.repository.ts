@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { Database } from '../../../core/database/database';
+import { Database, type Orm } from '../../../core/database/database';
 import { digest } from '../../../core/digest';
 import { signInCodes } from './sign-in.table';
 
@@ -48,5 +48,9 @@ export class SignInCodesRepository {
 
   async removeExpired(): Promise<void> {
     await this.database.orm.delete(signInCodes).where(lt(signInCodes.expiresAt, sql`now()`));
+  }
+
+  async remove(orm: Orm, email: string): Promise<void> {
+    await orm.delete(signInCodes).where(eq(signInCodes.emailDigest, digest(email)));
   }
 }

@@ -1,7 +1,7 @@
 import type { User } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { Database } from '../../../core/database/database';
+import { Database, type Orm } from '../../../core/database/database';
 import { users } from '../../../core/database/users.table';
 
 export function toUser(row: typeof users.$inferSelect): User {
@@ -25,5 +25,14 @@ export class UsersRepository {
 
   async rename(id: string, displayName: string): Promise<void> {
     await this.database.orm.update(users).set({ displayName }).where(eq(users.id, id));
+  }
+
+  /** Waits for whatever is being written in the user's name, and holds off anything further. */
+  async lock(transaction: Orm, id: string): Promise<void> {
+    await transaction.select({ id: users.id }).from(users).where(eq(users.id, id)).for('update');
+  }
+
+  async remove(transaction: Orm, id: string): Promise<void> {
+    await transaction.delete(users).where(eq(users.id, id));
   }
 }

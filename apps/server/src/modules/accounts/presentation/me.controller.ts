@@ -1,12 +1,16 @@
 import { profileChangeSchema, userSchema, type ProfileChange, type User } from '@caravan/schema';
-import { Controller, Get, Patch } from '@nestjs/common';
+import { Controller, Delete, Get, Header, HttpCode, Patch } from '@nestjs/common';
 import { Caller } from '../../../core/http/caller';
 import { Replies, ValidBody } from '../../../core/http/validated';
+import { PrivacyService } from '../application/privacy.service';
 import { ProfileService } from '../application/profile.service';
 
 @Controller('me')
 export class MeController {
-  constructor(private readonly profile: ProfileService) {}
+  constructor(
+    private readonly profile: ProfileService,
+    private readonly privacy: PrivacyService,
+  ) {}
 
   @Get()
   @Replies(userSchema)
@@ -21,5 +25,17 @@ export class MeController {
     @ValidBody(profileChangeSchema) change: ProfileChange,
   ): Promise<User> {
     return this.profile.change(caller, change);
+  }
+
+  @Get('export')
+  @Header('cache-control', 'no-store')
+  export(@Caller() caller: User): Promise<object> {
+    return this.privacy.export(caller);
+  }
+
+  @Delete()
+  @HttpCode(204)
+  erase(@Caller() caller: User): Promise<void> {
+    return this.privacy.erase(caller);
   }
 }

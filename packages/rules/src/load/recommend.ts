@@ -2,9 +2,9 @@ import type { ZoneCode } from '@caravan/schema';
 import { assessLoad, assessTotals, tongueShares, type LoadAssessment } from './assess';
 import { leversOf, withMass } from './cargo';
 import type { Cargo, Lever, LoadCaravan } from './cargo';
-import { rearrangement, type Rearrangement } from './rearrange';
+import { rearrangement, type Rearrangement, type Removal } from './rearrange';
 import { suggestMoves } from './suggest-moves';
-import { takeOut } from './take-out';
+import { relieveNose, shedMass } from './take-out';
 
 export type Recommendation =
   | ({ kind: 'move'; kg: number } & Rearrangement)
@@ -21,24 +21,29 @@ const frontLever = (caravan: LoadCaravan): Lever =>
 
 /** What to leave behind so that the mass is permitted or, if it is, so that the nose is not too heavy. */
 function reduce(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment) {
-  const overloaded = now.massStatus === 'red';
-  const { limitKg, nearKg, hasGreen } = now.band;
-  const relieveNose = (toKg: number) =>
-    takeOut(caravan, items, now.tongueKg - toKg, (lever) => lever.tongue);
-  const removals = overloaded
-    ? takeOut(caravan, items, -now.payloadLeftKg)
-    : ((hasGreen ? relieveNose(nearKg - insideKg) : null) ??
-      (now.finding === 'overLimit' ? relieveNose(limitKg) : null));
+  const without = (removals: Removal[]) => rearrangement(caravan, items, { removals, moves: [] });
+  if (now.massStatus === 'red') {
+    const kg = -now.payloadLeftKg;
+    return {
+      kind: 'reduce' as const,
+      kg,
+      ...(shedMass(caravan, items, kg, without) ?? without([])),
+    };
+  }
 
-  const result = rearrangement(caravan, items, { removals: removals ?? [], moves: [] });
-  if (overloaded) return { kind: 'reduce' as const, kg: -now.payloadLeftKg, ...result };
-  if (removals && result.after.status !== 'red') {
+  const { limitKg, nearKg, hasGreen } = now.band;
+  const downTo = (tongueKg: number) => relieveNose(caravan, items, now.tongueKg - tongueKg);
+  const removals =
+    (hasGreen ? downTo(nearKg - insideKg) : null) ??
+    (now.finding === 'overLimit' ? downTo(limitKg) : null);
+  const result = removals && without(removals);
+  if (result && result.after.status !== 'red') {
     return { kind: 'reduce' as const, kg: now.totalKg - result.after.totalKg, ...result };
   }
   const { tongue } = frontLever(caravan);
   if (now.finding !== 'overLimit' || tongue <= 0) return null;
   const kg = (now.tongueKg - limitKg) / tongue;
-  return { kind: 'reduce' as const, kg, removals: [], moves: [], after: now };
+  return { kind: 'reduce' as const, kg, ...without([]) };
 }
 
 /** The whole kilograms to add in the front zone for a nose that is too light, if they fit. */

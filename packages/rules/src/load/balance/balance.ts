@@ -3,7 +3,7 @@ import type { LoadAssessment } from '../assess';
 import { isMovable, leversOf, roundingKg, tailRoomKg } from '../cargo';
 import type { Cargo, LoadCaravan, Move } from '../cargo';
 import { applyAdvice, rearrangement, type Rearrangement, type Removal } from '../rearrange';
-import { takeOut } from '../take-out';
+import { relieveNose, shedMass } from '../take-out';
 import { fewestShifts } from './search';
 
 /** Where the tongue load should end, and the most side imbalance to accept. */
@@ -109,20 +109,20 @@ export function planBalance(caravan: LoadCaravan, items: readonly Cargo[]): Bala
       removals,
       moves: bestMoves(caravan, applyAdvice(caravan, items, { removals, moves: [] })),
     });
-  const necessary = overloaded ? takeOut(caravan, items, -now.payloadLeftKg) : [];
-  const least = after(necessary ?? []);
+  const least =
+    (overloaded ? shedMass(caravan, items, -now.payloadLeftKg, after) : null) ?? after([]);
   const helps = least.after.status !== 'red' && least.removals.length + least.moves.length > 0;
   const options = helps ? [least] : [];
 
   if (least.after.status !== 'green') {
     const share = tongueShares[caravan.region ?? 'europe'].least;
     const greenUpToKg = Math.min(caravan.gvmKg, (now.band.nearKg - usableBandKg) / share);
-    const removals =
+    const noseExcessKg = now.tongueKg - now.band.nearKg + usableBandKg / 2;
+    const fromNose = noseExcessKg > 0 ? relieveNose(caravan, items, noseExcessKg) : null;
+    const lighter =
       now.totalKg > greenUpToKg
-        ? takeOut(caravan, items, now.totalKg - greenUpToKg)
-        : now.tongueKg >= now.band.nearKg &&
-          takeOut(caravan, items, now.tongueKg - now.band.nearKg + 0.5, (lever) => lever.tongue);
-    const lighter = removals && after(removals);
+        ? shedMass(caravan, items, now.totalKg - greenUpToKg, after)
+        : fromNose && after(fromNose);
     if (lighter && statusRank[lighter.after.status] < statusRank[least.after.status]) {
       options.push(lighter);
     }

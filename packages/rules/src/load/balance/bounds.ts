@@ -71,10 +71,10 @@ function boundsAlong([tongue, side]: Direction, levers: readonly Lever[], target
     gainOf({ item: { massKg, qty }, from }) {
       const here = worth(from);
       if (from.inTail) return massKg * qty * (best - here);
-      const inBody = massKg * qty * (bestBody - here);
-      const perKg = bestTail - tailPrice - here;
-      if (perKg <= 0) return inBody;
-      return Math.max(inBody, Math.min(qty, Math.floor(target.tailKg / massKg)) * massKg * perKg);
+      const inBody = Math.max(0, bestBody - here);
+      const tailExtra = Math.max(0, bestTail - tailPrice - here - inBody);
+      const fitInTail = Math.min(qty, Math.floor(target.tailKg / massKg));
+      return massKg * (qty * inBody + fitInTail * tailExtra);
     },
   });
   const tailAdvantage = bestTail - bestBody;

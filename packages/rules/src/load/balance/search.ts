@@ -9,6 +9,8 @@ const mostMoves = 99;
 /** Depths that one set of tables serves. */
 const spareDepths = 2;
 const polishRounds = 3;
+/** Of two plans with as many moves, the one that keeps each item together is easier to follow. */
+const sharingPenalty = 1e6;
 
 export interface SearchResult {
   shifts: Shift[] | null;
@@ -16,6 +18,7 @@ export interface SearchResult {
   proven: boolean;
 }
 
+type Sums = Pick<Shift, 'tongue' | 'side' | 'tailKg' | 'inertia'>;
 type Tabled = Omit<Bound, 'gainOf'> & { reach: Float64Array };
 
 /** Branch and bound over the sets of at most `depth` moves, keeping the one of least yaw inertia. */
@@ -39,35 +42,41 @@ function searchDepth(
     return true;
   }
 
-  function extend(start: number, tongue: number, side: number, tailKg: number, inertia: number) {
+  /** Goes on with the pieces from `start`, of which the first has only `spare` units left. */
+  function extend(start: number, spare: number, sums: Sums) {
     const moves = depth - path.length;
+    const last = path[path.length - 1];
     for (let index = start; index < count && outcome.left > 0; index++) {
-      if (!canReach(index * width + moves, tongue, side, tailKg)) return;
+      if (!canReach(index * width + moves, sums.tongue, sums.side, sums.tailKg)) return;
       for (const shift of shiftsAt(index)) {
         if (--outcome.left <= 0) return;
-        const nextTail = tailKg + shift.tailKg;
-        if (nextTail > target.tailKg) continue;
-        const nextTongue = tongue + shift.tongue;
-        const nextSide = side + shift.side;
-        const nextInertia = inertia + shift.inertia;
-        if (hits(target, nextTongue, nextSide, nextTail)) {
+        // An item may be shared out between zones, which are then taken in order.
+        const again = shift.piece === last?.piece;
+        if (again && (shift.qty > spare || shift.to.code <= last.to.code)) continue;
+        const tailKg = sums.tailKg + shift.tailKg;
+        if (tailKg > target.tailKg) continue;
+        const tongue = sums.tongue + shift.tongue;
+        const side = sums.side + shift.side;
+        const inertia = sums.inertia + shift.inertia + (again ? sharingPenalty : 0);
+
+        if (hits(target, tongue, side, tailKg)) {
           if (!outcome.best) outcome.left = work.afterSuccess;
-          if (nextInertia >= outcome.inertia) continue;
+          if (inertia >= outcome.inertia) continue;
           outcome.best = [...path, shift];
-          outcome.inertia = nextInertia;
-        } else if (
-          moves > 1 &&
-          canReach((index + 1) * width + moves - 1, nextTongue, nextSide, nextTail)
-        ) {
+          outcome.inertia = inertia;
+        } else if (moves > 1) {
+          const rest = (again ? spare : shift.piece.item.qty) - shift.qty;
+          const next = rest > 0 ? index : index + 1;
+          if (!canReach(next * width + moves - 1, tongue, side, tailKg)) continue;
           path.push(shift);
-          extend(index + 1, nextTongue, nextSide, nextTail, nextInertia);
+          extend(next, rest, { tongue, side, tailKg, inertia });
           path.pop();
         }
       }
     }
   }
 
-  extend(0, 0, 0, 0, 0);
+  extend(0, 0, { tongue: 0, side: 0, tailKg: 0, inertia: 0 });
   return outcome;
 }
 
@@ -96,7 +105,7 @@ function polish(plan: Shift[], others: readonly Shift[], target: Target): Shift[
   return plan;
 }
 
-/** The fewest moves, at most one for each piece, that hit the target. */
+/** The fewest moves that hit the target. */
 export function fewestShifts(
   all: readonly Piece[],
   levers: readonly Lever[],
@@ -125,7 +134,8 @@ export function fewestShifts(
   let left = work.inAll;
   let tabled: Tabled[] = [];
   let width = 0;
-  const deepest = Math.min(pieces.length, mostMoves);
+  const possible = all.reduce((sum, { item }) => sum + Math.min(item.qty, levers.length - 1), 0);
+  const deepest = Math.min(possible, mostMoves);
   for (let depth = fewest; depth <= deepest && left > 0; depth++) {
     if (depth >= width) {
       const most = depth + Math.max(spareDepths, 2 * (depth - fewest));
@@ -140,5 +150,5 @@ export function fewestShifts(
     ruledOutFewer &&= found.left > 0 && pieces.length === all.length;
     left -= budget - found.left;
   }
-  return { shifts: null, proven: ruledOutFewer && deepest === all.length };
+  return { shifts: null, proven: ruledOutFewer && deepest === possible };
 }

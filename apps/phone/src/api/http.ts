@@ -1,0 +1,43 @@
+import axios from 'axios';
+import { buildSettings } from '../buildSettings';
+import { currentLanguage, i18n } from '../i18n';
+
+let bearerToken: string | undefined;
+
+export function setBearerToken(token: string | undefined): void {
+  bearerToken = token;
+}
+
+/** The one way to the server. */
+export const http = axios.create({ baseURL: buildSettings.serverUrl, timeout: 20_000 });
+
+http.interceptors.request.use(
+  (request) => {
+    if (bearerToken) request.headers.Authorization = `Bearer ${bearerToken}`;
+    request.headers['Accept-Language'] = currentLanguage();
+    return request;
+  },
+  null,
+  // So that a request carries the token of the account that made it.
+  { synchronous: true },
+);
+
+export interface Failure {
+  /** Undefined when no reply came. */
+  status: number | undefined;
+  message: string;
+}
+
+/** What to tell the user about a failed request. */
+export function failureOf(error: unknown): Failure {
+  const reply = axios.isAxiosError<{ message?: unknown } | null>(error)
+    ? error.response
+    : undefined;
+  if (!reply) return { status: undefined, message: i18n.t('common.unreachable') };
+  // A proxy's error page has no message of ours.
+  const message = reply.data?.message;
+  return {
+    status: reply.status,
+    message: typeof message === 'string' ? message : i18n.t('common.serverTrouble'),
+  };
+}

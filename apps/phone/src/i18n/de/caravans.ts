@@ -1,0 +1,3 @@
+import type { caravans as en } from '../en/caravans';
+
+export const caravans: typeof en = {};

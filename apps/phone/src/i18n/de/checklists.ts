@@ -1,0 +1,3 @@
+import type { checklists as en } from '../en/checklists';
+
+export const checklists: typeof en = {};

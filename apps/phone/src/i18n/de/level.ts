@@ -1,0 +1,3 @@
+import type { level as en } from '../en/level';
+
+export const level: typeof en = {};

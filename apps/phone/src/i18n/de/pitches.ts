@@ -1,0 +1,3 @@
+import type { pitches as en } from '../en/pitches';
+
+export const pitches: typeof en = {};

@@ -1,0 +1,3 @@
+import type { satellite as en } from '../en/satellite';
+
+export const satellite: typeof en = {};

@@ -1,0 +1,3 @@
+import type { sun as en } from '../en/sun';
+
+export const sun: typeof en = {};

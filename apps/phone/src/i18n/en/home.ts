@@ -1,0 +1,20 @@
+export const home = {
+  settings: 'Settings',
+  activeCaravan: 'Your caravan',
+  editCaravan: 'Edit caravan',
+  switchCaravan: 'Switch or add caravan',
+  yourCaravans: 'Your caravans',
+  addCaravan: 'Add a caravan',
+  emptyMass: 'Empty',
+  permittedMass: 'Permitted',
+  tools: {
+    load: { title: 'Load planner', detail: 'Pack it safely' },
+    sun: { title: 'Sun orientation', detail: 'Solar or shade' },
+    pitches: { title: 'Find a pitch', detail: 'Ratings and tips' },
+    checklists: { title: 'Checklists', detail: 'Leave and arrive' },
+    level: { title: 'Spirit level', detail: 'Stand level' },
+    satellite: { title: 'Satellite finder', detail: 'Aim the dish' },
+    maintenance: { title: 'Maintenance', detail: 'Tasks and history' },
+    diary: { title: 'Travel diary', detail: 'Trips and photos' },
+  },
+};

@@ -1,0 +1,22 @@
+export const signIn = {
+  promise: 'Tow safely.\nPark well.',
+  email: 'E-mail address',
+  emailHint: 'We send you a code. There is no password, and a new address gets a new account.',
+  sendCode: 'Send code',
+  load: 'Is my load safe?',
+  loadDetail: 'The tongue load live, and what to move',
+  sun: 'Which way do I park?',
+  sunDetail: 'For sun on the panel or shade at the door',
+  pitches: 'Where can I stay?',
+  pitchesDetail: 'Pitches that fit your caravan, with tips',
+  enterCode: 'Enter your code',
+  code: 'Six-digit code',
+  delivery: {
+    mail: 'We have e-mailed you a code. It works for ten minutes.',
+    terminal: 'This server sends no e-mail. Your code is printed in the terminal that started it.',
+  },
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  changeEmail: 'Use another address',
+};

@@ -1,0 +1,3 @@
+export function hapticTick(): void {
+  if ('vibrate' in navigator) navigator.vibrate(10);
+}

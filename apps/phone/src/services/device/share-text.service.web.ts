@@ -1,0 +1,4 @@
+export async function shareText(_title: string, message: string): Promise<'offered' | 'copied'> {
+  await navigator.clipboard.writeText(message);
+  return 'copied';
+}

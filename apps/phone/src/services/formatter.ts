@@ -1,0 +1,75 @@
+import { displayUnit, type Quantity } from '@caravan/rules';
+import type { Language, UnitSystem } from '@caravan/schema';
+import { localeFor } from '../i18n';
+import { noonOf } from './device/calendar';
+
+/** Intl formatters are slow to make, above all on Hermes. */
+function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new Map<Key, Value>();
+  return (key) => {
+    const value = made.get(key) ?? make(key);
+    made.set(key, value);
+    return value;
+  };
+}
+
+const dateStyles = {
+  full: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+function createFormatter(language: Language, units: UnitSystem) {
+  const locale = localeFor(language);
+  // Four digits stay ungrouped, as on a caravan's plate: "1.350" is read two ways.
+  const digitsFormat = (useGrouping: boolean) =>
+    remembered(
+      (decimals: number) =>
+        new Intl.NumberFormat(locale, { maximumFractionDigits: decimals, useGrouping }),
+    );
+  const [plain, grouped] = [digitsFormat(false), digitsFormat(true)];
+  const dates = remembered(
+    (style: keyof typeof dateStyles) => new Intl.DateTimeFormat(locale, dateStyles[style]),
+  );
+
+  const unit = (quantity: Quantity) => displayUnit(quantity, units);
+  const number = (value: number, decimals = 0) =>
+    (Math.abs(value) < 10_000 ? plain : grouped)(decimals).format(
+      Math.abs(value) < 0.5 / 10 ** decimals ? 0 : value,
+    );
+  const amount = (value: number, quantity: Quantity, decimals = unit(quantity).decimals) =>
+    number(value / unit(quantity).size, decimals);
+
+  return {
+    language,
+    locale,
+    units,
+    unit,
+    /** With at most this many decimals, and never "-0". */
+    number,
+    /** With exactly this many decimals. */
+    fixed: (value: number, decimals: number) =>
+      value
+        .toFixed(decimals)
+        .replace(/^-(?=[0.]+$)/, '')
+        .replace('.', number(1.1, 1).charAt(1)),
+    /** Without grouping, to be edited. */
+    editable: (value: number, decimals: number) => plain(decimals).format(value),
+    /** A stored metric value in the user's unit, without the symbol. */
+    amount,
+    /** As `amount`, with the symbol: "75 kg". */
+    quantity: (value: number, quantity: Quantity, decimals?: number) =>
+      `${amount(value, quantity, decimals)}\u00a0${unit(quantity).symbol}`,
+    /** A YYYY-MM-DD day or an ISO instant. */
+    date: (iso: string, style: keyof typeof dateStyles = 'full') =>
+      dates(style).format(iso.includes('T') ? new Date(iso) : noonOf(iso)),
+  };
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;
+
+const formatters = remembered((language: Language) =>
+  remembered((units: UnitSystem) => createFormatter(language, units)),
+);
+
+export const formatterFor = (language: Language, units: UnitSystem): Formatter =>
+  formatters(language)(units);

@@ -1,0 +1,25 @@
+import { readBatches, type KeyValue } from './key-value';
+import type { WriteQueue } from './write-queue';
+
+const prefix = 'preference/';
+
+/** Small values that stay on this device, such as drafts and the active caravan, as JSON text. */
+export class Preferences {
+  constructor(
+    private readonly storage: KeyValue,
+    private readonly queue: WriteQueue,
+  ) {}
+
+  async load(): Promise<Record<string, string>> {
+    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    const texts: Record<string, string> = {};
+    for await (const batch of readBatches(this.storage, keys)) {
+      for (const [key, text] of batch) if (text) texts[key.slice(prefix.length)] = text;
+    }
+    return texts;
+  }
+
+  write(name: string, text: string): void {
+    this.queue.put(prefix + name, text);
+  }
+}

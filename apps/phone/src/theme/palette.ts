@@ -1,0 +1,54 @@
+export const lightPalette = {
+  isDark: false,
+  background: '#F8FAFC',
+  surface: '#FFFFFF',
+  /** Shapes on a surface: furniture, tracks, empty thumbnails. */
+  raised: '#E2E8F0',
+  border: '#CBD5E1',
+  /** The edge of a control, which needs a contrast of 3. */
+  outline: '#7C8BA1',
+  text: '#0F172A',
+  muted: '#475569',
+  /** A fill, under `onPrimary` text. */
+  primary: '#4F46E5',
+  onPrimary: '#FFFFFF',
+  /** Indigo as text or line. */
+  accent: '#4338CA',
+  good: '#166534',
+  warning: '#92400E',
+  bad: '#B91C1C',
+  /** Brighter shades for gauges and drawings, never for text. */
+  goodFill: '#16A34A',
+  warningFill: '#D97706',
+  badFill: '#DC2626',
+  scrim: '#020617A6',
+};
+
+export type Palette = typeof lightPalette;
+
+export const darkPalette: Palette = {
+  isDark: true,
+  background: '#0F172A',
+  surface: '#1E293B',
+  raised: '#334155',
+  border: '#334155',
+  outline: '#6B7A90',
+  text: '#F8FAFC',
+  muted: '#A3B1C6',
+  primary: '#4F46E5',
+  onPrimary: '#FFFFFF',
+  accent: '#A5B4FC',
+  good: '#22C55E',
+  warning: '#F59E0B',
+  bad: '#F87171',
+  goodFill: '#22C55E',
+  warningFill: '#F59E0B',
+  badFill: '#EF4444',
+  scrim: '#020617A6',
+};
+
+/** The colours that text may have. */
+export type Tone = 'text' | 'muted' | 'accent' | 'good' | 'warning' | 'bad' | 'onPrimary';
+
+/** A 10 % wash of a colour, as the ground for text in that colour. */
+export const tint = (color: string): string => `${color}1A`;

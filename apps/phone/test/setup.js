@@ -1,0 +1,35 @@
+// Hermes has none of these, and Node would hide that.
+for (const name of [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'DisplayNames',
+  'Locale',
+  'Segmenter',
+])
+  Reflect.deleteProperty(Intl, name);
+delete Intl.NumberFormat.prototype.formatToParts;
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-keychain', () => {
+  let saved = false;
+  return {
+    ACCESSIBLE: {},
+    getGenericPassword: async () => saved,
+    setGenericPassword: async (username, password) => (saved = { username, password }),
+    resetGenericPassword: async () => (saved = false),
+  };
+});
+require('@shopify/flash-list/jestSetup');
+require('react-native-reanimated').setUpTests();

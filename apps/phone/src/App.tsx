@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { z } from 'zod';
+import { ConfirmHost } from './components/confirm';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { SessionGate } from './navigation/SessionGate';
+import { createStore } from './store';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+// zod would compile its checks at run time, which the preview's content policy forbids.
+z.config({ jitless: true });
+
+export function App() {
+  const [store] = useState(createStore);
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <Provider store={store}>
+          <ThemeProvider>
+            <ErrorBoundary>
+              <SessionGate />
+            </ErrorBoundary>
+            <ConfirmHost />
+          </ThemeProvider>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { Chip } from './Chip';
+import { Labelled } from './form/Labelled';
+import { Row } from './Row';
+
+export interface ChoiceProps<Value> {
+  label: string;
+  /** Leaves the label to screen readers, where the options explain themselves. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of a few options. */
+export function Choice<Value>({
+  label,
+  hideLabel,
+  hint,
+  error,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
+  return (
+    <Labelled label={hideLabel ? undefined : label} hint={hint} error={error}>
+      <Row wrap role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+            style={styles.option}
+          />
+        ))}
+      </Row>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({ option: { flexGrow: 1, flexShrink: 1 } });

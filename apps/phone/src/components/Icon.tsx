@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { size as sizes, usePalette, type Tone } from '../theme';
+
+export type Glyph = LucideIcon;
+
+interface Props {
+  glyph: Glyph;
+  tone?: Tone;
+  size?: number;
+  filled?: boolean;
+}
+
+/** Decoration: the text or label beside it carries the meaning. */
+export function Icon({ glyph: Drawing, tone = 'text', size = sizes.icon, filled = false }: Props) {
+  const color = usePalette()[tone];
+  return (
+    <View aria-hidden>
+      <Drawing color={color} fill={filled ? color : 'none'} size={size} />
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type Glyph } from './Icon';
+import { Row } from './Row';
+import { Tappable, type TappableProps } from './Tappable';
+
+interface Props extends Omit<TappableProps, 'children' | 'style'> {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  iconTone?: Tone;
+  tone?: Tone;
+  /** Shown at the end, as part of the row. */
+  aside?: ReactNode;
+  /** Controls of their own, beside the row's button. */
+  actions?: ReactNode;
+}
+
+export function ListRow({ title, detail, icon, iconTone, tone, aside, actions, ...props }: Props) {
+  const content = (
+    <>
+      {icon && <Icon glyph={icon} tone={iconTone ?? tone ?? 'accent'} size={24} />}
+      <View style={styles.words}>
+        <AppText variant="strong" tone={tone}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" tone="muted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {aside}
+    </>
+  );
+  return (
+    <Row>
+      {props.onPress ? (
+        <Tappable style={styles.main} {...props}>
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: {
+    flex: 1,
+    minHeight: size.target + space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1 },
+});

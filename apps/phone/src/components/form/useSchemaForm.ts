@@ -1,0 +1,43 @@
+import type { NumberRange } from '@caravan/rules';
+import { inLanguage } from '@caravan/schema';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { useFormat } from '../../hooks/useFormat';
+
+export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
+  Input,
+  unknown,
+  Output
+> & { schema: z.ZodType };
+
+/** A form that is checked by the same schema as the server, in the user's language. */
+export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+): SchemaForm<Input, Output> {
+  const resolver = zodResolver(schema, inLanguage(useFormat().language));
+  return Object.assign(useForm<Input, unknown, Output>({ resolver, defaultValues }), { schema });
+}
+
+function unwrapped(schema: unknown): unknown {
+  const isWrapper =
+    schema instanceof z.ZodNullable ||
+    schema instanceof z.ZodOptional ||
+    schema instanceof z.ZodDefault;
+  return isWrapper ? unwrapped(schema.unwrap()) : schema;
+}
+
+/** The limits that a schema sets for the number at a path such as "towCar.gvmKg". */
+export function rangeAt(schema: z.ZodType, path: string): NumberRange {
+  const field = path.split('.').reduce((parent, key) => {
+    if (parent instanceof z.ZodArray) return unwrapped(parent.element);
+    return parent instanceof z.ZodObject ? unwrapped(parent.shape[key]) : undefined;
+  }, unwrapped(schema));
+  if (!(field instanceof z.ZodNumber)) throw new Error(`${path} is not a number field`);
+  return {
+    min: field.minValue ?? -Infinity,
+    max: field.maxValue ?? Infinity,
+    integer: field.format?.includes('int'),
+  };
+}

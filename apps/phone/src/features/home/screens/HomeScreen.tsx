@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/IconButton';
+import { NoCaravan } from '../../../components/NoCaravan';
+import { Screen } from '../../../components/Screen';
+import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
+import { CaravanCard } from '../components/CaravanCard';
+import { ToolTiles } from '../components/ToolTiles';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { caravan } = useActiveCaravan();
+  return (
+    <Screen
+      wide
+      title={t('common.appName')}
+      actions={
+        <IconButton
+          icon={Settings}
+          label={t('home.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      {caravan ? <CaravanCard caravan={caravan} /> : <NoCaravan />}
+      <ToolTiles />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../../components/Screen';
+
+export function ModerationScreen() {
+  return <Screen title="Moderation" />;
+}

@@ -1,0 +1,65 @@
+import { verifyRequestSchema, type CodeReply } from '@caravan/schema';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { FormText } from '../../../components/form/FormFields';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { Screen } from '../../../components/Screen';
+import { useRequest } from '../../../hooks/useRequest';
+import { askForCode, redeemCode } from '../../../services/sign-in.service';
+import { useAppDispatch } from '../../../store';
+import { showNotice } from '../../../store/noticeSlice';
+import { beginSession } from '../../../store/session';
+
+interface Props {
+  email: string;
+  delivery: CodeReply['delivery'];
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ email, delivery, onChangeEmail }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const form = useSchemaForm(verifyRequestSchema, { email, code: '' });
+  const { busy, failure, run } = useRequest();
+
+  const submit = () =>
+    void form.handleSubmit((request) =>
+      run(async () => dispatch(beginSession(await redeemCode(request)))),
+    )();
+  const resend = () =>
+    void run(async () => {
+      await askForCode(email);
+      form.resetField('code');
+      dispatch(showNotice(t('signIn.resent')));
+    });
+
+  return (
+    <Screen
+      title={t('signIn.enterCode')}
+      subtitle={email}
+      footer={<Button label={t('signIn.signIn')} busy={busy} onPress={submit} />}
+    >
+      <Banner message={t(`signIn.delivery.${delivery}`)} />
+      <FormText
+        form={form}
+        name="code"
+        label={t('signIn.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      {failure && (
+        <Banner
+          tone="bad"
+          message={failure.message}
+          action={failure.status ? undefined : { label: t('common.retry'), onPress: submit }}
+        />
+      )}
+      <Button kind="quiet" label={t('signIn.resend')} disabled={busy} onPress={resend} />
+      <Button kind="quiet" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+    </Screen>
+  );
+}

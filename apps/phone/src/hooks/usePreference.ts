@@ -1,0 +1,31 @@
+import { useCallback, useMemo } from 'react';
+import type { z } from 'zod';
+import { accountStorage } from '../services/storage/account-storage';
+import { useAppDispatch, useAppSelector } from '../store';
+import { preferencesChanged } from '../store/preferencesSlice';
+
+function decode<Value>(text: string | undefined, schema: z.ZodType<Value>): Value | undefined {
+  try {
+    return text ? schema.parse(JSON.parse(text)) : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** A small value that survives a restart and stays on this device. Pass a constant schema. */
+export function usePreference<Value>(
+  name: string,
+  schema: z.ZodType<Value>,
+): [Value | undefined, (value: Value | undefined) => void] {
+  const dispatch = useAppDispatch();
+  const text = useAppSelector((state) => state.preferences[name]);
+  const set = useCallback(
+    (value: Value | undefined) => {
+      const next = value === undefined ? '' : JSON.stringify(value);
+      accountStorage().preferences.write(name, next);
+      dispatch(preferencesChanged({ [name]: next }));
+    },
+    [dispatch, name],
+  );
+  return [useMemo(() => decode(text, schema), [text, schema]), set];
+}

@@ -1,0 +1,78 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { CaravanEditorScreen } from '../features/caravans/screens/CaravanEditorScreen';
+import { MeasureLoadScreen } from '../features/caravans/screens/MeasureLoadScreen';
+import { ChecklistsScreen } from '../features/checklists/screens/ChecklistsScreen';
+import { DefaultChecklistsScreen } from '../features/checklists/screens/DefaultChecklistsScreen';
+import { SharedTripsScreen } from '../features/diary/screens/SharedTripsScreen';
+import { LevelScreen } from '../features/level/screens/LevelScreen';
+import { MaintenanceScreen } from '../features/maintenance/screens/MaintenanceScreen';
+import { ModerationScreen } from '../features/moderation/screens/ModerationScreen';
+import { AddPitchScreen } from '../features/pitches/screens/AddPitchScreen';
+import { PitchDetailScreen } from '../features/pitches/screens/PitchDetailScreen';
+import { SatelliteScreen } from '../features/satellite/screens/SatelliteScreen';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { useRecords } from '../hooks/useRecords';
+import { fonts, usePalette, type Palette } from '../theme';
+import type { StackRoutes } from './routes';
+import { screenLayout } from './screenLayout';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator<StackRoutes>();
+
+const firstStart = { routes: [{ name: 'Tabs' }, { name: 'CaravanEditor', params: {} }] };
+
+function navigationTheme({ isDark, accent, background, surface, text, border }: Palette): Theme {
+  const font = { fontFamily: fonts.semibold, fontWeight: 'normal' } as const;
+  return {
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, primary: accent, background, card: surface, text, border },
+    fonts: { regular: font, medium: font, bold: font, heavy: font },
+  };
+}
+
+/** The signed-in app. */
+export function AppNavigator() {
+  const palette = usePalette();
+  const theme = useMemo(() => navigationTheme(palette), [palette]);
+  const hasCaravan = useRecords('caravan').length > 0;
+  const reducedMotion = useReducedMotion();
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={hasCaravan ? undefined : firstStart}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          ...(reducedMotion && { animation: 'none' }),
+        }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+
+        <Stack.Screen name="CaravanEditor" component={CaravanEditorScreen} />
+        <Stack.Screen name="MeasureLoad" component={MeasureLoadScreen} />
+
+        <Stack.Screen name="Satellite" component={SatelliteScreen} />
+
+        <Stack.Screen name="Level" component={LevelScreen} />
+        <Stack.Screen name="Maintenance" component={MaintenanceScreen} />
+        <Stack.Screen name="Checklists" component={ChecklistsScreen} />
+        <Stack.Screen name="DefaultChecklists" component={DefaultChecklistsScreen} />
+
+        <Stack.Screen name="PitchDetail" component={PitchDetailScreen} />
+        <Stack.Screen name="AddPitch" component={AddPitchScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
+
+        <Stack.Screen name="SharedTrips" component={SharedTripsScreen} />
+
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,42 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Notice, StorageWarning } from '../components/AppMessages';
+import { EmptyState } from '../components/EmptyState';
+import { SignInScreen } from '../features/sign-in/screens/SignInScreen';
+import { useSettings } from '../hooks/useSettings';
+import { deviceLanguage, i18n } from '../i18n';
+import { useAppDispatch, useAppSelector } from '../store';
+import { resumeSession } from '../store/session';
+import { usePalette } from '../theme';
+import { AppNavigator } from './AppNavigator';
+
+/** Shows sign-in or the app, by what the keychain holds. */
+export function SessionGate() {
+  const { t } = useTranslation();
+  const { background } = usePalette();
+  const dispatch = useAppDispatch();
+  const phase = useAppSelector((state) => state.session.phase);
+  const language = useSettings().language ?? deviceLanguage;
+
+  useEffect(() => void dispatch(resumeSession()), [dispatch]);
+  useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
+
+  return (
+    <View style={{ flex: 1, backgroundColor: background }}>
+      <StorageWarning />
+      {phase === 'signedOut' && <SignInScreen />}
+      {phase === 'signedIn' && <AppNavigator />}
+      {phase === 'storageFailed' && (
+        <EmptyState
+          icon={TriangleAlert}
+          title={t('common.storage.openFailed')}
+          message={t('common.storage.openFailedHelp')}
+          action={{ label: t('common.retry'), onPress: () => void dispatch(resumeSession()) }}
+        />
+      )}
+      <Notice />
+    </View>
+  );
+}

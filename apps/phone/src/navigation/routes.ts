@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Home: undefined;
+  Load: undefined;
+  Compass: undefined;
+  Pitches: undefined;
+  Diary: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  CaravanEditor: { caravanId?: string };
+  MeasureLoad: { caravanId: string; planId?: string };
+
+  Satellite: undefined;
+
+  Level: undefined;
+  Maintenance: undefined;
+  Checklists: undefined;
+  DefaultChecklists: undefined;
+
+  PitchDetail: { pitchId: string };
+  AddPitch: { pitchId?: string; lat?: number; lon?: number };
+  Moderation: undefined;
+
+  SharedTrips: undefined;
+
+  Settings: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

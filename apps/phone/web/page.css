@@ -1,0 +1,25 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../assets/fonts/Inter-Regular.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../assets/fonts/Inter-SemiBold.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: Inter-ExtraBold;
+  src: url('../assets/fonts/Inter-ExtraBold.ttf');
+  font-display: swap;
+}
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}

@@ -3,7 +3,9 @@ import type { Logger } from 'pino';
 import type { Config } from './core/config/config';
 import { CoreModule } from './core/core.module';
 import { AccountsModule } from './modules/accounts/accounts.module';
+import { CommunityModule } from './modules/community/community.module';
 import { MediaModule } from './modules/media/media.module';
+import { ModerationModule } from './modules/moderation/moderation.module';
 import { SyncModule } from './modules/sync/sync.module';
 
 @Module({})
@@ -11,7 +13,14 @@ export class AppModule {
   static with(config: Config, log: Logger): DynamicModule {
     return {
       module: AppModule,
-      imports: [CoreModule.with(config, log), AccountsModule, SyncModule, MediaModule],
+      imports: [
+        CoreModule.with(config, log),
+        AccountsModule,
+        ModerationModule,
+        CommunityModule,
+        SyncModule,
+        MediaModule,
+      ],
     };
   }
 }

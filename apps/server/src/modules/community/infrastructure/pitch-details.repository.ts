@@ -1,0 +1,36 @@
+import type { FactName } from '@caravan/schema';
+import { Injectable } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import { rowsOf, type Orm } from '../../../core/database/database';
+import { idArray } from '../../../core/database/statements';
+import { listColumns, type FoundRow } from './search-queries';
+
+export interface DetailRow extends Omit<FoundRow, 'key'> {
+  hidden: boolean;
+  creatorName: string | null;
+  osmId: string | null;
+  histogram: number[];
+  tipCount: number;
+  createdAt: string;
+  updatedAt: string;
+  ownFields: FactName[];
+  ownPhotoKeys: string[];
+}
+
+@Injectable()
+export class PitchDetailsRepository {
+  /** Hidden ones too. */
+  find(orm: Orm, ids: readonly string[], viewerId: string): Promise<DetailRow[]> {
+    return rowsOf(
+      orm,
+      sql`select ${listColumns(viewerId)}, hidden, osm_id as "osmId", histogram, tip_count as "tipCount",
+          to_json(created_at) as "createdAt", to_json(updated_at) as "updatedAt",
+          (select display_name from users where id = creator_id) as "creatorName",
+          array(select field from pitch_edits
+            where pitch_id = pitches.id and author_id = ${viewerId}) as "ownFields",
+          array(select photo_key from pitch_photos
+            where pitch_id = pitches.id and uploader_id = ${viewerId}) as "ownPhotoKeys"
+        from pitches where id = any(${idArray(ids)}) order by id`,
+    );
+  }
+}

@@ -1,0 +1,127 @@
+import type { ReviewInput } from '@caravan/schema';
+import { Injectable } from '@nestjs/common';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Orm } from '../../../core/database/database';
+import { idArray } from '../../../core/database/statements';
+import { pitches } from './pitches.table';
+import { helpfulVotes, reviews, type ReviewPart } from './reviews.table';
+
+export type ReviewRow = typeof reviews.$inferSelect;
+type ReviewChange = Partial<Pick<ReviewRow, keyof ReviewInput | 'hidden' | 'withdrawn'>>;
+
+/** Writes to reviews and votes. The caller holds the pitch's lock, which keeps its totals exact. */
+@Injectable()
+export class ReviewsRepository {
+  async find(tx: Orm, id: string): Promise<ReviewRow | undefined> {
+    const [row] = await tx.select().from(reviews).where(eq(reviews.id, id));
+    return row;
+  }
+
+  async findOwn(tx: Orm, pitchId: string, authorId: string): Promise<ReviewRow | undefined> {
+    const [row] = await tx
+      .select()
+      .from(reviews)
+      .where(and(eq(reviews.pitchId, pitchId), eq(reviews.authorId, authorId)));
+    return row;
+  }
+
+  async insert(tx: Orm, pitchId: string, authorId: string, input: ReviewInput): Promise<void> {
+    const [added] = await tx
+      .insert(reviews)
+      .values({ ...input, pitchId, authorId })
+      .returning();
+    await this.retotal(tx, pitchId, undefined, added);
+  }
+
+  async update(tx: Orm, before: ReviewRow, change: ReviewChange): Promise<void> {
+    const losesTip = change.tip === null;
+    if (losesTip) {
+      await tx
+        .delete(helpfulVotes)
+        .where(and(eq(helpfulVotes.reviewId, before.id), eq(helpfulVotes.part, 'tip')));
+    }
+    const [after] = await tx
+      .update(reviews)
+      .set({
+        ...change,
+        ...(losesTip && { tipVotes: 0 }),
+        ...('text' in change && { updatedAt: sql`now()` }),
+      })
+      .where(eq(reviews.id, before.id))
+      .returning();
+    await this.retotal(tx, before.pitchId, before, after);
+  }
+
+  async remove(tx: Orm, review: ReviewRow): Promise<void> {
+    await tx.delete(reviews).where(eq(reviews.id, review.id));
+    await this.retotal(tx, review.pitchId, review, undefined);
+  }
+
+  /** Returns how many votes the part has now. */
+  async setVote(
+    tx: Orm,
+    review: ReviewRow,
+    part: ReviewPart,
+    voterId: string,
+    isHelpful: boolean,
+  ): Promise<number> {
+    const changed = isHelpful
+      ? await tx
+          .insert(helpfulVotes)
+          .values({ reviewId: review.id, part, voterId })
+          .onConflictDoNothing()
+          .returning()
+      : await tx
+          .delete(helpfulVotes)
+          .where(
+            and(
+              eq(helpfulVotes.reviewId, review.id),
+              eq(helpfulVotes.part, part),
+              eq(helpfulVotes.voterId, voterId),
+            ),
+          )
+          .returning();
+    const column = `${part}Votes` as const;
+    const votes = review[column] + changed.length * (isHelpful ? 1 : -1);
+    if (changed.length > 0) {
+      await tx
+        .update(reviews)
+        .set({ [column]: votes })
+        .where(eq(reviews.id, review.id));
+      if (part === 'tip') await this.pickTopTips(tx, [review.pitchId]);
+    }
+    return votes;
+  }
+
+  async pickTopTips(tx: Orm, pitchIds: readonly string[]): Promise<void> {
+    await tx.execute(sql`
+      update pitches set (top_tip, top_tip_author_id) = (
+        select tip, author_id from reviews
+        where pitch_id = pitches.id and tip is not null and not hidden
+        order by tip_votes desc, updated_at desc, id desc limit 1)
+      where id = any(${idArray(pitchIds)})`);
+  }
+
+  private async retotal(
+    tx: Orm,
+    pitchId: string,
+    before?: ReviewRow,
+    after?: ReviewRow,
+  ): Promise<void> {
+    const gain = (counts: (review: ReviewRow) => boolean) => {
+      const one = (review?: ReviewRow) => (review && !review.hidden && counts(review) ? 1 : 0);
+      return one(after) - one(before);
+    };
+    const bars = [1, 2, 3, 4, 5].map(
+      (stars) => sql`histogram[${stars}] + ${gain((review) => review.stars === stars)}`,
+    );
+    await tx
+      .update(pitches)
+      .set({
+        histogram: sql`array[${sql.join(bars, sql`, `)}]`,
+        tipCount: sql`tip_count + ${gain((review) => review.tip !== null)}`,
+      })
+      .where(eq(pitches.id, pitchId));
+    if (before?.tip || after?.tip) await this.pickTopTips(tx, [pitchId]);
+  }
+}

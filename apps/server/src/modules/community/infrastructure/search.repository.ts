@@ -1,0 +1,44 @@
+import type { Bounds } from '@caravan/rules';
+import type { PitchSearch } from '@caravan/schema';
+import { Injectable } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import { Database, rowsOf } from '../../../core/database/database';
+import { preparedRowsOf } from '../../../core/database/statements';
+import { nearBounds, withinBounds } from './conditions';
+import { rowsPerPage, SearchQueries, type FoundRow, type SortKey } from './search-queries';
+
+const shortWalk = 600;
+const longWalk = 20_000;
+/** With fewer matches than this in the short walk, the long one would not fill a page either. */
+const promisingYield = 3;
+
+@Injectable()
+export class SearchRepository {
+  constructor(private readonly database: Database) {}
+
+  /** A page and, if there is more, at least one row past it. */
+  async find(search: PitchSearch, viewerId: string, after?: SortKey): Promise<FoundRow[]> {
+    const rows = await this.fetch(new SearchQueries(search, viewerId, after));
+    return rows.sort((a, b) => a.key - b.key || (a.id < b.id ? -1 : 1));
+  }
+
+  /** In id order, unless there are more than `most`. */
+  async idsWithin(bounds: Bounds, most: number): Promise<string[]> {
+    const rows = await rowsOf<{ id: string }>(
+      this.database.orm,
+      sql`select id from pitches
+        where not hidden and ${nearBounds(bounds)} and ${withinBounds(bounds)} limit ${most + 1}`,
+    );
+    return rows.map(({ id }) => id).sort();
+  }
+
+  private async fetch(queries: SearchQueries): Promise<FoundRow[]> {
+    const { orm } = this.database;
+    if (queries.isPlain) return preparedRowsOf(orm, queries.walk(rowsPerPage));
+
+    let rows = await rowsOf<FoundRow>(orm, queries.walk(shortWalk));
+    if (rows.length < rowsPerPage && rows.length >= promisingYield)
+      rows = await rowsOf(orm, queries.walk(longWalk));
+    return rows.length < rowsPerPage ? rowsOf(orm, queries.gather()) : rows;
+  }
+}

@@ -1,0 +1,3 @@
+<resources>
+    <color name="indigo">#4F46E5</color>
+</resources>

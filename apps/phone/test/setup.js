@@ -21,6 +21,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock('@dr.pogodin/react-native-fs', () => require('./files'));
+jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-keychain', () => {
   let saved = false;

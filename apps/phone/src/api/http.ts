@@ -8,6 +8,9 @@ export function setBearerToken(token: string | undefined): void {
   bearerToken = token;
 }
 
+/** For the system's image loader, which makes its own requests. */
+export const bearerHeader = () => ({ Authorization: `Bearer ${bearerToken ?? ''}` });
+
 /** The one way to the server. */
 export const http = axios.create({ baseURL: buildSettings.serverUrl, timeout: 20_000 });
 
@@ -28,8 +31,13 @@ export interface Failure {
   message: string;
 }
 
-/** What to tell the user about a failed request. */
+function isFailure(error: unknown): error is Failure {
+  return error instanceof Object && !(error instanceof Error) && 'status' in error;
+}
+
+/** What to tell the user about a failed request, whether axios or a community query made it. */
 export function failureOf(error: unknown): Failure {
+  if (isFailure(error)) return error;
   const reply = axios.isAxiosError<{ message?: unknown } | null>(error)
     ? error.response
     : undefined;

@@ -14,6 +14,7 @@ import { AddPitchScreen } from '../features/pitches/screens/AddPitchScreen';
 import { PitchDetailScreen } from '../features/pitches/screens/PitchDetailScreen';
 import { SatelliteScreen } from '../features/satellite/screens/SatelliteScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { useCommunityUpkeep } from '../hooks/useCommunityUpkeep';
 import { useRecords } from '../hooks/useRecords';
 import { fonts, usePalette, type Palette } from '../theme';
 import type { StackRoutes } from './routes';
@@ -39,6 +40,7 @@ export function AppNavigator() {
   const theme = useMemo(() => navigationTheme(palette), [palette]);
   const hasCaravan = useRecords('caravan').length > 0;
   const reducedMotion = useReducedMotion();
+  useCommunityUpkeep();
   return (
     <NavigationContainer
       theme={theme}

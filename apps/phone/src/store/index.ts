@@ -5,12 +5,21 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
+import { communityApi, forgetCommunityOnSignOut } from './community/communityApi';
 import { noticeSlice } from './noticeSlice';
+import { photosSlice } from './photos/photosSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recordsSlice } from './recordsSlice';
 import { sessionEnded, sessionSlice } from './sessionSlice';
 
-const slices = combineSlices(sessionSlice, recordsSlice, preferencesSlice, noticeSlice);
+const slices = combineSlices(
+  sessionSlice,
+  recordsSlice,
+  preferencesSlice,
+  noticeSlice,
+  photosSlice,
+  communityApi,
+);
 
 export type RootState = ReturnType<typeof slices>;
 
@@ -19,7 +28,11 @@ export function createStore() {
     reducer: (state: RootState | undefined, action: UnknownAction) =>
       slices(sessionEnded.match(action) ? undefined : state, action),
     // These development checks walk every record at each action.
-    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false }).concat(
+        forgetCommunityOnSignOut,
+        communityApi.middleware,
+      ),
   });
 }
 

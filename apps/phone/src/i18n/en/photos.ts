@@ -1,1 +1,25 @@
-export const photos = {};
+export const photos = {
+  title: 'Photos',
+  used: '{{used}} of {{max}}',
+  position: 'Photo {{number}} of {{total}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  remove: 'Remove photo {{number}}',
+  from: { camera: 'Take a photo', library: 'Choose photos' },
+  problem: {
+    denied:
+      'The app may not use your camera or photos. Allow it in your device’s settings, or carry on without photos.',
+    noCamera: 'This device has no camera. Choose a photo instead.',
+    unreadable: 'A file could not be read as a photo and was left out. Try a JPEG or PNG.',
+    tooLarge: 'A photo is over 5 MB even after resizing and was left out.',
+    tooMany: 'There is room for {{max}} photos. The rest were left out.',
+    notStored: 'A photo could not be saved on this device. Free some storage and add it again.',
+  },
+  fileGone: 'Its file is no longer on this device.',
+  uploading_one: 'Uploading {{count}} photo',
+  uploading_other: 'Uploading {{count}} photos',
+  waiting_one: '{{count}} photo is waiting. It uploads once the server is in reach.',
+  waiting_other: '{{count}} photos are waiting. They upload once the server is in reach.',
+  refused_one: '{{count}} photo was not uploaded. {{reason}}',
+  refused_other: '{{count}} photos were not uploaded. {{reason}}',
+};

@@ -1,0 +1,43 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../hooks/useOnline';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { retryPhotos } from '../../store/photos/photoQueue';
+import { selectUnsentPhotos } from '../../store/photos/photosSlice';
+import { Banner } from '../Banner';
+
+/** What is still to be uploaded, of these photos or of all. Nothing shows once all have arrived. */
+export function PhotoUploadStatus({ photoKeys }: { photoKeys?: readonly string[] }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const failures = useAppSelector((state) => state.photos.failures);
+  const unsent = useAppSelector(selectUnsentPhotos).filter(
+    ({ key }) => photoKeys?.includes(key) ?? true,
+  );
+  const refused = unsent.filter(({ refusal }) => refusal !== null);
+  const waiting = unsent.filter(({ refusal }) => refusal === null);
+  const isStuck = waiting.some(({ key }) => key in failures);
+  const retry = { label: t('common.retry'), onPress: () => dispatch(retryPhotos()) };
+
+  return (
+    <>
+      {refused[0] && (
+        <Banner
+          tone="bad"
+          message={t('photos.refused', { count: refused.length, reason: refused[0].refusal })}
+          action={retry}
+        />
+      )}
+      {waiting.length > 0 && (
+        <Banner
+          icon={CloudUpload}
+          message={t(online && !isStuck ? 'photos.uploading' : 'photos.waiting', {
+            count: waiting.length,
+          })}
+          action={online && isStuck ? retry : undefined}
+        />
+      )}
+    </>
+  );
+}

@@ -1,3 +1,4 @@
+export * from './drafts';
 export * from './geometry';
 export * from './layouts';
 export * from './measurement';

@@ -1,5 +1,6 @@
-import { caravanSchema } from '@caravan/schema';
-import { caravanFromTemplate, caravanTemplates, findTemplate, searchTemplates } from './templates';
+import { caravanEntrySchema } from '@caravan/schema';
+import { caravanFromTemplate } from './drafts';
+import { caravanTemplates, findTemplate, searchTemplates } from './templates';
 
 const ids = (query) => searchTemplates(query).map(({ id }) => id);
 
@@ -13,7 +14,7 @@ test('there are at least 48 distinct templates from 15 makers in 8 layouts', () 
 
 test('every template makes a valid caravan whose nose figures are estimates', () => {
   for (const template of caravanTemplates) {
-    const caravan = caravanSchema.parse({ ...caravanFromTemplate(template), carMaxTongueKg: 75 });
+    const caravan = caravanEntrySchema.parse(caravanFromTemplate(template));
     expect(caravan.estimates).toEqual(
       expect.arrayContaining(['emptyTongueKg', 'axleToCouplingMm', 'emptyMassKg', 'gvmKg']),
     );

@@ -1,10 +1,5 @@
-import {
-  type DoorSide,
-  estimableFigures,
-  type LayoutFamily,
-  type RecordInput,
-  type Zone,
-} from '@caravan/schema';
+import type { DoorSide, LayoutFamily, Region, Zone } from '@caravan/schema';
+import { tongueShares } from '../load/assess';
 import { foldText, matcherFor } from '../text/fold';
 import { usualDrawbarMm } from './geometry';
 import { type Maker, makers, type ModelLine } from './models';
@@ -41,8 +36,9 @@ const between = (min: number, max: number, value: number) => Math.min(Math.max(v
 export const usualCouplingLimitKg = 100;
 
 /** A starting value for a caravan whose nose has not been weighed. */
-export function estimateEmptyTongueKg(emptyMassKg: number): number {
-  return between(25, 80, roundTo(5, 0.04 * emptyMassKg));
+export function estimateEmptyTongueKg(emptyMassKg: number, region: Region = 'europe'): number {
+  const kg = roundTo(5, tongueShares[region].least * emptyMassKg);
+  return between(25, region === 'europe' ? 80 : Infinity, kg);
 }
 
 /** A starting value that puts 55 % of the body ahead of the axle. */
@@ -106,18 +102,5 @@ export function searchTemplates(query: string): CaravanTemplate[] {
   });
 }
 
-/**
- * A caravan with the template's figures. All count as estimates except a published coupling
- * limit, since even published masses differ from the plate of a caravan with options.
- */
-export function caravanFromTemplate(template: CaravanTemplate) {
-  const { id, manufacturer, model, provenance, ...figures } = template;
-  return {
-    ...figures,
-    name: `${manufacturer} ${model}`,
-    templateId: id,
-    estimates: estimableFigures.filter(
-      (figure) => figure !== 'couplingMaxTongueKg' || provenance[figure] !== 'published',
-    ),
-  } satisfies Omit<RecordInput<'caravan'>, 'carMaxTongueKg'>;
-}
+export const templateName = ({ manufacturer, model }: CaravanTemplate): string =>
+  `${manufacturer} ${model}`;

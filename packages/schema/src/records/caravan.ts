@@ -44,6 +44,9 @@ export const estimableFigures = [
   'emptyTongueKg',
   'axleToCouplingMm',
   'couplingMaxTongueKg',
+  'carMaxTongueKg',
+  'lengthMm',
+  'widthMm',
 ] as const;
 export type EstimableFigure = (typeof estimableFigures)[number];
 
@@ -72,6 +75,11 @@ export const measurementSchema = z.strictObject({
   totalKg: caravanMassKg.nullable().default(null),
 });
 export type Measurement = z.infer<typeof measurementSchema>;
+
+const aboveEmptyMass = saying({
+  en: 'This must be more than the empty mass.',
+  de: 'Sie muss über der Leermasse liegen.',
+});
 
 export const caravanSchema = z
   .strictObject({
@@ -105,8 +113,38 @@ export const caravanSchema = z
   })
   .refine((caravan) => caravan.gvmKg > caravan.emptyMassKg, {
     path: ['gvmKg'],
-    ...saying({
-      en: 'This must be more than the empty mass.',
-      de: 'Sie muss über der Leermasse liegen.',
-    }),
+    ...aboveEmptyMass,
   });
+
+const beyondTheCaravan = saying({
+  en: 'This lies outside the caravan.',
+  de: 'Das liegt außerhalb des Wohnwagens.',
+});
+
+/** The editor also catches slips of the finger: figures that are valid alone but not together. */
+export const caravanEntrySchema = caravanSchema.superRefine((caravan, context) => {
+  const refuse = (path: PropertyKey[], wording: ReturnType<typeof saying>) =>
+    context.addIssue({ code: 'custom', path, ...wording });
+
+  caravan.zones.forEach(({ xMm, yMm }, index) => {
+    if (xMm > caravan.axleToCouplingMm || xMm < -caravan.lengthMm)
+      refuse(['zones', index, 'xMm'], beyondTheCaravan);
+    if (Math.abs(yMm) > caravan.widthMm / 2) refuse(['zones', index, 'yMm'], beyondTheCaravan);
+  });
+  if (caravan.emptyTongueKg > caravan.emptyMassKg / 3)
+    refuse(
+      ['emptyTongueKg'],
+      saying({
+        en: 'That is over a third of the empty mass. Check both figures.',
+        de: 'Das ist mehr als ein Drittel der Leermasse. Prüfe beide Werte.',
+      }),
+    );
+  const { gvmKg, emptyMassKg } = caravan.towCar ?? {};
+  if (gvmKg && emptyMassKg && gvmKg <= emptyMassKg) refuse(['towCar', 'gvmKg'], aboveEmptyMass);
+});
+
+/** A weighing as it is entered: which load was on board, and perhaps a tape measurement too. */
+export const weighingSchema = measurementSchema.omit({ date: true }).extend({
+  load: z.string(),
+  axleToCouplingMm: caravanSchema.shape.axleToCouplingMm.nullable(),
+});

@@ -1,0 +1,96 @@
+import type { FurnitureKind } from '@caravan/rules';
+import { Circle, G, Path, Rect as Box } from 'react-native-svg';
+import { usePalette } from '../../theme';
+import type { Rect } from './plan-frame';
+
+interface Props {
+  kind: FurnitureKind;
+  rect: Rect;
+  /** Pillows go to the nearer end wall. */
+  isInFront: boolean;
+}
+
+function Pillows({ kind, rect: { x, y, width, height }, isInFront }: Props) {
+  const count = kind === 'double' ? 2 : 1;
+  const depth = Math.min(height / 5, 26);
+  const share = (width - 8) / count;
+  const top = isInFront ? y + 6 : y + height - 6 - depth;
+  const fold = isInFront ? top + depth + 6 : top - 6;
+  return (
+    <>
+      {Array.from({ length: count }, (_, index) => (
+        <Box
+          key={index}
+          x={x + 8 + index * share}
+          y={top}
+          width={share - 8}
+          height={depth}
+          rx={5}
+        />
+      ))}
+      <Path d={`M${x} ${fold}h${width}`} />
+    </>
+  );
+}
+
+function Details(props: Props) {
+  const { x, y, width, height } = props.rect;
+  const [midX, midY] = [x + width / 2, y + height / 2];
+  const unit = Math.min(width, height) / 5;
+  switch (props.kind) {
+    case 'double':
+    case 'single':
+    case 'bunk':
+      return <Pillows {...props} />;
+    case 'kitchen':
+      return (
+        <>
+          <Circle cx={midX - unit} cy={midY - unit} r={unit * 0.7} />
+          <Circle cx={midX + unit} cy={midY - unit} r={unit * 0.7} />
+          <Box
+            x={midX - 1.6 * unit}
+            y={midY + unit / 3}
+            width={3.2 * unit}
+            height={1.6 * unit}
+            rx={4}
+          />
+        </>
+      );
+    case 'washroom':
+      return (
+        <>
+          <Circle cx={x + width / 4} cy={midY} r={unit} />
+          <Box
+            x={x + 0.7 * width - unit}
+            y={midY - 1.4 * unit}
+            width={2 * unit}
+            height={2.8 * unit}
+            rx={unit}
+          />
+        </>
+      );
+    case 'wardrobe':
+      return (
+        <Path
+          d={`M${x + 4} ${y + 4}l${width - 8} ${height - 8}m0 ${8 - height}l${8 - width} ${height - 8}`}
+        />
+      );
+    case 'seat':
+      return <Path d={`M${x} ${midY}h${height > 36 ? width : 0}`} />;
+    default:
+      return null;
+  }
+}
+
+/** Drawn faintly, since labels and items lie on top of it. */
+export function FurniturePiece(props: Props) {
+  const { raised, surface } = usePalette();
+  return (
+    <G>
+      <Box {...props.rect} rx={props.kind === 'table' ? 10 : 6} fill={raised} fillOpacity={0.6} />
+      <G fill="none" stroke={surface} strokeWidth={1.5} strokeLinecap="round">
+        <Details {...props} />
+      </G>
+    </G>
+  );
+}

@@ -27,9 +27,9 @@ export function Choice<Value>({
   return (
     <Labelled label={hideLabel ? undefined : label} hint={hint} error={error}>
       <Row wrap role="radiogroup" aria-label={label}>
-        {options.map((option) => (
+        {options.map((option, index) => (
           <Chip
-            key={option.label}
+            key={index}
             role="radio"
             label={option.label}
             selected={option.value === value}

@@ -1,4 +1,9 @@
-import { correctEmptyFigures } from './measurement';
+import fc from 'fast-check';
+import { assessLoad } from '../load/assess';
+import { starterKitItems, starterKits } from '../catalogue';
+import { caravanFromTemplate } from './drafts';
+import { applyWeighing, correctEmptyFigures } from './measurement';
+import { findTemplate } from './templates';
 
 const caravan = {
   emptyMassKg: 1200,
@@ -36,4 +41,25 @@ test.each([
   [80, 3100, 'massOverPlate'],
 ])('%d kg on the nose and %s kg in all is refused as %s', (tongueKg, totalKg, problem) => {
   expect(measure(tongueKg, totalKg)).toEqual({ problem });
+});
+
+test('after a weighing the calculation gives what the scales showed', () => {
+  const before = caravanFromTemplate(findTemplate('knaus-sudwind-500-fu'));
+  const weighings = fc.record({
+    date: fc.constant('2027-05-01'),
+    tongueKg: fc.integer({ min: 40, max: 150 }),
+    totalKg: fc.integer({ min: 1300, max: 1700 }),
+    axleToCouplingMm: fc.option(fc.integer({ min: 3800, max: 5200 })),
+  });
+  fc.assert(
+    fc.property(fc.constantFrom(...starterKits), weighings, (kit, weighing) => {
+      const items = starterKitItems(kit, 'en');
+      const { caravan: after } = applyWeighing(before, items, weighing);
+      expect(assessLoad(after, items)).toMatchObject({
+        tongueKg: expect.closeTo(weighing.tongueKg, 1),
+        totalKg: expect.closeTo(weighing.totalKg, 1),
+      });
+      expect(after.estimates.includes('axleToCouplingMm')).toBe(weighing.axleToCouplingMm === null);
+    }),
+  );
 });

@@ -1,4 +1,6 @@
-import type { Caravan, EstimableFigure, Measurement } from '@caravan/schema';
+import type { Caravan, EstimableFigure, Measurement, RecordData } from '@caravan/schema';
+import { assessLoad } from '../load/assess';
+import { followEntry } from './drafts';
 
 type EmptyFigures = Pick<Caravan, 'emptyMassKg' | 'emptyTongueKg' | 'estimates'>;
 
@@ -41,4 +43,20 @@ export function correctEmptyFigures(
     totalKg === null ? ['emptyTongueKg'] : ['emptyTongueKg', 'emptyMassKg'];
   const estimates = caravan.estimates.filter((figure) => !measured.includes(figure));
   return { figures: { emptyMassKg, emptyTongueKg, estimates, measurement } };
+}
+
+/** The caravan corrected by a weighing of it with `items` on board, and perhaps by a tape. */
+export function applyWeighing(
+  before: RecordData<'caravan'>,
+  items: Parameters<typeof assessLoad>[1],
+  { axleToCouplingMm, ...measurement }: Measurement & { axleToCouplingMm: number | null },
+): { caravan: RecordData<'caravan'> } | { problem: MeasurementProblem } {
+  let caravan = before;
+  // The lever comes first, because it changes what the items contribute.
+  if (axleToCouplingMm !== null) {
+    const taped = { ...before, axleToCouplingMm };
+    caravan = { ...taped, ...followEntry(taped, 'axleToCouplingMm', before) };
+  }
+  const correction = correctEmptyFigures(caravan, assessLoad(caravan, items), measurement);
+  return 'problem' in correction ? correction : { caravan: { ...caravan, ...correction.figures } };
 }

@@ -1,0 +1,65 @@
+import { findTemplate } from '@caravan/rules';
+import type { EstimableFigure } from '@caravan/schema';
+import Check from 'lucide-react-native/icons/check';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { FormNumber } from '../../../components/form/FormFields';
+import { Row } from '../../../components/Row';
+import { space } from '../../../theme';
+import type { CaravanForm } from '../hooks/useCaravanForm';
+
+/** A figure that says where to find it, and how sure it is until the owner types or confirms it. */
+export function FigureField({ form, name }: { form: CaravanForm; name: EstimableFigure }) {
+  const { t } = useTranslation();
+  const [estimates = [], templateId = null] = useWatch({
+    control: form.control,
+    name: ['estimates', 'templateId'],
+  });
+  const label = t(`caravans.figures.${name}.label`);
+  const template = findTemplate(templateId);
+  const source = template && name !== 'carMaxTongueKg' ? template.provenance[name] : 'estimated';
+  const confirm = () =>
+    form.setValue(
+      'estimates',
+      estimates.filter((figure) => figure !== name),
+      { shouldDirty: true },
+    );
+
+  return (
+    <View style={styles.field} testID={`figure-${name}`}>
+      <FormNumber
+        form={form}
+        name={name}
+        quantity={name.endsWith('Kg') ? 'mass' : 'length'}
+        label={label}
+        hint={t(`caravans.figures.${name}.where`)}
+      />
+      {estimates.includes(name) && (
+        <Row wrap spread>
+          <View style={styles.source}>
+            <Badge
+              tone={source === 'published' ? 'accent' : 'warning'}
+              label={t(`caravans.source.${source}`)}
+            />
+          </View>
+          {/* Nothing states the empty tongue load, so there is nothing to confirm it against. */}
+          {name !== 'emptyTongueKg' && (
+            <Button
+              compact
+              kind="quiet"
+              icon={Check}
+              label={t('caravans.confirm')}
+              aria-label={t('caravans.confirmFigure', { figure: label })}
+              onPress={confirm}
+            />
+          )}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.xs }, source: { flexShrink: 1 } });

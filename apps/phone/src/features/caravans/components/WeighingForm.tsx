@@ -1,0 +1,123 @@
+import { applyWeighing } from '@caravan/rules';
+import { type Caravan, weighingSchema } from '@caravan/schema';
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { useDiscardGuard } from '../../../components/form/discard';
+import { FormChoice, FormNumber } from '../../../components/form/FormFields';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { Screen } from '../../../components/Screen';
+import { useFormat } from '../../../hooks/useFormat';
+import { useChildRecords, useRecords } from '../../../hooks/useRecords';
+import { useToday } from '../../../hooks/useToday';
+import { useAppDispatch } from '../../../store';
+import { showNotice } from '../../../store/noticeSlice';
+import { dataOf, saveRecord } from '../../../store/records';
+import { WeighingGuide } from './WeighingGuide';
+
+const noLoad = 'empty';
+
+export function WeighingForm({ caravan, planId }: { caravan: Caravan; planId?: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const date = useToday();
+  const plans = useChildRecords('loadPlan', caravan.id);
+  const items = useRecords('loadItem');
+  // A wrong guess at what is on board would spoil the empty figures, so the owner is asked.
+  const form = useSchemaForm(weighingSchema, {
+    load: plans.length === 0 ? noLoad : plans.find(({ id }) => id === planId)?.id,
+    totalKg: null,
+    axleToCouplingMm: null,
+  });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  const correctionFor = ({ load, ...weighing }: ReturnType<typeof weighingSchema.parse>) =>
+    applyWeighing(
+      dataOf<'caravan'>(caravan),
+      items.filter((item) => item.planId === load),
+      { ...weighing, date },
+    );
+  const entered = weighingSchema.safeParse(form.watch()).data;
+  const preview = entered && correctionFor(entered);
+
+  const save = form.handleSubmit((weighing) => {
+    const correction = correctionFor(weighing);
+    if ('problem' in correction) {
+      const field = correction.problem.startsWith('nose') ? 'tongueKg' : 'totalKg';
+      const message = t(`caravans.measure.problems.${correction.problem}`);
+      form.setError(field, { message }, { shouldFocus: true });
+      return;
+    }
+    saveRecord('caravan', correction.caravan, caravan.id);
+    dispatch(showNotice(t('caravans.measure.saved')));
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  const changeOf = (figure: 'emptyTongueKg' | 'emptyMassKg', corrected: number) =>
+    t(`caravans.measure.changes.${figure}`, {
+      before: format.quantity(caravan[figure], 'mass'),
+      after: format.quantity(corrected, 'mass'),
+    });
+
+  return (
+    <Screen
+      title={t('caravans.measure.title')}
+      subtitle={caravan.name}
+      footer={
+        <>
+          {preview && 'caravan' in preview && (
+            <Banner
+              icon={CircleCheck}
+              message={[
+                changeOf('emptyTongueKg', preview.caravan.emptyTongueKg),
+                ...(entered.totalKg ? [changeOf('emptyMassKg', preview.caravan.emptyMassKg)] : []),
+              ].join('\n')}
+            />
+          )}
+          <Button label={t('caravans.measure.save')} onPress={() => void save()} />
+        </>
+      }
+    >
+      <WeighingGuide />
+      <FormChoice
+        form={form}
+        name="load"
+        label={t('caravans.measure.load')}
+        hint={t('caravans.measure.loadHint')}
+        options={[
+          { value: noLoad, label: t('caravans.measure.noLoad') },
+          ...plans.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+      />
+      <FormNumber
+        form={form}
+        name="tongueKg"
+        quantity="mass"
+        label={t('caravans.measure.tongue')}
+      />
+      {caravan.estimates.includes('axleToCouplingMm') && (
+        <FormNumber
+          form={form}
+          name="axleToCouplingMm"
+          quantity="length"
+          label={t('caravans.measure.axle')}
+          hint={t('caravans.measure.axleHint', {
+            estimate: format.quantity(caravan.axleToCouplingMm, 'length'),
+          })}
+        />
+      )}
+      <FormNumber
+        form={form}
+        name="totalKg"
+        quantity="mass"
+        label={t('caravans.measure.total')}
+        hint={t('caravans.measure.totalHint')}
+      />
+    </Screen>
+  );
+}

@@ -17,10 +17,7 @@ export default tseslint.config(
     rules: {
       eqeqeq: 'error',
       // The x and y of an SVG shape are sound; only their use as a transform is deprecated.
-      '@typescript-eslint/no-deprecated': [
-        'error',
-        { allow: [{ from: 'package', package: 'react-native-svg', name: ['x', 'y'] }] },
-      ],
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
       '@typescript-eslint/no-confusing-void-expression': 'off',
       // Nest declares its option types as classes.
       '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { boundsAround, boundsCentre, boundsContain, boundsOf, longitudeSpan } from './bounds';
+import { groupCrowded } from './crowding';
 import { destinationOf, distanceKm } from './distance';
-import { boundsInView, cameraShowing, fromViewPoint, toViewPoint } from './projection';
+import {
+  boundsInView,
+  cameraShowing,
+  fromViewPoint,
+  roundLengthWithin,
+  toViewPoint,
+} from './projection';
 
 const between = (min, max) => fc.integer({ min: min * 1e4, max: max * 1e4 }).map((n) => n / 1e4);
 const positions = (limit) => fc.record({ lat: between(-limit, limit), lon: between(-180, 180) });
@@ -49,4 +56,20 @@ test('a tapped point maps to the position that is drawn there', () => {
     const drawn = toViewPoint(fromViewPoint({ x, y }, camera, size), camera, size);
     expect(Math.hypot(drawn.x - x, drawn.y - y)).toBeLessThan(0.001);
   });
+});
+
+test('markers that would overlap share one, also across 180°, and part as the map zooms in', () => {
+  const [west, east, far] = [179.99, -179.99, 170].map((lon) => ({ lat: -17, lon }));
+  const marker = { width: 48, height: 48 };
+  expect(groupCrowded([west, far, east], 8, marker)).toEqual([[west, east], [far]]);
+  expect(groupCrowded([west, far, east], 13, marker)).toEqual([[west], [far], [east]]);
+});
+
+test.each([
+  [0.34, 0.2],
+  [1, 1],
+  [9.9, 5],
+  [1999, 1000],
+])('a scale bar with room for %d shows %d', (room, length) => {
+  expect(roundLengthWithin(room)).toBeCloseTo(length);
 });

@@ -1,4 +1,5 @@
 export * from './bounds';
+export * from './crowding';
 export * from './distance';
 export * from './format-coordinates';
 export * from './projection';

@@ -85,3 +85,9 @@ export function cameraShowing(bounds: Bounds, size: ViewSize, maxZoom: number): 
 export function kmPerViewPoint({ lat, zoom }: MapCamera): number {
   return (2 * Math.PI * earthRadiusKm * Math.cos(lat * radiansPerDegree)) / worldWidthAt(zoom);
 }
+
+/** The largest of 1, 2, 5, 10, 20 and so on, or of their tenths, that fits: a scale bar's length. */
+export function roundLengthWithin(most: number): number {
+  const decade = 10 ** Math.floor(Math.log10(most));
+  return decade * ([5, 2].find((step) => step * decade <= most) ?? 1);
+}

@@ -8,6 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { communityApi, forgetCommunityOnSignOut } from './community/communityApi';
 import { noticeSlice } from './noticeSlice';
 import { photosSlice } from './photos/photosSlice';
+import { positionSlice } from './positionSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recordsSlice } from './recordsSlice';
 import { sessionEnded, sessionSlice } from './sessionSlice';
@@ -16,6 +17,7 @@ const slices = combineSlices(
   sessionSlice,
   recordsSlice,
   preferencesSlice,
+  positionSlice,
   noticeSlice,
   photosSlice,
   communityApi,

@@ -1,1 +1,33 @@
-export const map = {};
+export const map = {
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  credit: 'Natural Earth · GeoNames',
+  pickerMap: 'Map. Tap it to set the pin, or type the coordinates below.',
+  pin: 'Chosen position',
+  whereAreYou: 'Where are you?',
+  choosePosition: 'Choose a position',
+  locating: 'Finding your position',
+  locatingHelp: 'With no signal this can take a few seconds. It is quickest under open sky.',
+  pickInstead: 'Choose on the map',
+  coordinates: 'Coordinates',
+  coordinatesHint: 'Tap the map, or type them, such as 52.52N 13.40E.',
+  usePosition: 'Use this position',
+  useDevice: 'Use my location',
+  change: {
+    device: 'Change position: {{position}}, from this device',
+    manual: 'Change position: {{position}}, chosen by you',
+  },
+  problems: {
+    denied: 'Location is off for this app. Choose the place here, or allow it in the settings.',
+    unavailable: 'This device cannot tell where it is. Choose the place here.',
+    timeout: 'No position came in time. Choose the place here, or try again under open sky.',
+  },
+  coordinateProblems: {
+    empty: 'Tap the map or type coordinates first.',
+    incomplete: 'Give both latitude and longitude, with a space between them.',
+    unreadable: "Write them like 52.52 13.40, 52.52N 13.40E or 52°31.2'N 13°24'E.",
+    latitudeRange: 'Latitude comes first, and runs from 90° south to 90° north.',
+    longitudeRange: 'Longitude runs from 180° west to 180° east.',
+    minutesRange: 'Minutes and seconds must be less than 60.',
+  },
+};

@@ -1,0 +1,51 @@
+import type { Position } from '@caravan/schema';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useLayoutEffect } from 'react';
+import { useAppDispatch, useAppSelector } from '../store';
+import { freshenPosition, locateDevice } from '../store/position';
+import { positionChosen } from '../store/positionSlice';
+import { useInForeground } from './useInForeground';
+
+export type PositionStatus = 'idle' | 'locating' | 'ready' | 'failed';
+
+const checkEveryMs = 60_000;
+
+function statusOf(isKnown: boolean, isLocating: boolean, hasFailed: boolean): PositionStatus {
+  if (isKnown) return 'ready';
+  if (isLocating) return 'locating';
+  return hasFailed ? 'failed' : 'idle';
+}
+
+/**
+ * Where the user is, shared by all screens: a place they picked, or else a fresh fix, which is
+ * asked for while the screen is in view unless `ask` is off.
+ */
+export function usePosition({ ask = true } = {}) {
+  const dispatch = useAppDispatch();
+  const { known, isLocating, problem } = useAppSelector((state) => state.position);
+  const isFocused = useIsFocused();
+  const isInView = useInForeground() && isFocused;
+
+  // Before the first paint, so that an old position never shows.
+  useLayoutEffect(() => {
+    if (!isInView) return;
+    const freshen = () => dispatch(freshenPosition(ask));
+    freshen();
+    const timer = setInterval(freshen, checkEveryMs);
+    return () => clearInterval(timer);
+  }, [ask, dispatch, isInView]);
+
+  return {
+    position: known?.position ?? null,
+    source: known?.source ?? null,
+    status: statusOf(known !== null, isLocating, problem !== null),
+    isLocating,
+    problem,
+    /** Asks the device now. Its answer replaces a picked place. */
+    locate: useCallback(() => dispatch(locateDevice()), [dispatch]),
+    choose: useCallback(
+      (position: Position) => void dispatch(positionChosen({ position, at: Date.now() })),
+      [dispatch],
+    ),
+  };
+}

@@ -1,0 +1,6 @@
+import { requestPosition } from './position-request';
+import type { PositionReading } from './position.types';
+
+export function readDevicePosition(): Promise<PositionReading> {
+  return requestPosition(navigator.geolocation).catch(() => ({ problem: 'unavailable' }));
+}

@@ -9,7 +9,9 @@ import { DefaultChecklistsScreen } from '../features/checklists/screens/DefaultC
 import { SharedTripsScreen } from '../features/diary/screens/SharedTripsScreen';
 import { LevelScreen } from '../features/level/screens/LevelScreen';
 import { MaintenanceScreen } from '../features/maintenance/screens/MaintenanceScreen';
+import { BlockedAuthorsScreen } from '../features/moderation/screens/BlockedAuthorsScreen';
 import { ModerationScreen } from '../features/moderation/screens/ModerationScreen';
+import { NoticesScreen } from '../features/moderation/screens/NoticesScreen';
 import { AddPitchScreen } from '../features/pitches/screens/AddPitchScreen';
 import { PitchDetailScreen } from '../features/pitches/screens/PitchDetailScreen';
 import { SatelliteScreen } from '../features/satellite/screens/SatelliteScreen';
@@ -70,6 +72,8 @@ export function AppNavigator() {
         <Stack.Screen name="PitchDetail" component={PitchDetailScreen} />
         <Stack.Screen name="AddPitch" component={AddPitchScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
+        <Stack.Screen name="Notices" component={NoticesScreen} />
+        <Stack.Screen name="BlockedAuthors" component={BlockedAuthorsScreen} />
 
         <Stack.Screen name="SharedTrips" component={SharedTripsScreen} />
 

@@ -24,6 +24,8 @@ export type StackRoutes = {
   PitchDetail: { pitchId: string };
   AddPitch: { pitchId?: string; lat?: number; lon?: number };
   Moderation: undefined;
+  Notices: undefined;
+  BlockedAuthors: undefined;
 
   SharedTrips: undefined;
 

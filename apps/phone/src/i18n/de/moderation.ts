@@ -1,3 +1,88 @@
 import type { moderation as en } from '../en/moderation';
 
-export const moderation: typeof en = {};
+export const moderation: typeof en = {
+  title: 'Moderation',
+  refresh: 'Aktualisieren',
+  notLoaded: 'Das ließ sich nicht laden',
+  needsConnection: 'Versuch es noch einmal, wenn du Empfang hast.',
+  queue: 'Anzeigen',
+  queues: {
+    open: {
+      name: 'Offen',
+      empty: 'Nichts zu entscheiden',
+      emptyHelp: 'Gemeldete Plätze, Bewertungen und Reisen erscheinen hier.',
+    },
+    hidden: {
+      name: 'Ausgeblendet',
+      empty: 'Nichts ist ausgeblendet',
+      emptyHelp: 'Was die Moderation ausblendet, steht hier und lässt sich wiederherstellen.',
+    },
+  },
+  targets: { pitch: 'Platz', review: 'Bewertung', trip: 'Reise' },
+  categories: {
+    closed: 'Geschlossen oder Übernachten verboten',
+    wrong: 'Falsch oder irreführend',
+    privacy: 'Zeigt private Orte oder Daten',
+    spam: 'Spam oder Werbung',
+    offensive: 'Beleidigend oder anstößig',
+    other: 'Etwas anderes',
+  },
+  hidden: 'Für andere ausgeblendet',
+  visible: 'Noch sichtbar',
+  openReports_one: '{{count}} offene Meldung',
+  openReports_other: '{{count}} offene Meldungen',
+  closedReport: 'erledigt',
+  openPitch: 'Platz öffnen',
+  restore: 'Wiederherstellen',
+  keepVisible: 'Sichtbar lassen',
+  hide: 'Ausblenden',
+  keepHidden: 'Ausgeblendet lassen',
+  hideTitle: 'Für andere ausblenden',
+  hideNow: 'Ausblenden und abschließen',
+  noteLabel: 'Hinweis an die Person',
+  noteHint: 'Freiwillig. Sie sieht ihn mit der Art der Meldungen, aber nicht, wer gemeldet hat.',
+  note: 'Hinweis der Moderation: {{note}}',
+  decided: {
+    hide: 'Ausgeblendet. Die Meldungen sind erledigt.',
+    restore: 'Für alle sichtbar. Die Meldungen sind erledigt.',
+  },
+  report: {
+    title: { pitch: 'Platz melden', review: 'Bewertung melden', trip: 'Reise melden' },
+    anonymous: 'Die Moderation prüft das. Wer es verfasst hat, erfährt deinen Namen nicht.',
+    reason: 'Grund',
+    choose: 'Bitte wähle einen Grund.',
+    details: 'Einzelheiten für die Moderation',
+    needsDetails: 'Beschreibe kurz, was nicht stimmt.',
+    send: 'Meldung senden',
+    sent: 'Danke. Deine Meldung wurde gesendet.',
+  },
+  block: {
+    title: 'Blockierte Personen',
+    offer: '{{name}} blockieren',
+    question: '{{name}} blockieren?',
+    effect:
+      'Du siehst dann keine Bewertungen, Tipps und geteilten Reisen dieser Person mehr. Sie erfährt davon nichts. In den Einstellungen kannst du das aufheben.',
+    action: 'Blockieren',
+    done: '{{name}} ist blockiert.',
+    since: 'Blockiert am {{date}}',
+    undo: 'Freigeben',
+    undoFor: '{{name}} freigeben',
+    none: 'Niemand ist blockiert',
+    noneHelp: 'Zum Blockieren tippst du bei einer Bewertung oder Reise auf die Fahne.',
+  },
+  notices: {
+    title: 'Ausgeblendete Beiträge',
+    unseen_one: 'Einer deiner Beiträge wurde ausgeblendet.',
+    unseen_other: '{{count}} deiner Beiträge wurden ausgeblendet.',
+    seeWhy: 'Grund ansehen',
+    by: {
+      reports:
+        'Mehrere Personen haben das gemeldet. Es bleibt ausgeblendet, bis die Moderation es geprüft hat.',
+      moderator: 'Die Moderation hat das ausgeblendet. Bearbeiten blendet es nicht wieder ein.',
+    },
+    reasons: 'Gemeldet als: {{reasons}}',
+    none: 'Nichts von dir ist ausgeblendet',
+    noneHelp:
+      'Wird ein Platz, eine Bewertung oder eine Reise von dir ausgeblendet, steht hier der Grund.',
+  },
+};

@@ -1,1 +1,1 @@
-export const pitch = {};
+export const pitch = { outOfFive: '{{stars}} out of 5 stars', tipLine: 'Tip: {{tip}}' };

@@ -1,5 +1,59 @@
+import { queueNames, type ModerationCase, type QueueName } from '@caravan/schema';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../../components/Choice';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
+import { trustApi } from '../../../store/community/trustApi';
+import { CaseCard } from '../components/CaseCard';
+import { HideSheet } from '../components/HideSheet';
 
 export function ModerationScreen() {
-  return <Screen title="Moderation" />;
+  const { t } = useTranslation();
+  const [queue, setQueue] = useState<QueueName>('open');
+  const [hiding, setHiding] = useState<ModerationCase>();
+  const cases = trustApi.useModerationQueueInfiniteQuery(queue);
+
+  return (
+    <Screen
+      title={t('moderation.title')}
+      scroll={false}
+      actions={
+        <IconButton
+          icon={RefreshCw}
+          label={t('moderation.refresh')}
+          onPress={() => void cases.refetch()}
+        />
+      }
+    >
+      <Choice
+        hideLabel
+        label={t('moderation.queue')}
+        options={queueNames.map((value) => ({
+          value,
+          label: t(`moderation.queues.${value}.name`),
+        }))}
+        value={queue}
+        onChange={setQueue}
+      />
+      <PagedList
+        key={queue}
+        query={cases}
+        keyOf={({ targetType, targetId }) => `${targetType}:${targetId}`}
+        renderItem={(item) => <CaseCard item={item} onHide={() => setHiding(item)} />}
+        empty={
+          <EmptyState
+            icon={ShieldCheck}
+            title={t(`moderation.queues.${queue}.empty`)}
+            message={t(`moderation.queues.${queue}.emptyHelp`)}
+          />
+        }
+      />
+      {hiding && <HideSheet item={hiding} onClose={() => setHiding(undefined)} />}
+    </Screen>
+  );
 }

@@ -1,3 +1,55 @@
 import type { level as en } from '../en/level';
 
-export const level: typeof en = {};
+export const level: typeof en = {
+  title: 'Wasserwaage',
+  calibrated: 'Auf diesem Gerät kalibriert',
+  notCalibrated: 'Einmal auf waagerechter Fläche kalibrieren',
+  calibrate: 'Kalibrieren',
+  reset: 'Zurücksetzen',
+  calibration: {
+    measuring: 'Messung läuft. Lass das Gerät ruhig liegen.',
+    done: 'Kalibriert. Diese Fläche gilt jetzt als waagerecht.',
+    moved: 'Das Gerät hat sich bewegt. Leg es hin und kalibriere noch einmal.',
+    notFlat:
+      'Das ist zu schräg. Leg das Gerät mit dem Bildschirm nach oben auf eine waagerechte Fläche.',
+    noReading: 'Der Sensor hat nichts gemessen. Versuch es noch einmal.',
+  },
+  raiseWheel: {
+    left: 'Linkes Rad anheben',
+    right: 'Rechtes Rad anheben',
+  },
+  coupling: {
+    raise: 'Deichsel anheben',
+    lower: 'Deichsel absenken',
+  },
+  then: 'Danach: {{action}} um {{height}}',
+  nothingToRaise: 'Nichts anzuheben',
+  isLevel: 'Steht gerade',
+  steadiesLast: 'Die Stützen zuletzt herunterkurbeln',
+  pitch: {
+    label: 'Längs',
+    positive: 'vorn höher',
+    negative: 'hinten höher',
+  },
+  roll: {
+    label: 'Quer',
+    positive: 'links höher',
+    negative: 'rechts höher',
+  },
+  corners: {
+    frontLeft: 'Vorn links',
+    frontRight: 'Vorn rechts',
+    rearLeft: 'Hinten links',
+    rearRight: 'Hinten rechts',
+  },
+  layFlat: 'Leg das Gerät flach hin',
+  placement: 'Es gehört auf den Boden: Bildschirm nach oben, Oberkante zur Deichsel.',
+  heightsNote:
+    'Die Ecken sind ab der höchsten gemessen. Die Höhe am Rad ist aus der Breite geschätzt.',
+  noCaravan: 'Leg deinen Wohnwagen an, um zu sehen, welches Rad wie weit hoch muss.',
+  noSensor: {
+    title: 'Kein Bewegungssensor',
+    message:
+      'Dieses Gerät meldet keine Neigung. Erlaube der App den Zugriff auf die Bewegungssensoren oder öffne sie auf einem Handy oder Tablet.',
+  },
+};

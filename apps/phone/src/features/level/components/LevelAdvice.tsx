@@ -1,0 +1,37 @@
+import type { Levelling } from '@caravan/rules';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { useFormat } from '../../../hooks/useFormat';
+
+/** The next thing to do, large, and what follows it. */
+export function LevelAdvice({ levelling: { wheel, coupling } }: { levelling: Levelling }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [step, nextStep] = [
+    wheel && { action: t(`level.raiseWheel.${wheel.side}`), mm: wheel.raiseMm },
+    coupling && { action: t(`level.coupling.${coupling.direction}`), mm: coupling.byMm },
+  ].flatMap((found) =>
+    found ? [{ action: found.action, height: format.quantity(found.mm, 'length') }] : [],
+  );
+
+  return (
+    <View testID="level-advice" style={styles.advice}>
+      {/* Only the words are announced: the height changes many times a second. */}
+      <AppText variant="heading" aria-live="polite" style={styles.words}>
+        {step?.action ?? t('level.nothingToRaise')}
+      </AppText>
+      <AppText variant="hero" tone={step ? 'text' : 'good'} style={styles.words}>
+        {step?.height ?? t('level.isLevel')}
+      </AppText>
+      <AppText variant="caption" tone="muted" style={styles.words}>
+        {nextStep ? t('level.then', nextStep) : t('level.steadiesLast')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  advice: { minHeight: 88, justifyContent: 'center' },
+  words: { textAlign: 'center' },
+});

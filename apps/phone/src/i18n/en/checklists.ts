@@ -1,1 +1,50 @@
-export const checklists = {};
+export const checklists = {
+  title: 'Checklists',
+  lists: {
+    departure: 'Departure',
+    arrival: 'Arrival',
+  },
+  started: 'Run started {{date}}',
+  tickHint: 'Tap an item to tick it',
+  editList: 'Edit list',
+  editHint: 'Tap an item to change it',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  progress: 'Progress',
+  progressValue: '{{done}} of {{total}} done',
+  complete: 'All done',
+  newRun: {
+    label: 'New run',
+    title: 'Start a new run?',
+    message_one: 'This run is not finished. Its tick will be cleared.',
+    message_other: 'This run is not finished. Its {{count}} ticks will be cleared.',
+    action: 'Start new run',
+  },
+  empty: {
+    title: 'This list is empty',
+    message: 'Add your own items, or restore the default ones in Settings.',
+  },
+  item: {
+    add: 'Add item',
+    edit: 'Edit item',
+    text: 'What to do',
+    position: 'Position in the list',
+    of: 'of {{total}}',
+    delete: 'Delete item',
+    deleteTitle: 'Delete this item?',
+  },
+  defaults: {
+    title: 'Default checklists',
+    explanation:
+      'Your lists start as copies of the defaults, and you can change them freely. Restoring brings the default items back and keeps those that you added.',
+    unchanged: 'All {{total}} default items are in place.',
+    altered_one: '{{count}} of {{total}} default items was deleted, reworded or moved.',
+    altered_other: '{{count}} of {{total}} default items were deleted, reworded or moved.',
+    restore: 'Restore default items',
+    restoreTitle: 'Restore the defaults of {{name}}?',
+    restoreMessage:
+      'Your wording and order of the default items are replaced. Items that you added stay.',
+    restoreAction: 'Restore',
+    open: 'Open the checklists',
+  },
+};

@@ -1,0 +1,83 @@
+import { alteredDefaults, nextRun, placeInList, tickIdOf } from '@caravan/rules';
+import type { ChecklistItem } from '@caravan/schema';
+import { changeRecords, dataOf, newId, saveRecord, type RecordChange } from '../../store/records';
+import { asItemChange, type Checklist } from './useChecklist';
+
+function tickChange(
+  { runId, deriveId }: Checklist,
+  itemId: string,
+  isTicked: boolean,
+): RecordChange {
+  const tick = { runId, itemId };
+  return { type: 'checklistTick', id: tickIdOf(tick, deriveId), data: isTicked ? tick : null };
+}
+
+/** Stores the first run at its first tick, and notes when a run is completed or reopened. */
+function runChanges({ list, run, runId }: Checklist, done: number, total: number): RecordChange[] {
+  const isComplete = total > 0 && done === total;
+  if (run ? (run.completedAt !== null) === isComplete : done === 0) return [];
+  const now = new Date().toISOString();
+  const data = { list, startedAt: run?.startedAt ?? now, completedAt: isComplete ? now : null };
+  return [{ type: 'checklistRun', id: runId, data }];
+}
+
+export function setTicked(checklist: Checklist, itemId: string, isTicked: boolean): void {
+  const { ticked, items } = checklist;
+  const done = ticked.size - Number(ticked.has(itemId)) + Number(isTicked);
+  changeRecords([
+    ...runChanges(checklist, done, items.length),
+    tickChange(checklist, itemId, isTicked),
+  ]);
+}
+
+export function startNewRun({ run, deriveId }: Checklist): void {
+  if (!run) return;
+  const { id, ...data } = nextRun(run, new Date(), deriveId);
+  saveRecord('checklistRun', data, id);
+}
+
+type Wording = Pick<ChecklistItem, 'text' | 'defaultKey'>;
+
+/** Adds an item, or rewords and moves an existing one. `index` is its place in the list. */
+export function saveItem(
+  checklist: Checklist,
+  existing: ChecklistItem | undefined,
+  { text, defaultKey }: Wording,
+  index: number,
+): void {
+  const { list, items, ticked } = checklist;
+  const id = existing?.id ?? newId();
+  const orders = existing && items[index] === existing ? [existing] : placeInList(items, id, index);
+  const byId = new Map(items.map((item) => [item.id, item]));
+  const changes = orders.map(({ id: itemId, order }): RecordChange => {
+    const held = byId.get(itemId);
+    const data =
+      held && itemId !== id
+        ? dataOf<'checklistItem'>(held)
+        : { list, text, defaultKey, isDefault: held?.isDefault };
+    return { type: 'checklistItem', id: itemId, data: { ...data, order } };
+  });
+  changeRecords([
+    ...changes,
+    ...runChanges(checklist, ticked.size, items.length + (existing ? 0 : 1)),
+  ]);
+}
+
+export function deleteItem(checklist: Checklist, id: string): void {
+  const { ticked, items } = checklist;
+  const untick = ticked.has(id) ? [tickChange(checklist, id, false)] : [];
+  changeRecords([
+    { type: 'checklistItem', id, data: null },
+    ...untick,
+    ...runChanges(checklist, ticked.size - untick.length, items.length - 1),
+  ]);
+}
+
+export function restoreDefaults(checklist: Checklist): void {
+  const { defaults, items, ticked } = checklist;
+  const total = new Set([...items, ...defaults].map(({ id }) => id)).size;
+  changeRecords([
+    ...alteredDefaults(defaults, items).map(asItemChange),
+    ...runChanges(checklist, ticked.size, total),
+  ]);
+}

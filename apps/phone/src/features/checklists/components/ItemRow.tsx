@@ -1,0 +1,56 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CheckRow } from '../../../components/CheckRow';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+
+export type ItemAction = 'toggle' | 'edit' | 'up' | 'down';
+
+interface Props {
+  text: string;
+  index: number;
+  isLast: boolean;
+  isTicked: boolean;
+  isEditing: boolean;
+  onAction: (action: ItemAction, index: number) => void;
+}
+
+/** Memoised, so that a tick draws one row and not the whole list. */
+export const ItemRow = memo(function ItemRow({
+  text,
+  index,
+  isLast,
+  isTicked,
+  isEditing,
+  onAction,
+}: Props) {
+  const { t } = useTranslation();
+  if (!isEditing) {
+    return <CheckRow title={text} checked={isTicked} onChange={() => onAction('toggle', index)} />;
+  }
+  return (
+    <ListRow
+      title={`${index + 1}. ${text}`}
+      aria-label={`${t('common.edit')}: ${text}`}
+      onPress={() => onAction('edit', index)}
+      actions={
+        <>
+          <IconButton
+            icon={ChevronUp}
+            label={`${t('checklists.moveUp')}: ${text}`}
+            disabled={index === 0}
+            onPress={() => onAction('up', index)}
+          />
+          <IconButton
+            icon={ChevronDown}
+            label={`${t('checklists.moveDown')}: ${text}`}
+            disabled={isLast}
+            onPress={() => onAction('down', index)}
+          />
+        </>
+      }
+    />
+  );
+});

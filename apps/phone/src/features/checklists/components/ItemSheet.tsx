@@ -1,0 +1,80 @@
+import { checklistItemText } from '@caravan/rules';
+import { checklistItemSchema, type ChecklistItem } from '@caravan/schema';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '../../../components/Button';
+import { confirm } from '../../../components/confirm';
+import { FormNumber, FormText } from '../../../components/form/FormFields';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { Sheet } from '../../../components/sheet/Sheet';
+import { useFormat } from '../../../hooks/useFormat';
+import { deleteItem, saveItem } from '../checklistEdits';
+import type { Checklist } from '../useChecklist';
+
+interface Props {
+  checklist: Checklist;
+  /** Undefined for a new item. */
+  item: ChecklistItem | undefined;
+  onSaved: (index: number) => void;
+  onClose: () => void;
+}
+
+export function ItemSheet({ checklist, item, onSaved, onClose }: Props) {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const shownText = item ? checklistItemText(item, language) : '';
+  const lastPosition = checklist.items.length + (item ? 0 : 1);
+  const form = useSchemaForm(
+    z.object({ text: checklistItemSchema.shape.text, position: z.int().min(1).max(lastPosition) }),
+    { text: shownText, position: item ? checklist.items.indexOf(item) + 1 : lastPosition },
+  );
+
+  const save = form.handleSubmit(({ text, position }) => {
+    const wording = item && text === shownText ? item : { text, defaultKey: null };
+    saveItem(checklist, item, wording, position - 1);
+    onSaved(position - 1);
+    onClose();
+  });
+
+  async function remove(id: string) {
+    const agreed = await confirm({
+      title: t('checklists.item.deleteTitle'),
+      message: shownText,
+      action: t('common.delete'),
+    });
+    if (!agreed) return;
+    onClose();
+    deleteItem(checklist, id);
+  }
+
+  return (
+    <Sheet
+      title={t(item ? 'checklists.item.edit' : 'checklists.item.add')}
+      subtitle={t(`checklists.lists.${checklist.list}`)}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={() => void save()} />}
+    >
+      <FormText
+        form={form}
+        name="text"
+        label={t('checklists.item.text')}
+        returnKeyType="done"
+        onSubmitEditing={() => void save()}
+      />
+      <FormNumber
+        form={form}
+        name="position"
+        label={t('checklists.item.position')}
+        symbol={t('checklists.item.of', { total: lastPosition })}
+      />
+      {item && (
+        <Button
+          kind="danger"
+          label={t('checklists.item.delete')}
+          onPress={() => void remove(item.id)}
+        />
+      )}
+    </Sheet>
+  );
+}

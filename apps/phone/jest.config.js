@@ -2,6 +2,7 @@ const shippedAsEsm = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@notifee',
   '@shopify',
   '@reduxjs',
   'standard-navigation',

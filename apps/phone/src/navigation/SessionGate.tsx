@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice, StorageWarning } from '../components/AppMessages';
 import { EmptyState } from '../components/EmptyState';
+import { useReminders } from '../features/maintenance/useReminders';
 import { SignInScreen } from '../features/sign-in/screens/SignInScreen';
 import { useSettings } from '../hooks/useSettings';
 import { deviceLanguage, i18n } from '../i18n';
@@ -22,6 +23,7 @@ export function SessionGate() {
 
   useEffect(() => void dispatch(resumeSession()), [dispatch]);
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
+  useReminders();
 
   return (
     <View style={{ flex: 1, backgroundColor: background }}>

@@ -8,7 +8,7 @@ import { allRecordsLoaded, recordsChanged, saveHealthChanged } from './recordsSl
 import { sessionBegan, sessionEnded, storageFailed } from './sessionSlice';
 
 // Home opens on these alone, so a start takes no longer with years of diary behind it.
-const homeTypes: RecordType[] = ['settings', 'caravan', 'maintenanceTask'];
+const homeTypes: RecordType[] = ['settings', 'caravan', 'maintenanceTask', 'serviceRecord'];
 
 const openAccount =
   ({ token, user }: Session): AppThunk<Promise<void>> =>

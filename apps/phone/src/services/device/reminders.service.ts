@@ -24,7 +24,7 @@ async function schedule({ id, at, title, body }: Reminder) {
       id,
       title,
       body,
-      android: { channelId, smallIcon: 'ic_reminder', pressAction: { id: 'default' } },
+      android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
       ios: { sound: 'default' },
     },
     // Without `alarmManager` Android schedules inexactly, which needs no exact-alarm permission.

@@ -6,6 +6,7 @@ import { NoCaravan } from '../../../components/NoCaravan';
 import { Screen } from '../../../components/Screen';
 import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
 import { CaravanCard } from '../components/CaravanCard';
+import { DueCard } from '../components/DueCard';
 import { ToolTiles } from '../components/ToolTiles';
 
 export function HomeScreen() {
@@ -25,6 +26,7 @@ export function HomeScreen() {
       }
     >
       {caravan ? <CaravanCard caravan={caravan} /> : <NoCaravan />}
+      {caravan && <DueCard caravan={caravan} />}
       <ToolTiles />
     </Screen>
   );

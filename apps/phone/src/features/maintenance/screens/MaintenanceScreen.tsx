@@ -1,5 +1,106 @@
+import type { Caravan } from '@caravan/schema';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { NoCaravan } from '../../../components/NoCaravan';
 import { Screen } from '../../../components/Screen';
+import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
+import { useFormat } from '../../../hooks/useFormat';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { useRankedTasks } from '../../../hooks/useMaintenance';
+import { space } from '../../../theme';
+import { HistorySheet } from '../components/HistorySheet';
+import { MarkDoneSheet } from '../components/MarkDoneSheet';
+import { OdometerSheet } from '../components/OdometerSheet';
+import { RemindersBanner } from '../components/RemindersBanner';
+import { TaskCard, type TaskAction } from '../components/TaskCard';
+import { TaskSheet } from '../components/TaskSheet';
 
 export function MaintenanceScreen() {
-  return <Screen title="Maintenance" />;
+  const { t } = useTranslation();
+  const { caravan } = useActiveCaravan();
+  if (caravan) return <TaskList key={caravan.id} caravan={caravan} />;
+  return (
+    <Screen title={t('maintenance.title')}>
+      <NoCaravan />
+    </Screen>
+  );
 }
+
+function TaskList({ caravan }: { caravan: Caravan }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isWide = useIsWide();
+  const tasks = useRankedTasks(caravan);
+  const [sheet, setSheet] = useState<{ action: TaskAction | 'odometer'; taskId?: string }>();
+  const chosen = tasks.find(({ id }) => id === sheet?.taskId);
+  const close = () => setSheet(undefined);
+
+  return (
+    <Screen
+      wide={isWide}
+      title={t('maintenance.title')}
+      subtitle={caravan.name}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('maintenance.task.add')}
+          onPress={() => setSheet({ action: 'edit' })}
+        />
+      }
+    >
+      <RemindersBanner />
+      <ListRow
+        icon={Gauge}
+        title={t('maintenance.odometer.title')}
+        detail={
+          caravan.odometerKm === null
+            ? t('maintenance.odometer.unknown')
+            : format.quantity(caravan.odometerKm, 'distance', 0)
+        }
+        aside={<Icon glyph={Pencil} tone="muted" />}
+        onPress={() => setSheet({ action: 'odometer' })}
+      />
+      {tasks.length === 0 && (
+        <EmptyState
+          icon={Wrench}
+          title={t('maintenance.empty.title')}
+          message={t('maintenance.empty.message')}
+        />
+      )}
+      <View style={[styles.tasks, isWide && styles.grid]}>
+        {tasks.map((task) => (
+          <TaskCard
+            key={task.id}
+            task={task}
+            onAction={(action) => setSheet({ action, taskId: task.id })}
+            style={isWide && styles.half}
+          />
+        ))}
+      </View>
+
+      {sheet?.action === 'odometer' && <OdometerSheet caravan={caravan} onClose={close} />}
+      {sheet?.action === 'edit' && (
+        <TaskSheet caravan={caravan} taskId={sheet.taskId} onClose={close} />
+      )}
+      {sheet?.action === 'markDone' && chosen && (
+        <MarkDoneSheet caravan={caravan} task={chosen} onClose={close} />
+      )}
+      {sheet?.action === 'history' && chosen && <HistorySheet task={chosen} onClose={close} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tasks: { gap: space.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 0 },
+  half: { width: '49.2%' },
+});

@@ -1,0 +1,38 @@
+import { odometerField, type Caravan } from '@caravan/schema';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '../../../components/Button';
+import { FormNumber } from '../../../components/form/FormFields';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { Sheet } from '../../../components/sheet/Sheet';
+import { updateRecord } from '../../../store/records';
+
+const odometerSchema = z.object({ odometerKm: odometerField.nullable() });
+
+export function OdometerSheet({ caravan, onClose }: { caravan: Caravan; onClose: () => void }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(odometerSchema, { odometerKm: caravan.odometerKm });
+  const save = form.handleSubmit((reading) => {
+    updateRecord('caravan', caravan.id, reading);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('maintenance.odometer.title')}
+      subtitle={caravan.name}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={() => void save()} />}
+    >
+      <FormNumber
+        form={form}
+        name="odometerKm"
+        label={t('maintenance.odometer.reading')}
+        hint={t('maintenance.odometer.hint')}
+        quantity="distance"
+        onSubmitEditing={() => void save()}
+      />
+    </Sheet>
+  );
+}

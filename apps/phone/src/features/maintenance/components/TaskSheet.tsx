@@ -1,0 +1,115 @@
+import { historyByTask, supersedesLastDone } from '@caravan/rules';
+import { maintenanceTaskFormSchema, type Caravan, type MaintenanceTask } from '@caravan/schema';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { confirm } from '../../../components/confirm';
+import { FormDate, FormNumber, FormText } from '../../../components/form/FormFields';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { Sheet } from '../../../components/sheet/Sheet';
+import { useChildRecords, useRecord } from '../../../hooks/useRecords';
+import { useToday } from '../../../hooks/useToday';
+import { dataOf, deleteRecord, saveRecord } from '../../../store/records';
+import { raiseOdometer } from '../raiseOdometer';
+import { askForReminders } from '../useReminderPermission';
+
+interface Props {
+  caravan: Caravan;
+  /** Leave out to add a task. */
+  taskId?: string;
+  onClose: () => void;
+}
+
+const blank = {
+  name: '',
+  intervalMonths: null,
+  intervalKm: null,
+  lastDoneAt: null,
+  lastDoneKm: null,
+};
+
+export function TaskSheet({ caravan, taskId, onClose }: Props) {
+  const { t } = useTranslation();
+  const task = useRecord('maintenanceTask', taskId);
+  const newest = historyByTask(useChildRecords('serviceRecord', taskId)).get(taskId ?? '')?.[0];
+  const form = useSchemaForm(
+    maintenanceTaskFormSchema(useToday()),
+    task ? dataOf<'maintenanceTask'>(task) : { ...blank, caravanId: caravan.id },
+  );
+
+  const save = form.handleSubmit((data) => {
+    saveRecord('maintenanceTask', data, task?.id);
+    if (data.lastDoneKm !== task?.lastDoneKm) raiseOdometer(caravan, data.lastDoneKm);
+    // Asked here, where it is plain what the notifications are for.
+    if (!task && data.intervalMonths !== null) void askForReminders();
+    onClose();
+  });
+
+  async function remove({ id, name }: MaintenanceTask) {
+    const agreed = await confirm({
+      title: t('maintenance.task.deleteTitle', { name }),
+      message: t('maintenance.task.deleteMessage'),
+      action: t('common.delete'),
+    });
+    if (!agreed) return;
+    onClose();
+    deleteRecord('maintenanceTask', id);
+  }
+
+  return (
+    <Sheet
+      title={t(task ? 'maintenance.task.edit' : 'maintenance.task.add')}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={() => void save()} />}
+    >
+      <FormText
+        form={form}
+        name="name"
+        label={t('maintenance.task.name')}
+        placeholder={t('maintenance.task.nameExample')}
+      />
+      <FormNumber
+        form={form}
+        name="intervalMonths"
+        label={t('maintenance.task.intervalMonths')}
+        symbol={t('maintenance.task.months')}
+      />
+      <FormNumber
+        form={form}
+        name="intervalKm"
+        label={t('maintenance.task.intervalKm')}
+        hint={t('maintenance.task.intervalHint')}
+        quantity="distance"
+      />
+      {task && newest && supersedesLastDone(task, newest) ? (
+        <AppText variant="caption" tone="muted">
+          {t('maintenance.task.lastDoneFromHistory')}
+        </AppText>
+      ) : (
+        <>
+          <FormDate
+            form={form}
+            name="lastDoneAt"
+            clearable
+            label={t('maintenance.task.lastDoneAt')}
+            hint={t('maintenance.task.lastDoneHint')}
+          />
+          <FormNumber
+            form={form}
+            name="lastDoneKm"
+            label={t('maintenance.task.lastDoneKm')}
+            quantity="distance"
+          />
+        </>
+      )}
+      {task && (
+        <Button
+          kind="danger"
+          label={t('maintenance.task.delete')}
+          onPress={() => void remove(task)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,1 +1,26 @@
-export const pitches = {};
+export const pitches = {
+  types: { campsite: 'Campsite', aire: 'Aire', free: 'Free' },
+  facilities: {
+    power: 'Power',
+    water: 'Water',
+    toilets: 'Toilets',
+    showers: 'Showers',
+    waste: 'Waste',
+    wifi: 'Wi-Fi',
+    dogs: 'Dogs',
+  },
+  fit: {
+    fits: 'Caravans up to {{limit}}',
+    lengthUnknown: 'Takes caravans, length not known',
+    unknown: 'Not known if caravans fit',
+    tooLong: 'Too short: up to {{limit}}',
+    noCaravans: 'No caravans',
+  },
+  reviews_one: '{{shown}} review',
+  reviews_other: '{{shown}} reviews',
+  noReviews: 'No reviews yet',
+  save: 'Save pitch',
+  unsave: 'Remove from saved pitches',
+  offline: 'Offline – showing last loaded pitches',
+  osmCredit: 'Includes data © OpenStreetMap contributors',
+};

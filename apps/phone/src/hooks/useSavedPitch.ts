@@ -1,0 +1,19 @@
+import type { Pitch } from '@caravan/schema';
+import { useAppSelector } from '../store';
+import { deleteRecord, derivedId, saveRecord } from '../store/records';
+import { useRecord } from './useRecords';
+
+/** Whether a pitch is saved, on all the account's devices. `toggle` does nothing without a pitch. */
+export function useSavedPitch(pitch: Pick<Pitch, 'id' | 'name' | 'lat' | 'lon'> | undefined) {
+  const userId = useAppSelector((state) => state.session.user?.id);
+  const recordId = pitch && userId && derivedId(userId, `savedPitch/${pitch.id}`);
+  const isSaved = useRecord('savedPitch', recordId) !== undefined;
+
+  const toggle = () => {
+    if (!pitch || !recordId) return;
+    const { id: pitchId, name, lat, lon } = pitch;
+    if (isSaved) deleteRecord('savedPitch', recordId);
+    else saveRecord('savedPitch', { pitchId, name, lat, lon }, recordId);
+  };
+  return { isSaved, toggle };
+}

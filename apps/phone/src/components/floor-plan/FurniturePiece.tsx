@@ -84,10 +84,15 @@ function Details(props: Props) {
 
 /** Drawn faintly, since labels and items lie on top of it. */
 export function FurniturePiece(props: Props) {
-  const { raised, surface } = usePalette();
+  const { raised, surface, isDark } = usePalette();
   return (
     <G>
-      <Box {...props.rect} rx={props.kind === 'table' ? 10 : 6} fill={raised} fillOpacity={0.6} />
+      <Box
+        {...props.rect}
+        rx={props.kind === 'table' ? 10 : 6}
+        fill={raised}
+        fillOpacity={isDark ? 0.7 : 0.9}
+      />
       <G fill="none" stroke={surface} strokeWidth={1.5} strokeLinecap="round">
         <Details {...props} />
       </G>

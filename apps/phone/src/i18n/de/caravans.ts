@@ -1,8 +1,8 @@
 import type { caravans as en } from '../en/caravans';
 
 export const caravans: typeof en = {
-  newTitle: 'Wohnwagen einrichten',
-  editTitle: 'Wohnwagen bearbeiten',
+  newTitle: 'Dein Wohnwagen',
+  editTitle: 'Fahrzeugdaten',
   later: 'Du kannst jeden Wert später ändern',
   name: 'Name',
   hasErrors: 'Noch nicht gespeichert. Prüfe die rot markierten Felder.',
@@ -22,7 +22,7 @@ export const caravans: typeof en = {
   },
   sections: {
     masses: 'Massen',
-    massesDetail: 'Vergleiche sie mit Typenschild und Fahrzeugschein',
+    massesDetail: 'Vergleiche sie mit dem Typenschild',
     tongue: 'Stützlast',
     tongueDetail: 'Es gilt die kleinere der beiden Grenzen',
     measuredOn: 'Gewogen am {{date}}',
@@ -134,7 +134,7 @@ export const caravans: typeof en = {
       lower: 'Kurble das Stützrad knapp vom Boden hoch und lies die Waage ab.',
     },
     load: 'Was ist an Bord?',
-    loadHint: 'Der Plan muss alles enthalten, was jetzt im Wohnwagen ist.',
+    loadHint: 'Was der gewählte Ladeplan nicht enthält, zählt danach zum leeren Wohnwagen.',
     noLoad: 'Nichts, er ist leer',
     tongue: 'Gemessene Stützlast',
     axle: 'Achse bis Kupplung (optional)',

@@ -131,7 +131,7 @@ export const caravans = {
       lower: 'Wind the jockey wheel just clear of the ground, and read the scales.',
     },
     load: 'What is on board?',
-    loadHint: 'The plan must list everything that is in the caravan now.',
+    loadHint: 'Anything not in the chosen load plan will count as part of the empty caravan.',
     noLoad: 'Nothing, it is empty',
     tongue: 'Measured tongue load',
     axle: 'Axle to coupling (optional)',

@@ -58,30 +58,23 @@ export function WeighingForm({ caravan, planId }: { caravan: Caravan; planId?: s
     navigation.goBack();
   });
 
-  const changeOf = (figure: 'emptyTongueKg' | 'emptyMassKg', corrected: number) =>
-    t(`caravans.measure.changes.${figure}`, {
-      before: format.quantity(caravan[figure], 'mass'),
-      after: format.quantity(corrected, 'mass'),
-    });
+  const changeOf = (figure: 'emptyTongueKg' | 'emptyMassKg') =>
+    preview &&
+    'caravan' in preview && (
+      <Banner
+        icon={CircleCheck}
+        message={t(`caravans.measure.changes.${figure}`, {
+          before: format.quantity(caravan[figure], 'mass'),
+          after: format.quantity(preview.caravan[figure], 'mass'),
+        })}
+      />
+    );
 
   return (
     <Screen
       title={t('caravans.measure.title')}
       subtitle={caravan.name}
-      footer={
-        <>
-          {preview && 'caravan' in preview && (
-            <Banner
-              icon={CircleCheck}
-              message={[
-                changeOf('emptyTongueKg', preview.caravan.emptyTongueKg),
-                ...(entered.totalKg ? [changeOf('emptyMassKg', preview.caravan.emptyMassKg)] : []),
-              ].join('\n')}
-            />
-          )}
-          <Button label={t('caravans.measure.save')} onPress={() => void save()} />
-        </>
-      }
+      footer={<Button label={t('caravans.measure.save')} onPress={() => void save()} />}
     >
       <WeighingGuide />
       <FormChoice
@@ -100,6 +93,7 @@ export function WeighingForm({ caravan, planId }: { caravan: Caravan; planId?: s
         quantity="mass"
         label={t('caravans.measure.tongue')}
       />
+      {changeOf('emptyTongueKg')}
       {caravan.estimates.includes('axleToCouplingMm') && (
         <FormNumber
           form={form}
@@ -118,6 +112,7 @@ export function WeighingForm({ caravan, planId }: { caravan: Caravan; planId?: s
         label={t('caravans.measure.total')}
         hint={t('caravans.measure.totalHint')}
       />
+      {entered?.totalKg ? changeOf('emptyMassKg') : null}
     </Screen>
   );
 }

@@ -3,10 +3,10 @@ import type { Zone } from '@caravan/schema';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Choice } from '../../../components/Choice';
+import { Chip } from '../../../components/Chip';
 import { FloorPlan } from '../../../components/floor-plan/FloorPlan';
 import {
   planFrame,
@@ -15,6 +15,7 @@ import {
   toScreen,
 } from '../../../components/floor-plan/plan-frame';
 import { FormNumber, FormText } from '../../../components/form/FormFields';
+import { Row } from '../../../components/Row';
 import { useFormat } from '../../../hooks/useFormat';
 import { space } from '../../../theme';
 import type { CaravanForm } from '../hooks/useCaravanForm';
@@ -26,7 +27,6 @@ interface Props {
   onChange: (zones: Zone[]) => void;
 }
 
-const planHeight = 440;
 // Towards zero, so that a pin dropped on a wall stays inside it.
 const snapped = (mm: number) => Math.trunc(mm / 10) * 10 + 0;
 const orZero = (mm: number) => (Number.isFinite(mm) ? mm : 0);
@@ -34,6 +34,7 @@ const orZero = (mm: number) => (Number.isFinite(mm) ? mm : 0);
 export function ZonePlacer({ form, basis, onChange }: Props) {
   const { t } = useTranslation();
   const { language } = useFormat();
+  const planHeight = useWindowDimensions().height * 0.6;
   const [width, setWidth] = useState(0);
   const [chosen, setChosen] = useState(0);
   const [zones, doorSide = 'right', axles = 1] = useWatch({
@@ -75,13 +76,18 @@ export function ZonePlacer({ form, basis, onChange }: Props) {
           </FloorPlan>
         )}
       </View>
-      <Choice
-        hideLabel
-        label={t('caravans.zones.zone')}
-        options={zones.map((zone, value) => ({ value, label: zone.code }))}
-        value={chosen}
-        onChange={setChosen}
-      />
+      <Row wrap role="radiogroup" aria-label={t('caravans.zones.zone')} style={styles.chips}>
+        {zones.map((zone, index) => (
+          <Chip
+            key={zone.code}
+            role="radio"
+            label={zone.code}
+            selected={index === chosen}
+            onPress={() => setChosen(index)}
+            style={styles.chip}
+          />
+        ))}
+      </Row>
       <View key={code} style={styles.fields}>
         <FormNumber
           form={form}
@@ -117,4 +123,8 @@ export function ZonePlacer({ form, basis, onChange }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: space.md } });
+const styles = StyleSheet.create({
+  chips: { gap: 2, justifyContent: 'center' },
+  chip: { paddingHorizontal: space.xs },
+  fields: { gap: space.md },
+});

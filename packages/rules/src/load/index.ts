@@ -5,3 +5,4 @@ export * from './balance/balance';
 export * from './rearrange';
 export * from './recommend';
 export * from './suggest-moves';
+export * from './compare';

@@ -1,5 +1,168 @@
+import { planBalance, recommend } from '@caravan/rules';
+import type { Caravan, ZoneCode } from '@caravan/schema';
+import Layers from 'lucide-react-native/icons/layers';
+import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { NoCaravan } from '../../../components/NoCaravan';
+import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
+import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { space } from '../../../theme';
+import { AdviceBar } from '../components/AdviceBar';
+import { AdviceCard, ChangesCard } from '../components/AdviceCard';
+import { LoadPanel } from '../components/LoadPanel';
+import { PlanArea } from '../components/PlanArea';
+import { SwayHint } from '../components/SwayHint';
+import { useDrag } from '../hooks/useDrag';
+import { usePlanner } from '../hooks/usePlanner';
+import type { OpenSheet } from '../sheets/open-sheet';
+import { PlannerSheet } from '../sheets/PlannerSheet';
 
 export function LoadPlannerScreen() {
-  return <Screen title="LoadPlanner" />;
+  const { t } = useTranslation();
+  const { caravan } = useActiveCaravan();
+  if (caravan) return <LoadPlanner key={caravan.id} caravan={caravan} />;
+  return (
+    <Screen title={t('loading.title')}>
+      <NoCaravan />
+    </Screen>
+  );
 }
+
+function LoadPlanner({ caravan }: { caravan: Caravan }) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const planner = usePlanner(caravan);
+  const { plan, items, load } = planner;
+  const drag = useDrag();
+  const [sheet, show] = useState<OpenSheet>();
+  const openZone = useCallback((zone: ZoneCode) => show({ kind: 'zone', zone }), []);
+  const explain = useCallback(() => show({ kind: 'why' }), []);
+  const advice = useMemo(() => recommend(caravan, items), [caravan, items]);
+
+  // Balancing holds only for the load that it was worked out for.
+  const [worked, setWorked] = useState<{ for: object; plan: ReturnType<typeof planBalance> }>();
+  const balance = worked?.for === load ? worked.plan : undefined;
+  const proposal = balance?.obstacle === null ? balance.options[0] : undefined;
+  function startBalancing() {
+    const result = planBalance(caravan, items);
+    setWorked({ for: load, plan: result });
+    if (result.obstacle || result.options.length === 0) show({ kind: 'balance' });
+  }
+
+  const action = { compact: true, style: styles.action };
+  const actions = proposal ? (
+    <Row wrap>
+      <Button
+        {...action}
+        kind="outline"
+        label={t('common.cancel')}
+        onPress={() => setWorked(undefined)}
+      />
+      <Button
+        {...action}
+        label={t('loading.balancing.applyAll')}
+        onPress={() => planner.follow(proposal)}
+      />
+    </Row>
+  ) : (
+    <Row wrap>
+      <Button
+        {...action}
+        kind="outline"
+        icon={Plus}
+        label={t('loading.addItems')}
+        onPress={() => show({ kind: 'zone' })}
+      />
+      <Button
+        {...action}
+        kind={
+          advice[0]?.after.status !== 'green' && load.status !== 'green' ? 'primary' : 'outline'
+        }
+        label={t('loading.balance')}
+        onPress={startBalancing}
+      />
+    </Row>
+  );
+  const panel = (
+    <LoadPanel {...{ caravan, load, drag }} proposedKg={proposal?.after.tongueKg} onWhy={explain} />
+  );
+  const area = <PlanArea {...{ planner, drag, proposal }} onOpen={openZone} />;
+  const bar = <AdviceBar {...{ planner, advice, show }} balance={proposal && balance} />;
+  const adviceInFull = proposal ? (
+    <ChangesCard
+      planner={planner}
+      title={t('loading.balancing.moves', { count: proposal.moves.length })}
+      changes={proposal}
+      isPreview
+    />
+  ) : items.length > 0 && advice.length > 0 ? (
+    advice.map((one, index) => (
+      <AdviceCard key={index} planner={planner} advice={one} onOpenZone={openZone} />
+    ))
+  ) : (
+    bar
+  );
+
+  return (
+    <Screen
+      wide
+      scroll={false}
+      title={plan.name}
+      subtitle={`${caravan.name} · ${t('loading.items', { count: items.length })}`}
+      actions={
+        <>
+          <IconButton
+            icon={List}
+            label={t('loading.list.title')}
+            onPress={() => show({ kind: 'list' })}
+          />
+          <IconButton
+            icon={Layers}
+            label={t('loading.plans.title')}
+            onPress={() => show({ kind: 'plans' })}
+          />
+        </>
+      }
+      footer={!isWide && actions}
+    >
+      {isWide ? (
+        <View style={styles.columns}>
+          <ScrollView style={styles.column} contentContainerStyle={[styles.stack, styles.padded]}>
+            {area}
+          </ScrollView>
+          <View style={[styles.column, styles.side, styles.padded]}>
+            <ScrollView contentContainerStyle={styles.stack}>
+              {panel}
+              {adviceInFull}
+              <SwayHint planner={planner} />
+            </ScrollView>
+            {actions}
+          </View>
+        </View>
+      ) : (
+        <ScrollView contentContainerStyle={styles.stack}>
+          {panel}
+          {area}
+          {bar}
+        </ScrollView>
+      )}
+      {sheet && <PlannerSheet {...{ sheet, show, planner, advice, balance }} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  stack: { flexGrow: 1, gap: space.sm },
+  padded: { paddingVertical: space.sm },
+  columns: { flex: 1, flexDirection: 'row', gap: space.lg },
+  column: { flex: 1 },
+  side: { maxWidth: 460, gap: space.sm },
+});

@@ -1,0 +1,138 @@
+import { shareAtEnds } from '@caravan/rules';
+import type { BalancePlan, LoadAssessment, Recommendation } from '@caravan/rules';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Tappable } from '../../../components/Tappable';
+import { space } from '../../../theme';
+import { useAdviceWords } from '../hooks/useAdviceWords';
+import { useLoadWords } from '../hooks/useLoadWords';
+import type { Planner } from '../hooks/usePlanner';
+import type { ShowSheet } from '../sheets/open-sheet';
+import { statusLooks } from '../status';
+
+interface BarProps {
+  title: string;
+  detail: string;
+  after?: LoadAssessment;
+  more?: string;
+  onPress?: () => void;
+  action?: { label: string; kind?: 'outline'; onPress: () => void };
+}
+
+function Bar({ title, detail, after, more, onPress, action }: BarProps) {
+  const words = useLoadWords();
+  const Words = onPress ? Tappable : View;
+  return (
+    <Card testID="advice-bar" style={styles.bar}>
+      <Words style={styles.words} {...(onPress && { onPress })}>
+        <AppText variant="strong">{title}</AppText>
+        <View style={styles.detail}>
+          <AppText
+            variant="caption"
+            tone="muted"
+            numberOfLines={after ? 1 : 2}
+            style={styles.subject}
+          >
+            {detail}
+          </AppText>
+          {after && (
+            <AppText variant="captionStrong" tone={statusLooks[after.status].tone}>
+              {` → ${words.tongue(after)}`}
+            </AppText>
+          )}
+          {more && <AppText variant="captionStrong" tone="accent">{` · ${more}`}</AppText>}
+        </View>
+      </Words>
+      {action && <Button compact {...action} />}
+    </Card>
+  );
+}
+
+interface Props {
+  planner: Planner;
+  advice: readonly Recommendation[];
+  /** Balancing that is being previewed. */
+  balance?: BalancePlan;
+  show: ShowSheet;
+}
+
+/** The one thing to do next, in a line, with the way to the rest. */
+export function AdviceBar({ planner, advice, balance, show }: Props) {
+  const { t } = useTranslation();
+  const { caravan, items, load } = planner;
+  const words = useAdviceWords(items);
+  const [proposal] = balance?.options ?? [];
+  const [best] = advice;
+
+  if (proposal) {
+    const onPress = () => show({ kind: 'balance' });
+    return (
+      <Bar
+        title={t('loading.balancing.moves', { count: proposal.moves.length })}
+        detail={balance?.proven ? t('loading.balancing.fewest') : t('loading.panel.tongue')}
+        after={proposal.after}
+        action={{ label: t('loading.balancing.steps'), kind: 'outline', onPress }}
+      />
+    );
+  }
+  if (items.length === 0) {
+    const onPress = () => show({ kind: 'kits' });
+    return (
+      <Bar
+        title={t('loading.advice.empty')}
+        detail={t('loading.advice.emptyDetail')}
+        action={{ label: t('loading.advice.kits'), kind: 'outline', onPress }}
+      />
+    );
+  }
+
+  const showAll = () => show({ kind: 'advice' });
+  if (!best) {
+    const isBalanced = load.status === 'green' && load.sideStatus === 'green';
+    const percent = Math.round(100 * shareAtEnds(caravan, items));
+    return (
+      <Bar
+        title={t(`loading.advice.${isBalanced ? 'none' : 'stuck'}`)}
+        detail={t(`loading.advice.${isBalanced ? 'swayShort' : 'stuckDetail'}`, { percent })}
+        onPress={showAll}
+      />
+    );
+  }
+  const action =
+    best.kind === 'move'
+      ? { label: t('loading.apply'), onPress: () => planner.follow(best) }
+      : best.kind === 'reduce'
+        ? { label: t('loading.advice.see'), kind: 'outline' as const, onPress: showAll }
+        : {
+            label: t('loading.advice.add'),
+            onPress: () => show({ kind: 'zone', zone: best.zone }),
+          };
+  const hasResult = best.kind !== 'reduce' || best.removals.length > 0;
+  return (
+    <Bar
+      title={words.title(best)}
+      detail={words.subject(best)}
+      after={hasResult ? best.after : undefined}
+      more={advice.length > 1 ? t('loading.advice.more', { count: advice.length - 1 }) : undefined}
+      onPress={showAll}
+      action={action}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: space.sm,
+    paddingRight: space.sm,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minHeight: 44, justifyContent: 'center' },
+  detail: { flexDirection: 'row' },
+  subject: { flexShrink: 1 },
+});

@@ -1,0 +1,54 @@
+import { loadItemSchema, type LoadItem } from '@caravan/schema';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FormNumber, FormText } from '../../../components/form/FormFields';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { Row } from '../../../components/Row';
+
+const itemFieldsSchema = loadItemSchema.pick({ name: true, massKg: true, qty: true });
+export type ItemValues = Pick<LoadItem, 'name' | 'massKg' | 'qty'>;
+
+export const useItemForm = (values: Partial<ItemValues>) => useSchemaForm(itemFieldsSchema, values);
+
+interface Props {
+  form: ReturnType<typeof useItemForm>;
+  placeholder?: string;
+  /** Asks for litres, each of which weighs a kilogram. */
+  isWater?: boolean;
+  onBlur?: () => void;
+  onSubmit: () => void;
+}
+
+export function ItemFields({ form, placeholder, isWater, onBlur, onSubmit }: Props) {
+  const { t } = useTranslation();
+  const number = { form, onBlur, onSubmitEditing: onSubmit };
+  return (
+    <>
+      <FormText
+        form={form}
+        name="name"
+        label={t('loading.item.name')}
+        placeholder={placeholder}
+        maxLength={60}
+        enterKeyHint="next"
+        onBlur={onBlur}
+        onSubmitEditing={() => form.setFocus('massKg')}
+      />
+      <Row wrap style={styles.numbers}>
+        <FormNumber
+          {...number}
+          name="massKg"
+          label={t(`loading.item.${isWater ? 'volume' : 'mass'}`)}
+          quantity={isWater ? 'volume' : 'mass'}
+          style={styles.number}
+        />
+        <FormNumber {...number} name="qty" label={t('loading.item.qty')} style={styles.number} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  numbers: { alignItems: 'flex-start' },
+  number: { flexGrow: 1, flexBasis: 120 },
+});

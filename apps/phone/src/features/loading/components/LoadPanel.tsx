@@ -1,0 +1,137 @@
+import { checkTowing, sideLimitKg, tongueShares } from '@caravan/rules';
+import type { LoadAssessment, LoadStatus } from '@caravan/rules';
+import type { Caravan } from '@caravan/schema';
+import { memo, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Figure } from '../../../components/Figure';
+import { Row } from '../../../components/Row';
+import { Tappable } from '../../../components/Tappable';
+import { useFormat } from '../../../hooks/useFormat';
+import { space } from '../../../theme';
+import type { Drag } from '../hooks/useDrag';
+import { useLoadWords, type Remark } from '../hooks/useLoadWords';
+import { statusLooks } from '../status';
+import { StatusText } from './StatusText';
+import { TongueGauge } from './TongueGauge';
+
+interface Props {
+  caravan: Caravan;
+  load: LoadAssessment;
+  drag: Drag;
+  proposedKg?: number;
+  onWhy: () => void;
+}
+
+function Reading(props: { testID: string; label: string; value: string } & Remark) {
+  const { status, text, ...figure } = props;
+  return (
+    <View accessible style={styles.reading}>
+      <Figure {...figure} tone={statusLooks[status].tone} />
+      <StatusText status={status} text={text} variant="caption" />
+    </View>
+  );
+}
+
+/** iOS has no live regions, so a change of status is spoken there by hand. */
+function useAnnouncement(status: LoadStatus, words: string) {
+  const spoken = useRef(status);
+  useEffect(() => {
+    if (spoken.current === status) return;
+    spoken.current = status;
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(words);
+  }, [status, words]);
+}
+
+export const LoadPanel = memo(function LoadPanel({
+  caravan,
+  load,
+  drag,
+  proposedKg,
+  onWhy,
+}: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useLoadWords();
+  const verdict = words.verdict(caravan, load);
+  const { band, payloadLeftKg } = load;
+  useAnnouncement(verdict.status, words.live(caravan, load));
+
+  const remarks = checkTowing(caravan, load.totalKg)
+    .filter(({ status }) => status !== 'green')
+    .map(words.towing);
+  if (load.finding === 'belowLegal') {
+    const mass = words.mass(band.legalMinimumKg ?? 0);
+    remarks.push({ status: 'amber', text: t('loading.notes.belowLegal', { mass }) });
+  }
+  if (!band.hasGreen) {
+    const mass = words.mass(band.limitKg);
+    remarks.push({ status: 'amber', text: t('loading.notes.noGreen', { mass }) });
+  }
+  const heavySide = load.sideKg > 0 ? 'leftHeavy' : 'rightHeavy';
+
+  return (
+    <Card testID="load-panel" style={styles.panel}>
+      <Row wrap spread aria-live="polite" style={styles.top}>
+        <Figure
+          large
+          testID="tongue-load"
+          label={t(`loading.panel.${caravan.estimates.length > 0 ? 'tongueEstimated' : 'tongue'}`)}
+          value={words.tongue(load)}
+          tone={statusLooks[load.tongueStatus].tone}
+        />
+        <Tappable onPress={onWhy} style={styles.verdict}>
+          <StatusText variant="strong" status={verdict.status} text={verdict.text} />
+          <AppText variant="caption" tone="muted">
+            {verdict.limit}
+          </AppText>
+          <AppText variant="captionStrong" tone="accent">
+            {t('loading.panel.why')}
+          </AppText>
+        </Tappable>
+      </Row>
+      <TongueGauge load={load} drag={drag} proposedKg={proposedKg} />
+      <Row wrap spread>
+        <Reading
+          testID="total-mass"
+          label={t('loading.panel.total')}
+          value={words.total(caravan, load)}
+          status={load.massStatus}
+          text={
+            load.massStatus === 'red'
+              ? t('loading.panel.payloadOver', { mass: words.excess(-payloadLeftKg) })
+              : t('loading.panel.payloadLeft', { mass: words.near(payloadLeftKg, 0) })
+          }
+        />
+        <Reading
+          testID="tongue-share"
+          label={t('loading.panel.share')}
+          value={words.share(load)}
+          status={load.shareStatus}
+          text={t(`loading.panel.${load.shareStatus === 'green' ? 'shareMet' : 'shareLow'}`, {
+            percent: format.number(100 * tongueShares[caravan.region].least),
+          })}
+        />
+        <Reading
+          testID="side-imbalance"
+          label={t('loading.panel.side')}
+          value={words.near(load.imbalanceKg, sideLimitKg)}
+          status={load.sideStatus}
+          text={t(`loading.panel.${load.sideStatus === 'green' ? 'even' : heavySide}`)}
+        />
+      </Row>
+      {remarks.map((remark) => (
+        <StatusText key={remark.text} {...remark} />
+      ))}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: space.md - 2, gap: space.xs },
+  top: { columnGap: 0 },
+  verdict: { flexGrow: 1, flexShrink: 1, flexBasis: 96, alignItems: 'flex-end' },
+  reading: { flexShrink: 1 },
+});

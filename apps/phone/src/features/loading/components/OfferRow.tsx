@@ -1,0 +1,50 @@
+import { mayBeInEmptyMass } from '@caravan/rules';
+import type { ZoneCode } from '@caravan/schema';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { useLoadWords } from '../hooks/useLoadWords';
+import type { Offer } from '../offers';
+
+interface Props {
+  offer: Offer;
+  zone: ZoneCode;
+  packed: number;
+  onPick: () => void;
+  onAdd: () => void;
+}
+
+export function OfferRow({ offer: { name, massKg, typical }, zone, packed, onPick, onAdd }: Props) {
+  const { t } = useTranslation();
+  const mass = useLoadWords().mass(massKg);
+  const facts = [
+    typical ? t('loading.item.typical', { mass }) : mass,
+    zone,
+    typical && mayBeInEmptyMass(typical) && t('loading.item.mayBeCounted'),
+  ];
+  return (
+    <ListRow
+      title={name}
+      detail={facts.filter(Boolean).join(' · ')}
+      onPress={onPick}
+      actions={
+        <>
+          {packed > 0 && (
+            <View accessible role="img" aria-label={t('loading.item.packed', { count: packed })}>
+              <Badge tone="accent" label={`${packed} ×`} />
+            </View>
+          )}
+          <IconButton
+            icon={Plus}
+            tone="accent"
+            label={t('loading.item.addOne', { name })}
+            onPress={onAdd}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { applyAdvice, centreOfGravity, previewZones } from '@caravan/rules';
+import type { LoadAssessment, Rearrangement } from '@caravan/rules';
+import type { Caravan, LoadItem, ZoneCode } from '@caravan/schema';
+import { memo, useCallback, useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { FloorPlan } from '../../../components/floor-plan/FloorPlan';
+import { toScreen, type PlanFrame } from '../../../components/floor-plan/plan-frame';
+import { newId } from '../../../store/records';
+import { usePalette } from '../../../theme';
+import { lastEdited, layOutZones } from '../chip-slots';
+import type { Drag } from '../hooks/useDrag';
+import { useLoadWords } from '../hooks/useLoadWords';
+import { statusLooks } from '../status';
+import { ChipFace, ItemChip, slotStyle } from './ItemChip';
+import { CentreOfGravity, MoveArrows } from './PlanMarks';
+import { ZoneTile } from './ZoneTile';
+
+export interface PlanBoardProps {
+  caravan: Caravan;
+  items: readonly LoadItem[];
+  load: LoadAssessment;
+  drag: Drag;
+  /** Shows the plan as it would be after this advice. */
+  proposal?: Rearrangement;
+  onMove: (item: LoadItem, to: { zone: ZoneCode }) => void;
+  onOpen: (zone: ZoneCode) => void;
+}
+
+/** The floor plan with what is packed on it. */
+export const PlanBoard = memo(function PlanBoard(props: PlanBoardProps & { frame: PlanFrame }) {
+  const { caravan, items, load, frame, drag, proposal, onMove, onOpen } = props;
+  const palette = usePalette();
+  const words = useLoadWords();
+  const [lifted, setLifted] = useState<LoadItem>();
+
+  const { zones, moved } = useMemo(() => {
+    if (!proposal) return { zones: layOutZones(frame, items, new Set(lastEdited(items))) };
+    const after = applyAdvice(caravan, items, proposal, { newId });
+    const zoneBefore = new Map(items.map(({ id, zone }) => [id, zone]));
+    const moved = new Set(after.filter(({ id, zone }) => zoneBefore.get(id) !== zone));
+    return { zones: layOutZones(frame, after, moved), moved };
+  }, [caravan, frame, items, proposal]);
+
+  // A sync can take the chip away in mid-drag, and with it the end of the gesture.
+  const dragged = zones
+    .flatMap(({ chips }) => chips)
+    .find(({ item }) => item.id === lifted?.id && item.zone === lifted.zone)?.item;
+  const previews = useMemo(
+    () => dragged && previewZones(caravan, load, dragged),
+    [caravan, dragged, load],
+  );
+  useEffect(() => {
+    const tongues = Object.entries(previews ?? {}).map(([code, after]) => [code, after.tongueKg]);
+    drag.tongueByZone.set(Object.fromEntries(tongues) as Record<ZoneCode, number>);
+    if (!previews) drag.over.set(null);
+  }, [drag, previews]);
+
+  const onDrop = useCallback(
+    (item: LoadItem, zone: ZoneCode | null) => {
+      setLifted(undefined);
+      if (zone) onMove(item, { zone });
+    },
+    [onMove],
+  );
+
+  const shown = proposal?.after ?? load;
+  const centre = centreOfGravity(caravan, shown);
+  return (
+    <FloorPlan
+      caravan={caravan}
+      frame={frame}
+      couplingColor={palette[statusLooks[shown.tongueStatus].fill]}
+    >
+      {zones.map((contents) => (
+        <ZoneTile
+          key={contents.rect.code}
+          contents={contents}
+          name={words.zone(caravan, contents.rect.code)}
+          drag={drag}
+          preview={previews?.[contents.rect.code]}
+          onOpen={onOpen}
+        />
+      ))}
+      {zones
+        .flatMap(({ chips }) => chips)
+        .map(({ item, slot }) =>
+          moved ? (
+            <View key={item.id} aria-hidden pointerEvents="none" style={slotStyle(slot)}>
+              <ChipFace item={item} isRaised={moved.has(item)} />
+            </View>
+          ) : (
+            <ItemChip
+              key={`${item.id} ${item.zone}`}
+              {...slot}
+              item={item}
+              frame={frame}
+              drag={drag}
+              isLifted={item === dragged}
+              onLift={setLifted}
+              onDrop={onDrop}
+              onOpen={onOpen}
+            />
+          ),
+        )}
+      {proposal && <MoveArrows frame={frame} moves={proposal.moves} />}
+      <CentreOfGravity {...toScreen(frame, centre.xMm, centre.yMm)} />
+    </FloorPlan>
+  );
+});

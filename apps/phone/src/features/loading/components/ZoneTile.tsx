@@ -1,0 +1,75 @@
+import { sumMass, type LoadAssessment } from '@caravan/rules';
+import type { ZoneCode } from '@caravan/schema';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { AppText } from '../../../components/AppText';
+import { Tappable } from '../../../components/Tappable';
+import { tint, usePalette } from '../../../theme';
+import { zoneLabelHeight, type ZoneContents } from '../chip-slots';
+import type { Drag } from '../hooks/useDrag';
+import { useLoadWords } from '../hooks/useLoadWords';
+import { statusLooks } from '../status';
+
+interface Props {
+  contents: ZoneContents;
+  name: string;
+  drag: Drag;
+  /** What dropping the dragged item here would give. */
+  preview?: LoadAssessment;
+  onOpen: (zone: ZoneCode) => void;
+}
+
+// Text marks, as seven icons would cost a frame at the start of a drag.
+const marks = { green: '✓', amber: '!', red: '!!' };
+
+export const ZoneTile = memo(function ZoneTile({ contents, name, drag, preview, onOpen }: Props) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const words = useLoadWords();
+  const { rect, items, chips } = contents;
+  const { code } = rect;
+  const { over } = drag;
+  const highlight = useAnimatedStyle(() => ({ opacity: over.get() === code ? 1 : 0 }));
+
+  const mass = words.mass(sumMass(items), 0);
+  const hidden = items.length - chips.length;
+  const summary = items.length === 0 ? '' : ` ${mass}${hidden > 0 ? ` · +${hidden}` : ''}`;
+  const look = preview && statusLooks[preview.tongueStatus];
+  const color = palette[look?.fill ?? 'accent'];
+  const count = t('loading.items', { count: items.length });
+  return (
+    <Tappable
+      testID={`zone-${code}`}
+      aria-label={t('loading.plan.zone', { code, name, items: count, mass })}
+      onPress={() => onOpen(code)}
+      style={[styles.tile, { left: rect.x, top: rect.y, width: rect.width, height: rect.height }]}
+    >
+      <Animated.View
+        style={[styles.highlight, { borderColor: color, backgroundColor: tint(color) }, highlight]}
+      />
+      <AppText
+        variant="captionStrong"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {code}
+        <AppText
+          variant={look ? 'captionStrong' : 'caption'}
+          tone={look?.tone ?? 'muted'}
+          maxFontSizeMultiplier={1.2}
+        >
+          {preview ? ` → ${words.tongue(preview)} ${marks[preview.tongueStatus]}` : summary}
+        </AppText>
+      </AppText>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { position: 'absolute' },
+  highlight: { position: 'absolute', inset: 1, borderWidth: 2, borderRadius: 12 },
+  label: { textAlign: 'center', marginTop: zoneLabelHeight - 18 },
+});

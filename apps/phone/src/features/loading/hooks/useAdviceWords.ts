@@ -1,0 +1,47 @@
+import type { Changes, Recommendation, Removal } from '@caravan/rules';
+import type { LoadItem } from '@caravan/schema';
+import { useTranslation } from 'react-i18next';
+import { useLoadWords } from './useLoadWords';
+
+const mostSteps = 100;
+
+/** Advice about these items, in words. */
+export function useAdviceWords(items: readonly LoadItem[]) {
+  const { t } = useTranslation();
+  const words = useLoadWords();
+
+  function part({ itemId, qty }: Removal): string {
+    const item = items.find(({ id }) => id === itemId);
+    if (!item) return '';
+    return item.qty > 1 ? `${qty} × ${item.name}` : item.name;
+  }
+
+  return {
+    title(advice: Recommendation): string {
+      if (advice.kind === 'reduce')
+        return t('loading.advice.reduce', { mass: words.excess(advice.kg) });
+      const mass = words.mass(advice.kg);
+      return advice.kind === 'move'
+        ? t('loading.advice.move', { mass, from: advice.moves[0]?.from, to: advice.moves[0]?.to })
+        : t('loading.advice.addAtFront', { mass, zone: advice.zone });
+    },
+    /** What the advice is about, in one line. */
+    subject(advice: Recommendation): string {
+      if (advice.kind === 'addAtFront') return t('loading.advice.addAtFrontDetail');
+      const parts = [...advice.removals.slice(0, 3), ...advice.moves].map(part);
+      return parts.join(', ') || t('loading.advice.onlyPinned');
+    },
+    steps({ removals, moves }: Changes): string[] {
+      const unlisted = removals.length - mostSteps;
+      return [
+        ...removals
+          .slice(0, mostSteps)
+          .map((removal) => t('loading.advice.takeOut', { item: part(removal) })),
+        ...(unlisted > 0 ? [t('loading.advice.moreSteps', { count: unlisted })] : []),
+        ...moves.map(({ from, to, ...move }) =>
+          t('loading.advice.step', { item: part(move), from, to }),
+        ),
+      ];
+    },
+  };
+}

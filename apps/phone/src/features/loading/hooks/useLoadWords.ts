@@ -1,0 +1,86 @@
+import { checkTowing, zoneName } from '@caravan/rules';
+import type { LoadAssessment, LoadStatus, TowingCheck } from '@caravan/rules';
+import type { Caravan, LoadItem, ZoneCode } from '@caravan/schema';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
+import type { Formatter } from '../../../services/formatter';
+
+export interface Remark {
+  status: LoadStatus;
+  text: string;
+}
+
+function loadWords(t: TFunction, format: Formatter) {
+  const mass = (kg: number, decimals?: number) => format.quantity(kg, 'mass', decimals);
+  /** Rounded up, so that an excess never reads as nothing. */
+  const excess = (kg: number) => {
+    const { size } = format.unit('mass');
+    const step = kg / size < 10 ? size / 10 : size;
+    return mass(Math.ceil(kg / step - 1e-6) * step);
+  };
+  /** Whole units, but a decimal where rounding would show the wrong side of a boundary. */
+  const near = (kg: number, ...boundaries: number[]) =>
+    mass(kg, boundaries.some((boundary) => Math.abs(kg - boundary) < 1) ? 1 : 0);
+  const tongue = ({ tongueKg, band }: LoadAssessment) =>
+    near(tongueKg, 0, band.leastKg, band.nearKg, band.limitKg);
+
+  function towing({ rule, status, valueKg, limitKg, needs, percent = 0 }: TowingCheck): Remark {
+    const figures = { value: mass(valueKg, 0), limit: mass(limitKg, 0) };
+    const text = t(`loading.towing.${rule}`, { ...figures, percent: format.number(percent) });
+    if (rule !== 'licence' || status === 'green') return { status, text };
+    const remedy = needs
+      ? t('loading.towing.licenceNeeded', { licence: needs })
+      : t('loading.towing.noLicence');
+    return { status, text: `${text} ${remedy}` };
+  }
+
+  /** The worst thing about a load in a few words, and the limit that it is held against. */
+  function verdict(caravan: Caravan, load: LoadAssessment): Remark & { limit: string } {
+    const { band, finding, tongueKg, tongueStatus } = load;
+    const limit = t(`loading.limits.${band.limitedBy}`, { mass: mass(band.limitKg) });
+    if (load.massStatus === 'red') {
+      return {
+        status: 'red',
+        text: t('loading.findings.overloaded', { mass: excess(-load.payloadLeftKg) }),
+        limit: t('loading.limits.gross', { mass: mass(caravan.gvmKg) }),
+      };
+    }
+    const isUnlawful = checkTowing(caravan, load.totalKg).some(({ status }) => status === 'red');
+    if (isUnlawful && tongueStatus !== 'red') {
+      return { status: 'red', text: t('loading.findings.unlawful'), limit };
+    }
+    const offKg =
+      finding === 'overLimit'
+        ? tongueKg - band.limitKg
+        : Math.min(band.leastKg, band.nearKg) - tongueKg;
+    const text = t(`loading.findings.${finding}`, { mass: excess(offKg) });
+    return { status: tongueStatus, text, limit };
+  }
+
+  return {
+    mass,
+    excess,
+    near,
+    tongue,
+    towing,
+    verdict,
+    total: (caravan: Caravan, load: LoadAssessment) => near(load.totalKg, caravan.gvmKg),
+    share: (load: LoadAssessment) => `${format.fixed(load.tonguePercent, 1)}\u00a0%`,
+    live: (caravan: Caravan, load: LoadAssessment) =>
+      t('loading.item.live', { tongue: tongue(load), verdict: verdict(caravan, load).text }),
+    item: ({ name, qty }: Pick<LoadItem, 'name' | 'qty'>) => (qty > 1 ? `${qty} × ${name}` : name),
+    zone: (caravan: Caravan, code: ZoneCode) =>
+      zoneName(caravan.zones.find((zone) => zone.code === code) ?? { code }, format.language),
+  };
+}
+
+export type LoadWords = ReturnType<typeof loadWords>;
+
+/** A load's figures and findings in the user's language and units. */
+export function useLoadWords(): LoadWords {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return useMemo(() => loadWords(t, format), [t, format]);
+}

@@ -1,0 +1,76 @@
+import {
+  catalogue,
+  catalogueCategories,
+  foldText,
+  matcherFor,
+  searchCatalogue,
+} from '@caravan/rules';
+import type { CatalogueItem } from '@caravan/rules';
+import type { Language, LoadItem } from '@caravan/schema';
+
+/** Something that can be packed with a tap. */
+export interface Offer extends Pick<LoadItem, 'name' | 'massKg' | 'zone' | 'pinned'> {
+  key: string;
+  /** The catalogue's entry, whose mass is only typical. */
+  typical?: CatalogueItem;
+}
+
+export type OwnOffer = Offer & { folded: string; planId: string };
+
+const mostOwnShown = 8;
+
+export const offerKey = ({ name, massKg }: Pick<LoadItem, 'name' | 'massKg'>) =>
+  `${massKg} ${name}`;
+
+const offerOf = (typical: CatalogueItem, language: Language): Offer => {
+  const offer = { ...typical, name: typical.name[language] };
+  return { ...offer, key: offerKey(offer), typical };
+};
+
+/** What the user has packed before, the latest first. An unchanged catalogue item stays typical. */
+export function ownOffers(items: readonly LoadItem[], language: Language): OwnOffer[] {
+  const usual = new Map(catalogue.map((entry) => [offerOf(entry, language).key, entry]));
+  const offers = new Map<string, OwnOffer>();
+  for (const item of [...items].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1))) {
+    const key = offerKey(item);
+    if (offers.has(key)) continue;
+    offers.set(key, { ...item, key, folded: foldText(item.name), typical: usual.get(key) });
+  }
+  return [...offers.values()];
+}
+
+interface Search {
+  query: string;
+  own: readonly OwnOffer[];
+  ownHeading: string;
+  planId: string;
+  language: Language;
+}
+
+/** Offers under their headings, the user's own first. */
+export function offerRows({
+  query,
+  own,
+  ownHeading,
+  planId,
+  language,
+}: Search): (Offer | string)[] {
+  const isSearch = query.trim() !== '';
+  const matches = matcherFor(query);
+  const mine = own
+    .filter((offer) => (isSearch ? matches(offer.folded) : offer.planId !== planId))
+    .slice(0, mostOwnShown);
+  const shown = new Set(mine.map(({ key }) => key));
+  const rows: (Offer | string)[] = mine.length > 0 && !isSearch ? [ownHeading, ...mine] : [...mine];
+
+  let category: string | undefined;
+  for (const entry of isSearch ? searchCatalogue(query, language) : catalogue) {
+    const offer = offerOf(entry, language);
+    if (shown.has(offer.key)) continue;
+    if (!isSearch && entry.category !== category)
+      rows.push(catalogueCategories[entry.category][language]);
+    category = entry.category;
+    rows.push(offer);
+  }
+  return rows;
+}

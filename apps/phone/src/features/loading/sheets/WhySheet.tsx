@@ -1,0 +1,86 @@
+import { checkTowing, massOf, tongueTerms } from '@caravan/rules';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/sheet/Sheet';
+import { useFormat } from '../../../hooks/useFormat';
+import { space } from '../../../theme';
+import { StatusText } from '../components/StatusText';
+import { SwayHint } from '../components/SwayHint';
+import { useLoadWords } from '../hooks/useLoadWords';
+import type { SheetProps } from './open-sheet';
+
+/** The tongue load as a sum, item by item. */
+export function WhySheet({ planner, show }: SheetProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useLoadWords();
+  const { caravan, items, load } = planner;
+  const { band } = load;
+  const terms = useMemo(() => tongueTerms(caravan, items), [caravan, items]);
+  const distance = (mm: number) => format.quantity(Math.abs(mm), 'span', 2);
+  const amount = (text: string) => <AppText variant="strong">{text}</AppText>;
+
+  const header = (
+    <View style={styles.header}>
+      <AppText>{t('loading.why.rule', { length: distance(caravan.axleToCouplingMm) })}</AppText>
+      <AppText tone="muted">
+        {band.hasGreen
+          ? t('loading.why.band', {
+              from: words.mass(band.leastKg),
+              to: words.mass(band.nearKg),
+              limit: words.mass(band.limitKg),
+            })
+          : t('loading.notes.noGreen', { mass: words.mass(band.limitKg) })}{' '}
+        {t('loading.why.centre')}{' '}
+        {caravan.measurement &&
+          t('loading.why.measured', { date: format.date(caravan.measurement.date) })}
+      </AppText>
+      {caravan.estimates.length > 0 && <Banner message={t('loading.why.estimated')} />}
+      <SwayHint planner={planner} />
+      {checkTowing(caravan, load.totalKg).map((check) => (
+        <StatusText key={check.rule} {...words.towing(check)} />
+      ))}
+      <ListRow title={t('loading.why.empty')} aside={amount(words.mass(caravan.emptyTongueKg))} />
+    </View>
+  );
+  return (
+    <Sheet
+      tall
+      title={t('loading.why.title', { mass: words.tongue(load) })}
+      onClose={() => show()}
+      footer={
+        <ListRow
+          title={t('loading.panel.tongue')}
+          aside={amount(`= ${words.mass(load.tongueKg)}`)}
+        />
+      }
+    >
+      <FlashList
+        tabIndex={0}
+        data={terms}
+        keyExtractor={({ item }) => item.id}
+        ListHeaderComponent={header}
+        renderItem={({ item: { item, xMm, tongueKg } }) => (
+          <ListRow
+            title={words.item(item)}
+            detail={`${item.zone} · ${t(
+              `loading.why.${xMm === 0 ? 'over' : xMm > 0 ? 'ahead' : 'behind'}`,
+              {
+                mass: words.mass(massOf(item)),
+                distance: distance(xMm),
+              },
+            )}`}
+            aside={amount(`${tongueKg < 0 ? '−' : '+'} ${words.mass(Math.abs(tongueKg))}`)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.md } });

@@ -7,7 +7,16 @@ import { importRules } from './eslint.imports.mjs';
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
 export default tseslint.config(
-  { ignores: ['**/dist/', '**/test-results/', 'data/', 'data-demo/', 'apps/phone/{android,ios}/'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/release/',
+      '**/test-results/',
+      'data/',
+      'data-demo/',
+      'apps/phone/{android,ios}/',
+    ],
+  },
   js.configs.recommended,
   tseslint.configs.strictTypeChecked,
   {

@@ -10,10 +10,11 @@ import { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config/config';
 import { OperatorError } from '../errors/operator-error';
+import { migrationsFolder } from '../paths';
 import { Database } from './database';
 import { lockFolder } from './folder-lock';
 
-const migrations = { migrationsFolder: join(__dirname, '../../../migrations') };
+const migrations = { migrationsFolder };
 const naming = { casing: 'snake_case' } as const;
 
 async function openPostgres(connectionString: string, log: Logger): Promise<Database> {

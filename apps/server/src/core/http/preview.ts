@@ -1,8 +1,6 @@
-import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-
-const previewFolder = join(__dirname, '../../../../phone/dist');
+import { previewFolder } from '../paths';
 
 /** Serves the app's browser build at /app/. */
 export async function servePreview(fastify: FastifyInstance): Promise<void> {

@@ -1,0 +1,14 @@
+FROM node:22-bookworm-slim AS build
+WORKDIR /source
+COPY . .
+ARG CARAVAN_SENTRY_DSN
+RUN npm pack --pack-destination /tmp
+
+FROM node:22-bookworm-slim
+WORKDIR /app
+COPY --from=build /tmp/caravan-load-*.tgz /tmp/
+RUN npm install --no-audit --no-fund /tmp/caravan-load-*.tgz && rm /tmp/*.tgz
+USER node
+ENV NODE_ENV=production HOST=0.0.0.0
+ENTRYPOINT ["/app/node_modules/.bin/caravan-load"]
+CMD ["serve"]

@@ -36,11 +36,10 @@ export async function startNginx([first, second]) {
     { stdio: 'inherit' },
   );
 
+  const proxy = request(`https://127.0.0.1:${port}`);
   /** A request over TLS from one of the loopback range's addresses. */
   const send = (method, path, localAddress = '127.0.0.1') =>
-    request(`https://127.0.0.1:${port}`)
-      [method](path)
-      .agent(new Agent({ localAddress, ca: readFileSync(file('fullchain.pem')) }));
+    proxy[method](path).agent(new Agent({ localAddress, ca: readFileSync(file('fullchain.pem')) }));
 
   while (!(await send('get', '/health').catch(() => false))) {
     if (nginx.exitCode !== null) throw new Error('nginx did not start');

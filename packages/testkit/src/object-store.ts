@@ -1,8 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { rmSync } from 'node:fs';
 import { setTimeout as wait } from 'node:timers/promises';
+import { S3 } from '@aws-sdk/client-s3';
 import { findProgram, freePort, scratchFolder } from './scratch';
 
 export interface ObjectStore {
@@ -15,14 +15,12 @@ export interface ObjectStore {
 }
 
 const bucket = 'photos';
-const credentials = { accessKey: 'test-key', secretKey: 'test-secret' };
+const credentials = { accessKeyId: 'test-key', secretAccessKey: 'test-secret' };
 
 /** SeaweedFS as a real S3-compatible store on loopback, with one bucket, in a scratch folder. */
 export async function startObjectStore(): Promise<ObjectStore> {
   const program = findProgram(['weed']);
   const folder = scratchFolder();
-  const identities = [{ name: 'test', credentials: [credentials], actions: ['Admin'] }];
-  writeFileSync(join(folder.path, 's3.json'), JSON.stringify({ identities }));
 
   const options: Record<string, string | number> = {
     dir: '.',
@@ -33,7 +31,6 @@ export async function startObjectStore(): Promise<ObjectStore> {
     'volume.max': 32,
     'volume.minFreeSpace': 0,
     s3: 'true',
-    's3.config': 's3.json',
     's3.port.iceberg': 0,
   };
   const sockets: string[] = [];
@@ -48,17 +45,26 @@ export async function startObjectStore(): Promise<ObjectStore> {
   const addressOf = (part: string) => `http://127.0.0.1:${String(options[`${part}.port`])}`;
   let child: ChildProcess | undefined;
 
-  // Writing a file makes the bucket, and succeeds only once every part is up.
-  const isReady = async () => {
-    const probe = `${addressOf('filer')}/buckets/${bucket}/ready`;
-    const [written] = await Promise.all([
-      fetch(probe, { method: 'PUT', body: 'ready' }),
-      fetch(addressOf('s3')),
-    ]);
-    return written.ok;
+  const client = new S3({
+    endpoint: addressOf('s3'),
+    region: 'test',
+    credentials,
+    forcePathStyle: true,
+    maxAttempts: 1,
+  });
+  // The first write makes the bucket, and succeeds only once every part is up.
+  const isReady = () =>
+    client.putObject(
+      { Bucket: bucket, Key: 'ready', Body: 'ready' },
+      { abortSignal: AbortSignal.timeout(3000) },
+    );
+  // The same way to set the keys as in infrastructure/compose.yml.
+  const env = {
+    AWS_ACCESS_KEY_ID: credentials.accessKeyId,
+    AWS_SECRET_ACCESS_KEY: credentials.secretAccessKey,
   };
   const start = async () => {
-    child = spawn(program, ['server', ...flags], { cwd: folder.path, stdio: 'ignore' });
+    child = spawn(program, ['server', ...flags], { cwd: folder.path, env, stdio: 'ignore' });
     while (!(await isReady().catch(() => false))) {
       if (child.exitCode !== null) throw new Error(`weed ended with status ${child.exitCode}`);
       await wait(200);
@@ -73,12 +79,13 @@ export async function startObjectStore(): Promise<ObjectStore> {
     env: {
       S3_ENDPOINT: addressOf('s3'),
       S3_BUCKET: bucket,
-      S3_ACCESS_KEY_ID: credentials.accessKey,
-      S3_SECRET_ACCESS_KEY: credentials.secretKey,
+      S3_ACCESS_KEY_ID: credentials.accessKeyId,
+      S3_SECRET_ACCESS_KEY: credentials.secretAccessKey,
     },
     start,
     crash,
     async close() {
+      client.destroy();
       await crash();
       folder.remove();
       for (const socket of sockets) rmSync(`/tmp/seaweedfs-${socket}.sock`, { force: true });

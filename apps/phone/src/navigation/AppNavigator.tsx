@@ -14,6 +14,7 @@ import { ModerationScreen } from '../features/moderation/screens/ModerationScree
 import { NoticesScreen } from '../features/moderation/screens/NoticesScreen';
 import { AddPitchScreen } from '../features/pitches/screens/AddPitchScreen';
 import { PitchDetailScreen } from '../features/pitches/screens/PitchDetailScreen';
+import { ReviewEditorScreen } from '../features/pitches/screens/ReviewEditorScreen';
 import { SatelliteScreen } from '../features/satellite/screens/SatelliteScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { useCommunityUpkeep } from '../hooks/useCommunityUpkeep';
@@ -71,6 +72,7 @@ export function AppNavigator() {
 
         <Stack.Screen name="PitchDetail" component={PitchDetailScreen} />
         <Stack.Screen name="AddPitch" component={AddPitchScreen} />
+        <Stack.Screen name="ReviewEditor" component={ReviewEditorScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Notices" component={NoticesScreen} />
         <Stack.Screen name="BlockedAuthors" component={BlockedAuthorsScreen} />

@@ -23,6 +23,7 @@ export type StackRoutes = {
 
   PitchDetail: { pitchId: string };
   AddPitch: { pitchId?: string; lat?: number; lon?: number };
+  ReviewEditor: { pitchId: string };
   Moderation: undefined;
   Notices: undefined;
   BlockedAuthors: undefined;

@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { NoCaravan } from '../../../components/NoCaravan';
+import { NoticesBanner } from '../../../components/report/NoticesBanner';
 import { Screen } from '../../../components/Screen';
 import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
 import { CaravanCard } from '../components/CaravanCard';
@@ -25,6 +26,7 @@ export function HomeScreen() {
         />
       }
     >
+      <NoticesBanner />
       {caravan ? <CaravanCard caravan={caravan} /> : <NoCaravan />}
       {caravan && <DueCard caravan={caravan} />}
       <ToolTiles />

@@ -1,5 +1,117 @@
+import type { PitchDetail } from '@caravan/schema';
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { ReportSheet } from '../../../components/report/ReportSheet';
 import { Screen } from '../../../components/Screen';
+import type { ScreenProps } from '../../../hooks/screenProps';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { usePitchWords } from '../../../hooks/usePitchWords';
+import { useSavedPitch } from '../../../hooks/useSavedPitch';
+import { space } from '../../../theme';
+import { AtAGlance } from '../components/detail/AtAGlance';
+import { FactsCard } from '../components/detail/FactsCard';
+import { LocationCard } from '../components/detail/LocationCard';
+import { PitchBanners } from '../components/detail/PitchBanners';
+import { PitchOrigin } from '../components/detail/PitchOrigin';
+import { PitchPhotos } from '../components/detail/PitchPhotos';
+import { WithPitch } from '../components/detail/WithPitch';
+import type { ReportRequest } from '../components/reviews/Contribution';
+import { ReviewList, type ReviewListHandle } from '../components/reviews/ReviewList';
+import { Tips } from '../components/reviews/Tips';
+import { useReviewDraft } from '../components/reviews/useReviewDraft';
 
-export function PitchDetailScreen() {
-  return <Screen title="PitchDetail" />;
+function ReviewButton({ pitch }: { pitch: PitchDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [draft] = useReviewDraft(pitch.id);
+  const withoutDraft = pitch.myReview ? 'edit' : 'write';
+  return (
+    <Button
+      icon={PenLine}
+      label={t(`pitch.review.${draft ? 'continue' : withoutDraft}`)}
+      onPress={() => navigation.navigate('ReviewEditor', { pitchId: pitch.id })}
+    />
+  );
 }
+
+function Detail({ pitch, isStale }: { pitch: PitchDetail; isStale: boolean }) {
+  const { t } = useTranslation();
+  const words = usePitchWords();
+  const isWide = useIsWide();
+  const saved = useSavedPitch(pitch);
+  const reviews = useRef<ReviewListHandle>(null);
+  const [reporting, setReporting] = useState<ReportRequest>();
+
+  const lead = (
+    <>
+      <PitchBanners pitch={pitch} isStale={isStale} />
+      <PitchPhotos pitch={pitch} />
+      <AtAGlance pitch={pitch} onShowReviews={() => reviews.current?.show()} />
+    </>
+  );
+  const tips = <Tips pitch={pitch} onReport={setReporting} />;
+  const place = (
+    <>
+      <FactsCard pitch={pitch} />
+      <LocationCard pitch={pitch} />
+      <PitchOrigin pitch={pitch} onReport={setReporting} />
+    </>
+  );
+
+  return (
+    <Screen
+      wide={isWide}
+      scroll={false}
+      title={pitch.name}
+      subtitle={words.type(pitch.type)}
+      actions={
+        <IconButton
+          icon={Bookmark}
+          tone={saved.isSaved ? 'accent' : 'text'}
+          filled={saved.isSaved}
+          label={t(saved.isSaved ? 'pitches.unsave' : 'pitches.save')}
+          onPress={saved.toggle}
+        />
+      }
+      footer={!isWide && <ReviewButton pitch={pitch} />}
+    >
+      <View style={styles.columns}>
+        {isWide && (
+          <ScrollView tabIndex={0} style={styles.column} contentContainerStyle={styles.side}>
+            {lead}
+            {place}
+          </ScrollView>
+        )}
+        <View style={[styles.column, isWide && styles.side]}>
+          <ReviewList ref={reviews} pitch={pitch} onReport={setReporting}>
+            {!isWide && lead}
+            {tips}
+            {!isWide && place}
+          </ReviewList>
+          {isWide && <ReviewButton pitch={pitch} />}
+        </View>
+      </View>
+      {reporting && <ReportSheet {...reporting} onClose={() => setReporting(undefined)} />}
+    </Screen>
+  );
+}
+
+export function PitchDetailScreen({ route }: ScreenProps<'PitchDetail'>) {
+  return (
+    <WithPitch pitchId={route.params.pitchId}>
+      {(pitch, isStale) => <Detail key={pitch.id} pitch={pitch} isStale={isStale} />}
+    </WithPitch>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: space.xl },
+  column: { flex: 1 },
+  side: { gap: space.md, paddingBottom: space.sm },
+});

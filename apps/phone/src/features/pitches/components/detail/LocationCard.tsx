@@ -1,0 +1,74 @@
+import { distanceKm, formatCoordinates, plainCoordinates } from '@caravan/rules';
+import type { PitchDetail } from '@caravan/schema';
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/AppText';
+import { Button } from '../../../../components/Button';
+import { Card } from '../../../../components/Card';
+import { Row } from '../../../../components/Row';
+import { useFormat } from '../../../../hooks/useFormat';
+import { usePitchWords } from '../../../../hooks/usePitchWords';
+import { usePosition } from '../../../../hooks/usePosition';
+import { copyText } from '../../../../services/device/clipboard.service';
+import { shareText } from '../../../../services/device/share-text.service';
+import { useAppDispatch } from '../../../../store';
+import { showNotice } from '../../../../store/noticeSlice';
+import { PinMap } from './PinMap';
+import { Section } from './Section';
+
+export function LocationCard({ pitch }: { pitch: PitchDetail }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { language } = useFormat();
+  const words = usePitchWords();
+  const { position } = usePosition({ ask: false });
+  const coordinates = plainCoordinates(pitch);
+
+  const tell = (handing: Promise<'offered' | 'copied'>) =>
+    void handing.then(
+      (outcome) => outcome === 'copied' && dispatch(showNotice(t('pitch.location.copied'))),
+      () => dispatch(showNotice(t('pitch.location.failed'))),
+    );
+
+  return (
+    <Section title={t('pitch.location.title')}>
+      <Card>
+        <PinMap lat={pitch.lat} lon={pitch.lon} />
+        <View>
+          <AppText variant="strong" selectable>
+            {formatCoordinates(pitch, language, 5)}
+          </AppText>
+          {position && (
+            <AppText variant="caption" tone="muted">
+              {t('pitch.location.away', { distance: words.distance(distanceKm(position, pitch)) })}
+            </AppText>
+          )}
+        </View>
+        <Row wrap>
+          <Button
+            compact
+            kind="outline"
+            icon={Copy}
+            label={t('pitch.location.copy')}
+            aria-label={t('pitch.location.copyLabel')}
+            onPress={() => tell(copyText(coordinates).then(() => 'copied'))}
+            style={styles.action}
+          />
+          <Button
+            compact
+            kind="outline"
+            icon={Share2}
+            label={t('pitch.location.share')}
+            aria-label={t('pitch.location.shareLabel')}
+            onPress={() => tell(shareText(pitch.name, `${pitch.name}\n${coordinates}`))}
+            style={styles.action}
+          />
+        </Row>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

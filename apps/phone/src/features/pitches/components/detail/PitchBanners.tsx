@@ -1,0 +1,31 @@
+import type { PitchDetail } from '@caravan/schema';
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../../components/Banner';
+import { useUserId } from '../../../../hooks/useUserId';
+
+export function HiddenBanner({ message, isOwn = true }: { message: string; isOwn?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const seeWhy = {
+    label: t('moderation.notices.seeWhy'),
+    onPress: () => navigation.navigate('Notices'),
+  };
+  return (
+    <Banner tone="warning" icon={EyeOff} message={message} action={isOwn ? seeWhy : undefined} />
+  );
+}
+
+export function PitchBanners({ pitch, isStale }: { pitch: PitchDetail; isStale: boolean }) {
+  const { t } = useTranslation();
+  const isOwn = useUserId() === pitch.creatorId;
+  return (
+    <>
+      {isStale && <Banner tone="warning" icon={CloudOff} message={t('pitches.offline')} />}
+      {pitch.hidden && <HiddenBanner message={t('pitch.hidden')} isOwn={isOwn} />}
+      {pitch.source === 'sample' && <Banner message={t('pitch.sample')} />}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { PitchDetail } from '@caravan/schema';
+import { useNavigation } from '@react-navigation/native';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { failureOf } from '../../../../api/http';
+import { EmptyState } from '../../../../components/EmptyState';
+import { Pending } from '../../../../components/QueryStates';
+import { Screen } from '../../../../components/Screen';
+import { useOnline } from '../../../../hooks/useOnline';
+import { pitchApi } from '../../../../store/community/pitchApi';
+
+interface Props {
+  pitchId: string;
+  /** `isStale` means that the server could not confirm what is shown. */
+  children: (pitch: PitchDetail, isStale: boolean) => ReactElement;
+}
+
+/** Loads a pitch, and is the whole screen until it is there. */
+export function WithPitch({ pitchId, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const query = pitchApi.usePitchQuery(pitchId);
+  const isGone = query.error !== undefined && failureOf(query.error).status === 404;
+  if (query.currentData && !isGone) {
+    return children(query.currentData, !online || query.error !== undefined);
+  }
+
+  return (
+    <Screen title={t('pitch.title')}>
+      {isGone ? (
+        <EmptyState
+          icon={MapPinOff}
+          title={t('pitch.gone')}
+          message={t('pitch.goneHelp')}
+          action={{ label: t('pitch.backToList'), onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <Pending query={query} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { Facility } from '@caravan/schema';
+import Dog from 'lucide-react-native/icons/dog';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Plug from 'lucide-react-native/icons/plug';
+import ShowerHead from 'lucide-react-native/icons/shower-head';
+import Toilet from 'lucide-react-native/icons/toilet';
+import Trash from 'lucide-react-native/icons/trash';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { Glyph } from '../../../../components/Icon';
+
+export const facilityIcons: Record<Facility, Glyph> = {
+  power: Plug,
+  water: Droplet,
+  toilets: Toilet,
+  showers: ShowerHead,
+  waste: Trash,
+  wifi: Wifi,
+  dogs: Dog,
+};

@@ -1,0 +1,68 @@
+import type { PitchDetail } from '@caravan/schema';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/AppText';
+import { Card } from '../../../../components/Card';
+import { Row } from '../../../../components/Row';
+import { Stars, starValues } from '../../../../components/Stars';
+import { useFormat } from '../../../../hooks/useFormat';
+import { usePitchWords } from '../../../../hooks/usePitchWords';
+import { space, usePalette } from '../../../../theme';
+
+export function Histogram({ pitch }: { pitch: PitchDetail }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = usePitchWords();
+  const { raised, warningFill } = usePalette();
+  const { histogram, avgRating, reviewCount } = pitch;
+  const bars = starValues.map((stars) => ({ stars, count: histogram[stars - 1] ?? 0 })).reverse();
+  const spoken = bars.map(
+    ({ stars, count }) => `${t('pitch.stars', { count: stars })}: ${format.number(count)}`,
+  );
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.average}>
+        <AppText variant="hero">{words.rating(avgRating)}</AppText>
+        <Stars value={avgRating} size={14} />
+        <AppText variant="caption" tone="muted">
+          {words.reviews(reviewCount)}
+        </AppText>
+      </View>
+      <Row accessible role="img" aria-label={spoken.join(', ')} style={styles.chart}>
+        <View>
+          {bars.map(({ stars }) => (
+            <AppText key={stars} variant="captionStrong" style={styles.number}>
+              {stars}
+            </AppText>
+          ))}
+        </View>
+        <View style={styles.tracks}>
+          {bars.map(({ stars, count }) => (
+            <View key={stars} style={[styles.track, { backgroundColor: raised }]}>
+              <View
+                style={{ width: `${(100 * count) / reviewCount}%`, backgroundColor: warningFill }}
+              />
+            </View>
+          ))}
+        </View>
+        <View>
+          {bars.map(({ stars, count }) => (
+            <AppText key={stars} variant="caption" tone="muted" style={styles.number}>
+              {format.number(count)}
+            </AppText>
+          ))}
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
+  average: { alignItems: 'center', gap: 2 },
+  chart: { flexGrow: 1, flexBasis: 120, alignItems: 'stretch' },
+  tracks: { flex: 1, justifyContent: 'space-around' },
+  track: { height: 8, flexDirection: 'row', borderRadius: 4, overflow: 'hidden' },
+  number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,109 @@
+import { reviewSorts, type PitchDetail, type Review, type ReviewSort } from '@caravan/schema';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { AppText } from '../../../../components/AppText';
+import { Choice } from '../../../../components/Choice';
+import { itemsOf, ListEnd, loadMore } from '../../../../components/QueryStates';
+import { Stars } from '../../../../components/Stars';
+import { pitchApi } from '../../../../store/community/pitchApi';
+import { space } from '../../../../theme';
+import { HiddenBanner } from '../detail/PitchBanners';
+import { Section } from '../detail/Section';
+import { Contribution, type ReportRequest } from './Contribution';
+import { Histogram } from './Histogram';
+
+export interface ReviewListHandle {
+  /** Scrolls to where the reviews begin. */
+  show: () => void;
+}
+
+interface Props {
+  ref: Ref<ReviewListHandle>;
+  pitch: PitchDetail;
+  onReport: (request: ReportRequest) => void;
+  /** What scrolls above the reviews. */
+  children: ReactNode;
+}
+
+function ReviewCard({ review, onReport }: { review: Review; onReport: Props['onReport'] }) {
+  const { t } = useTranslation();
+  return (
+    <Contribution kind="reviews" item={review} onReport={onReport}>
+      <Stars value={review.stars} />
+      {review.text !== '' && <AppText>{review.text}</AppText>}
+      {review.hidden && <HiddenBanner message={t('pitch.review.hidden')} />}
+    </Contribution>
+  );
+}
+
+export function ReviewList({ ref, pitch, onReport, children }: Props) {
+  const { t } = useTranslation();
+  const reducedMotion = useReducedMotion();
+  const [sort, setSort] = useState<ReviewSort>('newest');
+  const query = pitchApi.useReviewsInfiniteQuery({ pitchId: pitch.id, sort });
+  const list = useRef<FlashListRef<Review>>(null);
+  const above = useRef<View>(null);
+  useImperativeHandle(ref, () => ({
+    show: () =>
+      above.current?.measure((_x, _y, _width, offset) =>
+        list.current?.scrollToOffset({ offset, animated: !reducedMotion }),
+      ),
+  }));
+
+  // While another order loads, the last one stays, so that the page does not jump.
+  const shown = query.isFetching ? { ...query, currentData: query.data } : query;
+  const others = itemsOf(shown, ({ id }) => id).filter(({ id }) => id !== pitch.myReview?.id);
+
+  return (
+    <FlashList
+      ref={list}
+      data={others}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <ReviewCard review={item} onReport={onReport} />
+        </View>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => loadMore(query)}
+      ListHeaderComponent={
+        <>
+          <View ref={above} collapsable={false} style={styles.above}>
+            {children}
+          </View>
+          <Section title={t('pitch.reviews.title')}>
+            {pitch.reviewCount > 0 ? (
+              <Histogram pitch={pitch} />
+            ) : (
+              !pitch.myReview && <AppText tone="muted">{t('pitch.reviews.none')}</AppText>
+            )}
+            {pitch.myReview && <ReviewCard review={pitch.myReview} onReport={onReport} />}
+            {(others.length > 1 || sort !== 'newest') && (
+              <Choice
+                hideLabel
+                label={t('pitch.reviews.order')}
+                options={reviewSorts.map((value) => ({
+                  value,
+                  label: t(`pitch.reviews.${value}`),
+                }))}
+                value={sort}
+                onChange={setSort}
+              />
+            )}
+          </Section>
+        </>
+      }
+      ListFooterComponent={
+        <View style={styles.row}>{pitch.reviewCount > 0 && <ListEnd query={shown} />}</View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  above: { gap: space.md, paddingBottom: space.md },
+  row: { paddingTop: space.sm },
+});

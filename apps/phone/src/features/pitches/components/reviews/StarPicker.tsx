@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../../components/AppText';
+import { Card } from '../../../../components/Card';
+import { Row } from '../../../../components/Row';
+import { StarShape, starValues } from '../../../../components/Stars';
+import { Tappable } from '../../../../components/Tappable';
+import { hapticTick } from '../../../../services/device/haptics.service';
+
+const verdicts = ['avoid', 'poor', 'allRight', 'good', 'excellent'] as const;
+
+interface Props {
+  /** 0 until a star is chosen. */
+  value: number;
+  onChange: (stars: number) => void;
+}
+
+export function StarPicker({ value, onChange }: Props) {
+  const { t } = useTranslation();
+  const chosen = verdicts[value - 1];
+  return (
+    <Card style={styles.card}>
+      <Row role="radiogroup" aria-label={t('pitch.review.rating')} style={styles.stars}>
+        {starValues.map((stars) => (
+          <Tappable
+            key={stars}
+            role="radio"
+            aria-checked={stars === value}
+            aria-label={t('pitch.stars', { count: stars })}
+            onPress={() => {
+              hapticTick();
+              onChange(stars);
+            }}
+            style={styles.star}
+          >
+            <StarShape filled={value - stars + 1} size={40} />
+          </Tappable>
+        ))}
+      </Row>
+      <AppText variant="heading" tone={chosen ? 'text' : 'muted'} aria-live="polite">
+        {chosen ? t(`pitch.review.verdicts.${chosen}`) : t('pitch.review.tapAStar')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center' },
+  stars: { width: '100%', maxWidth: 300, gap: 0 },
+  star: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,48 @@
+import type { PitchDetail } from '@caravan/schema';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../../components/AppText';
+import { Button } from '../../../../components/Button';
+import { itemsOf, ListEnd, loadMore } from '../../../../components/QueryStates';
+import { pitchApi } from '../../../../store/community/pitchApi';
+import { Section } from '../detail/Section';
+import { Contribution, type ReportRequest } from './Contribution';
+
+const SHOWN_AT_FIRST = 2;
+const SHOWN_MORE = 10;
+
+interface Props {
+  pitch: PitchDetail;
+  onReport: (request: ReportRequest) => void;
+}
+
+/** Most helpful first. A few at a time, since the facts and reviews come after them. */
+export function Tips({ pitch, onReport }: Props) {
+  const { t } = useTranslation();
+  const query = pitchApi.useTipsInfiniteQuery(pitch.id);
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const tips = itemsOf(query, ({ id }) => id);
+
+  function showMore() {
+    setShown(shown + SHOWN_MORE);
+    if (shown + SHOWN_MORE > tips.length) loadMore(query);
+  }
+
+  return (
+    <Section title={t('pitch.tips.title')}>
+      {tips.slice(0, shown).map((tip) => (
+        <Contribution key={tip.id} kind="tips" item={tip} onReport={onReport}>
+          <AppText>{tip.text}</AppText>
+        </Contribution>
+      ))}
+      {tips.length === 0 && (query.currentData !== undefined || pitch.tipCount === 0) ? (
+        <AppText tone="muted">{t('pitch.tips.none')}</AppText>
+      ) : (
+        shown > tips.length && <ListEnd query={query} />
+      )}
+      {(shown < tips.length || (query.hasNextPage && !query.error)) && (
+        <Button compact kind="quiet" label={t('pitch.tips.more')} onPress={showMore} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,156 @@
+import { inLanguage, reviewInputSchema, reviewLimits, type PitchDetail } from '@caravan/schema';
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { confirm } from '../../../components/confirm';
+import { confirmDiscard } from '../../../components/form/discard';
+import { TextField } from '../../../components/form/TextField';
+import { Screen } from '../../../components/Screen';
+import type { ScreenProps } from '../../../hooks/screenProps';
+import { useFormat } from '../../../hooks/useFormat';
+import { useRequest } from '../../../hooks/useRequest';
+import { useAppDispatch, useAppSelector } from '../../../store';
+import { pitchApi } from '../../../store/community/pitchApi';
+import { showNotice } from '../../../store/noticeSlice';
+import { HiddenBanner } from '../components/detail/PitchBanners';
+import { WithPitch } from '../components/detail/WithPitch';
+import { changedFields } from '../components/editor/changes';
+import { StarPicker } from '../components/reviews/StarPicker';
+import { useReviewDraft, type ReviewDraft } from '../components/reviews/useReviewDraft';
+
+const maxLengths = { text: reviewLimits.textLength, tip: reviewLimits.tipLength };
+const COUNT_FROM_SHARE = 0.8;
+
+function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: PitchDetail }) {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const displayName = useAppSelector((state) => state.session.user?.displayName);
+  const [writeReview] = pitchApi.useWriteReviewMutation();
+  const [deleteReview] = pitchApi.useDeleteReviewMutation();
+  const { busy, failure, run } = useRequest();
+  const [draft, setDraft] = useReviewDraft(pitchId);
+  const [isRestored, setRestored] = useState(draft !== undefined);
+  const [isChecked, setChecked] = useState(false);
+
+  // The draft is the form's state, so that each keystroke is kept.
+  const { stars = 0, text = '', tip } = myReview ?? {};
+  const published = { stars, text, tip: tip ?? '' };
+  const values = draft ?? published;
+  const parsed = reviewInputSchema.safeParse(values, inLanguage(language));
+
+  function edit(change: Partial<ReviewDraft>) {
+    const next = { ...values, ...change };
+    setDraft(Object.keys(changedFields(published, next)).length > 0 ? next : undefined);
+  }
+
+  const finishWith = (request: () => Promise<unknown>, notice: string) =>
+    run(async () => {
+      await request();
+      if (navigation.isFocused()) navigation.goBack();
+      setDraft(undefined);
+      dispatch(showNotice(notice));
+    });
+
+  function publish() {
+    setChecked(true);
+    const review = parsed.data;
+    if (!review) return;
+    void finishWith(() => writeReview({ pitchId, review }).unwrap(), t('pitch.review.saved'));
+  }
+
+  async function remove() {
+    const agreed = await confirm({
+      title: t('pitch.review.deleteQuestion'),
+      message: t('pitch.review.deleteEffect'),
+      action: t('common.delete'),
+    });
+    if (agreed) await finishWith(() => deleteReview(pitchId).unwrap(), t('pitch.review.deleted'));
+  }
+
+  async function discardDraft() {
+    if (!(await confirmDiscard())) return;
+    setDraft(undefined);
+    setRestored(false);
+  }
+
+  const textField = (field: 'text' | 'tip') => {
+    const [used, max] = [values[field].length, maxLengths[field]];
+    return (
+      <TextField
+        multiline
+        label={t(`pitch.review.${field}.label`)}
+        placeholder={t(`pitch.review.${field}.example`)}
+        hint={
+          used > max * COUNT_FROM_SHARE
+            ? t('pitch.review.characters', { used, max })
+            : t(`pitch.review.${field}.hint`, { name: displayName })
+        }
+        error={parsed.error?.issues.find(({ path }) => path[0] === field)?.message}
+        value={values[field]}
+        onChangeText={(typed) => edit({ [field]: typed })}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title={t('pitch.yours.reviews')}
+      subtitle={name}
+      footer={
+        <>
+          {isChecked && parsed.error && (
+            <Banner
+              tone="bad"
+              message={t(
+                values.stars === 0 ? 'pitch.review.needsStars' : 'pitch.editor.checkFields',
+              )}
+            />
+          )}
+          {failure && (
+            <Banner
+              tone="bad"
+              message={[failure.message, draft && t('pitch.review.kept')].join('\n').trim()}
+            />
+          )}
+          <Button
+            label={t(myReview ? 'pitch.review.update' : 'pitch.review.publish')}
+            busy={busy}
+            onPress={publish}
+          />
+        </>
+      }
+    >
+      {myReview?.hidden && <HiddenBanner message={t('pitch.review.hidden')} />}
+      {isRestored && draft && (
+        <Banner
+          message={t('pitch.review.restored')}
+          action={{ label: t('common.discard.action'), onPress: () => void discardDraft() }}
+        />
+      )}
+      <StarPicker value={values.stars} onChange={(chosen) => edit({ stars: chosen })} />
+      {textField('text')}
+      {textField('tip')}
+      {myReview && (
+        <Button
+          compact
+          kind="danger"
+          icon={Trash}
+          label={t('pitch.review.delete')}
+          disabled={busy}
+          onPress={() => void remove()}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ReviewEditorScreen({ route }: ScreenProps<'ReviewEditor'>) {
+  return (
+    <WithPitch pitchId={route.params.pitchId}>{(pitch) => <ReviewForm pitch={pitch} />}</WithPitch>
+  );
+}

@@ -42,5 +42,6 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async () => (saved = false),
   };
 });
+require('./sensors');
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();

@@ -16,6 +16,7 @@ function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value 
 const dateStyles = {
   full: { day: 'numeric', month: 'short', year: 'numeric' },
   dayAndMonth: { day: 'numeric', month: 'short' },
+  clock: { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 function createFormatter(language: Language, units: UnitSystem) {
@@ -59,8 +60,10 @@ function createFormatter(language: Language, units: UnitSystem) {
     /** As `amount`, with the symbol: "75 kg". */
     quantity: (value: number, quantity: Quantity, decimals?: number) =>
       `${amount(value, quantity, decimals)}\u00a0${unit(quantity).symbol}`,
+    /** Minutes from midnight as a time of day. */
+    clock: (minute: number) => dates('clock').format(Math.round(minute) * 60_000),
     /** A YYYY-MM-DD day or an ISO instant. */
-    date: (iso: string, style: keyof typeof dateStyles = 'full') =>
+    date: (iso: string, style: 'full' | 'dayAndMonth' = 'full') =>
       dates(style).format(iso.includes('T') ? new Date(iso) : noonOf(iso)),
   };
 }

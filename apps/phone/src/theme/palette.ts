@@ -22,6 +22,11 @@ export const lightPalette = {
   warningFill: '#D97706',
   badFill: '#DC2626',
   scrim: '#020617A6',
+  /** The things on the sky dial. */
+  sun: '#F59E0B',
+  shadow: '#94A3B8',
+  caravanShell: '#F8FAFC',
+  solarPanel: '#312E81',
 };
 
 export type Palette = typeof lightPalette;
@@ -45,6 +50,10 @@ export const darkPalette: Palette = {
   warningFill: '#F59E0B',
   badFill: '#EF4444',
   scrim: '#020617A6',
+  sun: '#FBBF24',
+  shadow: '#020617',
+  caravanShell: '#E2E8F0',
+  solarPanel: '#312E81',
 };
 
 /** The colours that text may have. */

@@ -7,11 +7,11 @@ export interface Satellite {
 }
 
 export const satellites = [
-  { name: 'Astra 1', orbitalLonDeg: 19.2 },
+  { name: 'Astra', orbitalLonDeg: 19.2 },
   { name: 'Hot Bird', orbitalLonDeg: 13 },
-  { name: 'Astra 3', orbitalLonDeg: 23.5 },
-  { name: 'Astra 2', orbitalLonDeg: 28.2 },
-  { name: 'Eutelsat 9B', orbitalLonDeg: 9 },
+  { name: 'Astra', orbitalLonDeg: 23.5 },
+  { name: 'Astra', orbitalLonDeg: 28.2 },
+  { name: 'Eutelsat', orbitalLonDeg: 9 },
 ] as const satisfies readonly Satellite[];
 
 export interface DishAim extends SkyDirection {

@@ -1,4 +1,4 @@
-import type { DoorSide } from '@caravan/schema';
+import type { PanelSide } from '@caravan/schema';
 import { cosDeg, sinDeg, type SkyDirection } from './angles';
 import { bearingOfSide } from './suggest-heading';
 import type { SunPathPoint } from './sun-day';
@@ -10,7 +10,7 @@ export const USEFUL_SHADE_MM = 1000;
 /** Keeps shadows finite at sunrise and sunset. */
 const LOWEST_CASTING_DEG = 1;
 
-export function shadowLengthMm({ elevationDeg }: SkyDirection): number {
+export function shadowLengthMm({ elevationDeg }: Pick<SkyDirection, 'elevationDeg'>): number {
   const elevation = Math.max(elevationDeg, LOWEST_CASTING_DEG);
   return (CARAVAN_HEIGHT_MM * cosDeg(elevation)) / sinDeg(elevation);
 }
@@ -20,19 +20,20 @@ export interface ShadeSpell {
   toMinute: number;
 }
 
-/** The times at which the caravan's own shadow covers a useful strip along its door side. */
+/** The times at which the caravan's own shadow reaches this far out from one side. */
 export function shadeSpells(
   path: readonly SunPathPoint[],
   headingDeg: number,
-  doorSide: DoorSide,
+  side: PanelSide,
+  reachMm = USEFUL_SHADE_MM,
 ): ShadeSpell[] {
-  const doorBearing = bearingOfSide(headingDeg, doorSide);
+  const facing = bearingOfSide(headingDeg, side);
   const spells: ShadeSpell[] = [];
   let open: ShadeSpell | undefined;
   let previous: { minute: number; spareMm: number } | undefined;
 
   for (const sun of path) {
-    const spareMm = -shadowLengthMm(sun) * cosDeg(sun.azimuthDeg - doorBearing) - USEFUL_SHADE_MM;
+    const spareMm = -shadowLengthMm(sun) * cosDeg(sun.azimuthDeg - facing) - reachMm;
     const shaded = spareMm >= 0;
     const edgeMinute =
       previous && shaded !== (open !== undefined)

@@ -1,10 +1,12 @@
 import type { PanelSide } from '@caravan/schema';
 import { cosDeg, sinDeg, wholeBearing } from './angles';
+import { shadeSpells, shadowLengthMm, type ShadeSpell } from './shade';
 import { bearingOfSide } from './suggest-heading';
 import type { SunPathPoint } from './sun-day';
 
-export const panelTiltsDeg = { tilted: 35, upright: 90 } as const;
-export type PanelMount = keyof typeof panelTiltsDeg;
+export const panelMounts = ['tilted', 'upright'] as const;
+export type PanelMount = (typeof panelMounts)[number];
+export const panelTiltsDeg: Record<PanelMount, number> = { tilted: 35, upright: 90 };
 
 const DIFFUSE_SHARE = 0.1;
 const GROUND_REFLECTANCE = 0.2;
@@ -13,6 +15,22 @@ const GROUND_REFLECTANCE = 0.2;
 function beamStrength(elevationDeg: number): number {
   const airMass = 1 / (sinDeg(elevationDeg) + 0.50572 * (elevationDeg + 6.07995) ** -1.6364);
   return 0.7 ** (airMass ** 0.678);
+}
+
+/** The times at which the sun is behind the panel: lower over its back than the panel is steep. */
+export function panelShadeSpells(
+  path: readonly SunPathPoint[],
+  headingDeg: number,
+  side: PanelSide,
+  mount: PanelMount,
+): ShadeSpell[] {
+  if (side === 'roof') return [];
+  return shadeSpells(
+    path,
+    headingDeg,
+    side,
+    shadowLengthMm({ elevationDeg: panelTiltsDeg[mount] }),
+  );
 }
 
 export interface SolarYield {

@@ -3,6 +3,7 @@ import {
   bearingOfSide,
   likelyUtcOffset,
   minutesOfShade,
+  panelShadeSpells,
   shadeSpells,
   shadowLengthMm,
   solarYield,
@@ -160,6 +161,12 @@ describe('solar yield', () => {
     );
     expect(apart(bestHeadingDeg, 180)).toBeGreaterThan(60);
     expect(shareAt(180)).toBeLessThan(0.8);
+  });
+
+  test('has a panel that faces north shaded all day in winter, and one that faces south never', () => {
+    const day = winter.at(-1).minute - winter[0].minute;
+    expect(minutesOfShade(panelShadeSpells(winter, 270, 'right', 'tilted'))).toBeCloseTo(day);
+    expect(panelShadeSpells(winter, 90, 'right', 'upright')).toEqual([]);
   });
 
   test('of a flat roof panel is the same at every heading', () => {

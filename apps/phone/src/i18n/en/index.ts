@@ -3,6 +3,7 @@ export { signIn } from './signIn';
 export { home } from './home';
 export { caravans } from './caravans';
 export { loading } from './loading';
+export { dial } from './dial';
 export { sun } from './sun';
 export { satellite } from './satellite';
 export { level } from './level';

@@ -1,1 +1,15 @@
-export const satellite = {};
+export const satellite = {
+  title: 'Satellite finder',
+  choose: 'Satellite',
+  slot: '{{deg}}°E',
+  hint: 'Point the phone the way the dish looks',
+  dial: 'Sky dial with {{name}} and the heading of the phone',
+  notVisible: 'Not visible here',
+  belowHorizon: '{{name}} is below the horizon. Check the position, or try another satellite.',
+  skew: 'LNB skew',
+  clockwise: 'Stand in front of the dish, face it, and turn the LNB {{deg}}° clockwise.',
+  anticlockwise: 'Stand in front of the dish, face it, and turn the LNB {{deg}}° anticlockwise.',
+  straight: 'Leave the LNB straight.',
+  fineTune: 'The compass gets you close. Finish with the signal meter of your receiver.',
+  astraTilt: 'Astra tilts its signal by about 7°, so the best skew can differ by that much.',
+};

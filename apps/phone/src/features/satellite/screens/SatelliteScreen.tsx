@@ -1,5 +1,14 @@
-import { Screen } from '../../../components/Screen';
+import { useTranslation } from 'react-i18next';
+import { AwaitingPosition } from '../../../components/dial/AwaitingPosition';
+import { usePosition } from '../../../hooks/usePosition';
+import { SatelliteFinder } from '../components/SatelliteFinder';
 
 export function SatelliteScreen() {
-  return <Screen title="Satellite" />;
+  const { t } = useTranslation();
+  const { position } = usePosition();
+  return position ? (
+    <SatelliteFinder position={position} />
+  ) : (
+    <AwaitingPosition title={t('satellite.title')} />
+  );
 }

@@ -1,5 +1,16 @@
-import { Screen } from '../../../components/Screen';
+import { useTranslation } from 'react-i18next';
+import { AwaitingPosition } from '../../../components/dial/AwaitingPosition';
+import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
+import { usePosition } from '../../../hooks/usePosition';
+import { SunOrientation } from '../components/SunOrientation';
 
 export function SunScreen() {
-  return <Screen title="Sun" />;
+  const { t } = useTranslation();
+  const { position } = usePosition();
+  const { caravan } = useActiveCaravan();
+  return position ? (
+    <SunOrientation key={caravan?.id} position={position} caravan={caravan} />
+  ) : (
+    <AwaitingPosition title={t('sun.title')} />
+  );
 }

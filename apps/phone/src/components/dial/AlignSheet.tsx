@@ -1,0 +1,84 @@
+import {
+  canSightSun,
+  sightingCorrectionDeg,
+  sightings,
+  sunPosition,
+  type Sighting,
+} from '@caravan/rules';
+import type { Position } from '@caravan/schema';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hapticTick } from '../../services/device/haptics.service';
+import { AppText } from '../AppText';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Choice } from '../Choice';
+import { Sheet } from '../sheet/Sheet';
+import type { Compass } from './compass';
+import { usePaced } from './paced';
+import { useTrueNorth } from './useTrueNorth';
+
+interface Props {
+  compass: Compass;
+  position: Position;
+  onClose: () => void;
+}
+
+export function AlignSheet({ compass, position, onClose }: Props) {
+  const { t } = useTranslation();
+  const { correctionDeg, setCorrection } = useTrueNorth(position);
+  const tilted = usePaced(compass.reading, (reading) => reading.tilted);
+  const [sighting, setSighting] = useState<Sighting>('shadow');
+  const [isFarOff, setFarOff] = useState(false);
+  const sun = sunPosition(position, new Date());
+
+  function align() {
+    const uncorrectedDeg = (compass.sensedDeg() ?? NaN) - (correctionDeg ?? 0);
+    const correction = sightingCorrectionDeg(
+      uncorrectedDeg,
+      sunPosition(position, new Date()),
+      sighting,
+    );
+    if (correction === null) return setFarOff(true);
+    setCorrection(correction);
+    hapticTick();
+    onClose();
+  }
+
+  if (!canSightSun(sun)) {
+    return (
+      <Sheet title={t('dial.align.title')} onClose={onClose}>
+        <Banner
+          message={t(sun.elevationDeg > 0 ? 'dial.align.sunTooHigh' : 'dial.align.sunDown')}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={t('dial.align.title')}
+      subtitle={t('dial.align.why')}
+      onClose={onClose}
+      footer={
+        <Button
+          disabled={tilted}
+          label={t(tilted ? 'dial.holdFlat' : 'dial.align.confirm')}
+          onPress={align}
+        />
+      }
+    >
+      <Choice
+        hideLabel
+        label={t('dial.align.sighting')}
+        options={sightings.map((value) => ({ value, label: t(`dial.align.${value}.name`) }))}
+        value={sighting}
+        onChange={(value) => {
+          setSighting(value);
+          setFarOff(false);
+        }}
+      />
+      <AppText>{t(`dial.align.${sighting}.how`)}</AppText>
+      {isFarOff && <Banner tone="bad" message={t('dial.align.farOff')} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Tone } from '../../theme';
+import { AppText } from '../AppText';
+
+const STEADY_MS = 700;
+const NARROW_BELOW = 380;
+
+/** The words once they have stopped changing, so that a screen reader does not chase every degree. */
+function useSpoken(words: string): string | undefined {
+  const [spoken, setSpoken] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      setSpoken(words);
+      // iOS has no live regions.
+      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(words);
+    }, STEADY_MS);
+    return () => clearTimeout(timer);
+  }, [words]);
+  return spoken;
+}
+
+/** The large answer above a dial. */
+export function Headline({ words, detail, tone }: { words: string; detail: string; tone?: Tone }) {
+  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
+  return (
+    <View>
+      <View role="status" aria-live="polite" aria-label={useSpoken(words)} style={styles.unseen} />
+      <AppText
+        testID="headline"
+        variant="hero"
+        tone={tone}
+        style={[styles.centred, isNarrow && styles.narrow]}
+      >
+        {words}
+      </AppText>
+      <AppText variant="caption" tone="muted" style={[styles.centred, styles.detail]}>
+        {detail}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1 },
+  centred: { textAlign: 'center' },
+  narrow: { fontSize: 31, lineHeight: 38 },
+  // Two lines, so that the dial does not jump when the words change.
+  detail: { minHeight: 36 },
+});

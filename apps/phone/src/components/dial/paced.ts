@@ -1,0 +1,41 @@
+import { useSyncExternalStore } from 'react';
+
+const PACE_MS = 200;
+
+export interface Paced<Value> {
+  set: (value: Value) => void;
+  get: () => Value;
+  subscribe: (onChange: () => void) => () => void;
+}
+
+/** A value that may change every frame, yet reaches React at most five times a second. */
+export function paced<Value>(initial: Value): Paced<Value> {
+  const listeners = new Set<() => void>();
+  let [latest, shown] = [initial, initial];
+  let pause: ReturnType<typeof setTimeout> | undefined;
+
+  function show() {
+    pause = undefined;
+    if (shown === latest) return;
+    shown = latest;
+    pause = setTimeout(show, PACE_MS);
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    get: () => shown,
+    set(value) {
+      latest = value;
+      if (pause === undefined) show();
+    },
+    subscribe(onChange) {
+      listeners.add(onChange);
+      return () => listeners.delete(onChange);
+    },
+  };
+}
+
+/** Renders again only when the picked part changes. */
+export function usePaced<Value, Part>(source: Paced<Value>, pick: (value: Value) => Part): Part {
+  return useSyncExternalStore(source.subscribe, () => pick(source.get()));
+}

@@ -1,0 +1,64 @@
+import { sunModes } from '@caravan/rules';
+import type { Caravan, Position } from '@caravan/schema';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../../components/Choice';
+import { DialScreen } from '../../../components/dial/DialScreen';
+import { Headline } from '../../../components/dial/Headline';
+import { TurnInstruction } from '../../../components/dial/TurnInstruction';
+import { useCompass } from '../../../components/dial/useCompass';
+import { useShownTime } from '../hooks/useShownTime';
+import { useSunChoices } from '../hooks/useSunChoices';
+import { useSunPlan } from '../hooks/useSunPlan';
+import { DayButton } from './DayButton';
+import { DayCard } from './DayCard';
+import { SkyNotes } from './SkyNotes';
+import { SunDial } from './SunDial';
+import { SunFigures } from './SunFigures';
+import { SunOptions } from './SunOptions';
+
+interface Props {
+  position: Position;
+  caravan: Caravan | undefined;
+}
+
+export function SunOrientation({ position, caravan }: Props) {
+  const { t } = useTranslation();
+  const choices = useSunChoices(position, caravan);
+  const plan = useSunPlan(position, choices);
+  const compass = useCompass(position, plan.targetDeg);
+  const time = useShownTime(plan);
+  const isDark = plan.events.kind === 'polarNight';
+  const whyNoTarget = isDark ? 'polarNight' : 'flatPanel';
+
+  return (
+    <DialScreen
+      reversible
+      title={t('sun.title')}
+      actions={<DayButton date={choices.date} onChange={choices.setDate} />}
+      position={position}
+      compass={compass}
+      choice={
+        <Choice
+          hideLabel
+          label={t('sun.mode')}
+          options={sunModes.map((value) => ({ value, label: t(`sun.modes.${value}`) }))}
+          value={choices.mode}
+          onChange={choices.setMode}
+        />
+      }
+      headline={
+        plan.targetDeg === null ? (
+          <Headline words={t(`sun.${whyNoTarget}.title`)} detail={t(`sun.${whyNoTarget}.detail`)} />
+        ) : (
+          <TurnInstruction compass={compass} targetDeg={plan.targetDeg} hint={t('sun.hint')} />
+        )
+      }
+      dial={(size) => <SunDial {...{ size, compass, plan, time, caravan, choices }} />}
+    >
+      {!isDark && <DayCard plan={plan} compass={compass} time={time} />}
+      <SkyNotes plan={plan} choices={choices} />
+      <SunFigures plan={plan} />
+      <SunOptions choices={choices} />
+    </DialScreen>
+  );
+}

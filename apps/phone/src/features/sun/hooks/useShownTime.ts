@@ -1,0 +1,30 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { paced } from '../../../components/dial/paced';
+import type { SunPlan } from './useSunPlan';
+
+/** The time on the slider: every frame of it in `drawn` for the dial, and paced for the words. */
+export function useShownTime({ path, targetMinute }: SunPlan) {
+  const drawn = useSharedValue(targetMinute);
+  const [written] = useState(() => paced(targetMinute));
+  const first = path[0]?.minute ?? 0;
+  const last = path.at(-1)?.minute ?? 0;
+  const time = useMemo(
+    () => ({
+      drawn,
+      written,
+      first,
+      last,
+      show: (minute: number) => {
+        const inDaylight = Math.min(last, Math.max(first, minute));
+        drawn.set(inDaylight);
+        written.set(inDaylight);
+      },
+    }),
+    [drawn, written, first, last],
+  );
+  useEffect(() => time.show(targetMinute), [time, targetMinute]);
+  return time;
+}
+
+export type ShownTime = ReturnType<typeof useShownTime>;

@@ -1,0 +1,48 @@
+export const dial = {
+  points: { N: 'N', NE: 'NE', E: 'E', SE: 'SE', S: 'S', SW: 'SW', W: 'W', NW: 'NW' },
+  azimuth: 'Azimuth',
+  elevation: 'Elevation',
+  trueNorth: 'true north',
+  magnetic: '{{deg}}° magnetic. True north needs a position.',
+  northNote:
+    "Bearings are from true north: the magnetic compass {{deg}}° here. The caravan's steel and the car disturb it, so stand a few steps away.",
+  figureEight:
+    'Move in a figure-8 with the phone, and step away from the caravan: its steel disturbs the compass.',
+  turnLeft: 'Turn {{deg}}° left',
+  turnRight: 'Turn {{deg}}° right',
+  onTarget: 'On target',
+  aimFor: 'Aim for {{deg}}° {{point}}',
+  nowAndBest: 'Now {{now}}°, best {{best}}°',
+  waiting: 'Waiting for the compass…',
+  noCompass: 'No compass here: turn the drawing by finger',
+  held: 'Held: drag the drawing to try others',
+  disturbed: 'Compass disturbed: the heading may be off',
+  holdFlat: 'Hold it flat',
+  holdFlatWhy: 'The compass waits until the screen faces the sky.',
+  hold: 'Hold heading',
+  release: 'Follow phone',
+  reverse: 'Turn round',
+  stepLeft: '{{deg}}° to the left',
+  stepRight: '{{deg}}° to the right',
+  align: {
+    open: 'Align on sun',
+    title: 'Align on the sun',
+    why: 'The sun is never wrong, so it can correct the compass.',
+    sighting: 'Point the phone',
+    shadow: {
+      name: 'Along a shadow',
+      how: 'Stand with your back to the sun. Hold the phone flat, and point its top along your own shadow or that of a pole.',
+    },
+    sun: {
+      name: 'At the sun',
+      how: 'Hold the phone flat, and point its top at the horizon right under the sun. Do not look into the sun.',
+    },
+    confirm: 'It points that way now',
+    farOff:
+      'That is 90° or more from where the compass expects it. Check whether you chose sun or shadow, step away from any steel, and try again.',
+    sunDown: 'The sun is down. Try again in daylight.',
+    sunTooHigh: 'The sun is almost overhead and shows no direction. Try again in an hour or two.',
+    done: 'Aligned on the sun: {{deg}}°, for today on this pitch.',
+    remove: 'Remove',
+  },
+};

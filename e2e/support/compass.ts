@@ -1,0 +1,44 @@
+import { button, expect, openAs } from './fixtures';
+
+const sensorTypes = ['absolute-orientation', 'relative-orientation'];
+
+/** Gives Chromium a compass. Returns what points it: a magnetic heading, and how far the top edge is raised. */
+export async function emulateCompass(page) {
+  await page.context().grantPermissions(['accelerometer', 'gyroscope', 'magnetometer']);
+  const devtools = await page.context().newCDPSession(page);
+  for (const type of sensorTypes)
+    await devtools.send('Emulation.setSensorOverrideEnabled', { enabled: true, type });
+
+  return async (magneticDeg, raisedDeg = 0) => {
+    const [yaw, pitch] = [-magneticDeg, raisedDeg].map((deg) => (deg * Math.PI) / 360);
+    const quaternion = {
+      x: Math.cos(yaw) * Math.sin(pitch),
+      y: Math.sin(yaw) * Math.sin(pitch),
+      z: Math.sin(yaw) * Math.cos(pitch),
+      w: Math.cos(yaw) * Math.cos(pitch),
+    };
+    for (const type of sensorTypes.toReversed())
+      await devtools.send('Emulation.setSensorOverrideReadings', { type, reading: { quaternion } });
+  };
+}
+
+/** Home, for a new account that has put off its first caravan. */
+export async function openHome(page, server, account) {
+  await openAs(page, server, account);
+  await button(page, /^(Back|Zurück)$/).click();
+}
+
+export async function typePosition(page, coordinates) {
+  await page.getByLabel('Coordinates', { exact: true }).fill(coordinates);
+  await button(page, 'Use this position').click();
+}
+
+/** Waits until a layer of the dial is drawn within 1.5° of this bearing. */
+export async function expectDrawnAt(layer, bearingDeg) {
+  const offDeg = () =>
+    layer.evaluate((element, wanted) => {
+      const { a, b } = new globalThis.DOMMatrix(globalThis.getComputedStyle(element).transform);
+      return Math.abs((((Math.atan2(b, a) * 180) / Math.PI - wanted + 900) % 360) - 180);
+    }, bearingDeg);
+  await expect.poll(offDeg).toBeLessThan(1.5);
+}

@@ -62,6 +62,8 @@ export async function startObjectStore(): Promise<ObjectStore> {
   const env = {
     AWS_ACCESS_KEY_ID: credentials.accessKeyId,
     AWS_SECRET_ACCESS_KEY: credentials.secretAccessKey,
+    // By default the first write adds seven volumes, and those after it wait 15 s for that.
+    WEED_MASTER_VOLUME_GROWTH_COPY_1: '1',
   };
   const start = async () => {
     child = spawn(program, ['server', ...flags], { cwd: folder.path, env, stdio: 'ignore' });

@@ -2,7 +2,6 @@
 import { randomUUID } from 'node:crypto';
 import { toQueryParams } from '@caravan/schema';
 import { sql } from 'drizzle-orm';
-import sharp from 'sharp';
 
 export const signInMany = (server, count) =>
   Promise.all(Array.from({ length: count }, () => server.signIn()));
@@ -70,12 +69,5 @@ export const around = ({ lat, lon }, reachDeg) => ({
   south: lat - reachDeg / 2,
   north: lat + reachDeg / 2,
 });
-
-export async function uploadPhoto({ api }) {
-  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'green' } })
-    .jpeg()
-    .toBuffer();
-  return (await api.post('/media').attach('file', jpeg, 'photo.jpg').expect(201)).body.photoKey;
-}
 
 export const idsOf = (items) => items.map(({ id }) => id);

@@ -10,9 +10,9 @@ import {
   review,
   signInMany,
   signInModerator,
-  uploadPhoto,
 } from './community';
 import { useTestServer } from './harness';
+import { uploadPhoto } from './photos';
 
 const server = useTestServer();
 let author, reader, reporters, moderator;
@@ -77,7 +77,7 @@ test('acceptance check 10: the third person’s report hides a review and lists 
 });
 
 test('a hidden pitch leaks through no list, search, cluster, count or photo', async () => {
-  const photoKey = await uploadPhoto(author);
+  const photoKey = await uploadPhoto(author.api);
   const place = { id: randomUUID(), name: 'Secret Garden', lat: 10.3, lon: 10.3 };
   const before = await allReplies(place);
   const pitch = await addPitch(author, { ...place, photoKeys: [photoKey] });

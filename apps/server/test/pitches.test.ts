@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { areaPageSchema, pitchDetailSchema, unknownFacts } from '@caravan/schema';
-import { addPitch, around, idsOf, read, review, signInMany, uploadPhoto } from './community';
+import { addPitch, around, idsOf, read, review, signInMany } from './community';
 import { useTestServer } from './harness';
+import { uploadPhoto } from './photos';
 
 const server = useTestServer();
 let ann, ben, cem;
@@ -84,10 +85,10 @@ test('a creator deletes a pitch only until others have added to it', async () =>
 });
 
 test('a photo is public while it is on a pitch, which holds ten', async () => {
-  const keys = await Promise.all(Array.from({ length: 9 }, () => uploadPhoto(ann)));
+  const keys = await Promise.all(Array.from({ length: 9 }, () => uploadPhoto(ann.api)));
   const pitch = await addPitch(ann, { photoKeys: keys });
   const path = `/pitches/${pitch.id}/photos`;
-  const [photoKey, eleventh] = [await uploadPhoto(ben), await uploadPhoto(ben)];
+  const [photoKey, eleventh] = [await uploadPhoto(ben.api), await uploadPhoto(ben.api)];
   await cem.api.post(path).send({ photoKey }).expect(422);
   await cem.api.get(`/media/${photoKey}`).expect(404);
 

@@ -9,9 +9,9 @@ import {
   review,
   signInMany,
   signInModerator,
-  uploadPhoto,
 } from './community';
 import { useTestServer } from './harness';
+import { uploadPhoto } from './photos';
 
 const server = useTestServer();
 let ann, ben, cem;
@@ -117,7 +117,7 @@ test('a block hides an author’s reviews and tips from the blocker alone', asyn
 
 test('an account’s contributions are exported, and anonymised or removed with it', async () => {
   const [leaver, moderator] = [await server.signIn(), await signInModerator(server)];
-  const photoKey = await uploadPhoto(leaver);
+  const photoKey = await uploadPhoto(leaver.api);
   const own = await addPitch(leaver, { photoKeys: [photoKey] });
   const other = await addPitch(ann);
   await review(leaver, own, { stars: 5, tip: 'Stays' });

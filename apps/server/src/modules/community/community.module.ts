@@ -5,6 +5,7 @@ import { BlocksService } from './application/blocks.service';
 import { ContributionsService } from './application/contributions.service';
 import { PitchDetailsService } from './application/pitch-details.service';
 import { PitchEditingService } from './application/pitch-editing.service';
+import { PitchImportService } from './application/pitch-import.service';
 import { PitchPhotosService } from './application/pitch-photos.service';
 import { PitchSearchService } from './application/pitch-search.service';
 import { ReportTargets } from './application/report-targets.service';
@@ -12,6 +13,7 @@ import { ReviewListsService } from './application/review-lists.service';
 import { ReviewsService } from './application/reviews.service';
 import { BlocksRepository } from './infrastructure/blocks.repository';
 import { ContributionsRepository } from './infrastructure/contributions.repository';
+import { ImportedPitchesRepository } from './infrastructure/imported-pitches.repository';
 import { MarkersRepository } from './infrastructure/markers.repository';
 import { PitchDetailsRepository } from './infrastructure/pitch-details.repository';
 import { PitchPhotosRepository } from './infrastructure/pitch-photos.repository';
@@ -41,10 +43,12 @@ import { VotesController } from './presentation/votes.controller';
     BlocksService,
     ContributionsRepository,
     ContributionsService,
+    ImportedPitchesRepository,
     MarkersRepository,
     PitchDetailsRepository,
     PitchDetailsService,
     PitchEditingService,
+    PitchImportService,
     PitchPhotosRepository,
     PitchPhotosService,
     PitchSearchService,

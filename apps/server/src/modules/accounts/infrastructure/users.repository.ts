@@ -23,6 +23,12 @@ export class UsersRepository {
     return toUser(row);
   }
 
+  /** False if there is no such account. */
+  async setModerator(email: string, isModerator: boolean): Promise<boolean> {
+    const changed = await this.database.orm.update(users).set({ isModerator }).where(eq(users.email, email)).returning();
+    return changed.length > 0;
+  }
+
   async rename(id: string, displayName: string): Promise<void> {
     await this.database.orm.update(users).set({ displayName }).where(eq(users.id, id));
   }

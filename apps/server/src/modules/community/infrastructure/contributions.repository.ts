@@ -27,9 +27,8 @@ export class ContributionsRepository {
       .where(eq(helpfulVotes.voterId, userId));
   }
 
-  /** Locks the user, so that nothing is added meanwhile, and every pitch that they have touched. */
+  /** All at once and in id order, so that two erasures cannot deadlock. */
   async lockTouchedPitches(tx: Orm, userId: string): Promise<string[]> {
-    await tx.execute(sql`select from users where id = ${userId} for update`);
     const rows = await rowsOf<{ id: string }>(
       tx,
       sql`select id from pitches where id = any(array(

@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { serveDemo } from './commands/demo/serve-demo';
 import { grantModerator } from './commands/grant-moderator';
 import { importPitches } from './commands/import-pitches';
 import { serve } from './commands/serve';
@@ -13,7 +14,8 @@ program
 program
   .command('serve')
   .description("run the API and the app's browser preview")
-  .action(() => serve(readConfig(process.env)));
+  .option('--demo', 'use a data folder of its own, with samples in it')
+  .action(({ demo }: { demo?: true }) => (demo ? serveDemo : serve)(readConfig(process.env)));
 
 program
   .command('import-pitches')

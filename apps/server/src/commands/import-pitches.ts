@@ -1,6 +1,9 @@
 import type { Config } from '../core/config/config';
 import { OperatorError } from '../core/errors/operator-error';
-import { PitchImportService, type ImportSummary } from '../modules/community/application/pitch-import.service';
+import {
+  PitchImportService,
+  type ImportSummary,
+} from '../modules/community/application/pitch-import.service';
 import { withServices } from './with-services';
 
 const counted = (count: number) => count.toLocaleString('en');
@@ -11,8 +14,9 @@ function showProgress({ read, added, updated }: ImportSummary): void {
 }
 
 export async function importPitches(config: Config, file: string): Promise<void> {
-  const { read, added, updated, unchanged, delisted, skipped } = await withServices(config, (services) =>
-    services.get(PitchImportService).import(file, showProgress),
+  const { read, added, updated, unchanged, delisted, skipped } = await withServices(
+    config,
+    (services) => services.get(PitchImportService).import(file, showProgress),
   );
   const listed = added + updated + unchanged;
   console.log(
@@ -22,6 +26,7 @@ export async function importPitches(config: Config, file: string): Promise<void>
   for (const [reason, { count, first }] of [...skipped].sort((a, b) => b[1].count - a[1].count))
     console.log(`${counted(count).padStart(9)}  ${reason} (first: feature ${first})`);
   if (delisted > 0) console.log(`Taken off the list as no longer public: ${counted(delisted)}.`);
-  if (listed + delisted === 0) throw new OperatorError(`${file} holds no place that can be listed.`);
+  if (listed + delisted === 0)
+    throw new OperatorError(`${file} holds no place that can be listed.`);
   console.log('Data © OpenStreetMap contributors, ODbL 1.0.');
 }

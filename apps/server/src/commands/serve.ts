@@ -1,10 +1,15 @@
+import type { INestApplicationContext } from '@nestjs/common';
 import type { Config } from '../core/config/config';
 import { OperatorError } from '../core/errors/operator-error';
 import { createServer } from '../create-server';
 
-export async function serve(config: Config): Promise<void> {
+export async function serve(
+  config: Config,
+  beforeListening?: (services: INestApplicationContext) => Promise<void>,
+): Promise<void> {
   const server = await createServer(config);
   server.enableShutdownHooks(['SIGINT', 'SIGTERM']);
+  await beforeListening?.(server);
   try {
     await server.listen(config.PORT, config.HOST);
   } catch (error) {

@@ -25,7 +25,11 @@ export class UsersRepository {
 
   /** False if there is no such account. */
   async setModerator(email: string, isModerator: boolean): Promise<boolean> {
-    const changed = await this.database.orm.update(users).set({ isModerator }).where(eq(users.email, email)).returning();
+    const changed = await this.database.orm
+      .update(users)
+      .set({ isModerator })
+      .where(eq(users.email, email))
+      .returning();
     return changed.length > 0;
   }
 

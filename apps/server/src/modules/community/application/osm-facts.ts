@@ -7,7 +7,8 @@ export function valueOf(tags: Tags, key: string): string {
   return tags[key]?.split(/[;,]/)[0]?.trim().toLowerCase() ?? '';
 }
 
-const yes = /^(yes\b|y$|true$|designated|only|customers?$|public|permissive|permit|limited|[1-9]\d*$)/;
+const yes =
+  /^(yes\b|y$|true$|designated|only|customers?$|public|permissive|permit|limited|[1-9]\d*$)/;
 const no = /^(no|n|false|none|0)$/;
 
 /** Anything that is not clearly one or the other stays unknown. */
@@ -65,7 +66,8 @@ export function factsOf(tags: Tags): FactsChange {
   // A value that a person could not enter either is dropped alone, and the place is kept.
   return Object.fromEntries(
     Object.entries(read).flatMap(([name, value]) => {
-      const checked = value !== undefined && pitchFactsSchema.shape[name as FactName].safeParse(value);
+      const checked =
+        value !== undefined && pitchFactsSchema.shape[name as FactName].safeParse(value);
       return checked && checked.success ? [[name, checked.data]] : [];
     }),
   );

@@ -7,9 +7,11 @@ import { factsOf, valueOf, type Tags } from './osm-facts';
 
 /** Reasons that are about the site itself: one that was imported earlier is taken off the list. */
 const notPublic = {
-  'private or members only': (tags) => ['private', 'no', 'members'].includes(valueOf(tags, 'access')),
+  'private or members only': (tags) =>
+    ['private', 'no', 'members'].includes(valueOf(tags, 'access')),
   backcountry: (tags) => valueOf(tags, 'backcountry') === 'yes',
-  'for groups only': (tags) => valueOf(tags, 'group_only') === 'yes' || valueOf(tags, 'scout') === 'only',
+  'for groups only': (tags) =>
+    valueOf(tags, 'group_only') === 'yes' || valueOf(tags, 'scout') === 'only',
   'no touring pitches': (tags) =>
     ['permanent_camping', 'static_caravans', 'cabins'].some((key) => valueOf(tags, key) === 'only'),
   'closed down': (tags) => ['disused', 'abandoned'].some((key) => valueOf(tags, key) === 'yes'),
@@ -34,7 +36,10 @@ function tagsOf(properties: Record<string, unknown>): Tags {
   return Object.fromEntries(
     Object.entries(all).flatMap(([key, value]) => {
       if (!['string', 'number', 'boolean'].includes(typeof value)) return [];
-      const text = String(value).replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim().normalize();
+      const text = String(value)
+        .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+        .trim()
+        .normalize();
       return text ? [[key.trim().toLowerCase(), text]] : [];
     }),
   );
@@ -44,10 +49,17 @@ const kinds = ['node', 'way', 'relation'];
 
 /** Overpass writes `way/12`. osmium writes `w12`, or `a24` for its area and `a25` for relation 12. */
 function osmIdOf(featureId: unknown, tags: Tags): string | undefined {
-  const candidates = [featureId, tags['@id'], tags.id, `${tags['@type'] ?? ''}${tags['@id'] ?? ''}`];
+  const candidates = [
+    featureId,
+    tags['@id'],
+    tags.id,
+    `${tags['@type'] ?? ''}${tags['@id'] ?? ''}`,
+  ];
   for (const candidate of candidates) {
     const [, kind, digits] =
-      /^(node|way|relation|[nwra])\/?(\d{1,15})$/.exec(typeof candidate === 'string' ? candidate.trim().toLowerCase() : '') ?? [];
+      /^(node|way|relation|[nwra])\/?(\d{1,15})$/.exec(
+        typeof candidate === 'string' ? candidate.trim().toLowerCase() : '',
+      ) ?? [];
     const number = Number(digits);
     if (kind === 'a') return `${number % 2 === 0 ? 'way' : 'relation'}/${Math.floor(number / 2)}`;
     if (kind) return `${kinds.find((name) => name.startsWith(kind)) ?? kind}/${number}`;
@@ -65,13 +77,16 @@ function verticesOf(coordinates: unknown[]): unknown[] {
 function positionOf(geometry: unknown): Position | undefined {
   const coordinates = geometrySchema.safeParse(geometry).data?.coordinates ?? [];
   const vertices = verticesOf(coordinates);
-  if (!vertices.every((vertex): vertex is Position => positionSchema.safeParse(vertex).success)) return undefined;
+  if (!vertices.every((vertex): vertex is Position => positionSchema.safeParse(vertex).success))
+    return undefined;
   const bounds = vertices.length > 1 && boundsOf(vertices);
   return bounds ? boundsCentre(bounds) : vertices[0];
 }
 
 function nameOf(tags: Tags, { lat, lon }: Position): string {
-  const given = ['name', 'name:en', 'official_name', 'alt_name', 'operator'].map((key) => tags[key]).find(Boolean);
+  const given = ['name', 'name:en', 'official_name', 'alt_name', 'operator']
+    .map((key) => tags[key])
+    .find(Boolean);
   const address = [tags['addr:street'], tags['addr:city']].filter(Boolean).join(', ');
   // "Camping" reads the same in English and German.
   return given ?? `Camping · ${address || `${lat.toFixed(3)}, ${lon.toFixed(3)}`}`;

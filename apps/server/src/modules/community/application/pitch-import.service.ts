@@ -4,8 +4,16 @@ import { factNames } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { Database, type Orm } from '../../../core/database/database';
 import { readFeatures } from '../infrastructure/geojson-features';
-import { ImportedPitchesRepository, type ImportedPitch } from '../infrastructure/imported-pitches.repository';
-import { columnsOf, PitchesRepository, type PitchEdit, type Place } from '../infrastructure/pitches.repository';
+import {
+  ImportedPitchesRepository,
+  type ImportedPitch,
+} from '../infrastructure/imported-pitches.repository';
+import {
+  columnsOf,
+  PitchesRepository,
+  type PitchEdit,
+  type Place,
+} from '../infrastructure/pitches.repository';
 import { readPlace } from './osm-place';
 import { PitchEditingService } from './pitch-editing.service';
 
@@ -42,7 +50,14 @@ export class PitchImportService {
   ) {}
 
   async import(path: string, onProgress?: (soFar: ImportSummary) => void): Promise<ImportSummary> {
-    const summary: ImportSummary = { read: 0, added: 0, updated: 0, unchanged: 0, delisted: 0, skipped: new Map() };
+    const summary: ImportSummary = {
+      read: 0,
+      added: 0,
+      updated: 0,
+      unchanged: 0,
+      delisted: 0,
+      skipped: new Map(),
+    };
     const skip = (reason: string) => {
       const { count, first } = summary.skipped.get(reason) ?? { count: 0, first: summary.read };
       summary.skipped.set(reason, { count: count + 1, first });
@@ -76,7 +91,10 @@ export class PitchImportService {
   private async store(tx: Orm, batch: Batch, summary: ImportSummary): Promise<void> {
     const rows = await this.imported.lockKnown(tx, [...batch.keys()]);
     const known = new Map(rows.map((row) => [row.osmId, row]));
-    const edits = await this.pitches.editsOf(tx, rows.map(({ id }) => id));
+    const edits = await this.pitches.editsOf(
+      tx,
+      rows.map(({ id }) => id),
+    );
 
     const changed: ImportedPitch[] = [];
     for (const [osmId, given] of batch) {

@@ -16,7 +16,9 @@ async function openBytes(path: string): Promise<Readable> {
   const { buffer } = await file.read(Buffer.alloc(2), 0, 2, 0);
   const bytes = file.createReadStream();
   // The pipeline hands a failure to its last stream, whose reader then gets it.
-  return buffer.readUInt16BE() === gzipMagic ? pipeline(bytes, createGunzip(), () => undefined) : bytes;
+  return buffer.readUInt16BE() === gzipMagic
+    ? pipeline(bytes, createGunzip(), () => undefined)
+    : bytes;
 }
 
 /** The features of a FeatureCollection, plain or gzipped. Memory does not grow with the file. */

@@ -29,8 +29,11 @@ export class ImportedPitchesRepository {
   async save(tx: Orm, imported: ImportedPitch[]): Promise<void> {
     if (imported.length === 0) return;
     const rows = imported.map(({ id, osmId, place }) => ({ id, osmId, ...columnsOf(place) }));
-    await keepingCellSums(tx, rows.map(({ id }) => id), () =>
-      tx.execute(sql`
+    await keepingCellSums(
+      tx,
+      rows.map(({ id }) => id),
+      () =>
+        tx.execute(sql`
         insert into pitches (source, id, osm_id, name, folded_name, lat, lon, type, description, facts)
         select 'osm', * from json_to_recordset(${JSON.stringify(rows)}::text::json) as given (
           id uuid, "osmId" text, name text, "foldedName" text, lat float8, lon float8,

@@ -1,11 +1,11 @@
 import type { PitchFacts } from '@caravan/schema';
+import { usualDrawbarMm } from '../caravans/geometry';
 
-const typicalDrawbarMm = 1300;
 const typicalCarMm = 4700;
 
 /** An estimate of car, drawbar and body together, rounded up to the next 10 cm. */
 export function outfitLengthM(caravan: { lengthMm: number }): number {
-  return Math.ceil((caravan.lengthMm + typicalDrawbarMm + typicalCarMm) / 100) / 10;
+  return Math.ceil((caravan.lengthMm + usualDrawbarMm + typicalCarMm) / 100) / 10;
 }
 
 /** `lengthUnknown` takes caravans; for `unknown` not even that is known. */

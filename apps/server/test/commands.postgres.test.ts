@@ -1,0 +1,99 @@
+// The built commands as processes.
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { assessLoad } from '@caravan/rules';
+import { cliPath, createDatabase, scratchFolder, startServerProcess } from '@caravan/testkit';
+import request from 'supertest';
+import { read, readAll } from './community';
+
+const run = ({ env }, ...args) =>
+  promisify(execFile)(process.execPath, [cliPath, ...args], { env });
+const onPostgres = async () => ({
+  DATABASE_URL: await createDatabase(process.env.TEST_POSTGRES_URL),
+});
+
+let server;
+afterEach(() => server.close());
+
+async function signIn(email) {
+  return {
+    api: request.agent(server.url).auth((await server.signIn(email)).token, { type: 'bearer' }),
+  };
+}
+
+test.each([
+  ['embedded', () => ({})],
+  ['PostgreSQL', onPostgres],
+])(
+  'an import that is killed finishes when run again (%s)',
+  async (_, settings) => {
+    server = await startServerProcess(await settings());
+    await server.stop();
+    const folder = scratchFolder();
+    const file = join(folder.path, 'sites.geojson');
+    const features = Array.from({ length: 9000 }, (_, index) => ({
+      id: `node/${index}`,
+      geometry: { coordinates: [index % 100, 40 + index / 1000] },
+      properties: { tourism: 'camp_site' },
+    }));
+    writeFileSync(file, JSON.stringify({ features }));
+
+    const killed = spawn(process.execPath, [cliPath, 'import-pitches', file], { env: server.env });
+    await once(killed.stderr, 'data');
+    setTimeout(() => killed.kill('SIGKILL'), 100);
+    await once(killed, 'exit');
+    const { stdout } = await run(server, 'import-pitches', file).finally(folder.remove);
+    expect(stdout).toMatch(/[1-7],000 added, 0 updated, [2-8],000 unchanged/);
+
+    await server.start();
+    const world = { west: -180, east: 180, south: -90, north: 90 };
+    expect((await read(await signIn('a@example.com'), '/pitches/clusters', world)).total).toBe(
+      9000,
+    );
+  },
+  180_000,
+);
+
+test('grant-moderator takes effect at once, and only for an existing account', async () => {
+  server = await startServerProcess(await onPostgres());
+  await expect(run(server, 'grant-moderator', 'mod@example.com')).rejects.toThrow(
+    'Sign in with it',
+  );
+  const { api } = await signIn('mod@example.com');
+  await run(server, 'grant-moderator', ' Mod@Example.com');
+  await api.get('/moderation/queue').expect(200);
+  await run(server, 'grant-moderator', '--revoke', 'mod@example.com');
+  await api.get('/moderation/queue').expect(403);
+});
+
+test('the demo has labelled samples and a packed caravan, apart from real data', async () => {
+  server = await startServerProcess(await onPostgres(), ['--demo']);
+  await server.stop();
+  await server.start();
+  expect(existsSync(server.env.DATA_DIR)).toBe(false);
+  await expect(run(server, 'grant-moderator', 'demo@example.com')).rejects.toThrow('No account');
+
+  const demo = await signIn('demo@example.com');
+  const pitches = await readAll(demo, '/pitches');
+  expect(pitches).toHaveLength(12);
+  for (const { id, name, source } of pitches) {
+    const reviews = await readAll(demo, `/pitches/${id}/reviews`);
+    const texts = [
+      name,
+      source,
+      ...reviews.flatMap(({ text, tip, authorName }) => [text, tip ?? text, authorName]),
+    ];
+    for (const text of texts) expect(text).toMatch(/^sample/i);
+  }
+  expect((await read(demo, '/moderation/queue')).items).toMatchObject([{ hidden: true }]);
+
+  const { records } = await read(demo, '/sync/pull');
+  const dataOf = (type) => records.filter((record) => record.type === type).map(({ data }) => data);
+  const [caravan] = dataOf('caravan');
+  const { totalKg } = assessLoad(caravan, dataOf('loadItem'));
+  expect(totalKg).toBeGreaterThan(caravan.emptyMassKg + 100);
+  expect(totalKg).toBeLessThanOrEqual(caravan.gvmKg);
+}, 180_000);

@@ -6,7 +6,10 @@ import { caravan, deleted, liveRecords, plan, pull, push, trip } from './sync-re
 const servers = [];
 beforeAll(async () => {
   const DATABASE_URL = await createDatabase(process.env.TEST_POSTGRES_URL);
-  servers.push(await startServerProcess({ DATABASE_URL }), await startServerProcess({ DATABASE_URL }));
+  servers.push(
+    await startServerProcess({ DATABASE_URL }),
+    await startServerProcess({ DATABASE_URL }),
+  );
 });
 afterAll(() => Promise.all(servers.map((server) => server.close())));
 
@@ -51,7 +54,10 @@ test('a child pushed while its parent is being deleted does not survive', async 
   const vans = Array.from({ length: 30 }, () => caravan());
   await push(apis[0], 'phone', ...vans);
   for (const van of vans) {
-    await Promise.all([push(apis[0], 'phone', deleted(van, 1)), push(apis[1], 'tablet', plan(van))]);
+    await Promise.all([
+      push(apis[0], 'phone', deleted(van, 1)),
+      push(apis[1], 'tablet', plan(van)),
+    ]);
   }
   expect(await liveRecords(apis[0])).toEqual([]);
 });

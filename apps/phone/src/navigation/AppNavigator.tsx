@@ -19,6 +19,7 @@ import { SatelliteScreen } from '../features/satellite/screens/SatelliteScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { useCommunityUpkeep } from '../hooks/useCommunityUpkeep';
 import { useRecords } from '../hooks/useRecords';
+import { useAppSelector } from '../store';
 import { fonts, usePalette, type Palette } from '../theme';
 import type { StackRoutes } from './routes';
 import { screenLayout } from './screenLayout';
@@ -42,12 +43,13 @@ export function AppNavigator() {
   const palette = usePalette();
   const theme = useMemo(() => navigationTheme(palette), [palette]);
   const hasCaravan = useRecords('caravan').length > 0;
+  const hasPulled = useAppSelector((state) => state.sync.hasPulled);
   const reducedMotion = useReducedMotion();
   useCommunityUpkeep();
   return (
     <NavigationContainer
       theme={theme}
-      initialState={hasCaravan ? undefined : firstStart}
+      initialState={hasPulled && !hasCaravan ? firstStart : undefined}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator

@@ -5,8 +5,11 @@ import { View } from 'react-native';
 import { Notice, StorageWarning } from '../components/AppMessages';
 import { EmptyState } from '../components/EmptyState';
 import { useReminders } from '../features/maintenance/useReminders';
+import { FirstSyncScreen } from '../features/sign-in/screens/FirstSyncScreen';
 import { SignInScreen } from '../features/sign-in/screens/SignInScreen';
+import { useRecords } from '../hooks/useRecords';
 import { useSettings } from '../hooks/useSettings';
+import { useSync } from '../hooks/useSync';
 import { deviceLanguage, i18n } from '../i18n';
 import { useAppDispatch, useAppSelector } from '../store';
 import { resumeSession } from '../store/session';
@@ -19,17 +22,21 @@ export function SessionGate() {
   const { background } = usePalette();
   const dispatch = useAppDispatch();
   const phase = useAppSelector((state) => state.session.phase);
+  const hasCaravan = useRecords('caravan').length > 0;
+  const isFirstSync =
+    useAppSelector(({ sync }) => !sync.hasPulled && !sync.hasTried) && !hasCaravan;
   const language = useSettings().language ?? deviceLanguage;
 
   useEffect(() => void dispatch(resumeSession()), [dispatch]);
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
   useReminders();
+  useSync();
 
   return (
     <View style={{ flex: 1, backgroundColor: background }}>
       <StorageWarning />
       {phase === 'signedOut' && <SignInScreen />}
-      {phase === 'signedIn' && <AppNavigator />}
+      {phase === 'signedIn' && (isFirstSync ? <FirstSyncScreen /> : <AppNavigator />)}
       {phase === 'storageFailed' && (
         <EmptyState
           icon={TriangleAlert}

@@ -12,10 +12,12 @@ import { positionSlice } from './positionSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recordsSlice } from './recordsSlice';
 import { sessionEnded, sessionSlice } from './sessionSlice';
+import { syncSlice } from './syncSlice';
 
 const slices = combineSlices(
   sessionSlice,
   recordsSlice,
+  syncSlice,
   preferencesSlice,
   positionSlice,
   noticeSlice,

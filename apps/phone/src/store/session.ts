@@ -1,33 +1,81 @@
-import { recordTypes, sessionSchema, type RecordType, type Session } from '@caravan/schema';
+import {
+  recordTypes,
+  sessionSchema,
+  type RecordType,
+  type Session,
+  type User,
+} from '@caravan/schema';
+import { v4 } from 'uuid';
 import type { AppThunk } from '.';
 import { setBearerToken } from '../api/http';
+import { eraseAccount, revokeToken } from '../services/account.service';
+import { exportFile } from '../services/device/export-file.service';
 import { keychain } from '../services/device/keychain.service';
-import { openAccountStorage } from '../services/storage/account-storage';
+import { photoFiles } from '../services/device/photo-files.service';
+import {
+  accountStorage,
+  eraseAccountStorage,
+  openAccountStorage,
+} from '../services/storage/account-storage';
 import { preferencesChanged } from './preferencesSlice';
 import { allRecordsLoaded, recordsChanged, saveHealthChanged } from './recordsSlice';
-import { sessionBegan, sessionEnded, storageFailed } from './sessionSlice';
+import {
+  profileChanged,
+  sessionBegan,
+  sessionClosing,
+  sessionEnded,
+  storageFailed,
+} from './sessionSlice';
+import { stopSync } from './sync';
+import { syncChanged } from './syncSlice';
 
 // Home opens on these alone, so a start takes no longer with years of diary behind it.
 const homeTypes: RecordType[] = ['settings', 'caravan', 'maintenanceTask', 'serviceRecord'];
 
-const openAccount =
-  ({ token, user }: Session): AppThunk<Promise<void>> =>
-  async (dispatch) => {
-    setBearerToken(token);
-    const { records, preferences } = openAccountStorage(user.id, (isFailing) =>
-      dispatch(saveHealthChanged(isFailing)),
-    );
-    records.subscribe((changed) => dispatch(recordsChanged(changed)));
+const ignore = () => undefined;
 
-    const [unreadable, texts] = await Promise.all([records.load(homeTypes), preferences.load()]);
-    dispatch(preferencesChanged(texts));
-    dispatch(sessionBegan(user));
+let openSession: Session | undefined;
+
+const openAccount =
+  (session: Session): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    openSession = session;
+    setBearerToken(session.token);
+    // Whatever finishes after a sign-out must not reach the next account's screens.
+    const report = (action: Parameters<typeof dispatch>[0]) => {
+      if (openSession === session) dispatch(action);
+    };
+    const { records, preferences, syncState } = openAccountStorage(session.user.id, (isFailing) =>
+      report(saveHealthChanged(isFailing)),
+    );
+    records.subscribe((changed) => report(recordsChanged(changed)));
+
+    const [unreadable, texts] = await Promise.all([
+      records.load(homeTypes),
+      preferences.load(),
+      syncState.load(),
+    ]);
+    report(preferencesChanged(texts));
+    report(syncChanged({ hasPulled: syncState.current.hasPulled }));
+    report(sessionBegan(session.user));
     const otherTypes = recordTypes.filter((type) => !homeTypes.includes(type));
-    dispatch(allRecordsLoaded({ unreadable: unreadable + (await records.load(otherTypes)) }));
+    report(allRecordsLoaded({ unreadable: unreadable + (await records.load(otherTypes)) }));
   };
+
+function closeAccount(): void {
+  stopSync();
+  openSession = undefined;
+  setBearerToken(undefined);
+}
+
+async function eraseFromDevice(userId: string): Promise<void> {
+  await eraseAccountStorage(userId);
+  await photoFiles.removeAll(userId);
+}
 
 /** Needs no network. */
 export const resumeSession = (): AppThunk<Promise<void>> => async (dispatch) => {
+  exportFile.removeOld().catch(ignore);
   try {
     const saved = await keychain.read();
     if (saved) await dispatch(openAccount(sessionSchema.parse(JSON.parse(saved))));
@@ -39,11 +87,65 @@ export const resumeSession = (): AppThunk<Promise<void>> => async (dispatch) => 
 
 export const beginSession =
   (session: Session): AppThunk<Promise<void>> =>
-  async (dispatch) => {
+  async (dispatch, getState) => {
+    const { lapsedUser } = getState().session;
     try {
+      // The same address with another id: the old account was deleted from another device.
+      if (lapsedUser?.email === session.user.email && lapsedUser.id !== session.user.id) {
+        await eraseFromDevice(lapsedUser.id);
+      }
       await keychain.write(JSON.stringify(session));
       await dispatch(openAccount(session));
+      // A phone set up from another's backup has its store but must sign in. They now differ.
+      accountStorage().syncState.change({ deviceId: v4() });
     } catch {
       dispatch(storageFailed());
     }
   };
+
+export const keepProfile =
+  (user: User): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    if (openSession?.user.id !== user.id) return;
+    dispatch(profileChanged(user));
+    await keychain.write(JSON.stringify({ token: openSession.token, user }));
+  };
+
+/** Shows sign-in and keeps everything, the old session included, so that there is a way back. */
+export const signInAgain = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  await accountStorage().queue.settled();
+  closeAccount();
+  dispatch(sessionEnded(getState().session.user ?? undefined));
+};
+
+const leave =
+  ({ keepsData }: { keepsData: boolean }): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    const userId = openSession?.user.id;
+    closeAccount();
+    dispatch(sessionClosing());
+    try {
+      if (userId && !keepsData) await eraseFromDevice(userId);
+      await exportFile.removeOld();
+      await keychain.clear();
+      dispatch(sessionEnded());
+    } catch {
+      dispatch(sessionEnded());
+      dispatch(storageFailed());
+    }
+  };
+
+/** With `keepsData` the account's store stays on the device, closed, until its next sign-in. */
+export const signOut =
+  (options: { keepsData: boolean }): AppThunk<Promise<void>> =>
+  (dispatch) => {
+    // Offline the token cannot be revoked. It is erased here, and nobody else has it.
+    revokeToken().catch(ignore);
+    return dispatch(leave(options));
+  };
+
+/** Rejects, changing nothing, unless the server confirms. */
+export const deleteAccount = (): AppThunk<Promise<void>> => async (dispatch) => {
+  await eraseAccount();
+  await dispatch(leave({ keepsData: false }));
+};

@@ -1,3 +1,21 @@
 import type { sync as en } from '../en/sync';
 
-export const sync: typeof en = {};
+export const sync: typeof en = {
+  checking: 'Änderungen werden gesucht',
+  upToDate: 'Alles ist synchronisiert',
+  waiting_one: '{{count}} Änderung wartet auf diesem Gerät',
+  waiting_other: '{{count}} Änderungen warten auf diesem Gerät',
+  nothingWaiting: 'Keine Änderung wartet',
+  signedOut: 'Synchronisierung pausiert',
+  lapsed:
+    'Deine Anmeldung ist abgelaufen. Deine Änderungen bleiben auf diesem Gerät und werden gesendet, sobald du dich neu anmeldest.',
+  signInAgain: 'Neu anmelden',
+  notNow: 'Jetzt nicht',
+  refused: '„{{name}}“ ist nur auf diesem Gerät. Der Server meldet: {{reason}}',
+  unnamed: 'Eine Änderung',
+  first: {
+    title: 'Deine Daten werden geladen',
+    message: 'Wohnwagen, Beladungen und Tagebuch sind auf dem Weg zu diesem Gerät.',
+    skip: 'Ohne Warten fortfahren',
+  },
+};

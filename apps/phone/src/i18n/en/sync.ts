@@ -1,1 +1,19 @@
-export const sync = {};
+export const sync = {
+  checking: 'Checking for changes',
+  upToDate: 'Everything is synced',
+  waiting_one: '{{count}} change is waiting on this device',
+  waiting_other: '{{count}} changes are waiting on this device',
+  nothingWaiting: 'Nothing is waiting',
+  signedOut: 'Sync is paused',
+  lapsed:
+    'Your sign-in has ended. Your changes stay on this device and sync once you sign in again.',
+  signInAgain: 'Sign in again',
+  notNow: 'Not now',
+  refused: '“{{name}}” is only on this device. The server says: {{reason}}',
+  unnamed: 'A change',
+  first: {
+    title: 'Fetching your data',
+    message: 'Your caravans, loads and diary are on their way to this device.',
+    skip: 'Continue without waiting',
+  },
+};

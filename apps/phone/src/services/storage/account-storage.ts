@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { KeyValue } from './key-value';
 import { LocalRecords } from './local-records';
 import { Preferences } from './preferences';
+import { SyncState } from './sync-state';
 import { WriteQueue } from './write-queue';
 
 export interface AccountStorage {
@@ -10,22 +11,28 @@ export interface AccountStorage {
   queue: WriteQueue;
   records: LocalRecords;
   preferences: Preferences;
+  syncState: SyncState;
 }
 
 let open: AccountStorage | undefined;
+let openFor: string | undefined;
 
 /** Each account has a database of its own, so none can see another's. */
+const databaseOf = (userId: string) => createAsyncStorage(`account-${userId}`);
+
 export function openAccountStorage(
   userId: string,
   onWriteHealth: (isFailing: boolean) => void,
 ): AccountStorage {
-  const keyValue = createAsyncStorage(`account-${userId}`);
+  const keyValue = databaseOf(userId);
   const queue = new WriteQueue(keyValue, onWriteHealth);
+  openFor = userId;
   open = {
     keyValue,
     queue,
     records: new LocalRecords(keyValue, queue),
     preferences: new Preferences(keyValue, queue),
+    syncState: new SyncState(keyValue, queue),
   };
   return open;
 }
@@ -33,4 +40,9 @@ export function openAccountStorage(
 export function accountStorage(): AccountStorage {
   if (!open) throw new Error('No account is open');
   return open;
+}
+
+export async function eraseAccountStorage(userId: string): Promise<void> {
+  if (openFor === userId) await open?.queue.close();
+  await databaseOf(userId).clear();
 }

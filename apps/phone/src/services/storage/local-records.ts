@@ -1,58 +1,27 @@
+import { stampAfter } from '@caravan/rules';
 import {
+  oldestStamp,
   parentIdOf,
   recordParents,
   recordSchemas,
   type RecordInput,
   type RecordType,
 } from '@caravan/schema';
-import { z } from 'zod';
 import { readBatches, type KeyValue } from './key-value';
+import { Outbox } from './outbox';
+import { decode, encode, keyOf, type LocalRecord } from './stored-record';
 import type { WriteQueue } from './write-queue';
 
-export const oldestStamp = new Date(0).toISOString();
-
-/** A record as it lies on the device. A deleted one stays as a marker, without data. */
-export interface LocalRecord {
-  type: RecordType;
-  id: string;
-  updatedAt: string;
-  data: object | null;
-  /** The server has not acknowledged this version. */
-  pending: boolean;
-}
+export type { LocalRecord };
 
 /** `data: null` deletes the record and all below it. */
 export type RecordChange = {
   [Type in RecordType]: { type: Type; id: string; data: RecordInput<Type> | null };
 }[RecordType];
 
-const format = 1;
-const storedSchema = z.object({
-  format: z.literal(format),
-  updatedAt: z.string(),
-  data: z.unknown(),
-  pending: z.boolean(),
-});
-
-const keyOf = (type: RecordType, id: string) => `record/${type}/${id}`;
-
-function decode(type: RecordType, id: string, text: string | null): LocalRecord | undefined {
-  try {
-    const { updatedAt, data, pending } = storedSchema.parse(JSON.parse(text ?? ''));
-    return {
-      type,
-      id,
-      updatedAt,
-      pending,
-      data: data === null ? null : recordSchemas[type].parse(data),
-    };
-  } catch {
-    return undefined;
-  }
-}
-
 /** One account's personal records: in memory for reading, and one key each on the device. */
 export class LocalRecords {
+  readonly outbox = new Outbox();
   private readonly records = new Map<string, LocalRecord>();
   private readonly listeners = new Set<(changed: LocalRecord[]) => void>();
   private storedKeys: Promise<string[]> | undefined;
@@ -70,6 +39,10 @@ export class LocalRecords {
 
   get(type: RecordType, id: string): LocalRecord | undefined {
     return this.records.get(keyOf(type, id));
+  }
+
+  all(): LocalRecord[] {
+    return [...this.records.values()];
   }
 
   /** Reads these types from the device, and returns how many records were unreadable. */
@@ -90,7 +63,9 @@ export class LocalRecords {
         }
       }
     }
-    this.publish(loaded.filter(({ type, id }) => !this.get(type, id)));
+    const fresh = loaded.filter(({ type, id }) => !this.get(type, id));
+    for (const record of fresh) this.hold(record);
+    this.announce(fresh);
     return unreadable;
   }
 
@@ -110,14 +85,40 @@ export class LocalRecords {
     );
   }
 
+  /** For sync: keeps a version without telling the screens. */
+  keep(version: LocalRecord): void {
+    this.keepOnDevice(version);
+    this.hold(version);
+  }
+
+  /** For sync: keeps a version that only a later release of the app can read. */
+  keepOnDevice(version: LocalRecord): void {
+    this.queue.put(keyOf(version.type, version.id), encode(version));
+  }
+
+  /** Tells the screens how these records stand now. */
+  announce(records: readonly LocalRecord[]): void {
+    if (records.length === 0) return;
+    const current = records.map((record) => this.get(record.type, record.id) ?? record);
+    for (const listener of this.listeners) listener(current);
+  }
+
   private versionOf({ type, id, data }: RecordChange, updatedAt: string): LocalRecord {
-    return { type, id, updatedAt, pending: true, data: data && recordSchemas[type].parse(data) };
+    return {
+      type,
+      id,
+      updatedAt,
+      data: data && recordSchemas[type].parse(data),
+      pending: true,
+      base: this.get(type, id)?.base ?? null,
+      ownStamp: updatedAt,
+    };
   }
 
   /** Later than the version it replaces, whatever the device's clock says. */
   private nextStamp({ type, id }: RecordChange): string {
-    const previous = Date.parse(this.get(type, id)?.updatedAt ?? oldestStamp);
-    return new Date(Math.max(this.now(), previous + 1)).toISOString();
+    const { updatedAt = oldestStamp, ownStamp = oldestStamp } = this.get(type, id) ?? {};
+    return stampAfter(ownStamp > updatedAt ? ownStamp : updatedAt, this.now());
   }
 
   private withDescendants(changes: readonly RecordChange[]): RecordChange[] {
@@ -135,14 +136,12 @@ export class LocalRecords {
   }
 
   private store(versions: LocalRecord[]): void {
-    for (const { type, id, ...stored } of versions)
-      this.queue.put(keyOf(type, id), JSON.stringify({ format, ...stored }));
-    this.publish(versions);
+    for (const version of versions) this.keep(version);
+    this.announce(versions);
   }
 
-  private publish(versions: LocalRecord[]): void {
-    if (versions.length === 0) return;
-    for (const version of versions) this.records.set(keyOf(version.type, version.id), version);
-    for (const listener of this.listeners) listener(versions);
+  private hold(version: LocalRecord): void {
+    this.records.set(keyOf(version.type, version.id), version);
+    this.outbox.note(version);
   }
 }

@@ -6,6 +6,7 @@ const retryAfterMs = 2000;
 export class WriteQueue {
   private readonly waiting = new Map<string, string>();
   private draining: Promise<void> | undefined;
+  private isClosed = false;
 
   constructor(
     private readonly storage: KeyValue,
@@ -13,6 +14,7 @@ export class WriteQueue {
   ) {}
 
   put(key: string, value: string): void {
+    if (this.isClosed) return;
     this.waiting.set(key, value);
     // Starts after this tick, so that one action's changes are written in one atomic batch.
     this.draining ??= Promise.resolve().then(() => this.drain());
@@ -21,6 +23,13 @@ export class WriteQueue {
   /** Resolves once everything put so far is on the device. */
   async settled(): Promise<void> {
     await this.draining;
+  }
+
+  /** Drops what is waiting and takes no more, so that the store can be emptied for good. */
+  close(): Promise<void> {
+    this.isClosed = true;
+    this.waiting.clear();
+    return this.settled();
   }
 
   private async drain(): Promise<void> {

@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { NoCaravan } from '../../../components/NoCaravan';
 import { NoticesBanner } from '../../../components/report/NoticesBanner';
 import { Screen } from '../../../components/Screen';
+import { SyncLine, SyncProblems } from '../../../components/SyncStatus';
 import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
 import { CaravanCard } from '../components/CaravanCard';
 import { DueCard } from '../components/DueCard';
@@ -27,9 +28,11 @@ export function HomeScreen() {
       }
     >
       <NoticesBanner />
+      <SyncProblems />
       {caravan ? <CaravanCard caravan={caravan} /> : <NoCaravan />}
       {caravan && <DueCard caravan={caravan} />}
       <ToolTiles />
+      <SyncLine />
     </Screen>
   );
 }

@@ -17,9 +17,11 @@ import { askForCode } from '../../../services/sign-in.service';
 interface Props {
   email: string;
   onSent: (email: string, reply: CodeReply) => void;
+  /** Given when signing in again, where the app works on without it. */
+  onCancel?: (() => void) | undefined;
 }
 
-export function EmailStep({ email, onSent }: Props) {
+export function EmailStep({ email, onSent, onCancel }: Props) {
   const { t } = useTranslation();
   const form = useSchemaForm(codeRequestSchema, { email });
   const { busy, failure, run } = useRequest();
@@ -53,6 +55,7 @@ export function EmailStep({ email, onSent }: Props) {
         onSubmitEditing={submit}
       />
       {failure && <Banner tone="bad" message={failure.message} />}
+      {onCancel && <Button kind="outline" label={t('sync.notNow')} onPress={onCancel} />}
       <Card>
         <ListRow icon={Weight} title={t('signIn.load')} detail={t('signIn.loadDetail')} />
         <ListRow icon={Sun} title={t('signIn.sun')} detail={t('signIn.sunDetail')} />

@@ -2,9 +2,11 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../hooks/useOnline';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { retryPhotos } from '../../store/photos/photoQueue';
+import { discardPhoto, retryPhotos } from '../../store/photos/photoQueue';
 import { selectUnsentPhotos } from '../../store/photos/photosSlice';
 import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { confirm } from '../confirm';
 
 /** What is still to be uploaded, of these photos or of all. Nothing shows once all have arrived. */
 export function PhotoUploadStatus({ photoKeys }: { photoKeys?: readonly string[] }) {
@@ -19,6 +21,17 @@ export function PhotoUploadStatus({ photoKeys }: { photoKeys?: readonly string[]
   const waiting = unsent.filter(({ refusal }) => refusal === null);
   const isStuck = waiting.some(({ key }) => key in failures);
   const retry = { label: t('common.retry'), onPress: () => dispatch(retryPhotos()) };
+  // A diary photo is removed in its entry. A pitch that refuses one may itself be gone.
+  const unwanted = refused.filter(({ pitchId }) => pitchId !== null);
+
+  async function giveUp() {
+    const agreed = await confirm({
+      title: t('photos.giveUp'),
+      message: t('photos.giveUpEffect', { count: unwanted.length }),
+      action: t('common.discard.action'),
+    });
+    if (agreed) for (const { key } of unwanted) dispatch(discardPhoto(key));
+  }
 
   return (
     <>
@@ -28,6 +41,9 @@ export function PhotoUploadStatus({ photoKeys }: { photoKeys?: readonly string[]
           message={t('photos.refused', { count: refused.length, reason: refused[0].refusal })}
           action={retry}
         />
+      )}
+      {unwanted.length > 0 && (
+        <Button compact kind="quiet" label={t('photos.giveUp')} onPress={() => void giveUp()} />
       )}
       {waiting.length > 0 && (
         <Banner

@@ -18,6 +18,9 @@ export const photos: typeof en = {
     notStored:
       'Ein Foto ließ sich auf diesem Gerät nicht speichern. Gib Speicher frei und füge es noch einmal hinzu.',
   },
+  giveUp: 'Hochladen aufgeben',
+  giveUpEffect_one: 'Das abgelehnte Platzfoto wird aus dieser App entfernt.',
+  giveUpEffect_other: 'Die {{count}} abgelehnten Platzfotos werden aus dieser App entfernt.',
   fileGone: 'Die Datei ist nicht mehr auf diesem Gerät.',
   uploading_one: '{{count}} Foto wird hochgeladen',
   uploading_other: '{{count}} Fotos werden hochgeladen',

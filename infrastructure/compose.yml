@@ -46,7 +46,6 @@ services:
     environment:
       AWS_ACCESS_KEY_ID: ${S3_ACCESS_KEY_ID:?}
       AWS_SECRET_ACCESS_KEY: ${S3_SECRET_ACCESS_KEY:?}
-      WEED_MASTER_VOLUME_GROWTH_COPY_1: 1
     ports: ['127.0.0.1:8333:8333']
     volumes: ['photos:/data']
     restart: unless-stopped

@@ -52,18 +52,17 @@ export async function startObjectStore(): Promise<ObjectStore> {
     forcePathStyle: true,
     maxAttempts: 1,
   });
-  // The first write makes the bucket, and succeeds only once every part is up.
-  const isReady = () =>
+  const write = () =>
     client.putObject(
       { Bucket: bucket, Key: 'ready', Body: 'ready' },
       { abortSignal: AbortSignal.timeout(3000) },
     );
+  // The first write makes the bucket. The second waits until its volumes have been added.
+  const isReady = () => write().then(write);
   // The same way to set the keys as in infrastructure/compose.yml.
   const env = {
     AWS_ACCESS_KEY_ID: credentials.accessKeyId,
     AWS_SECRET_ACCESS_KEY: credentials.secretAccessKey,
-    // By default the first write adds seven volumes, and those after it wait 15 s for that.
-    WEED_MASTER_VOLUME_GROWTH_COPY_1: '1',
   };
   const start = async () => {
     child = spawn(program, ['server', ...flags], { cwd: folder.path, env, stdio: 'ignore' });

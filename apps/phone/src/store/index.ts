@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { communityApi, forgetCommunityOnSignOut } from './community/communityApi';
+import { copyPitchesToDevice } from './community/pitchCopies';
 import { noticeSlice } from './noticeSlice';
 import { photosSlice } from './photos/photosSlice';
 import { positionSlice } from './positionSlice';
@@ -36,6 +37,7 @@ export function createStore() {
       defaults({ immutableCheck: false, serializableCheck: false }).concat(
         forgetCommunityOnSignOut,
         communityApi.middleware,
+        copyPitchesToDevice,
       ),
   });
 }

@@ -77,3 +77,17 @@ export function boundsOf(positions: readonly Position[]): Bounds | null {
   }
   return bounds;
 }
+
+/** A box that holds every position and reaches at least `radiusKm` from its middle. */
+export function boundsShowing(positions: readonly Position[], radiusKm: number): Bounds | null {
+  const tight = boundsOf(positions);
+  if (!tight) return null;
+  const least = boundsAround(boundsCentre(tight), radiusKm);
+  const { west, east } = longitudeSpan(least) > longitudeSpan(tight) ? least : tight;
+  return {
+    south: Math.min(tight.south, least.south),
+    north: Math.max(tight.north, least.north),
+    west,
+    east,
+  };
+}

@@ -3,6 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { usePalette } from '../../theme';
 import { mapColoursOf } from '../../theme/mapColours';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import type { MapMarker } from './map.types';
 
 /** Every face lies in the middle of this box, and the box is centred on the position. */
@@ -12,8 +13,9 @@ export const markerBox = { width: 96, height: 80 };
 export function MarkerFace({
   look,
   text,
+  icon,
   selected,
-}: Pick<MapMarker, 'look' | 'text' | 'selected'>) {
+}: Pick<MapMarker, 'look' | 'text' | 'icon' | 'selected'>) {
   const { primary, onPrimary, accent, background } = usePalette();
   if (look === 'pin') {
     // The tip is in the middle, so the lower half is empty.
@@ -43,7 +45,7 @@ export function MarkerFace({
 
   const isFilled = look === 'cluster' || selected;
   const fill = { backgroundColor: isFilled ? primary : background };
-  const words = (
+  const words = text !== undefined && (
     <AppText
       variant="captionStrong"
       tone={isFilled ? 'onPrimary' : 'text'}
@@ -57,7 +59,17 @@ export function MarkerFace({
       <View style={[styles.cluster, fill]}>{words}</View>
     </View>
   ) : (
-    <View style={[styles.badge, fill, { borderColor: accent }]}>{words}</View>
+    <View style={[styles.badge, fill, { borderColor: accent }]}>
+      {icon && (
+        <Icon
+          glyph={icon}
+          size={words ? 12 : 16}
+          filled={Boolean(words)}
+          tone={isFilled ? 'onPrimary' : 'accent'}
+        />
+      )}
+      {words}
+    </View>
   );
 }
 
@@ -85,5 +97,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  badge: { paddingHorizontal: 8, paddingVertical: 4, borderRadius: 16, borderWidth: 1 },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    minHeight: 30,
+    paddingHorizontal: 6,
+    borderRadius: 16,
+    borderWidth: 1,
+  },
 });

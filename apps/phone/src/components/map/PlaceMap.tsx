@@ -1,4 +1,4 @@
-import { type Bounds, boundsAround, boundsCentre, boundsOf } from '@caravan/rules';
+import { type Bounds, boundsShowing } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -67,16 +67,6 @@ const europe: Bounds = { south: 38, west: -9, north: 60, east: 24 };
 const leastRadiusKm = 8;
 const none: readonly never[] = [];
 
-function boundsToFit(positions: readonly Position[]): Bounds | null {
-  const tight = boundsOf(positions);
-  if (!tight) return null;
-  const corners = [tight, boundsAround(boundsCentre(tight), leastRadiusKm)].flatMap((box) => [
-    { lat: box.south, lon: box.west },
-    { lat: box.north, lon: box.east },
-  ]);
-  return boundsOf([...positions, ...corners]);
-}
-
 /** The platform's map where it can be used, and otherwise the bundled outline map. */
 export function PlaceMap({
   ref,
@@ -107,7 +97,7 @@ export function PlaceMap({
     zoomBy: (steps) => surface.current?.zoomBy(steps),
   }));
 
-  const fitted = useMemo(() => boundsToFit(fit), [fit]);
+  const fitted = useMemo(() => boundsShowing(fit, leastRadiusKm), [fit]);
   const fittedKey = JSON.stringify(fitted);
   const showFitted = useLatestCallback(() => fitted && show(fitted));
   useEffect(() => void showFitted(), [fittedKey, showFitted]);

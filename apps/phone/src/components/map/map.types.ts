@@ -1,6 +1,7 @@
 import type { Bounds } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
 import type { Ref } from 'react';
+import type { Glyph } from '../Icon';
 
 export interface MapMarker {
   id: string;
@@ -10,6 +11,8 @@ export interface MapMarker {
   /** A `badge` or a `cluster` shows `text`. A `pin` points at its position. */
   look: 'pin' | 'dot' | 'badge' | 'cluster';
   text?: string;
+  /** Stands before a badge's text, or alone. */
+  icon?: Glyph;
   selected?: boolean;
 }
 

@@ -5,7 +5,10 @@ import type { AxiosRequestConfig } from 'axios';
 import { failureOf, http, type Failure } from '../../api/http';
 import { sessionEnded } from '../sessionSlice';
 
-export type CommunityRequest = Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'data'>;
+export type CommunityRequest = Pick<
+  AxiosRequestConfig,
+  'url' | 'method' | 'params' | 'data' | 'timeout'
+>;
 
 export const askServer: BaseQueryFn<CommunityRequest, unknown, Failure> = (request, { signal }) =>
   http.request<unknown>({ ...request, signal }).then(

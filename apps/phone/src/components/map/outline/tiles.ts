@@ -1,3 +1,4 @@
+import { type Bounds, boundsCentre, boundsContain, fromMercator, toMercator } from '@caravan/rules';
 import { useEffect, useState } from 'react';
 
 /** SVG paths in the tile's own units, and one `name|x|y|minZoom` line a town. */
@@ -35,6 +36,9 @@ type Detail = keyof typeof loaders;
 
 const loaded: Partial<Record<Detail, TileSet>> = {};
 
+const load = async (detail: Detail): Promise<TileSet> =>
+  (loaded[detail] ??= (await loaders[detail]()).default);
+
 function detailAt(zoom: number): Detail {
   if (zoom < 3.5) return 'world';
   return zoom < 6 ? 'countries' : 'regions';
@@ -47,7 +51,6 @@ export function useTileSet(zoom: number): TileSet | undefined {
   useEffect(() => {
     // A browser fetches these, so it takes the rest along while it still has a connection.
     const others = (Object.keys(loaders) as Detail[]).filter((name) => name !== detail);
-    const load = async (name: Detail) => (loaded[name] ??= (await loaders[name]()).default);
     load(detail)
       .then(setLatest)
       .then(() => Promise.all(others.map(load)))
@@ -83,4 +86,19 @@ export function townsOf(tile: Tile): Town[] {
     });
   townsByTile.set(tile, towns);
   return towns;
+}
+
+/** The most prominent town within a box, or undefined. It looks in the tile at the box's middle. */
+export async function mainTownIn(bounds: Bounds): Promise<string | undefined> {
+  const { depth, extent, tiles } = await load('regions');
+  const count = 2 ** depth;
+  const middle = toMercator(boundsCentre(bounds));
+  const [column, row] = [Math.floor(middle.x * count), Math.floor(middle.y * count)];
+  // A tile lists its towns largest first.
+  return townsOf(tiles[`${column}/${row}`] ?? {}).find(({ x, y }) =>
+    boundsContain(
+      bounds,
+      fromMercator({ x: (column + x / extent) / count, y: (row + y / extent) / count }),
+    ),
+  )?.name;
 }

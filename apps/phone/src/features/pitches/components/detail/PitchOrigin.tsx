@@ -24,7 +24,7 @@ export function PitchOrigin({ pitch, onReport }: Props) {
   const isOwn = useUserId() === pitch.creatorId;
   const lines = [
     pitch.creatorName && t('pitch.addedBy', { name: pitch.creatorName }),
-    t('pitch.updated', { date: format.date(pitch.updatedAt) }),
+    pitch.updatedAt && t('pitch.updated', { date: format.date(pitch.updatedAt) }),
     pitch.source === 'osm' && t('pitches.osmCredit'),
   ];
   return (

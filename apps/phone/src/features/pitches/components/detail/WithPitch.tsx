@@ -9,6 +9,7 @@ import { Pending } from '../../../../components/QueryStates';
 import { Screen } from '../../../../components/Screen';
 import { useOnline } from '../../../../hooks/useOnline';
 import { pitchApi } from '../../../../store/community/pitchApi';
+import { usePitchCopy } from './usePitchCopy';
 
 interface Props {
   pitchId: string;
@@ -22,10 +23,12 @@ export function WithPitch({ pitchId, children }: Props) {
   const navigation = useNavigation();
   const online = useOnline();
   const query = pitchApi.usePitchQuery(pitchId);
+  const copy = usePitchCopy(pitchId, query);
   const isGone = query.error !== undefined && failureOf(query.error).status === 404;
   if (query.currentData && !isGone) {
     return children(query.currentData, !online || query.error !== undefined);
   }
+  if (copy.pitch && !isGone) return children(copy.pitch, true);
 
   return (
     <Screen title={t('pitch.title')}>
@@ -37,7 +40,7 @@ export function WithPitch({ pitchId, children }: Props) {
           action={{ label: t('pitch.backToList'), onPress: () => navigation.goBack() }}
         />
       ) : (
-        <Pending query={query} />
+        <Pending query={{ ...query, isFetching: query.isFetching || copy.isReading }} />
       )}
     </Screen>
   );

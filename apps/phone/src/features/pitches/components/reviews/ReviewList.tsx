@@ -12,6 +12,7 @@ import { pitchApi } from '../../../../store/community/pitchApi';
 import { space } from '../../../../theme';
 import { HiddenBanner } from '../detail/PitchBanners';
 import { Section } from '../detail/Section';
+import { usePitchCopy, withCopied } from '../detail/usePitchCopy';
 import { Contribution, type ReportRequest } from './Contribution';
 import { Histogram } from './Histogram';
 
@@ -26,6 +27,14 @@ interface Props {
   onReport: (request: ReportRequest) => void;
   /** What scrolls above the reviews. */
   children: ReactNode;
+}
+
+function inOrder(reviews: readonly Review[], sort: ReviewSort): Review[] {
+  const byVotes = (a: Review, b: Review) =>
+    sort === 'helpful' ? b.helpfulCount - a.helpfulCount : 0;
+  return [...reviews].sort(
+    (a, b) => byVotes(a, b) || Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+  );
 }
 
 function ReviewCard({ review, onReport }: { review: Review; onReport: Props['onReport'] }) {
@@ -54,7 +63,9 @@ export function ReviewList({ ref, pitch, onReport, children }: Props) {
   }));
 
   // While another order loads, the last one stays, so that the page does not jump.
-  const shown = query.isFetching ? { ...query, currentData: query.data } : query;
+  const answered = query.isFetching ? { ...query, currentData: query.data } : query;
+  const copied = usePitchCopy(pitch.id, answered).kept?.reviews;
+  const shown = withCopied(answered, copied && inOrder(copied, sort));
   const others = itemsOf(shown, ({ id }) => id).filter(({ id }) => id !== pitch.myReview?.id);
 
   return (
@@ -75,11 +86,9 @@ export function ReviewList({ ref, pitch, onReport, children }: Props) {
             {children}
           </View>
           <Section title={t('pitch.reviews.title')}>
-            {pitch.reviewCount > 0 ? (
-              <Histogram pitch={pitch} />
-            ) : (
-              !pitch.myReview && <AppText tone="muted">{t('pitch.reviews.none')}</AppText>
-            )}
+            {pitch.reviewCount > 0
+              ? pitch.histogram.length > 0 && <Histogram pitch={pitch} />
+              : !pitch.myReview && <AppText tone="muted">{t('pitch.reviews.none')}</AppText>}
             {pitch.myReview && <ReviewCard review={pitch.myReview} onReport={onReport} />}
             {(others.length > 1 || sort !== 'newest') && (
               <Choice

@@ -6,6 +6,7 @@ import { Button } from '../../../../components/Button';
 import { itemsOf, ListEnd, loadMore } from '../../../../components/QueryStates';
 import { pitchApi } from '../../../../store/community/pitchApi';
 import { Section } from '../detail/Section';
+import { usePitchCopy, withCopied } from '../detail/usePitchCopy';
 import { Contribution, type ReportRequest } from './Contribution';
 
 const SHOWN_AT_FIRST = 2;
@@ -19,7 +20,8 @@ interface Props {
 /** Most helpful first. A few at a time, since the facts and reviews come after them. */
 export function Tips({ pitch, onReport }: Props) {
   const { t } = useTranslation();
-  const query = pitchApi.useTipsInfiniteQuery(pitch.id);
+  const asked = pitchApi.useTipsInfiniteQuery(pitch.id);
+  const query = withCopied(asked, usePitchCopy(pitch.id, asked).kept?.tips);
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const tips = itemsOf(query, ({ id }) => id);
 
@@ -35,6 +37,9 @@ export function Tips({ pitch, onReport }: Props) {
           <AppText>{tip.text}</AppText>
         </Contribution>
       ))}
+      {tips.length === 0 && query.error !== undefined && pitch.topTip !== null && (
+        <AppText>{pitch.topTip}</AppText>
+      )}
       {tips.length === 0 && (query.currentData !== undefined || pitch.tipCount === 0) ? (
         <AppText tone="muted">{t('pitch.tips.none')}</AppText>
       ) : (

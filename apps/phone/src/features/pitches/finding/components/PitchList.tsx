@@ -1,0 +1,101 @@
+import type { Pitch } from '@caravan/schema';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/AppText';
+import { Banner } from '../../../../components/Banner';
+import { Button } from '../../../../components/Button';
+import { Loading } from '../../../../components/Loading';
+import { usePitchWords } from '../../../../hooks/usePitchWords';
+import { space } from '../../../../theme';
+import type { PitchFinder } from '../hooks/usePitchFinder';
+import type { ListedPitch } from '../hooks/useSavedPitches';
+import { NoPitches } from './NoPitches';
+import { PitchRow } from './PitchRow';
+
+interface Props {
+  finder: PitchFinder;
+  onOpen: (pitch: Pitch) => void;
+  onAdd: () => void;
+}
+
+const idOf = ({ id }: Pitch) => id;
+const fromTheTop = { disabled: true };
+
+export function PitchList({ finder, onOpen, onAdd }: Props) {
+  const { t } = useTranslation();
+  const words = usePitchWords();
+  const { rows, results, listKey } = finder;
+  const list = useRef<FlashListRef<ListedPitch>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
+
+  const origin = finder.query.scope?.origin;
+  const selectedId = finder.selected?.id;
+  const renderItem = useCallback(
+    ({ item }: { item: ListedPitch }) => (
+      <PitchRow
+        pitch={item}
+        origin={origin}
+        selected={item.id === selectedId}
+        words={words}
+        onOpen={onOpen}
+      />
+    ),
+    [origin, selectedId, words, onOpen],
+  );
+
+  return (
+    <View aria-busy={!results.isCurrent} style={styles.list}>
+      {results.isOffline && (
+        <View style={styles.banner}>
+          <Banner tone="warning" icon={CloudOff} message={t('pitches.offline')} />
+        </View>
+      )}
+      <FlashList
+        ref={list}
+        testID="pitch-list"
+        data={rows}
+        renderItem={renderItem}
+        keyExtractor={idOf}
+        maintainVisibleContentPosition={fromTheTop}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onEndReached={results.loadMore}
+        onEndReachedThreshold={3}
+        ListEmptyComponent={<NoPitches finder={finder} />}
+        ListFooterComponent={
+          results.hasMore ? (
+            <Loading />
+          ) : (
+            <View style={styles.footer}>
+              {results.isCurrent && (
+                <Button
+                  compact
+                  kind="quiet"
+                  icon={MapPinPlus}
+                  label={t('pitches.add')}
+                  onPress={onAdd}
+                />
+              )}
+            </View>
+          )
+        }
+      />
+      {rows.some(({ source }) => source === 'osm') && (
+        <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.2} style={styles.credit}>
+          {t('pitches.osmCredit')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, overflow: 'hidden' },
+  banner: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  credit: { fontSize: 10, lineHeight: 16, textAlign: 'center' },
+});

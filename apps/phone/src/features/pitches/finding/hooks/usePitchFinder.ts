@@ -1,0 +1,125 @@
+import { type Bounds, boundsContain, boundsShowing } from '@caravan/rules';
+import type { Pitch } from '@caravan/schema';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { z } from 'zod';
+import type { MapHandle, MapView } from '../../../../components/map/PlaceMap';
+import { useLatestCallback } from '../../../../hooks/useLatestCallback';
+import { usePosition } from '../../../../hooks/usePosition';
+import { usePreference } from '../../../../hooks/usePreference';
+import { pitchApi } from '../../../../store/community/pitchApi';
+import { scopeAround, scopeWithin } from '../scope';
+import { usePitchQuery } from './usePitchQuery';
+import { usePitchResults } from './usePitchResults';
+
+const edge = z.number();
+const lastAreaSchema = z.object({ south: edge, west: edge, north: edge, east: edge });
+
+/** How many of the first results the map moves to, and the least that it shows around them. */
+const following = { near: 10, named: 3, radiusKm: 3 };
+
+/** Keeps the map and the list in step. */
+export function usePitchFinder() {
+  const map = useRef<MapHandle>(null);
+  const place = usePosition();
+  const user = place.position;
+  const [lastArea, setLastArea] = usePreference('pitchArea', lastAreaSchema);
+  const [view, setView] = useState<MapView>();
+  const [hasStrayed, setStrayed] = useState(false);
+  const [selection, select] = useState<{ id: string; onTop: boolean }>();
+  const query = usePitchQuery(user, view?.bounds);
+  const results = usePitchResults(query, view?.bounds);
+  const { scope, search, filters, savedOnly } = query;
+
+  const searchWithin = (bounds: Bounds) => {
+    query.setScope(scopeWithin(bounds, user));
+    setStrayed(false);
+  };
+
+  const searchesOnSettle = useRef(scope === null);
+  const isSteered = useRef(false);
+  const onSettle = (settled: MapView) => {
+    setView(settled);
+    setLastArea(settled.bounds);
+    if (settled.byUser) isSteered.current = true;
+    if (searchesOnSettle.current) searchWithin(settled.bounds);
+    else if (settled.byUser) setStrayed(true);
+    searchesOnSettle.current = false;
+  };
+
+  /** Moves the map, and lists what it then shows. */
+  const goTo = (bounds: Bounds) => {
+    isSteered.current = true;
+    searchesOnSettle.current = true;
+    map.current?.show(bounds);
+  };
+
+  const searchNear = useLatestCallback((position: NonNullable<typeof user>) => {
+    isSteered.current = true;
+    searchesOnSettle.current = false;
+    query.setScope(scopeAround(position, true));
+  });
+  // The first fix may take a while. It does not pull the map from under someone already using it.
+  const isTyping = query.text !== '';
+  useEffect(() => {
+    if (user && !isSteered.current && !isTyping) searchNear(user);
+  }, [user, isTyping, searchNear]);
+
+  const followResults = useLatestCallback(() => {
+    select(undefined);
+    if (!scope || (scope.bounds && !savedOnly)) return;
+    const first = results.pitches.slice(0, filters.q ? following.named : following.near);
+    const places = savedOnly ? results.pitches : filters.q ? first : [scope.origin, ...first];
+    const bounds = boundsShowing(places, following.radiusKm);
+    if (bounds) map.current?.show(bounds);
+    setStrayed(false);
+  });
+  const answered = results.isCurrent ? search : null;
+  useEffect(() => {
+    if (answered) followResults();
+  }, [answered, followResults]);
+
+  // A marker may stand for a pitch that the list has not reached.
+  const isIt = ({ id }: Pitch) => id === selection?.id;
+  const listed = results.pitches.find(isIt) ?? results.cached?.find(isIt);
+  const { currentData: fetched } = pitchApi.usePitchQuery(
+    selection?.onTop && !listed ? selection.id : skipToken,
+  );
+  const selected = listed ?? (selection?.onTop ? fetched : undefined);
+  const onTop = selection?.onTop ? selected : undefined;
+  const rows = useMemo(
+    () =>
+      onTop ? [onTop, ...results.pitches.filter(({ id }) => id !== onTop.id)] : results.pitches,
+    [onTop, results.pitches],
+  );
+
+  return {
+    map,
+    view,
+    start: lastArea,
+    onSettle,
+    place,
+    query,
+    results,
+    rows,
+    selected,
+    /** Changes when the list should go back to its top. */
+    listKey: JSON.stringify([search, savedOnly, onTop?.id]),
+    offersAreaSearch: hasStrayed && !savedOnly,
+    searchThisArea: () => view && searchWithin(view.bounds),
+    searchWider: () => {
+      searchesOnSettle.current = true;
+      map.current?.zoomBy(-2);
+    },
+    searchNear,
+    goTo,
+    selectMarker: (id: string | undefined) =>
+      select(id === undefined ? undefined : { id, onTop: true }),
+    selectRow: (pitch: Pitch) => {
+      if (pitch.id !== selection?.id) select({ id: pitch.id, onTop: false });
+      if (view && !boundsContain(view.bounds, pitch)) map.current?.centreOn(pitch);
+    },
+  };
+}
+
+export type PitchFinder = ReturnType<typeof usePitchFinder>;

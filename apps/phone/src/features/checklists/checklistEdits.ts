@@ -1,6 +1,6 @@
 import { alteredDefaults, nextRun, placeInList, tickIdOf } from '@caravan/rules';
 import type { ChecklistItem } from '@caravan/schema';
-import { changeRecords, dataOf, newId, saveRecord, type RecordChange } from '../../store/records';
+import { changeRecords, dataOf, newId, type RecordChange } from '../../store/records';
 import { asItemChange, type Checklist } from './useChecklist';
 
 function tickChange(
@@ -30,10 +30,12 @@ export function setTicked(checklist: Checklist, itemId: string, isTicked: boolea
   ]);
 }
 
-export function startNewRun({ run, deriveId }: Checklist): void {
+export function startNewRun(checklist: Checklist): void {
+  const { run, deriveId, ticked, items } = checklist;
   if (!run) return;
   const { id, ...data } = nextRun(run, new Date(), deriveId);
-  saveRecord('checklistRun', data, id);
+  // Ticks from two devices can complete a run without either having seen it happen.
+  changeRecords([...runChanges(checklist, ticked.size, items.length), { type: 'checklistRun', id, data }]);
 }
 
 type Wording = Pick<ChecklistItem, 'text' | 'defaultKey'>;

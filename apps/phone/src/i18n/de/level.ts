@@ -42,8 +42,8 @@ export const level: typeof en = {
     rearLeft: 'Hinten links',
     rearRight: 'Hinten rechts',
   },
-  layFlat: 'Leg das Gerät flach hin',
-  placement: 'Es gehört auf den Boden: Bildschirm nach oben, Oberkante zur Deichsel.',
+  layFlat: 'Das Gerät liegt nicht flach',
+  placement: 'Leg das Gerät auf den Boden: Bildschirm nach oben, Oberkante zur Deichsel.',
   heightsNote:
     'Die Ecken sind ab der höchsten gemessen. Die Höhe am Rad ist aus der Breite geschätzt.',
   noCaravan: 'Leg deinen Wohnwagen an, um zu sehen, welches Rad wie weit hoch muss.',

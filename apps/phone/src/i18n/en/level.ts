@@ -39,8 +39,8 @@ export const level = {
     rearLeft: 'Rear left',
     rearRight: 'Rear right',
   },
-  layFlat: 'Lay the phone flat',
-  placement: 'It goes face up on the floor, with its top edge towards the drawbar.',
+  layFlat: 'The phone is not lying flat',
+  placement: 'Put the phone face up on the floor, with its top edge towards the drawbar.',
   heightsNote:
     "Corners are measured from the highest one. The wheel's height is an estimate from the caravan's width.",
   noCaravan: 'Set up your caravan to see which wheel to raise, and by how much.',

@@ -28,12 +28,13 @@ export const ItemRow = memo(function ItemRow({
 }: Props) {
   const { t } = useTranslation();
   if (!isEditing) {
-    return <CheckRow title={text} checked={isTicked} onChange={() => onAction('toggle', index)} />;
+    return <CheckRow title={text} tone={isTicked ? 'muted' : 'text'} checked={isTicked} onChange={() => onAction('toggle', index)} />;
   }
+  const title = `${index + 1}. ${text}`;
   return (
     <ListRow
-      title={`${index + 1}. ${text}`}
-      aria-label={`${t('common.edit')}: ${text}`}
+      title={title}
+      aria-label={`${t('common.edit')}: ${title}`}
       onPress={() => onAction('edit', index)}
       actions={
         <>

@@ -166,9 +166,9 @@ export function ChecklistsScreen() {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, alignItems: 'stretch', gap: space.xl },
-  list: { flex: 3 },
+  list: { flexGrow: 3, flexBasis: 0 },
   items: { flexGrow: 1, gap: space.xs, paddingBottom: space.sm },
-  side: { flex: 2 },
+  side: { flexGrow: 2, flexBasis: 0 },
   sideContent: { gap: space.lg },
   button: { flexGrow: 1, flexShrink: 1 },
 });

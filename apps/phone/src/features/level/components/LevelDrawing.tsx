@@ -1,6 +1,6 @@
 import { levelToleranceDeg, type Corner, type Levelling, type Tilt } from '@caravan/rules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { Row } from '../../../components/Row';
@@ -25,6 +25,8 @@ export function LevelDrawing({ tilt: { pitchDeg, rollDeg }, levelling }: Props) 
   const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
+  // Short enough to be seen whole on a phone that lies on its side.
+  const maxWidth = Math.min(260, useWindowDimensions().height * 0.35);
   const slopeDeg = Math.hypot(pitchDeg, rollDeg);
   const perDegree = slopeDeg === 0 ? 0 : offsetFor(slopeDeg) / slopeDeg;
   const isLevel = Math.max(Math.abs(pitchDeg), Math.abs(rollDeg)) <= levelToleranceDeg;
@@ -55,7 +57,7 @@ export function LevelDrawing({ tilt: { pitchDeg, rollDeg }, levelling }: Props) 
   return (
     <Row style={styles.drawing}>
       {cornerColumn(['frontLeft', 'rearLeft'], 'right')}
-      <View aria-hidden style={styles.caravan}>
+      <View aria-hidden style={[styles.caravan, { maxWidth }]}>
         <Svg width="100%" height="100%" viewBox="0 0 170 290">
           <Path d="M55 48 85 10l30 38" fill="none" stroke={palette.outline} strokeWidth={5} />
           <Circle
@@ -115,6 +117,6 @@ export function LevelDrawing({ tilt: { pitchDeg, rollDeg }, levelling }: Props) 
 
 const styles = StyleSheet.create({
   drawing: { alignItems: 'stretch' },
-  caravan: { width: '48%', maxWidth: 260, aspectRatio: 170 / 290 },
+  caravan: { width: '48%', aspectRatio: 170 / 290 },
   corners: { flex: 1, justifyContent: 'space-between', paddingTop: 48, paddingBottom: space.sm },
 });

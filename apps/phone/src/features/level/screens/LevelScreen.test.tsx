@@ -70,7 +70,7 @@ describe.each([
 
   test('a phone lying face down gets no advice', () => {
     hold(readings.flat.map((axis) => -axis));
-    expect(screen.getByText('Lay the phone flat')).toBeTruthy();
+    expect(screen.getByText('The phone is not lying flat')).toBeTruthy();
     expect(screen.queryByTestId('level-advice')).toBeNull();
   });
 

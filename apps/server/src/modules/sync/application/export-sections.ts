@@ -1,4 +1,10 @@
-import { recordTypes, type RecordType } from '@caravan/schema';
+import { withLastService } from '@caravan/rules';
+import {
+  recordTypes,
+  type MaintenanceTask,
+  type RecordType,
+  type ServiceRecord,
+} from '@caravan/schema';
 import type { RecordRow } from '../infrastructure/records.repository';
 
 type Exported = Record<string, unknown>;
@@ -51,6 +57,9 @@ export function exportSections(ownerId: string, rows: readonly RecordRow[]): Exp
     }
     if (sections.get(child)?.length === 0) sections.delete(child);
   }
+  const tasks = sections.get('maintenanceTask') as MaintenanceTask[];
+  const services = sections.get('serviceRecord') as ServiceRecord[];
+  sections.set('maintenanceTask', withLastService(tasks, services));
   return Object.fromEntries(
     [...sections].map(([type, records]) => [irregularNames[type] ?? `${type}s`, records]),
   );

@@ -35,7 +35,10 @@ export function startNewRun(checklist: Checklist): void {
   if (!run) return;
   const { id, ...data } = nextRun(run, new Date(), deriveId);
   // Ticks from two devices can complete a run without either having seen it happen.
-  changeRecords([...runChanges(checklist, ticked.size, items.length), { type: 'checklistRun', id, data }]);
+  changeRecords([
+    ...runChanges(checklist, ticked.size, items.length),
+    { type: 'checklistRun', id, data },
+  ]);
 }
 
 type Wording = Pick<ChecklistItem, 'text' | 'defaultKey'>;

@@ -28,7 +28,14 @@ export const ItemRow = memo(function ItemRow({
 }: Props) {
   const { t } = useTranslation();
   if (!isEditing) {
-    return <CheckRow title={text} tone={isTicked ? 'muted' : 'text'} checked={isTicked} onChange={() => onAction('toggle', index)} />;
+    return (
+      <CheckRow
+        title={text}
+        tone={isTicked ? 'muted' : 'text'}
+        checked={isTicked}
+        onChange={() => onAction('toggle', index)}
+      />
+    );
   }
   const title = `${index + 1}. ${text}`;
   return (

@@ -182,7 +182,7 @@ test('the slider moves the sun and the shadow, by finger and by key', async ({
   };
   const sides = async () => ({
     sunInEast: await eastOfCentre(page.getByTestId('moving-sun')),
-    shadowInEast: await eastOfCentre(page.getByTestId('caravan-shadow').locator('path')),
+    shadowInEast: await eastOfCentre(page.getByTestId('caravan-shadow')),
   });
   await expect.poll(sides).toEqual({ sunInEast: false, shadowInEast: true });
 

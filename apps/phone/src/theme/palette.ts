@@ -24,7 +24,7 @@ export const lightPalette = {
   scrim: '#020617A6',
   /** The things on the sky dial. */
   sun: '#F59E0B',
-  shadow: '#94A3B8',
+  shadow: '#B4BFCF',
   caravanShell: '#F8FAFC',
   solarPanel: '#312E81',
 };
@@ -51,7 +51,7 @@ export const darkPalette: Palette = {
   badFill: '#EF4444',
   scrim: '#020617A6',
   sun: '#FBBF24',
-  shadow: '#020617',
+  shadow: '#0A1122',
   caravanShell: '#E2E8F0',
   solarPanel: '#312E81',
 };

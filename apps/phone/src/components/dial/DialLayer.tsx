@@ -17,16 +17,15 @@ export function DialLayer({ children }: { children: ReactNode }) {
 
 interface TurningProps {
   deg: SharedValue<number>;
-  opacity?: number;
   testID?: string;
   children: ReactNode;
 }
 
 /** A layer that is drawn pointing north, and turned without a render. */
-export function TurningLayer({ deg, opacity, testID, children }: TurningProps) {
+export function TurningLayer({ deg, testID, children }: TurningProps) {
   const turn = useAnimatedStyle(() => ({ transform: [{ rotate: `${deg.get()}deg` }] }));
   return (
-    <Animated.View testID={testID} style={[styles.layer, movesOften, { opacity }, turn]}>
+    <Animated.View testID={testID} style={[styles.layer, movesOften, turn]}>
       <DialLayer>{children}</DialLayer>
     </Animated.View>
   );

@@ -1,62 +1,70 @@
 import { shadowLengthMm, type SunPathPoint } from '@caravan/rules';
 import { useMemo } from 'react';
-import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
-import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
-import { TurningLayer } from '../../../components/dial/DialLayer';
-import { HORIZON, pointAt } from '../../../components/dial/geometry';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { movesOften } from '../../../components/dial/DialLayer';
+import { DIAL_UNITS, HORIZON, pointAt } from '../../../components/dial/geometry';
 import { usePalette } from '../../../theme';
 import type { CaravanShape } from './caravanShape';
+import { sweptBand } from './shadowShape';
 import { pointOnTrack, trackOf } from './track';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+const SQUARE = 100;
 
 interface Props {
+  size: number;
   shape: CaravanShape;
   path: SunPathPoint[];
   headingDeg: SharedValue<number>;
   minute: SharedValue<number>;
 }
 
-/** The ground that the body sweeps when pushed away from the sun by its shadow's length, to scale. */
-export function CaravanShadow({ shape, path, headingDeg, minute }: Props) {
-  const { shadow } = usePalette();
-  const { unitsPerMm, corner } = shape;
+/** The roof's shadow and the walls', to scale. Transforms alone move them, so nothing is redrawn. */
+export function CaravanShadow({ size, shape, path, headingDeg, minute }: Props) {
+  const backgroundColor = usePalette().shadow;
+  const scale = size / DIAL_UNITS;
+  const { unitsPerMm, corner, halfWidth, halfLength } = shape;
   const track = useMemo(
     () =>
       trackOf(path, (sun) =>
-        pointAt(sun.azimuthDeg + 180, Math.min(2 * HORIZON, shadowLengthMm(sun) * unitsPerMm)),
+        pointAt(sun.azimuthDeg + 180, Math.min(2 * HORIZON, shadowLengthMm(sun) * unitsPerMm) * scale),
       ),
-    [path, unitsPerMm],
+    [path, unitsPerMm, scale],
   );
-  // The outline is drawn inset, and a round stroke gives it back the body's size and corners.
-  const [across, along] = [shape.halfWidth - corner, shape.halfLength - corner];
+  const footprint = useMemo(
+    () => ({ across: (halfWidth - corner) * scale, along: (halfLength - corner) * scale, corner: corner * scale }),
+    [halfWidth, halfLength, corner, scale],
+  );
 
-  const outline = useAnimatedProps(() => {
-    const { x, y } = pointOnTrack(track, minute.get());
-    const turn = (headingDeg.get() * Math.PI) / 180;
-    const dx = x * Math.cos(turn) + y * Math.sin(turn);
-    const dy = y * Math.cos(turn) - x * Math.sin(turn);
-    const [side, end] = [dx < 0 ? -across : across, dy < 0 ? -along : along];
-    const cast = `${dx.toFixed(1)},${dy.toFixed(1)}`;
-    return { d: `M${-side},${-end}H${side}l${cast}v${2 * end}h${-2 * side}L${-side},${end}z` };
-  });
+  const cast = useDerivedValue(() => pointOnTrack(track, minute.get()));
+  const band = useDerivedValue(() => sweptBand(footprint, headingDeg.get(), cast.get()));
+  const roof = useAnimatedStyle(() => ({
+    transform: [{ translateX: cast.get().x }, { translateY: cast.get().y }, { rotate: `${headingDeg.get()}deg` }],
+  }));
+  const stretch = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: cast.get().x / 2 },
+      { translateY: cast.get().y / 2 },
+      { rotate: `${band.get().outer}rad` },
+      { scaleX: band.get().scaleX / SQUARE },
+      { scaleY: band.get().scaleY / SQUARE },
+    ],
+  }));
+  const walls = useAnimatedStyle(() => ({ transform: [{ rotate: `${band.get().inner}rad` }] }));
 
+  const ground = 2 * HORIZON * scale;
+  const body = { width: 2 * halfWidth * scale, height: 2 * halfLength * scale, borderRadius: corner * scale };
   return (
-    <TurningLayer deg={headingDeg} opacity={0.7} testID="caravan-shadow">
-      <Defs>
-        <ClipPath id="ground">
-          <Circle r={HORIZON} />
-        </ClipPath>
-      </Defs>
-      <G clipPath="url(#ground)">
-        <AnimatedPath
-          animatedProps={outline}
-          fill={shadow}
-          stroke={shadow}
-          strokeWidth={2 * corner}
-          strokeLinejoin="round"
-        />
-      </G>
-    </TurningLayer>
+    <View style={[styles.ground, { width: ground, height: ground, borderRadius: ground / 2 }]}>
+      <Animated.View style={[styles.square, movesOften, stretch]}>
+        <Animated.View style={[styles.square, { backgroundColor }, movesOften, walls]} />
+      </Animated.View>
+      <Animated.View testID="caravan-shadow" style={[body, { backgroundColor }, movesOften, roof]} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  ground: { position: 'absolute', alignItems: 'center', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
+  square: { position: 'absolute', width: SQUARE, height: SQUARE },
+});

@@ -23,3 +23,7 @@ body,
 #root {
   display: flex;
 }
+/* React Navigation only puts a tab that was left behind the others, where the keyboard still reaches it. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}

@@ -1,4 +1,5 @@
-import { button, expect, openAs } from './fixtures';
+import { expect, openAs } from './fixtures';
+import { plainCaravan, seedRecords } from './records';
 
 const sensorTypes = ['absolute-orientation', 'relative-orientation'];
 
@@ -22,10 +23,10 @@ export async function emulateCompass(page) {
   };
 }
 
-/** Home, for a new account that has put off its first caravan. */
-export async function openHome(page, server, account) {
+export async function openHome(page, server, account, caravan = {}) {
+  await seedRecords(server, account, [plainCaravan(caravan)]);
   await openAs(page, server, account);
-  await button(page, /^(Back|Zurück)$/).click();
+  await expect(page.getByRole('tab').first()).toBeVisible();
 }
 
 export async function typePosition(page, coordinates) {

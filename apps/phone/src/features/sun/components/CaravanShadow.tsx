@@ -1,7 +1,11 @@
 import { shadowLengthMm, type SunPathPoint } from '@caravan/rules';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { movesOften } from '../../../components/dial/DialLayer';
 import { DIAL_UNITS, HORIZON, pointAt } from '../../../components/dial/geometry';
 import { usePalette } from '../../../theme';
@@ -27,19 +31,30 @@ export function CaravanShadow({ size, shape, path, headingDeg, minute }: Props) 
   const track = useMemo(
     () =>
       trackOf(path, (sun) =>
-        pointAt(sun.azimuthDeg + 180, Math.min(2 * HORIZON, shadowLengthMm(sun) * unitsPerMm) * scale),
+        pointAt(
+          sun.azimuthDeg + 180,
+          Math.min(2 * HORIZON, shadowLengthMm(sun) * unitsPerMm) * scale,
+        ),
       ),
     [path, unitsPerMm, scale],
   );
   const footprint = useMemo(
-    () => ({ across: (halfWidth - corner) * scale, along: (halfLength - corner) * scale, corner: corner * scale }),
+    () => ({
+      across: (halfWidth - corner) * scale,
+      along: (halfLength - corner) * scale,
+      corner: corner * scale,
+    }),
     [halfWidth, halfLength, corner, scale],
   );
 
   const cast = useDerivedValue(() => pointOnTrack(track, minute.get()));
   const band = useDerivedValue(() => sweptBand(footprint, headingDeg.get(), cast.get()));
   const roof = useAnimatedStyle(() => ({
-    transform: [{ translateX: cast.get().x }, { translateY: cast.get().y }, { rotate: `${headingDeg.get()}deg` }],
+    transform: [
+      { translateX: cast.get().x },
+      { translateY: cast.get().y },
+      { rotate: `${headingDeg.get()}deg` },
+    ],
   }));
   const stretch = useAnimatedStyle(() => ({
     transform: [
@@ -53,18 +68,31 @@ export function CaravanShadow({ size, shape, path, headingDeg, minute }: Props) 
   const walls = useAnimatedStyle(() => ({ transform: [{ rotate: `${band.get().inner}rad` }] }));
 
   const ground = 2 * HORIZON * scale;
-  const body = { width: 2 * halfWidth * scale, height: 2 * halfLength * scale, borderRadius: corner * scale };
+  const body = {
+    width: 2 * halfWidth * scale,
+    height: 2 * halfLength * scale,
+    borderRadius: corner * scale,
+  };
   return (
     <View style={[styles.ground, { width: ground, height: ground, borderRadius: ground / 2 }]}>
       <Animated.View style={[styles.square, movesOften, stretch]}>
         <Animated.View style={[styles.square, { backgroundColor }, movesOften, walls]} />
       </Animated.View>
-      <Animated.View testID="caravan-shadow" style={[body, { backgroundColor }, movesOften, roof]} />
+      <Animated.View
+        testID="caravan-shadow"
+        style={[body, { backgroundColor }, movesOften, roof]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ground: { position: 'absolute', alignItems: 'center', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
+  ground: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   square: { position: 'absolute', width: SQUARE, height: SQUARE },
 });

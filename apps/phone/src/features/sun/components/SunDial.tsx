@@ -26,7 +26,8 @@ export function SunDial({ size, compass, plan, time, caravan, choices }: Props) 
   return (
     <Dial compass={compass} targetDeg={plan.targetDeg} size={size} label={t('sun.dial')}>
       {hasSun && (
-        <CaravanShadow size={size}
+        <CaravanShadow
+          size={size}
           shape={shape}
           path={plan.path}
           headingDeg={compass.drawnDeg}

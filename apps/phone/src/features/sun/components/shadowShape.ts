@@ -11,7 +11,11 @@ export interface Footprint {
  * The parallelogram between a footprint and its copy at `cast`, as a square of side 1 that is
  * turned by `inner`, stretched, and turned by `outer` (in radians). Android cannot skew a view.
  */
-export function sweptBand({ across, along, corner }: Footprint, headingDeg: number, cast: DialPoint) {
+export function sweptBand(
+  { across, along, corner }: Footprint,
+  headingDeg: number,
+  cast: DialPoint,
+) {
   'worklet';
   const heading = (headingDeg * Math.PI) / 180;
   const sideways = Math.atan2(cast.y, cast.x) + Math.PI / 2;

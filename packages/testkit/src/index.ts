@@ -4,3 +4,4 @@ export * from './object-store';
 export * from './postgres';
 export * from './scratch';
 export * from './server-process';
+export * from './touch';

@@ -85,6 +85,13 @@ describe('balancing', () => {
     expect(['Z4', 'Z5']).toContain(moves[0].to);
   });
 
+  test('of two equal zones, takes the one that evens the sides', () => {
+    const packed = (zone) => [item('Z1', 15), item(zone, 10, { pinned: true })];
+    const noseHeavy = caravanWith({ emptyTongueKg: 90 });
+    expect(balanceLoad(noseHeavy, packed('Z4'))).toMatchObject([{ to: 'Z5' }]);
+    expect(balanceLoad(noseHeavy, packed('Z5'))).toMatchObject([{ to: 'Z4' }]);
+  });
+
   test('shares one item out between two zones when nothing else works', () => {
     const noseHeavy = caravanWith({ emptyTongueKg: 94 });
     const moves = balanceLoad(noseHeavy, [item('Z1', 70, { qty: 2 })]);

@@ -6,3 +6,4 @@ export * from './rearrange';
 export * from './recommend';
 export * from './suggest-moves';
 export * from './compare';
+export * from './estimates';

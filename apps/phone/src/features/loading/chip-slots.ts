@@ -3,7 +3,7 @@ import type { LoadItem, ZoneCode } from '@caravan/schema';
 import type { PlanFrame, Rect } from '../../components/floor-plan/plan-frame';
 
 export const zoneLabelHeight = 21;
-const row = { least: 31, most: 44 };
+const row = { least: 29, most: 44 };
 const leastChipWidth = 124;
 const inset = 6;
 
@@ -14,7 +14,12 @@ export interface ZoneContents {
   chips: { item: LoadItem; slot: Rect }[];
 }
 
-function slotsIn({ x, y, width, height }: Rect): Rect[] {
+/** The nose of a small plan is wide but has no room for a chip under its label. */
+export const hasLabelBeside = ({ height }: Rect) => height < zoneLabelHeight + row.least;
+
+function slotsIn(rect: Rect): Rect[] {
+  const { x, y, width, height } = rect;
+  if (hasLabelBeside(rect)) return [{ x: x + width / 2, y, width: width / 2 - inset, height }];
   const room = height - zoneLabelHeight - 2;
   const rows = Math.max(1, Math.floor(room / row.least));
   const columns = Math.max(1, Math.floor((width - inset) / leastChipWidth));

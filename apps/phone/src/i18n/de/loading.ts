@@ -41,6 +41,7 @@ export const loading: typeof en = {
     car: 'Auto erlaubt {{mass}}',
     coupling: 'Kupplung erlaubt {{mass}}',
     both: 'zulässig {{mass}}',
+    assumed: 'vermutlich bis {{mass}}',
     gross: 'zulässig {{mass}}',
   },
   notes: {
@@ -57,7 +58,7 @@ export const loading: typeof en = {
       'Empfehlung: Die zulässige Gesamtmasse beträgt {{percent}} % des leeren Autos. Richtwert sind 85 %.',
   },
   plan: {
-    zone: '{{code}}, {{name}}: {{items}}, {{mass}}',
+    zone: '{{shown}}, {{name}}, {{items}}',
   },
   advice: {
     title: 'Empfehlungen',
@@ -72,7 +73,7 @@ export const loading: typeof en = {
     add: 'Zuladen',
     result: 'Danach: Stützlast {{tongue}}, gesamt {{total}}, Seitenunterschied {{side}}',
     takeOut: '{{item}} ausladen',
-    step: '{{item}}: {{from}} → {{to}}',
+    step: '{{item}}: {{from}} → {{to}} ({{name}})',
     moreSteps: 'und {{count}} weitere',
     toCar: 'Ins Auto laden',
     toHome: 'Zu Hause lassen',
@@ -112,6 +113,8 @@ export const loading: typeof en = {
     band: 'Grün reicht von {{from}} bis knapp unter {{to}}. Das Limit ist {{limit}}.',
     estimated:
       'Einige Werte dieses Wohnwagens sind geschätzt. Wiege einmal die Stützlast, um sie zu korrigieren.',
+    assumed:
+      'Das Limit ist angenommen. Trage die Werte von Anhängerkupplung und Zugkugelkupplung beim Wohnwagen ein.',
     measured: 'Korrigiert mit deiner Messung vom {{date}}.',
     centre: 'Der Kreis mit Kreuz im Grundriss ist der Schwerpunkt.',
     empty: 'Leerer Wohnwagen',
@@ -145,7 +148,7 @@ export const loading: typeof en = {
     fewer: 'Eins weniger umladen',
     more: 'Eins mehr umladen',
     here: 'liegt hier',
-    gives: '{{place}}: ergibt {{mass}}, {{status}}',
+    gives: '{{place}} {{mass}}, {{status}}',
   },
   list: {
     title: 'Packliste',

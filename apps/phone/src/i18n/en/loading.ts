@@ -39,6 +39,7 @@ export const loading = {
     car: 'car allows {{mass}}',
     coupling: 'coupling allows {{mass}}',
     both: 'limit {{mass}}',
+    assumed: 'assumed limit {{mass}}',
     gross: 'permitted {{mass}}',
   },
   notes: {
@@ -53,7 +54,7 @@ export const loading = {
     massRatio: 'Advice: the permitted mass is {{percent}} % of the empty car. The guide is 85 %.',
   },
   plan: {
-    zone: '{{code}}, {{name}}: {{items}}, {{mass}}',
+    zone: '{{shown}}, {{name}}, {{items}}',
   },
   advice: {
     title: 'Recommendations',
@@ -68,7 +69,7 @@ export const loading = {
     add: 'Add',
     result: 'Then: tongue load {{tongue}}, total {{total}}, sides {{side}} apart',
     takeOut: 'Take out {{item}}',
-    step: '{{item}}: {{from}} → {{to}}',
+    step: '{{item}}: {{from}} → {{to}} ({{name}})',
     moreSteps: 'and {{count}} more',
     toCar: 'Put in the car',
     toHome: 'Leave at home',
@@ -106,6 +107,8 @@ export const loading = {
     rule: 'Each item adds its mass times its distance ahead of the axle, divided by {{length}} from axle to coupling. Behind the axle, it takes load off the nose.',
     band: 'Green runs from {{from}} to just under {{to}}. The limit is {{limit}}.',
     estimated: 'Some of this caravan’s figures are estimates. Weigh the nose once to correct them.',
+    assumed:
+      'The limit is assumed. Enter the figures from your towbar and coupling in the caravan’s details.',
     measured: 'Corrected by your measurement of {{date}}.',
     centre: 'The crossed circle on the plan is the centre of gravity.',
     empty: 'Empty caravan',
@@ -139,7 +142,7 @@ export const loading = {
     fewer: 'Move one fewer',
     more: 'Move one more',
     here: 'here now',
-    gives: '{{place}}: gives {{mass}}, {{status}}',
+    gives: '{{place}} {{mass}}, {{status}}',
   },
   list: {
     title: 'Packing list',

@@ -18,6 +18,10 @@ export interface SearchResult {
   proven: boolean;
 }
 
+/** Yaw inertia decides between plans of as many moves; between equals, the more even sides do. */
+const costOf = (target: Target, inertia: number, side: number) =>
+  inertia + 1e-6 * Math.abs(side - (target.sideFrom + target.sideTo) / 2);
+
 type Sums = Pick<Shift, 'tongue' | 'side' | 'tailKg' | 'inertia'>;
 type Tabled = Omit<Bound, 'gainOf'> & { reach: Float64Array };
 
@@ -32,7 +36,7 @@ function searchDepth(
   budget: number,
 ) {
   const path: Shift[] = [];
-  const outcome = { best: null as Shift[] | null, inertia: Infinity, left: budget };
+  const outcome = { best: null as Shift[] | null, cost: Infinity, left: budget };
 
   function canReach(cell: number, tongue: number, side: number, tailKg: number): boolean {
     for (const bound of bounds) {
@@ -61,9 +65,10 @@ function searchDepth(
 
         if (hits(target, tongue, side, tailKg)) {
           if (!outcome.best) outcome.left = work.afterSuccess;
-          if (inertia >= outcome.inertia) continue;
+          const cost = costOf(target, inertia, side);
+          if (cost >= outcome.cost) continue;
           outcome.best = [...path, shift];
-          outcome.inertia = inertia;
+          outcome.cost = cost;
         } else if (moves > 1) {
           const rest = (again ? spare : shift.piece.item.qty) - shift.qty;
           const next = rest > 0 ? index : index + 1;
@@ -91,7 +96,9 @@ function polish(plan: Shift[], others: readonly Shift[], target: Target): Shift[
       let best = current;
       for (const shift of others) {
         if (
-          shift.inertia < best.inertia &&
+          shift.inertia <= best.inertia &&
+          costOf(target, shift.inertia, side + shift.side) <
+            costOf(target, best.inertia, side + best.side) &&
           hits(target, tongue + shift.tongue, side + shift.side, tailKg + shift.tailKg) &&
           !rest.some(({ piece }) => piece === shift.piece)
         ) {

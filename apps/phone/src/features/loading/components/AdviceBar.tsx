@@ -39,11 +39,21 @@ function Bar({ title, detail, after, more, onPress, action }: BarProps) {
             {detail}
           </AppText>
           {after && (
-            <AppText variant="captionStrong" tone={statusLooks[after.status].tone}>
+            <AppText
+              variant="captionStrong"
+              tone={statusLooks[after.status].tone}
+              style={styles.whole}
+            >
               {` → ${words.tongue(after)}`}
             </AppText>
           )}
-          {more && <AppText variant="captionStrong" tone="accent">{` · ${more}`}</AppText>}
+          {more && (
+            <AppText
+              variant="captionStrong"
+              tone="accent"
+              style={styles.whole}
+            >{` · ${more}`}</AppText>
+          )}
         </View>
       </Words>
       {action && <Button compact {...action} />}
@@ -63,7 +73,7 @@ interface Props {
 export function AdviceBar({ planner, advice, balance, show }: Props) {
   const { t } = useTranslation();
   const { caravan, items, load } = planner;
-  const words = useAdviceWords(items);
+  const words = useAdviceWords(planner);
   const [proposal] = balance?.options ?? [];
   const [best] = advice;
 
@@ -132,7 +142,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingRight: space.sm,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minHeight: 44, justifyContent: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 190, minHeight: 44, justifyContent: 'center' },
   detail: { flexDirection: 'row' },
+  whole: { flexShrink: 0 },
   subject: { flexShrink: 1 },
 });

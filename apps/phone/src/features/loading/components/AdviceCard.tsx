@@ -2,11 +2,12 @@ import type { LoadAssessment, Rearrangement, Recommendation } from '@caravan/rul
 import type { ZoneCode } from '@caravan/schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
+import { space } from '../../../theme';
 import { useAdviceWords } from '../hooks/useAdviceWords';
 import { useLoadWords } from '../hooks/useLoadWords';
 import type { Planner } from '../hooks/usePlanner';
@@ -24,21 +25,23 @@ function ResultCard({ planner: { caravan }, title, lines, after, children }: Car
   const { t } = useTranslation();
   const words = useLoadWords();
   return (
-    <Card testID="advice">
-      <AppText variant="heading">{title}</AppText>
-      <AppText>{lines.join('\n')}</AppText>
-      {after && (
-        <>
-          <StatusText {...words.verdict(caravan, after)} />
-          <AppText variant="caption" tone="muted">
-            {t('loading.advice.result', {
-              tongue: words.tongue(after),
-              total: words.total(caravan, after),
-              side: words.mass(after.imbalanceKg, 0),
-            })}
-          </AppText>
-        </>
-      )}
+    <Card testID="advice" style={styles.card}>
+      <View style={styles.words}>
+        <AppText variant="heading">{title}</AppText>
+        <AppText>{lines.join('\n')}</AppText>
+        {after && (
+          <>
+            <StatusText {...words.verdict(caravan, after)} />
+            <AppText variant="caption" tone="muted">
+              {t('loading.advice.result', {
+                tongue: words.tongue(after),
+                total: words.total(caravan, after),
+                side: words.mass(after.imbalanceKg, 0),
+              })}
+            </AppText>
+          </>
+        )}
+      </View>{' '}
       {children}
     </Card>
   );
@@ -56,13 +59,13 @@ interface ChangesProps {
 /** Steps to take together, what they give, and the buttons that take them. */
 export function ChangesCard({ planner, title, changes, isPreview, onApplied }: ChangesProps) {
   const { t } = useTranslation();
-  const lines = useAdviceWords(planner.items).steps(changes);
+  const lines = useAdviceWords(planner).steps(changes);
   const action = (label: string, removeTo?: 'car' | 'home') => (
     <Button
       compact
       kind={removeTo === 'car' ? 'outline' : 'primary'}
       label={label}
-      style={styles.action}
+      style={removeTo && styles.action}
       onPress={() => {
         planner.follow(changes, removeTo);
         onApplied?.();
@@ -75,7 +78,7 @@ export function ChangesCard({ planner, title, changes, isPreview, onApplied }: C
         (changes.removals.length === 0 ? (
           action(t('loading.apply'))
         ) : (
-          <Row wrap>
+          <Row wrap style={styles.choices}>
             {action(t('loading.advice.toCar'), 'car')}
             {action(t('loading.advice.toHome'), 'home')}
           </Row>
@@ -93,7 +96,7 @@ interface Props {
 
 export function AdviceCard({ planner, advice, onApplied, onOpenZone }: Props) {
   const { t } = useTranslation();
-  const words = useAdviceWords(planner.items);
+  const words = useAdviceWords(planner);
   const card = { planner, title: words.title(advice) };
   if (advice.kind === 'addAtFront') {
     return (
@@ -109,4 +112,14 @@ export function AdviceCard({ planner, advice, onApplied, onOpenZone }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: space.xs },
+  choices: { flexBasis: '100%' },
+  action: { flexGrow: 1 },
+});

@@ -21,7 +21,9 @@ import type { Drag } from '../hooks/useDrag';
 import { useLoadWords } from '../hooks/useLoadWords';
 
 export function ChipFace({ item, isRaised }: { item: LoadItem; isRaised: boolean }) {
-  const { primary, accent, raised, background, outline } = usePalette();
+  const { primary, accent, raised, background, outline, isDark } = usePalette();
+  // Loose items are the lighter ones in both themes, to stand out from the furniture.
+  const ground = item.pinned === isDark ? background : raised;
   const format = useFormat();
   const words = useLoadWords();
   const tone = isRaised ? 'onPrimary' : 'text';
@@ -33,7 +35,7 @@ export function ChipFace({ item, isRaised }: { item: LoadItem; isRaised: boolean
         styles.face,
         isRaised
           ? { backgroundColor: primary, borderColor: accent }
-          : { backgroundColor: item.pinned ? background : raised, borderColor: outline },
+          : { backgroundColor: ground, borderColor: outline },
       ]}
     >
       {item.pinned && <Icon glyph={Pin} tone={tone} size={12} />}

@@ -28,7 +28,7 @@ interface Props {
 function Reading(props: { testID: string; label: string; value: string } & Remark) {
   const { status, text, ...figure } = props;
   return (
-    <View accessible style={styles.reading}>
+    <View accessible style={styles.shrinking}>
       <Figure {...figure} tone={statusLooks[status].tone} />
       <StatusText status={status} text={text} variant="caption" />
     </View>
@@ -74,24 +74,27 @@ export const LoadPanel = memo(function LoadPanel({
 
   return (
     <Card testID="load-panel" style={styles.panel}>
-      <Row wrap spread aria-live="polite" style={styles.top}>
-        <Figure
-          large
-          testID="tongue-load"
-          label={t(`loading.panel.${caravan.estimates.length > 0 ? 'tongueEstimated' : 'tongue'}`)}
-          value={words.tongue(load)}
-          tone={statusLooks[load.tongueStatus].tone}
-        />
-        <Tappable onPress={onWhy} style={styles.verdict}>
-          <StatusText variant="strong" status={verdict.status} text={verdict.text} />
-          <AppText variant="caption" tone="muted">
-            {verdict.limit}
+      <Tappable onPress={onWhy}>
+        <Row spread>
+          <AppText variant="label" tone="muted" style={styles.shrinking}>
+            {words.tongueLabel(caravan)}
           </AppText>
           <AppText variant="captionStrong" tone="accent">
             {t('loading.panel.why')}
           </AppText>
-        </Tappable>
-      </Row>
+        </Row>
+        <Row wrap spread aria-live="polite" style={styles.answer}>
+          <AppText variant="hero" testID="tongue-load" tone={statusLooks[load.tongueStatus].tone}>
+            {words.tongue(load)}
+          </AppText>
+          <View style={styles.verdict}>
+            <StatusText variant="strong" status={verdict.status} text={verdict.text} />
+            <AppText variant="caption" tone="muted">
+              {verdict.limit}
+            </AppText>
+          </View>
+        </Row>
+      </Tappable>
       <TongueGauge load={load} drag={drag} proposedKg={proposedKg} />
       <Row wrap spread>
         <Reading
@@ -101,7 +104,7 @@ export const LoadPanel = memo(function LoadPanel({
           status={load.massStatus}
           text={
             load.massStatus === 'red'
-              ? t('loading.panel.payloadOver', { mass: words.excess(-payloadLeftKg) })
+              ? t('loading.panel.payloadOver', { mass: words.gap(-payloadLeftKg) })
               : t('loading.panel.payloadLeft', { mass: words.near(payloadLeftKg, 0) })
           }
         />
@@ -130,8 +133,8 @@ export const LoadPanel = memo(function LoadPanel({
 });
 
 const styles = StyleSheet.create({
-  panel: { paddingVertical: space.md - 2, gap: space.xs },
-  top: { columnGap: 0 },
-  verdict: { flexGrow: 1, flexShrink: 1, flexBasis: 96, alignItems: 'flex-end' },
-  reading: { flexShrink: 1 },
+  panel: { paddingVertical: space.md - 2, gap: 2 },
+  answer: { gap: 0 },
+  verdict: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  shrinking: { flexShrink: 1 },
 });

@@ -16,15 +16,21 @@ interface Props extends Pick<PlanBoardProps, 'drag' | 'proposal' | 'onOpen'> {
   planner: Planner;
 }
 
+/** Small enough to leave the advice in sight on a phone, with a chip in every zone. */
+const minBodyLength = 285;
+
 /** Takes the room that is left and fits the plan into it, with tools on both sides of the drawbar. */
 export function PlanArea({ planner, ...board }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { caravan, plan, items, load, undo, redo, moveItem } = planner;
   const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
-  const frame = useMemo(() => planFrame(caravan, { width, height }), [caravan, width, height]);
+  const frame = useMemo(
+    () => planFrame(caravan, { width, height, minBodyLength }),
+    [caravan, width, height],
+  );
   const minHeight = useMemo(
-    () => planFrame(caravan, { width, height: 0 }).height,
+    () => planFrame(caravan, { width, height: 0, minBodyLength }).height,
     [caravan, width],
   );
   const hasLargeText = useWindowDimensions().fontScale > 1.2;
@@ -50,7 +56,8 @@ export function PlanArea({ planner, ...board }: Props) {
       {tools}
       <View
         style={[styles.area, { minHeight }]}
-        onLayout={({ nativeEvent: { layout } }) => setRoom(layout)}
+        // A tab that is out of sight has no size.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
       >
         {width > 0 && (
           <View style={styles.board}>
@@ -67,7 +74,7 @@ const styles = StyleSheet.create({
   board: { position: 'absolute' },
   besideDrawbar: {
     position: 'absolute',
-    top: -2,
+    top: -6,
     left: 0,
     right: 0,
     zIndex: 1,

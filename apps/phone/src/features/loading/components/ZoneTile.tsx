@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Tappable } from '../../../components/Tappable';
 import { tint, usePalette } from '../../../theme';
-import { zoneLabelHeight, type ZoneContents } from '../chip-slots';
+import { hasLabelBeside, zoneLabelHeight, type ZoneContents } from '../chip-slots';
 import type { Drag } from '../hooks/useDrag';
 import { useLoadWords } from '../hooks/useLoadWords';
 import { statusLooks } from '../status';
@@ -36,13 +36,14 @@ export const ZoneTile = memo(function ZoneTile({ contents, name, drag, preview, 
   const mass = words.mass(sumMass(items), 0);
   const hidden = items.length - chips.length;
   const summary = items.length === 0 ? '' : ` ${mass}${hidden > 0 ? ` · +${hidden}` : ''}`;
+  const figure = preview ? ` → ${words.tongue(preview)} ${marks[preview.tongueStatus]}` : summary;
   const look = preview && statusLooks[preview.tongueStatus];
   const color = palette[look?.fill ?? 'accent'];
   const count = t('loading.items', { count: items.length });
   return (
     <Tappable
       testID={`zone-${code}`}
-      aria-label={t('loading.plan.zone', { code, name, items: count, mass })}
+      aria-label={t('loading.plan.zone', { shown: code + figure, name, items: count })}
       onPress={() => onOpen(code)}
       style={[styles.tile, { left: rect.x, top: rect.y, width: rect.width, height: rect.height }]}
     >
@@ -53,7 +54,7 @@ export const ZoneTile = memo(function ZoneTile({ contents, name, drag, preview, 
         variant="captionStrong"
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
-        style={styles.label}
+        style={[styles.label, hasLabelBeside(rect) && styles.beside]}
       >
         {code}
         <AppText
@@ -61,7 +62,7 @@ export const ZoneTile = memo(function ZoneTile({ contents, name, drag, preview, 
           tone={look?.tone ?? 'muted'}
           maxFontSizeMultiplier={1.2}
         >
-          {preview ? ` → ${words.tongue(preview)} ${marks[preview.tongueStatus]}` : summary}
+          {figure}
         </AppText>
       </AppText>
     </Tappable>
@@ -72,4 +73,5 @@ const styles = StyleSheet.create({
   tile: { position: 'absolute' },
   highlight: { position: 'absolute', inset: 1, borderWidth: 2, borderRadius: 12 },
   label: { textAlign: 'center', marginTop: zoneLabelHeight - 18 },
+  beside: { width: '50%', marginTop: 12 },
 });

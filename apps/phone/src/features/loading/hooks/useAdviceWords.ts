@@ -1,12 +1,12 @@
 import type { Changes, Recommendation, Removal } from '@caravan/rules';
-import type { LoadItem } from '@caravan/schema';
 import { useTranslation } from 'react-i18next';
 import { useLoadWords } from './useLoadWords';
+import type { Planner } from './usePlanner';
 
 const mostSteps = 100;
 
-/** Advice about these items, in words. */
-export function useAdviceWords(items: readonly LoadItem[]) {
+/** Advice about the open plan, in words. */
+export function useAdviceWords({ caravan, items }: Planner) {
   const { t } = useTranslation();
   const words = useLoadWords();
 
@@ -39,7 +39,7 @@ export function useAdviceWords(items: readonly LoadItem[]) {
           .map((removal) => t('loading.advice.takeOut', { item: part(removal) })),
         ...(unlisted > 0 ? [t('loading.advice.moreSteps', { count: unlisted })] : []),
         ...moves.map(({ from, to, ...move }) =>
-          t('loading.advice.step', { item: part(move), from, to }),
+          t('loading.advice.step', { item: part(move), from, to, name: words.zone(caravan, to) }),
         ),
       ];
     },

@@ -1,4 +1,4 @@
-import { checkTowing, zoneName } from '@caravan/rules';
+import { checkTowing, isLimitAssumed, isTongueEstimated, zoneName } from '@caravan/rules';
 import type { LoadAssessment, LoadStatus, TowingCheck } from '@caravan/rules';
 import type { Caravan, LoadItem, ZoneCode } from '@caravan/schema';
 import type { TFunction } from 'i18next';
@@ -20,6 +20,8 @@ function loadWords(t: TFunction, format: Formatter) {
     const step = kg / size < 10 ? size / 10 : size;
     return mass(Math.ceil(kg / step - 1e-6) * step);
   };
+  /** How far off a limit is, rounded like the figure beside it. */
+  const gap = (kg: number) => (kg < 1 ? excess(kg) : mass(kg, 0));
   /** Whole units, but a decimal where rounding would show the wrong side of a boundary. */
   const near = (kg: number, ...boundaries: number[]) =>
     mass(kg, boundaries.some((boundary) => Math.abs(kg - boundary) < 1) ? 1 : 0);
@@ -39,12 +41,16 @@ function loadWords(t: TFunction, format: Formatter) {
   /** The worst thing about a load in a few words, and the limit that it is held against. */
   function verdict(caravan: Caravan, load: LoadAssessment): Remark & { limit: string } {
     const { band, finding, tongueKg, tongueStatus } = load;
-    const limit = t(`loading.limits.${band.limitedBy}`, { mass: mass(band.limitKg) });
+    const limit = t(`loading.limits.${isLimitAssumed(caravan) ? 'assumed' : band.limitedBy}`, {
+      mass: mass(band.limitKg),
+    });
     if (load.massStatus === 'red') {
       return {
         status: 'red',
-        text: t('loading.findings.overloaded', { mass: excess(-load.payloadLeftKg) }),
-        limit: t('loading.limits.gross', { mass: mass(caravan.gvmKg) }),
+        text: t('loading.findings.overloaded', { mass: gap(-load.payloadLeftKg) }),
+        limit: t(`loading.limits.${caravan.estimates.includes('gvmKg') ? 'assumed' : 'gross'}`, {
+          mass: mass(caravan.gvmKg),
+        }),
       };
     }
     const isUnlawful = checkTowing(caravan, load.totalKg).some(({ status }) => status === 'red');
@@ -55,17 +61,20 @@ function loadWords(t: TFunction, format: Formatter) {
       finding === 'overLimit'
         ? tongueKg - band.limitKg
         : Math.min(band.leastKg, band.nearKg) - tongueKg;
-    const text = t(`loading.findings.${finding}`, { mass: excess(offKg) });
+    const text = t(`loading.findings.${finding}`, { mass: gap(offKg) });
     return { status: tongueStatus, text, limit };
   }
 
   return {
     mass,
     excess,
+    gap,
     near,
     tongue,
     towing,
     verdict,
+    tongueLabel: (caravan: Caravan) =>
+      t(`loading.panel.${isTongueEstimated(caravan) ? 'tongueEstimated' : 'tongue'}`),
     total: (caravan: Caravan, load: LoadAssessment) => near(load.totalKg, caravan.gvmKg),
     share: (load: LoadAssessment) => `${format.fixed(load.tonguePercent, 1)}\u00a0%`,
     live: (caravan: Caravan, load: LoadAssessment) =>

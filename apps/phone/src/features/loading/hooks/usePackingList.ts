@@ -35,9 +35,7 @@ export function usePackingList({ caravan, plan, items, load }: Planner) {
   );
 
   async function share() {
-    const tongue = t(
-      `loading.panel.${caravan.estimates.length > 0 ? 'tongueEstimated' : 'tongue'}`,
-    );
+    const tongue = words.tongueLabel(caravan);
     const summary = [
       `${plan.name} · ${caravan.name}`,
       `${tongue}: ${words.tongue(load)} (${words.verdict(caravan, load).text})`,

@@ -1,4 +1,4 @@
-import { planBalance, recommend } from '@caravan/rules';
+import { recommend } from '@caravan/rules';
 import type { Caravan, ZoneCode } from '@caravan/schema';
 import Layers from 'lucide-react-native/icons/layers';
 import List from 'lucide-react-native/icons/list';
@@ -19,6 +19,7 @@ import { AdviceCard, ChangesCard } from '../components/AdviceCard';
 import { LoadPanel } from '../components/LoadPanel';
 import { PlanArea } from '../components/PlanArea';
 import { SwayHint } from '../components/SwayHint';
+import { useBalancing } from '../hooks/useBalancing';
 import { useDrag } from '../hooks/useDrag';
 import { usePlanner } from '../hooks/usePlanner';
 import type { OpenSheet } from '../sheets/open-sheet';
@@ -46,25 +47,16 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
   const explain = useCallback(() => show({ kind: 'why' }), []);
   const advice = useMemo(() => recommend(caravan, items), [caravan, items]);
 
-  // Balancing holds only for the load that it was worked out for.
-  const [worked, setWorked] = useState<{ for: object; plan: ReturnType<typeof planBalance> }>();
-  const balance = worked?.for === load ? worked.plan : undefined;
-  const proposal = balance?.obstacle === null ? balance.options[0] : undefined;
+  const { balance, proposal, start, cancel } = useBalancing(planner);
   function startBalancing() {
-    const result = planBalance(caravan, items);
-    setWorked({ for: load, plan: result });
+    const result = start();
     if (result.obstacle || result.options.length === 0) show({ kind: 'balance' });
   }
 
   const action = { compact: true, style: styles.action };
   const actions = proposal ? (
     <Row wrap>
-      <Button
-        {...action}
-        kind="outline"
-        label={t('common.cancel')}
-        onPress={() => setWorked(undefined)}
-      />
+      <Button {...action} kind="outline" label={t('common.cancel')} onPress={cancel} />
       <Button
         {...action}
         label={t('loading.balancing.applyAll')}

@@ -1,4 +1,10 @@
-import { checkTowing, massOf, tongueTerms } from '@caravan/rules';
+import {
+  checkTowing,
+  isLimitAssumed,
+  isTongueEstimated,
+  massOf,
+  tongueTerms,
+} from '@caravan/rules';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +46,8 @@ export function WhySheet({ planner, show }: SheetProps) {
         {caravan.measurement &&
           t('loading.why.measured', { date: format.date(caravan.measurement.date) })}
       </AppText>
-      {caravan.estimates.length > 0 && <Banner message={t('loading.why.estimated')} />}
+      {isTongueEstimated(caravan) && <Banner message={t('loading.why.estimated')} />}
+      {isLimitAssumed(caravan) && <Banner message={t('loading.why.assumed')} />}
       <SwayHint planner={planner} />
       {checkTowing(caravan, load.totalKg).map((check) => (
         <StatusText key={check.rule} {...words.towing(check)} />

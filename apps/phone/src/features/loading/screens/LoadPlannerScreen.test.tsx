@@ -1,0 +1,64 @@
+import { caravanFromTemplate, caravanTemplates } from '@caravan/rules';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen, signedInStore } from '../../../../test/render';
+import { deleteRecord, derivedId, saveRecord } from '../../../store/records';
+import { LoadPlannerScreen } from './LoadPlannerScreen';
+
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+async function openPlanner(figures = {}) {
+  const store = await signedInStore();
+  const caravanId = saveRecord('caravan', {
+    ...caravanFromTemplate(caravanTemplates[0]),
+    emptyMassKg: 1200,
+    gvmKg: 1500,
+    emptyTongueKg: 60,
+    carMaxTongueKg: 75,
+    ...figures,
+  });
+  renderScreen(LoadPlannerScreen, { store });
+  const table = (type) => Object.values(store.getState().records.tables[type]);
+  return { firstPlanId: derivedId(caravanId, 'first-plan'), table };
+}
+
+function packKit() {
+  press('Starter kits');
+  press(/Just the essentials/);
+}
+
+test('a load just over the limit never reads as on it', async () => {
+  await openPlanner({ emptyTongueKg: 75.24 });
+  expect(screen.getByTestId('tongue-load')).toHaveTextContent('75.2 kg');
+  expect(screen.getByText('0.3 kg too heavy')).toBeOnTheScreen();
+});
+
+test('a nose under the legal minimum says so', async () => {
+  await openPlanner({ emptyTongueKg: 20 });
+  expect(screen.getByText('Below the German legal minimum of 25 kg.')).toBeOnTheScreen();
+});
+
+test('a figure built on guesses says so, and one that is weighed does not', async () => {
+  await openPlanner();
+  expect(screen.getByText('Tongue load · estimate')).toBeOnTheScreen();
+  await openPlanner({ estimates: ['carMaxTongueKg'] });
+  expect(screen.getByText('Tongue load')).toBeOnTheScreen();
+  expect(screen.getByText('assumed limit 75 kg')).toBeOnTheScreen();
+});
+
+test('the first plan is stored with the first edit, under an id that every device derives', async () => {
+  const { firstPlanId, table } = await openPlanner();
+  expect(table('loadPlan')).toEqual([]);
+  packKit();
+  expect(table('loadPlan')).toMatchObject([{ id: firstPlanId, name: 'My load' }]);
+  press('Undo');
+  expect(table('loadItem')).toEqual([]);
+});
+
+test('packing goes on after another device has deleted the last plan', async () => {
+  const { firstPlanId, table } = await openPlanner();
+  packKit();
+  act(() => deleteRecord('loadPlan', firstPlanId));
+  packKit();
+  expect(table('loadPlan')).toHaveLength(1);
+  expect(table('loadItem').length).toBeGreaterThan(5);
+});

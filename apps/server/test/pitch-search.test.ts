@@ -1,12 +1,14 @@
 // The server's SQL against the rules that the phone applies offline, which scan every pitch.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { boundsAround, markersFor, searchPitches } from '@caravan/rules';
+import { boundsAround, distanceKm, markersFor, searchPitches } from '@caravan/rules';
 import { facilities, pitchTypes, unknownFacts } from '@caravan/schema';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { rowsOf } from '../src/core/database/database';
 import { PitchImportService } from '../src/modules/community/application/pitch-import.service';
+import { NameSample } from '../src/modules/community/infrastructure/name-sample';
+import { SearchQueries } from '../src/modules/community/infrastructure/search-queries';
 import { addPitch, around, decide, idsOf, read, readAll, signInModerator } from './community';
 import { useTestServer } from './harness';
 
@@ -106,6 +108,25 @@ test('every search equals a scan of all pitches, page after page', () =>
       },
     ),
     { numRuns: 150 },
+  ));
+
+test('a name search kept to its likely reach starts as the scan does', () =>
+  fc.assert(
+    fc.asyncProperty(fc.constantFrom('see', 'camping'), maybe(anyPosition), async (q, position) => {
+      const search = { q, ...position };
+      const estimate = await server.app.get(NameSample).estimate([q]);
+      const query = new SearchQueries(search, reader.user.id).gatherLikely(estimate);
+      // Around the pole the reach is too wide to tag.
+      fc.pre(query !== undefined);
+      const keysOf = (pitches) =>
+        pitches
+          .map((pitch) => (position ? distanceKm(position, pitch).toFixed(6) : pitch.id))
+          .toSorted();
+      expect(keysOf(await rowsOf(server.orm, query))).toEqual(
+        keysOf(searchPitches(all, search).slice(0, 51)),
+      );
+    }),
+    { numRuns: 20 },
   ));
 
 test('pitches on one spot are each listed once', async () => {

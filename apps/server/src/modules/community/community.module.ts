@@ -15,6 +15,7 @@ import { BlocksRepository } from './infrastructure/blocks.repository';
 import { ContributionsRepository } from './infrastructure/contributions.repository';
 import { ImportedPitchesRepository } from './infrastructure/imported-pitches.repository';
 import { MarkersRepository } from './infrastructure/markers.repository';
+import { NameSample } from './infrastructure/name-sample';
 import { PitchDetailsRepository } from './infrastructure/pitch-details.repository';
 import { PitchPhotosRepository } from './infrastructure/pitch-photos.repository';
 import { PitchesRepository } from './infrastructure/pitches.repository';
@@ -45,6 +46,7 @@ import { VotesController } from './presentation/votes.controller';
     ContributionsService,
     ImportedPitchesRepository,
     MarkersRepository,
+    NameSample,
     PitchDetailsRepository,
     PitchDetailsService,
     PitchEditingService,

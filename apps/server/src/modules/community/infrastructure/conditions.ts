@@ -2,6 +2,7 @@
 import { boundsContain, foldText, lowestMeanShownAs, type Bounds } from '@caravan/rules';
 import { pitchTypes, type PitchFilters, type Position } from '@caravan/schema';
 import { sql, type SQL } from 'drizzle-orm';
+import { taggedWithin } from './name-tags';
 
 export type Condition = SQL | false | null | undefined;
 
@@ -47,6 +48,8 @@ export function wordsOf(query = ''): string[] {
   return [...new Set(foldText(query).split(' '))].filter(Boolean);
 }
 
+export const hasTrigrams = (word: string): boolean => word.length >= 3;
+
 /** The types are written into the query, so that a prepared plan can use their partial indexes. */
 export function hasType({ type = [] }: PitchFilters): Condition {
   const wanted = pitchTypes.filter((known) => type.includes(known));
@@ -66,19 +69,16 @@ export function detailConditions({ q, minRating, facilities = [] }: PitchFilters
     minRating !== undefined && sql`avg_rating >= ${lowestMeanShownAs(minRating)}`,
     facilities.length > 0 && sql`facts @> ${JSON.stringify(wanted)}::text::jsonb`,
     !!q && words.length === 0 && sql`false`,
-    // Folded words hold only letters and digits, so there is nothing to escape.
-    ...words.map((word) => sql`folded_name like ${`%${word}%`}`),
+    ...words.map((word) => sql`strpos(folded_name, ${word}) > 0`),
   ].filter((condition) => !!condition);
 }
 
-const wideAreaDeg = 0.5;
-
-/**
- * Narrows a scan to an area by its index. The planner takes every box for tiny, so over a wide one
- * it would pass over the name index, which is then the better of the two.
- */
-export function narrowedTo(area: Bounds | null, filters: PitchFilters): Condition {
-  if (!area) return undefined;
-  const hasTrigrams = wordsOf(filters.q).some((word) => word.length >= 3);
-  return !(hasTrigrams && area.north - area.south > wideAreaDeg) && nearBounds(area);
+/** Leads a scan to the name index if there are words for it, and otherwise to the index of places. */
+export function narrowedTo(area: Bounds | null, indexedWords: string[]): Condition {
+  if (indexedWords.length === 0) return area && nearBounds(area);
+  return allOf(
+    // Folded words hold only letters and digits, so there is nothing to escape.
+    ...indexedWords.map((word) => sql`folded_name like ${`%${word}%`}`),
+    area && taggedWithin(area),
+  );
 }

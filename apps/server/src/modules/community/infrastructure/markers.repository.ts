@@ -1,10 +1,20 @@
-import { finestClusterLevel, gridCellOf, type GridCell } from '@caravan/rules';
+import { finestClusterLevel, type GridCell } from '@caravan/rules';
 import type { ClusterQuery, PitchPin, Position } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { sql, type SQL } from 'drizzle-orm';
 import { Database, rowsOf } from '../../../core/database/database';
 import { summedLevels } from './cell-sums';
-import { allOf, detailConditions, hasRoom, hasType, narrowedTo, withinBounds } from './conditions';
+import {
+  allOf,
+  detailConditions,
+  hasRoom,
+  hasTrigrams,
+  hasType,
+  narrowedTo,
+  withinBounds,
+  wordsOf,
+} from './conditions';
+import { cellsUnder } from './name-tags';
 
 /** `pin` is set for a cell with one pitch. */
 export type CountedCell = GridCell & Position & { count: number; pin: PitchPin | null };
@@ -15,7 +25,7 @@ const pin = sql`json_build_object('id', id, 'name', name, 'lat', lat, 'lon', lon
 function inView(query: ClusterQuery): SQL {
   return allOf(
     sql`not hidden`,
-    narrowedTo(query, query),
+    narrowedTo(query, wordsOf(query.q).filter(hasTrigrams)),
     withinBounds(query),
     hasType(query),
     hasRoom(query),
@@ -24,17 +34,13 @@ function inView(query: ClusterQuery): SQL {
 }
 
 function fromSums(query: ClusterQuery, level: number): SQL {
-  const first = gridCellOf({ lat: query.south, lon: query.west }, level);
-  const last = gridCellOf({ lat: query.north, lon: query.east }, level);
-  const around = 2 ** level;
-  const across = last.x - first.x + 1 + (query.west > query.east ? around : 0);
-  const columns = Array.from({ length: across }, (_, step) => (first.x + step) % around);
+  const { columns, rows } = cellsUnder(query, level);
   return sql`
     select x, y, sum(count)::int as count, sum(serial_sum)::bigint as serial,
       sum(lat_sum)::float8 / sum(count) / 1e6 as lat, sum(lon_sum)::float8 / sum(count) / 1e6 as lon
     from pitch_cells
     where level = ${level} and x = any(${sql.param(columns)}::int[])
-      and y between ${first.y} and ${last.y} and ${allOf(sql`count > 0`, hasType(query), hasRoom(query))}
+      and y between ${rows[0]} and ${rows.at(-1)} and ${allOf(sql`count > 0`, hasType(query), hasRoom(query))}
     group by x, y`;
 }
 

@@ -17,14 +17,17 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant } from '../../../core/database/columns';
 import { users } from '../../../core/database/users.table';
+import { tagsExpression } from './name-tags';
 
 const cube = customType<{ data: string }>({ dataType: () => 'cube' });
 
 const eachStar = [1, 2, 3, 4, 5];
 const reviewCount = `(${eachStar.map((stars) => `histogram[${stars}]`).join(' + ')})`;
 const starSum = `(${eachStar.map((stars) => `${stars} * histogram[${stars}]`).join(' + ')})`;
-const cells = 2 ** finestClusterLevel;
-const cellAt = (share: string) => sql.raw(`least(${cells - 1}, floor(${share} * ${cells}))::int`);
+const rank = `least(1, ${reviewCount}) * (${starSum} + ${ratingPrior.reviews * ratingPrior.stars})::float8 / (${reviewCount} + ${ratingPrior.reviews})`;
+const gridShare = { x: '(lon + 180) / 360', y: '(lat + 90) / 180' };
+const cellAt = (axis: 'x' | 'y', level = finestClusterLevel) =>
+  `least(${2 ** level - 1}, floor(${gridShare[axis]} * ${2 ** level}))::int`;
 const isListed = sql`not hidden`;
 
 export const pitches = pgTable(
@@ -62,11 +65,7 @@ export const pitches = pgTable(
       .notNull()
       .generatedAlwaysAs(sql.raw(`${starSum}::float8 / greatest(1, ${reviewCount})`)),
     /** `rankingRating` of the rules. */
-    rank: doublePrecision().generatedAlwaysAs(
-      sql.raw(
-        `least(1, ${reviewCount}) * (${starSum} + ${ratingPrior.reviews * ratingPrior.stars})::float8 / (${reviewCount} + ${ratingPrior.reviews})`,
-      ),
-    ),
+    rank: doublePrecision().generatedAlwaysAs(sql.raw(rank)),
     /** The longest outfit that may fit: `mayFit` of the rules as one number. */
     roomM: doublePrecision().generatedAlwaysAs(
       sql`case when facts->>'caravansAllowed' = 'false' then 0 else coalesce((facts->>'maxLengthM')::float8, 99) end`,
@@ -75,8 +74,11 @@ export const pitches = pgTable(
     earth: cube().generatedAlwaysAs(
       sql`cube(array[cosd(lat) * cosd(lon), cosd(lat) * sind(lon), sind(lat)])`,
     ),
-    cellX: integer().generatedAlwaysAs(cellAt('(lon + 180) / 360')),
-    cellY: integer().generatedAlwaysAs(cellAt('(lat + 90) / 180')),
+    cellX: integer().generatedAlwaysAs(sql.raw(cellAt('x'))),
+    cellY: integer().generatedAlwaysAs(sql.raw(cellAt('y'))),
+    tags: integer()
+      .array()
+      .generatedAlwaysAs(sql.raw(tagsExpression(cellAt, rank))),
   },
   (table) => [
     index('pitches_earth').using('gist', table.earth).where(isListed),
@@ -85,8 +87,8 @@ export const pitches = pgTable(
         .using('gist', table.earth)
         .where(sql.raw(`not hidden and type = '${type}'`)),
     ),
-    index('pitches_name')
-      .using('gin', table.foldedName.op('gin_trgm_ops'))
+    index('pitches_name_tags')
+      .using('gin', table.foldedName.op('gin_trgm_ops'), table.tags)
       .with({ fastupdate: 'off' })
       .where(isListed),
     index('pitches_rank')

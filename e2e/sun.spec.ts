@@ -195,6 +195,9 @@ test('the slider moves the sun and the shadow, by finger and by key', async ({
   await expect.poll(sides).toEqual({ sunInEast: true, shadowInEast: false });
   await page.mouse.up();
   await expect(page.getByTestId('shown-time')).toContainText(/^0?8:4\d/);
+  await page.getByRole('radio', { name: 'Left' }).click();
+  await expect(page.getByText('best 138°')).toBeVisible();
+  await expect(page.getByTestId('shown-time')).toContainText(/^0?8:4\d/);
 });
 
 test('the hour, the door and the panel each change the suggestion', async ({

@@ -1,4 +1,4 @@
-import { expect, openAs } from './fixtures';
+import { button, expect, openAs } from './fixtures';
 import { plainCaravan, seedRecords } from './records';
 
 const sensorTypes = ['absolute-orientation', 'relative-orientation'];

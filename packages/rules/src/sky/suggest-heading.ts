@@ -38,3 +38,14 @@ export function suggestHeading(request: HeadingRequest): { headingDeg: number } 
       : sunAtMinute(request, shadeMinute).azimuthDeg + 180 - turnFromDrawbar[doorSide];
   return { headingDeg: normalBearing(headingDeg) };
 }
+
+/** Minutes of shade, and share of the yield: a smaller difference is lost in the estimate. */
+const NOTICEABLE: Record<SunMode, number> = { shade: 15, solar: 0.03 };
+
+export type WayIn = 'thisWay' | 'reversed' | 'equal';
+
+/** Which of a pitch's two ways in is worth more. */
+export function betterWayIn(mode: SunMode, worthThisWay: number, worthReversed: number): WayIn {
+  if (Math.abs(worthThisWay - worthReversed) < NOTICEABLE[mode]) return 'equal';
+  return worthThisWay > worthReversed ? 'thisWay' : 'reversed';
+}

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   bearingOfSide,
+  betterWayIn,
   likelyUtcOffset,
   minutesOfShade,
   panelShadeSpells,
@@ -182,4 +183,12 @@ describe('solar yield', () => {
       { numRuns: 30 },
     );
   });
+});
+
+test('one way in is better only by a difference that can be noticed', () => {
+  expect([
+    betterWayIn('shade', 400, 390),
+    betterWayIn('shade', 400, 380),
+    betterWayIn('solar', 0.8, 0.9),
+  ]).toEqual(['equal', 'thisWay', 'reversed']);
 });

@@ -16,7 +16,7 @@ const pointer = `M0,${-RIM + 5}l8,19l-8,-4l-8,4z`;
 function Grip({ compass, radius }: { compass: Compass; radius: number }) {
   const bearingAt = (x: number, y: number) => atan2Deg(x - radius, radius - y);
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     minDistance: 2,
     onUpdate: ({ x, y, changeX, changeY }) =>
       compass.turnBy(turnBetween(bearingAt(x - changeX, y - changeY), bearingAt(x, y))),

@@ -11,9 +11,11 @@ interface Props {
   targetDeg: number;
   /** How to hold the phone. */
   hint: string;
+  /** What to say instead about a heading that is held. */
+  heldHint?: (headingDeg: number) => string;
 }
 
-export function TurnInstruction({ compass, targetDeg, hint }: Props) {
+export function TurnInstruction({ compass, targetDeg, hint, heldHint }: Props) {
   const { t } = useTranslation();
   const { headingDeg, onTarget, sensor, tilted, disturbed, held } = usePaced(
     compass.reading,
@@ -33,9 +35,9 @@ export function TurnInstruction({ compass, targetDeg, hint }: Props) {
   }
 
   const turn = turnBetween(headingDeg, best);
-  const remark =
-    (sensor === 'missing' && 'noCompass') || (held && 'held') || (disturbed && 'disturbed');
-  const how = remark ? t(`dial.${remark}`) : hint;
+  const advice =
+    sensor === 'missing' ? t('dial.noCompass') : disturbed ? t('dial.disturbed') : hint;
+  const how = held && heldHint ? heldHint(headingDeg) : advice;
   return (
     <Headline
       tone={onTarget ? 'good' : 'text'}

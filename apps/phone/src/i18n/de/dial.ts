@@ -17,7 +17,6 @@ export const dial: typeof en = {
   nowAndBest: 'Jetzt {{now}}°, ideal {{best}}°',
   waiting: 'Warte auf den Kompass …',
   noCompass: 'Kein Kompass: Dreh das Bild mit dem Finger',
-  held: 'Gehalten: Dreh das Bild zum Ausprobieren',
   disturbed: 'Kompass gestört: Die Richtung kann abweichen',
   holdFlat: 'Flach halten',
   holdFlatWhy: 'Der Kompass wartet, bis der Bildschirm nach oben zeigt.',

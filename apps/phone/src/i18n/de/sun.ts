@@ -17,7 +17,11 @@ export const sun: typeof en = {
     detail:
       'Einem flachen Dachmodul bringt Drehen nichts. Für ein seitliches oder mobiles Modul wähle unten die Seite.',
   },
-  worth: { shade: 'Schatten am Vorzelt', solar: 'Anteil am besten Ertrag' },
+  worth: {
+    flatPanel: 'Die Sonne im Tageslauf',
+    shade: 'Schatten am Vorzelt',
+    solar: 'Anteil am besten Ertrag',
+  },
   spell: {
     allDay: 'Ganztags',
     none: 'Keiner',

@@ -15,7 +15,6 @@ export const dial = {
   nowAndBest: 'Now {{now}}°, best {{best}}°',
   waiting: 'Waiting for the compass…',
   noCompass: 'No compass here: turn the drawing by finger',
-  held: 'Held: drag the drawing to try others',
   disturbed: 'Compass disturbed: the heading may be off',
   holdFlat: 'Hold it flat',
   holdFlatWhy: 'The compass waits until the screen faces the sky.',

@@ -15,7 +15,11 @@ export const sun = {
     detail:
       'A flat roof panel gains nothing from turning. For a side or portable panel, choose its side below.',
   },
-  worth: { shade: 'Shade on the awning side', solar: 'Share of the best clear-sky yield' },
+  worth: {
+    flatPanel: 'The sun through the day',
+    shade: 'Shade on the awning side',
+    solar: 'Share of the best clear-sky yield',
+  },
   spell: {
     allDay: 'All day',
     none: 'None',

@@ -60,11 +60,14 @@ export function watchHeading({
   function follow(previousMs?: number) {
     frame ??= requestAnimationFrame((nowMs) => {
       frame = undefined;
-      if (readingDeg === undefined || condition.tilted) return;
-      const elapsedMs = previousMs === undefined ? FRAME_MS : nowMs - previousMs;
-      smoothed = smoothHeading(smoothed ?? restingAt(readingDeg), readingDeg, elapsedMs);
-      onHeading(smoothed.deg);
-      if (Math.abs(turnBetween(smoothed.deg, readingDeg)) > SETTLED_DEG) follow(nowMs);
+      if (readingDeg !== undefined && !condition.tilted) {
+        const elapsedMs = previousMs === undefined ? FRAME_MS : nowMs - previousMs;
+        smoothed = smoothHeading(smoothed ?? restingAt(readingDeg), readingDeg, elapsedMs);
+        onHeading(smoothed.deg);
+        if (Math.abs(turnBetween(smoothed.deg, readingDeg)) > SETTLED_DEG) follow(nowMs);
+      }
+      // Only after the first heading, so that no advice is given for the 0° before it.
+      if (readingDeg !== undefined) report('sensor', 'live');
     });
   }
 
@@ -80,7 +83,6 @@ export function watchHeading({
     watchMagneticHeading({
       onReading: ({ deg, errorDeg }) => {
         readingDeg = deg;
-        report('sensor', 'live');
         if (errorDeg !== null) report('disturbed', isPoorAccuracy(errorDeg));
         follow();
       },

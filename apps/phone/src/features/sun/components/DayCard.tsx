@@ -1,4 +1,4 @@
-import type { ShadeSpell } from '@caravan/rules';
+import { betterWayIn, type ShadeSpell, type WayIn } from '@caravan/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -13,9 +13,6 @@ import type { ShownTime } from '../hooks/useShownTime';
 import type { SunPlan } from '../hooks/useSunPlan';
 import { TimeSlider } from './TimeSlider';
 
-/** A smaller difference between the two ways in is lost in the estimate. */
-const NOTICEABLE = { shade: 15, solar: 0.03 };
-
 interface Props {
   plan: SunPlan;
   compass: Compass;
@@ -29,18 +26,15 @@ function Worth({ plan, compass }: Omit<Props, 'time'>) {
   const format = useFormat();
   const headingDeg = useHeading(compass);
   const isComparing = usePaced(compass.reading, isTurnedByHand);
+  // With a compass, the verdict on a held heading stands in the headline.
+  const hasNoCompass = usePaced(compass.reading, ({ sensor }) => sensor === 'missing');
   const [here, reversed] = [plan.worthAt(headingDeg), plan.worthAt(headingDeg + 180)];
   const words = (worth: number) =>
     plan.solar
       ? t('sun.percent', { value: format.number(worth * 100) })
       : t('sun.hours', { value: format.fixed(worth / 60, 1) });
-  const verdict =
-    Math.abs(here - reversed) < NOTICEABLE[plan.mode]
-      ? 'equal'
-      : here > reversed
-        ? 'thisWay'
-        : 'reversed';
-  const toneOf = (way: typeof verdict) => (isComparing && verdict === way ? 'good' : undefined);
+  const verdict = betterWayIn(plan.mode, here, reversed);
+  const toneOf = (way: WayIn) => (isComparing && verdict === way ? 'good' : undefined);
 
   return (
     <>
@@ -65,7 +59,7 @@ function Worth({ plan, compass }: Omit<Props, 'time'>) {
           />
         )}
       </Row>
-      {isComparing && <AppText variant="captionStrong">{t(`sun.verdict.${verdict}`)}</AppText>}
+      {hasNoCompass && <AppText variant="captionStrong">{t(`sun.verdict.${verdict}`)}</AppText>}
     </>
   );
 }
@@ -115,7 +109,7 @@ export function DayCard(props: Props) {
     <Card style={styles.card}>
       <Row wrap spread style={styles.title}>
         <AppText variant="label" tone="muted">
-          {t(`sun.worth.${plan.mode}`)}
+          {t(`sun.worth.${plan.isFlatPanel ? 'flatPanel' : plan.mode}`)}
         </AppText>
         {!plan.solar && <ShadeTimes {...props} />}
       </Row>

@@ -46,5 +46,5 @@ export function SunFigures({ plan: { day, events } }: { plan: SunPlan }) {
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'flex-start' },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
 });

@@ -16,7 +16,7 @@ const point = (magneticDeg, forMs, accuracy = 1) =>
     await jest.advanceTimersByTimeAsync(forMs);
   });
 
-async function open() {
+async function open({ magneticDeg = 0, forMs = 1000 } = {}) {
   const store = await signedInStore();
   jest.useFakeTimers({ now: new Date('2027-07-15T09:00:00Z') });
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-120);
@@ -29,7 +29,7 @@ async function open() {
     ),
     { store },
   );
-  await point(0, 1000);
+  await point(magneticDeg, forMs);
   return onRender;
 }
 
@@ -43,6 +43,13 @@ test("the suggestion is for the caravan's own door, from true north", async () =
   await open();
   expect(screen.getByText(/Now 4°, best 138°/)).toBeTruthy();
   expect(screen.getByText('Turn 134° right')).toBeTruthy();
+});
+
+test('no advice is given before the first heading is in', async () => {
+  await open({ magneticDeg: 100, forMs: 20 });
+  expect(screen.queryByText('Turn 138° right')).toBeNull();
+  await wait(250);
+  expect(screen.getByText('Turn 34° right')).toBeTruthy();
 });
 
 test('a hundred samples in two seconds render at most five times a second', async () => {

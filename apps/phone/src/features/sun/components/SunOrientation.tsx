@@ -1,4 +1,4 @@
-import { sunModes } from '@caravan/rules';
+import { betterWayIn, sunModes } from '@caravan/rules';
 import type { Caravan, Position } from '@caravan/schema';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '../../../components/Choice';
@@ -29,6 +29,8 @@ export function SunOrientation({ position, caravan }: Props) {
   const time = useShownTime(plan);
   const isDark = plan.events.kind === 'polarNight';
   const whyNoTarget = isDark ? 'polarNight' : 'flatPanel';
+  const verdictAt = (deg: number) =>
+    t(`sun.verdict.${betterWayIn(plan.mode, plan.worthAt(deg), plan.worthAt(deg + 180))}`);
 
   return (
     <DialScreen
@@ -50,7 +52,12 @@ export function SunOrientation({ position, caravan }: Props) {
         plan.targetDeg === null ? (
           <Headline words={t(`sun.${whyNoTarget}.title`)} detail={t(`sun.${whyNoTarget}.detail`)} />
         ) : (
-          <TurnInstruction compass={compass} targetDeg={plan.targetDeg} hint={t('sun.hint')} />
+          <TurnInstruction
+            compass={compass}
+            targetDeg={plan.targetDeg}
+            hint={t('sun.hint')}
+            heldHint={verdictAt}
+          />
         )
       }
       dial={(size) => <SunDial {...{ size, compass, plan, time, caravan, choices }} />}

@@ -90,8 +90,8 @@ export function TimeSlider({ time, day, children }: Props) {
   const { drawn, first, last } = time;
   const showAt = ({ x }: { x: number }) => time.show(first + ((last - first) * x) / width);
   const gesture = useCompetingGestures(
-    usePanGesture({ runOnJS: true, activeOffsetX: [-4, 4], onUpdate: showAt }),
-    useTapGesture({ runOnJS: true, onActivate: showAt }),
+    usePanGesture({ disableReanimated: true, activeOffsetX: [-4, 4], onUpdate: showAt }),
+    useTapGesture({ disableReanimated: true, onActivate: showAt }),
   );
   const thumb = useAnimatedStyle(() => ({
     transform: [{ translateX: ((drawn.get() - first) / (last - first)) * width - THUMB / 2 }],

@@ -1,10 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { paced } from '../../../components/dial/paced';
 import type { SunPlan } from './useSunPlan';
 
 /** The time on the slider: every frame of it in `drawn` for the dial, and paced for the words. */
-export function useShownTime({ path, targetMinute }: SunPlan) {
+export function useShownTime({ day, path, targetMinute }: SunPlan) {
   const drawn = useSharedValue(targetMinute);
   const [written] = useState(() => paced(targetMinute));
   const first = path[0]?.minute ?? 0;
@@ -23,7 +23,14 @@ export function useShownTime({ path, targetMinute }: SunPlan) {
     }),
     [drawn, written, first, last],
   );
-  useEffect(() => time.show(targetMinute), [time, targetMinute]);
+
+  // A new fix shifts the day by seconds, which must not move the slider from where the user left it.
+  const question = `${day.date} ${Math.round(targetMinute)}`;
+  const answered = useRef<string>(undefined);
+  useEffect(() => {
+    time.show(answered.current === question ? time.drawn.get() : targetMinute);
+    answered.current = question;
+  }, [time, question, targetMinute]);
   return time;
 }
 

@@ -7,12 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import type { PhotoOrigin } from '../../services/device/photo-picking';
 import { useAppDispatch } from '../../store';
 import { addPhotos, type AddProblem } from '../../store/photos/photoQueue';
-import { radius, space } from '../../theme';
+import { radius, space, usePalette } from '../../theme';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { IconButton } from '../IconButton';
+import { Icon } from '../Icon';
 import { Row } from '../Row';
+import { Tappable } from '../Tappable';
 import { Photo } from './Photo';
 import { PhotoUploadStatus } from './PhotoUploadStatus';
 import { UploadMark } from './UploadMark';
@@ -33,6 +34,7 @@ interface Props {
 /** The form field for photos. */
 export function PhotoStrip({ value, onChange, max, fixedKeys = [] }: Props) {
   const { t } = useTranslation();
+  const { surface } = usePalette();
   const dispatch = useAppDispatch();
   const [picking, setPicking] = useState<PhotoOrigin>();
   const [problem, setProblem] = useState<AddProblem>();
@@ -67,15 +69,18 @@ export function PhotoStrip({ value, onChange, max, fixedKeys = [] }: Props) {
               />
               <UploadMark photoKey={key} />
               {!fixedKeys.includes(key) && (
-                <IconButton
-                  icon={X}
-                  label={t('photos.remove', { number: index + 1 })}
+                <Tappable
+                  aria-label={t('photos.remove', { number: index + 1 })}
                   onPress={() => {
                     setProblem(undefined);
                     onChange(value.filter((other) => other !== key));
                   }}
                   style={styles.remove}
-                />
+                >
+                  <View style={[styles.cross, { backgroundColor: surface }]}>
+                    <Icon glyph={X} size={16} />
+                  </View>
+                </Tappable>
               )}
             </View>
           ))}
@@ -107,6 +112,13 @@ export function PhotoStrip({ value, onChange, max, fixedKeys = [] }: Props) {
 const styles = StyleSheet.create({
   field: { gap: space.sm },
   photo: { width: 112, height: 112, borderRadius: radius.control },
-  remove: { position: 'absolute', top: 0, right: 0 },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  cross: { padding: 6, borderRadius: radius.control },
   add: { flexGrow: 1, flexShrink: 1 },
 });

@@ -100,14 +100,16 @@ export function ReportSheet({ target, author, onClose }: ReportSheetProps) {
           />
         ))}
       </View>
-      <TextField
-        multiline
-        label={t('moderation.report.details')}
-        maxLength={reportInputSchema.shape.reason.maxLength ?? undefined}
-        value={details}
-        onChangeText={setDetails}
-        error={isChecked && needsDetails ? t('moderation.report.needsDetails') : undefined}
-      />
+      {category && (
+        <TextField
+          multiline
+          label={t('moderation.report.details')}
+          maxLength={reportInputSchema.shape.reason.maxLength ?? undefined}
+          value={details}
+          onChangeText={setDetails}
+          error={isChecked && needsDetails ? t('moderation.report.needsDetails') : undefined}
+        />
+      )}
       {author && (
         <Button
           compact

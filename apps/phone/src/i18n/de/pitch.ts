@@ -95,12 +95,12 @@ export const pitch: typeof en = {
     },
     text: {
       label: 'Wie war es?',
-      example: 'Platzangebot, Untergrund, Lärm, Empfang …',
+      example: 'Platzangebot, Untergrund, Lärm, Empfang',
       hint: 'Freiwillig. Alle sehen es unter dem Namen {{name}}.',
     },
     tip: {
       label: 'Ein Tipp fürs nächste Gespann',
-      example: 'Zufahrt, Wendestelle, die beste Parzelle …',
+      example: 'Zufahrt, Wendestelle, die beste Parzelle',
       hint: 'Freiwillig. Tipps stehen in einem eigenen Abschnitt.',
     },
     characters: '{{used}} von {{max}} Zeichen',
@@ -132,7 +132,7 @@ export const pitch: typeof en = {
     typeHint:
       'Ein Stellplatz ist ein einfacher Halt für ein, zwei Nächte. Kostenlos heißt: ohne Gebühr.',
     description: 'Beschreibung',
-    descriptionExample: 'Umgebung, Untergrund, Zufahrt …',
+    descriptionExample: 'Umgebung, Untergrund, Zufahrt',
     checkFields: 'Bitte prüfe die markierten Felder.',
     publish: 'Platz veröffentlichen',
     added: 'Danke. Der Platz ist veröffentlicht.',

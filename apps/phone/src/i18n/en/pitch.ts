@@ -91,12 +91,12 @@ export const pitch = {
     },
     text: {
       label: 'How was it?',
-      example: 'Room, ground, noise, welcome …',
+      example: 'Room, ground, noise, welcome',
       hint: 'Optional. Everyone sees it under the name {{name}}.',
     },
     tip: {
       label: 'A tip for the next caravan',
-      example: 'The way in, where to turn, the best spot …',
+      example: 'The way in, where to turn, the best spot',
       hint: 'Optional. Tips are shown in a section of their own.',
     },
     characters: '{{used}} of {{max}} characters',
@@ -127,7 +127,7 @@ export const pitch = {
     type: 'Type',
     typeHint: 'An aire is a simple stopover for a night or two. A free one costs nothing.',
     description: 'Description',
-    descriptionExample: 'The setting, the ground, the way in …',
+    descriptionExample: 'The setting, the ground, the way in',
     checkFields: 'Check the marked fields.',
     publish: 'Publish pitch',
     added: 'Thank you. The pitch is published.',

@@ -4,12 +4,18 @@ import type { PhotoOrigin, PickedPhoto, PickResult } from './photo-picking';
 function chooseFiles(origin: PhotoOrigin, limit: number): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
+    hidden: true,
     accept: 'image/*',
     multiple: origin === 'library' && limit > 1,
   });
   if (origin === 'camera') input.setAttribute('capture', 'environment');
+  // Safari may collect an input that is not in the page while its dialog is open.
+  document.body.append(input);
   return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
+    input.onchange = input.oncancel = () => {
+      resolve([...(input.files ?? [])]);
+      input.remove();
+    };
     input.click();
   });
 }

@@ -113,7 +113,7 @@ function PitchForm({ pitch, start }: { pitch?: PitchDetail; start?: Partial<Posi
         pitchId={pitchId}
         value={positionSchema.safeParse({ lat, lon }).data}
         onChange={place}
-        warnsOfOthers={lat !== before?.lat || lon !== before.lon}
+        warnsOfOthers={!before || lat !== before.lat || lon !== before.lon}
         error={errors.lat && t('pitch.editor.needsPosition')}
       />
       <FormText form={form} name="name" label={t('pitch.editor.name')} autoCapitalize="words" />

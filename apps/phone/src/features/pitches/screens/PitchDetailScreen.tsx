@@ -5,6 +5,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { ReportSheet } from '../../../components/report/ReportSheet';
@@ -21,10 +22,14 @@ import { PitchBanners } from '../components/detail/PitchBanners';
 import { PitchOrigin } from '../components/detail/PitchOrigin';
 import { PitchPhotos } from '../components/detail/PitchPhotos';
 import { WithPitch } from '../components/detail/WithPitch';
+import { FactsSheet } from '../components/editor/FactsSheet';
+import { PhotosSheet } from '../components/editor/PhotosSheet';
 import type { ReportRequest } from '../components/reviews/Contribution';
 import { ReviewList, type ReviewListHandle } from '../components/reviews/ReviewList';
 import { Tips } from '../components/reviews/Tips';
 import { useReviewDraft } from '../components/reviews/useReviewDraft';
+
+const LONGEST_NAME_IN_HEADER = 24;
 
 function ReviewButton({ pitch }: { pitch: PitchDetail }) {
   const { t } = useTranslation();
@@ -46,19 +51,29 @@ function Detail({ pitch, isStale }: { pitch: PitchDetail; isStale: boolean }) {
   const isWide = useIsWide();
   const saved = useSavedPitch(pitch);
   const reviews = useRef<ReviewListHandle>(null);
+  // Sheets are held here: turning the device rebuilds the columns, and must not lose typed text.
+  const [editing, setEditing] = useState<'facts' | 'photos'>();
   const [reporting, setReporting] = useState<ReportRequest>();
+  const stopEditing = () => setEditing(undefined);
+  const type = words.type(pitch.type);
+  const nameFits = pitch.name.length <= LONGEST_NAME_IN_HEADER;
 
   const lead = (
     <>
+      {!nameFits && (
+        <AppText variant="title" role="heading">
+          {pitch.name}
+        </AppText>
+      )}
       <PitchBanners pitch={pitch} isStale={isStale} />
-      <PitchPhotos pitch={pitch} />
+      <PitchPhotos pitch={pitch} onEdit={() => setEditing('photos')} />
       <AtAGlance pitch={pitch} onShowReviews={() => reviews.current?.show()} />
     </>
   );
   const tips = <Tips pitch={pitch} onReport={setReporting} />;
   const place = (
     <>
-      <FactsCard pitch={pitch} />
+      <FactsCard pitch={pitch} onEdit={() => setEditing('facts')} />
       <LocationCard pitch={pitch} />
       <PitchOrigin pitch={pitch} onReport={setReporting} />
     </>
@@ -68,8 +83,8 @@ function Detail({ pitch, isStale }: { pitch: PitchDetail; isStale: boolean }) {
     <Screen
       wide={isWide}
       scroll={false}
-      title={pitch.name}
-      subtitle={words.type(pitch.type)}
+      title={nameFits ? pitch.name : type}
+      subtitle={nameFits ? type : undefined}
       actions={
         <IconButton
           icon={Bookmark}
@@ -97,6 +112,8 @@ function Detail({ pitch, isStale }: { pitch: PitchDetail; isStale: boolean }) {
           {isWide && <ReviewButton pitch={pitch} />}
         </View>
       </View>
+      {editing === 'facts' && <FactsSheet pitch={pitch} onClose={stopEditing} />}
+      {editing === 'photos' && <PhotosSheet pitch={pitch} onClose={stopEditing} />}
       {reporting && <ReportSheet {...reporting} onClose={() => setReporting(undefined)} />}
     </Screen>
   );

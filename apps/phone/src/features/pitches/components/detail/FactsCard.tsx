@@ -1,7 +1,6 @@
 import { facilities, type Facility, type PitchDetail } from '@caravan/schema';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
@@ -14,7 +13,6 @@ import { usePitchWords } from '../../../../hooks/usePitchWords';
 import { useAppDispatch } from '../../../../store';
 import { showNotice } from '../../../../store/noticeSlice';
 import { radius, space, tint, usePalette } from '../../../../theme';
-import { FactsSheet } from '../editor/FactsSheet';
 import { facilityIcons } from './facilityIcons';
 import { Section } from './Section';
 
@@ -33,7 +31,7 @@ function Offered({ facility }: { facility: Facility }) {
 function Fact({ label, value }: { label: string; value: string | null }) {
   if (!value) return null;
   return (
-    <View accessible>
+    <View accessible style={styles.fact}>
       <AppText variant="label" tone="muted">
         {label}
       </AppText>
@@ -58,10 +56,9 @@ function Website({ address }: { address: string }) {
   );
 }
 
-export function FactsCard({ pitch }: { pitch: PitchDetail }) {
+export function FactsCard({ pitch, onEdit }: { pitch: PitchDetail; onEdit: () => void }) {
   const { t } = useTranslation();
   const words = usePitchWords();
-  const [isEditing, setEditing] = useState(false);
   const { facts, editableFacts } = pitch;
 
   const facilitiesThatAre = (value: boolean | null) =>
@@ -85,17 +82,19 @@ export function FactsCard({ pitch }: { pitch: PitchDetail }) {
             ))}
           </Row>
         )}
-        <Fact
-          label={t('pitch.facts.maxLengthM')}
-          value={facts.maxLengthM === null ? null : words.length(facts.maxLengthM)}
-        />
-        <Fact label={t('pitch.facts.price')} value={facts.price} />
-        <Fact label={t('pitch.facts.season')} value={facts.season} />
-        <Fact
-          label={t('pitch.facts.absent')}
-          value={facilitiesThatAre(false).map(words.facility).join(' · ')}
-        />
-        <Fact label={t('pitch.facts.unknown')} value={unknown.join(' · ')} />
+        <Row wrap style={styles.facts}>
+          <Fact
+            label={t('pitch.facts.maxLengthM')}
+            value={facts.maxLengthM === null ? null : words.length(facts.maxLengthM)}
+          />
+          <Fact label={t('pitch.facts.price')} value={facts.price} />
+          <Fact label={t('pitch.facts.season')} value={facts.season} />
+          <Fact
+            label={t('pitch.facts.absent')}
+            value={facilitiesThatAre(false).map(words.facility).join(' · ')}
+          />
+          <Fact label={t('pitch.facts.unknown')} value={unknown.join(' · ')} />
+        </Row>
         {facts.website !== null && <Website address={facts.website} />}
         {editableFacts.length > 0 && (
           <Button
@@ -103,17 +102,18 @@ export function FactsCard({ pitch }: { pitch: PitchDetail }) {
             kind="outline"
             icon={ListPlus}
             label={t(canFillIn ? 'pitch.facts.fillIn' : 'pitch.facts.change')}
-            onPress={() => setEditing(true)}
+            onPress={onEdit}
           />
         )}
       </Card>
-      {isEditing && <FactsSheet pitch={pitch} onClose={() => setEditing(false)} />}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
+  facts: { alignItems: 'flex-start', gap: space.md },
+  fact: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
   offered: {
     maxWidth: '100%',
     paddingHorizontal: space.md,

@@ -1,9 +1,13 @@
 import type { PitchDetail } from '@caravan/schema';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
+import { Icon } from '../../../../components/Icon';
 import { itemsOf, ListEnd, loadMore } from '../../../../components/QueryStates';
+import { Row } from '../../../../components/Row';
 import { pitchApi } from '../../../../store/community/pitchApi';
 import { Section } from '../detail/Section';
 import { usePitchCopy, withCopied } from '../detail/usePitchCopy';
@@ -34,7 +38,10 @@ export function Tips({ pitch, onReport }: Props) {
     <Section title={t('pitch.tips.title')}>
       {tips.slice(0, shown).map((tip) => (
         <Contribution key={tip.id} kind="tips" item={tip} onReport={onReport}>
-          <AppText>{tip.text}</AppText>
+          <Row style={styles.tip}>
+            <Icon glyph={Lightbulb} tone="accent" />
+            <AppText style={styles.text}>{tip.text}</AppText>
+          </Row>
         </Contribution>
       ))}
       {tips.length === 0 && query.error !== undefined && pitch.topTip !== null && (
@@ -51,3 +58,5 @@ export function Tips({ pitch, onReport }: Props) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ tip: { alignItems: 'flex-start' }, text: { flex: 1 } });

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { ConfirmHost } from './components/confirm';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { SessionGate } from './navigation/SessionGate';
+import { startCrashReports } from './services/device/crash-reports.service';
 import { createStore } from './store';
 import { ThemeProvider } from './theme/ThemeProvider';
 
@@ -15,6 +16,9 @@ z.config({ jitless: true });
 
 // Phones do this by themselves. In a browser, a tab out of sight would stay in the tab order.
 enableScreens();
+
+// The app runs the same without them.
+startCrashReports().catch(() => undefined);
 
 export function App() {
   const [store] = useState(createStore);

@@ -52,17 +52,18 @@ export async function createServer(
     done();
   });
   honourBodyLimits(fastify);
+  const collectors = config.CARAVAN_SENTRY_DSN ? [new URL(config.CARAVAN_SENTRY_DSN).origin] : [];
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'blob:', ...collectors],
         upgradeInsecureRequests: null,
       },
     },
   });
   await app.register(multipart);
-  await servePreview(fastify);
+  await servePreview(fastify, config.CARAVAN_SENTRY_DSN);
   serveApiReference(app);
   return app.init();
 }

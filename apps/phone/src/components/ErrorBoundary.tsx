@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type PropsWithChildren } from 'react';
 import { i18n } from '../i18n';
+import { reportCrash } from '../services/device/crash-reports.service';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
@@ -10,6 +11,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasFailed: boo
 
   static getDerivedStateFromError() {
     return { hasFailed: true };
+  }
+
+  override componentDidCatch(error: Error) {
+    reportCrash(error);
   }
 
   override render() {

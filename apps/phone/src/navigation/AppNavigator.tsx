@@ -16,6 +16,7 @@ import { AddPitchScreen } from '../features/pitches/screens/AddPitchScreen';
 import { PitchDetailScreen } from '../features/pitches/screens/PitchDetailScreen';
 import { ReviewEditorScreen } from '../features/pitches/screens/ReviewEditorScreen';
 import { SatelliteScreen } from '../features/satellite/screens/SatelliteScreen';
+import { CreditsScreen } from '../features/settings/screens/CreditsScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { useCommunityUpkeep } from '../hooks/useCommunityUpkeep';
 import { useRecords } from '../hooks/useRecords';
@@ -82,6 +83,7 @@ export function AppNavigator() {
         <Stack.Screen name="SharedTrips" component={SharedTripsScreen} />
 
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -31,6 +31,7 @@ export type StackRoutes = {
   SharedTrips: undefined;
 
   Settings: undefined;
+  Credits: undefined;
 };
 
 declare global {

@@ -35,6 +35,10 @@ const environmentSchema = z
     PHOTO_QUOTA_MB: z.coerce.number().positive().default(2048),
     /** How many proxies stand in front, whose X-Forwarded-For entries are believed. */
     TRUSTED_PROXIES: z.coerce.number().int().min(0).max(5).default(0),
+    /** Where the browser preview sends crash reports. The phone app has it built in. */
+    CARAVAN_SENTRY_DSN: z
+      .url({ protocol: /^https?$/, error: 'Expected https://key@host/project' })
+      .optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   })
   .superRefine((env, context) => {

@@ -3,7 +3,10 @@ import type { FastifyInstance } from 'fastify';
 import { previewFolder } from '../paths';
 
 /** Serves the app's browser build at /app/. */
-export async function servePreview(fastify: FastifyInstance): Promise<void> {
+export async function servePreview(
+  fastify: FastifyInstance,
+  sentryDsn: string | undefined,
+): Promise<void> {
   // In a scope of its own, because the API reference registers the same plugin.
   await fastify.register(async (scope) => {
     await scope.register(fastifyStatic, { root: previewFolder, prefix: '/app', redirect: true });
@@ -14,5 +17,6 @@ export async function servePreview(fastify: FastifyInstance): Promise<void> {
       }
     });
   });
+  fastify.get('/app/diagnostics.json', () => ({ sentryDsn }));
   fastify.get('/', (_request, reply) => reply.redirect('/app/'));
 }

@@ -1,0 +1,133 @@
+import { expectAccessible } from './support/accessibility';
+import { button, callApi, expect, newEmail, openAs, test } from './support/fixtures';
+import { plainCaravan, recordsOnServer, seedRecords } from './support/records';
+import { addTask, signInWithCode, storedOnDevice } from './support/sync';
+import { openWithCaravan } from './support/upkeep';
+
+const synced = (page) => expect(page.getByText('Everything is synced').last()).toBeVisible();
+const tasksOnServer = (server, account) => recordsOnServer(server, account, 'maintenanceTask');
+
+test('work done offline survives a restart and reaches an open second device within a minute', async ({
+  page,
+  browser,
+  server,
+  account,
+}) => {
+  await openWithCaravan(page, server, account);
+  await synced(page);
+  const tablet = await browser.newPage();
+  await tablet.goto(server.url);
+  await signInWithCode(tablet, server, account.user.email);
+  await expect(tablet.getByText('Family van')).toBeVisible();
+  await button(tablet, /^Maintenance/).click();
+
+  await page.route('**/sync/**', (route) => route.abort());
+  await addTask(page, 'Gas test');
+  await page.reload();
+  await expect(page.getByText("Can't reach the server · 1 change is waiting")).toBeVisible();
+  await expectAccessible(page);
+
+  await page.unroute('**/sync/**');
+  await expect(tablet.getByText('Gas test').last()).toBeVisible({ timeout: 60_000 });
+  await synced(page);
+  await tablet.close();
+});
+
+test('a second device waits for its data rather than opening the caravan editor', async ({
+  page,
+  server,
+  account,
+}) => {
+  await seedRecords(server, account, [plainCaravan()]);
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/sync/pull*', (route) => released.then(() => route.continue()));
+  await openAs(page, server, account);
+  await expect(page.getByText('Fetching your data')).toBeVisible();
+  await expectAccessible(page);
+  release();
+  await expect(page.getByText('Family van')).toBeVisible();
+  await expect(button(page, 'Back')).toBeHidden();
+});
+
+test('an ended sign-in keeps the queue until the user is back', async ({
+  page,
+  server,
+  account,
+}) => {
+  await openWithCaravan(page, server, account);
+  await synced(page);
+  await callApi(server, account, 'POST', '/auth/sign-out');
+  await addTask(page, 'Gas test');
+  await expect(page.getByText('Sync is paused · 1 change is waiting')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Sign in again').click();
+  await button(page, 'Not now').click();
+  await button(page, 'Sign in again').click();
+  await expect(page.getByLabel('E-mail address')).toHaveValue(account.user.email);
+  await signInWithCode(page, server, account.user.email);
+  await synced(page);
+  expect(await tasksOnServer(server, await server.signIn(account.user.email))).toHaveLength(1);
+});
+
+test('a refused record is named with the reason, and goes through later', async ({
+  page,
+  server,
+  account,
+}) => {
+  await openWithCaravan(page, server, account);
+  await page.route('**/sync/push', (route) => {
+    const request = route.request().postDataJSON();
+    for (const { data } of request.records) data.colour = 'red';
+    return route.continue({ postData: request });
+  });
+  await addTask(page, 'Gas test');
+  await expect(page.getByRole('alert')).toContainText(
+    '“Gas test” is only on this device. The server says: Unknown field: colour.',
+  );
+  await page.unroute('**/sync/push');
+  await button(page, 'Try again').click();
+  await synced(page);
+  expect(await tasksOnServer(server, account)).toHaveLength(1);
+});
+
+test('signing out with unsent changes asks, hides them from the next account, and loses none', async ({
+  page,
+  server,
+  account,
+}) => {
+  await openWithCaravan(page, server, account);
+  await page.route('**/sync/push', (route) => route.abort());
+  await addTask(page, 'Gas test');
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByText('1 change has not been sent')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Sign out anyway').click();
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+  await page.unroute('**/sync/push');
+
+  const otherEmail = newEmail();
+  await signInWithCode(page, server, otherEmail);
+  await button(page, 'Back').click();
+  await expect(page.getByText('No caravan yet')).toBeVisible();
+  await synced(page);
+  expect(await tasksOnServer(server, await server.signIn(otherEmail))).toEqual([]);
+  await signOut(page);
+
+  await signInWithCode(page, server, account.user.email);
+  await synced(page);
+  await expect(callApi(server, account, 'GET', '/me')).rejects.toThrow('401');
+  expect(await tasksOnServer(server, await server.signIn(account.user.email))).toHaveLength(1);
+  expect(await storedOnDevice(page)).toContain('Gas test');
+  await signOut(page);
+  expect(await storedOnDevice(page)).not.toContain('Gas test');
+});
+
+async function signOut(page) {
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+}

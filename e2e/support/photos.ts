@@ -1,4 +1,4 @@
-import { button } from './fixtures';
+import { button, expect } from './fixtures';
 
 /** A landscape drawn in the browser, as the file that a camera would give. */
 export async function photoFile(page, { hue = 200, width = 1200, height = 900 } = {}) {
@@ -20,6 +20,7 @@ export async function photoFile(page, { hue = 200, width = 1200, height = 900 } 
 }
 
 export async function chooseFiles(page, files) {
+  await expect(button(page, 'Choose photos')).not.toHaveAttribute('aria-busy', 'true');
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose photos').click();
   await (await chooser).setFiles(files);

@@ -108,38 +108,39 @@ export function PlaceMap({
   });
 
   return (
-    <View
-      testID="map"
-      style={[styles.map, { backgroundColor: land }, style]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that is out of sight reports no size.
-        if (layout.width > 0 && layout.height > 0)
-          setSize({ width: layout.width, height: layout.height });
-      }}
-    >
-      {size && (
-        // Gestures inside a sheet need a root of their own.
-        <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-          <Suspense>
-            <Surface
-              ref={surface}
-              {...size}
-              label={props.label}
-              insets={stableInsets}
-              start={view?.bounds ?? wanted ?? fitted ?? start}
-              markers={props.markers ?? none}
-              route={props.route ?? none}
-              here={props.here ?? null}
-              still={props.still ?? false}
-              onPress={props.onPress}
-              onMarkerPress={props.onMarkerPress}
-              onSettle={onSettle}
-            />
-          </Suspense>
-        </GestureHandlerRootView>
-      )}
+    <View testID="map" style={[styles.map, { backgroundColor: land }, style]}>
+      {/* Gestures inside a sheet need a root of their own. */}
+      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onLayout={({ nativeEvent: { layout } }) => {
+            // A screen that is out of sight reports no size.
+            if (layout.width > 0 && layout.height > 0)
+              setSize({ width: layout.width, height: layout.height });
+          }}
+        >
+          {size && (
+            <Suspense>
+              <Surface
+                ref={surface}
+                {...size}
+                label={props.label}
+                insets={stableInsets}
+                start={view?.bounds ?? wanted ?? fitted ?? start}
+                markers={props.markers ?? none}
+                route={props.route ?? none}
+                here={props.here ?? null}
+                still={props.still ?? false}
+                onPress={props.onPress}
+                onMarkerPress={props.onMarkerPress}
+                onSettle={onSettle}
+              />
+            </Suspense>
+          )}
+        </View>
+      </GestureHandlerRootView>
       {isOutline && (
-        <View style={[styles.legend, { bottom: bottom + space.sm }]}>
+        <View style={[styles.legend, { bottom: bottom + space.sm, backgroundColor: `${land}E6` }]}>
           {view && <ScaleBar {...view} />}
           <AppText variant="caption" tone="muted" allowFontScaling={false} style={styles.credit}>
             {t('map.credit')}
@@ -167,7 +168,14 @@ export function PlaceMap({
 
 const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
-  legend: { position: 'absolute', left: space.md, gap: 2, pointerEvents: 'none' },
+  legend: {
+    position: 'absolute',
+    left: space.sm,
+    padding: space.xs,
+    borderRadius: space.sm,
+    gap: 2,
+    pointerEvents: 'none',
+  },
   credit: { fontSize: 9, lineHeight: 12 },
   controls: {
     position: 'absolute',

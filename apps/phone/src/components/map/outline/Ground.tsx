@@ -15,6 +15,8 @@ interface Props extends Patch {
 /** Close in there is little to draw, and a faint grid shows that the map moves. */
 const grid = { fromZoom: 9, step: 64 };
 
+const isWithin = (at: number, length: number) => at > 0 && at < length;
+
 function gridPath({ left, top, width, height }: Patch): string {
   const lines = (from: number, length: number) =>
     Array.from(
@@ -51,14 +53,18 @@ export const Ground = memo(function Ground({ zoom, route, ...patch }: Props) {
   const scale = tileSet ? world / 2 ** tileSet.depth / tileSet.extent : 1;
   const towns = tiles.flatMap(({ key, tile, left, top }) =>
     townsOf(tile)
-      .filter(({ minZoom }) => minZoom <= zoom + 0.3)
+      .filter(
+        ({ x, y, minZoom }) =>
+          minZoom <= zoom + 0.2 &&
+          isWithin(left + x * scale, patch.width) &&
+          isWithin(top + y * scale, patch.height),
+      )
       .map(({ name, x, y }) => ({
         key: `${key}/${x}/${y}`,
         name,
         x: Math.round(left + x * scale),
         y: Math.round(top + y * scale),
-      }))
-      .filter(({ x, y }) => x > 0 && x < patch.width && y > 0 && y < patch.height),
+      })),
   );
   const line = routePath(route, patch, world);
 
@@ -87,7 +93,7 @@ export const Ground = memo(function Ground({ zoom, route, ...patch }: Props) {
           <Path d={towns.map(({ x, y }) => `M${x - 2} ${y}a2 2 0 1 0 0-.1z`).join('')} />
         )}
         {towns.map(({ key, name, x, y }) => (
-          <Text key={key} dx={x} dy={y - 6}>
+          <Text key={key} x={x} y={y - 6}>
             {name}
           </Text>
         ))}

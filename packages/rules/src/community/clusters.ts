@@ -12,8 +12,8 @@ import { pitchFilter } from './search';
 
 export const finestClusterLevel = 20;
 const mostCellsAcross = 8;
-/** From a view of about five kilometres down, each pitch has its own marker, up to this many. */
-export const streetLevel = { level: 15, mostPins: 200 } as const;
+/** From a view of about forty kilometres down, each pitch has its own marker, up to this many. */
+export const streetLevel = { level: 12, mostPins: 200 } as const;
 
 export interface GridCell {
   x: number;

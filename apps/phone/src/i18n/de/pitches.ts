@@ -20,7 +20,7 @@ export const pitches: typeof en = {
   },
   reviews_one: '{{shown}} Bewertung',
   reviews_other: '{{shown}} Bewertungen',
-  noReviews: 'Noch keine Bewertung',
+  noReviews: 'Unbewertet',
   save: 'Platz merken',
   unsave: 'Aus der Merkliste entfernen',
   offline: 'Offline – zuletzt geladene Plätze werden angezeigt',
@@ -50,7 +50,7 @@ export const pitches: typeof en = {
     named: 'Passende Namen',
     saved_one: '{{shown}} gemerkter Platz',
     saved_other: '{{shown}} gemerkte Plätze',
-    fromCentre: 'Entfernung ab Kartenmitte',
+    fromCentre: 'Ab Kartenmitte',
   },
   sort: { distance: 'Nächste', rating: 'Beste', change: 'Sortierung: {{sort}}. Ändern' },
   filters: {

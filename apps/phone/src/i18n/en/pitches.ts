@@ -48,7 +48,7 @@ export const pitches = {
     named: 'Matching names',
     saved_one: '{{shown}} saved pitch',
     saved_other: '{{shown}} saved pitches',
-    fromCentre: 'Distances from map centre',
+    fromCentre: 'From map centre',
   },
   sort: { distance: 'Nearest', rating: 'Best rated', change: 'Sorted by: {{sort}}. Change' },
   filters: {

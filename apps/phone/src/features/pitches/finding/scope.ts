@@ -1,4 +1,4 @@
-import { type Bounds, boundsCentre, boundsContain } from '@caravan/rules';
+import { type Bounds, boundsCentre, boundsContain, distanceKm } from '@caravan/rules';
 import type { PitchFilters, PitchSearch, PitchSort, Position } from '@caravan/schema';
 
 /** Where the list looks. */
@@ -39,4 +39,17 @@ export function searchOf(
     sort,
     radius: isBestNearby ? bestNearbyKm : undefined,
   };
+}
+
+/** What the map moves to: the first results, but none so much farther off that the rest would merge. */
+export function placesToShow(
+  results: readonly Position[],
+  { origin }: Scope,
+  isByName: boolean,
+): Position[] {
+  const [first] = results;
+  if (!first) return isByName ? [] : [origin];
+  const anchor = isByName ? first : origin;
+  const reachKm = Math.max(bestNearbyKm, 2 * distanceKm(anchor, first));
+  return [anchor, ...results.slice(0, 10).filter((place) => distanceKm(anchor, place) <= reachKm)];
 }

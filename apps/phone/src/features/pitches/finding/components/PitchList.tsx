@@ -30,7 +30,10 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
   const words = usePitchWords();
   const { rows, results, listKey } = finder;
   const list = useRef<FlashListRef<ListedPitch>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [listKey, results.isOffline],
+  );
 
   const origin = finder.query.scope?.origin;
   const selectedId = finder.selected?.id;
@@ -49,11 +52,6 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
 
   return (
     <View aria-busy={!results.isCurrent} style={styles.list}>
-      {results.isOffline && (
-        <View style={styles.banner}>
-          <Banner tone="warning" icon={CloudOff} message={t('pitches.offline')} />
-        </View>
-      )}
       <FlashList
         ref={list}
         testID="pitch-list"
@@ -65,6 +63,13 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
         keyboardDismissMode="on-drag"
         onEndReached={results.loadMore}
         onEndReachedThreshold={3}
+        ListHeaderComponent={
+          results.isOffline ? (
+            <View style={styles.banner}>
+              <Banner tone="warning" icon={CloudOff} message={t('pitches.offline')} />
+            </View>
+          ) : null
+        }
         ListEmptyComponent={<NoPitches finder={finder} />}
         ListFooterComponent={
           results.hasMore ? (

@@ -1,4 +1,3 @@
-import { boundsShowing } from '@caravan/rules';
 import type { Pitch, PitchType } from '@caravan/schema';
 import Caravan from 'lucide-react-native/icons/caravan';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -19,7 +18,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { usePitchWords } from '../../../../hooks/usePitchWords';
 import { space } from '../../../../theme';
 import type { PitchFinder } from '../hooks/usePitchFinder';
-import { cornersOf, isCluster, type Spot, spotsFor } from '../markers';
+import { boundsInside, isCluster, type Spot, spotsFor } from '../markers';
 
 interface Props {
   finder: PitchFinder;
@@ -29,21 +28,18 @@ interface Props {
 }
 
 const typeIcons: Record<PitchType, Glyph> = { campsite: Tent, aire: Caravan, free: TreePine };
-const closestViewKm = 0.1;
 
 export function PitchMap({ finder, insets, onSelect, onOpen }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePitchWords();
-  const { selected, place, results } = finder;
+  const { selected, place, results, view } = finder;
   const [isPicking, setPicking] = useState(false);
 
-  const zoom = finder.view?.zoom;
   const spots = useMemo(() => {
-    const others =
-      results.markers && zoom !== undefined ? spotsFor(results.markers, zoom, selected?.id) : [];
+    const others = results.markers && view ? spotsFor(results.markers, view, selected?.id) : [];
     return selected ? [...others, selected] : others;
-  }, [results.markers, zoom, selected]);
+  }, [results.markers, view, selected]);
 
   const markers = useMemo(() => {
     function markerOf(spot: Spot): MapMarker {
@@ -73,7 +69,7 @@ export function PitchMap({ finder, insets, onSelect, onOpen }: Props) {
 
   const pressMarker = (id: string) => {
     const spot = spots.find((candidate) => candidate.id === id);
-    const inside = spot && isCluster(spot) && boundsShowing(cornersOf(spot), closestViewKm);
+    const inside = spot && isCluster(spot) && view && boundsInside(spot, view.bounds);
     if (inside) finder.goTo(inside);
     else if (id === selected?.id) onOpen(selected);
     else {

@@ -8,15 +8,14 @@ import { useLatestCallback } from '../../../../hooks/useLatestCallback';
 import { usePosition } from '../../../../hooks/usePosition';
 import { usePreference } from '../../../../hooks/usePreference';
 import { pitchApi } from '../../../../store/community/pitchApi';
-import { scopeAround, scopeWithin } from '../scope';
+import { placesToShow, scopeAround, scopeWithin } from '../scope';
 import { usePitchQuery } from './usePitchQuery';
 import { usePitchResults } from './usePitchResults';
 
 const edge = z.number();
 const lastAreaSchema = z.object({ south: edge, west: edge, north: edge, east: edge });
 
-/** How many of the first results the map moves to, and the least that it shows around them. */
-const following = { near: 10, named: 3, radiusKm: 3 };
+const leastRadiusKm = 3;
 
 /** Keeps the map and the list in step. */
 export function usePitchFinder() {
@@ -68,9 +67,10 @@ export function usePitchFinder() {
   const followResults = useLatestCallback(() => {
     select(undefined);
     if (!scope || (scope.bounds && !savedOnly)) return;
-    const first = results.pitches.slice(0, filters.q ? following.named : following.near);
-    const places = savedOnly ? results.pitches : filters.q ? first : [scope.origin, ...first];
-    const bounds = boundsShowing(places, following.radiusKm);
+    const places = savedOnly
+      ? results.pitches
+      : placesToShow(results.pitches, scope, Boolean(filters.q));
+    const bounds = boundsShowing(places, leastRadiusKm);
     if (bounds) map.current?.show(bounds);
     setStrayed(false);
   });

@@ -1,0 +1,85 @@
+import Geolocation from '@react-native-community/geolocation';
+import { PermissionsAndroid, Platform } from 'react-native';
+import { createStore } from '.';
+import { freshenPosition, locateDevice } from './position';
+import { positionChosen } from './positionSlice';
+
+const minute = 60_000;
+const garda = { lat: 45.5, lon: 10.7 };
+const fix = (onFix) => onFix({ coords: { latitude: garda.lat, longitude: garda.lon } });
+const fail = (code) => (_onFix, onError) => onError({ code });
+const device = Geolocation.getCurrentPosition;
+
+let store;
+const state = () => store.getState().position;
+async function freshenAfter(ms) {
+  await jest.advanceTimersByTimeAsync(ms);
+  store.dispatch(freshenPosition(true));
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  device.mockReset();
+  store = createStore();
+});
+afterEach(() => jest.useRealTimers());
+
+test('falls back to GPS where the network has no position, and takes no old fix', async () => {
+  device.mockImplementationOnce(fail(2)).mockImplementationOnce(fix);
+  expect(await store.dispatch(locateDevice())).toEqual(garda);
+  expect(device.mock.calls.map(([, , options]) => options)).toMatchObject([
+    { enableHighAccuracy: false, maximumAge: minute },
+    { enableHighAccuracy: true, maximumAge: minute },
+  ]);
+});
+
+test('gives up on a device that never calls back', async () => {
+  const answer = store.dispatch(locateDevice());
+  await jest.advanceTimersByTimeAsync(21_000);
+  expect(await answer).toBeNull();
+  expect(state()).toMatchObject({ isLocating: false, problem: 'timeout' });
+});
+
+test("a fix outlasts a short gap in reception, but the last campsite's does not", async () => {
+  device.mockImplementationOnce(fix).mockImplementation(fail(2));
+  await freshenAfter(0);
+  await freshenAfter(5 * minute);
+  expect(state().known.position).toEqual(garda);
+  await freshenAfter(6 * minute);
+  expect(state()).toMatchObject({ known: null, problem: 'unavailable' });
+});
+
+test('does not ask again by itself after a refusal', async () => {
+  device.mockImplementation(fail(1));
+  await freshenAfter(0);
+  await freshenAfter(5 * minute);
+  expect(device).toHaveBeenCalledTimes(1);
+});
+
+test('a picked place beats a late fix, and lasts half a day', async () => {
+  const picked = { lat: 52, lon: 13 };
+  device.mockImplementation((onFix) => setTimeout(() => fix(onFix), 2000));
+  await freshenAfter(0);
+  await jest.advanceTimersByTimeAsync(1000);
+  store.dispatch(positionChosen({ position: picked, at: Date.now() }));
+  await freshenAfter(11 * 60 * minute);
+  expect(state().known).toMatchObject({ position: picked, source: 'manual' });
+  await freshenAfter(2 * 60 * minute);
+  expect(state()).toMatchObject({ known: null, isLocating: true });
+});
+
+test.each([
+  ['granted', garda],
+  ['never_ask_again', null],
+])('on Android, approximate location %s gives %j', async (coarse, position) => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+  jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({
+    'android.permission.ACCESS_COARSE_LOCATION': coarse,
+    'android.permission.ACCESS_FINE_LOCATION': 'denied',
+  });
+  device.mockImplementation(fix);
+  expect(await store.dispatch(locateDevice())).toEqual(position);
+  platform.restore();
+});

@@ -1,0 +1,315 @@
+import { expectAccessible } from './support/accessibility';
+import { button, callApi, expect, newEmail, openAs, openTab, test } from './support/fixtures';
+import { plainCaravan, recordsOnServer, seedRecords } from './support/records';
+
+// The tests share a server, so each has a part of the world and names of its own.
+const kmNorth = (from, km) => ({ lat: from.lat + km / 111.195, lon: from.lon });
+const offlineBanner = 'Offline – showing last loaded pitches';
+
+const rows = (page) => page.getByTestId('pitch-row');
+const row = (page, name) => rows(page).filter({ hasText: name });
+const chip = (page, name) => page.getByRole('checkbox', { name, exact: true });
+const heading = (page, name) => page.getByRole('heading', { name });
+const searchField = (page) => page.getByLabel('Search pitches by name');
+const marker = (page, name) => page.getByTestId('map').getByRole('button', { name });
+
+/** Those of these names that the list shows, from top to bottom. Recycled rows are in any order. */
+function expectListed(page, among, names) {
+  const listed = async () => {
+    const texts = await rows(page).evaluateAll((all) =>
+      all
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((one) => one.textContent),
+    );
+    return texts.flatMap((text) => among.filter((name) => text.startsWith(name)));
+  };
+  return expect.poll(listed).toEqual(names);
+}
+
+async function addPitches(server, account, pitches) {
+  const ids = [];
+  for (const pitch of pitches)
+    ids.push(
+      (await callApi(server, account, 'POST', '/pitches', { type: 'campsite', ...pitch })).id,
+    );
+  return ids;
+}
+
+async function review(server, pitchId, written) {
+  await callApi(
+    server,
+    await server.signIn(newEmail()),
+    'POST',
+    `/pitches/${pitchId}/reviews`,
+    written,
+  );
+}
+
+async function openPitches(page, server, account, at?) {
+  if (at) {
+    await page.context().grantPermissions(['geolocation']);
+    await page.context().setGeolocation({ latitude: at.lat, longitude: at.lon });
+  }
+  await openAs(page, server, account);
+  // A new account starts in the caravan editor.
+  await button(page, 'Back').or(page.getByText('Family van').first()).first().click();
+  await openTab(page, 'Pitches');
+}
+
+async function dragMap(page, dx, dy) {
+  await page.mouse.move(60, 200);
+  await page.mouse.down();
+  await page.mouse.move(60 + dx, 200 + dy, { steps: 6 });
+  // A pause before letting go, so that it is not a flick.
+  await page.waitForTimeout(250);
+  await page.mouse.move(60 + dx, 201 + dy);
+  await page.mouse.up();
+}
+
+test('finds what is near, fits and is good', async ({ page, server, account }) => {
+  const here = { lat: -31, lon: 140 };
+  const names = ['Gum Flat', 'Creek Bend', 'Bœuf Łąka', 'Ridge Rest'];
+  const [, creek, , ridge] = await addPitches(server, account, [
+    { name: names[0], ...kmNorth(here, 1), facts: { caravansAllowed: false } },
+    { name: names[1], ...kmNorth(here, 4), facts: { caravansAllowed: true, maxLengthM: 9 } },
+    { name: names[2], ...kmNorth(here, 7), type: 'aire' },
+    {
+      name: names[3],
+      ...kmNorth(here, 10),
+      facts: { caravansAllowed: true, maxLengthM: 14, power: true },
+    },
+  ]);
+  await review(server, creek, { stars: 5 });
+  for (const stars of [5, 5, 5, 4])
+    await review(server, ridge, { stars, tip: 'Come in from the north.' });
+  await seedRecords(server, account, [plainCaravan()]);
+  await openPitches(page, server, account, here);
+
+  await expect(row(page, 'Gum Flat')).toContainText('Campsite · 1 km');
+  await expect(marker(page, 'Creek Bend, 5.0 stars')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Show more of the list').click();
+  await expectListed(page, names, names);
+  await expect(row(page, 'Creek Bend')).toContainText('Too short: up to 9 m');
+  await expect(row(page, 'Ridge Rest')).toContainText('Come in from the north.');
+
+  await chip(page, 'Fits my caravan').click();
+  await expectListed(page, names, ['Bœuf Łąka', 'Ridge Rest']);
+  await expect(row(page, 'Bœuf')).toContainText('Not known if caravans fit');
+  await chip(page, 'Fits my caravan').click();
+
+  await button(page, /^Sorted by/).click();
+  await chip(page, '4+ stars').click();
+  await expectListed(page, names, ['Ridge Rest', 'Creek Bend']);
+
+  await button(page, 'Filters, 1 on').click();
+  await expectAccessible(page);
+  await chip(page, 'Dogs').click();
+  await button(page, 'Show pitches').click();
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await button(page, 'Clear filters').click();
+
+  await searchField(page).fill(' LAKA boeuf');
+  await expectListed(page, names, ['Bœuf Łąka']);
+  await row(page, 'Bœuf').click();
+  await expect(heading(page, 'Bœuf Łąka')).toBeVisible();
+});
+
+test('map and list stay in step across 180°', async ({ page, server, account }) => {
+  const names = ['Taveuni East', 'Taveuni West', 'Twin One', 'Twin Two'];
+  await addPitches(server, account, [
+    { name: names[0], lat: -16.8, lon: -179.97 },
+    { name: names[1], lat: -16.8, lon: 179.95 },
+    { name: names[2], lat: -16.83, lon: 179.99 },
+    { name: names[3], lat: -16.831, lon: 179.991 },
+  ]);
+  await openPitches(page, server, account);
+
+  await button(page, 'Pitches near me').click();
+  await expect(page.getByText('Location is off for this app')).toBeVisible();
+  const coordinates = page.getByLabel('Coordinates', { exact: true });
+  await coordinates.fill('16,8');
+  await button(page, 'Use this position').click();
+  await expect(page.getByText('Give both latitude and longitude')).toBeVisible();
+  await expectAccessible(page);
+  await coordinates.fill('16,8S 179,99W');
+  await button(page, 'Use this position').click();
+
+  await marker(page, /^Taveuni West/).click();
+  await expect(rows(page).filter({ hasText: 'Taveuni West' })).toBeInViewport({ ratio: 1 });
+  await expect(marker(page, /^Taveuni East/)).toBeVisible();
+
+  await marker(page, '2 pitches, zoom in').click();
+  await expect(heading(page, '2 pitches here')).toBeVisible();
+  await expect(page.getByText('From map centre')).toBeVisible();
+
+  await dragMap(page, 300, 0);
+  await button(page, 'Search this area').click();
+  await expect(page.getByText('No pitches here')).toBeVisible();
+  await button(page, 'Search a wider area').click();
+  await expect(heading(page, '2 pitches here')).toBeVisible();
+});
+
+test('a long list loads page after page', async ({ page, server, account }) => {
+  const here = { lat: 55, lon: -110 };
+  await addPitches(
+    server,
+    account,
+    Array.from({ length: 110 }, (_, n) => ({
+      name: `Prairie ${n + 1}.`,
+      ...kmNorth(here, n / 10),
+    })),
+  );
+  await openPitches(page, server, account, here);
+  await row(page, 'Prairie 1.').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(row(page, 'Prairie 110.')).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+});
+
+test('a kept area is searched and read with no signal, also after a restart', async ({
+  page,
+  context,
+  server,
+  account,
+}) => {
+  const here = { lat: -43.53, lon: 172.63 };
+  const names = ['Avon Meadow', 'Søndre Havn'];
+  const [, havn] = await addPitches(server, account, [
+    { name: names[0], ...kmNorth(here, 1) },
+    { name: names[1], ...kmNorth(here, -2), type: 'aire' },
+  ]);
+  await review(server, havn, {
+    stars: 4,
+    text: 'Quiet by the water.',
+    tip: 'The gate shuts at ten.',
+  });
+  await openPitches(page, server, account, here);
+  await expect(marker(page, /^Avon Meadow/)).toBeVisible();
+  await button(page, 'More pitch actions').click();
+  await button(page, 'Keep this area').click();
+  await expect(button(page, /^Around Christchurch.*2 pitches/)).toBeVisible();
+  await expectAccessible(page);
+
+  // A browser needs a connection for the page itself, so here only the API is out of reach.
+  await context.route(`${server.url}/pitches**`, (route) => route.abort());
+  await openPitches(page, server, account);
+  await expect(page.getByText(offlineBanner)).toBeVisible();
+  await context.setOffline(true);
+  await expectListed(page, names, names);
+  await expect(marker(page, 'Søndre Havn, 4.0 stars')).toBeVisible();
+  await chip(page, 'Campsite').click();
+  await expectListed(page, names, ['Avon Meadow']);
+  await chip(page, 'Campsite').click();
+  await searchField(page).fill('sondre');
+  await expectListed(page, names, ['Søndre Havn']);
+
+  await row(page, 'Søndre Havn').click();
+  await expect(heading(page, 'Søndre Havn')).toBeVisible();
+  await expect(page.getByText('The gate shuts at ten.', { exact: true })).toBeVisible();
+  await expect(page.getByText('Quiet by the water.')).toBeAttached();
+  await button(page, 'Back').click();
+
+  await context.unrouteAll();
+  await context.setOffline(false);
+  await expect(page.getByText(offlineBanner)).toHaveCount(0);
+  await button(page, 'More pitch actions').click();
+  await button(page, 'Remove Around Christchurch').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Around Christchurch')).toHaveCount(0);
+});
+
+test('a saved pitch follows the account and opens offline', async ({
+  page,
+  browser,
+  server,
+  account,
+}) => {
+  const here = { lat: -30, lon: 22 };
+  const [id] = await addPitches(server, account, [{ name: 'Karoo Stop', ...here }]);
+  await review(server, id, { stars: 5, text: 'Dark skies.' });
+  await openPitches(page, server, account, here);
+  await button(page, 'Save Karoo Stop').click();
+  await expect.poll(() => recordsOnServer(server, account, 'savedPitch')).toHaveLength(1);
+
+  const tablet = await browser.newPage({ viewport: { width: 1180, height: 820 } });
+  await openPitches(tablet, server, account);
+  await chip(tablet, 'Saved').click();
+  await expect(heading(tablet, '1 saved pitch')).toBeVisible();
+  await expect(row(tablet, 'Karoo Stop')).toContainText('1 review');
+  await expectAccessible(tablet);
+  await tablet.context().setOffline(true);
+  await row(tablet, 'Karoo Stop').click();
+  await expect(tablet.getByText('Dark skies.')).toBeVisible();
+  await button(tablet, 'Remove from saved pitches').click();
+  await button(tablet, 'Back').click();
+  await expect(tablet.getByText('No saved pitches')).toBeVisible();
+  await tablet.close();
+});
+
+test('a refusal shows the message of the server, and can be retried', async ({
+  page,
+  server,
+  account,
+}) => {
+  const here = { lat: 35, lon: 138 };
+  await addPitches(server, account, [{ name: 'Tea Field', ...here }]);
+  await page.route(`${server.url}/pitches?*`, (route) =>
+    route.fulfill({ status: 422, json: { message: 'Give both lat and lon.' } }),
+  );
+  await openPitches(page, server, account, here);
+  await expect(page.getByText('Give both lat and lon.')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(row(page, 'Tea Field')).toBeVisible();
+});
+
+test('the outline map keeps the place under a tap through wheel, pinch and keys', async ({
+  page,
+  context,
+  server,
+  account,
+}) => {
+  await openPitches(page, server, account);
+  await button(page, 'Pitches near me').click();
+  const map = page.getByRole('group', { name: /Tap it to set the pin/ });
+  const coordinates = page.getByLabel('Coordinates', { exact: true });
+  const pin = page.getByRole('img', { name: 'Chosen position' });
+  const london = map.getByText('London', { exact: true });
+  await london.hover({ force: true });
+  const label = await london.boundingBox();
+  const [x, y] = [label.x + label.width / 2, label.y + label.height + 3].map(Math.round);
+  await page.touchscreen.tap(x, y);
+  await expect(coordinates).toHaveValue(/^5[12]\.\d+° N 0\.\d+° [EW]$/);
+
+  const expectPinAt = (at) =>
+    expect
+      .poll(async () => {
+        const box = await pin.boundingBox();
+        return box && Math.hypot(box.x + box.width / 2 - at, box.y + box.height / 2 - y);
+      })
+      .toBeLessThan(12);
+  await page.mouse.move(x, y);
+  for (let turn = 0; turn < 3; turn++) await page.mouse.wheel(0, -240);
+  await expect(map.getByText('Southampton')).toBeAttached();
+  await expectPinAt(x);
+
+  const scale = page.getByRole('dialog').getByText(/^\d+ km$/);
+  const before = parseInt(await scale.textContent());
+  const devtools = await context.newCDPSession(page);
+  const touch = (type, reach?) =>
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: reach ? [-1, 1].map((side, id) => ({ id, x: x + side * reach, y })) : [],
+    });
+  await touch('touchStart', 20);
+  for (let reach = 22; reach <= 80; reach += 2) await touch('touchMove', reach);
+  await page.waitForTimeout(250);
+  await touch('touchEnd');
+  await expect.poll(async () => parseInt(await scale.textContent())).toBeLessThan(before);
+  await expectPinAt(x);
+
+  await map.press('ArrowLeft');
+  await expectPinAt(x + 96);
+});

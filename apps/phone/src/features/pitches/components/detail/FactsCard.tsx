@@ -91,9 +91,9 @@ export function FactsCard({ pitch, onEdit }: { pitch: PitchDetail; onEdit: () =>
           <Fact label={t('pitch.facts.season')} value={facts.season} />
           <Fact
             label={t('pitch.facts.absent')}
-            value={facilitiesThatAre(false).map(words.facility).join(' · ')}
+            value={facilitiesThatAre(false).map(words.facility).join(', ')}
           />
-          <Fact label={t('pitch.facts.unknown')} value={unknown.join(' · ')} />
+          <Fact label={t('pitch.facts.unknown')} value={unknown.join(', ')} />
         </Row>
         {facts.website !== null && <Website address={facts.website} />}
         {editableFacts.length > 0 && (

@@ -64,6 +64,12 @@ test.each([
   expect(readPlace(site({}, { id }))).toMatchObject({ osmId });
 });
 
+test('reads coordinates written as text, but no empty one as 0', () => {
+  const at = (...coordinates) => readPlace(site({}, { geometry: { coordinates } })).place;
+  expect(at('10.5', '45')).toMatchObject({ lat: 45, lon: 10.5 });
+  expect(at('', '45')).toBeUndefined();
+});
+
 test('places an outline by its middle, across 180° too', () => {
   const geometry = {
     type: 'Polygon',

@@ -182,6 +182,8 @@ test.each([
   ['vendoeuvres', 'Vendœuvres'],
   ['tromso', 'Tromsø'],
   ['leba', 'Łeba'],
+  ['σαρτη', 'Κάμπινγκ Σάρτη'],
+  ['𠮷野山', '𠮷野山キャンプ場'],
   ['GROSSE  wiese', 'Große Wiese'],
 ])('%s finds %s', async (q, name) => {
   await addPitch(reader, { name });

@@ -67,9 +67,13 @@ function osmIdOf(featureId: unknown, tags: Tags): string | undefined {
   return undefined;
 }
 
+/** Converters from spreadsheets write numbers as text. */
+const degreesOf = (value: unknown) =>
+  typeof value === 'string' && value.trim() ? Number(value) : value;
+
 function verticesOf(coordinates: unknown[]): unknown[] {
   const [lon, lat] = coordinates;
-  if (!Array.isArray(lon)) return [{ lat, lon }];
+  if (!Array.isArray(lon)) return [{ lat: degreesOf(lat), lon: degreesOf(lon) }];
   return coordinates.flatMap((part) => (Array.isArray(part) ? verticesOf(part) : [part]));
 }
 

@@ -48,7 +48,7 @@ export function wordsOf(query = ''): string[] {
   return [...new Set(foldText(query).split(' '))].filter(Boolean);
 }
 
-export const hasTrigrams = (word: string): boolean => word.length >= 3;
+export const hasTrigrams = (word: string): boolean => Array.from(word).length >= 3;
 
 /** The types are written into the query, so that a prepared plan can use their partial indexes. */
 export function hasType({ type = [] }: PitchFilters): Condition {
@@ -73,12 +73,12 @@ export function detailConditions({ q, minRating, facilities = [] }: PitchFilters
   ].filter((condition) => !!condition);
 }
 
-/** Leads a scan to the name index if there are words for it, and otherwise to the index of places. */
-export function narrowedTo(area: Bounds | null, indexedWords: string[]): Condition {
-  if (indexedWords.length === 0) return area && nearBounds(area);
+/** Leads a scan to the name index if there are pieces of a name, and otherwise to the index of places. */
+export function narrowedTo(area: Bounds | null, pieces: string[]): Condition {
+  if (pieces.length === 0) return area && nearBounds(area);
   return allOf(
     // Folded words hold only letters and digits, so there is nothing to escape.
-    ...indexedWords.map((word) => sql`folded_name like ${`%${word}%`}`),
+    ...pieces.map((piece) => sql`folded_name like ${`%${piece}%`}`),
     area && taggedWithin(area),
   );
 }

@@ -7,7 +7,10 @@ import { hasTrigrams } from './conditions';
 
 const sampleSize = 20_000;
 const keptForMs = 15 * 60_000;
-/** A further word this common costs more to match in the index than to check on the rows found. */
+/** A further trigram is worth its look-up if it leaves at most this share of the candidates. */
+const usefulCut = 0.75;
+const mostTrigramsTried = 8;
+/** A trigram in more than this share of all names is cheaper to check on the rows found. */
 const commonShare = 0.1;
 /** Up to this many matches are quicker to sort than to narrow down. */
 const fewMatches = 600;
@@ -28,22 +31,45 @@ interface Sample {
 export interface NameEstimate {
   /** Of all pitches, those that match. */
   share: number;
-  /** The words to look up in the index. */
-  indexedWords: string[];
+  /** The parts of the words to look up in the index. */
+  pieces: string[];
   /** The distance that probably holds so many matches; nothing if there are few in all. */
   kmHolding: (count: number, from: Position) => number | undefined;
   /** Likewise, the rank that so many matches probably reach. */
   rankHolding: (count: number) => number | undefined;
 }
 
-const trigramsOf = (text: string) =>
-  Array.from({ length: text.length - 2 }, (_, at) => text.slice(at, at + 3));
+/** By whole characters: half of a surrogate pair cannot be sent to the database. */
+function trigramsOf(text: string): string[] {
+  const letters = Array.from(text);
+  return letters.slice(2).map((_, at) => letters.slice(at, at + 3).join(''));
+}
 
-function bearersOf({ byTrigram }: Sample, word: string): Sampled[] {
-  return trigramsOf(word)
-    .map((trigram) => byTrigram.get(trigram) ?? [])
-    .reduce((a, b) => (a.length <= b.length ? a : b))
-    .filter(({ name }) => name.includes(word));
+/**
+ * Each trigram costs a pass over its list in the index. This picks the few, rarest first, that
+ * narrow the sample nearly as far as all of them would.
+ */
+function tellingTrigrams(
+  { pitches, byTrigram }: Sample,
+  words: string[],
+): { pieces: string[]; candidates: Sampled[] } {
+  const bearersOf = (trigram: string) => byTrigram.get(trigram) ?? [];
+  const [rarest = '', ...others] = words
+    .flatMap(trigramsOf)
+    .sort((a, b) => bearersOf(a).length - bearersOf(b).length);
+  const pieces = [rarest];
+  let candidates = bearersOf(rarest);
+  // The sample has not met this name. The index skips quickly through one that is so rare.
+  if (candidates.length === 0) return { pieces: words.filter(hasTrigrams), candidates };
+
+  for (const trigram of others.slice(0, mostTrigramsTried)) {
+    if (bearersOf(trigram).length > commonShare * pitches.length) break;
+    const narrowed = candidates.filter(({ name }) => name.includes(trigram));
+    if (narrowed.length >= usefulCut * candidates.length) continue;
+    pieces.push(trigram);
+    candidates = narrowed;
+  }
+  return { pieces, candidates };
 }
 
 /**
@@ -59,28 +85,18 @@ export class NameSample {
 
   /** Nothing if no word is long enough for the index. */
   async estimate(words: string[]): Promise<NameEstimate | undefined> {
-    if (words.length === 0) return undefined;
+    if (!words.some(hasTrigrams)) return undefined;
     const sample = await this.current();
-    const counted = words
-      .filter(hasTrigrams)
-      .map((word) => ({ word, bearers: bearersOf(sample, word) }))
-      .sort((a, b) => a.bearers.length - b.bearers.length);
-    const [rarest, ...others] = counted;
-    if (!rarest) return undefined;
-
-    const shareOf = (some: Sampled[]) => some.length / Math.max(1, sample.pitches.length);
-    const matches = rarest.bearers.filter(({ name }) => words.every((word) => name.includes(word)));
-    const isFew = (some: Sampled[]) => some.length * sample.weight <= fewMatches;
-    const helping = others.filter(
-      ({ bearers }) => !isFew(rarest.bearers) && shareOf(bearers) < commonShare,
-    );
+    const { pieces, candidates } = tellingTrigrams(sample, words);
+    const matches = candidates.filter(({ name }) => words.every((word) => name.includes(word)));
+    // Two sampled pitches further than needed, to allow for chance.
     const nthLowest = (count: number, keyOf: (pitch: Sampled) => number) =>
-      isFew(matches)
-        ? undefined
-        : Float64Array.from(matches, keyOf).sort()[Math.ceil(count / sample.weight) + 2];
+      matches.length * sample.weight > fewMatches
+        ? new Float64Array(matches.map(keyOf)).sort()[Math.ceil(count / sample.weight) + 2]
+        : undefined;
     return {
-      share: shareOf(matches),
-      indexedWords: [rarest, ...helping].map(({ word }) => word),
+      share: matches.length / Math.max(1, sample.pitches.length),
+      pieces,
       kmHolding: (count, from) => nthLowest(count, (pitch) => distanceKm(from, pitch)),
       rankHolding: (count) => {
         const key = nthLowest(count, ({ rank }) => -rank);

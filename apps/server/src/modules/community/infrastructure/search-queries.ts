@@ -111,27 +111,26 @@ export class SearchQueries {
   }
 
   /** Finds every match and sorts them. Adding zero keeps the planner off the ordered index. */
-  gather(indexedWords: string[] = [], inReach?: SQL): SQL {
+  gather(pieces: string[] = [], inReach?: SQL): SQL {
     return sql`
       select ${listColumns(this.viewerId)}, key from (
         select id, ${this.key} + 0 as key from pitches
-        where ${allOf(this.inIndex, narrowedTo(this.area, indexedWords), inReach, this.onRow)}
+        where ${allOf(this.inIndex, narrowedTo(this.area, pieces), inReach, this.onRow)}
         order by key, id limit ${onePage}
       ) as best join pitches using (id)`;
   }
 
   /** Like `gather`, but only as far down the order as a page probably reaches. A full one is right. */
   gatherLikely(name: NameEstimate): SQL | undefined {
-    const wanted = 2 * rowsPerPage;
     if (this.origin) {
-      const km = name.kmHolding(wanted, this.origin);
+      const km = name.kmHolding(rowsPerPage, this.origin);
       const tagged = km !== undefined && taggedWithin(boundsAround(this.origin, km));
       return tagged
-        ? this.gather(name.indexedWords, allOf(tagged, withinKm(this.origin, km)))
+        ? this.gather(name.pieces, allOf(tagged, withinKm(this.origin, km)))
         : undefined;
     }
-    const rank = name.rankHolding(wanted);
+    const rank = name.rankHolding(rowsPerPage);
     const tagged = rank !== undefined && taggedAtLeast(rank);
-    return tagged ? this.gather(name.indexedWords, allOf(tagged, sql`rank >= ${rank}`)) : undefined;
+    return tagged ? this.gather(name.pieces, allOf(tagged, sql`rank >= ${rank}`)) : undefined;
   }
 }

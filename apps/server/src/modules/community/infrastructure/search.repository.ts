@@ -52,6 +52,6 @@ export class SearchRepository {
     }
     const likely = rows.length < rowsPerPage && name && queries.gatherLikely(name);
     if (likely) rows = await rowsOf(orm, likely);
-    return rows.length < rowsPerPage ? rowsOf(orm, queries.gather(name?.indexedWords)) : rows;
+    return rows.length < rowsPerPage ? rowsOf(orm, queries.gather(name?.pieces)) : rows;
   }
 }

@@ -35,8 +35,12 @@ const isKnown = (ownerId: string, { version, nonce }: Commit) =>
   sql`(${version}::bigint = 0 or exists (select from sync_commits
     where owner_id = ${ownerId} and version = ${version} and nonce = ${nonce}))`;
 
-/** One statement, so that the head and the records come from the same moment. */
-export const pageQuery = (ownerId: string, { position, seen }: Cursor) => sql`
+/**
+ * One statement, so that the head and the records come from the same moment. The limit is a
+ * subquery so that the planner walks the index: when stale statistics promise fewer rows than a
+ * plain limit, it sorts the whole account for every page.
+ */
+const pageQuery = (ownerId: string, { position, seen }: Cursor) => sql`
   select
     (select json_build_object('version', version, 'nonce', nonce) from sync_commits
       where owner_id = ${ownerId} order by version desc limit 1) as head,
@@ -46,7 +50,7 @@ export const pageQuery = (ownerId: string, { position, seen }: Cursor) => sql`
     max(version)::float8 as "lastVersion"
   from (select *, sum(bytes) over (order by version) - bytes as bytes_before from records
     where owner_id = ${ownerId} and version > ${position}
-    order by version limit ${syncLimits.recordsPerPull}) page
+    order by version limit (select ${syncLimits.recordsPerPull}::int)) page
   where bytes_before < ${syncLimits.bytesPerPull}`;
 
 @Injectable()

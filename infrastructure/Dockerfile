@@ -1,7 +1,6 @@
 FROM node:22-bookworm-slim AS build
 WORKDIR /source
 COPY . .
-ARG CARAVAN_SENTRY_DSN
 RUN npm pack --pack-destination /tmp
 
 FROM node:22-bookworm-slim

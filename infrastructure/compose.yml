@@ -5,7 +5,6 @@ x-server: &server
   build:
     context: ..
     dockerfile: infrastructure/Dockerfile
-    args: [CARAVAN_SENTRY_DSN]
   env_file: .env
   environment:
     DATABASE_URL: postgres://caravan:${POSTGRES_PASSWORD:?}@database/caravan

@@ -1,5 +1,6 @@
 import { expectAccessible } from './support/accessibility';
 import { button, callApi, expect, newEmail, openAs, test } from './support/fixtures';
+import { addToZone, item, openPlanner, seedCaravan } from './support/load';
 import { plainCaravan, recordsOnServer, seedRecords } from './support/records';
 import { addTask, signInWithCode, storedOnDevice } from './support/sync';
 import { openWithCaravan } from './support/upkeep';
@@ -30,6 +31,29 @@ test('work done offline survives a restart and reaches an open second device wit
   await page.unroute('**/sync/**');
   await expect(tablet.getByText('Gas test').last()).toBeVisible({ timeout: 60_000 });
   await synced(page);
+  await tablet.close();
+});
+
+test('two people packing one plan offline both keep their work', async ({
+  page,
+  browser,
+  server,
+  account,
+}) => {
+  await seedCaravan(server, account, { items: [item('Chairs', 'Z2', 8)] });
+  const tablet = await browser.newPage();
+  for (const [device, name, mass] of [
+    [page, 'Awning', '32'],
+    [tablet, 'Water', '25'],
+  ]) {
+    await openPlanner(device, server, account);
+    await device.context().setOffline(true);
+    await addToZone(device, 'Z4', name, mass);
+  }
+  for (const device of [page, tablet]) await device.context().setOffline(false);
+  for (const device of [page, tablet]) {
+    await expect(device.getByTestId('total-mass')).toContainText('1265 kg', { timeout: 60_000 });
+  }
   await tablet.close();
 });
 

@@ -4,6 +4,7 @@ import { accountStorage } from '../services/storage/account-storage';
 import { SyncEngine } from '../services/sync/sync-engine';
 import { SyncSchedule } from '../services/sync/sync-schedule';
 import { syncServer } from '../services/sync/sync-server';
+import { resendDiaryPhotos } from './photos/photoQueue';
 import { syncChanged } from './syncSlice';
 
 let active: { engine: SyncEngine; schedule: SyncSchedule; stopping: AbortController } | undefined;
@@ -14,7 +15,9 @@ export const startSync = (): AppThunk => (dispatch, getState) => {
   const storage = accountStorage();
   const { records, syncState } = storage;
   const stopping = new AbortController();
-  const engine = new SyncEngine(storage, syncServer(stopping.signal));
+  const engine = new SyncEngine(storage, syncServer(stopping.signal), () =>
+    dispatch(resendDiaryPhotos(stopping.signal)),
+  );
   const report = (status: Parameters<typeof syncChanged>[0] = {}) => {
     if (stopping.signal.aborted) return;
     const { waitingCount: waiting, refused } = records.outbox;

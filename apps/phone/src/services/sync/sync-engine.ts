@@ -48,6 +48,8 @@ export class SyncEngine {
   constructor(
     storage: Storage,
     private readonly server: SyncServer,
+    /** Queues whatever else a restored server may have lost. */
+    private readonly onRestart?: () => Promise<void>,
   ) {
     this.records = storage.records;
     this.queue = storage.queue;
@@ -119,7 +121,7 @@ export class SyncEngine {
       for (let more = true; more;) {
         const page = await this.server.pull(this.state.current.cursor);
         more = page.more;
-        if (page.restarted) this.offerEverythingAgain();
+        if (page.restarted) await this.offerEverythingAgain();
         for (const record of page.records) this.receive(record);
         // Each announcement copies the screens' tables, so a long pull makes ever fewer of them.
         if (this.unannounced.length > announced) announced += this.announce();
@@ -133,7 +135,8 @@ export class SyncEngine {
     if (!this.state.current.hasPulled) this.state.change({ hasPulled: true });
   }
 
-  private offerEverythingAgain(): void {
+  private async offerEverythingAgain(): Promise<void> {
+    await this.onRestart?.();
     for (const record of this.records.all()) {
       if (!record.pending) this.records.keep({ ...record, pending: true, isResent: true });
     }

@@ -113,6 +113,17 @@ export const resumePhotos =
     await photoFiles.clearPickerLeftovers();
   };
 
+/** After a restore of the server, this device may hold the only copy. */
+export const resendDiaryPhotos =
+  (signal: AbortSignal): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    const photos = await loadLocalPhotos();
+    if (signal.aborted) return;
+    for (const photo of photos) {
+      if (photo.isSent && photo.pitchId === null) dispatch(savePhoto({ ...photo, isSent: false }));
+    }
+  };
+
 const mayPass = (status: number | undefined) =>
   status === undefined || status >= 500 || [401, 408, 429].includes(status);
 

@@ -1,0 +1,128 @@
+import Share from 'react-native-share';
+import { files } from '../../test/files';
+import { fakeServer, newSession } from '../../test/render';
+import { createStore } from '.';
+import { exportAccount } from '../features/settings/exportAccount';
+import { accountStorage } from '../services/storage/account-storage';
+import { writeLocalPhoto } from '../services/storage/local-photos';
+import { newId, saveRecord } from './records';
+import { beginSession, deleteAccount, resumeSession, signInAgain, signOut } from './session';
+import { startSync, stopSync, syncNow } from './sync';
+
+const trip = { title: 'Brittany', startDate: '2026-06-01', endDate: null };
+const held = (data = trip, type = 'trip') => ({
+  type,
+  id: newId(),
+  updatedAt: '2026-06-01T00:00:00.000Z',
+  deviceId: 'tablet',
+  deleted: false,
+  data,
+});
+const page = (records, more = {}) => [
+  200,
+  { records, cursor: '1.1.a', more: false, restarted: false, ...more },
+];
+
+let store, session;
+const titles = () => Object.values(store.getState().records.tables.trip).map(({ title }) => title);
+async function restart() {
+  await accountStorage().queue.settled();
+  store = createStore();
+  await store.dispatch(resumeSession());
+  store.dispatch(startSync());
+}
+
+beforeEach(async () => {
+  fakeServer();
+  files.clear();
+  store = createStore();
+  await store.dispatch(beginSession((session = newSession())));
+  store.dispatch(startSync());
+});
+afterEach(stopSync);
+
+test("a Wi-Fi sign-in page's 200 acknowledges nothing", async () => {
+  const portal = [200, '<html>Welcome to the campsite</html>'];
+  fakeServer({ 'POST /sync/push': portal, 'GET /sync/pull': portal });
+  saveRecord('trip', trip);
+  await syncNow();
+  expect(store.getState().sync).toMatchObject({ waiting: 1, hasPulled: false, failure: {} });
+});
+
+test('a failing push does not stop the pull', async () => {
+  fakeServer({ 'POST /sync/push': [500, { message: 'Broken' }], 'GET /sync/pull': page([held()]) });
+  saveRecord('trip', { ...trip, title: 'Mine' });
+  await syncNow();
+  expect(titles().sort()).toEqual(['Brittany', 'Mine']);
+  expect(store.getState().sync).toMatchObject({ waiting: 1, failure: { message: 'Broken' } });
+});
+
+test('records from a later release are kept on the device, and hold nothing up', async () => {
+  const records = [held({}, 'boat'), held({ ...trip, colour: 'red' }), held()];
+  fakeServer({ 'GET /sync/pull': page(records) });
+  await syncNow();
+  expect(titles()).toEqual(['Brittany']);
+  const keys = await accountStorage().keyValue.getAllKeys();
+  expect(keys.filter((key) => key.startsWith('record/'))).toHaveLength(3);
+});
+
+test("a damaged record is replaced by the server's copy", async () => {
+  const record = held();
+  fakeServer({
+    'GET /sync/pull': ({ params }) =>
+      params.since === '1.1.a' ? page([]) : page([record], { restarted: !!params.since }),
+  });
+  await syncNow();
+  await accountStorage().queue.settled();
+  await accountStorage().keyValue.setMany({ [`record/trip/${record.id}`]: '{"form' });
+  await restart();
+  expect(titles()).toEqual([]);
+  await syncNow();
+  expect(titles()).toEqual(['Brittany']);
+});
+
+test('after a restore, diary photos are queued again', async () => {
+  const key = newId();
+  writeLocalPhoto(key, { key, addedAt: 0, pitchId: null, isSent: true, refusal: null });
+  await accountStorage().queue.settled();
+  fakeServer({ 'GET /sync/pull': page([], { restarted: true }) });
+  await syncNow();
+  expect(store.getState().photos.local[key]).toMatchObject({ isSent: false });
+});
+
+test('a reply that arrives after signing out reaches no screen and no disk', async () => {
+  const { keyValue } = accountStorage();
+  let leaving;
+  fakeServer({
+    'GET /sync/pull': () => (
+      (leaving = store.dispatch(signOut({ keepsData: false }))),
+      page([held()])
+    ),
+  });
+  await syncNow();
+  await leaving;
+  expect(titles()).toEqual([]);
+  expect(await keyValue.getAllKeys()).toEqual([]);
+});
+
+test('the export goes through the share sheet, and leaves the device with the account', async () => {
+  fakeServer({ 'GET /me/export': [200, { exportedAt: 'now' }], 'DELETE /me': [204] });
+  Share.open.mockResolvedValue({});
+  files.set(`/documents/photos/${session.user.id}/one.jpg`, 'pixels');
+  expect(await exportAccount('2027-06-01')).toBe(true);
+  const path = '/caches/export/caravan-load-2027-06-01.json';
+  expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({ url: `file://${path}` }));
+  expect(JSON.parse(files.get(path))).toEqual({ exportedAt: 'now', unsentChanges: [] });
+
+  await store.dispatch(deleteAccount());
+  expect(files.size).toBe(0);
+});
+
+test('an account that was deleted elsewhere leaves the device when its address signs in again', async () => {
+  const { keyValue } = accountStorage();
+  saveRecord('trip', trip);
+  await store.dispatch(signInAgain());
+  expect(await keyValue.getAllKeys()).not.toEqual([]);
+  await store.dispatch(beginSession(newSession()));
+  expect(await keyValue.getAllKeys()).toEqual([]);
+});

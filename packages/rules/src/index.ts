@@ -4,6 +4,7 @@ export * from './checklists/default-items';
 export * from './checklists/ordering';
 export * from './checklists/runs';
 export * from './community';
+export * from './diary';
 export * from './geo';
 export * from './level/levelling';
 export * from './level/tilt';

@@ -3,3 +3,4 @@ export * from './pitch';
 export * from './query';
 export * from './review';
 export * from './search';
+export * from './trip';

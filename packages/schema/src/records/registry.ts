@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { caravanSchema } from './caravan';
 import { checklistItemSchema, checklistRunSchema, checklistTickSchema } from './checklist';
-import { diaryEntrySchema, tripSchema } from './diary';
+import { diaryEntrySchema, routePartSchema, tripSchema } from './diary';
 import { diaryEntryVersionSchema } from './diary-version';
 import { loadItemSchema, loadPlanSchema } from './load';
 import { maintenanceTaskSchema, serviceRecordSchema } from './maintenance';
@@ -22,6 +22,7 @@ export const recordSchemas = {
   trip: tripSchema,
   diaryEntry: diaryEntrySchema,
   diaryEntryVersion: diaryEntryVersionSchema,
+  routePart: routePartSchema,
   savedPitch: savedPitchSchema,
 };
 
@@ -45,6 +46,7 @@ export const recordParents: {
   checklistTick: { type: 'checklistRun', field: 'runId' },
   diaryEntry: { type: 'trip', field: 'tripId' },
   diaryEntryVersion: { type: 'trip', field: 'tripId' },
+  routePart: { type: 'diaryEntry', field: 'entryId' },
 };
 
 /** The id of the record's parent, if its type has one. */
@@ -68,4 +70,7 @@ export type LoadItem = Entity<'loadItem'>;
 export type MaintenanceTask = Entity<'maintenanceTask'>;
 export type ServiceRecord = Entity<'serviceRecord'>;
 export type ChecklistItem = Entity<'checklistItem'>;
+export type Trip = Entity<'trip'>;
+export type DiaryEntry = Entity<'diaryEntry'>;
+export type RoutePart = Entity<'routePart'>;
 export type ChecklistRun = Entity<'checklistRun'>;

@@ -1,8 +1,9 @@
-import { withLastService } from '@caravan/rules';
+import { routeOf, toRoutePoint, withLastService } from '@caravan/rules';
 import {
   recordTypes,
   type MaintenanceTask,
   type RecordType,
+  type RoutePart,
   type ServiceRecord,
 } from '@caravan/schema';
 import type { RecordRow } from '../infrastructure/records.repository';
@@ -27,7 +28,7 @@ const nestings: {
   parent: RecordType;
   child: RecordType;
   field: string;
-  values: (children: Exported[]) => unknown[];
+  values: (children: Exported[], parent: Exported) => unknown[];
 }[] = [
   { parent: 'loadPlan', child: 'loadItem', field: 'items', values: (items) => items },
   {
@@ -35,6 +36,12 @@ const nestings: {
     child: 'checklistTick',
     field: 'tickedIds',
     values: (ticks) => ticks.map((tick) => tick.itemId),
+  },
+  {
+    parent: 'diaryEntry',
+    child: 'routePart',
+    field: 'route',
+    values: (parts, entry) => routeOf(entry, parts as RoutePart[]).map(toRoutePoint),
   },
 ];
 
@@ -53,7 +60,7 @@ export function exportSections(ownerId: string, rows: readonly RecordRow[]): Exp
   }
   for (const { parent, child, field, values } of nestings) {
     for (const record of sections.get(parent) ?? []) {
-      record[field] = values(nested.get(child + String(record.id)) ?? []);
+      record[field] = values(nested.get(child + String(record.id)) ?? [], record);
     }
     if (sections.get(child)?.length === 0) sections.delete(child);
   }

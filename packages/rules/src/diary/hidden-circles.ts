@@ -1,0 +1,46 @@
+// A shared trip shows nothing inside a circle around each of its ends. The circle is larger than
+// what it must hide and its centre is off at random, so that the gap does not point at the home.
+import type { Position } from '@caravan/schema';
+import { destinationOf, distanceKm } from '../geo';
+import type { TrackPoint } from './route';
+
+export const hiddenKm = { aroundEnds: 0.5, circle: 1, offset: 0.4 } as const;
+
+/** The first and last point, and the earliest and latest, since tracks come in any order. */
+export function endsOf(route: readonly TrackPoint[]): Position[] {
+  let earliest: TrackPoint | undefined;
+  let latest: TrackPoint | undefined;
+  for (const point of route) {
+    if (point.seconds === null) continue;
+    if (point.seconds < (earliest?.seconds ?? Infinity)) earliest = point;
+    if (point.seconds >= (latest?.seconds ?? -Infinity)) latest = point;
+  }
+  return [route[0], route[route.length - 1], earliest, latest].filter((end) => !!end);
+}
+
+/**
+ * The centres that hide these ends. A kept circle is used wherever it serves, oldest first: many
+ * circles around one home would average out to it. Each place has an offset of its own, since one
+ * learnt at a known campsite would otherwise give the home away.
+ */
+export function circlesFor(
+  ends: readonly Position[],
+  kept: readonly Position[],
+  random: () => number,
+): { centres: Position[]; added: Position[] } {
+  const added: Position[] = [];
+  const centres = ends.map((end) => {
+    const serving = [...kept, ...added].find(
+      (centre) => distanceKm(centre, end) < hiddenKm.circle - hiddenKm.aroundEnds,
+    );
+    if (serving) return serving;
+    const centre = destinationOf(end, 360 * random(), hiddenKm.offset * Math.sqrt(random()));
+    added.push(centre);
+    return centre;
+  });
+  return { centres: [...new Set(centres)], added };
+}
+
+export function isOutside(centres: readonly Position[], position: Position): boolean {
+  return centres.every((centre) => distanceKm(centre, position) > hiddenKm.circle);
+}

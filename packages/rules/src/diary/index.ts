@@ -1,0 +1,5 @@
+export * from './entries';
+export * from './gpx';
+export * from './hidden-circles';
+export * from './public-trip';
+export * from './route';

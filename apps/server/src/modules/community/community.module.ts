@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { MediaModule } from '../media/media.module';
+import { SyncModule } from '../sync/sync.module';
 import { AreaDownloadService } from './application/area-download.service';
 import { BlocksService } from './application/blocks.service';
 import { ContributionsService } from './application/contributions.service';
@@ -11,8 +12,12 @@ import { PitchSearchService } from './application/pitch-search.service';
 import { ReportTargets } from './application/report-targets.service';
 import { ReviewListsService } from './application/review-lists.service';
 import { ReviewsService } from './application/reviews.service';
+import { SharedTripsService } from './application/shared-trips.service';
+import { TripPreviewService } from './application/trip-preview.service';
+import { TripSharingService } from './application/trip-sharing.service';
 import { BlocksRepository } from './infrastructure/blocks.repository';
 import { ContributionsRepository } from './infrastructure/contributions.repository';
+import { HiddenCirclesRepository } from './infrastructure/hidden-circles.repository';
 import { ImportedPitchesRepository } from './infrastructure/imported-pitches.repository';
 import { MarkersRepository } from './infrastructure/markers.repository';
 import { NameSample } from './infrastructure/name-sample';
@@ -23,19 +28,22 @@ import { ReportedContentRepository } from './infrastructure/reported-content.rep
 import { ReviewListsRepository } from './infrastructure/review-lists.repository';
 import { ReviewsRepository } from './infrastructure/reviews.repository';
 import { SearchRepository } from './infrastructure/search.repository';
+import { SharedTripsRepository } from './infrastructure/shared-trips.repository';
 import { BlocksController } from './presentation/blocks.controller';
 import { PitchSearchController } from './presentation/pitch-search.controller';
 import { PitchesController } from './presentation/pitches.controller';
 import { ReviewsController } from './presentation/reviews.controller';
+import { TripsController } from './presentation/trips.controller';
 import { VotesController } from './presentation/votes.controller';
 
 @Module({
-  imports: [MediaModule],
+  imports: [MediaModule, SyncModule],
   controllers: [
     BlocksController,
     PitchSearchController,
     PitchesController,
     ReviewsController,
+    TripsController,
     VotesController,
   ],
   providers: [
@@ -44,6 +52,7 @@ import { VotesController } from './presentation/votes.controller';
     BlocksService,
     ContributionsRepository,
     ContributionsService,
+    HiddenCirclesRepository,
     ImportedPitchesRepository,
     MarkersRepository,
     NameSample,
@@ -62,6 +71,10 @@ import { VotesController } from './presentation/votes.controller';
     ReviewsRepository,
     ReviewsService,
     SearchRepository,
+    SharedTripsRepository,
+    SharedTripsService,
+    TripPreviewService,
+    TripSharingService,
   ],
   exports: [ReportTargets],
 })

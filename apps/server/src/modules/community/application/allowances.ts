@@ -8,5 +8,6 @@ export const writeLimits = {
   pitchChanges: hourly('pitch changes', 1000),
   reviews: hourly('reviews', 1000),
   votes: hourly('helpful votes', 2000),
+  tripShares: hourly('trip previews and shares', 300),
   blocks: hourly('blocks', 300),
 };

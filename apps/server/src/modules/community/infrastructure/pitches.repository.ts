@@ -38,6 +38,16 @@ export class PitchesRepository {
     return row;
   }
 
+  /** Those of the pitches that readers can see, by id. */
+  async visibleAmong(orm: Orm, ids: readonly string[]) {
+    const { id, name, lat, lon, creatorId, hidden } = pitches;
+    const rows = await orm
+      .select({ id, name, lat, lon, creatorId })
+      .from(pitches)
+      .where(sql`${id} = any(${idArray(ids)}) and not ${hidden}`);
+    return new Map(rows.map((row) => [row.id, row]));
+  }
+
   /** Undefined if the id is taken. */
   async insert(
     tx: Orm,

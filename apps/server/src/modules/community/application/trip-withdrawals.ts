@@ -1,0 +1,46 @@
+import { isDeepStrictEqual } from 'node:util';
+import { afterRemovals, showsAnything } from '@caravan/rules';
+import type { RecordData, TripContent } from '@caravan/schema';
+import type { ChangeListener } from '../../sync/application/record-writer.service';
+
+type Entry = RecordData<'diaryEntry'>;
+
+/** What one push takes away from the account's trips. */
+export class TripWithdrawals {
+  /** Those known from the changes alone. A route part names only its entry. */
+  readonly tripIds = new Set<string>();
+  readonly entriesWithLessRoute = new Set<string>();
+  private readonly deletedTrips = new Set<string>();
+  private readonly changedEntries = new Map<string, Entry | null>();
+
+  constructor(changes: Parameters<ChangeListener>[2]) {
+    for (const { type, id, before, data } of changes) {
+      if (before === null) continue;
+      if (type === 'trip' && data === null) {
+        this.deletedTrips.add(id);
+        this.tripIds.add(id);
+      }
+      if (type === 'routePart' && !isDeepStrictEqual(before, data))
+        this.entriesWithLessRoute.add((before as RecordData<'routePart'>).entryId);
+      if (type === 'diaryEntry') this.noteEntry(id, before as Entry, data as Entry | null);
+    }
+  }
+
+  applyTo(tripId: string, content: TripContent): TripContent | null {
+    if (this.deletedTrips.has(tripId)) return null;
+    const entries = content.entries.flatMap((shown) => {
+      const now = this.changedEntries.get(shown.id);
+      if (now === null) return [];
+      const left = now ? afterRemovals(shown, now) : shown;
+      return this.entriesWithLessRoute.has(shown.id) ? { ...left, route: [] } : left;
+    });
+    return { ...content, entries: entries.filter(showsAnything) };
+  }
+
+  private noteEntry(id: string, { tripId, route = [] }: Entry, now: Entry | null): void {
+    this.tripIds.add(tripId);
+    this.changedEntries.set(id, now);
+    const keepsItsPoints = isDeepStrictEqual(route, (now?.route ?? []).slice(0, route.length));
+    if (!keepsItsPoints) this.entriesWithLessRoute.add(id);
+  }
+}

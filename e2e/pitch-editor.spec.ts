@@ -51,7 +51,7 @@ test('a pitch is added with a warning, facts and photos, then edited and deleted
   await textbox(page, 'Name').fill(name);
   await radio(page, 'Aire').click();
   await radio(page.getByRole('radiogroup', { name: 'Caravans allowed' }), 'Yes').click();
-  await textbox(page, 'Longest outfit').pressSequentially('9,5');
+  await textbox(page, 'Longest outfit').fill('9,5');
   await chooseFiles(page, [
     await photoFile(page, { width: 4000, height: 3000 }),
     { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Not a photo') },

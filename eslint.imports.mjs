@@ -44,7 +44,7 @@ const above = (layer) =>
   );
 const nativeLibraries = {
   regex:
-    '^(@notifee/|@sentry/|@dr\\.pogodin/|@react-native-(community|async-storage|clipboard)/|react-native-(compass-heading|sensors|image-picker|share|keychain|haptic-feedback|maps|modal-datetime-picker|raw-bottom-sheet)$)',
+    '^(@notifee/|@sentry/|@dr\\.pogodin/|@react-native-(community|async-storage|clipboard|documents)/|react-native-(compass-heading|sensors|image-picker|share|keychain|haptic-feedback|maps|modal-datetime-picker|raw-bottom-sheet)$)',
   message:
     'Reach native libraries through services/device, services/storage or the map, date and sheet components.',
 };

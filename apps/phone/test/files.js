@@ -9,6 +9,8 @@ export const exists = async (path) => under(path).length > 0;
 export const mkdir = async () => undefined;
 export const unlink = async (path) => under(path).forEach((file) => files.delete(file));
 export const writeFile = async (path, content) => void files.set(path, content);
+export const readFile = async (path) => files.get(path);
+export const stat = async (path) => ({ size: files.get(path).length });
 export const readDir = async (folder) =>
   under(folder).map((path) => ({ path, name: path.slice(folder.length + 1) }));
 

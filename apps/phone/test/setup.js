@@ -32,6 +32,12 @@ jest.mock('react-native-image-picker', () => ({
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => require('./files'));
 jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error) => 'code' in error,
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-keychain', () => {
   let saved = false;

@@ -6,7 +6,11 @@ import { CaravanEditorScreen } from '../features/caravans/screens/CaravanEditorS
 import { MeasureLoadScreen } from '../features/caravans/screens/MeasureLoadScreen';
 import { ChecklistsScreen } from '../features/checklists/screens/ChecklistsScreen';
 import { DefaultChecklistsScreen } from '../features/checklists/screens/DefaultChecklistsScreen';
+import { DiaryEntryScreen } from '../features/diary/screens/DiaryEntryScreen';
+import { SharedTripScreen } from '../features/diary/screens/SharedTripScreen';
 import { SharedTripsScreen } from '../features/diary/screens/SharedTripsScreen';
+import { ShareTripScreen } from '../features/diary/screens/ShareTripScreen';
+import { TripScreen } from '../features/diary/screens/TripScreen';
 import { LevelScreen } from '../features/level/screens/LevelScreen';
 import { MaintenanceScreen } from '../features/maintenance/screens/MaintenanceScreen';
 import { BlockedAuthorsScreen } from '../features/moderation/screens/BlockedAuthorsScreen';
@@ -80,7 +84,11 @@ export function AppNavigator() {
         <Stack.Screen name="Notices" component={NoticesScreen} />
         <Stack.Screen name="BlockedAuthors" component={BlockedAuthorsScreen} />
 
+        <Stack.Screen name="Trip" component={TripScreen} />
+        <Stack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
+        <Stack.Screen name="ShareTrip" component={ShareTripScreen} />
         <Stack.Screen name="SharedTrips" component={SharedTripsScreen} />
+        <Stack.Screen name="SharedTrip" component={SharedTripScreen} />
 
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />

@@ -28,7 +28,11 @@ export type StackRoutes = {
   Notices: undefined;
   BlockedAuthors: undefined;
 
+  Trip: { tripId: string };
+  DiaryEntry: { tripId: string; entryId?: string };
+  ShareTrip: { tripId: string };
   SharedTrips: undefined;
+  SharedTrip: { tripId: string };
 
   Settings: undefined;
   Credits: undefined;

@@ -1,22 +1,11 @@
 import { photoLimits } from '@caravan/schema';
+import { chooseFiles } from './file-input.web';
 import type { PhotoOrigin, PickedPhoto, PickResult } from './photo-picking';
 
-function chooseFiles(origin: PhotoOrigin, limit: number): Promise<File[]> {
-  const input = Object.assign(document.createElement('input'), {
-    type: 'file',
-    hidden: true,
+function choosePhotos(origin: PhotoOrigin, limit: number): Promise<File[]> {
+  return chooseFiles({
     accept: 'image/*',
-    multiple: origin === 'library' && limit > 1,
-  });
-  if (origin === 'camera') input.setAttribute('capture', 'environment');
-  // Safari may collect an input that is not in the page while its dialog is open.
-  document.body.append(input);
-  return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => {
-      resolve([...(input.files ?? [])]);
-      input.remove();
-    };
-    input.click();
+    ...(origin === 'camera' ? { capture: 'environment' } : limit > 1 && { multiple: '' }),
   });
 }
 
@@ -46,7 +35,7 @@ export async function pickPhotos(origin: PhotoOrigin, limit: number): Promise<Pi
     if (permission?.state === 'denied') return { photos: [], problem: 'denied' };
   }
   const result: PickResult = { photos: [] };
-  for (const file of await chooseFiles(origin, limit)) {
+  for (const file of await choosePhotos(origin, limit)) {
     try {
       result.photos.push(await scaledDown(file));
     } catch {

@@ -101,6 +101,14 @@ export function CaseCard({ item, onHide }: { item: ModerationCase; onHide: () =>
           />
         )}
       </Row>
+      {item.targetType === 'trip' && (
+        <Button
+          compact
+          kind="quiet"
+          label={t('diary.shared.open')}
+          onPress={() => navigation.navigate('SharedTrip', { tripId: item.targetId })}
+        />
+      )}
       {pitchId !== null && (
         <Button
           compact

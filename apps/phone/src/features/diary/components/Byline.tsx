@@ -1,0 +1,16 @@
+import type { SharedTrip } from '@caravan/schema';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { useDiaryWords } from '../hooks/useDiaryWords';
+
+export function Byline({ trip }: { trip: SharedTrip }) {
+  const { t } = useTranslation();
+  const words = useDiaryWords();
+  return (
+    <View>
+      <AppText variant="title">{trip.title}</AppText>
+      <AppText tone="muted">{`${words.dates(trip)} · ${t('diary.shared.by', { name: trip.authorName })}`}</AppText>
+    </View>
+  );
+}

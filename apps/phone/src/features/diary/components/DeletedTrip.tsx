@@ -1,0 +1,13 @@
+import BookX from 'lucide-react-native/icons/book-x';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+
+export function DeletedTrip() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('diary.title')}>
+      <EmptyState icon={BookX} title={t('diary.trip.gone')} message={t('diary.trip.goneHelp')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,144 @@
+import { gpxLimits, packRoute, readGpx, type GpxReading } from '@caravan/rules';
+import { diaryLimits, type Position } from '@caravan/schema';
+import FileUp from 'lucide-react-native/icons/file-up';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { confirm } from '../../../components/confirm';
+import { PositionPickerModal } from '../../../components/position/PositionPickerModal';
+import { Row } from '../../../components/Row';
+import { useFormat } from '../../../hooks/useFormat';
+import { readDevicePosition } from '../../../services/device/position.service';
+import { pickTextFile } from '../../../services/device/text-file.service';
+import { space } from '../../../theme';
+import { useDiaryWords } from '../hooks/useDiaryWords';
+import type { EntryEditor } from '../hooks/useEntryEditor';
+import { outlineOfEntry } from '../routeOutline';
+import { RouteMap } from './RouteMap';
+
+const longestBusyMs = 40;
+
+async function pickGpx(): Promise<GpxReading | undefined> {
+  const file = await pickTextFile(gpxLimits.megabytes * 2 ** 20);
+  if (file === 'cancelled') return undefined;
+  if (file === 'tooLarge') return { problem: 'tooLarge' };
+  let busySince = Date.now();
+  return readGpx(file.text, async () => {
+    if (Date.now() - busySince < longestBusyMs) return;
+    await new Promise<void>((resume) => setTimeout(resume, 0));
+    busySince = Date.now();
+  });
+}
+
+export function RouteField({
+  form,
+  parts,
+  addParts,
+  clearRoute,
+}: Pick<EntryEditor, 'form' | 'parts' | 'addParts' | 'clearRoute'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useDiaryWords();
+  const positions = useWatch({ control: form.control, name: 'route' });
+  const outline = useMemo(() => outlineOfEntry(parts, positions), [parts, positions]);
+  const [busy, setBusy] = useState<'locating' | 'importing'>();
+  const [problem, setProblem] = useState<{ message: string; offersPicker?: boolean }>();
+  const [isPicking, setPicking] = useState(false);
+
+  function add({ lat, lon }: Position, at: string | null) {
+    const route = form.getValues('route') ?? [];
+    const isFull = route.length >= diaryLimits.positions;
+    setProblem(
+      isFull ? { message: t('diary.route.full', { most: diaryLimits.positions }) } : undefined,
+    );
+    if (!isFull) form.setValue('route', [...route, { lat, lon, t: at }]);
+  }
+
+  async function locate() {
+    setBusy('locating');
+    const reading = await readDevicePosition();
+    setBusy(undefined);
+    if ('position' in reading) add(reading.position, new Date().toISOString());
+    else setProblem({ message: t(`map.problems.${reading.problem}`), offersPicker: true });
+  }
+
+  async function importGpx() {
+    setProblem(undefined);
+    setBusy('importing');
+    const reading = await pickGpx().catch(() => ({ problem: 'unreadable' as const }));
+    setBusy(undefined);
+    if (!reading) return;
+    if ('points' in reading) return addParts(packRoute(reading.points));
+    const figures = { ...gpxLimits, points: format.number(gpxLimits.points), at: 0, ...reading };
+    setProblem({ message: t(`diary.gpx.${reading.problem}`, figures) });
+  }
+
+  async function clear() {
+    const agreed = await confirm({
+      title: t('diary.route.clearTitle'),
+      message: words.route(outline),
+      action: t('diary.route.clearAction'),
+    });
+    if (agreed) clearRoute();
+  }
+
+  return (
+    <View style={styles.field}>
+      <Row spread wrap>
+        <AppText variant="captionStrong">{t('diary.route.label')}</AppText>
+        <AppText variant="caption" tone="muted" aria-live="polite">
+          {outline.count > 0 ? words.route(outline) : t('diary.route.none')}
+        </AppText>
+      </Row>
+      {outline.count > 0 && <RouteMap line={outline.line} />}
+      <Row wrap>
+        <Button
+          compact
+          kind="outline"
+          icon={LocateFixed}
+          label={t('diary.route.addPosition')}
+          busy={busy === 'locating'}
+          disabled={busy === 'importing'}
+          onPress={() => void locate()}
+          style={styles.add}
+        />
+        <Button
+          compact
+          kind="outline"
+          icon={FileUp}
+          label={t('diary.route.import')}
+          busy={busy === 'importing'}
+          disabled={busy === 'locating'}
+          onPress={() => void importGpx()}
+          style={styles.add}
+        />
+      </Row>
+      {problem && (
+        <Banner
+          tone="warning"
+          message={problem.message}
+          action={
+            problem.offersPicker
+              ? { label: t('diary.route.pick'), onPress: () => setPicking(true) }
+              : undefined
+          }
+        />
+      )}
+      {outline.count > 0 && (
+        <Button compact kind="quiet" label={t('diary.route.clear')} onPress={() => void clear()} />
+      )}
+      <PositionPickerModal
+        visible={isPicking}
+        onPick={(position) => add(position, null)}
+        onClose={() => setPicking(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.sm }, add: { flexGrow: 1 } });

@@ -1,0 +1,53 @@
+import { thinRoute } from '@caravan/rules';
+import type { Position } from '@caravan/schema';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PlaceMap, type MapMarker } from '../../../components/map/PlaceMap';
+import { radius } from '../../../theme';
+
+export type Stop = Position & { name: string };
+
+interface Props {
+  line: readonly Position[];
+  stops?: readonly Stop[];
+  /** Fills a pane of its own, and so can take gestures. */
+  fills?: boolean;
+}
+
+const mostPins = 40;
+
+export function RouteMap({ line, stops, fills }: Props) {
+  const { t } = useTranslation();
+  const { markers, fit } = useMemo(() => {
+    const ends = thinRoute(line, 2).map((position, index): MapMarker => ({
+      id: `end ${index}`,
+      position,
+      look: 'dot',
+      label: t(index === 0 ? 'diary.route.first' : 'diary.route.last'),
+    }));
+    const pins = thinRoute(stops ?? [], mostPins).map((stop, index): MapMarker => ({
+      id: `stop ${index}`,
+      position: stop,
+      look: 'pin',
+      label: stop.name,
+    }));
+    return { markers: [...ends, ...pins], fit: [...line, ...(stops ?? [])] };
+  }, [line, stops, t]);
+  return (
+    <PlaceMap
+      label={t('diary.route.map')}
+      route={line}
+      markers={markers}
+      fit={fit}
+      still={!fills}
+      style={[styles.map, fills ? styles.filling : styles.inline]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { borderRadius: radius.card },
+  inline: { height: 220 },
+  filling: { flex: 1 },
+});

@@ -1,0 +1,77 @@
+import type { PackedPoints } from '@caravan/rules';
+import { diaryEntrySchema, type Trip } from '@caravan/schema';
+import { useEffect, useMemo, useState } from 'react';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { useChildRecords, useRecord } from '../../../hooks/useRecords';
+import { useToday } from '../../../hooks/useToday';
+import { dataOf, saveRecord } from '../../../store/records';
+import { saveEntry, type EntryData } from '../entryEdits';
+import { useEntryDraft } from './useEntryDraft';
+
+interface PartEdits {
+  dropsStored: boolean;
+  added: PackedPoints[];
+}
+
+const unedited: PartEdits = { dropsStored: false, added: [] };
+
+/** An entry's form. All but an imported route is kept as a draft with each change. */
+export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
+  const today = useToday();
+  const tripExists = useRecord('trip', openedTrip.id) !== undefined;
+  const stored = useRecord('diaryEntry', entryId);
+  const storedParts = useChildRecords('routePart', entryId);
+  const [draft, setDraft] = useEntryDraft(entryId ?? openedTrip.id);
+  const [start] = useState(() => {
+    const { id: tripId, startDate, endDate } = openedTrip;
+    const date = endDate !== null && endDate < today ? startDate : today;
+    const saved = stored && dataOf<'diaryEntry'>(stored);
+    return {
+      values: draft?.typed ?? saved ?? diaryEntrySchema.parse({ tripId, date }),
+      openedWith: draft ? draft.openedWith : saved,
+      isResumed: draft !== undefined,
+    };
+  });
+
+  const form = useSchemaForm(diaryEntrySchema, start.values);
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, name }) => {
+          if (name) setDraft({ typed: values as EntryData, openedWith: start.openedWith });
+        },
+      }),
+    [subscribe, setDraft, start],
+  );
+
+  const [{ dropsStored, added }, editParts] = useState(unedited);
+  const parts = useMemo(
+    () => [...(dropsStored ? [] : storedParts), ...added],
+    [dropsStored, storedParts, added],
+  );
+
+  return {
+    form,
+    stored,
+    parts,
+    isResumed: start.isResumed,
+    hasUnsavedRoute: added.length > 0,
+    addParts: (more: PackedPoints[]) =>
+      editParts((edits) => ({ ...edits, added: [...edits.added, ...more] })),
+    clearRoute: () => {
+      editParts({ dropsStored: true, added: [] });
+      form.setValue('route', undefined);
+    },
+    dropDraft: () => setDraft(undefined),
+    save: (data: EntryData) => {
+      // Another device may have deleted the trip while this was written.
+      const tripId = tripExists ? openedTrip.id : saveRecord('trip', dataOf<'trip'>(openedTrip));
+      const dropped = dropsStored ? storedParts : [];
+      saveEntry({ ...data, tripId }, stored, start.openedWith, { dropped, added });
+    },
+  };
+}
+
+export type EntryEditor = ReturnType<typeof useEntryEditor>;

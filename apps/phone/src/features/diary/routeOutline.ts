@@ -1,0 +1,40 @@
+import { routeLengthKm, thinRoute, unpackPoints, type PackedPoints } from '@caravan/rules';
+import type { Position } from '@caravan/schema';
+
+/** Enough of a route to draw it, with the figures of the whole. */
+export interface RouteOutline {
+  line: Position[];
+  count: number;
+  km: number;
+}
+
+const drawnPoints = { part: 1000, route: 3000 };
+const outlines = new WeakMap<PackedPoints, RouteOutline>();
+
+export function outlineOfPoints(points: readonly Position[]): RouteOutline {
+  const line = thinRoute(points, drawnPoints.part);
+  return { line, count: points.length, km: routeLengthKm(points) };
+}
+
+function outlineOfPart(part: PackedPoints): RouteOutline {
+  const outline = outlines.get(part) ?? outlineOfPoints(unpackPoints(part));
+  outlines.set(part, outline);
+  return outline;
+}
+
+export function joinOutlines(stretches: readonly RouteOutline[]): RouteOutline {
+  const joined: RouteOutline = { line: [], count: 0, km: 0 };
+  for (const { line, count, km } of stretches) {
+    joined.km += km + routeLengthKm([...joined.line.slice(-1), ...line.slice(0, 1)]);
+    joined.count += count;
+    joined.line.push(...line);
+  }
+  return { ...joined, line: thinRoute(joined.line, drawnPoints.route) };
+}
+
+export function outlineOfEntry(
+  parts: readonly PackedPoints[],
+  positions: readonly Position[] = [],
+): RouteOutline {
+  return joinOutlines([...parts.map(outlineOfPart), outlineOfPoints(positions)]);
+}

@@ -150,7 +150,34 @@ test('map and list stay in step across 180°', async ({ page, server, account })
   await expect(heading(page, '2 pitches here')).toBeVisible();
 });
 
-test('a long list loads page after page', async ({ page, server, account }) => {
+test('a map that was moved stays put when the signal drops or a filter changes', async ({
+  page,
+  context,
+  server,
+  account,
+}) => {
+  const here = { lat: -40, lon: -68 };
+  await addPitches(server, account, [{ name: 'Pampa Halt', ...kmNorth(here, 1) }]);
+  await openPitches(page, server, account, here);
+  await expect(marker(page, /^Pampa Halt/)).toBeVisible();
+  await dragMap(page, 300, 0);
+  await expect(button(page, 'Search this area')).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(page.getByText(offlineBanner)).toBeVisible();
+  await context.setOffline(false);
+  await expect(page.getByText(offlineBanner)).toHaveCount(0);
+  await expect(button(page, 'Search this area')).toBeVisible();
+
+  await chip(page, 'Campsite').click();
+  await expect(heading(page, '0 pitches here')).toBeVisible();
+});
+
+test('the panel is dragged up, and a long list loads page after page', async ({
+  page,
+  server,
+  account,
+}) => {
   const here = { lat: 55, lon: -110 };
   await addPitches(
     server,
@@ -161,11 +188,23 @@ test('a long list loads page after page', async ({ page, server, account }) => {
     })),
   );
   await openPitches(page, server, account, here);
+  await heading(page, 'Near you').hover();
+  await page.mouse.down();
+  await page.mouse.move(60, 150, { steps: 8 });
+  await page.mouse.up();
+  await expect(button(page, 'Show more of the map')).toBeVisible();
   await row(page, 'Prairie 1.').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 500);
     await expect(row(page, 'Prairie 110.')).toBeVisible({ timeout: 100 });
   }).toPass({ intervals: [0] });
+
+  await button(page, 'More pitch actions').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Add a pitch/ })
+    .click();
+  await expect(heading(page, 'Add a pitch')).toBeVisible();
 });
 
 test('a kept area is searched and read with no signal, also after a restart', async ({

@@ -140,7 +140,7 @@ export function PlaceMap({
         </View>
       </GestureHandlerRootView>
       {isOutline && (
-        <View style={[styles.legend, { bottom: bottom + space.sm, backgroundColor: `${land}E6` }]}>
+        <View style={[styles.legend, { bottom: bottom + space.sm, backgroundColor: `${land}99` }]}>
           {view && <ScaleBar {...view} />}
           <AppText variant="caption" tone="muted" allowFontScaling={false} style={styles.credit}>
             {t('map.credit')}

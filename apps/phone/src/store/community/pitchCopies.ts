@@ -10,7 +10,7 @@ import {
   type Review,
   type Tip,
 } from '@caravan/schema';
-import type { Middleware, UnknownAction } from '@reduxjs/toolkit';
+import { isAction, type Middleware, type UnknownAction } from '@reduxjs/toolkit';
 import { failureOf, http } from '../../api/http';
 import { type KeptArea, pitchCache } from '../../services/storage/pitch-cache';
 import { communityApi } from './communityApi';
@@ -35,7 +35,7 @@ function copyOpened(state: State, pitchId: string) {
   });
 }
 
-function copy(action: UnknownAction, state: State): Promise<void> | undefined {
+async function copy(action: UnknownAction, state: State): Promise<void> {
   if (searchApi.endpoints.foundPitches.matchFulfilled(action)) {
     // A next page adds one page; anything else has loaded them all anew.
     const { pages } = action.payload as unknown as { pages: Page<PitchDetail>[] };
@@ -55,13 +55,13 @@ function copy(action: UnknownAction, state: State): Promise<void> | undefined {
     return pitchCache().forget(action.meta.arg.originalArgs);
   if (trustApi.endpoints.setBlocked.matchFulfilled(action) && action.meta.arg.originalArgs.blocked)
     return pitchCache().dropAuthor(action.meta.arg.originalArgs.userId);
-  return undefined;
 }
 
 export const copyPitchesToDevice: Middleware<object, State> = (store) => (next) => (action) => {
   const result = next(action);
   // A copy that does not fit costs the user nothing while they are online.
-  copy(action as UnknownAction, store.getState())?.catch(() => undefined);
+  if (isAction(action) && action.type.startsWith(communityApi.reducerPath))
+    copy(action, store.getState()).catch(() => undefined);
   return result;
 };
 

@@ -73,7 +73,7 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
         ListEmptyComponent={<NoPitches finder={finder} />}
         ListFooterComponent={
           results.hasMore ? (
-            <Loading />
+            <View style={styles.more}>{results.isLoadingMore && <Loading />}</View>
           ) : (
             <View style={styles.footer}>
               {results.isCurrent && (
@@ -101,6 +101,7 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
 const styles = StyleSheet.create({
   list: { flex: 1, overflow: 'hidden' },
   banner: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  more: { height: 72 },
   footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
   credit: { fontSize: 10, lineHeight: 16, textAlign: 'center' },
 });

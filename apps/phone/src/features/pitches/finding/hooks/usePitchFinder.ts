@@ -15,7 +15,7 @@ import { usePitchResults } from './usePitchResults';
 const edge = z.number();
 const lastAreaSchema = z.object({ south: edge, west: edge, north: edge, east: edge });
 
-const leastRadiusKm = 3;
+const leastRadiusKm = 1.5;
 
 /** Keeps the map and the list in step. */
 export function usePitchFinder() {
@@ -75,9 +75,23 @@ export function usePitchFinder() {
     setStrayed(false);
   });
   const answered = results.isCurrent ? search : null;
+  // Once for each search: a signal that comes and goes must not move the map.
+  const followed = useRef<typeof search>(null);
   useEffect(() => {
-    if (answered) followResults();
+    if (!answered || answered === followed.current) return;
+    followed.current = answered;
+    followResults();
   }, [answered, followResults]);
+
+  // Whoever has moved the map and then filters means the area in view.
+  const setChoice: typeof query.setChoice = (choice) => {
+    query.setChoice(choice);
+    if (hasStrayed && view && !savedOnly) searchWithin(view.bounds);
+  };
+  const setSavedOnly = (isOn: boolean) => {
+    query.setSavedOnly(isOn);
+    if (!isOn && scope?.bounds) goTo(scope.bounds);
+  };
 
   // A marker may stand for a pitch that the list has not reached.
   const isIt = ({ id }: Pitch) => id === selection?.id;
@@ -99,7 +113,7 @@ export function usePitchFinder() {
     start: lastArea,
     onSettle,
     place,
-    query,
+    query: { ...query, setChoice, setSavedOnly },
     results,
     rows,
     selected,

@@ -1,6 +1,6 @@
 import { type Bounds, boundsCentre } from '@caravan/rules';
 import type { PitchSort, Position } from '@caravan/schema';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useLatestCallback } from '../../../../hooks/useLatestCallback';
 import { usePitchWords } from '../../../../hooks/usePitchWords';
 import { usePreference } from '../../../../hooks/usePreference';
@@ -33,7 +33,9 @@ export function usePitchQuery(user: Position | null, mapBounds: Bounds | undefin
     return () => clearTimeout(timer);
   }, [text, takeName]);
 
-  const filters = useMemo(() => filtersOf(choice, q, outfitM), [choice, q, outfitM]);
+  // A chip lights up first; list and markers follow.
+  const applied = useDeferredValue(choice);
+  const filters = useMemo(() => filtersOf(applied, q, outfitM), [applied, q, outfitM]);
   const search = useMemo(() => {
     if (!scope) return null;
     return savedOnly ? { ...filters, ...scope.origin, sort } : searchOf(scope, filters, sort);
@@ -55,4 +57,6 @@ export function usePitchQuery(user: Position | null, mapBounds: Bounds | undefin
   };
 }
 
-export type PitchQuery = ReturnType<typeof usePitchQuery>;
+export type PitchQuery = Omit<ReturnType<typeof usePitchQuery>, 'setSavedOnly'> & {
+  setSavedOnly: (isOn: boolean) => void;
+};

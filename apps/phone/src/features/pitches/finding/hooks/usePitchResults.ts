@@ -46,9 +46,10 @@ export function usePitchResults(
     if (atHand && search) return searchPitches(atHand, search);
     // The previous answer stays up until the next is there. A rating that changes between two
     // pages can bring a pitch twice.
-    const items = refusal ? none : (pages?.flatMap((page) => page.items) ?? none);
+    const items =
+      refusal !== undefined || savedOnly ? none : (pages?.flatMap((page) => page.items) ?? none);
     return [...new Map(items.map((pitch) => [pitch.id, pitch])).values()];
-  }, [atHand, search, pages, refusal]);
+  }, [atHand, search, pages, refusal, savedOnly]);
 
   const markersIn = (bounds: Bounds | null | undefined) =>
     bounds && !isLocal ? { ...filters, ...bounds } : skipToken;
@@ -79,6 +80,7 @@ export function usePitchResults(
     cached,
     hasSaved: (saved?.length ?? 0) > 0,
     hasMore,
+    isLoadingMore: found.isFetchingNextPage,
     loadMore: () => void (hasMore && !found.isFetching && found.fetchNextPage()),
     retry: online && !found.isUninitialized ? () => void found.refetch() : undefined,
   };

@@ -1,5 +1,5 @@
 import { unknownFacts, type Entity, type Pitch } from '@caravan/schema';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useOnline } from '../../../../hooks/useOnline';
 import { usePitchCache } from '../../../../hooks/usePitchCache';
 import { useRecords } from '../../../../hooks/useRecords';
@@ -43,7 +43,10 @@ export function useSavedPitches(wanted: boolean): ListedPitch[] | undefined {
   }, [ids, online]);
 
   const find = useCallback((cache: PitchCache) => cache.find(ids), [ids]);
-  const held = usePitchCache(wanted ? find : undefined);
+  const found = usePitchCache(wanted ? find : undefined);
+  // Removing one bookmark reads the rest again; the list stays up meanwhile.
+  const [held, setHeld] = useState(found);
+  if (found !== undefined && found !== held) setHeld(found);
   return useMemo(
     () =>
       held === undefined

@@ -88,6 +88,10 @@ async function seasonedAccount() {
 
 test('deleting an account leaves no trace in any table or file, and keeps its public work unnamed', async () => {
   const { owner, neighbour, secret, own, other, photos } = await seasonedAccount();
+  const shared = trip(secret);
+  await push(owner.api, 'phone', shared, entry(shared, secret, [photos[0]]));
+  await owner.api.post(`/trips/${shared.id}/share`).expect(201);
+  await report(neighbour, 'trip', shared);
   const secondDevice = await server.signIn(owner.user.email);
   await server.stranger.post('/auth/code').send({ email: owner.user.email }).expect(200);
   await push(neighbour.api, 'phone', trip('Untouched'));
@@ -105,6 +109,7 @@ test('deleting an account leaves no trace in any table or file, and keeps its pu
 
   await owner.api.delete('/me').expect(204);
   await owner.api.get('/me').expect(401);
+  await neighbour.api.get(`/trips/${shared.id}`).expect(404);
   await secondDevice.api.get('/sync/pull').expect(401);
   await neighbour.api.get(`/media/${photos[1]}`).expect(404);
 

@@ -212,6 +212,28 @@ test('too many records are refused, and a full account still takes deletions', a
   ]);
 });
 
+test('huge, wide and deep pushes are refused', async () => {
+  const send = (photoKeys) =>
+    api
+      .post('/sync/push')
+      .type('json')
+      .send(
+        JSON.stringify({ deviceId: 'phone', records: [entry(trip(), '', 'KEYS')] }).replace(
+          '"KEYS"',
+          photoKeys,
+        ),
+      );
+  const list = (count) => JSON.stringify(Array(count).fill(0));
+  const nest = (depth) => '['.repeat(depth) + ']'.repeat(depth);
+  await send(list(2_200_000)).expect(413);
+  for (const tooMany of [list(1_500_000), nest(1_500_000)]) {
+    expect((await send(tooMany).expect(422)).body.message).toContain('at most 150000 values');
+  }
+  for (const wrong of [list(149_000), nest(149_000)]) {
+    expect((await send(wrong).expect(200)).body.results[0].message).toContain('photoKeys');
+  }
+});
+
 test('no account reads or changes the records of another', async () => {
   const mine = trip('Mine');
   await push(api, 'phone', mine, entry(mine));

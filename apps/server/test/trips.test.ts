@@ -217,7 +217,8 @@ test('a trip past the limits, or unknown, is refused with a reason', async () =>
   const author = await server.signIn();
   const journey = trip();
   const days = Array.from({ length: 220 }, () => entry(journey, 'x'.repeat(20_000)));
-  await push(author.api, 'phone', journey, ...days);
+  await push(author.api, 'phone', journey, ...days.slice(0, 110));
+  await push(author.api, 'phone', ...days.slice(110));
   const { body } = await author.api.post(`/trips/${journey.id}/share`).expect(422);
   expect(body.message).toMatch(/shorter trips/);
   await author.api.post(`/trips/${randomUUID()}/share`).expect(404);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { textStyles, usePalette, type TextVariant, type Tone } from '../theme';
 
@@ -6,7 +7,12 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function AppText({ variant = 'body', tone = 'text', style, ...props }: Props) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tone = 'text',
+  style,
+  ...props
+}: Props) {
   const color = usePalette()[tone];
   return (
     <Text
@@ -15,4 +21,4 @@ export function AppText({ variant = 'body', tone = 'text', style, ...props }: Pr
       {...props}
     />
   );
-}
+});

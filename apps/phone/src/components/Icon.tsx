@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { size as sizes, usePalette, type Tone } from '../theme';
 
@@ -12,11 +13,16 @@ interface Props {
 }
 
 /** Decoration: the text or label beside it carries the meaning. */
-export function Icon({ glyph: Drawing, tone = 'text', size = sizes.icon, filled = false }: Props) {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  tone = 'text',
+  size = sizes.icon,
+  filled = false,
+}: Props) {
   const color = usePalette()[tone];
   return (
     <View aria-hidden>
       <Drawing color={color} fill={filled ? color : 'none'} size={size} />
     </View>
   );
-}
+});

@@ -14,21 +14,18 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../../../components/AppText';
 import { zoneAt, type PlanFrame, type Rect } from '../../../components/floor-plan/plan-frame';
 import { Icon } from '../../../components/Icon';
-import { useFormat } from '../../../hooks/useFormat';
 import { hapticTick } from '../../../services/device/haptics.service';
 import { space, usePalette } from '../../../theme';
 import type { Drag } from '../hooks/useDrag';
 import { useLoadWords } from '../hooks/useLoadWords';
 
-export function ChipFace({ item, isRaised }: { item: LoadItem; isRaised: boolean }) {
+const ChipFace = memo(function ChipFace({ item, isRaised }: { item: LoadItem; isRaised: boolean }) {
   const { primary, accent, raised, background, outline, isDark } = usePalette();
   // Loose items are the lighter ones in both themes, to stand out from the furniture.
   const ground = item.pinned === isDark ? background : raised;
-  const format = useFormat();
   const words = useLoadWords();
   const tone = isRaised ? 'onPrimary' : 'text';
   const text = { variant: 'captionStrong', tone, maxFontSizeMultiplier: 1.3 } as const;
-  const kg = massOf(item);
   return (
     <View
       style={[
@@ -43,22 +40,19 @@ export function ChipFace({ item, isRaised }: { item: LoadItem; isRaised: boolean
         {words.item(item)}
       </AppText>
       <AppText {...text} style={styles.words}>
-        {format.amount(kg, 'mass', kg < 10 ? 1 : 0)}
+        {words.bareMass(massOf(item))}
       </AppText>
     </View>
   );
-}
-
-export const slotStyle = ({ x, y, width, height }: Rect) => [
-  styles.slot,
-  { left: x, top: y, width, height },
-];
+});
 
 interface Props extends Rect {
   item: LoadItem;
   frame: PlanFrame;
   drag: Drag;
   isLifted: boolean;
+  /** Advice that is being previewed would put it here. */
+  isProposed: boolean;
   onLift: (item: LoadItem) => void;
   /** `zone` is null when the item stays where it was. */
   onDrop: (item: LoadItem, zone: ZoneCode | null) => void;
@@ -67,7 +61,7 @@ interface Props extends Rect {
 
 /** An item to drag. It follows the finger on the UI thread; React hears only of lift and drop. */
 export const ItemChip = memo(function ItemChip(props: Props) {
-  const { item, frame, drag, isLifted, onLift, onDrop, onOpen, ...slot } = props;
+  const { item, frame, drag, isLifted, isProposed, onLift, onDrop, onOpen, ...slot } = props;
   const { outline } = usePalette();
   const { over } = drag;
   const home = item.zone;
@@ -122,11 +116,18 @@ export const ItemChip = memo(function ItemChip(props: Props) {
   }));
 
   return (
-    <View aria-hidden style={[slotStyle(slot), isLifted && styles.onTop]}>
+    <View
+      aria-hidden
+      style={[
+        styles.slot,
+        { left: slot.x, top: slot.y, width: slot.width, height: slot.height },
+        isLifted && styles.onTop,
+      ]}
+    >
       {isLifted && <View style={[styles.face, styles.gap, { borderColor: outline }]} />}
       <GestureDetector gesture={gesture}>
         <Animated.View testID={`chip-${item.name}`} style={[styles.handle, following]}>
-          <ChipFace item={item} isRaised={isLifted} />
+          <ChipFace item={item} isRaised={isLifted || isProposed} />
         </Animated.View>
       </GestureDetector>
     </View>

@@ -36,6 +36,8 @@ export function ItemFields({ form, placeholder, isWater, onBlur, onSubmit }: Pro
       />
       <Row wrap style={styles.numbers}>
         <FormNumber
+          // What was typed in one unit must not stand beside the other.
+          key={isWater ? 'volume' : 'mass'}
           {...number}
           name="massKg"
           label={t(`loading.item.${isWater ? 'volume' : 'mass'}`)}

@@ -25,7 +25,9 @@ interface Props {
   onWhy: () => void;
 }
 
-function Reading(props: { testID: string; label: string; value: string } & Remark) {
+const Reading = memo(function Reading(
+  props: { testID: string; label: string; value: string } & Remark,
+) {
   const { status, text, ...figure } = props;
   return (
     <View accessible style={styles.shrinking}>
@@ -33,7 +35,7 @@ function Reading(props: { testID: string; label: string; value: string } & Remar
       <StatusText status={status} text={text} variant="caption" />
     </View>
   );
-}
+});
 
 /** iOS has no live regions, so a change of status is spoken there by hand. */
 function useAnnouncement(status: LoadStatus, words: string) {

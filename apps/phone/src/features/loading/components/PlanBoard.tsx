@@ -1,8 +1,8 @@
-import { applyAdvice, centreOfGravity, previewZones } from '@caravan/rules';
+import { applyAdvice, centreOfGravity, previewZones, sumMass } from '@caravan/rules';
 import type { LoadAssessment, Rearrangement } from '@caravan/rules';
 import type { Caravan, LoadItem, ZoneCode } from '@caravan/schema';
-import { memo, useCallback, useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { memo, startTransition, useCallback, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FloorPlan } from '../../../components/floor-plan/FloorPlan';
 import { toScreen, type PlanFrame } from '../../../components/floor-plan/plan-frame';
 import { newId } from '../../../store/records';
@@ -11,7 +11,7 @@ import { lastEdited, layOutZones } from '../chip-slots';
 import type { Drag } from '../hooks/useDrag';
 import { useLoadWords } from '../hooks/useLoadWords';
 import { statusLooks } from '../status';
-import { ChipFace, ItemChip, slotStyle } from './ItemChip';
+import { ItemChip } from './ItemChip';
 import { CentreOfGravity, MoveArrows } from './PlanMarks';
 import { ZoneTile } from './ZoneTile';
 
@@ -41,10 +41,11 @@ export const PlanBoard = memo(function PlanBoard(props: PlanBoardProps & { frame
     return { zones: layOutZones(frame, after, moved), moved };
   }, [caravan, frame, items, proposal]);
 
+  const chips = zones.flatMap((zone) => zone.chips);
   // A sync can take the chip away in mid-drag, and with it the end of the gesture.
-  const dragged = zones
-    .flatMap(({ chips }) => chips)
-    .find(({ item }) => item.id === lifted?.id && item.zone === lifted.zone)?.item;
+  const dragged = chips.find(
+    ({ item }) => item.id === lifted?.id && item.zone === lifted.zone,
+  )?.item;
   const previews = useMemo(
     () => dragged && previewZones(caravan, load, dragged),
     [caravan, dragged, load],
@@ -55,6 +56,8 @@ export const PlanBoard = memo(function PlanBoard(props: PlanBoardProps & { frame
     if (!previews) drag.over.set(null);
   }, [drag, previews]);
 
+  // As a transition, drawing the previews yields to the frames of the drag.
+  const onLift = useCallback((item: LoadItem) => startTransition(() => setLifted(item)), []);
   const onDrop = useCallback(
     (item: LoadItem, zone: ZoneCode | null) => {
       setLifted(undefined);
@@ -74,36 +77,39 @@ export const PlanBoard = memo(function PlanBoard(props: PlanBoardProps & { frame
       {zones.map((contents) => (
         <ZoneTile
           key={contents.rect.code}
-          contents={contents}
+          rect={contents.rect}
+          count={contents.items.length}
+          hidden={contents.items.length - contents.chips.length}
+          kg={sumMass(contents.items)}
           name={words.zone(caravan, contents.rect.code)}
           drag={drag}
           preview={previews?.[contents.rect.code]}
           onOpen={onOpen}
         />
       ))}
-      {zones
-        .flatMap(({ chips }) => chips)
-        .map(({ item, slot }) =>
-          moved ? (
-            <View key={item.id} aria-hidden pointerEvents="none" style={slotStyle(slot)}>
-              <ChipFace item={item} isRaised={moved.has(item)} />
-            </View>
-          ) : (
-            <ItemChip
-              key={`${item.id} ${item.zone}`}
-              {...slot}
-              item={item}
-              frame={frame}
-              drag={drag}
-              isLifted={item === dragged}
-              onLift={setLifted}
-              onDrop={onDrop}
-              onOpen={onOpen}
-            />
-          ),
-        )}
+      <View style={[StyleSheet.absoluteFill, proposal ? styles.frozen : styles.live]}>
+        {chips.map(({ item, slot }) => (
+          <ItemChip
+            key={`${item.id} ${item.zone}`}
+            {...slot}
+            item={item}
+            frame={frame}
+            drag={drag}
+            isLifted={item === dragged}
+            isProposed={moved?.has(item) ?? false}
+            onLift={onLift}
+            onDrop={onDrop}
+            onOpen={onOpen}
+          />
+        ))}
+      </View>
       {proposal && <MoveArrows frame={frame} moves={proposal.moves} />}
       <CentreOfGravity {...toScreen(frame, centre.xMm, centre.yMm)} />
     </FloorPlan>
   );
+});
+
+const styles = StyleSheet.create({
+  live: { pointerEvents: 'box-none' },
+  frozen: { pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
 import type { LoadStatus } from '@caravan/rules';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
@@ -13,7 +14,11 @@ interface Props {
 }
 
 /** Words in a status's colour, behind its icon. */
-export function StatusText({ status, text, variant = 'captionStrong' }: Props) {
+export const StatusText = memo(function StatusText({
+  status,
+  text,
+  variant = 'captionStrong',
+}: Props) {
   const { tone, icon } = statusLooks[status];
   return (
     <Row style={styles.row}>
@@ -23,7 +28,7 @@ export function StatusText({ status, text, variant = 'captionStrong' }: Props) {
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: space.xs, maxWidth: '100%' },

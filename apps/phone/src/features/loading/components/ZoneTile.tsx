@@ -1,4 +1,4 @@
-import { sumMass, type LoadAssessment } from '@caravan/rules';
+import type { LoadAssessment } from '@caravan/rules';
 import type { ZoneCode } from '@caravan/schema';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,11 @@ import { useLoadWords } from '../hooks/useLoadWords';
 import { statusLooks } from '../status';
 
 interface Props {
-  contents: ZoneContents;
+  rect: ZoneContents['rect'];
+  count: number;
+  /** How many of the items have no chip. */
+  hidden: number;
+  kg: number;
   name: string;
   drag: Drag;
   /** What dropping the dragged item here would give. */
@@ -24,26 +28,25 @@ interface Props {
 // Text marks, as seven icons would cost a frame at the start of a drag.
 const marks = { green: '✓', amber: '!', red: '!!' };
 
-export const ZoneTile = memo(function ZoneTile({ contents, name, drag, preview, onOpen }: Props) {
+export const ZoneTile = memo(function ZoneTile(props: Props) {
+  const { rect, count, hidden, kg, name, drag, preview, onOpen } = props;
   const { t } = useTranslation();
   const palette = usePalette();
   const words = useLoadWords();
-  const { rect, items, chips } = contents;
   const { code } = rect;
   const { over } = drag;
   const highlight = useAnimatedStyle(() => ({ opacity: over.get() === code ? 1 : 0 }));
 
-  const mass = words.mass(sumMass(items), 0);
-  const hidden = items.length - chips.length;
-  const summary = items.length === 0 ? '' : ` ${mass}${hidden > 0 ? ` · +${hidden}` : ''}`;
+  const mass = words.mass(kg, 0);
+  const summary = count === 0 ? '' : ` ${mass}${hidden > 0 ? ` · +${hidden}` : ''}`;
   const figure = preview ? ` → ${words.tongue(preview)} ${marks[preview.tongueStatus]}` : summary;
   const look = preview && statusLooks[preview.tongueStatus];
   const color = palette[look?.fill ?? 'accent'];
-  const count = t('loading.items', { count: items.length });
+  const items = t('loading.items', { count });
   return (
     <Tappable
       testID={`zone-${code}`}
-      aria-label={t('loading.plan.zone', { shown: code + figure, name, items: count })}
+      aria-label={t('loading.plan.zone', { shown: code + figure, name, items })}
       onPress={() => onOpen(code)}
       style={[styles.tile, { left: rect.x, top: rect.y, width: rect.width, height: rect.height }]}
     >

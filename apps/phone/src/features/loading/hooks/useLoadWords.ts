@@ -2,9 +2,8 @@ import { checkTowing, isLimitAssumed, isTongueEstimated, zoneName } from '@carav
 import type { LoadAssessment, LoadStatus, TowingCheck } from '@caravan/rules';
 import type { Caravan, LoadItem, ZoneCode } from '@caravan/schema';
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
+import { i18n } from '../../../i18n';
 import type { Formatter } from '../../../services/formatter';
 
 export interface Remark {
@@ -67,6 +66,8 @@ function loadWords(t: TFunction, format: Formatter) {
 
   return {
     mass,
+    /** Without the unit, and with a decimal only for what is light. */
+    bareMass: (kg: number) => format.amount(kg, 'mass', kg < 10 ? 1 : 0),
     excess,
     gap,
     near,
@@ -87,9 +88,12 @@ function loadWords(t: TFunction, format: Formatter) {
 
 export type LoadWords = ReturnType<typeof loadWords>;
 
+const made = new WeakMap<Formatter, LoadWords>();
+
 /** A load's figures and findings in the user's language and units. */
 export function useLoadWords(): LoadWords {
-  const { t } = useTranslation();
   const format = useFormat();
-  return useMemo(() => loadWords(t, format), [t, format]);
+  const words = made.get(format) ?? loadWords(i18n.getFixedT(format.language), format);
+  made.set(format, words);
+  return words;
 }

@@ -3,7 +3,7 @@ import type { Caravan, ZoneCode } from '@caravan/schema';
 import Layers from 'lucide-react-native/icons/layers';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -22,8 +22,8 @@ import { SwayHint } from '../components/SwayHint';
 import { useBalancing } from '../hooks/useBalancing';
 import { useDrag } from '../hooks/useDrag';
 import { usePlanner } from '../hooks/usePlanner';
-import type { OpenSheet } from '../sheets/open-sheet';
-import { PlannerSheet } from '../sheets/PlannerSheet';
+import type { ShowSheet } from '../sheets/open-sheet';
+import { PlannerSheets } from '../sheets/PlannerSheets';
 
 export function LoadPlannerScreen() {
   const { t } = useTranslation();
@@ -42,9 +42,10 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
   const planner = usePlanner(caravan);
   const { plan, items, load } = planner;
   const drag = useDrag();
-  const [sheet, show] = useState<OpenSheet>();
-  const openZone = useCallback((zone: ZoneCode) => show({ kind: 'zone', zone }), []);
-  const explain = useCallback(() => show({ kind: 'why' }), []);
+  const sheets = useRef<ShowSheet>(null);
+  const show = useCallback<ShowSheet>((sheet) => sheets.current?.(sheet), []);
+  const openZone = useCallback((zone: ZoneCode) => show({ kind: 'zone', zone }), [show]);
+  const explain = useCallback(() => show({ kind: 'why' }), [show]);
   const advice = useMemo(() => recommend(caravan, items), [caravan, items]);
 
   const { balance, proposal, start, cancel } = useBalancing(planner);
@@ -145,7 +146,7 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
           {bar}
         </ScrollView>
       )}
-      {sheet && <PlannerSheet {...{ sheet, show, planner, advice, balance }} />}
+      <PlannerSheets ref={sheets} {...{ planner, advice, balance }} />
     </Screen>
   );
 }

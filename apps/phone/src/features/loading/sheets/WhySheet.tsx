@@ -18,6 +18,7 @@ import { space } from '../../../theme';
 import { StatusText } from '../components/StatusText';
 import { SwayHint } from '../components/SwayHint';
 import { useLoadWords } from '../hooks/useLoadWords';
+import { useOpened } from '../hooks/useOpened';
 import type { SheetProps } from './open-sheet';
 
 /** The tongue load as a sum, item by item. */
@@ -27,7 +28,11 @@ export function WhySheet({ planner, show }: SheetProps) {
   const words = useLoadWords();
   const { caravan, items, load } = planner;
   const { band } = load;
-  const terms = useMemo(() => tongueTerms(caravan, items), [caravan, items]);
+  const isOpen = useOpened();
+  const terms = useMemo(
+    () => (isOpen ? tongueTerms(caravan, items) : []),
+    [caravan, isOpen, items],
+  );
   const distance = (mm: number) => format.quantity(Math.abs(mm), 'span', 2);
   const amount = (text: string) => <AppText variant="strong">{text}</AppText>;
 

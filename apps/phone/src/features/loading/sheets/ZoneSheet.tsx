@@ -5,6 +5,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -12,12 +13,13 @@ import { Choice } from '../../../components/Choice';
 import { confirmDiscard } from '../../../components/form/discard';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useFormat } from '../../../hooks/useFormat';
-import { useRecords } from '../../../hooks/useRecords';
+import type { RootState } from '../../../store';
 import { space } from '../../../theme';
 import { ItemFields, useItemForm } from '../components/ItemFields';
 import { ItemRow, ListHeading } from '../components/ItemRow';
 import { OfferRow } from '../components/OfferRow';
 import { useLoadWords } from '../hooks/useLoadWords';
+import { useOpened } from '../hooks/useOpened';
 import { offerKey, offerRows, ownOffers, type Offer } from '../offers';
 import type { SheetProps } from './open-sheet';
 
@@ -36,15 +38,20 @@ export function ZoneSheet({ planner, show, zone }: SheetProps & { zone?: ZoneCod
   const form = useItemForm(blank);
   const [query, massKg] = useWatch({ control: form.control, name: ['name', 'massKg'] });
   const [picked, setPicked] = useState<Offer>();
-  const source = picked && query !== '' ? picked : undefined;
+  const source = picked && query.includes(picked.name) ? picked : undefined;
 
   // Taken once, so that the rows do not reshuffle under the finger with each item added.
-  const everyItem = useRecords('loadItem');
-  const [own] = useState(() => ownOffers(everyItem, language));
+  const store = useStore<RootState>();
+  const isOpen = useOpened();
+  const own = useMemo(
+    () =>
+      isOpen ? ownOffers(Object.values(store.getState().records.tables.loadItem), language) : [],
+    [isOpen, language, store],
+  );
   const ownHeading = t('loading.item.own');
   const offers = useMemo(
-    () => offerRows({ query, own, ownHeading, planId: plan.id, language }),
-    [query, own, ownHeading, plan.id, language],
+    () => (isOpen ? offerRows({ query, own, ownHeading, planId: plan.id, language }) : []),
+    [isOpen, query, own, ownHeading, plan.id, language],
   );
   const { contents, packed } = useMemo(() => {
     const aboard = items.filter(isAboard);
@@ -124,7 +131,7 @@ export function ZoneSheet({ planner, show, zone }: SheetProps & { zone?: ZoneCod
     >
       <FlashList<ListEntry>
         ref={list}
-        data={showsContents ? contents : offers}
+        data={isOpen && showsContents ? contents : offers}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={noJumpingToKeepPlace}
         keyExtractor={(entry) =>
@@ -135,9 +142,11 @@ export function ZoneSheet({ planner, show, zone }: SheetProps & { zone?: ZoneCod
         }
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <AppText tone="muted">
-            {t(`loading.item.${showsContents ? 'emptyZone' : 'noMatch'}`)}
-          </AppText>
+          !isOpen ? null : (
+            <AppText tone="muted">
+              {t(`loading.item.${showsContents ? 'emptyZone' : 'noMatch'}`)}
+            </AppText>
+          )
         }
         renderItem={({ item: entry }) =>
           typeof entry === 'string' ? (

@@ -1,4 +1,5 @@
 import type { BalancePlan, Recommendation } from '@caravan/rules';
+import { useImperativeHandle, useState, type Ref } from 'react';
 import type { Planner } from '../hooks/usePlanner';
 import { AdviceSheet, BalanceSheet } from './AdviceSheets';
 import { CompareSheet } from './CompareSheet';
@@ -18,8 +19,17 @@ interface Props {
   balance?: BalancePlan;
 }
 
-/** Whichever of the planner's sheets is open. */
-export function PlannerSheet({ sheet, advice, balance, ...props }: Props) {
+/** Holds which sheet is open, so that opening one does not draw the plan behind it again. */
+export function PlannerSheets({
+  ref,
+  ...props
+}: Omit<Props, 'sheet' | 'show'> & { ref: Ref<ShowSheet> }) {
+  const [sheet, show] = useState<OpenSheet>();
+  useImperativeHandle(ref, () => show as ShowSheet, []);
+  return sheet && <PlannerSheet {...props} sheet={sheet} show={show} />;
+}
+
+function PlannerSheet({ sheet, advice, balance, ...props }: Props) {
   switch (sheet.kind) {
     case 'zone':
       return <ZoneSheet {...props} zone={sheet.zone} />;

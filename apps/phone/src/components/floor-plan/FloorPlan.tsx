@@ -2,7 +2,7 @@ import { type CaravanShape, doorOf, furnitureOf } from '@caravan/rules';
 import type { Caravan } from '@caravan/schema';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Rect as Box } from 'react-native-svg';
+import Svg, { Path, Rect as Box } from 'react-native-svg';
 import { usePalette } from '../../theme';
 import { FurniturePiece } from './FurniturePiece';
 import { type PlanFrame, rectOf, toScreen, wheelWidth } from './plan-frame';
@@ -26,7 +26,7 @@ function zoneLines({ zones, body, origin }: PlanFrame): string {
   return `${edges.join('')}M${origin.x} ${noseEnd}V${body.y + body.height}`;
 }
 
-const Drawing = memo(function Drawing({ caravan, frame, couplingColor }: Props) {
+const Drawing = memo(function Drawing({ caravan, frame }: Omit<Props, 'couplingColor'>) {
   const { surface, outline, muted, accent } = usePalette();
   const { body, coupling, pxPerMmAlong } = frame;
   const axleYs = (caravan.axles === 2 ? [tandemMm / 2, -tandemMm / 2] : [0]).map(
@@ -46,7 +46,6 @@ const Drawing = memo(function Drawing({ caravan, frame, couplingColor }: Props) 
         strokeWidth={5}
         strokeLinejoin="round"
       />
-      <Circle cx={coupling.x} cy={coupling.y} r={7} fill={couplingColor ?? muted} />
       {axleYs.map((y) => (
         <Box
           key={y}
@@ -87,15 +86,28 @@ const Drawing = memo(function Drawing({ caravan, frame, couplingColor }: Props) 
 });
 
 /** The caravan from above, behind children that are placed by the same frame. */
-export function FloorPlan({ children, ...drawing }: Props & { children?: ReactNode }) {
+export function FloorPlan({
+  children,
+  couplingColor,
+  ...drawing
+}: Props & { children?: ReactNode }) {
+  const { muted } = usePalette();
+  const { x, y } = drawing.frame.coupling;
   return (
     <View style={{ width: drawing.frame.width, height: drawing.frame.height }}>
       <View aria-hidden style={styles.drawing}>
         <Drawing {...drawing} />
+        {/* Apart from the drawing, which a change of colour would otherwise redraw in full. */}
+        <View
+          style={[styles.coupling, { left: x, top: y, backgroundColor: couplingColor ?? muted }]}
+        />
       </View>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ drawing: { position: 'absolute', pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  drawing: { position: 'absolute', pointerEvents: 'none' },
+  coupling: { position: 'absolute', width: 14, height: 14, margin: -7, borderRadius: 7 },
+});

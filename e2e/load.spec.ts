@@ -216,7 +216,7 @@ test('an overload says what to take out, and a broken towing limit is red', asyn
   await seedCaravan(server, account, { items, caravan: { towCar: { towingLimitKg: 1400 } } });
   await openPlanner(page, server, account);
   await expect(panel(page)).toContainText('8 kg overloaded');
-  await expect(page.getByTestId('advice-bar')).toContainText('Reduce load by 8 kg');
+  await expect(page.getByTestId('advice-bar')).toContainText('Reduce load by 108 kg');
 
   await button(page, 'Balance for me').tap();
   await expect(page.getByTestId('advice')).toContainText('Take out SUP');

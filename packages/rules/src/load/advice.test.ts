@@ -59,6 +59,15 @@ describe('when moving does not help', () => {
     expect(recommend(full, [rear, middle])[0].removals).toEqual([{ itemId: middle.id, qty: 1 }]);
   });
 
+  test('more than the car may tow is met like an overload', () => {
+    const small = caravanWith({ towCar: { towingLimitKg: 1230 } });
+    expect(recommend(small, [item('Z4', 25), item('Z5', 15)])[0]).toMatchObject({
+      kind: 'reduce',
+      kg: 10,
+      after: { totalKg: 1225 },
+    });
+  });
+
   test('a heavy nose of pinned items says how much must go', () => {
     expect(recommend(caravan, [item('Z1', 60, { pinned: true })])).toMatchObject([
       { kind: 'reduce', kg: 5 / 0.75, removals: [] },

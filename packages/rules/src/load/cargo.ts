@@ -17,6 +17,7 @@ export interface LoadCaravan {
   carMaxTongueKg: number;
   couplingMaxTongueKg: number;
   region?: Region;
+  towCar?: { towingLimitKg?: number | null } | null;
 }
 
 /** What the load rules read of an item. */

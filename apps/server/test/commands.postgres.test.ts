@@ -1,36 +1,20 @@
 // The built commands as processes.
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { assessLoad } from '@caravan/rules';
-import { cliPath, createDatabase, scratchFolder, startServerProcess } from '@caravan/testkit';
-import request from 'supertest';
+import { cliPath, scratchFolder } from '@caravan/testkit';
 import { read, readAll } from './community';
-
-const run = ({ env }, ...args) =>
-  promisify(execFile)(process.execPath, [cliPath, ...args], { env });
-const onPostgres = async () => ({
-  DATABASE_URL: await createDatabase(process.env.TEST_POSTGRES_URL),
-});
+import { databases, onPostgres, runCommand, startBuiltServer } from './processes';
 
 let server;
 afterEach(() => server.close());
 
-async function signIn(email) {
-  return {
-    api: request.agent(server.url).auth((await server.signIn(email)).token, { type: 'bearer' }),
-  };
-}
-
-test.each([
-  ['embedded', () => ({})],
-  ['PostgreSQL', onPostgres],
-])(
+test.each(databases)(
   'an import that is killed finishes when run again (%s)',
   async (_, settings) => {
-    server = await startServerProcess(await settings());
+    server = await startBuiltServer(await settings());
     await server.stop();
     const folder = scratchFolder();
     const file = join(folder.path, 'sites.geojson');
@@ -45,38 +29,40 @@ test.each([
     await once(killed.stderr, 'data');
     setTimeout(() => killed.kill('SIGKILL'), 100);
     await once(killed, 'exit');
-    const { stdout } = await run(server, 'import-pitches', file).finally(folder.remove);
+    const { stdout } = await runCommand(server, 'import-pitches', file).finally(folder.remove);
     expect(stdout).toMatch(/[1-7],000 added, 0 updated, [2-8],000 unchanged/);
 
     await server.start();
     const world = { west: -180, east: 180, south: -90, north: 90 };
-    expect((await read(await signIn('a@example.com'), '/pitches/clusters', world)).total).toBe(
-      9000,
-    );
+    expect(
+      (await read(await server.signIn('a@example.com'), '/pitches/clusters', world)).total,
+    ).toBe(9000);
   },
   180_000,
 );
 
 test('grant-moderator takes effect at once, and only for an existing account', async () => {
-  server = await startServerProcess(await onPostgres());
-  await expect(run(server, 'grant-moderator', 'mod@example.com')).rejects.toThrow(
+  server = await startBuiltServer(await onPostgres());
+  await expect(runCommand(server, 'grant-moderator', 'mod@example.com')).rejects.toThrow(
     'Sign in with it',
   );
-  const { api } = await signIn('mod@example.com');
-  await run(server, 'grant-moderator', ' Mod@Example.com');
+  const { api } = await server.signIn('mod@example.com');
+  await runCommand(server, 'grant-moderator', ' Mod@Example.com');
   await api.get('/moderation/queue').expect(200);
-  await run(server, 'grant-moderator', '--revoke', 'mod@example.com');
+  await runCommand(server, 'grant-moderator', '--revoke', 'mod@example.com');
   await api.get('/moderation/queue').expect(403);
 });
 
 test('the demo has labelled samples and a packed caravan, apart from real data', async () => {
-  server = await startServerProcess(await onPostgres(), ['--demo']);
+  server = await startBuiltServer(await onPostgres(), ['--demo']);
   await server.stop();
   await server.start();
   expect(existsSync(server.env.DATA_DIR)).toBe(false);
-  await expect(run(server, 'grant-moderator', 'demo@example.com')).rejects.toThrow('No account');
+  await expect(runCommand(server, 'grant-moderator', 'demo@example.com')).rejects.toThrow(
+    'No account',
+  );
 
-  const demo = await signIn('demo@example.com');
+  const demo = await server.signIn('demo@example.com');
   const pitches = await readAll(demo, '/pitches');
   expect(pitches).toHaveLength(12);
   for (const { id, name, source } of pitches) {

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { AccountData } from './account-data.service';
 import { CONFIG, type Config } from './config/config';
 import { Database } from './database/database';
+import { EmbeddedVacuum } from './database/embedded-vacuum.service';
 import { openDatabase } from './database/open-database';
 import { RefusalFilter } from './errors/refusal.filter';
 import { HealthController } from './health/health.controller';
@@ -30,7 +31,7 @@ export class CoreModule {
       global: true,
       imports: [ScheduleModule.forRoot()],
       controllers: [HealthController],
-      providers: [...shared, { provide: APP_FILTER, useClass: RefusalFilter }],
+      providers: [...shared, EmbeddedVacuum, { provide: APP_FILTER, useClass: RefusalFilter }],
       exports: shared,
     };
   }

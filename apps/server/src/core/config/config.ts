@@ -19,6 +19,8 @@ const environmentSchema = z
         error: 'Expected postgres://user:password@host/database',
       })
       .optional(),
+    /** How long a request waits for one query on PostgreSQL. 0 is without limit. */
+    DATABASE_TIMEOUT_SECONDS: z.coerce.number().min(0).max(3600).default(30),
     SMTP_URL: z
       .url({
         protocol: /^smtps?$/,

@@ -2,6 +2,8 @@ import type { OnApplicationShutdown } from '@nestjs/common';
 import type { SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
+export const naming = { casing: 'snake_case' } as const;
+
 /** The database or a transaction on it. */
 export type Orm = PgDatabase<PgQueryResultHKT>;
 

@@ -1,9 +1,9 @@
 import { sql, type Query, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import { digest } from '../digest';
-import type { Orm } from './database';
+import { naming, type Orm } from './database';
 
-const dialect = new PgDialect({ casing: 'snake_case' });
+const dialect = new PgDialect(naming);
 
 export function compile(query: SQL): Query {
   return dialect.sqlToQuery(query);

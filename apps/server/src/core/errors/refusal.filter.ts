@@ -1,6 +1,6 @@
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { isDatabaseOutage } from '../database/outage';
+import { isDatabaseOutage, isWriteCollision } from '../database/outage';
 import { requestLanguage } from '../http/request-language';
 import { Refusal } from './refusal';
 
@@ -23,6 +23,10 @@ const outage = new Refusal(503, {
   en: 'The server cannot reach its database. Try again in a moment.',
   de: 'Der Server erreicht seine Datenbank nicht. Bitte gleich noch einmal versuchen.',
 });
+const collision = new Refusal(503, {
+  en: 'This clashed with another change and was not saved. Try again.',
+  de: 'Das hat sich mit einer anderen Änderung überschnitten und wurde nicht gespeichert. Bitte noch einmal versuchen.',
+});
 const fault = new Refusal(500, {
   en: 'Something went wrong on the server. Try again later.',
   de: 'Auf dem Server ist etwas schiefgegangen. Bitte später noch einmal versuchen.',
@@ -37,6 +41,7 @@ function refusalFor(error: unknown): Refusal {
   if (status !== undefined && status < 500) {
     return frameworkRefusals.find((refusal) => refusal.status === status) ?? unreadable;
   }
+  if (isWriteCollision(error)) return collision;
   return isDatabaseOutage(error) ? outage : fault;
 }
 

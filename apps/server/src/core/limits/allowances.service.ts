@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { lt, sql } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 import { Database } from '../database/database';
 import { digest } from '../digest';
 import { Refusal } from '../errors/refusal';
@@ -11,6 +11,8 @@ export interface Allowance {
   times: number;
   perMinutes: number;
 }
+
+const keyOf = (name: string, who: string) => digest(`${name}:${who}`);
 
 /** Rate limits. They are counted in the database, so that all server processes share them. */
 @Injectable()
@@ -24,13 +26,21 @@ export class AllowancesService {
     );
   }
 
+  /** Takes back one use that failed through no fault of the user. */
+  async refund({ name }: Allowance, who: string): Promise<void> {
+    await this.database.orm
+      .update(rateCounters)
+      .set({ count: sql`greatest(0, ${rateCounters.count} - 1)` })
+      .where(eq(rateCounters.key, keyOf(name, who)));
+  }
+
   /** Counts one use by a user, e-mail address or IP address, and refuses past the allowance. */
   async spend({ name, times, perMinutes }: Allowance, who: string): Promise<void> {
     const { count, resetsAt } = rateCounters;
     const windowEnd = sql`now() + make_interval(mins => ${perMinutes})`;
     const [counter] = await this.database.orm
       .insert(rateCounters)
-      .values({ key: digest(`${name}:${who}`), count: 1, resetsAt: windowEnd })
+      .values({ key: keyOf(name, who), count: 1, resetsAt: windowEnd })
       .onConflictDoUpdate({
         target: rateCounters.key,
         set: {

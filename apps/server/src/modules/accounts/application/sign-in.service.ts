@@ -14,8 +14,10 @@ import { codeLetter } from './code-letter';
 const codeValidMinutes = 10;
 const mostTries = 5;
 
-const codesPerAddressHourly = { name: 'codes per address, hourly', times: 10, perMinutes: 60 };
-const codesPerAddressDaily = { name: 'codes per address, daily', times: 30, perMinutes: 24 * 60 };
+const codesPerAddress = [
+  { name: 'codes per address, hourly', times: 10, perMinutes: 60 },
+  { name: 'codes per address, daily', times: 30, perMinutes: 24 * 60 },
+];
 // A whole campsite's Wi-Fi is one IP address.
 const codesPerIp = { name: 'codes per IP', times: 600, perMinutes: 60 };
 const triesPerIp = { name: 'tries per IP', times: 3000, perMinutes: 60 };
@@ -47,15 +49,20 @@ export class SignInService {
 
   async sendCode(email: string, ip: string, language: Language): Promise<CodeReply> {
     await this.allowances.spend(codesPerIp, ip);
-    await this.allowances.spend(codesPerAddressHourly, email);
-    await this.allowances.spend(codesPerAddressDaily, email);
+    for (const allowance of codesPerAddress) await this.allowances.spend(allowance, email);
 
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     const salt = randomBytes(16).toString('base64url');
-    await this.codes.store(email, { salt, codeHash: await hashCode(code, salt) }, codeValidMinutes);
-    return {
-      delivery: await this.mailer.send(codeLetter(email, code, codeValidMinutes, language)),
-    };
+    const codeHash = await hashCode(code, salt);
+    // Tries while the mail server is away neither lock the address out nor end its last code.
+    const delivery = await this.mailer
+      .send(codeLetter(email, code, codeValidMinutes, language))
+      .catch(async (error: unknown) => {
+        for (const allowance of codesPerAddress) await this.allowances.refund(allowance, email);
+        throw error;
+      });
+    await this.codes.store(email, { salt, codeHash }, codeValidMinutes);
+    return { delivery };
   }
 
   async verify({ email, code }: VerifyRequest, ip: string): Promise<Session> {

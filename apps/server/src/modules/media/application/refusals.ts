@@ -1,5 +1,7 @@
 import { Refusal } from '../../../core/errors/refusal';
-import { MAX_MEGAPIXELS } from '../infrastructure/render-photo';
+import { pictureLimits } from '../infrastructure/render-photo';
+
+const { megapixels, megapixelsUnpackedWhole, sidePx } = pictureLimits;
 
 export const noFile = new Refusal(422, {
   en: 'Send one photo as multipart form data, in a field named “file”.',
@@ -12,8 +14,8 @@ export const tooLarge = new Refusal(413, {
 });
 
 export const notAPhoto = new Refusal(422, {
-  en: `This file cannot be read as a photo. Use a complete JPEG, PNG or WebP image of up to ${MAX_MEGAPIXELS} megapixels.`,
-  de: `Diese Datei ist nicht als Foto lesbar. Bitte nimm ein vollständiges JPEG-, PNG- oder WebP-Bild mit höchstens ${MAX_MEGAPIXELS} Megapixeln.`,
+  en: `This file cannot be read as a photo. Use a complete JPEG, PNG or WebP image of up to ${megapixels} megapixels (${megapixelsUnpackedWhole} if WebP or progressive) and ${sidePx} pixels a side.`,
+  de: `Diese Datei ist nicht als Foto lesbar. Bitte nimm ein vollständiges JPEG-, PNG- oder WebP-Bild mit höchstens ${megapixels} Megapixeln (${megapixelsUnpackedWhole} bei WebP oder progressiver Kodierung) und ${sidePx} Pixeln Seitenlänge.`,
 });
 
 export const keyTaken = new Refusal(409, {

@@ -1,7 +1,14 @@
 import { photoLimits, type PhotoSize } from '@caravan/schema';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
-export const MAX_MEGAPIXELS = 64;
+/** Progressive JPEG, interlaced PNG and WebP are unpacked whole; the others line by line. */
+export const pictureLimits = { megapixels: 64, megapixelsUnpackedWhole: 25, sidePx: 20_000 };
+
+// Node has four worker threads, which sign-in and file access need too. A file of a few kilobytes
+// can unpack to 200 MB, so pictures larger than the app sends go one at a time.
+const usualPictures = pLimit(2);
+const largePictures = pLimit(1);
 
 // libvips picks its decoder from the bytes. Every other decoder, SVG's above all, stays off.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -11,7 +18,8 @@ sharp.unblock({
 sharp.cache(false);
 
 function toJpeg(image: Buffer, sidePx: number, quality: number): Promise<Buffer> {
-  return sharp(image, { limitInputPixels: MAX_MEGAPIXELS * 1e6, failOn: 'error' })
+  return sharp(image, { limitInputPixels: pictureLimits.megapixels * 1e6, failOn: 'error' })
+    .timeout({ seconds: 15 })
     .rotate()
     .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -21,6 +29,18 @@ function toJpeg(image: Buffer, sidePx: number, quality: number): Promise<Buffer>
 
 /** Upright JPEGs made from the pixels alone, so that no metadata survives. Rejects a non-photo. */
 export async function renderPhoto(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
-  const full = await toJpeg(upload, photoLimits.maxSidePx, 82);
-  return { full, thumbnail: await toJpeg(full, photoLimits.thumbnailSidePx, 72) };
+  const { width, height, format, isProgressive } = await sharp(upload).metadata();
+  const isUnpackedWhole = isProgressive || format === 'webp';
+  const longerSide = Math.max(width, height);
+  if (
+    longerSide > pictureLimits.sidePx ||
+    (isUnpackedWhole && width * height > pictureLimits.megapixelsUnpackedWhole * 1e6)
+  )
+    throw new RangeError('The picture is too large');
+
+  const inTurn = longerSide > photoLimits.maxSidePx ? largePictures : usualPictures;
+  return inTurn(async () => {
+    const full = await toJpeg(upload, photoLimits.maxSidePx, 82);
+    return { full, thumbnail: await toJpeg(full, photoLimits.thumbnailSidePx, 72) };
+  });
 }

@@ -9,6 +9,7 @@ import { LogController } from 'fastify';
 import { AppModule } from './app.module';
 import type { Config } from './core/config/config';
 import { honourBodyLimits } from './core/http/body-limit';
+import { readJsonBodies } from './core/http/json-body';
 import { servePreview } from './core/http/preview';
 import { createLogger } from './core/logging/logger';
 
@@ -36,7 +37,7 @@ export async function createServer(
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.with(config, log),
     adapter,
-    { abortOnError: false, logger: false },
+    { abortOnError: false, bodyParser: false, logger: false },
   );
 
   const fastify = adapter.getInstance();
@@ -52,6 +53,7 @@ export async function createServer(
     done();
   });
   honourBodyLimits(fastify);
+  readJsonBodies(fastify);
   const collectors = config.CARAVAN_SENTRY_DSN ? [new URL(config.CARAVAN_SENTRY_DSN).origin] : [];
   await app.register(helmet, {
     contentSecurityPolicy: {

@@ -26,6 +26,26 @@ test('broken JSON and oversized bodies get a message', async () => {
   );
 });
 
+test('a body is read as UTF-8 JSON or not at all, and may be left out', async () => {
+  const { api } = await server.signIn();
+  const rename = (body) =>
+    api
+      .patch('/me')
+      .type('json')
+      .serialize((raw) => raw)
+      .send(body);
+  await rename(Buffer.from('{"displayName":"Jürgen"}', 'latin1')).expect(422, /UTF-8/);
+  await rename('\ufeff{"displayName":"Jürgen"}').expect(200, /Jürgen/);
+  await rename('['.repeat(33)).expect(422, /nested/);
+  await api.patch('/me').type('form').send('displayName=Kim').expect(415);
+  const description = `\\"${'[{'.repeat(100)}\\`;
+  await api
+    .post('/pitches')
+    .send({ name: description.slice(0, 99), description, lat: 1, lon: 1, type: 'free' })
+    .expect(201);
+  await api.delete('/me').type('json').expect(204);
+});
+
 test('logs hold no token, address or coordinate, not even from a failed query', async () => {
   const { api, token, user } = await server.signIn();
   await api.get('/me?lat=52.5163&lon=13.3777').expect(200);

@@ -1,15 +1,17 @@
 import type { User } from '@caravan/schema';
-import { createParamDecorator, SetMetadata } from '@nestjs/common';
+import { createParamDecorator } from '@nestjs/common';
+import { RouteConfig } from '@nestjs/platform-fastify';
 import type { FastifyRequest } from 'fastify';
 
 export interface SignedInRequest extends FastifyRequest {
   caller: User;
 }
 
-export const OPEN_TO_ALL = Symbol('openToAll');
-
 /** Every route needs a bearer token unless it is marked with this. */
-export const OpenToAll = () => SetMetadata(OPEN_TO_ALL, true);
+export const OpenToAll = () => RouteConfig({ isOpenToAll: true });
+
+export const isOpenToAll = (request: FastifyRequest) =>
+  'isOpenToAll' in request.routeOptions.config;
 
 /** The signed-in user. */
 export const Caller = createParamDecorator(

@@ -11,7 +11,7 @@ import {
   type PushRequest,
   type User,
 } from '@caravan/schema';
-import { Controller, Get, Header, HttpCode, Post } from '@nestjs/common';
+import { Controller, Get, HttpCode, Post } from '@nestjs/common';
 import { BodyLimit } from '../../../core/http/body-limit';
 import { Caller } from '../../../core/http/caller';
 import { CallerLanguage } from '../../../core/http/request-language';
@@ -35,7 +35,6 @@ export class SyncController {
   }
 
   @Get('pull')
-  @Header('cache-control', 'no-store')
   @Replies(pullReplySchema)
   pull(
     @Caller() caller: User,

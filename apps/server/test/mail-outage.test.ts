@@ -1,9 +1,20 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { startMailbox } from '@caravan/testkit';
+import { LOGGER } from '../src/core/logging/logger';
+import { Mailer } from '../src/core/mail/mailer.service';
 import { newEmail, useTestServer } from './harness';
 
 const server = useTestServer();
+
+test('in production, a mail server that cannot encrypt is not given the password', async () => {
+  const SMTP_URL = server.mailbox.url.replace('//', '//user:password@');
+  const mailerIn = (NODE_ENV) =>
+    new Mailer({ ...server.config, SMTP_URL, NODE_ENV }, server.app.get(LOGGER));
+  const letter = { to: newEmail(), subject: 'Code', text: '123456' };
+  await expect(mailerIn('production').send(letter)).rejects.toThrow('could not be sent');
+  await expect(mailerIn('development').send(letter)).resolves.toBe('mail');
+});
 
 test('without a mail server only new codes fail, and nobody is locked out afterwards', async () => {
   const { api } = await server.signIn();

@@ -23,7 +23,10 @@ export class Mailer {
     @Inject(CONFIG) private readonly config: Config,
     @Inject(LOGGER) private readonly log: Logger,
   ) {
-    this.transport = config.SMTP_URL && createTransport({ url: config.SMTP_URL, ...timeouts });
+    const url = config.SMTP_URL;
+    // Over smtp://, nodemailer would send the password in the clear unless it is offered STARTTLS.
+    const requireTLS = config.NODE_ENV === 'production' && !!url && new URL(url).password !== '';
+    this.transport = url && createTransport({ url, requireTLS, ...timeouts });
   }
 
   /** Sends plain text, or prints it where no mail server is set. */

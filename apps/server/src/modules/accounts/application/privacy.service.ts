@@ -1,5 +1,6 @@
 import type { User } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
 import { AccountData } from '../../../core/account-data.service';
 import { Database } from '../../../core/database/database';
 import { AllowancesService } from '../../../core/limits/allowances.service';
@@ -11,6 +12,9 @@ const exportsPerAccount = { name: 'exports per account', times: 30, perMinutes: 
 
 @Injectable()
 export class PrivacyService {
+  /** An export holds a whole account in memory, and a connection while it reads. */
+  private readonly inTurn = pLimit(2);
+
   constructor(
     private readonly database: Database,
     private readonly accountData: AccountData,
@@ -23,14 +27,16 @@ export class PrivacyService {
   /** Everything held about the user, as of one moment. */
   async export(user: User): Promise<object> {
     await this.allowances.spend(exportsPerAccount, user.id);
-    return this.database.orm.transaction(
-      async (snapshot) => ({
-        exportedAt: new Date().toISOString(),
-        user,
-        signIns: await this.tokens.expiriesOf(snapshot, user.id),
-        ...(await this.accountData.export(snapshot, user.id)),
-      }),
-      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    return this.inTurn(() =>
+      this.database.orm.transaction(
+        async (snapshot) => ({
+          exportedAt: new Date().toISOString(),
+          user,
+          signIns: await this.tokens.expiriesOf(snapshot, user.id),
+          ...(await this.accountData.export(snapshot, user.id)),
+        }),
+        { isolationLevel: 'repeatable read', accessMode: 'read only' },
+      ),
     );
   }
 

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { readPlace } from '../src/modules/community/application/osm-place';
 import { PitchImportService } from '../src/modules/community/application/pitch-import.service';
+import { extreme, neverValid, placesIn } from './bad-input';
 import { around, decide, read, review, signInModerator } from './community';
 import { useTestServer } from './harness';
 
@@ -161,3 +162,17 @@ test.each([
 ])('refuses %s and names the cause', (_, content, cause) =>
   expect(importing(content)).rejects.toThrow(cause),
 );
+
+test('a feature with a bad value anywhere is listed or skipped, and stops no other', async () => {
+  const tags = { name: 'Field', description: 'Flat', website: 'a.de', maxlength: '8', charge: '9' };
+  const tooDeep = /^\[{32}/;
+  const features = placesIn(site(tags))
+    .flatMap(({ fill }) =>
+      [...neverValid, ...extreme].filter((bad) => !tooDeep.test(bad)).map(fill),
+    )
+    .map((feature, nth) => feature.replace('"node/1"', `"node/${1e6 + nth}"`));
+  const { read, added, skipped } = await importing(`{"features":[${features.join()}]}`);
+  const skips = [...skipped.values()].reduce((sum, { count }) => sum + count, 0);
+  expect([read, added + skips]).toEqual([features.length, features.length]);
+  expect(Math.min(added, skips)).toBeGreaterThan(100);
+});

@@ -88,3 +88,10 @@ test('generated input gives a problem or a place on Earth', () => {
     { seed: 4, numRuns: 5000 },
   );
 });
+
+test.each(['1', '1 ', '1,', '1° ', 'N', ' ', '@', '\0'])(
+  'a million of %j is a problem',
+  (piece) => {
+    expect(readCoordinates(`1${piece.repeat(1e6)}x`).problem).toBeDefined();
+  },
+);

@@ -57,3 +57,7 @@ test('any text gives a value in range or a problem', () => {
     ),
   );
 });
+
+test.each(['1', '1 ', '1,', '1.', "1'", ',000', '\0'])('a million of %j is a problem', (piece) => {
+  expect(readNumber(`${piece.repeat(1e6)}x`, itemMass)).toHaveProperty('problem');
+});

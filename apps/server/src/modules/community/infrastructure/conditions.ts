@@ -37,11 +37,12 @@ export function nearBounds(bounds: Bounds): SQL {
   return sql`earth <@ ${`(${corner(Math.min, -1e-9)}),(${corner(Math.max, 1e-9)})`}::cube`;
 }
 
+/** `coalesce` hides this from the planner, which would count it again on top of the index's box. */
 export function withinBounds({ west, south, east, north }: Bounds): SQL {
   const between = sql.raw(west <= east ? 'and' : 'or');
   const onEitherSide = (west === -180 || east === 180) && sql` or abs(lon) = 180`;
-  return sql`lat between ${south} and ${north}
-    and (lon >= ${west} ${between} lon <= ${east}${onEitherSide || sql``})`;
+  return sql`coalesce(lat between ${south} and ${north}
+    and (lon >= ${west} ${between} lon <= ${east}${onEitherSide || sql``}), false)`;
 }
 
 export function wordsOf(query = ''): string[] {

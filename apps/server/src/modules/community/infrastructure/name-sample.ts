@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { distanceKm } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
@@ -121,7 +122,9 @@ export class NameSample {
         where not hidden and serial = any(array(select generate_series(1, ${last}::int, ${weight}::int)))`,
     );
     const byTrigram = new Map<string, Sampled[]>();
-    for (const pitch of pitches) {
+    for (const [index, pitch] of pitches.entries()) {
+      // In slices, so that other requests are not held up.
+      if (index % 500 === 0) await setImmediate();
       for (const trigram of new Set(trigramsOf(pitch.name))) {
         const bearers = byTrigram.get(trigram) ?? [];
         bearers.push(pitch);

@@ -1,6 +1,6 @@
 import type { PublicEntry } from '@caravan/schema';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { size, space } from '../../../theme';
@@ -33,7 +33,9 @@ const idOf = ({ id }: ShownEntry) => id;
 const kindOf = ({ photoKeys }: ShownEntry) => (photoKeys.length > 0 ? 'photos' : 'text');
 
 /** A trip's map and entries: the same for its owner, in the preview and for readers. */
-export function Journal({ entries, newestFirst, header, empty, Actions }: Props) {
+export function Journal({ newestFirst, header, empty, Actions, ...props }: Props) {
+  // A save is answered first; the list and the map follow.
+  const entries = useDeferredValue(props.entries);
   const isWide = useIsWide();
   const { line, stops, listed } = useMemo(
     () => ({

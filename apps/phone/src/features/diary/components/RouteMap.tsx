@@ -1,6 +1,6 @@
 import { thinRoute } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlaceMap, type MapMarker } from '../../../components/map/PlaceMap';
@@ -17,7 +17,7 @@ interface Props {
 
 const mostPins = 40;
 
-export function RouteMap({ line, stops, fills }: Props) {
+export const RouteMap = memo(function RouteMap({ line, stops, fills }: Props) {
   const { t } = useTranslation();
   const { markers, fit } = useMemo(() => {
     const ends = thinRoute(line, 2).map((position, index): MapMarker => ({
@@ -44,7 +44,7 @@ export function RouteMap({ line, stops, fills }: Props) {
       style={[styles.map, fills ? styles.filling : styles.inline]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   map: { borderRadius: radius.card },

@@ -1,6 +1,6 @@
 import type { PackedPoints } from '@caravan/rules';
 import { diaryEntrySchema, type Trip } from '@caravan/schema';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useChildRecords, useRecord } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
@@ -35,12 +35,15 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
 
   const form = useSchemaForm(diaryEntrySchema, start.values);
   const { subscribe } = form;
+  // A position or photo may still arrive while the screen slides away.
+  const isClosed = useRef(false);
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         callback: ({ values, name }) => {
-          if (name) setDraft({ typed: values as EntryData, openedWith: start.openedWith });
+          if (!name || isClosed.current) return;
+ setDraft({ typed: values as EntryData, openedWith: start.openedWith });
         },
       }),
     [subscribe, setDraft, start],
@@ -57,14 +60,17 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
     stored,
     parts,
     isResumed: start.isResumed,
-    hasUnsavedRoute: added.length > 0,
+    hasUnsavedRoute: dropsStored || added.length > 0,
     addParts: (more: PackedPoints[]) =>
       editParts((edits) => ({ ...edits, added: [...edits.added, ...more] })),
     clearRoute: () => {
       editParts({ dropsStored: true, added: [] });
       form.setValue('route', undefined);
     },
-    dropDraft: () => setDraft(undefined),
+    dropDraft: () => {
+isClosed.current = true;
+setDraft(undefined);
+},
     save: (data: EntryData) => {
       // Another device may have deleted the trip while this was written.
       const tripId = tripExists ? openedTrip.id : saveRecord('trip', dataOf<'trip'>(openedTrip));

@@ -174,3 +174,22 @@ test('an entry that another device changes during an edit keeps both versions', 
   await expect(page.getByText('No trips yet')).toBeVisible();
   await expect.poll(() => recordsOnServer(server, account, 'diaryEntry')).toEqual([]);
 });
+
+test('a long trip draws only the entries in sight, also under the editor', async ({
+  page,
+  server,
+  account,
+}) => {
+  const tripId = await seedTrip(server, account);
+  const entry = { type: 'diaryEntry', data: { tripId, date: '2026-06-02', text: 'Rain' } };
+  await seedRecords(server, account, Array(1000).fill(entry));
+  await openTripAs(page, server, account);
+  await expect(page.getByText(/· 1000 entries/)).toBeVisible();
+  await button(page, 'Write an entry').click();
+  await textField(page).fill('Sun at last');
+  await expect(page.getByTestId('entry').first()).toBeHidden();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(entryCard(page, 'Sun at last')).toBeInViewport();
+  expect(await page.getByTestId('entry').count()).toBeLessThan(40);
+});

@@ -1,6 +1,13 @@
 import type { PublicEntry } from '@caravan/schema';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { size, space } from '../../../theme';
@@ -29,13 +36,14 @@ export function usePublicEntries(entries: readonly PublicEntry[] | undefined): S
   );
 }
 
+const notYet: readonly ShownEntry[] = [];
 const idOf = ({ id }: ShownEntry) => id;
 const kindOf = ({ photoKeys }: ShownEntry) => (photoKeys.length > 0 ? 'photos' : 'text');
 
 /** A trip's map and entries: the same for its owner, in the preview and for readers. */
 export function Journal({ newestFirst, header, empty, Actions, ...props }: Props) {
-  // A save is answered first; the list and the map follow.
-  const entries = useDeferredValue(props.entries);
+  // A tap is answered first; the list and the map follow.
+  const entries = useDeferredValue(props.entries, notYet);
   const isWide = useIsWide();
   const { line, stops, listed } = useMemo(
     () => ({
@@ -69,7 +77,7 @@ export function Journal({ newestFirst, header, empty, Actions, ...props }: Props
           getItemType={kindOf}
           renderItem={renderItem}
           maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={empty}
+          ListEmptyComponent={props.entries.length === 0 ? empty : null}
           ListHeaderComponent={
             <View style={styles.header}>
               {header}

@@ -43,7 +43,7 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
         formState: { values: true },
         callback: ({ values, name }) => {
           if (!name || isClosed.current) return;
- setDraft({ typed: values as EntryData, openedWith: start.openedWith });
+          setDraft({ typed: values as EntryData, openedWith: start.openedWith });
         },
       }),
     [subscribe, setDraft, start],
@@ -68,9 +68,9 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
       form.setValue('route', undefined);
     },
     dropDraft: () => {
-isClosed.current = true;
-setDraft(undefined);
-},
+      isClosed.current = true;
+      setDraft(undefined);
+    },
     save: (data: EntryData) => {
       // Another device may have deleted the trip while this was written.
       const tripId = tripExists ? openedTrip.id : saveRecord('trip', dataOf<'trip'>(openedTrip));

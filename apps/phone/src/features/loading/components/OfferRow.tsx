@@ -1,6 +1,7 @@
 import { mayBeInEmptyMass } from '@caravan/rules';
 import type { ZoneCode } from '@caravan/schema';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
@@ -13,11 +14,12 @@ interface Props {
   offer: Offer;
   zone: ZoneCode;
   packed: number;
-  onPick: () => void;
-  onAdd: () => void;
+  onPick: (offer: Offer) => void;
+  onAdd: (offer: Offer) => void;
 }
 
-export function OfferRow({ offer: { name, massKg, typical }, zone, packed, onPick, onAdd }: Props) {
+export const OfferRow = memo(function OfferRow({ offer, zone, packed, onPick, onAdd }: Props) {
+  const { name, massKg, typical } = offer;
   const { t } = useTranslation();
   const mass = useLoadWords().mass(massKg);
   const facts = [
@@ -29,7 +31,7 @@ export function OfferRow({ offer: { name, massKg, typical }, zone, packed, onPic
     <ListRow
       title={name}
       detail={facts.filter(Boolean).join(' · ')}
-      onPress={onPick}
+      onPress={() => onPick(offer)}
       actions={
         <>
           {packed > 0 && (
@@ -41,10 +43,10 @@ export function OfferRow({ offer: { name, massKg, typical }, zone, packed, onPic
             icon={Plus}
             tone="accent"
             label={t('loading.item.addOne', { name })}
-            onPress={onAdd}
+            onPress={() => onAdd(offer)}
           />
         </>
       }
     />
   );
-}
+});

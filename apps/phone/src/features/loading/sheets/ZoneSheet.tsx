@@ -1,7 +1,7 @@
 import { isAboard, massOf, mayBeInEmptyMass } from '@caravan/rules';
 import type { LoadItem, ZoneCode } from '@caravan/schema';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -88,6 +88,14 @@ export function ZoneSheet({ planner, show, zone }: SheetProps & { zone?: ZoneCod
     planner.addItem({ name, massKg, pinned, qty: 1, zone: zone ?? offer.zone });
     if (query !== '') clear();
   }
+  // Handlers that never change, so that adding one item redraws one row.
+  const latest = useRef({ pick, addAtOnce });
+  useLayoutEffect(() => {
+    latest.current = { pick, addAtOnce };
+  });
+  const onPick = useCallback((offer: Offer) => latest.current.pick(offer), []);
+  const onAdd = useCallback((offer: Offer) => latest.current.addAtOnce(offer), []);
+
   // A word typed only to search is no loss; a mass is.
   const isDirty = (massKg as number | null) !== null && massKg !== source?.massKg;
   async function openItem({ id }: LoadItem) {
@@ -156,8 +164,8 @@ export function ZoneSheet({ planner, show, zone }: SheetProps & { zone?: ZoneCod
               offer={entry}
               zone={zone ?? entry.zone}
               packed={packed.get(entry.key) ?? 0}
-              onPick={() => pick(entry)}
-              onAdd={() => addAtOnce(entry)}
+              onPick={onPick}
+              onAdd={onAdd}
             />
           ) : (
             <ItemRow item={entry} onPress={() => void openItem(entry)} />

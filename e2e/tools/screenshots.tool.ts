@@ -1,0 +1,38 @@
+// `npm run screenshots` makes the README's pictures from the demo.
+import { join } from 'node:path';
+import { emulateCompass } from '../support/compass';
+import { withDemo } from '../support/demo';
+import { expect, openAs, openTab, test } from '../support/fixtures';
+
+test.use({
+  colorScheme: 'dark',
+  deviceScaleFactor: 1.5,
+  permissions: ['geolocation'],
+  geolocation: { latitude: 45.5, longitude: 10.72 },
+});
+
+test('screenshots', ({ page }) =>
+  withDemo(async (server, account) => {
+    const save = async (name) => {
+      // Lets entrances and the compass settle.
+      await page.waitForTimeout(2000);
+      await page.screenshot({ path: join(__dirname, `../../docs/images/${name}.png`) });
+    };
+    const pointAt = await emulateCompass(page);
+    await page.clock.setSystemTime(new Date('2027-07-15T11:00:00+02:00'));
+    await openAs(page, server, account);
+
+    await openTab(page, 'Load');
+    await expect(page.getByTestId('zone-Z1')).toBeVisible();
+    await save('load');
+
+    await openTab(page, 'Compass');
+    await page.getByRole('radio', { name: 'Shade' }).click();
+    await pointAt(294);
+    await expect(page.getByText(/^Turn \d+°/).first()).toBeVisible();
+    await save('compass');
+
+    await openTab(page, 'Pitches');
+    await expect(page.getByTestId('pitch-row').first()).toBeVisible();
+    await save('pitches');
+  }));

@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, space, tint, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -17,6 +18,7 @@ interface Props {
 export function Banner({ message, tone = 'accent', icon, action }: Props) {
   const color = usePalette()[tone];
   const isProblem = tone === 'warning' || tone === 'bad';
+  useAnnouncement(tone === 'bad' ? message : undefined);
   return (
     <Row
       wrap

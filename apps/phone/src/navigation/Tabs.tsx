@@ -12,6 +12,7 @@ import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { LoadPlannerScreen } from '../features/loading/screens/LoadPlannerScreen';
 import { PitchesScreen } from '../features/pitches/screens/PitchesScreen';
 import { SunScreen } from '../features/sun/screens/SunScreen';
+import { useIsWide } from '../hooks/useIsWide';
 import { fonts, usePalette } from '../theme';
 import type { TabRoutes } from './routes';
 import { screenLayout } from './screenLayout';
@@ -24,6 +25,7 @@ export function Tabs() {
   const { t } = useTranslation();
   const { accent, muted } = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
   return (
     <Tab.Navigator
       screenLayout={screenLayout}
@@ -35,6 +37,7 @@ export function Tabs() {
         ),
         tabBarActiveTintColor: accent,
         tabBarInactiveTintColor: muted,
+        tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 16 },
         tabBarStyle: { height: 58 + bottom },

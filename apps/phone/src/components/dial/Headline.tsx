@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Tone } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -10,13 +11,10 @@ const NARROW_BELOW = 380;
 function useSpoken(words: string): string | undefined {
   const [spoken, setSpoken] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => {
-      setSpoken(words);
-      // iOS has no live regions.
-      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(words);
-    }, STEADY_MS);
+    const timer = setTimeout(() => setSpoken(words), STEADY_MS);
     return () => clearTimeout(timer);
   }, [words]);
+  useAnnouncement(spoken);
   return spoken;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, size, space, usePalette } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -18,6 +19,7 @@ export function Labelled({
   style,
   children,
 }: Partial<FieldProps> & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label ? (

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, size, space, usePalette } from '../../theme';
+import { scaleText } from '../../theme/scaleText';
 import { Labelled, useFieldBox, type FieldProps } from './Labelled';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -40,7 +41,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline, { color: text }]}
+          style={scaleText([styles.input, input.multiline && styles.multiline, { color: text }], 2)}
           {...input}
         />
         {after}

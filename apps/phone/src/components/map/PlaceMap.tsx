@@ -142,7 +142,7 @@ export function PlaceMap({
       {isOutline && (
         <View style={[styles.legend, { bottom: bottom + space.sm, backgroundColor: `${land}99` }]}>
           {view && <ScaleBar {...view} />}
-          <AppText variant="caption" tone="muted" allowFontScaling={false} style={styles.credit}>
+          <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1} style={styles.credit}>
             {t('map.credit')}
           </AppText>
         </View>

@@ -9,6 +9,7 @@ import type { Position } from '@caravan/schema';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type MapMarkerProps, Marker, Polyline, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import { usePalette } from '../../theme';
 import { fitPadding, type MapSurfaceProps } from './map.types';
 import { HereFace, MarkerFace } from './MarkerFace';
@@ -55,9 +56,10 @@ export function PlatformMap(props: MapSurfaceProps) {
   // Only Google's map says whether a move was a gesture, so the app notes its own moves.
   const movedByApp = useRef(true);
 
+  const reducedMotion = useReducedMotion();
   const glideTo = (target: Region, byApp: boolean) => {
     movedByApp.current = byApp;
-    map.current?.animateToRegion(target, glideMs);
+    map.current?.animateToRegion(target, reducedMotion ? 0 : glideMs);
   };
   useImperativeHandle(ref, () => ({
     show: (bounds) => glideTo(regionOf(bounds, width), true),

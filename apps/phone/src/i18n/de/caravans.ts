@@ -66,8 +66,8 @@ export const caravans: typeof en = {
     widthMm: { label: 'Breite', where: 'Feld 19 im Fahrzeugschein.' },
   },
   axles: 'Achsen',
-  singleAxle: 'Einachser',
-  twinAxle: 'Tandemachser',
+  singleAxle: 'Einzelachse',
+  twinAxle: 'Tandemachse',
   layout: 'Grundriss',
   layoutHint: 'Nimm den ähnlichsten. Er bestimmt die Möbel und die übliche Lage der Zonen.',
   zones: {
@@ -122,7 +122,7 @@ export const caravans: typeof en = {
     action: 'Wohnwagen löschen',
     title: '{{name}} löschen?',
     message:
-      'Seine Ladepläne, Wartungsaufgaben und sein Wartungsverlauf werden mit gelöscht, auf all deinen Geräten.',
+      'Seine Ladepläne, Wartungsaufgaben und sein Wartungsverlauf werden mitgelöscht, auf all deinen Geräten.',
   },
   measure: {
     title: 'Nachwiegen',

@@ -38,7 +38,7 @@ export const dial: typeof en = {
       name: 'Zur Sonne',
       how: 'Halte das Handy flach und richte die Oberkante auf den Horizont genau unter der Sonne. Schau nicht in die Sonne.',
     },
-    confirm: 'Es zeigt jetzt dorthin',
+    confirm: 'Handy zeigt jetzt dorthin',
     farOff:
       'Das liegt 90° oder mehr neben der Kompassrichtung. Prüfe, ob du Sonne oder Schatten gewählt hast, geh von Stahl weg und versuch es noch einmal.',
     sunDown: 'Die Sonne steht unter dem Horizont. Versuch es bei Tageslicht.',

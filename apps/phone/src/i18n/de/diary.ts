@@ -20,7 +20,7 @@ export const diary: typeof en = {
     delete: 'Reise löschen',
     deleteTitle: '„{{title}}“ löschen?',
     deleteMessage:
-      'Ihre Einträge, Fotos und Routen werden mit gelöscht. Ist sie geteilt, wird sie beim nächsten Abgleich zurückgezogen.',
+      'Ihre Einträge, Fotos und Routen werden mitgelöscht. Ist sie geteilt, wird sie beim nächsten Synchronisieren zurückgezogen.',
     gone: 'Diese Reise wurde gelöscht',
     goneHelp: 'Geh zurück zu deinen anderen Reisen.',
   },
@@ -31,7 +31,7 @@ export const diary: typeof en = {
     edit: 'Eintrag bearbeiten',
     editOf: 'Eintrag vom {{date}} bearbeiten',
     date: 'Datum',
-    text: 'Was war los',
+    text: 'Was war los?',
     textExample: 'Die Fahrt, die Aussicht, die Nachbarn',
     resumed: 'Das ist dein ungespeicherter Entwurf.',
     unsaved: 'Entwurf',
@@ -39,7 +39,7 @@ export const diary: typeof en = {
     noneHelp: 'Schreib über den Tag und füge Platz, Fotos und Route hinzu.',
     delete: 'Eintrag löschen',
     deleteTitle: 'Diesen Eintrag löschen?',
-    deleteMessage: 'Text, Fotos und Route werden mit gelöscht, auch aus der geteilten Reise.',
+    deleteMessage: 'Text, Fotos und Route werden mitgelöscht, auch aus der geteilten Reise.',
   },
   pitch: {
     label: 'Platz',
@@ -100,9 +100,9 @@ export const diary: typeof en = {
   share: {
     title: 'Reise teilen',
     badge: 'Geteilt',
-    hiddenBadge: 'Für andere verborgen',
+    hiddenBadge: 'Für andere ausgeblendet',
     hidden:
-      'Diese Reise ist nach Meldungen oder durch die Moderation verborgen. Erneutes Teilen ändert daran nichts.',
+      'Diese Reise ist nach Meldungen oder durch die Moderation ausgeblendet. Erneutes Teilen ändert daran nichts.',
     state: {
       private: 'Genau das werden alle mit einem Konto sehen.',
       shared: 'Geteilt. Genau das sehen alle mit einem Konto.',
@@ -135,7 +135,7 @@ export const diary: typeof en = {
     noneHelp: 'Mach den Anfang: Öffne eine Reise in deinem Tagebuch und teile sie.',
     comeBack: 'Vielleicht kommen später welche dazu.',
     gone: 'Diese Reise wird nicht mehr gezeigt',
-    goneHelp: 'Sie wurde zurückgezogen oder verborgen, oder du hast die Person blockiert.',
+    goneHelp: 'Sie wurde zurückgezogen oder ausgeblendet, oder du hast die Person blockiert.',
     back: 'Zurück zur Liste',
   },
 };

@@ -15,7 +15,7 @@ export const home: typeof en = {
     pitches: { title: 'Platz finden', detail: 'Sterne und Tipps' },
     checklists: { title: 'Checklisten', detail: 'Abfahrt, Ankunft' },
     level: { title: 'Wasserwaage', detail: 'Gerade stehen' },
-    satellite: { title: 'Satellitenfinder', detail: 'Schüssel richten' },
+    satellite: { title: 'Satellitenfinder', detail: 'Schüssel ausrichten' },
     maintenance: { title: 'Wartung', detail: 'Termine, Verlauf' },
     diary: { title: 'Reisetagebuch', detail: 'Reisen und Fotos' },
   },

@@ -49,9 +49,9 @@ export const loading: typeof en = {
     noGreen: 'Bei dieser Masse gibt es kein Grün: Bleib knapp unter {{mass}}.',
   },
   towing: {
-    towingLimit: 'Gesetz: Der Wohnwagen wiegt {{value}}, die Anhängelast beträgt {{limit}}.',
+    towingLimit: 'Vorschrift: Der Wohnwagen wiegt {{value}}, die Anhängelast beträgt {{limit}}.',
     licence:
-      'Gesetz: Die zulässigen Gesamtmassen ergeben {{value}}. Dein Führerschein gilt bis {{limit}}.',
+      'Vorschrift: Die zulässigen Gesamtmassen ergeben {{value}}. Dein Führerschein gilt bis {{limit}}.',
     licenceNeeded: 'Du brauchst Klasse {{licence}}.',
     noLicence: 'Die Klassen B, B96 und BE reichen für dieses Gespann nicht.',
     massRatio:
@@ -66,7 +66,7 @@ export const loading: typeof en = {
     reduce: '{{mass}} ausladen',
     addAtFront: '{{mass}} in {{zone}} zuladen',
     addAtFrontDetail: 'Die Stützlast ist zu gering',
-    onlyPinned: 'Löse oder entferne etwas Schweres',
+    onlyPinned: 'Gib etwas Fixiertes frei oder lade es aus',
     more_one: '{{count}} weitere',
     more_other: '{{count}} weitere',
     see: 'Ansehen',
@@ -101,10 +101,11 @@ export const loading: typeof en = {
       noGreenBand:
         'Bei dieser Masse liegt die Mindeststützlast so nah am Limit, dass kein grüner Bereich bleibt. Knapp unter dem Limit ist am besten.',
       noseHeavy:
-        'Die Stützlast bleibt zu hoch, ohne das Heck zu beladen. Löse oder entferne vorn etwas.',
-      noseLight: 'Die Stützlast bleibt zu gering. Löse hinten etwas oder lade vorn zu.',
+        'Die Stützlast bleibt zu hoch, ohne das Heck zu beladen. Hebe vorn eine Fixierung auf oder lade etwas aus.',
+      noseLight:
+        'Die Stützlast bleibt zu gering. Hebe hinten eine Fixierung auf oder lade vorn zu.',
       sides:
-        'Die Seiten lassen sich nicht zugleich ausgleichen. Löse etwas auf der schweren Seite.',
+        'Die Seiten lassen sich nicht zugleich ausgleichen. Hebe auf der schweren Seite eine Fixierung auf.',
     },
   },
   why: {
@@ -142,7 +143,7 @@ export const loading: typeof en = {
     noMatch: 'Nicht im Katalog. Gib die Masse ein, um es als eigenen Posten zu laden.',
     live: 'Stützlast {{tongue}} · {{verdict}}',
     pin: 'Fixiert',
-    pinDetail: 'Empfehlungen lassen es, wo es ist',
+    pinDetail: 'Empfehlungen lassen den Posten an seinem Platz',
     moveTo: 'Umladen nach …',
     howMany: '{{count}} von {{of}} umladen nach …',
     fewer: 'Eins weniger umladen',

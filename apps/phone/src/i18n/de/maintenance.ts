@@ -53,7 +53,7 @@ export const maintenance: typeof en = {
       'Wann sie zuletzt erledigt wurde, bestimmt der neueste Eintrag im Verlauf.',
     delete: 'Aufgabe löschen',
     deleteTitle: '„{{name}}“ löschen?',
-    deleteMessage: 'Ihr Verlauf und ihre Erinnerungen werden mit gelöscht.',
+    deleteMessage: 'Ihr Verlauf und ihre Erinnerungen werden mitgelöscht.',
   },
   done: {
     title: 'Als erledigt eintragen',

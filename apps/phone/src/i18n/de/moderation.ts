@@ -5,7 +5,7 @@ export const moderation: typeof en = {
   refresh: 'Aktualisieren',
   notLoaded: 'Das ließ sich nicht laden',
   needsConnection: 'Versuch es noch einmal, wenn du Empfang hast.',
-  queue: 'Anzeigen',
+  queue: 'Ansicht',
   queues: {
     open: {
       name: 'Offen',
@@ -65,8 +65,8 @@ export const moderation: typeof en = {
     action: 'Blockieren',
     done: '{{name}} ist blockiert.',
     since: 'Blockiert am {{date}}',
-    undo: 'Freigeben',
-    undoFor: '{{name}} freigeben',
+    undo: 'Entsperren',
+    undoFor: '{{name}} entsperren',
     none: 'Niemand ist blockiert',
     noneHelp: 'Zum Blockieren tippst du bei einer Bewertung oder Reise auf die Fahne.',
   },

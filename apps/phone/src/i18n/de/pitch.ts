@@ -46,7 +46,7 @@ export const pitch: typeof en = {
     yes: 'Ja',
     no: 'Nein',
     unknown: 'Unbekannt',
-    absent: 'Nicht im Angebot',
+    absent: 'Gibt es nicht',
     fillIn: 'Angaben ergänzen',
     change: 'Angaben korrigieren',
     sheetTitle: 'Was weißt du?',

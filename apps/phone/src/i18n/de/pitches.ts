@@ -27,8 +27,8 @@ export const pitches: typeof en = {
   osmCredit: 'Enthält Daten © OpenStreetMap-Mitwirkende',
 
   title: 'Plätze',
-  search: 'Platz nach Name suchen',
-  searchShort: 'Name suchen',
+  search: 'Plätze nach Namen suchen',
+  searchShort: 'Platz suchen',
   thousands: '{{shown}}k',
   map: 'Karte der Plätze. Die Liste enthält dieselben Orte.',
   nearMe: 'Plätze in meiner Nähe',
@@ -58,7 +58,7 @@ export const pitches: typeof en = {
     open: 'Filter, {{count}} aktiv',
     fits: 'Passt für mein Gespann',
     fitsHelp:
-      'Lässt Plätze weg, die keine Wohnwagen nehmen oder für dein Gespann zu kurz sind: geschätzt {{length}} mit Zugwagen. Wo das unbekannt ist, bleibt der Platz mit einem Hinweis stehen.',
+      'Lässt Plätze weg, die keine Wohnwagen nehmen oder für dein Gespann zu kurz sind: geschätzt {{length}} mit Zugfahrzeug. Wo das unbekannt ist, bleibt der Platz mit einem Hinweis stehen.',
     fitsWithoutCaravan:
       'Lässt Plätze weg, die keine Wohnwagen nehmen. Lege deinen Wohnwagen an, um auch die Länge zu prüfen.',
     saved: 'Gemerkt',
@@ -87,7 +87,8 @@ export const pitches: typeof en = {
     saved: 'Tippe bei einem Platz auf das Lesezeichen. Gemerkte Plätze öffnen sich auch ohne Netz.',
     showAll: 'Alle Plätze zeigen',
     offlineTitle: 'Für hier ist nichts geladen',
-    offline: 'Speichere mit Netz ein Gebiet, um seine Plätze, Bewertungen und Tipps mitzunehmen.',
+    offline:
+      'Speichere ein Gebiet, solange du Netz hast, um seine Plätze, Bewertungen und Tipps mitzunehmen.',
     showLoaded: 'Geladene Plätze zeigen',
     refused: 'Die Suche hat nicht geklappt',
   },

@@ -7,7 +7,7 @@ export const signIn: typeof en = {
     'Wir senden dir einen Code. Ein Passwort gibt es nicht; eine neue Adresse erhält ein neues Konto.',
   sendCode: 'Code senden',
   load: 'Ist meine Ladung sicher?',
-  loadDetail: 'Die Stützlast live, und was du umpacken solltest',
+  loadDetail: 'Die Stützlast live, und was du umladen solltest',
   sun: 'Wie stelle ich mich hin?',
   sunDetail: 'Für Sonne auf dem Modul oder Schatten an der Tür',
   pitches: 'Wo kann ich bleiben?',

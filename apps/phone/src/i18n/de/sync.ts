@@ -15,7 +15,7 @@ export const sync: typeof en = {
   unnamed: 'Eine Änderung',
   first: {
     title: 'Deine Daten werden geladen',
-    message: 'Wohnwagen, Beladungen und Tagebuch sind auf dem Weg zu diesem Gerät.',
+    message: 'Wohnwagen, Ladepläne und Tagebuch sind auf dem Weg zu diesem Gerät.',
     skip: 'Ohne Warten fortfahren',
   },
 };

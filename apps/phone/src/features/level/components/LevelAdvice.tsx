@@ -2,6 +2,7 @@ import type { Levelling } from '@caravan/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormat } from '../../../hooks/useFormat';
 
 /** The next thing to do, large, and what follows it. */
@@ -14,12 +15,14 @@ export function LevelAdvice({ levelling: { wheel, coupling } }: { levelling: Lev
   ].flatMap((found) =>
     found ? [{ action: found.action, height: format.quantity(found.mm, 'length') }] : [],
   );
+  const action = step?.action ?? t('level.nothingToRaise');
+  useAnnouncement(action);
 
   return (
     <View testID="level-advice" style={styles.advice}>
       {/* Only the words are announced: the height changes many times a second. */}
       <AppText variant="heading" aria-live="polite" style={styles.words}>
-        {step?.action ?? t('level.nothingToRaise')}
+        {action}
       </AppText>
       <AppText variant="hero" tone={step ? 'text' : 'good'} style={styles.words}>
         {step?.height ?? t('level.isLevel')}

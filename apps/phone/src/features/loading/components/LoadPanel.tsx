@@ -3,7 +3,7 @@ import type { LoadAssessment, LoadStatus } from '@caravan/rules';
 import type { Caravan } from '@caravan/schema';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
@@ -37,13 +37,13 @@ const Reading = memo(function Reading(
   );
 });
 
-/** iOS has no live regions, so a change of status is spoken there by hand. */
-function useAnnouncement(status: LoadStatus, words: string) {
+/** Speaks a change of status, not of every kilogram. The live region serves only the browser. */
+function useStatusAnnouncement(status: LoadStatus, words: string) {
   const spoken = useRef(status);
   useEffect(() => {
     if (spoken.current === status) return;
     spoken.current = status;
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(words);
+    AccessibilityInfo.announceForAccessibility(words);
   }, [status, words]);
 }
 
@@ -59,7 +59,7 @@ export const LoadPanel = memo(function LoadPanel({
   const words = useLoadWords();
   const verdict = words.verdict(caravan, load);
   const { band, payloadLeftKg } = load;
-  useAnnouncement(verdict.status, words.live(caravan, load));
+  useStatusAnnouncement(verdict.status, words.live(caravan, load));
 
   const remarks = checkTowing(caravan, load.totalKg)
     .filter(({ status }) => status !== 'green')

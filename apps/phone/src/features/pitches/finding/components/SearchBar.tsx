@@ -53,7 +53,7 @@ export function SearchBar({ query, onType, onSubmit, onFilters }: Props) {
           />
           {count > 0 && (
             <View aria-hidden style={[styles.count, { backgroundColor: primary }]}>
-              <AppText variant="label" tone="onPrimary" allowFontScaling={false}>
+              <AppText variant="label" tone="onPrimary" maxFontSizeMultiplier={1}>
                 {count}
               </AppText>
             </View>

@@ -43,6 +43,7 @@ test('a body is read as UTF-8 JSON or not at all, and may be left out', async ()
     .post('/pitches')
     .send({ name: description.slice(0, 99), description, lat: 1, lon: 1, type: 'free' })
     .expect(201);
+  await server.stranger.post('/auth/sign-out').type('form').expect(204);
   await api.delete('/me').type('json').expect(204);
 });
 

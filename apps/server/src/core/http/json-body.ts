@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import type { FastifyInstance } from 'fastify';
+import { errorCodes, type FastifyInstance } from 'fastify';
 import { Refusal } from '../errors/refusal';
 
 const mostLevels = 32;
@@ -40,14 +40,17 @@ function refusalOf(json: Buffer): Refusal | undefined {
   return undefined;
 }
 
+/** An empty body counts as none, since many clients name a type on every request. */
 export function readJsonBodies(fastify: FastifyInstance): void {
+  fastify.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(body.length > 0 ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null),
+  );
   const parse = fastify.getDefaultJsonParser('error', 'error');
   fastify.addContentTypeParser<Buffer>(
     'application/json',
     { parseAs: 'buffer' },
     (request, json, done) => {
       const refusal = refusalOf(json);
-      // Many clients name the type on every request, also on a DELETE without a body.
       if (refusal || json.length === 0) done(refusal ?? null);
       else void parse(request, json.toString(), done);
     },

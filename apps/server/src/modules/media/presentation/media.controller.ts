@@ -23,13 +23,13 @@ const publishedCaching = 'private, max-age=300';
 const limits = { fileSize: photoLimits.maxBytes, files: 1, fields: 10, fieldSize: 1024 };
 
 async function fileOf(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file({ limits });
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge;
-  }
-  throw noFile;
+  const part = await request.file({ limits }).catch(() => undefined);
+  if (part?.fieldname !== 'file') throw noFile;
+  const file = await part.toBuffer().catch(() => undefined);
+  // `toBuffer` can also resolve with the first 5 MB, depending on how the chunks arrive.
+  if (part.file.truncated) throw tooLarge;
+  if (!file) throw noFile;
+  return file;
 }
 
 @Controller('media')

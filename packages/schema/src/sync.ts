@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import { idField, instantField, textField } from './fields';
-import { saying } from './problems';
 import { recordTypes, type RecordData, type RecordType } from './records';
 
 export const syncLimits = {
   recordsPerPush: 500,
   bytesPerPush: 4 * 2 ** 20,
-  valuesPerPush: 150_000,
   bytesPerRecord: 512 * 2 ** 10,
   bytesPerAccount: 256 * 2 ** 20,
   recordsPerPull: 1000,
@@ -45,31 +43,12 @@ export type PushedRecord = z.infer<typeof pushedRecordSchema>;
 
 const syncedRecordSchema = pushedRecordSchema.omit({ base: true }).extend(revisionSchema.shape);
 
-/** Each wrong value costs a message, so their number is bounded before any is checked. */
-function hasFewEnoughValues(root: unknown): boolean {
-  const found = [root];
-  for (const value of found) {
-    if (typeof value !== 'object' || value === null) continue;
-    for (const inner of Object.values(value)) {
-      if (found.push(inner) > syncLimits.valuesPerPush) return false;
-    }
-  }
-  return true;
-}
-
 /** Records are checked one by one, so that a bad one does not hold up the rest. */
 export const pushRequestSchema = z.object({
   deviceId: deviceIdField,
   records: z
     .array(z.unknown().describe('{ type, id, updatedAt, deleted, data, base? }'))
-    .max(syncLimits.recordsPerPush)
-    .refine(
-      hasFewEnoughValues,
-      saying({
-        en: `Send at most ${syncLimits.valuesPerPush} values at a time.`,
-        de: `Bitte höchstens ${syncLimits.valuesPerPush} Werte auf einmal senden.`,
-      }),
-    ),
+    .max(syncLimits.recordsPerPush),
   since: cursorField.optional(),
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;

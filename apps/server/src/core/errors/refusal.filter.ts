@@ -53,6 +53,8 @@ export class RefusalFilter implements ExceptionFilter {
     const reply = host.switchToHttp().getResponse<FastifyReply>();
     const { status, wording, retryAfterSeconds } = refusalFor(error);
     if (status >= 500) request.log.error({ err: error }, 'request failed');
+    // Fastify would hang up on a body that is still arriving, and its sender would miss the reason.
+    reply.removeHeader('connection');
     if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
     reply.status(status).send({ message: wording[requestLanguage(request)] });
   }

@@ -3,7 +3,7 @@ import { errorCodes, type FastifyInstance } from 'fastify';
 import { Refusal } from '../errors/refusal';
 
 const mostLevels = 32;
-const mostValues = 500_000;
+const mostValues = 150_000;
 
 const notUtf8 = new Refusal(422, {
   en: 'The request is not in UTF-8.',
@@ -21,7 +21,7 @@ const tooMany = new Refusal(413, {
 const [quote, backslash, comma, openList, openObject, closeList, closeObject] =
   Buffer.from('"\\,[{]}');
 
-/** A byte limit alone is not enough: parsed, 16 MB of `{},{},…` fills over 256 MB of heap. */
+/** A byte limit alone is not enough: parsed, `{},{},…` takes some twenty times its size. */
 function refusalOf(json: Buffer): Refusal | undefined {
   if (!isUtf8(json)) return notUtf8;
   let levels = 0;

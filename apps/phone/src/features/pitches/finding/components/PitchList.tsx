@@ -23,6 +23,10 @@ interface Props {
 }
 
 const idOf = ({ id }: Pitch) => id;
+/** A row is reused for one of the same build, so that only its words change. */
+const buildOf = ({ photoKeys, topTip }: Pitch) => `${photoKeys.length > 0}/${topTip !== null}`;
+/** A browser would draw twice as far, and each row drawn adds to every layout and paint. */
+const drawDistance = 250;
 const fromTheTop = { disabled: true };
 
 export function PitchList({ finder, onOpen, onAdd }: Props) {
@@ -58,6 +62,8 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
         data={rows}
         renderItem={renderItem}
         keyExtractor={idOf}
+        getItemType={buildOf}
+        drawDistance={drawDistance}
         maintainVisibleContentPosition={fromTheTop}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

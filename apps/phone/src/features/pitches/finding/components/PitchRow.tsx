@@ -32,13 +32,12 @@ function Facts({
 }) {
   const fit = words.fit(pitch.facts);
   const known = facilities.filter((facility) => pitch.facts[facility]).map(words.facility);
-  const rating = words.rating(pitch.avgRating);
   return (
     <>
       <AppText variant="caption" tone="muted">
         {pitch.reviewCount > 0 && (
           <AppText variant="captionStrong" tone="warning">
-            {`★\u00a0${rating} `}
+            {`★\u00a0${words.rating(pitch.avgRating)} `}
           </AppText>
         )}
         {[words.reviews(pitch.reviewCount), words.type(pitch.type), distance]

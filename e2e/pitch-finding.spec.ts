@@ -352,3 +352,24 @@ test('the outline map keeps the place under a tap through wheel, pinch and keys'
   await map.press('ArrowLeft');
   await expectPinAt(x + 96);
 });
+
+test('the map shows the nearby pitches even if they arrive before it is laid out', async ({
+  page,
+  server,
+  account,
+}) => {
+  const here = { lat: -24, lon: 134 };
+  await addPitches(server, account, [{ name: 'Early Bird', ...kmNorth(here, 2) }]);
+  // Layout is reported a second late, as on a busy phone.
+  await page.addInitScript(() => {
+    window.ResizeObserver = class extends ResizeObserver {
+      constructor(report) {
+        super((...change) => setTimeout(report, 1000, ...change));
+      }
+    };
+  });
+  await openPitches(page, server, account, here);
+
+  await expect(row(page, 'Early Bird')).toBeVisible();
+  await expect(marker(page, /^Early Bird/)).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import type { Position } from '@caravan/schema';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useLayoutEffect } from 'react';
+import { useCallback, useLayoutEffect, useMemo } from 'react';
 import { useAppDispatch, useAppSelector } from '../store';
 import { freshenPosition, locateDevice } from '../store/position';
 import { positionChosen } from '../store/positionSlice';
@@ -35,17 +35,22 @@ export function usePosition({ ask = true } = {}) {
     return () => clearInterval(timer);
   }, [ask, dispatch, isInView]);
 
-  return {
-    position: known?.position ?? null,
-    source: known?.source ?? null,
-    status: statusOf(known !== null, isLocating, problem !== null),
-    isLocating,
-    problem,
-    /** Asks the device now. Its answer replaces a picked place. */
-    locate: useCallback(() => dispatch(locateDevice()), [dispatch]),
-    choose: useCallback(
-      (position: Position) => void dispatch(positionChosen({ position, at: Date.now() })),
-      [dispatch],
-    ),
-  };
+  const locate = useCallback(() => dispatch(locateDevice()), [dispatch]);
+  const choose = useCallback(
+    (position: Position) => void dispatch(positionChosen({ position, at: Date.now() })),
+    [dispatch],
+  );
+  return useMemo(
+    () => ({
+      position: known?.position ?? null,
+      source: known?.source ?? null,
+      status: statusOf(known !== null, isLocating, problem !== null),
+      isLocating,
+      problem,
+      /** Asks the device now. Its answer replaces a picked place. */
+      locate,
+      choose,
+    }),
+    [known, isLocating, problem, locate, choose],
+  );
 }

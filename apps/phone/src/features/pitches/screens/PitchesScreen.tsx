@@ -1,7 +1,7 @@
 import { boundsCentre, boundsContain } from '@caravan/rules';
 import type { Pitch } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Keyboard, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../../hooks/useIsWide';
@@ -47,6 +47,7 @@ export function PitchesScreen() {
     full: room,
   };
   const covered = isWide ? 0 : heights[stop === 'low' ? 'low' : 'half'];
+  const insets = useMemo(() => ({ top: barHeight, bottom: covered }), [barHeight, covered]);
 
   const open = useLatestCallback((pitch: Pitch) => {
     Keyboard.dismiss();
@@ -60,11 +61,13 @@ export function PitchesScreen() {
     const middle = view && view.zoom >= placeZoom ? boundsCentre(view.bounds) : null;
     navigation.navigate('AddPitch', { ...(user ?? middle) });
   };
-  const type = (text: string) => {
+  const type = useLatestCallback((text: string) => {
     finder.query.setText(text);
     // The keyboard would hide a lower panel.
     setStop(text === '' ? 'half' : 'full');
-  };
+  });
+  const showBoth = useCallback(() => setStop('half'), []);
+  const openFilters = useCallback(() => setSheet('filters'), []);
 
   const heading = <ListHeading finder={finder} onMore={() => setSheet('more')} />;
   const list = <PitchList finder={finder} onOpen={open} onAdd={add} />;
@@ -92,18 +95,13 @@ export function PitchesScreen() {
           <SearchBar
             query={finder.query}
             onType={type}
-            onSubmit={() => setStop('half')}
-            onFilters={() => setSheet('filters')}
+            onSubmit={showBoth}
+            onFilters={openFilters}
           />
         </View>
         {screenHeight > 0 && barHeight > 0 && (
           <>
-            <PitchMap
-              finder={finder}
-              insets={{ top: barHeight, bottom: covered }}
-              onSelect={() => setStop('half')}
-              onOpen={open}
-            />
+            <PitchMap {...finder.mapProps} insets={insets} onSelect={showBoth} onOpen={open} />
             {!isWide && (
               <ListPanel
                 heights={heights}

@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import Tent from 'lucide-react-native/icons/tent';
 import TreePine from 'lucide-react-native/icons/tree-pine';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button';
@@ -20,26 +20,31 @@ import { space } from '../../../../theme';
 import type { PitchFinder } from '../hooks/usePitchFinder';
 import { boundsInside, isCluster, type Spot, spotsFor } from '../markers';
 
-interface Props {
-  finder: PitchFinder;
+type Props = PitchFinder['mapProps'] & {
   insets: MapInsets;
   onSelect: () => void;
   onOpen: (pitch: Pitch) => void;
-}
+};
 
 const typeIcons: Record<PitchType, Glyph> = { campsite: Tent, aire: Caravan, free: TreePine };
 
-export function PitchMap({ finder, insets, onSelect, onOpen }: Props) {
+export const PitchMap = memo(function PitchMap({
+  map,
+  insets,
+  onSelect,
+  onOpen,
+  ...finder
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePitchWords();
-  const { selected, place, results, view } = finder;
+  const { selected, place, found, view } = finder;
   const [isPicking, setPicking] = useState(false);
 
   const spots = useMemo(() => {
-    const others = results.markers && view ? spotsFor(results.markers, view, selected?.id) : [];
+    const others = found && view ? spotsFor(found, view, selected?.id) : [];
     return selected ? [...others, selected] : others;
-  }, [results.markers, view, selected]);
+  }, [found, view, selected]);
 
   const markers = useMemo(() => {
     function markerOf(spot: Spot): MapMarker {
@@ -87,7 +92,7 @@ export function PitchMap({ finder, insets, onSelect, onOpen }: Props) {
   return (
     <>
       <PlaceMap
-        ref={finder.map}
+        ref={map}
         label={t('pitches.map')}
         start={finder.start}
         insets={insets}
@@ -129,7 +134,7 @@ export function PitchMap({ finder, insets, onSelect, onOpen }: Props) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   offer: {

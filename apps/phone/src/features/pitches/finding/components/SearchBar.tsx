@@ -2,6 +2,7 @@ import { pitchTypes } from '@caravan/schema';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
@@ -25,7 +26,7 @@ interface Props {
 const goodRating = 4;
 
 /** The name search and the filters in most use, floating over the map. */
-export function SearchBar({ query, onType, onSubmit, onFilters }: Props) {
+export const SearchBar = memo(function SearchBar({ query, onType, onSubmit, onFilters }: Props) {
   const { t } = useTranslation();
   const { primary } = usePalette();
   const words = usePitchWords();
@@ -98,7 +99,7 @@ export function SearchBar({ query, onType, onSubmit, onFilters }: Props) {
       </ScrollView>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, maxWidth: size.column },

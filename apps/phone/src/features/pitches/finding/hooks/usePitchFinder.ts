@@ -37,21 +37,21 @@ export function usePitchFinder() {
 
   const searchesOnSettle = useRef(scope === null);
   const isSteered = useRef(false);
-  const onSettle = (settled: MapView) => {
+  const onSettle = useLatestCallback((settled: MapView) => {
     setView(settled);
     setLastArea(settled.bounds);
     if (settled.byUser) isSteered.current = true;
     if (searchesOnSettle.current) searchWithin(settled.bounds);
     else if (settled.byUser) setStrayed(true);
     searchesOnSettle.current = false;
-  };
+  });
 
   /** Moves the map, and lists what it then shows. */
-  const goTo = (bounds: Bounds) => {
+  const goTo = useLatestCallback((bounds: Bounds) => {
     isSteered.current = true;
     searchesOnSettle.current = true;
     map.current?.show(bounds);
-  };
+  });
 
   const searchNear = useLatestCallback((position: NonNullable<typeof user>) => {
     isSteered.current = true;
@@ -74,7 +74,8 @@ export function usePitchFinder() {
     if (bounds) map.current?.show(bounds);
     setStrayed(false);
   });
-  const answered = results.isCurrent ? search : null;
+  // A quick answer can be there before the map is.
+  const answered = results.isCurrent && view ? search : null;
   // Once for each search: a signal that comes and goes must not move the map.
   const followed = useRef<typeof search>(null);
   useEffect(() => {
@@ -84,14 +85,18 @@ export function usePitchFinder() {
   }, [answered, followResults]);
 
   // Whoever has moved the map and then filters means the area in view.
-  const setChoice: typeof query.setChoice = (choice) => {
+  const setChoice: typeof query.setChoice = useLatestCallback((choice) => {
     query.setChoice(choice);
     if (hasStrayed && view && !savedOnly) searchWithin(view.bounds);
-  };
-  const setSavedOnly = (isOn: boolean) => {
+  });
+  const setSavedOnly = useLatestCallback((isOn: boolean) => {
     query.setSavedOnly(isOn);
     if (!isOn && scope?.bounds) goTo(scope.bounds);
-  };
+  });
+  const steeredQuery = useMemo(
+    () => ({ ...query, setChoice, setSavedOnly }),
+    [query, setChoice, setSavedOnly],
+  );
 
   // A marker may stand for a pitch that the list has not reached.
   const isIt = ({ id }: Pitch) => id === selection?.id;
@@ -107,28 +112,40 @@ export function usePitchFinder() {
     [onTop, results.pitches],
   );
 
+  const searchThisArea = useLatestCallback(() => view && searchWithin(view.bounds));
+  const selectMarker = useLatestCallback((id: string | undefined) =>
+    select(id === undefined ? undefined : { id, onTop: true }),
+  );
+
   return {
-    map,
+    /** Each of these keeps its identity while the list loads more, so the map is not drawn again. */
+    mapProps: {
+      map,
+      view,
+      start: lastArea,
+      place,
+      found: results.markers,
+      selected,
+      offersAreaSearch: hasStrayed && !savedOnly,
+      onSettle,
+      goTo,
+      searchNear,
+      searchThisArea,
+      selectMarker,
+    },
     view,
-    start: lastArea,
-    onSettle,
     place,
-    query: { ...query, setChoice, setSavedOnly },
+    query: steeredQuery,
     results,
     rows,
     selected,
     /** Changes when the list should go back to its top. */
     listKey: JSON.stringify([search, savedOnly, onTop?.id]),
-    offersAreaSearch: hasStrayed && !savedOnly,
-    searchThisArea: () => view && searchWithin(view.bounds),
     searchWider: () => {
       searchesOnSettle.current = true;
       map.current?.zoomBy(-2);
     },
-    searchNear,
     goTo,
-    selectMarker: (id: string | undefined) =>
-      select(id === undefined ? undefined : { id, onTop: true }),
     selectRow: (pitch: Pitch) => {
       if (pitch.id !== selection?.id) select({ id: pitch.id, onTop: false });
       if (view && !boundsContain(view.bounds, pitch)) map.current?.centreOn(pitch);

@@ -41,20 +41,23 @@ export function usePitchQuery(user: Position | null, mapBounds: Bounds | undefin
     return savedOnly ? { ...filters, ...scope.origin, sort } : searchOf(scope, filters, sort);
   }, [scope, filters, sort, savedOnly]);
 
-  return {
-    text,
-    setText,
-    choice,
-    setChoice,
-    sort,
-    setSort,
-    savedOnly,
-    setSavedOnly,
-    scope,
-    setScope,
-    filters,
-    search,
-  };
+  return useMemo(
+    () => ({
+      text,
+      setText,
+      choice,
+      setChoice,
+      sort,
+      setSort,
+      savedOnly,
+      setSavedOnly,
+      scope,
+      setScope,
+      filters,
+      search,
+    }),
+    [text, choice, setChoice, sort, savedOnly, scope, filters, search],
+  );
 }
 
 export type PitchQuery = Omit<ReturnType<typeof usePitchQuery>, 'setSavedOnly'> & {

@@ -55,6 +55,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: size.control,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -36,7 +36,7 @@ export function ListRow({ title, detail, icon, iconTone, tone, aside, actions, .
     </>
   );
   return (
-    <Row>
+    <Row wrap={Boolean(actions)}>
       {props.onPress ? (
         <Tappable style={styles.main} {...props}>
           {content}
@@ -52,6 +52,8 @@ export function ListRow({ title, detail, icon, iconTone, tone, aside, actions, .
 const styles = StyleSheet.create({
   main: {
     flex: 1,
+    // A button that large text has made wide moves below the words.
+    minWidth: '45%',
     minHeight: size.target + space.sm,
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,7 @@ import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { size, space, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -30,6 +31,7 @@ export function Screen({ title, subtitle, actions, footer, scroll = true, wide, 
   const navigation = useContext(NavigationContext);
   const isTab = useContext(TabBarLayoutContext) !== undefined;
   const insets = useSafeAreaInsets();
+  const isCramped = useIsCramped();
   const column = [styles.column, !wide && styles.readable];
   const safeArea = {
     paddingTop: insets.top,
@@ -41,7 +43,7 @@ export function Screen({ title, subtitle, actions, footer, scroll = true, wide, 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: background }]}>
       <View style={[styles.fill, safeArea]}>
-        <Row style={[column, styles.header]}>
+        <Row style={[column, styles.header, isCramped && styles.hidden]}>
           {!isTab && navigation?.canGoBack() && (
             <IconButton
               icon={ArrowLeft}
@@ -50,7 +52,7 @@ export function Screen({ title, subtitle, actions, footer, scroll = true, wide, 
             />
           )}
           <View style={styles.fill}>
-            <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <AppText variant="title" role="heading" numberOfLines={isTab ? 2 : 3}>
               {title}
             </AppText>
             {subtitle ? (
@@ -72,7 +74,9 @@ export function Screen({ title, subtitle, actions, footer, scroll = true, wide, 
         ) : (
           <View style={[column, styles.content, styles.fill]}>{children}</View>
         )}
-        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.column, styles.readable, styles.footer]}>{footer}</View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -83,6 +87,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
   readable: { maxWidth: size.column },
   header: { paddingTop: space.md, paddingBottom: space.sm, minHeight: 64 },
+  hidden: { display: 'none' },
   content: { gap: space.md },
   scrolling: { flexGrow: 1, paddingBottom: space.lg },
   footer: { gap: space.sm, paddingVertical: space.sm },

@@ -40,7 +40,7 @@ export function Tabs() {
         tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 16 },
-        tabBarStyle: { height: 58 + bottom },
+        tabBarStyle: { height: (isWide ? 48 : 58) + bottom },
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,17 +1,14 @@
-import type { Position } from '@caravan/schema';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
-import { AlignSheet } from './AlignSheet';
 import type { Compass } from './compass';
 import { usePaced } from './paced';
 
@@ -19,16 +16,15 @@ const STEP_DEG = 5;
 
 interface Props {
   compass: Compass;
-  position: Position;
+  onAlign: () => void;
   /** Offers to hold a heading and to turn it round, as for the two ways into a pitch. */
   reversible?: boolean;
 }
 
-export function CompassActions({ compass, position, reversible }: Props) {
+export function CompassActions({ compass, reversible, onAlign }: Props) {
   const { t } = useTranslation();
   const sensor = usePaced(compass.reading, (reading) => reading.sensor);
   const held = usePaced(compass.reading, (reading) => reading.held);
-  const [isAligning, setAligning] = useState(false);
   const shared = { compact: true, kind: 'outline', style: styles.button } as const;
   const reverse = reversible && (
     <Button
@@ -67,7 +63,7 @@ export function CompassActions({ compass, position, reversible }: Props) {
           disabled={disabled}
           icon={Crosshair}
           label={t('dial.align.open')}
-          onPress={() => setAligning(true)}
+          onPress={onAlign}
         />
       )}
       {reversible && (
@@ -79,9 +75,6 @@ export function CompassActions({ compass, position, reversible }: Props) {
           label={t(held ? 'dial.release' : 'dial.hold')}
           onPress={() => compass.hold(!held)}
         />
-      )}
-      {isAligning && (
-        <AlignSheet compass={compass} position={position} onClose={() => setAligning(false)} />
       )}
     </Row>
   );

@@ -1,6 +1,6 @@
 import { formatCoordinates } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { space } from '../../theme';
 import { PositionButton } from '../position/PositionButton';
 import { Screen } from '../Screen';
+import { AlignSheet } from './AlignSheet';
 import type { Compass } from './compass';
 import { CompassActions } from './CompassActions';
 import { DisturbanceBanner, NorthNote } from './CompassNotes';
@@ -54,7 +55,10 @@ export function DialScreen({
   const isWide = useIsWide();
   const isLow = useWindowDimensions().height < LOW_BELOW;
   const size = useDialSize(isWide);
-  const buttons = <CompassActions compass={compass} position={position} reversible={reversible} />;
+  const [isAligning, setAligning] = useState(false);
+  const buttons = (
+    <CompassActions compass={compass} onAlign={() => setAligning(true)} reversible={reversible} />
+  );
   const details = (
     <>
       <DisturbanceBanner compass={compass} />
@@ -70,30 +74,32 @@ export function DialScreen({
       subtitle={`${formatCoordinates(position, language)} · ${t('dial.trueNorth')}`}
       actions={actions}
       wide={isWide}
-      scroll={!isWide}
+      scroll={false}
       footer={!isWide && buttons}
     >
-      {isWide ? (
-        <View style={styles.columns}>
+      {/* Turning the phone keeps the details and sheets mounted, with what was typed there. */}
+      <View style={styles.columns}>
+        {isWide && (
           <ScrollView tabIndex={0} style={styles.column} contentContainerStyle={styles.content}>
             {!isLow && headline}
             {dial(size)}
             {!isLow && buttons}
           </ScrollView>
-          <ScrollView tabIndex={0} style={styles.column} contentContainerStyle={styles.content}>
-            {choice}
-            {isLow && headline}
-            {isLow && buttons}
-            {details}
-          </ScrollView>
-        </View>
-      ) : (
-        <>
+        )}
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.column}
+          contentContainerStyle={styles.content}
+        >
           {choice}
-          {headline}
-          {dial(size)}
+          {(!isWide || isLow) && headline}
+          {isWide ? isLow && buttons : dial(size)}
           {details}
-        </>
+        </ScrollView>
+      </View>
+      {isAligning && (
+        <AlignSheet compass={compass} position={position} onClose={() => setAligning(false)} />
       )}
     </Screen>
   );

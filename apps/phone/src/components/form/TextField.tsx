@@ -1,5 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { fonts, size, space, usePalette } from '../../theme';
 import { scaleText } from '../../theme/scaleText';
 import { Labelled, useFieldBox, type FieldProps } from './Labelled';
@@ -25,6 +31,8 @@ export function TextField({
 }: TextFieldProps) {
   const { text, muted } = usePalette();
   const [isFocused, setFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const multiline = input.multiline && [styles.multiline, { minHeight: 30 + 90 * fontScale }];
   return (
     <Labelled label={hideLabel ? undefined : label} hint={hint} error={error} style={style}>
       <View style={useFieldBox(error, isFocused)}>
@@ -41,7 +49,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={scaleText([styles.input, input.multiline && styles.multiline, { color: text }], 2)}
+          style={scaleText([styles.input, multiline, { color: text }], 2)}
           {...input}
         />
         {after}
@@ -61,5 +69,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 120, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: space.md, textAlignVertical: 'top' },
 });

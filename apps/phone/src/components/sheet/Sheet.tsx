@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { radius, size, space, usePalette } from '../../theme';
 import { AppText } from '../AppText';
 import { confirmDiscard } from '../form/discard';
@@ -35,6 +36,7 @@ export function Sheet({
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isCramped = useIsCramped();
   const sheet = useRef<ComponentRef<typeof RBSheet>>(null);
   useEffect(() => sheet.current?.open(), []);
 
@@ -68,20 +70,20 @@ export function Sheet({
           {
             height: tall ? '92%' : 'auto',
             backgroundColor: palette.background,
-            paddingBottom: insets.bottom,
+            paddingBottom: isCramped ? 0 : insets.bottom,
           },
         ],
         draggableIcon: handle,
       }}
     >
       {dirty && <View style={[handle, styles.fixedHandle]} />}
-      <Row style={styles.header}>
+      <Row style={[styles.header, isCramped && styles.hidden]}>
         <View style={styles.fill}>
           <AppText variant="heading" role="heading">
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" tone="muted">
+            <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
               {subtitle}
             </AppText>
           ) : null}
@@ -116,5 +118,6 @@ const styles = StyleSheet.create({
   handle: { width: 40, height: 5, borderRadius: 3, margin: 10 },
   fixedHandle: { alignSelf: 'center' },
   header: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  hidden: { display: 'none' },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

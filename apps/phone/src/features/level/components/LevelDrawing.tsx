@@ -46,7 +46,7 @@ export function LevelDrawing({ tilt: { pitchDeg, rollDeg }, levelling }: Props) 
             >
               {t(`level.corners.${corner}`)}
             </AppText>
-            <AppText variant="strong" maxFontSizeMultiplier={1.3} style={{ textAlign }}>
+            <AppText variant="strong" maxFontSizeMultiplier={1.1} style={{ textAlign }}>
               {format.quantity(-levelling.cornerDropMm[corner], 'length')}
             </AppText>
           </View>

@@ -1,6 +1,6 @@
 import { loadItemSchema, type LoadItem } from '@caravan/schema';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FormNumber, FormText } from '../../../components/form/FormFields';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Row } from '../../../components/Row';
@@ -21,7 +21,8 @@ interface Props {
 
 export function ItemFields({ form, placeholder, isWater, onBlur, onSubmit }: Props) {
   const { t } = useTranslation();
-  const number = { form, onBlur, onSubmitEditing: onSubmit };
+  const style = { flexGrow: 1, flexBasis: 120 * useWindowDimensions().fontScale };
+  const number = { form, onBlur, onSubmitEditing: onSubmit, style };
   return (
     <>
       <FormText
@@ -42,9 +43,8 @@ export function ItemFields({ form, placeholder, isWater, onBlur, onSubmit }: Pro
           name="massKg"
           label={t(`loading.item.${isWater ? 'volume' : 'mass'}`)}
           quantity={isWater ? 'volume' : 'mass'}
-          style={styles.number}
         />
-        <FormNumber {...number} name="qty" label={t('loading.item.qty')} style={styles.number} />
+        <FormNumber {...number} name="qty" label={t('loading.item.qty')} />
       </Row>
     </>
   );
@@ -52,5 +52,4 @@ export function ItemFields({ form, placeholder, isWater, onBlur, onSubmit }: Pro
 
 const styles = StyleSheet.create({
   numbers: { alignItems: 'flex-start' },
-  number: { flexGrow: 1, flexBasis: 120 },
 });

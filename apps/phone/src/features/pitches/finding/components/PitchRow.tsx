@@ -37,7 +37,7 @@ function Facts({
       <AppText variant="caption" tone="muted">
         {pitch.reviewCount > 0 && (
           <AppText variant="captionStrong" tone="warning">
-            {`★\u00a0${words.rating(pitch.avgRating)} `}
+            {`★\u00a0${words.rating(pitch.avgRating)} · `}
           </AppText>
         )}
         {[words.reviews(pitch.reviewCount), words.type(pitch.type), distance]

@@ -5,16 +5,16 @@ import { button, callApi, newEmail, openAs, openTab } from './fixtures';
 import { plainCaravan, seedRecords } from './records';
 
 /** An account with a display name and a caravan. */
-export async function newCamper(server, displayName) {
+export async function newCamper(server, displayName, records = [plainCaravan()]) {
   const { token } = await server.signIn(newEmail());
   const user = await callApi(server, { token }, 'PATCH', '/me', { displayName });
-  await seedRecords(server, { token }, [plainCaravan()]);
+  await seedRecords(server, { token }, records);
   return { token, user };
 }
 
 /** The embedded database takes one process at a time. */
-export async function newModerator(server) {
-  const { token, user } = await newCamper(server, 'Moderator');
+export async function newModerator(server, records?) {
+  const { token, user } = await newCamper(server, 'Moderator', records);
   await server.stop();
   execFileSync(process.execPath, [cliPath, 'grant-moderator', user.email], { env: server.env });
   await server.start();

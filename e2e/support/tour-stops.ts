@@ -1,0 +1,97 @@
+import { own } from './tour-data';
+
+const editor = ['home.editCaravan'];
+const load = ['tab:Load'];
+const pitches = ['tab:Pitches'];
+const pitch = [...pitches, own.pitch];
+const trip = ['tab:Diary', own.trip];
+const settings = ['home.settings'];
+const tool = (name) => [`home.tools.${name}.title`];
+
+/**
+ * For each route: its heading, what to tap from Home, and the taps that open each of its sheets.
+ * A tap is a text's key or a button's own words, `tab:` and a tab, or `#` and a test id.
+ */
+export const stops = {
+  Home: { shows: 'common.appName', way: [], sheets: [['home.switchCaravan']] },
+  Load: {
+    shows: own.plan,
+    way: load,
+    sheets: [
+      ['loading.addItems'],
+      ['loading.list.title', 'Vorzelt'],
+      ['#tongue-load'],
+      ['#advice-bar'],
+      ['loading.list.title'],
+      ['loading.plans.title'],
+      ['loading.plans.title', 'loading.plans.create'],
+    ],
+  },
+  Compass: {
+    shows: 'sun.title',
+    way: ['tab:Compass'],
+    sheets: [['dial.align.open'], ['map.change.device']],
+  },
+  Pitches: {
+    shows: 'pitches.heading.near',
+    way: pitches,
+    sheets: [['pitches.filters.open'], ['pitches.more']],
+  },
+  Diary: { shows: 'diary.title', way: ['tab:Diary'] },
+  CaravanEditor: {
+    shows: 'caravans.editTitle',
+    way: editor,
+    sheets: [['caravans.templates.change']],
+  },
+  MeasureLoad: { shows: 'caravans.measure.title', way: [...load, 'loading.measure'] },
+  Satellite: { shows: 'satellite.title', way: tool('satellite') },
+  Level: { shows: 'level.title', way: tool('level') },
+  Maintenance: {
+    shows: 'maintenance.title',
+    way: tool('maintenance'),
+    sheets: [
+      ['maintenance.markDone'],
+      ['maintenance.history.title'],
+      ['common.edit'],
+      ['maintenance.odometer.title'],
+    ],
+  },
+  Checklists: {
+    shows: 'checklists.title',
+    way: tool('checklists'),
+    sheets: [['checklists.item.add']],
+  },
+  DefaultChecklists: {
+    shows: 'checklists.defaults.title',
+    way: [...settings, 'checklists.defaults.title'],
+  },
+  PitchDetail: {
+    shows: own.pitch,
+    way: pitch,
+    sheets: [['pitch.facts.fillIn'], ['moderation.report.title.pitch']],
+  },
+  AddPitch: { shows: 'pitch.editor.addTitle', way: [...pitches, 'pitches.more', 'pitches.add'] },
+  ReviewEditor: { shows: 'pitch.yours.reviews', way: [...pitch, 'pitch.review.write'] },
+  Moderation: {
+    shows: 'moderation.title',
+    way: [...settings, 'moderation.title'],
+    sheets: [['moderation.hide']],
+  },
+  Notices: { shows: 'moderation.notices.title', way: [...settings, 'moderation.notices.title'] },
+  BlockedAuthors: { shows: 'moderation.block.title', way: [...settings, 'moderation.block.title'] },
+  Trip: { shows: own.trip, way: trip, sheets: [['diary.trip.edit']] },
+  DiaryEntry: {
+    shows: 'diary.entry.add',
+    way: [...trip, 'diary.entry.write'],
+    sheets: [['diary.pitch.choose']],
+  },
+  ShareTrip: { shows: 'diary.share.title', way: [...trip, 'diary.share.title'] },
+  SharedTrips: { shows: 'diary.shared.title', way: ['tab:Diary', 'diary.shared.title'] },
+  SharedTrip: { shows: 'diary.shared.one', way: ['tab:Diary', 'diary.shared.title', own.trip] },
+  Settings: {
+    shows: 'settings.title',
+    way: settings,
+    sheets: [['settings.displayName'], ['settings.erase.open']],
+  },
+  Credits: { shows: 'settings.credits.title', way: [...settings, 'settings.credits.title'] },
+};

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, size, space, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type Glyph } from './Icon';
@@ -41,7 +40,7 @@ export function Button({
       {...props}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden size={size.icon} color={palette[tone]} />
+        <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
         icon && <Icon glyph={icon} tone={tone} />
       )}

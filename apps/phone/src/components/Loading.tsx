@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { space } from '../theme';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { space, usePalette } from '../theme';
 
 export function Loading() {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />;
+  const { accent } = usePalette();
+  return <ActivityIndicator color={accent} size="large" aria-label={t('common.loading')} style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xl } });

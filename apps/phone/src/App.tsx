@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
 import { Provider } from 'react-redux';
 import { z } from 'zod';
 import { ConfirmHost } from './components/confirm';
@@ -13,9 +12,6 @@ import { ThemeProvider } from './theme/ThemeProvider';
 
 // zod would compile its checks at run time, which the preview's content policy forbids.
 z.config({ jitless: true });
-
-// Phones do this by themselves. In a browser, a tab out of sight would stay in the tab order.
-enableScreens();
 
 // The app runs the same without them.
 startCrashReports().catch(() => undefined);

@@ -26,4 +26,6 @@ body,
 /* React Navigation only puts a tab that was left behind the others, where the keyboard still reaches it. */
 [style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
+  /* Unlike display: none, this keeps its layout, so that coming back costs little. */
+  content-visibility: hidden;
 }

@@ -7,6 +7,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '../hooks/useIsCramped';
 import { size, space, usePalette } from '../theme';
+import { AfterFirstPaint } from './AfterFirstPaint';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -69,10 +70,12 @@ export function Screen({ title, subtitle, actions, footer, scroll = true, wide, 
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content, styles.scrolling]}
           >
-            {children}
+            <AfterFirstPaint>{children}</AfterFirstPaint>
           </ScrollView>
         ) : (
-          <View style={[column, styles.content, styles.fill]}>{children}</View>
+          <View style={[column, styles.content, styles.fill]}>
+            <AfterFirstPaint>{children}</AfterFirstPaint>
+          </View>
         )}
         {footer ? (
           <View style={[styles.column, styles.readable, styles.footer]}>{footer}</View>

@@ -1,4 +1,5 @@
-import { useSyncExternalStore } from 'react';
+import { startTransition, useEffect, useState } from 'react';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 
 const PACE_MS = 200;
 
@@ -35,7 +36,14 @@ export function paced<Value>(initial: Value): Paced<Value> {
   };
 }
 
-/** Renders again only when the picked part changes. */
+/** Renders again only when the picked part changes, and then in slices between frames. */
 export function usePaced<Value, Part>(source: Paced<Value>, pick: (value: Value) => Part): Part {
-  return useSyncExternalStore(source.subscribe, () => pick(source.get()));
+  const read = useLatestCallback(() => pick(source.get()));
+  const [part, setPart] = useState(read);
+  useEffect(() => {
+    const update = () => startTransition(() => setPart(read()));
+    update();
+    return source.subscribe(update);
+  }, [source, read]);
+  return part;
 }

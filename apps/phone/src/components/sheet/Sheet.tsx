@@ -6,6 +6,7 @@ import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { radius, size, space, usePalette } from '../../theme';
+import { AfterFirstPaint } from '../AfterFirstPaint';
 import { AppText } from '../AppText';
 import { confirmDiscard } from '../form/discard';
 import { IconButton } from '../IconButton';
@@ -91,7 +92,9 @@ export function Sheet({
         <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
       </Row>
       {tall ? (
-        <View style={[styles.content, styles.fill]}>{children}</View>
+        <View style={[styles.content, styles.fill]}>
+          <AfterFirstPaint>{children}</AfterFirstPaint>
+        </View>
       ) : (
         <ScrollView
           tabIndex={0}

@@ -1,4 +1,5 @@
 import type { Caravan } from '@caravan/schema';
+import { FlashList } from '@shopify/flash-list';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -47,6 +48,7 @@ function TaskList({ caravan }: { caravan: Caravan }) {
   return (
     <Screen
       wide={isWide}
+      scroll={false}
       title={t('maintenance.title')}
       subtitle={caravan.name}
       footer={
@@ -57,35 +59,45 @@ function TaskList({ caravan }: { caravan: Caravan }) {
         />
       }
     >
-      <RemindersBanner />
-      <ListRow
-        icon={Gauge}
-        title={t('maintenance.odometer.title')}
-        detail={
-          caravan.odometerKm === null
-            ? t('maintenance.odometer.unknown')
-            : format.quantity(caravan.odometerKm, 'distance', 0)
+      <FlashList
+        data={tasks}
+        numColumns={isWide ? 2 : 1}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        style={styles.list}
+        ListHeaderComponent={
+          <View style={styles.cell}>
+            <RemindersBanner />{' '}
+            <ListRow
+              icon={Gauge}
+              title={t('maintenance.odometer.title')}
+              detail={
+                caravan.odometerKm === null
+                  ? t('maintenance.odometer.unknown')
+                  : format.quantity(caravan.odometerKm, 'distance', 0)
+              }
+              aside={<Icon glyph={Pencil} tone="muted" />}
+              onPress={() => setSheet({ action: 'odometer' })}
+            />
+          </View>
         }
-        aside={<Icon glyph={Pencil} tone="muted" />}
-        onPress={() => setSheet({ action: 'odometer' })}
-      />
-      {tasks.length === 0 && (
-        <EmptyState
-          icon={Wrench}
-          title={t('maintenance.empty.title')}
-          message={t('maintenance.empty.message')}
-        />
-      )}
-      <View style={[styles.tasks, isWide && styles.grid]}>
-        {tasks.map((task) => (
-          <TaskCard
-            key={task.id}
-            task={task}
-            onAction={(action) => setSheet({ action, taskId: task.id })}
-            style={isWide && styles.half}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Wrench}
+            title={t('maintenance.empty.title')}
+            message={t('maintenance.empty.message')}
           />
-        ))}
-      </View>
+        }
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <TaskCard
+              task={item}
+              onAction={(action) => setSheet({ action, taskId: item.id })}
+              style={styles.card}
+            />
+          </View>
+        )}
+      />
 
       {sheet?.action === 'odometer' && <OdometerSheet caravan={caravan} onClose={close} />}
       {sheet?.action === 'edit' && (
@@ -100,7 +112,7 @@ function TaskList({ caravan }: { caravan: Caravan }) {
 }
 
 const styles = StyleSheet.create({
-  tasks: { gap: space.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 0 },
-  half: { width: '49.2%' },
+  list: { marginHorizontal: -space.xs },
+  cell: { flexGrow: 1, gap: space.sm, padding: space.xs },
+  card: { flexGrow: 1 },
 });

@@ -46,6 +46,7 @@ export const loading: typeof en = {
   },
   notes: {
     belowLegal: 'Unter der deutschen Mindeststützlast von {{mass}}.',
+    enterLimit: 'Zulässige Stützlast eintragen',
     noGreen: 'Bei dieser Masse gibt es kein Grün: Bleib knapp unter {{mass}}.',
   },
   towing: {

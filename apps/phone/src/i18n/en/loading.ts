@@ -44,6 +44,7 @@ export const loading = {
   },
   notes: {
     belowLegal: 'Below the German legal minimum of {{mass}}.',
+    enterLimit: 'Enter the limit on your towbar',
     noGreen: 'No green band at this mass: aim just under {{mass}}.',
   },
   towing: {

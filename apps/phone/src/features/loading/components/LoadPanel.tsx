@@ -1,10 +1,12 @@
-import { checkTowing, sideLimitKg, tongueShares } from '@caravan/rules';
+import { checkTowing, isLimitAssumed, sideLimitKg, tongueShares } from '@caravan/rules';
 import type { LoadAssessment, LoadStatus } from '@caravan/rules';
 import type { Caravan } from '@caravan/schema';
+import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
 import { Row } from '../../../components/Row';
@@ -45,6 +47,20 @@ function useStatusAnnouncement(status: LoadStatus, words: string) {
     spoken.current = status;
     AccessibilityInfo.announceForAccessibility(words);
   }, [status, words]);
+}
+
+/** For when a guessed limit is what keeps the load out of the green. */
+function EnterLimit({ caravanId }: { caravanId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      compact
+      kind="quiet"
+      label={t('loading.notes.enterLimit')}
+      onPress={() => navigation.navigate('CaravanEditor', { caravanId })}
+    />
+  );
 }
 
 export const LoadPanel = memo(function LoadPanel({
@@ -130,6 +146,9 @@ export const LoadPanel = memo(function LoadPanel({
       {remarks.map((remark) => (
         <StatusText key={remark.text} {...remark} />
       ))}
+      {isLimitAssumed(caravan) && (!band.hasGreen || load.tongueKg > band.limitKg) && (
+        <EnterLimit caravanId={caravan.id} />
+      )}
     </Card>
   );
 });

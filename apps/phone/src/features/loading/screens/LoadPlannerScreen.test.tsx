@@ -45,6 +45,16 @@ test('a figure built on guesses says so, and one that is weighed does not', asyn
   expect(screen.getByText('assumed limit 75 kg')).toBeOnTheScreen();
 });
 
+test.each([
+  [{ emptyTongueKg: 80 }, true],
+  [{ emptyMassKg: 1790, gvmKg: 2000 }, true],
+  [{}, false],
+  [{ emptyTongueKg: 80, estimates: [] }, false],
+])('with %p, asking for the real limit is %p', async (figures, asks) => {
+  await openPlanner(figures);
+  expect(screen.queryByText('Enter the limit on your towbar') !== null).toBe(asks);
+});
+
 test('the first plan is stored with the first edit, under an id that every device derives', async () => {
   const { firstPlanId, table } = await openPlanner();
   expect(table('loadPlan')).toEqual([]);

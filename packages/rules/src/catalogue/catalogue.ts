@@ -50,11 +50,6 @@ export function searchCatalogue(query: string, language: Language): CatalogueIte
   return ranks.flat();
 }
 
-/** A litre of water weighs a kilogram, to within 0.3 % between 0 and 25 °C. */
-export function waterKg(litres: number): number {
-  return litres;
-}
-
 /** Makers count some gas and water in the empty mass, so adding these may count them twice. */
 export function mayBeInEmptyMass(item: Pick<CatalogueItem, 'kind'>): boolean {
   return item.kind === 'gas' || item.kind === 'water';

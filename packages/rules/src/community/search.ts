@@ -4,9 +4,6 @@ import { foldText, matcherFor } from '../text/fold';
 import { caravanFit, mayFit } from './fit';
 import { lowestMeanShownAs, rankingRating } from './rating';
 
-/** A new pitch this close to another is probably the same place. */
-export const samePlaceKm = 0.25;
-
 export function positionOfSearch({ lat, lon }: PitchSearch): Position | null {
   return lat === undefined || lon === undefined ? null : { lat, lon };
 }

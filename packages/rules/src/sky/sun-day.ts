@@ -38,9 +38,6 @@ const midnightMs = ({ date, utcOffsetMinutes }: LocalDay) =>
 export const instantOfMinute = (day: LocalDay, minute: number): Date =>
   new Date(midnightMs(day) + minute * MINUTE_MS);
 
-export const minuteOfInstant = (day: LocalDay, instant: Date): number =>
-  (instant.getTime() - midnightMs(day)) / MINUTE_MS;
-
 export const sunAtMinute = (day: LocalDay, minute: number): SkyDirection =>
   sunPosition(day.position, instantOfMinute(day, minute));
 

@@ -35,7 +35,6 @@ export const towCarSchema = z.strictObject({
   gvmKg: z.number().min(400).max(15_000).nullable().default(null),
   licence: z.enum(licences).nullable().default(null),
 });
-export type TowCar = z.infer<typeof towCarSchema>;
 
 /** Figures that a template can only guess. Each stays marked until the owner enters or measures it. */
 export const estimableFigures = [

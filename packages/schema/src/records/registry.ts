@@ -65,7 +65,6 @@ export function depthOf(type: RecordType): number {
 export const switchTypes: readonly RecordType[] = ['checklistTick', 'savedPitch'];
 
 export type Caravan = Entity<'caravan'>;
-export type LoadPlan = Entity<'loadPlan'>;
 export type LoadItem = Entity<'loadItem'>;
 export type MaintenanceTask = Entity<'maintenanceTask'>;
 export type ServiceRecord = Entity<'serviceRecord'>;

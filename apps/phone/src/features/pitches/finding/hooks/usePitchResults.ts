@@ -85,5 +85,3 @@ export function usePitchResults(
     retry: online && !found.isUninitialized ? () => void found.refetch() : undefined,
   };
 }
-
-export type PitchResults = ReturnType<typeof usePitchResults>;

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useLayoutEffect } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice, StorageWarning } from '../components/AppMessages';
@@ -16,6 +16,19 @@ import { resumeSession } from '../store/session';
 import { usePalette } from '../theme';
 import { AppNavigator } from './AppNavigator';
 
+/** Resumes the session, and tells it when the first screen has been drawn with its content. */
+function useColdStart(hasScreen: boolean): void {
+  const dispatch = useAppDispatch();
+  const onDrawn = useRef<() => void>(undefined);
+  const isDrawn = useDeferredValue(hasScreen);
+  useEffect(() => {
+    void dispatch(resumeSession(new Promise((resolve) => (onDrawn.current = resolve))));
+  }, [dispatch]);
+  useEffect(() => {
+    if (isDrawn) onDrawn.current?.();
+  });
+}
+
 /** Shows sign-in or the app, by what the keychain holds. */
 export function SessionGate() {
   const { t } = useTranslation();
@@ -27,7 +40,7 @@ export function SessionGate() {
     useAppSelector(({ sync }) => !sync.hasPulled && !sync.hasTried) && !hasCaravan;
   const language = useSettings().language ?? deviceLanguage;
 
-  useEffect(() => void dispatch(resumeSession()), [dispatch]);
+  useColdStart(phase !== 'starting');
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
   useReminders();
   useSync();

@@ -37,7 +37,7 @@ const ignore = () => undefined;
 let openSession: Session | undefined;
 
 const openAccount =
-  (session: Session): AppThunk<Promise<void>> =>
+  (session: Session, homeDrawn?: Promise<void>): AppThunk<Promise<void>> =>
   async (dispatch) => {
     openSession = session;
     setBearerToken(session.token);
@@ -58,6 +58,7 @@ const openAccount =
     report(preferencesChanged(texts));
     report(syncChanged({ hasPulled: syncState.current.hasPulled }));
     report(sessionBegan(session.user));
+    await homeDrawn;
     const otherTypes = recordTypes.filter((type) => !homeTypes.includes(type));
     report(allRecordsLoaded({ unreadable: unreadable + (await records.load(otherTypes)) }));
   };
@@ -73,17 +74,19 @@ async function eraseFromDevice(userId: string): Promise<void> {
   await photoFiles.removeAll(userId);
 }
 
-/** Needs no network. */
-export const resumeSession = (): AppThunk<Promise<void>> => async (dispatch) => {
-  exportFile.removeOld().catch(ignore);
-  try {
-    const saved = await keychain.read();
-    if (saved) await dispatch(openAccount(sessionSchema.parse(JSON.parse(saved))));
-    else dispatch(sessionEnded());
-  } catch {
-    dispatch(storageFailed());
-  }
-};
+/** Needs no network. Records that Home does not show are read after `homeDrawn`. */
+export const resumeSession =
+  (homeDrawn?: Promise<void>): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    exportFile.removeOld().catch(ignore);
+    try {
+      const saved = await keychain.read();
+      if (saved) await dispatch(openAccount(sessionSchema.parse(JSON.parse(saved)), homeDrawn));
+      else dispatch(sessionEnded());
+    } catch {
+      dispatch(storageFailed());
+    }
+  };
 
 export const beginSession =
   (session: Session): AppThunk<Promise<void>> =>

@@ -1,5 +1,6 @@
 import { betterWayIn, sunModes } from '@caravan/rules';
 import type { Caravan, Position } from '@caravan/schema';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '../../../components/Choice';
 import { DialScreen } from '../../../components/dial/DialScreen';
@@ -21,7 +22,7 @@ interface Props {
   caravan: Caravan | undefined;
 }
 
-export function SunOrientation({ position, caravan }: Props) {
+export const SunOrientation = memo(function SunOrientation({ position, caravan }: Props) {
   const { t } = useTranslation();
   const choices = useSunChoices(position, caravan);
   const plan = useSunPlan(position, choices);
@@ -68,4 +69,4 @@ export function SunOrientation({ position, caravan }: Props) {
       <SunOptions choices={choices} />
     </DialScreen>
   );
-}
+});

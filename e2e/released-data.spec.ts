@@ -1,0 +1,55 @@
+// What users stored with a released version opens whole in this one.
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { scratchFolder, startServerProcess } from '@caravan/testkit';
+import { demoEmail } from './support/demo';
+import { entryCard, openTrip } from './support/diary';
+import { callApi, expect, openAs, test } from './support/fixtures';
+import { recordsOnServer } from './support/records';
+
+const releases = join(__dirname, 'releases');
+
+for (const version of readdirSync(releases)) {
+  const file = (name) => join(releases, version, name);
+  const json = (name) => JSON.parse(readFileSync(file(name), 'utf8'));
+
+  test(`the server's folder and the device's store of ${version} open whole`, async ({
+    browser,
+  }) => {
+    const folder = scratchFolder();
+    execFileSync('tar', ['-xJf', file('server.tar.xz'), '-C', folder.path]);
+    const server = await startServerProcess({ DATA_DIR: folder.path });
+    const origins = [{ origin: server.url, localStorage: [], indexedDB: json('device.json') }];
+    const device = await browser.newContext({ storageState: { cookies: [], origins } });
+    try {
+      const account = await server.signIn(demoEmail);
+      const { records, exported } = json('expected.json');
+      const { exportedAt, signIns, ...held } = exported;
+      expect(await callApi(server, account, 'GET', '/sync/pull')).toMatchObject({ records });
+      expect(await callApi(server, account, 'GET', '/me/export')).toMatchObject(held);
+
+      // Without sync first, so that the server cannot make up for what the device lost.
+      const page = await device.newPage();
+      await page.route('**/sync/**', (route) => route.abort());
+      await openAs(page, server, account);
+      await expect(page.getByText('1 change is waiting')).toBeVisible();
+      await expect(page.getByText('could not be read')).toBeHidden();
+      await openTrip(page);
+      await expect(entryCard(page, 'Over the Brenner').locator('img')).not.toHaveJSProperty(
+        'naturalWidth',
+        0,
+      );
+
+      await page.unrouteAll();
+      await page.reload();
+      await expect
+        .poll(() => recordsOnServer(server, account, 'loadItem'))
+        .toContainEqual(expect.objectContaining({ name: 'Packed with no signal', massKg: 7 }));
+    } finally {
+      await device.close();
+      await server.close();
+      folder.remove();
+    }
+  });
+}

@@ -1,6 +1,7 @@
 import { AppRegistry, Dimensions } from 'react-native';
 import { App } from '../src/App';
 import { i18n } from '../src/i18n';
+import { runInOneTab } from './only-tab';
 
 document.documentElement.lang = i18n.language;
 i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
@@ -14,7 +15,7 @@ reportFontScale();
 Dimensions.addEventListener('change', reportFontScale);
 
 AppRegistry.registerComponent('CaravanLoad', () => App);
-AppRegistry.runApplication('CaravanLoad', {
-  rootTag: document.getElementById('root'),
-  initialProps: {},
-});
+const rootTag = document.getElementById('root') as HTMLElement;
+runInOneTab(rootTag, () =>
+  AppRegistry.runApplication('CaravanLoad', { rootTag, initialProps: {} }),
+);

@@ -15,6 +15,8 @@ export const common: typeof en = {
   undo: 'Rückgängig',
   chooseDate: 'Datum wählen',
   unreachable: 'Server nicht erreichbar',
+  openElsewhere:
+    'Caravan Load ist in einem anderen Tab geöffnet. Schließe ihn, um hier weiterzumachen.',
   serverTrouble: 'Der Server ist nicht verfügbar. Versuche es gleich noch einmal.',
   tabs: { Home: 'Start', Load: 'Ladung', Compass: 'Kompass', Pitches: 'Plätze', Diary: 'Tagebuch' },
   discard: {

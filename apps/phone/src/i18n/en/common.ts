@@ -13,6 +13,7 @@ export const common = {
   undo: 'Undo',
   chooseDate: 'Choose a date',
   unreachable: "Can't reach the server",
+  openElsewhere: 'Caravan Load is open in another tab. Close that one to carry on here.',
   serverTrouble: 'The server is not available. Try again in a moment.',
   tabs: { Home: 'Home', Load: 'Load', Compass: 'Compass', Pitches: 'Pitches', Diary: 'Diary' },
   discard: {

@@ -1,3 +1,4 @@
+import { pushRecords } from '@caravan/testkit';
 import { expectAccessible } from './support/accessibility';
 import {
   entryCard,
@@ -10,7 +11,7 @@ import {
 } from './support/diary';
 import { button, callApi, expect, openAs, openTab, test } from './support/fixtures';
 import { addPhotos } from './support/photos';
-import { plainCaravan, recordsOnServer, seedRecords } from './support/records';
+import { plainCaravan, recordsOnServer } from './support/records';
 import { publishPitch } from './support/reviews';
 
 const withinAMinute = { timeout: 60_000 };
@@ -22,7 +23,7 @@ test('acceptance check 8: an entry written offline reaches a second device withi
   server,
   account,
 }) => {
-  await seedRecords(server, account, [plainCaravan()]);
+  await pushRecords(server, account, [plainCaravan()]);
   const tablet = await browser.newPage({ viewport: { width: 1180, height: 820 } });
   for (const device of [tablet, page]) {
     await openAs(device, server, account);
@@ -146,11 +147,11 @@ test('an entry that another device changes during an edit keeps both versions', 
 }) => {
   const tripId = await seedTrip(server, account);
   const entry = (text) => ({ type: 'diaryEntry', data: { tripId, date: '2026-06-02', text } });
-  const [id] = await seedRecords(server, account, [entry('Rain')]);
+  const [id] = await pushRecords(server, account, [entry('Rain')]);
   await openTripAs(page, server, account);
   await button(page, /^Edit the entry/).click();
   await textField(page).fill('Rain, from the phone');
-  await seedRecords(server, account, [{ ...entry('Sun, from the tablet'), id }]);
+  await pushRecords(server, account, [{ ...entry('Sun, from the tablet'), id }]);
   await page.reload();
   await openTrip(page);
   await expect(entryCard(page, 'Sun, from the tablet')).toContainText('Draft');
@@ -182,7 +183,7 @@ test('a long trip draws only the entries in sight, also under the editor', async
 }) => {
   const tripId = await seedTrip(server, account);
   const entry = { type: 'diaryEntry', data: { tripId, date: '2026-06-02', text: 'Rain' } };
-  await seedRecords(server, account, Array(1000).fill(entry));
+  await pushRecords(server, account, Array(1000).fill(entry));
   await openTripAs(page, server, account);
   await expect(page.getByText(/· 1000 entries/)).toBeVisible();
   await button(page, 'Write an entry').click();

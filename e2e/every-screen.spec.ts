@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { pushRecords } from '@caravan/testkit';
 import { settingsId } from '@caravan/schema';
 import * as de from '../apps/phone/src/i18n/de';
 import * as en from '../apps/phone/src/i18n/en';
@@ -6,7 +7,6 @@ import { expectAccessible } from './support/accessibility';
 import { emulateCompass } from './support/compass';
 import { button, expect, openAs, openTab, test as base } from './support/fixtures';
 import { layoutFaults } from './support/layout';
-import { seedRecords } from './support/records';
 import { ownWords, seedTour } from './support/tour-data';
 import { stops } from './support/tour-stops';
 
@@ -108,7 +108,7 @@ for (const { title, locale, texts, units, check } of tours) {
 
     for (const [route, { way, shows, sheets = [] }] of Object.entries(stops)) {
       test(route, async ({ page, server, camper }) => {
-        await seedRecords(server, camper, [{ type: 'settings', id: settingsId, data: { units } }]);
+        await pushRecords(server, camper, [{ type: 'settings', id: settingsId, data: { units } }]);
         const point = await emulateCompass(page);
         await openAs(page, server, camper);
         await expect(button(page, texts.home.editCaravan)).toBeVisible();

@@ -1,6 +1,7 @@
+import { pushRecords } from '@caravan/testkit';
 import { expectAccessible } from './support/accessibility';
 import { button, callApi, expect, newEmail, openAs, openTab, test } from './support/fixtures';
-import { plainCaravan, recordsOnServer, seedRecords } from './support/records';
+import { plainCaravan, recordsOnServer } from './support/records';
 
 // The tests share a server, so each has a part of the world and names of its own.
 const kmNorth = (from, km) => ({ lat: from.lat + km / 111.195, lon: from.lon });
@@ -82,7 +83,7 @@ test('finds what is near, fits and is good', async ({ page, server, account }) =
   await review(server, creek, { stars: 5 });
   for (const stars of [5, 5, 5, 4])
     await review(server, ridge, { stars, tip: 'Come in from the north.' });
-  await seedRecords(server, account, [plainCaravan()]);
+  await pushRecords(server, account, [plainCaravan()]);
   await openPitches(page, server, account, here);
 
   await expect(row(page, 'Gum Flat')).toContainText('Campsite · 1 km');

@@ -1,7 +1,8 @@
+import { pushRecords } from '@caravan/testkit';
 import { expectAccessible } from './support/accessibility';
 import { button, callApi, expect, newEmail, openAs, test } from './support/fixtures';
 import { addToZone, item, openPlanner, seedCaravan } from './support/load';
-import { plainCaravan, recordsOnServer, seedRecords } from './support/records';
+import { plainCaravan, recordsOnServer } from './support/records';
 import { addTask, signInWithCode, storedOnDevice } from './support/sync';
 import { openWithCaravan } from './support/upkeep';
 
@@ -62,7 +63,7 @@ test('a second device waits for its data rather than opening the caravan editor'
   server,
   account,
 }) => {
-  await seedRecords(server, account, [plainCaravan()]);
+  await pushRecords(server, account, [plainCaravan()]);
   let release;
   const released = new Promise((resolve) => (release = resolve));
   await page.route('**/sync/pull*', (route) => released.then(() => route.continue()));

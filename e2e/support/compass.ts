@@ -1,5 +1,6 @@
+import { pushRecords } from '@caravan/testkit';
 import { button, expect, openAs } from './fixtures';
-import { plainCaravan, seedRecords } from './records';
+import { plainCaravan } from './records';
 
 const sensorTypes = ['absolute-orientation', 'relative-orientation'];
 
@@ -24,7 +25,7 @@ export async function emulateCompass(page) {
 }
 
 export async function openHome(page, server, account, caravan = {}) {
-  await seedRecords(server, account, [plainCaravan(caravan)]);
+  await pushRecords(server, account, [plainCaravan(caravan)]);
   await openAs(page, server, account);
   await expect(page.getByRole('tab').first()).toBeVisible();
 }

@@ -1,5 +1,6 @@
+import { pushRecords } from '@caravan/testkit';
 import { button, expect, openAs, openTab } from './fixtures';
-import { plainCaravan, seedRecords } from './records';
+import { plainCaravan } from './records';
 
 export const textField = (page) => page.getByRole('textbox', { name: 'What happened' });
 export const entryCard = (page, hasText) =>
@@ -7,7 +8,7 @@ export const entryCard = (page, hasText) =>
 
 export async function seedTrip(server, account, title = 'Lake Garda') {
   const trip = { type: 'trip', data: { title, startDate: '2026-06-01' } };
-  return (await seedRecords(server, account, [trip, plainCaravan()]))[0];
+  return (await pushRecords(server, account, [trip, plainCaravan()]))[0];
 }
 
 export async function openTrip(page, title = 'Lake Garda') {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { pushRecords } from '@caravan/testkit';
 import { button, expect, openAs, openTab } from './fixtures';
-import { plainCaravan, seedRecords } from './records';
+import { plainCaravan } from './records';
 
 export const item = (name, zone, massKg, rest = {}) => ({ name, zone, massKg, qty: 1, ...rest });
 
@@ -8,7 +9,7 @@ export const item = (name, zone, massKg, rest = {}) => ({ name, zone, massKg, qt
 export async function seedCaravan(server, account, { caravan = {}, items = [] } = {}) {
   const [caravanId, planId] = [randomUUID(), randomUUID()];
   const plan = { type: 'loadPlan', id: planId, data: { caravanId, name: 'Summer, Lake Garda' } };
-  await seedRecords(server, account, [
+  await pushRecords(server, account, [
     { id: caravanId, ...plainCaravan({ layout: 'endBedroom', carMaxTongueKg: 100, ...caravan }) },
     ...(items.length > 0 ? [plan] : []),
     ...items.map((data) => ({ type: 'loadItem', data: { ...data, planId } })),

@@ -1,20 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import { callApi } from './fixtures';
-
-/** Stores `{ type, data, id? }` records as another device would, and returns their ids. */
-export async function seedRecords(server, account, records) {
-  const updatedAt = new Date().toISOString();
-  const stamped = records.map((record) => ({ id: randomUUID(), updatedAt, ...record }));
-  for (let start = 0; start < stamped.length; start += 500) {
-    const { results } = await callApi(server, account, 'POST', '/sync/push', {
-      deviceId: 'seed',
-      records: stamped.slice(start, start + 500),
-    });
-    const refused = results.find(({ status }) => status === 'refused');
-    if (refused) throw new Error(`A ${refused.type} was refused: ${refused.message}`);
-  }
-  return stamped.map(({ id }) => id);
-}
 
 /** The data of the account's live records of one type, as the server holds them. */
 export async function recordsOnServer(server, account, type) {

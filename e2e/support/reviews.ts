@@ -1,14 +1,14 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { cliPath } from '@caravan/testkit';
+import { cliPath, pushRecords } from '@caravan/testkit';
 import { button, callApi, newEmail, openAs, openTab } from './fixtures';
-import { plainCaravan, seedRecords } from './records';
+import { plainCaravan } from './records';
 
 /** An account with a display name and a caravan. */
 export async function newCamper(server, displayName, records = [plainCaravan()]) {
   const { token } = await server.signIn(newEmail());
   const user = await callApi(server, { token }, 'PATCH', '/me', { displayName });
-  await seedRecords(server, { token }, records);
+  await pushRecords(server, { token }, records);
   return { token, user };
 }
 

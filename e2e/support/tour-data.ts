@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { pushRecords } from '@caravan/testkit';
 import { callApi } from './fixtures';
 import { item } from './load';
-import { plainCaravan, seedRecords } from './records';
+import { plainCaravan } from './records';
 import { newCamper, newModerator, publishPitch, publishReview } from './reviews';
 
 export const own = {
@@ -75,7 +76,7 @@ export async function seedTour(server) {
   await callApi(server, account, 'POST', '/moderation/decisions', decision);
 
   const tripId = randomUUID();
-  await seedRecords(server, account, privateRecords(pitch, tripId));
+  await pushRecords(server, account, privateRecords(pitch, tripId));
   const { digest } = await callApi(server, account, 'GET', `/trips/${tripId}/share`);
   await callApi(server, account, 'POST', `/trips/${tripId}/share`, { digest });
   return account;

@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { pushRecords } from '@caravan/testkit';
 import { recordTypes } from '@caravan/schema';
 import { version } from '../../package.json';
 import { withDemo } from '../support/demo';
@@ -11,7 +12,7 @@ import { entryCard, gpxFile, importGpx, openTripAs, textField } from '../support
 import { button, callApi, expect, openTab, test } from '../support/fixtures';
 import { addToZone } from '../support/load';
 import { addPhotos } from '../support/photos';
-import { recordsOnServer, seedRecords } from '../support/records';
+import { recordsOnServer } from '../support/records';
 
 const folder = join(__dirname, '../releases', version);
 
@@ -21,7 +22,7 @@ async function seedWhatTheDemoLacks(server, account) {
   const [{ id: pitchId, name, lat, lon }] = (await get('/pitches?q=sample')).items;
   const [taskId, tripId, entryId] = [randomUUID(), randomUUID(), randomUUID()];
   const entry = { tripId, date: '2026-06-02', text: 'Rain all day' };
-  await seedRecords(server, account, [
+  await pushRecords(server, account, [
     { type: 'settings', id: '00000000-0000-4000-8000-000000000001', data: { language: 'en' } },
     {
       type: 'maintenanceTask',

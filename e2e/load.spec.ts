@@ -215,16 +215,16 @@ test('an overload says what to take out, and a broken towing limit is red', asyn
   ];
   await seedCaravan(server, account, { items, caravan: { towCar: { towingLimitKg: 1400 } } });
   await openPlanner(page, server, account);
-  await expect(panel(page)).toContainText('8 kg overloaded');
+  await expect(panel(page).getByText('108 kg overloaded')).toHaveCSS('color', red);
+  await expect(panel(page)).toContainText('the car may tow 1400 kg');
   await expect(page.getByTestId('advice-bar')).toContainText('Reduce load by 108 kg');
 
   await button(page, 'Balance for me').tap();
-  await expect(page.getByTestId('advice')).toContainText('Take out SUP');
+  await expect(page.getByTestId('advice')).toContainText('Take out Food');
   await expectAccessible(page);
   await button(page, 'Leave at home').tap();
-  await expect(total(page)).toContainText('1490 kg');
-  await expect(panel(page).getByText('Not legal to tow')).toHaveCSS('color', red);
-  await expect(panel(page)).toContainText('the car may tow 1400 kg');
+  await expect(total(page)).toContainText('1368 kg');
+  await expect(panel(page)).toContainText('32 kg left');
 });
 
 test('plans start from a kit and are duplicated, renamed, compared, shared and deleted', async ({

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { caravanWith } from '../../test/load-fixtures';
+import { checkTowing } from '../caravans/towing';
 import { assessLoad } from './assess';
 import { balanceLoad, planBalance } from './balance/balance';
 import { applyAdvice } from './rearrange';
@@ -15,6 +16,7 @@ const caravans = fc
     emptyTongueKg: fc.integer({ min: 20, max: 90 }),
     carMaxTongueKg: fc.constantFrom(60, 75, 90, 100),
     axleToCouplingMm: fc.integer({ min: 3200, max: 5200 }),
+    towCar: fc.option(fc.record({ towingLimitKg: fc.integer({ min: 1000, max: 1600 }) })),
   })
   .map(caravanWith);
 
@@ -75,6 +77,9 @@ test('the figure promised is the figure after applying, and pinned items stay', 
         const after = assessLoad(caravan, applied);
         expect(after.tongueKg).toBeCloseTo(step.after.tongueKg, 9);
         expect(after.status).toBe(step.after.status);
+        if (after.status !== 'red') {
+          expect(checkTowing(caravan, after.totalKg)).not.toMatchObject([{ status: 'red' }]);
+        }
         expect(applied).toEqual(expect.arrayContaining(items.filter((item) => item.pinned)));
       }
     }),

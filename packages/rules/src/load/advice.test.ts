@@ -115,6 +115,18 @@ describe('balancing', () => {
     expect(options[0].after.status).toBe('green');
   });
 
+  test('more than the car may tow is never called green or balanced', () => {
+    const small = caravanWith({ towCar: { towingLimitKg: 1260 } });
+    const items = [item('Z1', 60), item('Z4', 12), item('Z5', 10)];
+    expect(balanceLoad(small, items)).toEqual([]);
+    expect(planBalance(small, items)).toMatchObject({
+      obstacle: 'overTowingLimit',
+      options: [{ after: { status: 'green' } }],
+    });
+    expect(planBalance(small, items).options[0].after.totalKg).toBeLessThanOrEqual(1260);
+    expect(planBalance(small, [item('Z4', 35), item('Z5', 35)]).obstacle).toBe('overTowingLimit');
+  });
+
   test('without a green band it offers just under the limit, or green with less', () => {
     const heavy = caravanWith({ emptyMassKg: 1700, gvmKg: 2000, carMaxTongueKg: 75 });
     const items = [item('Z1', 2, { qty: 20 }), item('Z4', 30), item('Z5', 30)];
@@ -122,6 +134,12 @@ describe('balancing', () => {
     expect(obstacle).toBe('noGreenBand');
     expect(options.map(({ after }) => after.finding)).toEqual(['nearLimit', 'good']);
     expect(options[0].removals).toEqual([]);
+  });
+
+  test('a way that needs more moves than the search tries is not called impossible', () => {
+    const items = Array.from({ length: 600 }, () => item('Z1', 0.1));
+    const plan = planBalance(caravanWith({ emptyTongueKg: 70 }), items);
+    expect(plan).toMatchObject({ obstacle: 'noseHeavy', proven: false });
   });
 
   test('2,000 light items are balanced too', () => {

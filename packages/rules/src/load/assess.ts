@@ -71,7 +71,10 @@ export const isLopsided = (sideKg: number): boolean => Math.abs(sideKg) > sideLi
 export interface LoadAssessment extends LoadTotals {
   tonguePercent: number;
   imbalanceKg: number;
-  /** Negative when the caravan is overloaded. */
+  /** The caravan's permitted mass or what the car may tow, whichever is lower. */
+  massLimitKg: number;
+  massLimitedBy: 'caravan' | 'car';
+  /** Negative when the mass is over that limit. */
   payloadLeftKg: number;
   /** The worse of `tongueStatus` and `massStatus`. The sides have a colour of their own. */
   status: LoadStatus;
@@ -87,7 +90,8 @@ export function assessTotals(caravan: LoadCaravan, totals: LoadTotals): LoadAsse
   const { totalKg, tongueKg, sideKg } = totals;
   const band = tongueBand(caravan, totalKg);
   const finding = tongueFinding(band, tongueKg);
-  const overloaded = totalKg > caravan.gvmKg + roundingKg;
+  const massLimitKg = Math.min(caravan.gvmKg, caravan.towCar?.towingLimitKg ?? Infinity);
+  const overloaded = totalKg > massLimitKg + roundingKg;
   const belowShare = tongueKg < band.leastKg - roundingKg;
   return {
     totalKg,
@@ -95,7 +99,9 @@ export function assessTotals(caravan: LoadCaravan, totals: LoadTotals): LoadAsse
     sideKg,
     tonguePercent: (100 * tongueKg) / totalKg,
     imbalanceKg: Math.abs(sideKg),
-    payloadLeftKg: caravan.gvmKg - totalKg,
+    massLimitKg,
+    massLimitedBy: massLimitKg < caravan.gvmKg ? 'car' : 'caravan',
+    payloadLeftKg: massLimitKg - totalKg,
     status: overloaded ? 'red' : findingStatus[finding],
     tongueStatus: findingStatus[finding],
     shareStatus: finding === 'lifting' ? 'red' : belowShare ? 'amber' : 'green',

@@ -1,6 +1,6 @@
 import type { ZoneCode } from '@caravan/schema';
 import { assessLoad, assessTotals, tongueShares, type LoadAssessment } from './assess';
-import { leversOf, roundingKg, withMass } from './cargo';
+import { leversOf, withMass } from './cargo';
 import type { Cargo, Lever, LoadCaravan } from './cargo';
 import { rearrangement, type Rearrangement, type Removal } from './rearrange';
 import { suggestMoves } from './suggest-moves';
@@ -19,15 +19,11 @@ const insideKg = 0.5;
 const frontLever = (caravan: LoadCaravan): Lever =>
   Object.values(leversOf(caravan)).reduce((a, b) => (b.tongue > a.tongue ? b : a));
 
-/** How far the mass is over the caravan's plate or the car's towing limit, whichever is lower. */
-const excessMassKg = ({ gvmKg, towCar }: LoadCaravan, { totalKg }: LoadAssessment) =>
-  totalKg - Math.min(gvmKg, towCar?.towingLimitKg ?? Infinity);
-
 /** What to leave behind so that the mass is permitted or, if it is, so that the nose is not too heavy. */
 function reduce(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment) {
   const without = (removals: Removal[]) => rearrangement(caravan, items, { removals, moves: [] });
-  const kg = excessMassKg(caravan, now);
-  if (kg > roundingKg) {
+  if (now.massStatus === 'red') {
+    const kg = -now.payloadLeftKg;
     return {
       kind: 'reduce' as const,
       kg,
@@ -59,7 +55,7 @@ export function addAtFront(caravan: LoadCaravan, now: LoadAssessment) {
   if (gain <= 0 || shortKg <= 0) return null;
   const kg = Math.ceil(shortKg / gain);
   const after = assessTotals(caravan, withMass(now, front, kg));
-  return after.status === 'red' || excessMassKg(caravan, after) > roundingKg
+  return after.status === 'red'
     ? null
     : { kind: 'addAtFront' as const, kg, zone: front.code, after };
 }
@@ -76,7 +72,7 @@ export function recommend(caravan: LoadCaravan, items: readonly Cargo[]): Recomm
     now.finding === 'overLimit' || (now.finding === 'nearLimit' && now.band.hasGreen);
   const stuck = moves.length === 0;
   const remedy =
-    excessMassKg(caravan, now) > roundingKg || (stuck && tooHeavy)
+    now.massStatus === 'red' || (stuck && tooHeavy)
       ? reduce(caravan, items, now)
       : stuck && addAtFront(caravan, now);
   return (remedy ? [remedy, ...moves] : moves).slice(0, mostRecommendations);

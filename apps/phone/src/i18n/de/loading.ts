@@ -43,6 +43,7 @@ export const loading: typeof en = {
     both: 'zulässig {{mass}}',
     assumed: 'vermutlich bis {{mass}}',
     gross: 'zulässig {{mass}}',
+    towing: 'Anhängelast {{mass}}',
   },
   notes: {
     belowLegal: 'Unter der deutschen Mindeststützlast von {{mass}}.',
@@ -99,6 +100,7 @@ export const loading: typeof en = {
     unproven: 'Die Suche hat ihre Grenze erreicht. Es kann trotzdem einen Weg geben.',
     obstacles: {
       overloaded: 'Der Wohnwagen ist überladen, Umladen allein reicht nicht.',
+      overTowingLimit: 'Die Anhängelast des Autos ist überschritten, Umladen allein reicht nicht.',
       noGreenBand:
         'Bei dieser Masse liegt die Mindeststützlast so nah am Limit, dass kein grüner Bereich bleibt. Knapp unter dem Limit ist am besten.',
       noseHeavy:

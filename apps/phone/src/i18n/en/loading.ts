@@ -41,6 +41,7 @@ export const loading = {
     both: 'limit {{mass}}',
     assumed: 'assumed limit {{mass}}',
     gross: 'permitted {{mass}}',
+    towing: 'car may tow {{mass}}',
   },
   notes: {
     belowLegal: 'Below the German legal minimum of {{mass}}.',
@@ -95,6 +96,8 @@ export const loading = {
     unproven: 'The search stopped at its limit, so a way may still exist.',
     obstacles: {
       overloaded: 'The caravan is overloaded, so moving things is not enough.',
+      overTowingLimit:
+        'The caravan is heavier than the car may tow, so moving things is not enough.',
       noGreenBand:
         'At this mass the least tongue load is too near the limit to leave a green band. Just under the limit is the best place to be.',
       noseHeavy:

@@ -52,7 +52,8 @@ export function balanceLoad(caravan: LoadCaravan, items: readonly Cargo[]): Move
 }
 
 /** Why moves alone do not reach green with the sides balanced. */
-export type BalanceObstacle = 'overloaded' | 'noGreenBand' | 'noseHeavy' | 'noseLight' | 'sides';
+export type BalanceObstacle =
+  'overloaded' | 'overTowingLimit' | 'noGreenBand' | 'noseHeavy' | 'noseLight' | 'sides';
 
 export interface BalancePlan {
   obstacle: BalanceObstacle | null;
@@ -85,7 +86,8 @@ function bestMoves(caravan: LoadCaravan, items: readonly Cargo[]): Move[] {
 const usableBandKg = 1;
 
 function obstacleOf(now: LoadAssessment, best: LoadAssessment): BalanceObstacle {
-  if (now.massStatus === 'red') return 'overloaded';
+  if (now.massStatus === 'red')
+    return now.massLimitedBy === 'car' ? 'overTowingLimit' : 'overloaded';
   if (!now.band.hasGreen) return 'noGreenBand';
   if (best.tongueStatus === 'green') return 'sides';
   return now.tongueKg < now.band.leastKg ? 'noseLight' : 'noseHeavy';
@@ -116,7 +118,7 @@ export function planBalance(caravan: LoadCaravan, items: readonly Cargo[]): Bala
 
   if (least.after.status !== 'green') {
     const share = tongueShares[caravan.region ?? 'europe'].least;
-    const greenUpToKg = Math.min(caravan.gvmKg, (now.band.nearKg - usableBandKg) / share);
+    const greenUpToKg = Math.min(now.massLimitKg, (now.band.nearKg - usableBandKg) / share);
     const noseExcessKg = now.tongueKg - now.band.nearKg + usableBandKg / 2;
     const fromNose = noseExcessKg > 0 ? relieveNose(caravan, items, noseExcessKg) : null;
     const lighter =

@@ -143,7 +143,8 @@ export function fewestShifts(
   let width = 0;
   const possible = all.reduce((sum, { item }) => sum + Math.min(item.qty, levers.length - 1), 0);
   const deepest = Math.min(possible, mostMoves);
-  for (let depth = fewest; depth <= deepest && left > 0; depth++) {
+  let depth = fewest;
+  for (; depth <= deepest && left > 0; depth++) {
     if (depth >= width) {
       const most = depth + Math.max(spareDepths, 2 * (depth - fewest));
       tabled = bounds.map((bound) => ({ ...bound, reach: reachTable(bound, pieces, most) }));
@@ -157,5 +158,5 @@ export function fewestShifts(
     ruledOutFewer &&= found.left > 0 && pieces.length === all.length;
     left -= budget - found.left;
   }
-  return { shifts: null, proven: ruledOutFewer && deepest === possible };
+  return { shifts: null, proven: ruledOutFewer && depth > possible };
 }

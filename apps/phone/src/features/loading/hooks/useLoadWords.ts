@@ -44,11 +44,12 @@ function loadWords(t: TFunction, format: Formatter) {
       mass: mass(band.limitKg),
     });
     if (load.massStatus === 'red') {
+      const plated = caravan.estimates.includes('gvmKg') ? 'assumed' : 'gross';
       return {
         status: 'red',
         text: t('loading.findings.overloaded', { mass: gap(-load.payloadLeftKg) }),
-        limit: t(`loading.limits.${caravan.estimates.includes('gvmKg') ? 'assumed' : 'gross'}`, {
-          mass: mass(caravan.gvmKg),
+        limit: t(`loading.limits.${load.massLimitedBy === 'car' ? 'towing' : plated}`, {
+          mass: mass(load.massLimitKg),
         }),
       };
     }
@@ -76,7 +77,8 @@ function loadWords(t: TFunction, format: Formatter) {
     verdict,
     tongueLabel: (caravan: Caravan) =>
       t(`loading.panel.${isTongueEstimated(caravan) ? 'tongueEstimated' : 'tongue'}`),
-    total: (caravan: Caravan, load: LoadAssessment) => near(load.totalKg, caravan.gvmKg),
+    total: (caravan: Caravan, load: LoadAssessment) =>
+      near(load.totalKg, caravan.gvmKg, load.massLimitKg),
     share: (load: LoadAssessment) => `${format.fixed(load.tonguePercent, 1)}\u00a0%`,
     live: (caravan: Caravan, load: LoadAssessment) =>
       t('loading.item.live', { tongue: tongue(load), verdict: verdict(caravan, load).text }),

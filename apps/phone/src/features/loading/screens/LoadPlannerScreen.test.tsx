@@ -1,7 +1,8 @@
 import { caravanFromTemplate, caravanTemplates } from '@caravan/rules';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { renderScreen, signedInStore } from '../../../../test/render';
-import { deleteRecord, derivedId, saveRecord } from '../../../store/records';
+import { deleteRecord, derivedId, saveRecord, updateRecord } from '../../../store/records';
 import { LoadPlannerScreen } from './LoadPlannerScreen';
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
@@ -18,7 +19,7 @@ async function openPlanner(figures = {}) {
   });
   renderScreen(LoadPlannerScreen, { store });
   const table = (type) => Object.values(store.getState().records.tables[type]);
-  return { firstPlanId: derivedId(caravanId, 'first-plan'), table };
+  return { caravanId, firstPlanId: derivedId(caravanId, 'first-plan'), table };
 }
 
 function packKit() {
@@ -30,6 +31,28 @@ test('a load just over the limit never reads as on it', async () => {
   await openPlanner({ emptyTongueKg: 75.24 });
   expect(screen.getByTestId('tongue-load')).toHaveTextContent('75.2 kg');
   expect(screen.getByText('0.3 kg too heavy')).toBeOnTheScreen();
+});
+
+test('a change of status is announced, and a change of kilograms is not', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const { caravanId } = await openPlanner();
+  announce.mockClear();
+  for (const emptyTongueKg of [62, 80, 82, 60]) {
+    act(() => updateRecord('caravan', caravanId, { emptyTongueKg }));
+  }
+  expect(announce.mock.calls.flat()).toEqual([
+    'Tongue load 80\u00a0kg · 5\u00a0kg too heavy',
+    'Tongue load 60\u00a0kg · In the green',
+  ]);
+});
+
+test('the payload left is what the car may still tow, if that is less', async () => {
+  await openPlanner({ towCar: { towingLimitKg: 1250 } });
+  expect(screen.getByText('50 kg left')).toBeOnTheScreen();
+  await openPlanner({ towCar: { towingLimitKg: 1150 } });
+  expect(screen.getByText('car may tow 1150 kg')).toBeOnTheScreen();
+  press('Balance for me');
+  expect(screen.getByText(/heavier than the car may tow/)).toBeOnTheScreen();
 });
 
 test('a nose under the legal minimum says so', async () => {

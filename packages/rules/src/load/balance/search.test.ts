@@ -1,0 +1,38 @@
+import { caravanWith, item } from '../../../test/load-fixtures';
+import { leversOf } from '../cargo';
+import { fewestShifts } from './search';
+
+const levers = leversOf(caravanWith());
+
+/** Looks for a drop in tongue load within this range, with the sides and the tail left out of it. */
+const search = (masses, [least, most], zones = ['Z1', 'Z4']) =>
+  fewestShifts(
+    masses.map((massKg) => ({ item: item('Z1', massKg), from: levers.Z1 })),
+    zones.map((code) => levers[code]),
+    { tongueFrom: -most, tongueTo: -least, sideFrom: -1e6, sideTo: 1e6, tailKg: 0 },
+  );
+
+describe('past 200 items', () => {
+  // Moving a kilogram takes 0.75 kg off the nose.
+  test('nothing is called impossible that an item left out would solve', () => {
+    expect(search([...Array(200).fill(8), 4], [2.9, 3.1])).toEqual({ shifts: null, proven: false });
+  });
+
+  test('a plan is called the fewest only if all items together allow no fewer', () => {
+    expect(search(Array(300).fill(1), [2.9, 3.1])).toMatchObject({ proven: true });
+    const roundabout = search([...Array(198).fill(8), 2, 2, 0.1], [2.9, 3.1]);
+    expect(roundabout.shifts).toHaveLength(2);
+    expect(roundabout.proven).toBe(false);
+  });
+});
+
+test('a search that runs out of work between two depths proves nothing', () => {
+  // No subset of even masses sums to an odd one, which the bounds cannot see.
+  const outcomes = Array.from({ length: 9 }, (_, extra) => {
+    const masses = Array(10 + extra).fill(2);
+    return search(masses, [0.75 * 10.9, 0.75 * 11.1]);
+  });
+  expect(outcomes.every(({ shifts }) => shifts === null)).toBe(true);
+  expect(outcomes[0].proven).toBe(true);
+  expect(outcomes.at(-1).proven).toBe(false);
+});

@@ -92,11 +92,10 @@ test('dish angles are within 0.05°, and skew within 0.5°', () => {
   );
 });
 
-// In a disturbed field the error is the field's, which no smoothing removes; lag may add 1 % to it.
 describe.each([
-  ['clean', false, 1],
-  ['disturbed', true, 1.01],
-])('the %s recording', (name, prompts, errorRatio) => {
+  ['clean', false],
+  ['disturbed', true],
+])('the %s recording', (name, prompts) => {
   const rows = rowsOf(`sensors/nexus5-handheld-${name}.csv`);
   const STEP_MS = 40;
   const DECLINATION_THEN_DEG = 1.5;
@@ -117,7 +116,7 @@ describe.each([
       ),
     );
 
-  test(`has at most ${errorRatio} times its median error after filtering`, () => {
+  test('has no larger a median error after filtering', () => {
     const raw = rows.map(tiltCompensated);
     let state = restingAt(raw[0]);
     const filtered = raw.map((deg) => (state = smoothHeading(state, deg, STEP_MS)).deg);
@@ -125,7 +124,7 @@ describe.each([
     process.stdout.write(
       `${name}: median error ${before.toFixed(2)}° raw, ${after.toFixed(2)}° filtered\n`,
     );
-    expect(after).toBeLessThanOrEqual(before * errorRatio);
+    expect(after).toBeLessThanOrEqual(before);
   });
 
   test(`${prompts ? 'brings up' : 'never brings up'} the figure-8 prompt`, () => {

@@ -1,11 +1,11 @@
 import {
   calmField,
   checkField,
+  hasSettled,
   isPoorAccuracy,
   isTooTilted,
   restingAt,
   smoothHeading,
-  turnBetween,
   type SmoothedHeading,
 } from '@caravan/rules';
 import { watchMagneticHeading } from './compass.service';
@@ -34,7 +34,6 @@ interface HeadingWatcher {
 }
 
 const FRAME_MS = 1000 / 60;
-const SETTLED_DEG = 0.05;
 /** A longer gap between two readings is a pause of the app, not time spent in that field. */
 const LONGEST_FIELD_GAP_MS = 500;
 
@@ -64,7 +63,7 @@ export function watchHeading({
         const elapsedMs = previousMs === undefined ? FRAME_MS : nowMs - previousMs;
         smoothed = smoothHeading(smoothed ?? restingAt(readingDeg), readingDeg, elapsedMs);
         onHeading(smoothed.deg);
-        if (Math.abs(turnBetween(smoothed.deg, readingDeg)) > SETTLED_DEG) follow(nowMs);
+        if (!hasSettled(smoothed, readingDeg)) follow(nowMs);
       }
       // Only after the first heading, so that no advice is given for the 0° before it.
       if (readingDeg !== undefined) report('sensor', 'live');

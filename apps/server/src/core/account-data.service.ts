@@ -5,7 +5,8 @@ import type { Orm } from './database/database';
 export interface AccountHolding {
   /**
    * Sections of the export file by name, such as `{ reviews: [...] }`. `soFar` has those of the
-   * services that this one is built on; a section of the same name replaces theirs.
+   * services that this one is built on; a section of the same name replaces theirs. A section
+   * that can be large is given as `Batches`.
    */
   export?: (
     orm: Orm,

@@ -1,8 +1,9 @@
 import type { User } from '@caravan/schema';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type StreamableFile } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { AccountData } from '../../../core/account-data.service';
 import { Database } from '../../../core/database/database';
+import { spoolJson } from '../../../core/http/json-stream';
 import { AllowancesService } from '../../../core/limits/allowances.service';
 import { AccessTokensRepository } from '../infrastructure/access-tokens.repository';
 import { SignInCodesRepository } from '../infrastructure/sign-in-codes.repository';
@@ -12,7 +13,7 @@ const exportsPerAccount = { name: 'exports per account', times: 30, perMinutes: 
 
 @Injectable()
 export class PrivacyService {
-  /** An export holds a whole account in memory, and a connection while it reads. */
+  /** An export holds a connection while it reads the account. */
   private readonly inTurn = pLimit(2);
 
   constructor(
@@ -25,17 +26,20 @@ export class PrivacyService {
   ) {}
 
   /** Everything held about the user, as of one moment. */
-  async export(user: User): Promise<object> {
+  async export(user: User): Promise<StreamableFile> {
     await this.allowances.spend(exportsPerAccount, user.id);
     return this.inTurn(() =>
-      this.database.orm.transaction(
-        async (snapshot) => ({
-          exportedAt: new Date().toISOString(),
-          user,
-          signIns: await this.tokens.expiriesOf(snapshot, user.id),
-          ...(await this.accountData.export(snapshot, user.id)),
-        }),
-        { isolationLevel: 'repeatable read', accessMode: 'read only' },
+      spoolJson((write) =>
+        this.database.orm.transaction(
+          async (snapshot) =>
+            write({
+              exportedAt: new Date().toISOString(),
+              user,
+              signIns: await this.tokens.expiriesOf(snapshot, user.id),
+              ...(await this.accountData.export(snapshot, user.id)),
+            }),
+          { isolationLevel: 'repeatable read', accessMode: 'read only' },
+        ),
       ),
     );
   }

@@ -1,5 +1,5 @@
 import { profileChangeSchema, userSchema, type ProfileChange, type User } from '@caravan/schema';
-import { Controller, Delete, Get, HttpCode, Patch } from '@nestjs/common';
+import { Controller, Delete, Get, HttpCode, Patch, type StreamableFile } from '@nestjs/common';
 import { Caller } from '../../../core/http/caller';
 import { Replies, ValidBody } from '../../../core/http/validated';
 import { PrivacyService } from '../application/privacy.service';
@@ -28,7 +28,7 @@ export class MeController {
   }
 
   @Get('export')
-  export(@Caller() caller: User): Promise<object> {
+  export(@Caller() caller: User): Promise<StreamableFile> {
     return this.privacy.export(caller);
   }
 

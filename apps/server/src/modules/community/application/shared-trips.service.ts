@@ -15,6 +15,7 @@ import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { AccountData } from '../../../core/account-data.service';
 import { Database, type Orm } from '../../../core/database/database';
+import type { Batches } from '../../../core/http/json-stream';
 import { cursorInstant, pageOf, readCursor } from '../../../core/http/paging';
 import { HiddenCirclesRepository } from '../infrastructure/hidden-circles.repository';
 import { PitchesRepository } from '../infrastructure/pitches.repository';
@@ -44,7 +45,7 @@ export class SharedTripsService {
       setHidden: (tx, id, hidden) => sharing.setHidden(tx, id, hidden),
     });
     accountData.add({
-      export: (orm, userId, soFar) => this.export(orm, userId, soFar.trips as Trip[]),
+      export: (orm, userId, soFar) => this.export(orm, userId, soFar.trips as Batches<Trip>),
     });
   }
 
@@ -91,18 +92,25 @@ export class SharedTripsService {
     );
   }
 
-  private async export(orm: Orm, userId: string, trips: Trip[]): Promise<Record<string, unknown>> {
-    const ids = (await this.trips.sharedBy(orm, userId)).map(({ id }) => id);
-    const copies = (await this.trips.find(orm, ids)).map(({ trip }) => trip);
-    const isHidden = new Map(copies.map(({ id, hidden }) => [id, hidden]));
+  private async export(orm: Orm, userId: string, trips: Batches<Trip>) {
+    const shares = await this.trips.sharedBy(orm, userId);
+    const isHidden = new Map(shares.map(({ id, hidden }) => [id, hidden]));
+    const withSharing = (trip: Trip) => ({
+      ...trip,
+      shared: isHidden.has(trip.id),
+      hidden: isHidden.get(trip.id) ?? false,
+    });
+    async function* ownTrips() {
+      for await (const batch of trips) yield batch.map(withSharing);
+    }
     return {
-      trips: trips.map((trip) => ({
-        ...trip,
-        shared: isHidden.has(trip.id),
-        hidden: isHidden.get(trip.id) ?? false,
-      })),
-      sharedTrips: copies,
+      trips: ownTrips(),
+      sharedTrips: this.copiesOf(orm, [...isHidden.keys()]),
       hiddenCircles: await this.circles.of(orm, userId),
     };
+  }
+
+  private async *copiesOf(orm: Orm, ids: string[]): Batches<SharedTrip> {
+    for (const id of ids) yield (await this.trips.find(orm, [id])).map(({ trip }) => trip);
   }
 }

@@ -1,4 +1,10 @@
-import { routeOf, toRoutePoint, withLastService } from '@caravan/rules';
+import {
+  historyByTask,
+  routeOf,
+  toRoutePoint,
+  unpackPoints,
+  withLastService,
+} from '@caravan/rules';
 import {
   recordTypes,
   type MaintenanceTask,
@@ -6,7 +12,8 @@ import {
   type RoutePart,
   type ServiceRecord,
 } from '@caravan/schema';
-import type { RecordRow } from '../infrastructure/records.repository';
+import type { Batches } from '../../../core/http/json-stream';
+import type { ExportCursors, ExportRow } from '../infrastructure/export-cursors';
 
 type Exported = Record<string, unknown>;
 
@@ -23,51 +30,100 @@ const serverFields: Partial<Record<RecordType, (ownerId: string) => Exported>> =
   trip: (ownerId) => ({ ownerId, shared: false, hidden: false }),
 };
 
-/** Children that sync on their own, and that the data model holds inside their parent. */
-const nestings: {
-  parent: RecordType;
+/** A type whose export needs its children, which sync on their own. */
+interface Family {
   child: RecordType;
-  field: string;
-  values: (children: Exported[], parent: Exported) => unknown[];
-}[] = [
-  { parent: 'loadPlan', child: 'loadItem', field: 'items', values: (items) => items },
-  {
-    parent: 'checklistRun',
+  order: 'version' | 'id';
+  /** The data model holds the children inside their parent, and not in a section of their own. */
+  isNested: boolean;
+  complete: (parent: Exported, children: Batches<Exported>) => Exported | Promise<Exported>;
+}
+
+async function* tickedIds(ticks: Batches<Exported>) {
+  for await (const batch of ticks) yield batch.map((tick) => tick.itemId);
+}
+
+async function* routePoints(entry: Exported, parts: Batches<Exported>) {
+  for await (const batch of parts) {
+    for (const part of batch) yield unpackPoints(part as RoutePart).map(toRoutePoint);
+  }
+  yield routeOf(entry, []).map(toRoutePoint);
+}
+
+async function withNewestService(task: MaintenanceTask, services: Batches<Exported>) {
+  let newest: ServiceRecord[] = [];
+  for await (const batch of services) {
+    const history = historyByTask([...newest, ...(batch as ServiceRecord[])]).get(task.id);
+    newest = history?.slice(0, 1) ?? [];
+  }
+  return withLastService([task], newest)[0] ?? task;
+}
+
+const families: Partial<Record<RecordType, Family>> = {
+  loadPlan: {
+    child: 'loadItem',
+    order: 'version',
+    isNested: true,
+    complete: (plan, items) => ({ ...plan, items }),
+  },
+  checklistRun: {
     child: 'checklistTick',
-    field: 'tickedIds',
-    values: (ticks) => ticks.map((tick) => tick.itemId),
+    order: 'version',
+    isNested: true,
+    complete: (run, ticks) => ({ ...run, tickedIds: tickedIds(ticks) }),
   },
-  {
-    parent: 'diaryEntry',
+  diaryEntry: {
     child: 'routePart',
-    field: 'route',
-    values: (parts, entry) => routeOf(entry, parts as RoutePart[]).map(toRoutePoint),
+    order: 'id',
+    isNested: true,
+    complete: (entry, parts) => ({ ...entry, route: routePoints(entry, parts) }),
   },
-];
+  maintenanceTask: {
+    child: 'serviceRecord',
+    order: 'version',
+    isNested: false,
+    complete: (task, services) => withNewestService(task as MaintenanceTask, services),
+  },
+};
 
-/** Live records as sections of the export, such as `caravans` and `loadPlans`. */
-export function exportSections(ownerId: string, rows: readonly RecordRow[]): Exported {
-  const nested = new Map<string, Exported[]>();
-  for (const { type, id } of rows) {
-    for (const { parent, child } of nestings) if (parent === type) nested.set(child + id, []);
-  }
+const nestedTypes = Object.values(families).flatMap(({ child, isNested }) =>
+  isNested ? child : [],
+);
 
-  const sections = new Map(recordTypes.map((type) => [type, [] as Exported[]]));
-  for (const { type, id, parentId, data, updatedAt } of rows) {
-    // A child whose parent has not arrived yet stays in a section of its own.
-    const home = nested.get(type + (parentId ?? '')) ?? sections.get(type);
-    home?.push({ id, ...serverFields[type]?.(ownerId), ...data, updatedAt });
-  }
-  for (const { parent, child, field, values } of nestings) {
-    for (const record of sections.get(parent) ?? []) {
-      record[field] = values(nested.get(child + String(record.id)) ?? [], record);
+/** Live records as sections of the export, such as `caravans`. Each is read as it is written. */
+export async function exportSections(cursors: ExportCursors): Promise<Record<string, Batches>> {
+  async function* exported(type: RecordType, rows: Batches<ExportRow>): Batches<Exported> {
+    const fields = serverFields[type]?.(cursors.ownerId);
+    for await (const batch of rows) {
+      yield batch.map(({ id, data, updatedAt }) => ({ id, ...fields, ...data, updatedAt }));
     }
-    if (sections.get(child)?.length === 0) sections.delete(child);
   }
-  const tasks = sections.get('maintenanceTask') as MaintenanceTask[];
-  const services = sections.get('serviceRecord') as ServiceRecord[];
-  sections.set('maintenanceTask', withLastService(tasks, services));
-  return Object.fromEntries(
-    [...sections].map(([type, records]) => [irregularNames[type] ?? `${type}s`, records]),
-  );
+
+  async function* section(type: RecordType): Batches<Exported> {
+    const records = exported(type, cursors.all(type).batches());
+    const family = families[type];
+    if (!family) {
+      yield* records;
+      return;
+    }
+    const children = cursors.byParent(family.child, family.order);
+    for await (const batch of records) {
+      for (const parent of batch) {
+        const own = children.batches(({ parentId }) => parentId === parent.id);
+        yield [await family.complete(parent, exported(family.child, own))];
+      }
+    }
+  }
+
+  const sections: Record<string, Batches> = {};
+  for (const type of recordTypes) {
+    const name = irregularNames[type] ?? `${type}s`;
+    if (nestedTypes.includes(type)) {
+      const orphans = cursors.orphans(type);
+      if (await orphans.hasMore()) sections[name] = exported(type, orphans.batches());
+    } else {
+      sections[name] = section(type);
+    }
+  }
+  return sections;
 }

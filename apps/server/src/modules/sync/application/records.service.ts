@@ -2,6 +2,7 @@ import { recordSchemas, type Entity, type RecordInput, type RecordType } from '@
 import { Injectable } from '@nestjs/common';
 import { AccountData } from '../../../core/account-data.service';
 import type { Orm } from '../../../core/database/database';
+import { ExportCursors } from '../infrastructure/export-cursors';
 import { RecordsRepository, type RecordRow } from '../infrastructure/records.repository';
 import { exportSections } from './export-sections';
 import { RecordWriter, type ChangeListener } from './record-writer.service';
@@ -26,7 +27,7 @@ export class RecordsService {
     accountData: AccountData,
   ) {
     accountData.add({
-      export: async (orm, ownerId) => exportSections(ownerId, await records.live(orm, ownerId)),
+      export: (orm, ownerId) => exportSections(new ExportCursors(orm, ownerId)),
     });
   }
 

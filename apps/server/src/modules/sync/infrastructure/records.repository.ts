@@ -34,13 +34,11 @@ export class RecordsRepository {
     return rowsBy(orm, ownerId, 'parent_id', parentIds);
   }
 
-  live(orm: Orm, ownerId: string, type?: RecordType): Promise<RecordRow[]> {
+  live(orm: Orm, ownerId: string, type: RecordType): Promise<RecordRow[]> {
     return orm
       .select()
       .from(records)
-      .where(
-        and(eq(records.ownerId, ownerId), isNotNull(records.data), type && eq(records.type, type)),
-      )
+      .where(and(eq(records.ownerId, ownerId), isNotNull(records.data), eq(records.type, type)))
       .orderBy(records.version);
   }
 

@@ -176,6 +176,53 @@ test('an entry that another device changes during an edit keeps both versions', 
   await expect.poll(() => recordsOnServer(server, account, 'diaryEntry')).toEqual([]);
 });
 
+test('an entry that another device deletes during an edit keeps its route', async ({
+  page,
+  context,
+  server,
+  account,
+}) => {
+  const tripId = await seedTrip(server, account);
+  await openTripAs(page, server, account);
+  await button(page, 'Write an entry').click();
+  await importGpx(page, gpxFile(6000));
+  await expect(page.getByText(/6,?000 points/)).toBeVisible();
+  await button(page, 'Save').click();
+  const entries = async () => (await callApi(server, account, 'GET', '/me/export')).diaryEntries;
+  const expectOnServer = (text) =>
+    expect.poll(entries).toMatchObject([{ tripId, text, route: { length: 6000 } }]);
+  async function deleteElsewhere() {
+    const { records } = await callApi(server, account, 'GET', '/sync/pull');
+    const base = records.find(({ type, deleted }) => type === 'diaryEntry' && !deleted);
+    await pushRecords(server, account, [{ type: 'diaryEntry', id: base.id, deleted: true, base }]);
+  }
+  await expectOnServer('');
+
+  await test.step('saved before the deletion is known, and restored', async () => {
+    await context.setOffline(true);
+    await deleteElsewhere();
+    await button(page, /^Edit the entry/).click();
+    await textField(page).fill('Rain');
+    await button(page, 'Save').click();
+    await context.setOffline(false);
+    await button(page, 'Compare').click();
+    await button(page, 'Use the other version').click();
+    await expectOnServer('Rain');
+    expect(await recordsOnServer(server, account, 'keptRoutePart')).toEqual([]);
+  });
+
+  await test.step('saved after it is known', async () => {
+    await button(page, /^Edit the entry/).click();
+    await textField(page).fill('Sun');
+    await context.setOffline(true);
+    await deleteElsewhere();
+    await context.setOffline(false);
+    await expect(button(page, 'Delete entry')).toHaveCount(0);
+    await button(page, 'Save').click();
+    await expectOnServer('Sun');
+  });
+});
+
 test('a long trip draws only the entries in sight, also under the editor', async ({
   page,
   server,

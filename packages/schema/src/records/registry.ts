@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { caravanSchema } from './caravan';
 import { checklistItemSchema, checklistRunSchema, checklistTickSchema } from './checklist';
 import { diaryEntrySchema, routePartSchema, tripSchema } from './diary';
-import { diaryEntryVersionSchema } from './diary-version';
+import { diaryEntryVersionSchema, keptRoutePartSchema } from './diary-version';
 import { loadItemSchema, loadPlanSchema } from './load';
 import { maintenanceTaskSchema, serviceRecordSchema } from './maintenance';
 import { savedPitchSchema } from './saved-pitch';
@@ -23,6 +23,7 @@ export const recordSchemas = {
   diaryEntry: diaryEntrySchema,
   diaryEntryVersion: diaryEntryVersionSchema,
   routePart: routePartSchema,
+  keptRoutePart: keptRoutePartSchema,
   savedPitch: savedPitchSchema,
 };
 
@@ -47,6 +48,7 @@ export const recordParents: {
   diaryEntry: { type: 'trip', field: 'tripId' },
   diaryEntryVersion: { type: 'trip', field: 'tripId' },
   routePart: { type: 'diaryEntry', field: 'entryId' },
+  keptRoutePart: { type: 'trip', field: 'tripId' },
 };
 
 /** The id of the record's parent, if its type has one. */

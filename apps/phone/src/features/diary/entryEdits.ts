@@ -21,6 +21,14 @@ function keptVersionOf(entry: DiaryEntry): RecordChange {
   return { type: 'diaryEntryVersion', id: newId(), data };
 }
 
+function newParts(entryId: string, parts: readonly PackedPoints[]): RecordChange[] {
+  return parts.map(({ lat, lon, time }) => ({
+    type: 'routePart',
+    id: newId(),
+    data: { entryId, lat, lon, time },
+  }));
+}
+
 export interface RouteEdits {
   dropped: readonly RoutePart[];
   added: readonly PackedPoints[];
@@ -42,19 +50,41 @@ export function saveEntry(
     ...(isOvertaken ? [keptVersionOf(stored)] : []),
     { type: 'diaryEntry', id: entryId, data },
     ...dropped.map(({ id }): RecordChange => ({ type: 'routePart', id, data: null })),
-    ...added.map((part): RecordChange => ({
-      type: 'routePart',
-      id: newId(),
-      data: { entryId, ...part },
-    })),
+    ...newParts(entryId, added),
   ]);
 }
 
-/** Swaps the two, so that restoring loses nothing either. */
-export function restoreVersion(version: EntryVersion, current: DiaryEntry | undefined): void {
-  changeRecords([
-    ...(current ? [keptVersionOf(current)] : []),
-    { type: 'diaryEntry', id: current?.id ?? newId(), data: entryFields.parse(version) },
+/** The route that was kept for a deleted entry's versions, and whether only one still needs it. */
+export interface KeptRoute {
+  parts: readonly Entity<'keptRoutePart'>[];
+  isLastVersion: boolean;
+}
+
+function removalOf(version: EntryVersion, { parts, isLastVersion }: KeptRoute): RecordChange[] {
+  return [
     { type: 'diaryEntryVersion', id: version.id, data: null },
+    ...(isLastVersion ? parts : []).map(({ id }): RecordChange => ({
+      type: 'keptRoutePart',
+      id,
+      data: null,
+    })),
+  ];
+}
+
+export function discardVersion(version: EntryVersion, route: KeptRoute): void {
+  changeRecords(removalOf(version, route));
+}
+
+/** Swaps the two, so that restoring loses nothing either. A deleted entry is made anew. */
+export function restoreVersion(
+  version: EntryVersion,
+  current: DiaryEntry | undefined,
+  route: KeptRoute,
+): void {
+  const entryId = current?.id ?? newId();
+  changeRecords([
+    { type: 'diaryEntry', id: entryId, data: entryFields.parse(version) },
+    ...(current ? [keptVersionOf(current)] : newParts(entryId, route.parts)),
+    ...removalOf(version, route),
   ]);
 }

@@ -13,6 +13,7 @@ import {
 import type { LocalRecord, LocalRecords } from '../storage/local-records';
 import type { SyncState } from '../storage/sync-state';
 import type { WriteQueue } from '../storage/write-queue';
+import { keepRouteIfOverruled } from './kept-route';
 
 export interface SyncServer {
   push(request: PushRequest): Promise<PushReply>;
@@ -102,6 +103,7 @@ export class SyncEngine {
   private acknowledge(sent: LocalRecord, result: PushResult | undefined): void {
     const current = this.records.get(sent.type, sent.id);
     if (!current || !result) return;
+    if (result.status === 'superseded') keepRouteIfOverruled(this.records, result.record);
     if (current !== sent) {
       // Edited while in flight: it stays queued, and builds on what the server has just taken.
       if (result.status === 'accepted')
@@ -145,6 +147,7 @@ export class SyncEngine {
   /** A pending record stays as it is: its push brings back the winner. */
   private receive(record: SyncedRecord): void {
     const local = this.records.get(record.type, record.id);
+    keepRouteIfOverruled(this.records, record);
     const needsNoResending = local?.isResent && local.base && isSameRevision(local.base, record);
     if (!local?.pending || needsNoResending) this.adopt(record);
   }

@@ -8,11 +8,10 @@ import { PhotoGallery } from '../../../components/photos/PhotoGallery';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useFormat } from '../../../hooks/useFormat';
-import { useRecord } from '../../../hooks/useRecords';
+import { useRecord, useRecords } from '../../../hooks/useRecords';
 import { useAppDispatch } from '../../../store';
 import { showNotice } from '../../../store/noticeSlice';
-import { deleteRecord } from '../../../store/records';
-import { restoreVersion, type EntryData, type EntryVersion } from '../entryEdits';
+import { discardVersion, restoreVersion, type EntryData, type EntryVersion } from '../entryEdits';
 import { useDiaryWords } from '../hooks/useDiaryWords';
 
 function Content({ label, entry }: { label: string; entry: EntryData }) {
@@ -42,9 +41,14 @@ function VersionCard({ version, onDone }: { version: EntryVersion; onDone: () =>
   const format = useFormat();
   const dispatch = useAppDispatch();
   const current = useRecord('diaryEntry', version.entryId);
+  const isOfEntry = ({ entryId }: { entryId: string }) => entryId === version.entryId;
+  const route = {
+    parts: useRecords('keptRoutePart').filter(isOfEntry),
+    isLastVersion: useRecords('diaryEntryVersion').filter(isOfEntry).length === 1,
+  };
 
   function restore() {
-    restoreVersion(version, current);
+    restoreVersion(version, current, route);
     dispatch(showNotice(t(current ? 'diary.versions.swapped' : 'diary.versions.restored')));
     onDone();
   }
@@ -57,7 +61,7 @@ function VersionCard({ version, onDone }: { version: EntryVersion; onDone: () =>
     });
     if (!agreed) return;
     onDone();
-    deleteRecord('diaryEntryVersion', version.id);
+    discardVersion(version, route);
   }
 
   return (

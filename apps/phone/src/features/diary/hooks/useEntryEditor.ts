@@ -20,7 +20,10 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
   const today = useToday();
   const tripExists = useRecord('trip', openedTrip.id) !== undefined;
   const stored = useRecord('diaryEntry', entryId);
-  const storedParts = useChildRecords('routePart', entryId);
+  const liveParts = useChildRecords('routePart', entryId);
+  // If another device deletes the entry meanwhile, its route is saved with the new one.
+  const [storedParts, setStoredParts] = useState(liveParts);
+  if (stored && storedParts !== liveParts) setStoredParts(liveParts);
   const [draft, setDraft] = useEntryDraft(entryId ?? openedTrip.id);
   const [start] = useState(() => {
     const { id: tripId, startDate, endDate } = openedTrip;
@@ -74,8 +77,10 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
     save: (data: EntryData) => {
       // Another device may have deleted the trip while this was written.
       const tripId = tripExists ? openedTrip.id : saveRecord('trip', dataOf<'trip'>(openedTrip));
-      const dropped = dropsStored ? storedParts : [];
-      saveEntry({ ...data, tripId }, stored, start.openedWith, { dropped, added });
+      const route = stored
+        ? { dropped: dropsStored ? storedParts : [], added }
+        : { dropped: [], added: parts };
+      saveEntry({ ...data, tripId }, stored, start.openedWith, route);
     },
   };
 }

@@ -34,6 +34,8 @@ export class AccountDraft {
   private readonly rows = new Map<string, RecordRow>();
   private readonly unstored = new Map<string, RecordRow>();
   private readonly changed = new Map<string, RecordChange>();
+  /** The trip of each entry whose deletion, in this push, overruled another device's writing. */
+  private readonly overruledEntries = new Map<string, string>();
 
   constructor(
     head: Head,
@@ -98,6 +100,9 @@ export class AccountDraft {
     const { changeWins, isContested } = whoWins(toSynced(held), change);
     if (isContested && !isDeepStrictEqual(held.data, change.data)) {
       this.keepLoser(changeWins ? held : change);
+      if (changeWins && held.type === 'diaryEntry' && held.parentId && change.data === null) {
+        this.overruledEntries.set(held.id, held.parentId);
+      }
     }
     if (!changeWins) return;
     // A winner from a slow clock still gets the later stamp.
@@ -110,15 +115,24 @@ export class AccountDraft {
 
   private keepLoser({ type, id, data, updatedAt, deviceId }: State): void {
     if (type !== 'diaryEntry' || data === null) return;
-    const kept = {
-      type: 'diaryEntryVersion' as const,
+    this.addKept({
+      type: 'diaryEntryVersion',
       id: derivedId(`${updatedAt}/${deviceId}`, id),
       data: { ...(data as RecordData<'diaryEntry'>), entryId: id, writtenAt: updatedAt },
-      updatedAt: new Date(this.nowMs).toISOString(),
-      deviceId: 'server',
-    };
-    this.put(kept);
-    this.followDeletedParent(kept);
+    });
+  }
+
+  /** The version that lost to a deletion can be restored, and then needs its route. */
+  private keepRouteOfLoser({ type, id, parentId, data }: RecordRow): void {
+    const tripId = type === 'routePart' && parentId && this.overruledEntries.get(parentId);
+    if (!tripId) return;
+    const part = data as RecordData<'routePart'>;
+    this.addKept({ type: 'keptRoutePart', id, data: { ...part, tripId } });
+  }
+
+  private addKept(record: Pick<State, 'type' | 'id' | 'data'>): void {
+    this.put({ ...record, updatedAt: new Date(this.nowMs).toISOString(), deviceId: 'server' });
+    this.followDeletedParent(record);
   }
 
   private noteSent(change: State, sentAt: string): void {
@@ -133,6 +147,7 @@ export class AccountDraft {
 
   private put({ type, id, data, updatedAt, deviceId }: State): void {
     const held = this.held({ type, id });
+    if (held && data === null) this.keepRouteOfLoser(held);
     const row = {
       ...{ type, id, data, updatedAt, deviceId },
       parentId: (data && parentIdOf(type, data)) ?? null,

@@ -55,6 +55,11 @@ export const test = base.extend<
     async ({ context }, use) => {
       const errors = [];
       context.on('weberror', (event) => errors.push(event.error()));
+      // React logs what an error boundary catches, and then it is not uncaught.
+      context.on('console', (message) => {
+        if (message.type() === 'error' && /^\w*Error: /.test(message.text()))
+          errors.push(message.text());
+      });
       await use(errors);
       expect(errors).toEqual([]);
     },

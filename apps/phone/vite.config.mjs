@@ -6,21 +6,23 @@ import buildSettings from './build-settings.js';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 
-// Without this step gestures register but nothing moves, and no error says why.
-const worklets = {
-  name: 'worklets',
+// The phone build's two Babel steps. Without the second, gestures register but nothing moves.
+const compile = {
+  name: 'compile',
+  enforce: 'pre',
   transform(code, id) {
-    const hasWorklets = /react-native-(reanimated|worklets|gesture-handler)|["']worklet["']/.test(
-      code,
-    );
-    if (id.includes('node_modules') || !/\.tsx?$/.test(id) || !hasWorklets) return null;
+    if (!id.startsWith(here('src')) || !/\.tsx?$/.test(id)) return null;
     return babel.transformAsync(code, {
       cwd: here('.'),
       filename: id,
       babelrc: false,
       configFile: false,
       sourceMaps: true,
-      plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+      parserOpts: { plugins: id.endsWith('x') ? ['typescript', 'jsx'] : ['typescript'] },
+      plugins: [
+        'babel-plugin-react-compiler',
+        ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+      ],
     });
   },
 };
@@ -28,7 +30,7 @@ const worklets = {
 export default defineConfig(({ mode }) => ({
   root: here('web'),
   base: '/app/',
-  plugins: [react(), worklets],
+  plugins: [compile, react()],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
     global: 'globalThis',
@@ -39,6 +41,8 @@ export default defineConfig(({ mode }) => ({
   resolve: {
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
+      // The same icons as plain SVG, which cost a fraction of react-native-svg's.
+      { find: /^lucide-react-native\/icons\/(.*)$/, replacement: 'lucide-react/icons/$1' },
       { find: /^@caravan\/(rules|schema)$/, replacement: here('../../packages/$1/src/index.ts') },
       {
         find: '@react-native-vector-icons/material-design-icons',

@@ -5,6 +5,7 @@ import { Provider } from 'react-redux';
 import { z } from 'zod';
 import { ConfirmHost } from './components/confirm';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { LocaleProvider } from './components/LocaleProvider';
 import { SessionGate } from './navigation/SessionGate';
 import { startCrashReports } from './services/device/crash-reports.service';
 import { createStore } from './store';
@@ -23,10 +24,12 @@ export function App() {
       <SafeAreaProvider>
         <Provider store={store}>
           <ThemeProvider>
-            <ErrorBoundary>
-              <SessionGate />
-            </ErrorBoundary>
-            <ConfirmHost />
+            <LocaleProvider>
+              <ErrorBoundary>
+                <SessionGate />
+              </ErrorBoundary>
+              <ConfirmHost />
+            </LocaleProvider>
           </ThemeProvider>
         </Provider>
       </SafeAreaProvider>

@@ -4,6 +4,7 @@ import { render } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { Provider } from 'react-redux';
 import { http } from '../src/api/http';
+import { LocaleProvider } from '../src/components/LocaleProvider';
 import { createStore } from '../src/store';
 import { newId } from '../src/store/records';
 import { beginSession } from '../src/store/session';
@@ -45,11 +46,13 @@ export function renderScreen(Component, { store = createStore(), params = {} } =
   return render(
     <Provider store={store}>
       <ThemeProvider>
-        <NavigationContainer>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="UnderTest" component={Component} initialParams={params} />
-          </Stack.Navigator>
-        </NavigationContainer>
+        <LocaleProvider>
+          <NavigationContainer>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="UnderTest" component={Component} initialParams={params} />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </LocaleProvider>
       </ThemeProvider>
     </Provider>,
   );

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../hooks/useTranslation';
 import { useAppDispatch, useAppSelector } from '../store';
 import { showNotice } from '../store/noticeSlice';
 import { size, space, usePalette } from '../theme';

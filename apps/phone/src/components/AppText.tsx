@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { textStyles, usePalette, type TextVariant, type Tone } from '../theme';
+import { textStyles, themed, tones, type TextVariant, type Tone } from '../theme';
 import { scaleText } from '../theme/scaleText';
 
 interface Props extends Omit<TextProps, 'allowFontScaling'> {
@@ -10,21 +10,31 @@ interface Props extends Omit<TextProps, 'allowFontScaling'> {
 }
 
 /** The largest type is readable already, and doubled it would break long words. */
-const mostScale: Partial<Record<TextVariant, number>> = { hero: 1.4, title: 1.4, heading: 1.7 };
+const mostScale: Partial<Record<TextVariant, number>> = {
+  hero: 1.4,
+  narrowHero: 1.4,
+  title: 1.4,
+  heading: 1.7,
+};
 
 export const AppText = memo(function AppText({
   variant = 'body',
   tone = 'text',
-  maxFontSizeMultiplier = mostScale[variant] ?? 2,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: Props) {
-  const color = usePalette()[tone];
+  const most = maxFontSizeMultiplier ?? mostScale[variant] ?? 2;
+  const ink = useInks()[tone];
   return (
     <Text
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={scaleText([textStyles[variant], { color }, style], maxFontSizeMultiplier)}
+      maxFontSizeMultiplier={most}
+      style={[scaleText(textStyles[variant], most), ink, style]}
       {...props}
     />
   );
 });
+
+const useInks = themed((palette) =>
+  Object.fromEntries(tones.map((tone) => [tone, { color: palette[tone] }])),
+);

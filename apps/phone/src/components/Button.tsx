@@ -1,5 +1,5 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radius, size, space, usePalette } from '../theme';
+import { ActivityIndicator } from 'react-native';
+import { radius, size, space, themed, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type Glyph } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
@@ -26,17 +26,12 @@ export function Button({
 }: Props) {
   const palette = usePalette();
   const tone = tones[kind];
-  const look = {
-    primary: { backgroundColor: palette.primary },
-    outline: { borderColor: palette.outline },
-    quiet: null,
-    danger: { borderColor: palette.bad },
-  }[kind];
+  const styles = useStyles();
   return (
     <Tappable
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
-      style={[styles.button, compact && styles.compact, look, style]}
+      style={[styles.button, compact && styles.compact, styles[kind], style]}
       {...props}
     >
       {busy ? (
@@ -51,7 +46,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ primary, outline, bad }) => ({
   button: {
     minHeight: size.control,
     maxWidth: '100%',
@@ -65,6 +60,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  primary: { backgroundColor: primary },
+  outline: { borderColor: outline },
+  quiet: {},
+  danger: { borderColor: bad },
   compact: { minHeight: size.target, paddingHorizontal: space.md, borderRadius: radius.chip },
   label: { flexShrink: 1, textAlign: 'center' },
-});
+}));

@@ -1,5 +1,5 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { radius, space, usePalette } from '../theme';
+import { View, type ViewProps } from 'react-native';
+import { radius, space, themed } from '../theme';
 import { Tappable } from './Tappable';
 
 interface Props extends ViewProps {
@@ -9,13 +9,8 @@ interface Props extends ViewProps {
 }
 
 export function Card({ selected, onPress, style, ...props }: Props) {
-  const { surface, border, accent } = usePalette();
-  const look = [
-    styles.card,
-    { backgroundColor: surface, borderColor: selected ? accent : border },
-    selected && styles.selected,
-    style,
-  ];
+  const styles = useStyles();
+  const look = [styles.card, selected && styles.selected, style];
   return onPress ? (
     <Tappable onPress={onPress} style={look} {...props} />
   ) : (
@@ -23,7 +18,14 @@ export function Card({ selected, onPress, style, ...props }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { padding: space.lg, gap: space.sm, borderRadius: radius.card, borderWidth: 1 },
-  selected: { borderWidth: 2, padding: space.lg - 1 },
-});
+const useStyles = themed(({ surface, border, accent }) => ({
+  card: {
+    padding: space.lg,
+    gap: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: border,
+    backgroundColor: surface,
+  },
+  selected: { borderWidth: 2, borderColor: accent, padding: space.lg - 1 },
+}));

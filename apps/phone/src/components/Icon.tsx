@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { size as sizes, usePalette, type Tone } from '../theme';
 
 export type Glyph = LucideIcon;
@@ -12,6 +11,8 @@ interface Props {
   filled?: boolean;
 }
 
+const rigid = { flexShrink: 0, pointerEvents: 'none' } as const;
+
 /** Decoration: the text or label beside it carries the meaning. */
 export const Icon = memo(function Icon({
   glyph: Drawing,
@@ -20,9 +21,5 @@ export const Icon = memo(function Icon({
   filled = false,
 }: Props) {
   const color = usePalette()[tone];
-  return (
-    <View aria-hidden>
-      <Drawing color={color} fill={filled ? color : 'none'} size={size} />
-    </View>
-  );
+  return <Drawing color={color} fill={filled ? color : 'none'} size={size} style={rigid} />;
 });

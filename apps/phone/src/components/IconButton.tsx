@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { radius, usePalette, type Tone } from '../theme';
+import { radius, themed, type Tone } from '../theme';
 import { Icon, type Glyph } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
@@ -14,22 +13,15 @@ interface Props extends Omit<TappableProps, 'children'> {
 }
 
 export function IconButton({ icon, label, tone, filled, bare, style, ...props }: Props) {
-  const { surface, border } = usePalette();
+  const styles = useStyles();
   return (
-    <Tappable
-      aria-label={label}
-      style={[
-        styles.button,
-        !bare && { backgroundColor: surface, borderColor: border, borderWidth: 1 },
-        style,
-      ]}
-      {...props}
-    >
+    <Tappable aria-label={label} style={[styles.button, !bare && styles.framed, style]} {...props}>
       <Icon glyph={icon} tone={tone} filled={filled} />
     </Tappable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ surface, border }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
-});
+  framed: { backgroundColor: surface, borderColor: border, borderWidth: 1 },
+}));

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTranslation } from '../hooks/useTranslation';
 import { space, usePalette } from '../theme';
 
 export function Loading() {

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
+import { List } from './List';
 import { itemsOf, ListEnd, loadMore, Pending, type PagedQuery } from './QueryStates';
 
 interface Props<Item> {
@@ -17,7 +17,7 @@ export function PagedList<Item>({ query, keyOf, renderItem, empty }: Props<Item>
   const items = itemsOf(query, keyOf);
   if (items.length === 0) return query.error ? <Pending query={query} /> : empty;
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
@@ -25,7 +25,6 @@ export function PagedList<Item>({ query, keyOf, renderItem, empty }: Props<Item>
           {renderItem(item)}
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => loadMore(query)}
       ListFooterComponent={<ListEnd query={query} />}
     />

@@ -2,10 +2,10 @@ import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useContext, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '../hooks/useIsCramped';
+import { useTranslation } from '../hooks/useTranslation';
 import { size, space, usePalette } from '../theme';
 import { AfterFirstPaint } from './AfterFirstPaint';
 import { AppText } from './AppText';
@@ -19,7 +19,7 @@ interface Props {
   actions?: ReactNode;
   /** The main action, which stays in reach of the thumb and above the keyboard. */
   footer?: ReactNode;
-  /** Turn off when the content scrolls by itself, as a FlashList does. */
+  /** Turn off when the content scrolls by itself, as a List does. */
   scroll?: boolean;
   /** Uses a tablet's whole width instead of one readable column. */
   wide?: boolean;

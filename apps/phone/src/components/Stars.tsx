@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../hooks/useFormat';
+import { useTranslation } from '../hooks/useTranslation';
 import { usePalette } from '../theme';
 
 export const starValues = [1, 2, 3, 4, 5] as const;

@@ -1,8 +1,8 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../hooks/useTranslation';
 import type { LocalRecord } from '../services/storage/local-records';
 import { useAppDispatch, useAppSelector } from '../store';
 import { signInAgain } from '../store/session';

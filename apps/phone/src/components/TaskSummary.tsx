@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../hooks/useFormat';
 import type { RankedTask } from '../hooks/useMaintenance';
+import { useTranslation } from '../hooks/useTranslation';
 import { space } from '../theme';
 import { AppText } from './AppText';
 import { Badge } from './Badge';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../hooks/useTranslation';
 import { space, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';

@@ -1,9 +1,6 @@
-import { languageOf } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
-import { formatterFor, type Formatter } from '../services/formatter';
-import { useSettings } from './useSettings';
+import { useContext } from 'react';
+import type { Formatter } from '../services/formatter';
+import { LocaleContext } from './locale';
 
 /** Numbers, quantities and dates in the user's language and units. */
-export function useFormat(): Formatter {
-  return formatterFor(languageOf(useTranslation().i18n.language), useSettings().units);
-}
+export const useFormat = (): Formatter => useContext(LocaleContext).format;

@@ -1,10 +1,10 @@
 import { caravanFit, outfitLengthM } from '@caravan/rules';
 import type { Facility, PitchFacts, PitchType } from '@caravan/schema';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Tone } from '../theme';
 import { useActiveCaravan } from './useActiveCaravan';
 import { useFormat } from './useFormat';
+import { useTranslation } from './useTranslation';
 
 /** How every screen words a pitch's type, rating, facilities and fit. */
 export function usePitchWords() {

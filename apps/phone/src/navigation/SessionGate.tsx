@@ -1,6 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useDeferredValue, useEffect, useLayoutEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Notice, StorageWarning } from '../components/AppMessages';
 import { EmptyState } from '../components/EmptyState';
@@ -8,9 +7,8 @@ import { useReminders } from '../features/maintenance/useReminders';
 import { FirstSyncScreen } from '../features/sign-in/screens/FirstSyncScreen';
 import { SignInScreen } from '../features/sign-in/screens/SignInScreen';
 import { useRecords } from '../hooks/useRecords';
-import { useSettings } from '../hooks/useSettings';
 import { useSync } from '../hooks/useSync';
-import { deviceLanguage, i18n } from '../i18n';
+import { useTranslation } from '../hooks/useTranslation';
 import { useAppDispatch, useAppSelector } from '../store';
 import { resumeSession } from '../store/session';
 import { usePalette } from '../theme';
@@ -38,10 +36,8 @@ export function SessionGate() {
   const hasCaravan = useRecords('caravan').length > 0;
   const isFirstSync =
     useAppSelector(({ sync }) => !sync.hasPulled && !sync.hasTried) && !hasCaravan;
-  const language = useSettings().language ?? deviceLanguage;
 
   useColdStart(phase !== 'starting');
-  useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
   useReminders();
   useSync();
 

@@ -57,7 +57,8 @@ export const darkPalette: Palette = {
 };
 
 /** The colours that text may have. */
-export type Tone = 'text' | 'muted' | 'accent' | 'good' | 'warning' | 'bad' | 'onPrimary';
+export const tones = ['text', 'muted', 'accent', 'good', 'warning', 'bad', 'onPrimary'] as const;
+export type Tone = (typeof tones)[number];
 
 /** A 10 % wash of a colour, as the ground for text in that colour. */
 export const tint = (color: string): string => `${color}1A`;

@@ -1,6 +1,4 @@
-import type { StyleProp, TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 /** A phone scales text by itself, up to `maxFontSizeMultiplier`. The web twin does it by hand. */
-export const scaleText: (style: StyleProp<TextStyle>, most: number) => StyleProp<TextStyle> = (
-  style,
-) => style;
+export const scaleText: (style: TextStyle, most: number) => TextStyle = (style) => style;

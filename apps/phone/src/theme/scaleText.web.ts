@@ -1,9 +1,18 @@
-import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
+
+const made = new Map<TextStyle, Partial<Record<number, TextStyle>>>();
 
 /** Follows the browser's font size, where 16 pixels are 100 %, as a phone follows the system's. */
-export function scaleText(style: StyleProp<TextStyle>, most: number): StyleProp<TextStyle> {
-  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+export function scaleText(style: TextStyle, most: number): TextStyle {
+  const byMost = made.get(style) ?? {};
+  made.set(style, byMost);
   const scaled = (points?: number) => points && `min(${points / 16}rem, ${points * most}px)`;
   // react-native-web passes CSS lengths on, which React Native's types do not know.
-  return [style, { fontSize: scaled(fontSize), lineHeight: scaled(lineHeight) } as TextStyle];
+  return (byMost[most] ??= StyleSheet.create({
+    text: {
+      ...style,
+      fontSize: scaled(style.fontSize),
+      lineHeight: scaled(style.lineHeight),
+    } as TextStyle,
+  }).text);
 }

@@ -11,20 +11,27 @@ export const fonts = {
   heavy: 'Inter-ExtraBold',
 };
 
+const hero = {
+  fontFamily: fonts.heavy,
+  fontSize: 38,
+  lineHeight: 44,
+  letterSpacing: -0.8,
+  fontVariant: ['tabular-nums'],
+} satisfies TextStyle;
+
 export const textStyles = {
-  hero: {
-    fontFamily: fonts.heavy,
-    fontSize: 38,
-    lineHeight: 44,
-    letterSpacing: -0.8,
-    fontVariant: ['tabular-nums'],
-  },
+  hero,
+  narrowHero: { ...hero, fontSize: 31, lineHeight: 38 },
   title: { fontFamily: fonts.heavy, fontSize: 23, lineHeight: 28, letterSpacing: -0.3 },
   heading: { fontFamily: fonts.heavy, fontSize: 17, lineHeight: 22 },
   strong: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
+  chip: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 18 },
+  tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 16 },
+  note: { fontFamily: fonts.regular, fontSize: 11, lineHeight: 14 },
+  credit: { fontFamily: fonts.regular, fontSize: 10, lineHeight: 14 },
   label: {
     fontFamily: fonts.semibold,
     fontSize: 11,

@@ -1,11 +1,11 @@
 import { formatCoordinates } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useTranslation } from '../../hooks/useTranslation';
 import { space } from '../../theme';
 import { PositionButton } from '../position/PositionButton';
 import { Screen } from '../Screen';

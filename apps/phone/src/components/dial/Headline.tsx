@@ -26,9 +26,9 @@ export function Headline({ words, detail, tone }: { words: string; detail: strin
       <View role="status" aria-live="polite" aria-label={useSpoken(words)} style={styles.unseen} />
       <AppText
         testID="headline"
-        variant="hero"
+        variant={isNarrow ? 'narrowHero' : 'hero'}
         tone={tone}
-        style={[styles.centred, isNarrow && styles.narrow]}
+        style={styles.centred}
       >
         {words}
       </AppText>
@@ -42,7 +42,6 @@ export function Headline({ words, detail, tone }: { words: string; detail: strin
 const styles = StyleSheet.create({
   unseen: { position: 'absolute', width: 1, height: 1 },
   centred: { textAlign: 'center' },
-  narrow: { fontSize: 31, lineHeight: 38 },
   // Two lines, so that the dial does not jump when the words change.
   detail: { minHeight: 36 },
 });

@@ -1,6 +1,6 @@
 import { compassPointOf, turnBetween, wholeBearing } from '@caravan/rules';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { hapticTick } from '../../services/device/haptics.service';
 import type { Compass } from './compass';
 import { Headline } from './Headline';

@@ -49,7 +49,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={scaleText([styles.input, multiline, { color: text }], 2)}
+          style={[scaleText(typed, 2), styles.input, multiline, { color: text }]}
           {...input}
         />
         {after}
@@ -58,14 +58,14 @@ export function TextField({
   );
 }
 
+const typed = { fontFamily: fonts.regular, fontSize: 17 };
+
 const styles = StyleSheet.create({
   // The box shows the focus, in place of the browser's outline.
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: size.control - 4,
-    fontFamily: fonts.regular,
-    fontSize: 17,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

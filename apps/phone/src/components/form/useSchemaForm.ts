@@ -17,7 +17,9 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): SchemaForm<Input, Output> {
   const resolver = zodResolver(schema, inLanguage(useFormat().language));
-  return Object.assign(useForm<Input, unknown, Output>({ resolver, defaultValues }), { schema });
+  // react-hook-form changes its object in place, which React Compiler would take for no change.
+  const { formState, ...methods } = useForm<Input, unknown, Output>({ resolver, defaultValues });
+  return { ...methods, formState, schema };
 }
 
 function unwrapped(schema: unknown): unknown {

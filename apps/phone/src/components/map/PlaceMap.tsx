@@ -13,12 +13,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { buildSettings } from '../../buildSettings';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useOnline } from '../../hooks/useOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { space, usePalette } from '../../theme';
 import { mapColoursOf } from '../../theme/mapColours';
 import { AppText } from '../AppText';
@@ -142,7 +142,7 @@ export function PlaceMap({
       {isOutline && (
         <View style={[styles.legend, { bottom: bottom + space.sm, backgroundColor: `${land}99` }]}>
           {view && <ScaleBar {...view} />}
-          <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1} style={styles.credit}>
+          <AppText variant="credit" tone="muted" maxFontSizeMultiplier={1}>
             {t('map.credit')}
           </AppText>
         </View>
@@ -176,7 +176,6 @@ const styles = StyleSheet.create({
     gap: 2,
     pointerEvents: 'none',
   },
-  credit: { fontSize: 9, lineHeight: 12 },
   controls: {
     position: 'absolute',
     right: space.sm,

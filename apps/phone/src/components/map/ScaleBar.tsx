@@ -1,7 +1,6 @@
-import { boundsCentre, displayUnit, kmPerViewPoint, roundLengthWithin } from '@caravan/rules';
+import { boundsCentre, kmPerViewPoint, roundLengthWithin } from '@caravan/rules';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { useSettings } from '../../hooks/useSettings';
 import { usePalette } from '../../theme';
 import { AppText } from '../AppText';
 import type { MapView } from './map.types';
@@ -11,12 +10,12 @@ const longestBar = 96;
 export function ScaleBar({ bounds, zoom }: MapView) {
   const { muted } = usePalette();
   const format = useFormat();
-  const unit = displayUnit('distance', useSettings().units);
+  const unit = format.unit('distance');
   const unitsPerPoint = kmPerViewPoint({ ...boundsCentre(bounds), zoom }) / unit.size;
   const length = roundLengthWithin(longestBar * unitsPerPoint);
   return (
     <View aria-hidden style={styles.scale}>
-      <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.2} style={styles.length}>
+      <AppText variant="note" tone="muted" maxFontSizeMultiplier={1.2}>
         {`${format.number(length, 3)} ${unit.symbol}`}
       </AppText>
       <View style={[styles.bar, { width: length / unitsPerPoint, borderColor: muted }]} />
@@ -26,6 +25,5 @@ export function ScaleBar({ bounds, zoom }: MapView) {
 
 const styles = StyleSheet.create({
   scale: { pointerEvents: 'none' },
-  length: { fontSize: 11, lineHeight: 14 },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
 });

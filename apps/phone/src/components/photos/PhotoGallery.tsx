@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { radius, space } from '../../theme';
 import { Tappable } from '../Tappable';
 import { Photo } from './Photo';

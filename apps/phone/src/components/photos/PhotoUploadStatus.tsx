@@ -1,6 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../hooks/useOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { discardPhoto, retryPhotos } from '../../store/photos/photoQueue';
 import { selectUnsentPhotos } from '../../store/photos/photosSlice';

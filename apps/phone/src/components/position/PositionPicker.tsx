@@ -2,10 +2,10 @@ import { boundsContain, formatCoordinates, readCoordinates } from '@caravan/rule
 import type { Position } from '@caravan/schema';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { usePosition } from '../../hooks/usePosition';
+import { useTranslation } from '../../hooks/useTranslation';
 import { radius, space, usePalette } from '../../theme';
 import { Banner } from '../Banner';
 import { Button } from '../Button';

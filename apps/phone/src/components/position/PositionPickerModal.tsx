@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Sheet } from '../sheet/Sheet';
 import { PositionPicker, type PositionPickerProps } from './PositionPicker';
 

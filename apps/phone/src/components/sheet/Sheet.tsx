@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '../../hooks/useIsCramped';
+import { useTranslation } from '../../hooks/useTranslation';
 import { radius, size, space, usePalette } from '../../theme';
 import { AfterFirstPaint } from '../AfterFirstPaint';
 import { AppText } from '../AppText';
@@ -18,7 +18,7 @@ interface Props {
   onClose: () => void;
   /** Unsaved input: closing asks first. */
   dirty?: boolean;
-  /** Takes most of the screen and leaves scrolling to the content, as for a FlashList. */
+  /** Takes most of the screen and leaves scrolling to the content, as for a List. */
   tall?: boolean;
   footer?: ReactNode;
   children: ReactNode;

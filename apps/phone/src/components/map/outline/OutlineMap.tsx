@@ -84,12 +84,18 @@ export function OutlineMap(props: MapSurfaceProps) {
     numberOfTaps: 2,
     maxDelay: 200,
     maxDistance: 32,
-    onActivate: ({ x, y }) => scheduleOnRN(zoomInAt, x, y),
+    onActivate: ({ x, y }) => {
+      'worklet';
+      scheduleOnRN(zoomInAt, x, y);
+    },
   });
   const tap = useTapGesture({
     enabled: !still,
     maxDistance: 12,
-    onActivate: ({ x, y }) => scheduleOnRN(pressAt, x, y),
+    onActivate: ({ x, y }) => {
+      'worklet';
+      scheduleOnRN(pressAt, x, y);
+    },
   });
   const taps = useExclusiveGestures(doubleTap, tap);
   const pressMarker = useLatestCallback((id: string) => {

@@ -40,7 +40,7 @@ export function useDesktopInput(view: RefObject<View | null>, motion: MapMotion,
       moveTo(zoomed(dragged(heading.get(), move[0], move[1]), move[2], 0, 0), true);
     };
 
-    element.tabIndex = 0;
+    element.setAttribute('tabindex', '0');
     element.addEventListener('wheel', onWheel, { passive: false });
     element.addEventListener('keydown', onKeyDown);
     return () => {

@@ -2,12 +2,12 @@ import { findTemplate } from '@caravan/rules';
 import type { EstimableFigure } from '@caravan/schema';
 import Check from 'lucide-react-native/icons/check';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { FormNumber } from '../../../components/form/FormFields';
 import { Row } from '../../../components/Row';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 import type { CaravanForm } from '../hooks/useCaravanForm';
 

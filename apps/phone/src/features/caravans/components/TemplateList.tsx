@@ -1,13 +1,13 @@
 import { type CaravanTemplate, layouts, searchTemplates, templateName } from '@caravan/rules';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/form/SearchField';
+import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { LayoutThumbnail } from './LayoutThumbnail';
 
 export function TemplateList({ onChoose }: { onChoose: (template: CaravanTemplate) => void }) {
@@ -18,12 +18,11 @@ export function TemplateList({ onChoose }: { onChoose: (template: CaravanTemplat
   return (
     <>
       <SearchField label={t('caravans.templates.search')} value={query} onChangeText={setQuery} />
-      <FlashList
+      <List
         // A new search starts at its first result.
         key={query}
         data={templates}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState

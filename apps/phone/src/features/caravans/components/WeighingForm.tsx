@@ -2,7 +2,7 @@ import { applyWeighing } from '@caravan/rules';
 import { type Caravan, weighingSchema } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTranslation } from 'react-i18next';
+import { useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useDiscardGuard } from '../../../components/form/discard';
@@ -12,6 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { useFormat } from '../../../hooks/useFormat';
 import { useChildRecords, useRecords } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useAppDispatch } from '../../../store';
 import { showNotice } from '../../../store/noticeSlice';
 import { dataOf, saveRecord } from '../../../store/records';
@@ -41,7 +42,7 @@ export function WeighingForm({ caravan, planId }: { caravan: Caravan; planId?: s
       items.filter((item) => item.planId === load),
       { ...weighing, date },
     );
-  const entered = weighingSchema.safeParse(form.watch()).data;
+  const entered = weighingSchema.safeParse(useWatch({ control: form.control })).data;
   const preview = entered && correctionFor(entered);
 
   const save = form.handleSubmit((weighing) => {

@@ -2,7 +2,6 @@ import { hasOwnZones, standardZones, type ZoneBasis, zoneName } from '@caravan/r
 import type { Zone } from '@caravan/schema';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -17,6 +16,7 @@ import {
 import { FormNumber, FormText } from '../../../components/form/FormFields';
 import { Row } from '../../../components/Row';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 import type { CaravanForm } from '../hooks/useCaravanForm';
 import { ZonePin } from './ZonePin';

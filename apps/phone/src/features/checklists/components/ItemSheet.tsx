@@ -1,6 +1,5 @@
 import { checklistItemText } from '@caravan/rules';
 import { checklistItemSchema, type ChecklistItem } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { confirm } from '../../../components/confirm';
@@ -8,6 +7,7 @@ import { FormNumber, FormText } from '../../../components/form/FormFields';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { deleteItem, saveItem } from '../checklistEdits';
 import type { Checklist } from '../useChecklist';
 

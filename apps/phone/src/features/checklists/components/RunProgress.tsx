@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/Row';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space, usePalette } from '../../../theme';
 
 export function RunProgress({ done, total }: { done: number; total: number }) {

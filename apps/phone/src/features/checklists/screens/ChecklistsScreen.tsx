@@ -3,8 +3,7 @@ import { checklistNames } from '@caravan/schema';
 import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useCallback, useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
@@ -16,7 +15,9 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { usePreference } from '../../../hooks/usePreference';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { hapticTick } from '../../../services/device/haptics.service';
 import { space } from '../../../theme';
 import { saveItem, setTicked, startNewRun } from '../checklistEdits';
@@ -39,20 +40,16 @@ export function ChecklistsScreen() {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const showsEndNext = useRef(false);
 
-  // Read through a ref, so that the rows' handler stays the same from tick to tick.
-  const latest = useRef(checklist);
-  useLayoutEffect(() => {
-    latest.current = checklist;
-  });
-  const onAction = useCallback((action: ItemAction, index: number) => {
-    const { current } = latest;
-    const item = current.items[index];
+  const onAction = useLatestCallback((action: ItemAction, index: number) => {
+    const item = items[index];
     if (!item) return;
     if (action === 'edit') return setSheet({ itemId: item.id });
     hapticTick();
-    if (action === 'toggle') setTicked(current, item.id, !current.ticked.has(item.id));
-    else saveItem(current, item, item, index + (action === 'up' ? -1 : 1));
-  }, []);
+    if (action === 'toggle') setTicked(checklist, item.id, !ticked.has(item.id));
+    else saveItem(checklist, item, item, index + (action === 'up' ? -1 : 1));
+  });
+  // A sync may change the run while the question is open.
+  const startRun = useLatestCallback(() => startNewRun(checklist));
 
   async function startOver() {
     const agreed =
@@ -62,7 +59,7 @@ export function ChecklistsScreen() {
         message: t('checklists.newRun.message', { count: ticked.size }),
         action: t('checklists.newRun.action'),
       }));
-    if (agreed) startNewRun(latest.current);
+    if (agreed) startRun();
   }
 
   const controls = (

@@ -1,12 +1,12 @@
 import { alteredDefaults } from '@caravan/rules';
 import { checklistNames, type ChecklistName } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { confirm } from '../../../components/confirm';
 import { Screen } from '../../../components/Screen';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { restoreDefaults } from '../checklistEdits';
 import { useChecklist } from '../useChecklist';
 

@@ -1,14 +1,7 @@
 import type { PublicEntry } from '@caravan/schema';
-import { FlashList } from '@shopify/flash-list';
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useCallback, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { List } from '../../../components/List';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { size, space } from '../../../theme';
 import { joinOutlines, outlineOfPoints } from '../routeOutline';
@@ -36,14 +29,11 @@ export function usePublicEntries(entries: readonly PublicEntry[] | undefined): S
   );
 }
 
-const notYet: readonly ShownEntry[] = [];
 const idOf = ({ id }: ShownEntry) => id;
 const kindOf = ({ photoKeys }: ShownEntry) => (photoKeys.length > 0 ? 'photos' : 'text');
 
 /** A trip's map and entries: the same for its owner, in the preview and for readers. */
-export function Journal({ newestFirst, header, empty, Actions, ...props }: Props) {
-  // A tap is answered first; the list and the map follow.
-  const entries = useDeferredValue(props.entries, notYet);
+export function Journal({ entries, newestFirst, header, empty, Actions }: Props) {
   const isWide = useIsWide();
   const { line, stops, listed } = useMemo(
     () => ({
@@ -70,14 +60,13 @@ export function Journal({ newestFirst, header, empty, Actions, ...props }: Props
   return (
     <View style={styles.panes}>
       <View style={styles.list}>
-        <FlashList
+        <List
           tabIndex={0}
           data={listed}
           keyExtractor={idOf}
           getItemType={kindOf}
           renderItem={renderItem}
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={props.entries.length === 0 ? empty : null}
+          ListEmptyComponent={empty}
           ListHeaderComponent={
             <View style={styles.header}>
               {header}

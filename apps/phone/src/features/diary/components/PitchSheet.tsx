@@ -1,18 +1,18 @@
 import { distanceKm } from '@caravan/rules';
-import { FlashList } from '@shopify/flash-list';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/form/SearchField';
+import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { Loading } from '../../../components/Loading';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePosition } from '../../../hooks/usePosition';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { usePitchChoices, type PitchChoice } from '../hooks/usePitchChoices';
 
 const typingPauseMs = 250;
@@ -47,11 +47,9 @@ export function PitchSheet({
     <Sheet tall title={t('diary.pitch.choose')} onClose={onClose}>
       <SearchField label={t('diary.pitch.search')} value={typed} onChangeText={setTyped} />
       {isOffline && <Banner tone="warning" message={t('pitches.offline')} />}
-      <FlashList
+      <List
         data={choices}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <ListRow
             icon={item.isSaved ? Bookmark : MapPin}

@@ -1,8 +1,8 @@
 import type { Trip } from '@caravan/schema';
 import Send from 'lucide-react-native/icons/send';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { useChildRecords } from '../../../hooks/useRecords';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { shareText } from '../../../services/device/share-text.service';
 import { useAppDispatch } from '../../../store';
 import { showNotice } from '../../../store/noticeSlice';

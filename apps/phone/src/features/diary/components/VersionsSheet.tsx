@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -9,6 +8,7 @@ import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecord, useRecords } from '../../../hooks/useRecords';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useAppDispatch } from '../../../store';
 import { showNotice } from '../../../store/noticeSlice';
 import { discardVersion, restoreVersion, type EntryData, type EntryVersion } from '../entryEdits';

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -11,6 +10,7 @@ import { Figure } from '../../../components/Figure';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { CaravanSwitcher } from './CaravanSwitcher';
 
 export function CaravanCard({ caravan }: { caravan: Caravan }) {

@@ -7,12 +7,12 @@ import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import Sun from 'lucide-react-native/icons/sun';
 import Weight from 'lucide-react-native/icons/weight';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 
 export function ToolTiles() {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { NoCaravan } from '../../../components/NoCaravan';
 import { NoticesBanner } from '../../../components/report/NoticesBanner';
 import { Screen } from '../../../components/Screen';
 import { SyncLine, SyncProblems } from '../../../components/SyncStatus';
 import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { CaravanCard } from '../components/CaravanCard';
 import { DueCard } from '../components/DueCard';
 import { ToolTiles } from '../components/ToolTiles';

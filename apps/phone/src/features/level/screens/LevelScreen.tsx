@@ -2,7 +2,6 @@ import { liesFlat, tiltOf } from '@caravan/rules';
 import { useNavigation } from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -11,6 +10,7 @@ import { Loading } from '../../../components/Loading';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { LevelReadout } from '../components/LevelReadout';
 import { useLevel } from '../useLevel';
 

@@ -1,11 +1,11 @@
 import { shareAtEnds } from '@caravan/rules';
 import type { BalancePlan, LoadAssessment, Recommendation } from '@caravan/rules';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Tappable } from '../../../components/Tappable';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 import { useAdviceWords } from '../hooks/useAdviceWords';
 import { useLoadWords } from '../hooks/useLoadWords';

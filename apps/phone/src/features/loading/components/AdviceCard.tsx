@@ -1,12 +1,12 @@
 import type { LoadAssessment, Rearrangement, Recommendation } from '@caravan/rules';
 import type { ZoneCode } from '@caravan/schema';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 import { useAdviceWords } from '../hooks/useAdviceWords';
 import { useLoadWords } from '../hooks/useLoadWords';
@@ -41,7 +41,7 @@ function ResultCard({ planner: { caravan }, title, lines, after, children }: Car
             </AppText>
           </>
         )}
-      </View>{' '}
+      </View>
       {children}
     </Card>
   );

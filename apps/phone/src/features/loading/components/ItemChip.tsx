@@ -25,7 +25,7 @@ const ChipFace = memo(function ChipFace({ item, isRaised }: { item: LoadItem; is
   const ground = item.pinned === isDark ? background : raised;
   const words = useLoadWords();
   const tone = isRaised ? 'onPrimary' : 'text';
-  const text = { variant: 'captionStrong', tone, maxFontSizeMultiplier: 1.3 } as const;
+  const text = { variant: 'chip', tone, maxFontSizeMultiplier: 1.3 } as const;
   return (
     <View
       style={[
@@ -36,12 +36,10 @@ const ChipFace = memo(function ChipFace({ item, isRaised }: { item: LoadItem; is
       ]}
     >
       {item.pinned && <Icon glyph={Pin} tone={tone} size={12} />}
-      <AppText {...text} numberOfLines={1} style={[styles.words, styles.name]}>
+      <AppText {...text} numberOfLines={1} style={styles.name}>
         {words.item(item)}
       </AppText>
-      <AppText {...text} style={styles.words}>
-        {words.bareMass(massOf(item))}
-      </AppText>
+      <AppText {...text}>{words.bareMass(massOf(item))}</AppText>
     </View>
   );
 });
@@ -148,6 +146,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   gap: { position: 'absolute', left: 2, right: 2, borderStyle: 'dashed' },
-  words: { fontSize: 12 },
   name: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import { loadItemSchema, type LoadItem } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FormNumber, FormText } from '../../../components/form/FormFields';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Row } from '../../../components/Row';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 const itemFieldsSchema = loadItemSchema.pick({ name: true, massKg: true, qty: true });
 export type ItemValues = Pick<LoadItem, 'name' | 'massKg' | 'qty'>;

@@ -2,11 +2,11 @@ import { massOf } from '@caravan/rules';
 import type { LoadItem } from '@caravan/schema';
 import Pin from 'lucide-react-native/icons/pin';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 import { useLoadWords } from '../hooks/useLoadWords';
 

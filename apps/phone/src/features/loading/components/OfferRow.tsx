@@ -2,11 +2,11 @@ import { mayBeInEmptyMass } from '@caravan/rules';
 import type { ZoneCode } from '@caravan/schema';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useLoadWords } from '../hooks/useLoadWords';
 import type { Offer } from '../offers';
 

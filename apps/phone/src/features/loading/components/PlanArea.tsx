@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { planFrame } from '../../../components/floor-plan/plan-frame';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 import type { Planner } from '../hooks/usePlanner';
 import { PlanBoard, type PlanBoardProps } from './PlanBoard';
@@ -20,7 +20,7 @@ interface Props extends Pick<PlanBoardProps, 'drag' | 'proposal' | 'onOpen'> {
 const minBodyLength = 285;
 
 /** Takes the room that is left and fits the plan into it, with tools on both sides of the drawbar. */
-export function PlanArea({ planner, ...board }: Props) {
+export function PlanArea({ planner, proposal, ...board }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { caravan, plan, items, load, undo, redo, moveItem } = planner;
@@ -32,6 +32,10 @@ export function PlanArea({ planner, ...board }: Props) {
   const minHeight = useMemo(
     () => planFrame(caravan, { width, height: 0, minBodyLength }).height,
     [caravan, width],
+  );
+  // The figures answer an edit first; the chips, which are slower to draw, follow.
+  const packed = useDeferredValue(
+    useMemo(() => ({ items, load, proposal }), [items, load, proposal]),
   );
   const hasLargeText = useWindowDimensions().fontScale > 1.2;
 
@@ -61,7 +65,7 @@ export function PlanArea({ planner, ...board }: Props) {
       >
         {width > 0 && (
           <View style={styles.board}>
-            <PlanBoard {...{ caravan, items, load, frame }} onMove={moveItem} {...board} />
+            <PlanBoard {...{ caravan, frame }} {...packed} onMove={moveItem} {...board} />
           </View>
         )}
       </View>

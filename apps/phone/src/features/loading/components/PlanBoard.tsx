@@ -1,7 +1,7 @@
 import { applyAdvice, centreOfGravity, previewZones, sumMass } from '@caravan/rules';
 import type { LoadAssessment, Rearrangement } from '@caravan/rules';
 import type { Caravan, LoadItem, ZoneCode } from '@caravan/schema';
-import { memo, startTransition, useCallback, useEffect, useMemo, useState } from 'react';
+import { memo, startTransition, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FloorPlan } from '../../../components/floor-plan/FloorPlan';
 import { toScreen, type PlanFrame } from '../../../components/floor-plan/plan-frame';
@@ -26,6 +26,19 @@ export interface PlanBoardProps {
   onOpen: (zone: ZoneCode) => void;
 }
 
+function arrange(
+  caravan: Caravan,
+  frame: PlanFrame,
+  items: readonly LoadItem[],
+  proposal?: Rearrangement,
+) {
+  if (!proposal) return { zones: layOutZones(frame, items, new Set(lastEdited(items))) };
+  const after = applyAdvice(caravan, items, proposal, { newId });
+  const zoneBefore = new Map(items.map(({ id, zone }) => [id, zone]));
+  const moved = new Set(after.filter(({ id, zone }) => zoneBefore.get(id) !== zone));
+  return { zones: layOutZones(frame, after, moved), moved };
+}
+
 /** The floor plan with what is packed on it. */
 export const PlanBoard = memo(function PlanBoard(props: PlanBoardProps & { frame: PlanFrame }) {
   const { caravan, items, load, frame, drag, proposal, onMove, onOpen } = props;
@@ -33,23 +46,14 @@ export const PlanBoard = memo(function PlanBoard(props: PlanBoardProps & { frame
   const words = useLoadWords();
   const [lifted, setLifted] = useState<LoadItem>();
 
-  const { zones, moved } = useMemo(() => {
-    if (!proposal) return { zones: layOutZones(frame, items, new Set(lastEdited(items))) };
-    const after = applyAdvice(caravan, items, proposal, { newId });
-    const zoneBefore = new Map(items.map(({ id, zone }) => [id, zone]));
-    const moved = new Set(after.filter(({ id, zone }) => zoneBefore.get(id) !== zone));
-    return { zones: layOutZones(frame, after, moved), moved };
-  }, [caravan, frame, items, proposal]);
+  const { zones, moved } = arrange(caravan, frame, items, proposal);
 
   const chips = zones.flatMap((zone) => zone.chips);
   // A sync can take the chip away in mid-drag, and with it the end of the gesture.
   const dragged = chips.find(
     ({ item }) => item.id === lifted?.id && item.zone === lifted.zone,
   )?.item;
-  const previews = useMemo(
-    () => dragged && previewZones(caravan, load, dragged),
-    [caravan, dragged, load],
-  );
+  const previews = dragged && previewZones(caravan, load, dragged);
   useEffect(() => {
     const tongues = Object.entries(previews ?? {}).map(([code, after]) => [code, after.tongueKg]);
     drag.tongueByZone.set(Object.fromEntries(tongues) as Record<ZoneCode, number>);
@@ -60,7 +64,7 @@ export const PlanBoard = memo(function PlanBoard(props: PlanBoardProps & { frame
   const onLift = useCallback((item: LoadItem) => startTransition(() => setLifted(item)), []);
   const onDrop = useCallback(
     (item: LoadItem, zone: ZoneCode | null) => {
-      setLifted(undefined);
+      startTransition(() => setLifted(undefined));
       if (zone) onMove(item, { zone });
     },
     [onMove],

@@ -1,7 +1,7 @@
 import { shareAtEnds } from '@caravan/rules';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { Planner } from '../hooks/usePlanner';
 
 export function SwayHint({ planner: { caravan, items } }: { planner: Planner }) {

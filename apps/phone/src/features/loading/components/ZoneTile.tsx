@@ -1,11 +1,11 @@
 import type { LoadAssessment } from '@caravan/rules';
 import type { ZoneCode } from '@caravan/schema';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Tappable } from '../../../components/Tappable';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { tint, usePalette } from '../../../theme';
 import { hasLabelBeside, zoneLabelHeight, type ZoneContents } from '../chip-slots';
 import type { Drag } from '../hooks/useDrag';

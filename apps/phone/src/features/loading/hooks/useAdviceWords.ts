@@ -1,5 +1,5 @@
 import type { Changes, Recommendation, Removal } from '@caravan/rules';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useLoadWords } from './useLoadWords';
 import type { Planner } from './usePlanner';
 

@@ -1,7 +1,7 @@
 import { isAboard, massOf, sumMass } from '@caravan/rules';
 import { zoneCodes } from '@caravan/schema';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { shareText } from '../../../services/device/share-text.service';
 import { useAppDispatch } from '../../../store';
 import { showNotice } from '../../../store/noticeSlice';

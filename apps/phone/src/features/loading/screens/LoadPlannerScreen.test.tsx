@@ -18,7 +18,7 @@ async function openPlanner(figures = {}) {
     ...figures,
   });
   renderScreen(LoadPlannerScreen, { store });
-  const table = (type) => Object.values(store.getState().records.tables[type]);
+  const table = (type) => store.getState().records.tables[type];
   return { caravanId, firstPlanId: derivedId(caravanId, 'first-plan'), table };
 }
 
@@ -52,7 +52,7 @@ test('the payload left is what the car may still tow, if that is less', async ()
   await openPlanner({ towCar: { towingLimitKg: 1150 } });
   expect(screen.getByText('car may tow 1150 kg')).toBeOnTheScreen();
   press('Balance for me');
-  expect(screen.getByText(/heavier than the car may tow/)).toBeOnTheScreen();
+  expect(await screen.findByText(/heavier than the car may tow/)).toBeOnTheScreen();
 });
 
 test('a nose under the legal minimum says so', async () => {

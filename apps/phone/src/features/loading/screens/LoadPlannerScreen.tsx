@@ -4,7 +4,6 @@ import Layers from 'lucide-react-native/icons/layers';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -13,6 +12,7 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 import { AdviceBar } from '../components/AdviceBar';
 import { AdviceCard, ChangesCard } from '../components/AdviceCard';
@@ -48,9 +48,9 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
   const explain = useCallback(() => show({ kind: 'why' }), [show]);
   const advice = useMemo(() => recommend(caravan, items), [caravan, items]);
 
-  const { balance, proposal, start, cancel } = useBalancing(planner);
-  function startBalancing() {
-    const result = start();
+  const { balance, proposal, isWorking, start, cancel } = useBalancing(planner);
+  async function startBalancing() {
+    const result = await start();
     if (result.obstacle || result.options.length === 0) show({ kind: 'balance' });
   }
 
@@ -79,7 +79,8 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
           advice[0]?.after.status !== 'green' && load.status !== 'green' ? 'primary' : 'outline'
         }
         label={t('loading.balance')}
-        onPress={startBalancing}
+        busy={isWorking}
+        onPress={() => void startBalancing()}
       />
     </Row>
   );

@@ -1,8 +1,8 @@
 import type { BalancePlan, Rearrangement, Recommendation } from '@caravan/rules';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { AdviceCard, ChangesCard } from '../components/AdviceCard';
 import { SwayHint } from '../components/SwayHint';
 import { useLoadWords } from '../hooks/useLoadWords';

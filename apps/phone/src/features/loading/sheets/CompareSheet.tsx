@@ -1,16 +1,16 @@
 import { assessLoad, packingDifferences, shareAtEnds, type Stowage } from '@caravan/rules';
 import type { Caravan, LoadItem } from '@caravan/schema';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Choice } from '../../../components/Choice';
 import { Figure } from '../../../components/Figure';
+import { List } from '../../../components/List';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useChildRecords } from '../../../hooks/useRecords';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 import { StatusText } from '../components/StatusText';
 import { useLoadWords } from '../hooks/useLoadWords';
@@ -90,7 +90,7 @@ export function CompareSheet({ planner: { caravan, plan, plans, items }, show }:
   );
   return (
     <Sheet tall title={t('loading.plans.compare')} onClose={() => show()}>
-      <FlashList
+      <List
         tabIndex={0}
         data={differences}
         keyExtractor={({ name }) => name}

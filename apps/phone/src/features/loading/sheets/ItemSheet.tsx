@@ -1,10 +1,10 @@
 import type { LoadItem } from '@caravan/schema';
 import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { CheckRow } from '../../../components/CheckRow';
 import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { ItemFields, useItemForm, type ItemValues } from '../components/ItemFields';
 import { MoveTo } from '../components/MoveTo';
 import { useLoadWords } from '../hooks/useLoadWords';

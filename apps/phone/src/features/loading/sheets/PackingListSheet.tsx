@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import Share from 'lucide-react-native/icons/share-2';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { List } from '../../../components/List';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { ItemRow, ListHeading } from '../components/ItemRow';
 import { useLoadWords } from '../hooks/useLoadWords';
 import { usePackingList } from '../hooks/usePackingList';
@@ -35,7 +35,7 @@ export function PackingListSheet({ planner, show }: SheetProps) {
         )
       }
     >
-      <FlashList
+      <List
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => typeof row}

@@ -1,7 +1,6 @@
 import { starterKitItems, starterKits, sumMass, type StarterKit } from '@caravan/rules';
 import { loadPlanSchema } from '@caravan/schema';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -10,6 +9,7 @@ import { FormText } from '../../../components/form/FormFields';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useLoadWords } from '../hooks/useLoadWords';
 import type { SheetProps } from './open-sheet';
 

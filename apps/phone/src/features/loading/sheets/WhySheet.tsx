@@ -5,36 +5,31 @@ import {
   massOf,
   tongueTerms,
 } from '@caravan/rules';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
+import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 import { StatusText } from '../components/StatusText';
 import { SwayHint } from '../components/SwayHint';
 import { useLoadWords } from '../hooks/useLoadWords';
-import { useOpened } from '../hooks/useOpened';
 import type { SheetProps } from './open-sheet';
 
 /** The tongue load as a sum, item by item. */
-export function WhySheet({ planner, show }: SheetProps) {
+const amount = (text: string) => <AppText variant="strong">{text}</AppText>;
+
+function Terms({ planner }: Pick<SheetProps, 'planner'>) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useLoadWords();
   const { caravan, items, load } = planner;
   const { band } = load;
-  const isOpen = useOpened();
-  const terms = useMemo(
-    () => (isOpen ? tongueTerms(caravan, items) : []),
-    [caravan, isOpen, items],
-  );
+  const terms = tongueTerms(caravan, items);
   const distance = (mm: number) => format.quantity(Math.abs(mm), 'span', 2);
-  const amount = (text: string) => <AppText variant="strong">{text}</AppText>;
 
   const header = (
     <View style={styles.header}>
@@ -61,6 +56,33 @@ export function WhySheet({ planner, show }: SheetProps) {
     </View>
   );
   return (
+    <List
+      tabIndex={0}
+      data={terms}
+      keyExtractor={({ item }) => item.id}
+      ListHeaderComponent={header}
+      renderItem={({ item: { item, xMm, tongueKg } }) => (
+        <ListRow
+          title={words.item(item)}
+          detail={`${item.zone} · ${t(
+            `loading.why.${xMm === 0 ? 'over' : xMm > 0 ? 'ahead' : 'behind'}`,
+            {
+              mass: words.mass(massOf(item)),
+              distance: distance(xMm),
+            },
+          )}`}
+          aside={amount(`${tongueKg < 0 ? '−' : '+'} ${words.mass(Math.abs(tongueKg))}`)}
+        />
+      )}
+    />
+  );
+}
+
+export function WhySheet({ planner, show }: SheetProps) {
+  const { t } = useTranslation();
+  const words = useLoadWords();
+  const { load } = planner;
+  return (
     <Sheet
       tall
       title={t('loading.why.title', { mass: words.tongue(load) })}
@@ -72,25 +94,7 @@ export function WhySheet({ planner, show }: SheetProps) {
         />
       }
     >
-      <FlashList
-        tabIndex={0}
-        data={terms}
-        keyExtractor={({ item }) => item.id}
-        ListHeaderComponent={header}
-        renderItem={({ item: { item, xMm, tongueKg } }) => (
-          <ListRow
-            title={words.item(item)}
-            detail={`${item.zone} · ${t(
-              `loading.why.${xMm === 0 ? 'over' : xMm > 0 ? 'ahead' : 'behind'}`,
-              {
-                mass: words.mass(massOf(item)),
-                distance: distance(xMm),
-              },
-            )}`}
-            aside={amount(`${tongueKg < 0 ? '−' : '+'} ${words.mass(Math.abs(tongueKg))}`)}
-          />
-        )}
-      />
+      <Terms planner={planner} />
     </Sheet>
   );
 }

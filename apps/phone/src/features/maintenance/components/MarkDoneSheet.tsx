@@ -1,10 +1,10 @@
 import { serviceFormSchema, type Caravan, type MaintenanceTask } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { FormDate, FormNumber, FormText } from '../../../components/form/FormFields';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useAppDispatch } from '../../../store';
 import { showNotice } from '../../../store/noticeSlice';
 import { saveRecord } from '../../../store/records';

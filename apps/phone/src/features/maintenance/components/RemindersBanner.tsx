@@ -1,8 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { reminders } from '../../../services/device/reminders.service';
 import { askForReminders, useReminderPermission } from '../useReminderPermission';
 

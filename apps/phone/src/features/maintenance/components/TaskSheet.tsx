@@ -1,6 +1,5 @@
 import { historyByTask, supersedesLastDone } from '@caravan/rules';
 import { maintenanceTaskFormSchema, type Caravan, type MaintenanceTask } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { confirm } from '../../../components/confirm';
@@ -9,6 +8,7 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useChildRecords, useRecord } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { dataOf, deleteRecord, saveRecord } from '../../../store/records';
 import { raiseOdometer } from '../raiseOdometer';
 import { askForReminders } from '../useReminderPermission';

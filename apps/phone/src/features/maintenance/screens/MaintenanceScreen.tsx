@@ -1,15 +1,14 @@
 import type { Caravan } from '@caravan/schema';
-import { FlashList } from '@shopify/flash-list';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
+import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { NoCaravan } from '../../../components/NoCaravan';
 import { Screen } from '../../../components/Screen';
@@ -17,6 +16,7 @@ import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useRankedTasks } from '../../../hooks/useMaintenance';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 import { HistorySheet } from '../components/HistorySheet';
 import { MarkDoneSheet } from '../components/MarkDoneSheet';
@@ -59,15 +59,14 @@ function TaskList({ caravan }: { caravan: Caravan }) {
         />
       }
     >
-      <FlashList
+      <List
         data={tasks}
         numColumns={isWide ? 2 : 1}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         style={styles.list}
         ListHeaderComponent={
           <View style={styles.cell}>
-            <RemindersBanner />{' '}
+            <RemindersBanner />
             <ListRow
               icon={Gauge}
               title={t('maintenance.odometer.title')}

@@ -2,7 +2,6 @@ import type { ModerationCase, ReportedContent } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
@@ -13,6 +12,7 @@ import { PhotoGallery } from '../../../components/photos/PhotoGallery';
 import { Row } from '../../../components/Row';
 import { Stars } from '../../../components/Stars';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { radius, space, usePalette } from '../../../theme';
 import { useDecision } from './useDecision';
 

@@ -1,10 +1,10 @@
 import { decisionSchema, type ModerationCase } from '@caravan/schema';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/form/TextField';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useDecision } from './useDecision';
 
 export function HideSheet({ item, onClose }: { item: ModerationCase; onClose: () => void }) {

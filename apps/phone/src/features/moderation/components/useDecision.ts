@@ -1,6 +1,6 @@
 import type { Decision, ModerationCase } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
 import { useRequest } from '../../../hooks/useRequest';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useAppDispatch } from '../../../store';
 import { trustApi } from '../../../store/community/trustApi';
 import { showNotice } from '../../../store/noticeSlice';

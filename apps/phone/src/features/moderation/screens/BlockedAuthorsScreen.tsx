@@ -1,6 +1,5 @@
 import type { BlockedAuthor } from '@caravan/schema';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -10,6 +9,7 @@ import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRequest } from '../../../hooks/useRequest';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { trustApi } from '../../../store/community/trustApi';
 
 function BlockedCard({ userId, displayName, blockedAt }: BlockedAuthor) {

@@ -2,7 +2,6 @@ import type { Notice } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -10,6 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { trustApi } from '../../../store/community/trustApi';
 
 function NoticeCard({ notice }: { notice: Notice }) {

@@ -11,7 +11,6 @@ import {
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -23,6 +22,7 @@ import { Screen } from '../../../components/Screen';
 import type { ScreenProps } from '../../../hooks/screenProps';
 import { usePitchWords } from '../../../hooks/usePitchWords';
 import { useRequest } from '../../../hooks/useRequest';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useUserId } from '../../../hooks/useUserId';
 import { useAppDispatch } from '../../../store';
 import { pitchApi } from '../../../store/community/pitchApi';

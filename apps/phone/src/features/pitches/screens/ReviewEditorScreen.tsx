@@ -2,7 +2,6 @@ import { inLanguage, reviewInputSchema, reviewLimits, type PitchDetail } from '@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { confirm } from '../../../components/confirm';
@@ -12,6 +11,7 @@ import { Screen } from '../../../components/Screen';
 import type { ScreenProps } from '../../../hooks/screenProps';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRequest } from '../../../hooks/useRequest';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useAppDispatch, useAppSelector } from '../../../store';
 import { pitchApi } from '../../../store/community/pitchApi';
 import { showNotice } from '../../../store/noticeSlice';

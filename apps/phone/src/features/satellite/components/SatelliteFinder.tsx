@@ -1,6 +1,5 @@
 import { dishAim, satellites } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Choice } from '../../../components/Choice';
 import { Dial } from '../../../components/dial/Dial';
@@ -10,6 +9,7 @@ import { TurnInstruction } from '../../../components/dial/TurnInstruction';
 import { useCompass } from '../../../components/dial/useCompass';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePreference } from '../../../hooks/usePreference';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { DishAngles } from './DishAngles';
 import { SatelliteSky } from './SatelliteSky';
 

@@ -1,12 +1,12 @@
 import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { SyncLine } from '../../../components/SyncStatus';
 import { useRequest } from '../../../hooks/useRequest';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useAppDispatch } from '../../../store';
 import { showNotice } from '../../../store/noticeSlice';
 import { retrySync } from '../../../store/sync';

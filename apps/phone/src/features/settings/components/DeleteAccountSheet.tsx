@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { CheckRow } from '../../../components/CheckRow';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useRequest } from '../../../hooks/useRequest';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useAppDispatch } from '../../../store';
 import { showNotice } from '../../../store/noticeSlice';
 import { deleteAccount } from '../../../store/session';

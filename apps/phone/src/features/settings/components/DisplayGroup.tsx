@@ -5,9 +5,9 @@ import {
   type Language,
   type RecordData,
 } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
 import { Choice } from '../../../components/Choice';
 import { useSettings } from '../../../hooks/useSettings';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { saveRecord, updateRecord } from '../../../store/records';
 import { useRecord } from '../../../hooks/useRecords';
 import { Group } from './Group';

@@ -1,9 +1,9 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { confirm } from '../../../components/confirm';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useAppDispatch, type RootState } from '../../../store';
 import { selectUnsentPhotos } from '../../../store/photos/photosSlice';
 import { signOut } from '../../../store/session';

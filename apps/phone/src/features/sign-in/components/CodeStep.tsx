@@ -1,11 +1,11 @@
 import { verifyRequestSchema, type CodeReply } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormText } from '../../../components/form/FormFields';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Screen } from '../../../components/Screen';
 import { useRequest } from '../../../hooks/useRequest';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { askForCode, redeemCode } from '../../../services/sign-in.service';
 import { useAppDispatch } from '../../../store';
 import { showNotice } from '../../../store/noticeSlice';

@@ -2,7 +2,6 @@ import { codeRequestSchema, type CodeReply } from '@caravan/schema';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sun from 'lucide-react-native/icons/sun';
 import Weight from 'lucide-react-native/icons/weight';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -12,6 +11,7 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { useRequest } from '../../../hooks/useRequest';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { askForCode } from '../../../services/sign-in.service';
 
 interface Props {

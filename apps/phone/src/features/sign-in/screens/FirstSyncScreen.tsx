@@ -1,8 +1,8 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useAppDispatch } from '../../../store';
 import { syncChanged } from '../../../store/syncSlice';
 

@@ -1,5 +1,4 @@
 import { betterWayIn, type ShadeSpell, type WayIn } from '@caravan/rules';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -8,6 +7,7 @@ import { usePaced } from '../../../components/dial/paced';
 import { Figure } from '../../../components/Figure';
 import { Row } from '../../../components/Row';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space, usePalette } from '../../../theme';
 import type { ShownTime } from '../hooks/useShownTime';
 import type { SunPlan } from '../hooks/useSunPlan';

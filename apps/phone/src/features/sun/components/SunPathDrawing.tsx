@@ -1,11 +1,11 @@
 import { isSunUp, sunAtMinute, sunPosition, type SkyDirection } from '@caravan/rules';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Circle, G, Polyline, Text } from 'react-native-svg';
 import { DialLayer, movesOften } from '../../../components/dial/DialLayer';
 import { DIAL_UNITS, pairOf, skyPointAt } from '../../../components/dial/geometry';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { fonts, usePalette } from '../../../theme';
 import { useNow } from '../hooks/useNow';
 import type { SunPlan } from '../hooks/useSunPlan';

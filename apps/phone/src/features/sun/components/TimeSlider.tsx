@@ -1,6 +1,5 @@
 import { sunAtMinute, wholeBearing, type LocalDay } from '@caravan/rules';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -14,6 +13,7 @@ import { movesOften } from '../../../components/dial/DialLayer';
 import { usePaced } from '../../../components/dial/paced';
 import { Row } from '../../../components/Row';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { size, usePalette } from '../../../theme';
 import type { ShownTime } from '../hooks/useShownTime';
 

@@ -20,8 +20,8 @@ export function useSunChoices(position: Position, caravan: Caravan | undefined) 
     minuteSchema,
   );
   const [pickedDate, pickDate] = useState<string>();
-  const [doorSide = caravan?.doorSide ?? 'right', setDoorSide] = useState<DoorSide>();
-  const [panelSide = caravan?.panelSide ?? 'roof', setPanelSide] = useState<PanelSide>();
+  const [pickedDoorSide, setDoorSide] = useState<DoorSide>();
+  const [pickedPanelSide, setPanelSide] = useState<PanelSide>();
   const [pickedOffset, pickOffset] = useState<{ minutes: number; insteadOf: number }>();
 
   const date = pickedDate ?? today;
@@ -36,9 +36,9 @@ export function useSunChoices(position: Position, caravan: Caravan | undefined) 
     setMount,
     shadeMinute,
     setShadeMinute,
-    doorSide,
+    doorSide: pickedDoorSide ?? caravan?.doorSide ?? 'right',
     setDoorSide,
-    panelSide,
+    panelSide: pickedPanelSide ?? caravan?.panelSide ?? 'roof',
     setPanelSide,
     date,
     isToday: date === today,

@@ -1,7 +1,6 @@
 import type { PitchDetail } from '@caravan/schema';
 import Caravan from 'lucide-react-native/icons/caravan';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { AppText } from '../../../../components/AppText';
@@ -11,6 +10,7 @@ import { Row } from '../../../../components/Row';
 import { Stars } from '../../../../components/Stars';
 import { Tappable } from '../../../../components/Tappable';
 import { usePitchWords } from '../../../../hooks/usePitchWords';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { space } from '../../../../theme';
 
 interface Props {

@@ -1,7 +1,6 @@
 import { facilities, type Facility, type PitchDetail } from '@caravan/schema';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
@@ -10,6 +9,7 @@ import { Icon } from '../../../../components/Icon';
 import { ListRow } from '../../../../components/ListRow';
 import { Row } from '../../../../components/Row';
 import { usePitchWords } from '../../../../hooks/usePitchWords';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { useAppDispatch } from '../../../../store';
 import { showNotice } from '../../../../store/noticeSlice';
 import { radius, space, tint, usePalette } from '../../../../theme';

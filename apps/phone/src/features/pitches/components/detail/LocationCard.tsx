@@ -2,7 +2,6 @@ import { distanceKm, formatCoordinates, plainCoordinates } from '@caravan/rules'
 import type { PitchDetail } from '@caravan/schema';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
@@ -11,6 +10,7 @@ import { Row } from '../../../../components/Row';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePitchWords } from '../../../../hooks/usePitchWords';
 import { usePosition } from '../../../../hooks/usePosition';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { copyText } from '../../../../services/device/clipboard.service';
 import { shareText } from '../../../../services/device/share-text.service';
 import { useAppDispatch } from '../../../../store';

@@ -1,8 +1,8 @@
 import type { Position } from '@caravan/schema';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlaceMap } from '../../../../components/map/PlaceMap';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { radius } from '../../../../theme';
 
 /** A small map of one place, which a page scrolls past. */

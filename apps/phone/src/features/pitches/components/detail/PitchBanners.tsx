@@ -2,8 +2,8 @@ import type { PitchDetail } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { useUserId } from '../../../../hooks/useUserId';
 
 export function HiddenBanner({ message, isOwn = true }: { message: string; isOwn?: boolean }) {

@@ -2,12 +2,12 @@ import type { PitchDetail } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { Row } from '../../../../components/Row';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { useUserId } from '../../../../hooks/useUserId';
 import type { ReportRequest } from '../reviews/Contribution';
 

@@ -1,9 +1,9 @@
 import { pitchLimits, type PitchDetail } from '@caravan/schema';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
 import { PhotoGallery } from '../../../../components/photos/PhotoGallery';
 import { PhotoUploadStatus } from '../../../../components/photos/PhotoUploadStatus';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { usePitchPhotoKeys } from '../editor/usePhotoEdits';
 
 export function PitchPhotos({ pitch, onEdit }: { pitch: PitchDetail; onEdit: () => void }) {

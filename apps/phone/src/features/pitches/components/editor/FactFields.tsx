@@ -2,7 +2,6 @@
 import { facilities, pitchFactsSchema, type FactName, type PitchFacts } from '@caravan/schema';
 import Caravan from 'lucide-react-native/icons/caravan';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Chip } from '../../../../components/Chip';
@@ -12,6 +11,7 @@ import { rangeAt } from '../../../../components/form/useSchemaForm';
 import { Icon, type Glyph } from '../../../../components/Icon';
 import { Row } from '../../../../components/Row';
 import { usePitchWords } from '../../../../hooks/usePitchWords';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { space } from '../../../../theme';
 import { facilityIcons } from '../detail/facilityIcons';
 

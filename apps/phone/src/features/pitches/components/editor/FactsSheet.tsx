@@ -1,13 +1,13 @@
 import { factsChangeSchema, type PitchDetail } from '@caravan/schema';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { Sheet } from '../../../../components/sheet/Sheet';
 import { useRequest } from '../../../../hooks/useRequest';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { useAppDispatch } from '../../../../store';
 import { pitchApi } from '../../../../store/community/pitchApi';
 import { showNotice } from '../../../../store/noticeSlice';

@@ -1,10 +1,10 @@
 import type { PitchDetail } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { PhotoStrip } from '../../../../components/photos/PhotoStrip';
 import { Sheet } from '../../../../components/sheet/Sheet';
 import { useRequest } from '../../../../hooks/useRequest';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { usePhotoEdits } from './usePhotoEdits';
 
 export function PhotosSheet({ pitch, onClose }: { pitch: PitchDetail; onClose: () => void }) {

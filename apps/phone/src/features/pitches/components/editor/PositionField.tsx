@@ -4,7 +4,6 @@ import { useNavigation, StackActions } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
@@ -14,6 +13,7 @@ import { ListRow } from '../../../../components/ListRow';
 import { PositionPickerModal } from '../../../../components/position/PositionPickerModal';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePitchWords } from '../../../../hooks/usePitchWords';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { pitchApi } from '../../../../store/community/pitchApi';
 import { PinMap } from '../detail/PinMap';
 

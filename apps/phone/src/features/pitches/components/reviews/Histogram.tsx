@@ -1,5 +1,4 @@
 import type { PitchDetail } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
@@ -7,6 +6,7 @@ import { Row } from '../../../../components/Row';
 import { Stars, starValues } from '../../../../components/Stars';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePitchWords } from '../../../../hooks/usePitchWords';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { space, usePalette } from '../../../../theme';
 
 export function Histogram({ pitch }: { pitch: PitchDetail }) {

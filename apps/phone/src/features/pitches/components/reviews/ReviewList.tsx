@@ -1,13 +1,13 @@
 import { reviewSorts, type PitchDetail, type Review, type ReviewSort } from '@caravan/schema';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../../../components/AppText';
 import { Choice } from '../../../../components/Choice';
+import { List, type ListRef } from '../../../../components/List';
 import { itemsOf, ListEnd, loadMore } from '../../../../components/QueryStates';
 import { Stars } from '../../../../components/Stars';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { pitchApi } from '../../../../store/community/pitchApi';
 import { space } from '../../../../theme';
 import { HiddenBanner } from '../detail/PitchBanners';
@@ -53,7 +53,7 @@ export function ReviewList({ ref, pitch, onReport, children }: Props) {
   const reducedMotion = useReducedMotion();
   const [sort, setSort] = useState<ReviewSort>('newest');
   const query = pitchApi.useReviewsInfiniteQuery({ pitchId: pitch.id, sort });
-  const list = useRef<FlashListRef<Review>>(null);
+  const list = useRef<ListRef<Review>>(null);
   const above = useRef<View>(null);
   useImperativeHandle(ref, () => ({
     show: () =>
@@ -69,7 +69,7 @@ export function ReviewList({ ref, pitch, onReport, children }: Props) {
   const others = itemsOf(shown, ({ id }) => id).filter(({ id }) => id !== pitch.myReview?.id);
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={others}
       keyExtractor={({ id }) => id}
@@ -78,7 +78,6 @@ export function ReviewList({ ref, pitch, onReport, children }: Props) {
           <ReviewCard review={item} onReport={onReport} />
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => loadMore(query)}
       ListHeaderComponent={
         <>

@@ -1,13 +1,13 @@
 import type { PitchDetail } from '@caravan/schema';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { Icon } from '../../../../components/Icon';
 import { itemsOf, ListEnd, loadMore } from '../../../../components/QueryStates';
 import { Row } from '../../../../components/Row';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { pitchApi } from '../../../../store/community/pitchApi';
 import { Section } from '../detail/Section';
 import { usePitchCopy, withCopied } from '../detail/usePitchCopy';

@@ -1,5 +1,4 @@
 import { facilities, pitchTypes } from '@caravan/schema';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
 import { CheckRow } from '../../../../components/CheckRow';
 import { Chip } from '../../../../components/Chip';
@@ -9,6 +8,7 @@ import { Row } from '../../../../components/Row';
 import { Sheet } from '../../../../components/sheet/Sheet';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePitchWords } from '../../../../hooks/usePitchWords';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { countOf, noFilters, toggled } from '../filters';
 import type { PitchQuery } from '../hooks/usePitchQuery';
 

@@ -1,12 +1,12 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { IconButton } from '../../../../components/IconButton';
 import { Row } from '../../../../components/Row';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { space } from '../../../../theme';
 import type { PitchFinder } from '../hooks/usePitchFinder';
 
@@ -43,7 +43,7 @@ export function ListHeading({ finder, onMore }: { finder: PitchFinder; onMore: (
           {title}
         </AppText>
         {scope?.isFromUser === false && finder.rows.length > 0 && (
-          <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.2} style={styles.note}>
+          <AppText variant="note" tone="muted" maxFontSizeMultiplier={1.2}>
             {t('pitches.heading.fromCentre')}
           </AppText>
         )}
@@ -65,5 +65,4 @@ export function ListHeading({ finder, onMore }: { finder: PitchFinder; onMore: (
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.lg, paddingBottom: space.sm, justifyContent: 'flex-end' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-  note: { fontSize: 11, lineHeight: 14 },
 });

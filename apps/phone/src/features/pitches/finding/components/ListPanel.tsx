@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Tappable } from '../../../../components/Tappable';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { radius, size, usePalette } from '../../../../theme';
 
 export const panelStops = ['low', 'half', 'full'] as const;
@@ -37,10 +37,12 @@ export function ListPanel({ heights, stop, onStop, heading, onGripHeight, childr
   const drag = usePanGesture({
     activeOffsetY: [-8, 8],
     onUpdate: ({ changeY }) => {
+      'worklet';
       lastDragAt.set(Date.now());
       height.set(Math.min(heights.full, Math.max(heights.low, height.get() - changeY)));
     },
     onDeactivate: ({ velocityY }) => {
+      'worklet';
       lastDragAt.set(Date.now());
       const aim = height.get() - velocityY * flickSeconds;
       const nearest = panelStops.reduce((best, next) =>

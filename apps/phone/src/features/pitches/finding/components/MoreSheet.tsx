@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Route from 'lucide-react-native/icons/route';
-import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { ListRow } from '../../../../components/ListRow';
 import { Sheet } from '../../../../components/sheet/Sheet';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import type { KeptAreas } from '../hooks/useKeptAreas';
 import type { PitchFinder } from '../hooks/usePitchFinder';
 import { OfflineAreas } from './OfflineAreas';

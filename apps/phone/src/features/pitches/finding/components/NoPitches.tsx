@@ -4,9 +4,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../../components/EmptyState';
 import { Loading } from '../../../../components/Loading';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { countOf, noFilters } from '../filters';
 import type { PitchFinder } from '../hooks/usePitchFinder';
 

@@ -4,7 +4,6 @@ import Download from 'lucide-react-native/icons/download';
 import MapIcon from 'lucide-react-native/icons/map';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { AppText } from '../../../../components/AppText';
@@ -15,6 +14,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { ListRow } from '../../../../components/ListRow';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useOnline } from '../../../../hooks/useOnline';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import type { KeptAreas } from '../hooks/useKeptAreas';
 
 interface Props {

@@ -1,15 +1,15 @@
 import type { Pitch } from '@caravan/schema';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
+import { List, type ListRef } from '../../../../components/List';
 import { Loading } from '../../../../components/Loading';
 import { usePitchWords } from '../../../../hooks/usePitchWords';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { space } from '../../../../theme';
 import type { PitchFinder } from '../hooks/usePitchFinder';
 import type { ListedPitch } from '../hooks/useSavedPitches';
@@ -25,15 +25,12 @@ interface Props {
 const idOf = ({ id }: Pitch) => id;
 /** A row is reused for one of the same build, so that only its words change. */
 const buildOf = ({ photoKeys, topTip }: Pitch) => `${photoKeys.length > 0}/${topTip !== null}`;
-/** A browser would draw twice as far, and each row drawn adds to every layout and paint. */
-const drawDistance = 250;
-const fromTheTop = { disabled: true };
 
 export function PitchList({ finder, onOpen, onAdd }: Props) {
   const { t } = useTranslation();
   const words = usePitchWords();
   const { rows, results, listKey } = finder;
-  const list = useRef<FlashListRef<ListedPitch>>(null);
+  const list = useRef<ListRef<ListedPitch>>(null);
   useEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
     [listKey, results.isOffline],
@@ -56,16 +53,13 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
 
   return (
     <View aria-busy={!results.isCurrent} style={styles.list}>
-      <FlashList
+      <List
         ref={list}
         testID="pitch-list"
         data={rows}
         renderItem={renderItem}
         keyExtractor={idOf}
         getItemType={buildOf}
-        drawDistance={drawDistance}
-        maintainVisibleContentPosition={fromTheTop}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onEndReached={results.loadMore}
         onEndReachedThreshold={3}
@@ -96,7 +90,7 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
         }
       />
       {rows.some(({ source }) => source === 'osm') && (
-        <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.2} style={styles.credit}>
+        <AppText variant="credit" tone="muted" maxFontSizeMultiplier={1.2} style={styles.credit}>
           {t('pitches.osmCredit')}
         </AppText>
       )}
@@ -109,5 +103,5 @@ const styles = StyleSheet.create({
   banner: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   more: { height: 72 },
   footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  credit: { fontSize: 10, lineHeight: 16, textAlign: 'center' },
+  credit: { paddingVertical: 1, textAlign: 'center' },
 });

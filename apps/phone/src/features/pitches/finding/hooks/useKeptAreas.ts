@@ -1,10 +1,10 @@
 import { type Bounds, boundsCentre, formatCoordinates } from '@caravan/rules';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { failureOf } from '../../../../api/http';
 import { mainTownIn } from '../../../../components/map/outline/tiles';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePitchCache } from '../../../../hooks/usePitchCache';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import {
   cacheLimits,
   type KeptArea,

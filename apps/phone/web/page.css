@@ -13,19 +13,25 @@
   src: url('../assets/fonts/Inter-ExtraBold.ttf');
   font-display: swap;
 }
-html,
-body,
+/* Outside the body's flow, or React Navigation would restyle the page at every screen it opens. */
 #root {
-  height: 100%;
-  margin: 0;
+  position: fixed;
+  inset: 0;
+  display: flex;
   overflow: hidden;
 }
-#root {
-  display: flex;
+body {
+  margin: 0;
 }
-/* React Navigation only puts a tab that was left behind the others, where the keyboard still reaches it. */
-[style*='z-index: -1'] > [aria-hidden='true'] {
-  visibility: hidden;
-  /* Unlike display: none, this keeps its layout, so that coming back costs little. */
+/* A covered screen keeps its styles and layout, so that coming back to it costs little. */
+.scene {
+  flex: 1;
+  display: flex;
+  flex-direction: column;
+  contain: strict;
+  pointer-events: auto;
+  visibility: visible;
+}
+[aria-hidden='true'] .scene {
   content-visibility: hidden;
 }

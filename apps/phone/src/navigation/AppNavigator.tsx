@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CaravanEditorScreen } from '../features/caravans/screens/CaravanEditorScreen';
 import { MeasureLoadScreen } from '../features/caravans/screens/MeasureLoadScreen';
@@ -59,6 +60,8 @@ export function AppNavigator() {
     >
       <Stack.Navigator
         screenLayout={screenLayout}
+        // A browser would throw a detached screen's layout away. page.css hides it instead.
+        detachInactiveScreens={Platform.OS !== 'web'}
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },

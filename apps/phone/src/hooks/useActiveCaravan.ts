@@ -4,7 +4,7 @@ import { useRecords } from './useRecords';
 
 export function useActiveCaravan(): {
   caravan: Caravan | undefined;
-  caravans: Caravan[];
+  caravans: readonly Caravan[];
   activate: (id: string) => void;
 } {
   const caravans = useRecords('caravan');

@@ -1,21 +1,20 @@
 import { parentIdOf, type Entity, type RecordType } from '@caravan/schema';
 import { useMemo } from 'react';
 import { useAppSelector } from '../store';
+import { findIn } from '../store/record-table';
 
 /** Every live record of a type, oldest first. */
-export function useRecords<Type extends RecordType>(type: Type): Entity<Type>[] {
-  const table = useAppSelector((state) => state.records.tables[type]);
-  return useMemo(
-    () => Object.values<Entity<Type>>(table).sort((a, b) => (a.id < b.id ? -1 : 1)),
-    [table],
-  );
+export function useRecords<Type extends RecordType>(type: Type): readonly Entity<Type>[] {
+  return useAppSelector((state) => state.records.tables[type]);
 }
 
 export function useRecord<Type extends RecordType>(
   type: Type,
   id: string | undefined,
 ): Entity<Type> | undefined {
-  return useAppSelector((state) => (id === undefined ? undefined : state.records.tables[type][id]));
+  return useAppSelector((state) =>
+    id === undefined ? undefined : findIn<Entity<Type>>(state.records.tables[type], id),
+  );
 }
 
 /** The records of a type that belong to one parent, oldest first. */

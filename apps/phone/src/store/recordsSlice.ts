@@ -1,8 +1,9 @@
 import { recordTypes, type Entity, type RecordType } from '@caravan/schema';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocalRecord } from '../services/storage/local-records';
+import { withChanges, type Table } from './record-table';
 
-export type Tables = { [Type in RecordType]: Record<string, Entity<Type>> };
+export type Tables = { [Type in RecordType]: Table<Entity<Type>> };
 
 interface RecordsState {
   /** A mirror of the live records in `LocalRecords`, for screens. */
@@ -14,7 +15,7 @@ interface RecordsState {
 }
 
 const initialState: RecordsState = {
-  tables: Object.fromEntries(recordTypes.map((type) => [type, {}])) as Tables,
+  tables: Object.fromEntries(recordTypes.map((type) => [type, []])) as Record<RecordType, never[]>,
   allLoaded: false,
   unreadable: 0,
   saveFailing: false,
@@ -25,11 +26,12 @@ export const recordsSlice = createSlice({
   initialState,
   reducers: {
     recordsChanged(state, { payload }: PayloadAction<LocalRecord[]>) {
-      for (const { type, id, updatedAt, data } of payload) {
-        const table: Record<string, object> = state.tables[type];
-        if (data) table[id] = { ...data, id, updatedAt };
-        else Reflect.deleteProperty(table, id);
-      }
+      const before = original(state);
+      const changed = [...new Set(payload.map(({ type }) => type))].map((type) => {
+        const changes = payload.filter((record) => record.type === type);
+        return [type, withChanges(before.tables[type], changes)] as const;
+      });
+      return { ...before, tables: { ...before.tables, ...Object.fromEntries(changed) } };
     },
     allRecordsLoaded(state, { payload }: PayloadAction<{ unreadable: number }>) {
       state.allLoaded = true;

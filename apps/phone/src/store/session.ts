@@ -45,14 +45,16 @@ const openAccount =
     const report = (action: Parameters<typeof dispatch>[0]) => {
       if (openSession === session) dispatch(action);
     };
-    const { records, preferences, syncState } = openAccountStorage(session.user.id, (isFailing) =>
-      report(saveHealthChanged(isFailing)),
+    const { keyValue, records, preferences, syncState } = openAccountStorage(
+      session.user.id,
+      (isFailing) => report(saveHealthChanged(isFailing)),
     );
     records.subscribe((changed) => report(recordsChanged(changed)));
 
+    const storedKeys = await keyValue.getAllKeys();
     const [unreadable, texts] = await Promise.all([
-      records.load(homeTypes),
-      preferences.load(),
+      records.load(homeTypes, storedKeys),
+      preferences.load(storedKeys),
       syncState.load(),
     ]);
     report(preferencesChanged(texts));
@@ -60,7 +62,9 @@ const openAccount =
     report(sessionBegan(session.user));
     await homeDrawn;
     const otherTypes = recordTypes.filter((type) => !homeTypes.includes(type));
-    report(allRecordsLoaded({ unreadable: unreadable + (await records.load(otherTypes)) }));
+    report(
+      allRecordsLoaded({ unreadable: unreadable + (await records.load(otherTypes, storedKeys)) }),
+    );
   };
 
 function closeAccount(): void {

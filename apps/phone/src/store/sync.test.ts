@@ -24,7 +24,7 @@ const page = (records, more = {}) => [
 ];
 
 let store, session;
-const titles = () => Object.values(store.getState().records.tables.trip).map(({ title }) => title);
+const titles = () => store.getState().records.tables.trip.map(({ title }) => title);
 async function restart() {
   await accountStorage().queue.settled();
   store = createStore();

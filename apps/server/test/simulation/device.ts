@@ -40,7 +40,7 @@ export class Device {
     await syncState.load();
     syncState.change({ deviceId: this.name });
     await queue.settled();
-    expect(await records.load(recordTypes)).toBe(0);
+    expect(await records.load(recordTypes, await storage.getAllKeys())).toBe(0);
 
     const server = {
       push: (request) => (run.isDead ? never() : this.network.carry(this, 'push', request)),

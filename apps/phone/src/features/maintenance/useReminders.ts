@@ -1,12 +1,14 @@
 import { planReminders } from '@caravan/rules';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useInForeground } from '../../hooks/useInForeground';
 import { useServicedTasks } from '../../hooks/useMaintenance';
+import { useRecords } from '../../hooks/useRecords';
+import { useTranslation } from '../../hooks/useTranslation';
 import { reminders } from '../../services/device/reminders.service';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { showNotice } from '../../store/noticeSlice';
+import { findIn } from '../../store/record-table';
 import { useReminderPermission } from './useReminderPermission';
 
 /**
@@ -18,7 +20,7 @@ export function useReminders(): void {
   const format = useFormat();
   const dispatch = useAppDispatch();
   const phase = useAppSelector((state) => state.session.phase);
-  const caravans = useAppSelector((state) => state.records.tables.caravan);
+  const caravans = useRecords('caravan');
   const tasks = useServicedTasks();
   const areAllowed = useReminderPermission();
   const inForeground = useInForeground();
@@ -30,12 +32,12 @@ export function useReminders(): void {
 
   useEffect(() => {
     if (phase !== 'signedIn' || areAllowed === undefined) return;
-    const remindable = areAllowed ? tasks.filter((task) => task.caravanId in caravans) : [];
+    const remindable = areAllowed ? tasks.filter((task) => findIn(caravans, task.caravanId)) : [];
     const wanted = planReminders(remindable, new Date()).map(({ id, at, kind, task, dueAt }) => ({
       id,
       at,
       title: t(`maintenance.reminders.${kind}`, { name: task.name }),
-      body: `${caravans[task.caravanId]?.name} · ${format.date(dueAt)}`,
+      body: `${findIn(caravans, task.caravanId)?.name} · ${format.date(dueAt)}`,
     }));
     reminders
       .replaceAll(wanted, t('maintenance.title'))

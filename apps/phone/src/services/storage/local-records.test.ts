@@ -8,7 +8,7 @@ async function open(storage = createAsyncStorage(newId()), now = Date.now) {
   const onHealth = jest.fn();
   const queue = new WriteQueue(storage, onHealth);
   const records = new LocalRecords(storage, queue, now);
-  const unreadable = await records.load(recordTypes);
+  const unreadable = await records.load(recordTypes, await storage.getAllKeys());
   const reopen = () => queue.settled().then(() => open(storage));
   return { storage, records, unreadable, onHealth, reopen };
 }

@@ -19,12 +19,13 @@ export type RecordChange = {
   [Type in RecordType]: { type: Type; id: string; data: RecordInput<Type> | null };
 }[RecordType];
 
+const parentTypes = new Set(Object.values(recordParents).map(({ type }) => type));
+
 /** One account's personal records: in memory for reading, and one key each on the device. */
 export class LocalRecords {
   readonly outbox = new Outbox();
   private readonly records = new Map<string, LocalRecord>();
   private readonly listeners = new Set<(changed: LocalRecord[]) => void>();
-  private storedKeys: Promise<string[]> | undefined;
 
   constructor(
     private readonly storage: KeyValue,
@@ -46,8 +47,7 @@ export class LocalRecords {
   }
 
   /** Reads these types from the device, and returns how many records were unreadable. */
-  async load(types: readonly RecordType[]): Promise<number> {
-    const storedKeys = await (this.storedKeys ??= this.storage.getAllKeys());
+  async load(types: readonly RecordType[], storedKeys: readonly string[]): Promise<number> {
     const loaded: LocalRecord[] = [];
     let unreadable = 0;
     for (const type of types) {
@@ -123,7 +123,9 @@ export class LocalRecords {
 
   private withDescendants(changes: readonly RecordChange[]): RecordChange[] {
     const deleted = new Set(
-      changes.filter(({ data }) => !data).map(({ type, id }) => keyOf(type, id)),
+      changes
+        .filter(({ type, data }) => !data && parentTypes.has(type))
+        .map(({ type, id }) => keyOf(type, id)),
     );
     if (deleted.size === 0) return [...changes];
     const children: RecordChange[] = [];

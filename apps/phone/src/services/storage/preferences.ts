@@ -10,8 +10,8 @@ export class Preferences {
     private readonly queue: WriteQueue,
   ) {}
 
-  async load(): Promise<Record<string, string>> {
-    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  async load(storedKeys: readonly string[]): Promise<Record<string, string>> {
+    const keys = storedKeys.filter((key) => key.startsWith(prefix));
     const texts: Record<string, string> = {};
     for await (const batch of readBatches(this.storage, keys)) {
       for (const [key, text] of batch) if (text) texts[key.slice(prefix.length)] = text;

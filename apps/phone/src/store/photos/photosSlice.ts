@@ -47,10 +47,7 @@ export const selectKeysInDiary = createSelector(
     (state: RootState) => state.records.tables.diaryEntry,
     (state: RootState) => state.records.tables.diaryEntryVersion,
   ],
-  (entries, versions) =>
-    new Set(
-      [...Object.values(entries), ...Object.values(versions)].flatMap((entry) => entry.photoKeys),
-    ),
+  (entries, versions) => new Set([...entries, ...versions].flatMap((entry) => entry.photoKeys)),
 );
 
 /** What the server should have and does not, oldest first. A photo in an unsaved form stays here. */

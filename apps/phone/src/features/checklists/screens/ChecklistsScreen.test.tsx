@@ -6,7 +6,7 @@ import { deleteRecord } from '../../../store/records';
 import { ChecklistsScreen } from './ChecklistsScreen';
 
 let store;
-const all = (type) => Object.values(store.getState().records.tables[type]);
+const all = (type) => store.getState().records.tables[type];
 beforeEach(async () => {
   store = await signedInStore();
   renderScreen(ChecklistsScreen, { store });

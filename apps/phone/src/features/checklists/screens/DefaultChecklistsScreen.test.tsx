@@ -9,7 +9,8 @@ test("restoring brings back deleted, reworded and moved defaults, and keeps the 
   const store = await signedInStore();
   renderScreen(DefaultChecklistsScreen, { store });
   const items = () => store.getState().records.tables.checklistItem;
-  const defaults = Object.values(items()).filter(({ list }) => list === 'departure');
+  const item = (wanted) => items().find(({ id }) => id === wanted);
+  const defaults = items().filter(({ list }) => list === 'departure');
   expect(screen.queryByText('Restore default items')).toBeNull();
 
   let ownId;
@@ -23,6 +24,6 @@ test("restoring brings back deleted, reworded and moved defaults, and keeps the 
   fireEvent.press(screen.getByText('Restore default items'));
 
   expect(await screen.findByText('All 55 default items are in place.')).toBeTruthy();
-  expect(defaults.map(({ id }) => dataOf(items()[id]))).toEqual(defaults.map(dataOf));
-  expect(items()[ownId].text).toBe('Feed the cat');
+  expect(defaults.map(({ id }) => dataOf(item(id)))).toEqual(defaults.map(dataOf));
+  expect(item(ownId).text).toBe('Feed the cat');
 });

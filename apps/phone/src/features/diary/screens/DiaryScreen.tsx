@@ -1,19 +1,19 @@
 import { inDiaryOrder } from '@caravan/rules';
 import type { DiaryEntry, Trip, TripTeaser } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
+import { List } from '../../../components/List';
 import { Screen } from '../../../components/Screen';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useRecords } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { space } from '../../../theme';
 import { ShareBadge } from '../components/ShareBadge';
 import { TripCard } from '../components/TripCard';
@@ -22,7 +22,7 @@ import { WriteButton } from '../components/WriteButton';
 import { useOwnShares } from '../hooks/useOwnShares';
 
 /** Newest first, each with the words of its latest entry. */
-function teasersOf(trips: Trip[], entries: DiaryEntry[]): (Trip & TripTeaser)[] {
+function teasersOf(trips: readonly Trip[], entries: readonly DiaryEntry[]): (Trip & TripTeaser)[] {
   const teasers = new Map<string, Trip & TripTeaser>(
     trips.map((trip) => [trip.id, { ...trip, entryCount: 0, excerpt: '', photoKey: null }]),
   );
@@ -41,7 +41,9 @@ export function DiaryScreen() {
   const navigation = useNavigation();
   const today = useToday();
   const columns = useIsWide() ? 2 : 1;
-  const [trips, entries] = [useRecords('trip'), useRecords('diaryEntry')];
+  const trips = useRecords('trip');
+  // Entries change while this screen is covered, and must not hold up the one on top.
+  const entries = useDeferredValue(useRecords('diaryEntry'));
   const teasers = useMemo(() => teasersOf(trips, entries), [trips, entries]);
   const shares = useOwnShares();
   const [isAdding, setAdding] = useState(false);
@@ -76,11 +78,10 @@ export function DiaryScreen() {
         />
       ) : (
         <View style={styles.grid}>
-          <FlashList
+          <List
             data={teasers}
             numColumns={columns}
             keyExtractor={({ id }) => id}
-            maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item }) => (
               <View style={styles.cell}>
                 <TripCard

@@ -2,6 +2,7 @@ import type { Entity, RecordType } from '@caravan/schema';
 import { useCallback, useState } from 'react';
 import { useStore } from 'react-redux';
 import type { RootState } from '../../../store';
+import { findIn } from '../../../store/record-table';
 import { changeRecords, dataOf, type RecordChange } from '../../../store/records';
 
 const mostSteps = 200;
@@ -22,7 +23,7 @@ export function useEditHistory(showPlan: (planId: string) => void) {
     ({ changes, planId }: Step): Step => {
       const { tables } = store.getState().records;
       const back = changes.map(({ type, id }) => {
-        const record: Entity<RecordType> | undefined = tables[type][id];
+        const record = findIn<Entity<RecordType>>(tables[type], id);
         return { type, id, data: record ? dataOf(record) : null } as RecordChange;
       });
       changeRecords(changes);

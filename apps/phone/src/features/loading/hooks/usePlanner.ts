@@ -1,11 +1,12 @@
 import { applyAdvice, assessLoad, changePart, type Cargo, type Changes } from '@caravan/rules';
 import { idField, type Caravan, type LoadItem, type RecordInput } from '@caravan/schema';
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { usePreference } from '../../../hooks/usePreference';
 import { useChildRecords } from '../../../hooks/useRecords';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { RootState } from '../../../store';
+import { findIn } from '../../../store/record-table';
 import { dataOf, derivedId, newId, saveRecord, seedRecords } from '../../../store/records';
 import type { RecordChange } from '../../../store/records';
 import { useEditHistory } from './useEditHistory';
@@ -45,7 +46,7 @@ export function usePlanner(caravan: Caravan) {
 
   const edit = useCallback(
     (changes: readonly RecordChange[], showing = planId) => {
-      const isMissing = () => !store.getState().records.tables.loadPlan[planId];
+      const isMissing = () => !findIn(store.getState().records.tables.loadPlan, planId);
       const data = { caravanId, name };
       // As a seed, the default name never overwrites one given on another device.
       if (isMissing()) seedRecords([{ type: 'loadPlan', id: planId, data }]);
@@ -56,9 +57,9 @@ export function usePlanner(caravan: Caravan) {
   );
 
   const moveItem = useCallback(
-    (item: LoadItem, to: Destination, qty = item.qty) => {
+    (item: LoadItem, to: Destination, qty?: number) => {
       const change = { place: 'caravan' as const, advisedToTail: false, ...to };
-      edit(changePart(item, qty, change, newId).map(put));
+      edit(changePart(item, qty ?? item.qty, change, newId).map(put));
     },
     [edit],
   );

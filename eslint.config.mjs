@@ -41,7 +41,23 @@ export default tseslint.config(
   {
     files: ['apps/phone/src/**'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    ignores: tests,
+    rules: {
+      // React Compiler reuses what a render worked out, which is only right for pure renders.
+      ...reactHooks.configs.recommended.rules,
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "CallExpression[callee.property.name='watch']:not(:has(> :function))",
+          message: 'Use useWatch: React Compiler would keep the first value.',
+        },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'A phone shows text only inside AppText.',
+        },
+      ],
+    },
   },
   importRules.map((config) => ({ ...config, ignores: [...(config.ignores ?? []), ...tests] })),
   {

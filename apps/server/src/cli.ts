@@ -1,12 +1,10 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { serveDemo } from './commands/demo/serve-demo';
-import { grantModerator } from './commands/grant-moderator';
-import { importPitches } from './commands/import-pitches';
-import { serve } from './commands/serve';
+import { withFixedAllocator } from './commands/allocator';
 import { readConfig } from './core/config/config';
 import { OperatorError } from './core/errors/operator-error';
 
+// Commands are loaded on demand, so that a process which only watches the server stays small.
 program
   .name('caravan-load')
   .description('The Caravan Load server. Settings come from the environment.');
@@ -15,22 +13,33 @@ program
   .command('serve')
   .description("run the API and the app's browser preview")
   .option('--demo', 'use a data folder of its own, with samples in it')
-  .action(({ demo }: { demo?: true }) => (demo ? serveDemo : serve)(readConfig(process.env)));
+  .action(({ demo }: { demo?: true }) =>
+    withFixedAllocator(async () => {
+      const serve = demo
+        ? (await import('./commands/demo/serve-demo.js')).serveDemo
+        : (await import('./commands/serve.js')).serve;
+      await serve(readConfig(process.env));
+    }),
+  );
 
 program
   .command('import-pitches')
   .description('add and update pitches from an OpenStreetMap export')
   .argument('<file>', 'GeoJSON, plain or gzipped')
-  .action((file: string) => importPitches(readConfig(process.env), file));
+  .action(async (file: string) => {
+    const { importPitches } = await import('./commands/import-pitches.js');
+    await importPitches(readConfig(process.env), file);
+  });
 
 program
   .command('grant-moderator')
   .description('let an account hide and restore reported content')
   .argument('<email>', 'the address of an existing account')
   .option('--revoke', 'take that right away')
-  .action((email: string, { revoke }: { revoke?: true }) =>
-    grantModerator(readConfig(process.env), email, !revoke),
-  );
+  .action(async (email: string, { revoke }: { revoke?: true }) => {
+    const { grantModerator } = await import('./commands/grant-moderator.js');
+    await grantModerator(readConfig(process.env), email, !revoke);
+  });
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof OperatorError ? error.message : error);

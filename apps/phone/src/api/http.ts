@@ -25,6 +25,12 @@ http.interceptors.request.use(
   { synchronous: true },
 );
 
+// A Wi-Fi sign-in page says 200 to anything. The server's replies are JSON, a photo or empty.
+http.interceptors.response.use((reply) => {
+  if (typeof reply.data === 'string' && reply.data !== '') throw new Error('Not our server');
+  return reply;
+});
+
 export interface Failure {
   /** Undefined when no reply came. */
   status: number | undefined;

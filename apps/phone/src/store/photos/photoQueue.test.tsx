@@ -108,6 +108,14 @@ test('a photo stays on the device until a saved entry names it', async () => {
   expect(uploads()).toEqual({ waiting: 0, refused: [] });
 });
 
+test("a Wi-Fi sign-in page's 200 does not count as an upload", async () => {
+  serveUploads(() => [200, '<html>Welcome to the campsite</html>']);
+  await choose(1000);
+  await saveEntry();
+  await passSeconds(3);
+  expect(uploads()).toEqual({ waiting: 1, refused: [] });
+});
+
 test('the queue backs off while the server fails, and carries on after a restart', async () => {
   const failed = serveUploads(() => [503, { message: 'Away' }]);
   await choose(1000);

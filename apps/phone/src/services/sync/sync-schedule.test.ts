@@ -62,3 +62,10 @@ test('calls during a round share one further round', async () => {
   await calls;
   expect(startedAt).toEqual([0, 500]);
 });
+
+test('calls after a stop end at once, without a round', async () => {
+  const { schedule, startedAt } = scheduleOf(async () => true);
+  schedule.stop();
+  await Promise.all([schedule.now(), schedule.now()]);
+  expect(startedAt).toEqual([]);
+});

@@ -21,6 +21,7 @@ export class SyncSchedule {
 
   /** Resolves once a round that began after this call has ended. */
   now(): Promise<void> {
+    if (this.isStopped) return Promise.resolve();
     if (!this.running) return (this.running = this.run());
     return (this.next ??= this.running.then(() => {
       this.next = undefined;
@@ -44,7 +45,6 @@ export class SyncSchedule {
   }
 
   private async run(): Promise<void> {
-    if (this.isStopped) return;
     this.sleep();
     const hasSucceeded = await this.round();
     this.running = undefined;

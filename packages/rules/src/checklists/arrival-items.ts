@@ -110,7 +110,7 @@ export const arrivalItems: Readonly<Record<string, Localized>> = {
   },
   gasHose: {
     en: 'Check gas hose and regulator, with all appliances off',
-    de: 'Gasschlauch und Regler prüfen, alle Geräte sind aus',
+    de: 'Bei ausgeschalteten Geräten Gasschlauch und Regler prüfen',
   },
   gas: {
     en: 'Open the gas cylinder and check for a smell of gas',
@@ -163,7 +163,7 @@ export const arrivalItems: Readonly<Record<string, Localized>> = {
     en: 'Aim the aerial or satellite dish',
     de: 'Antenne oder Satellitenschüssel ausrichten',
   },
-  bikes: { en: 'Unload and lock the bikes', de: 'Fahrräder abladen und anschließen' },
+  bikes: { en: 'Unload and lock the bikes', de: 'Fahrräder abladen und abschließen' },
   emergency: {
     en: "Note the site's address, your pitch number and the fire point",
     de: 'Adresse, Platznummer und nächste Löschstelle merken',

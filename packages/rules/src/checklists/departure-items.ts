@@ -59,7 +59,7 @@ export const departureItems: Readonly<Record<string, Localized>> = {
   },
   hob: {
     en: 'Turn off hob and oven, and close the lid once cool',
-    de: 'Kocher und Backofen ausschalten, Abdeckung kalt schließen',
+    de: 'Kocher und Backofen ausschalten, Abdeckung nach dem Abkühlen schließen',
   },
   fridge: {
     en: 'Set the fridge to 12 V and lock its door',

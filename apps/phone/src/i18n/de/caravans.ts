@@ -110,7 +110,8 @@ export const caravans: typeof en = {
     },
     licence: {
       met: 'Vorschrift: Dein Führerschein reicht für die zulässigen {{value}} des Gespanns.',
-      missed: 'Vorschrift: Das Gespann ist für {{value}} zugelassen. Dafür brauchst du {{needs}}.',
+      missed:
+        'Vorschrift: Das Gespann ist für {{value}} zugelassen. Dafür brauchst du Klasse {{needs}}.',
     },
     massRatio: {
       met: 'Empfehlung: Der volle Wohnwagen wiegt {{percent}} % des leeren Autos und hält die 85-%-Regel ein.',

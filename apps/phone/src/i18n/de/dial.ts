@@ -7,7 +7,7 @@ export const dial: typeof en = {
   trueNorth: 'geogr. Nord',
   magnetic: '{{deg}}° magnetisch. Geografisch Nord braucht einen Standort.',
   northNote:
-    'Richtungen gelten ab geografisch Nord: hier Magnetkompass {{deg}}°. Der Stahl von Wohnwagen und Auto stört ihn, geh also ein paar Schritte weg.',
+    'Richtungen gelten ab geografisch Nord; die Missweisung beträgt hier {{deg}}°. Der Stahl von Wohnwagen und Auto stört den Kompass, geh also ein paar Schritte weg.',
   figureEight:
     'Bewege das Handy in einer Acht und geh vom Wohnwagen weg: Sein Stahl stört den Kompass.',
   turnLeft: '{{deg}}° nach links',

@@ -95,7 +95,7 @@ export const diary: typeof en = {
     swapped: 'Getauscht. Die ersetzte Fassung bleibt aufbewahrt.',
     discard: 'Andere Fassung löschen',
     discardTitle: 'Andere Fassung löschen?',
-    discardMessage: 'Text und Fotos, die nur sie enthält, gehen verloren.',
+    discardMessage: 'Text, Fotos und Route, die nur sie enthält, gehen verloren.',
   },
   share: {
     title: 'Reise teilen',

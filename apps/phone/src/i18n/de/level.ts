@@ -45,7 +45,7 @@ export const level: typeof en = {
   layFlat: 'Das Gerät liegt nicht flach',
   placement: 'Leg das Gerät auf den Boden: Bildschirm nach oben, Oberkante zur Deichsel.',
   heightsNote:
-    'Die Ecken sind ab der höchsten gemessen. Die Höhe am Rad ist aus der Breite geschätzt.',
+    'Die Werte gelten ab der höchsten Ecke. Die Höhe am Rad ist aus der Breite geschätzt.',
   noCaravan: 'Leg deinen Wohnwagen an, um zu sehen, welches Rad wie weit hoch muss.',
   noSensor: {
     title: 'Kein Bewegungssensor',

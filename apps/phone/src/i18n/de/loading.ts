@@ -4,7 +4,7 @@ export const loading: typeof en = {
   title: 'Ladung',
   firstPlan: 'Meine Ladung',
   redo: 'Wiederholen',
-  addItems: 'Einladen',
+  addItems: 'Beladen',
   balance: 'Ausgleichen',
   measure: 'Nachwiegen',
   apply: 'Anwenden',
@@ -57,7 +57,7 @@ export const loading: typeof en = {
     licenceNeeded: 'Du brauchst Klasse {{licence}}.',
     noLicence: 'Die Klassen B, B96 und BE reichen für dieses Gespann nicht.',
     massRatio:
-      'Empfehlung: Die zulässige Gesamtmasse beträgt {{percent}} % des leeren Autos. Richtwert sind 85 %.',
+      'Empfehlung: Die zulässige Gesamtmasse beträgt {{percent}} % der Leermasse des Autos. Der Richtwert ist 85 %.',
   },
   plan: {
     zone: '{{shown}}, {{name}}, {{items}}',
@@ -81,7 +81,7 @@ export const loading: typeof en = {
     toHome: 'Zu Hause lassen',
     none: 'Nichts umzuladen',
     stuck: 'Ein Schritt reicht nicht',
-    stuckDetail: 'Versuche es mit Ausgleichen',
+    stuckDetail: 'Versuche es mit „Ausgleichen“',
     empty: 'Tippe auf eine Zone',
     emptyDetail: 'Oder beginne mit einem Set',
     kits: 'Startersets',
@@ -104,7 +104,7 @@ export const loading: typeof en = {
       noGreenBand:
         'Bei dieser Masse liegt die Mindeststützlast so nah am Limit, dass kein grüner Bereich bleibt. Knapp unter dem Limit ist am besten.',
       noseHeavy:
-        'Die Stützlast bleibt zu hoch, ohne das Heck zu beladen. Hebe vorn eine Fixierung auf oder lade etwas aus.',
+        'Die Stützlast bleibt zu hoch, und mehr Last im Heck würde das Schlingern fördern. Hebe vorn eine Fixierung auf oder lade etwas aus.',
       noseLight:
         'Die Stützlast bleibt zu gering. Hebe hinten eine Fixierung auf oder lade vorn zu.',
       sides:
@@ -133,7 +133,7 @@ export const loading: typeof en = {
     volume: 'Wasser',
     qty: 'Anzahl',
     addTo: 'In {{zone}} laden',
-    addOne: '{{name}} einladen',
+    addOne: '{{name}} zuladen',
     packed: '{{count}} geladen',
     typical: 'typisch {{mass}}',
     mayBeCounted: 'evtl. in der Leermasse enthalten',
@@ -156,7 +156,7 @@ export const loading: typeof en = {
   },
   list: {
     title: 'Packliste',
-    empty: 'Noch ist nichts geladen. Tippe im Grundriss auf eine Zone oder auf Einladen.',
+    empty: 'Noch ist nichts geladen. Tippe im Grundriss auf eine Zone oder auf „Beladen“.',
     share: 'Packliste teilen',
     copied: 'Die Packliste ist kopiert.',
     shareFailed: 'Die Packliste ließ sich nicht teilen. Versuche es erneut.',

@@ -22,7 +22,7 @@ export const maintenance: typeof en = {
     inDays_other: 'In {{count}} Tagen fällig, am {{date}}',
     distanceLeft: 'In {{distance}} fällig, bei {{at}}',
     distanceOver: 'Um {{distance}} überzogen, fällig bei {{at}}',
-    needsOdometer: 'Fällig bei {{at}}. Trag den Kilometerstand ein, um den Rest zu sehen.',
+    needsOdometer: 'Fällig bei {{at}}. Trag den Kilometerstand ein, um die Reststrecke zu sehen.',
     needsDate: 'Ohne Datum der letzten Wartung gibt es keinen Termin.',
     needsReading: 'Ohne Kilometerstand der letzten Wartung zählt die Strecke nicht.',
     afterFirst: 'Das Intervall beginnt, sobald du sie zum ersten Mal erledigst.',

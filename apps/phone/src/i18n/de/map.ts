@@ -22,7 +22,7 @@ export const map: typeof en = {
   },
   problems: {
     denied:
-      'Der Standort ist für diese App aus. Wähle den Ort hier oder erlaube ihn in den Einstellungen.',
+      'Die App darf deinen Standort nicht nutzen. Wähle den Ort hier oder erlaube es in den Einstellungen.',
     unavailable: 'Dieses Gerät kann seinen Standort nicht bestimmen. Wähle den Ort hier.',
     timeout:
       'Der Standort kam nicht rechtzeitig. Wähle den Ort hier oder versuche es unter freiem Himmel erneut.',

@@ -18,7 +18,7 @@ export const photos: typeof en = {
     notStored:
       'Ein Foto ließ sich auf diesem Gerät nicht speichern. Gib Speicher frei und füge es noch einmal hinzu.',
   },
-  giveUp: 'Hochladen aufgeben',
+  giveUp: 'Nicht mehr hochladen',
   giveUpEffect_one: 'Das abgelehnte Platzfoto wird aus dieser App entfernt.',
   giveUpEffect_other: 'Die {{count}} abgelehnten Platzfotos werden aus dieser App entfernt.',
   fileGone: 'Die Datei ist nicht mehr auf diesem Gerät.',

@@ -74,7 +74,7 @@ export const pitches: typeof en = {
   },
   empty: {
     title: 'Hier gibt es keine Plätze',
-    area: 'Suche weiter im Umkreis oder trage einen Platz ein, den du kennst.',
+    area: 'Suche in einem größeren Umkreis oder trage einen Platz ein, den du kennst.',
     wider: 'Größeres Gebiet durchsuchen',
     none: 'Noch hat niemand einen Platz eingetragen. Deiner kann der erste sein.',
     filteredTitle: 'Keine Treffer',
@@ -86,7 +86,7 @@ export const pitches: typeof en = {
     savedTitle: 'Keine gemerkten Plätze',
     saved: 'Tippe bei einem Platz auf das Lesezeichen. Gemerkte Plätze öffnen sich auch ohne Netz.',
     showAll: 'Alle Plätze zeigen',
-    offlineTitle: 'Für hier ist nichts geladen',
+    offlineTitle: 'Für dieses Gebiet ist nichts geladen',
     offline:
       'Speichere ein Gebiet, solange du Netz hast, um seine Plätze, Bewertungen und Tipps mitzunehmen.',
     showLoaded: 'Geladene Plätze zeigen',

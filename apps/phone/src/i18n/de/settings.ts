@@ -35,7 +35,7 @@ export const settings: typeof en = {
     open: 'Konto löschen',
     title: 'Dein Konto löschen?',
     removed:
-      'Wohnwagen, Ladepläne, Wartung, Checklisten, Tagebuch, geteilte Reisen und Fotos werden vom Server und von diesem Gerät entfernt. Alle deine Geräte werden abgemeldet.',
+      'Wohnwagen, Ladepläne, Wartung, Checklisten, Tagebuch, geteilte Reisen und Fotos werden vom Server und von diesem Gerät entfernt, von deinen anderen Geräten bei der nächsten Verbindung.',
     kept: 'Deine Bewertungen und die Plätze, die du eingetragen hast, bleiben ohne deinen Namen erhalten.',
     exportFirst: 'Wenn du eine Kopie behalten willst, exportiere vorher deine Daten.',
     understood: 'Mir ist klar, dass sich das nicht rückgängig machen lässt',
@@ -49,7 +49,7 @@ export const settings: typeof en = {
     noText: 'Dieses Paket nennt seine Lizenz, enthält aber keinen Lizenztext.',
     osm: {
       name: '© OpenStreetMap-Mitwirkende',
-      terms: 'Importierte Plätze, unter der Open Database Licence (ODbL)',
+      terms: 'Importierte Plätze, unter der Open Database License (ODbL)',
     },
     naturalEarth: { name: 'Natural Earth', terms: 'Umrisse auf der Karte, gemeinfrei' },
     geoNames: { name: 'GeoNames', terms: 'Ortsnamen auf der Karte, unter CC BY 4.0' },

@@ -58,7 +58,7 @@ export const sun: typeof en = {
     more: 'Uhr eine halbe Stunde vor',
   },
   doorSide: 'Tür und Vorzelt, in Fahrtrichtung',
-  panelSide: 'Das Modul zeigt, in Fahrtrichtung, nach',
+  panelSide: 'Das Modul zeigt (in Fahrtrichtung) nach',
   sides: { left: 'Links', right: 'Rechts', front: 'Vorn', rear: 'Hinten', roof: 'Oben (Dach)' },
   mount: 'Das Modul steht',
   mounts: { tilted: 'Geneigt', upright: 'Senkrecht' },

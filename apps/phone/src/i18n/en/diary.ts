@@ -90,7 +90,7 @@ export const diary = {
     swapped: 'Swapped. The replaced version is kept.',
     discard: 'Delete the other version',
     discardTitle: 'Delete the other version?',
-    discardMessage: 'Text and photos that only it has are lost.',
+    discardMessage: 'Any text, photos and route that only it has are lost.',
   },
   share: {
     title: 'Share trip',

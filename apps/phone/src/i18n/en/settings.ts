@@ -33,7 +33,7 @@ export const settings = {
     open: 'Delete account',
     title: 'Delete your account?',
     removed:
-      'Your caravans, loads, maintenance, checklists, diary, shared trips and photos are removed from the server and from this device. All your devices are signed out.',
+      'Your caravans, loads, maintenance, checklists, diary, shared trips and photos are removed from the server and from this device, and from your other devices when they next connect.',
     kept: 'Your reviews and the pitches that you added stay, without your name.',
     exportFirst: 'To keep a copy, export your data first.',
     understood: 'I understand that this cannot be undone',
@@ -47,7 +47,7 @@ export const settings = {
     noText: 'This package names its licence and includes no text of it.',
     osm: {
       name: '© OpenStreetMap contributors',
-      terms: 'Imported pitches, under the Open Database Licence (ODbL)',
+      terms: 'Imported pitches, under the Open Database License (ODbL)',
     },
     naturalEarth: { name: 'Natural Earth', terms: 'Outlines on the map, in the public domain' },
     geoNames: { name: 'GeoNames', terms: 'Place names on the map, under CC BY 4.0' },

@@ -52,7 +52,7 @@ export const noSuchTrip = new Refusal(404, {
 });
 export const tripNotSynced = new Refusal(404, {
   en: 'This trip is not in your account yet. Let it sync, then try again.',
-  de: 'Diese Reise ist noch nicht in deinem Konto. Warte den Abgleich ab und versuche es erneut.',
+  de: 'Diese Reise ist noch nicht in deinem Konto. Warte die Synchronisierung ab und versuche es erneut.',
 });
 export const tripChanged = new Refusal(409, {
   en: 'The trip has changed since this preview. Look at the new preview, then share it.',

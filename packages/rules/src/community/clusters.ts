@@ -27,7 +27,7 @@ export function clusterLevelFor(view: Bounds): number {
 }
 
 export function gridCellOf({ lat, lon }: Position, level: number): GridCell {
-  const cells = 2 ** level;
+  const cells = 1 << level;
   return {
     x: Math.min(cells - 1, Math.floor(((lon + 180) / 360) * cells)),
     y: Math.min(cells - 1, Math.floor(((lat + 90) / 180) * cells)),
@@ -46,7 +46,7 @@ export function clusterInCell(
   return { id: `${level}/${x}/${y}`, lat, lon, count, bounds };
 }
 
-function pinOf({ id, name, lat, lon, type, avgRating, reviewCount }: Pitch): PitchPin {
+export function pinOf({ id, name, lat, lon, type, avgRating, reviewCount }: PitchPin): PitchPin {
   return { id, name, lat, lon, type, avgRating, reviewCount };
 }
 

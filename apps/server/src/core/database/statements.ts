@@ -10,13 +10,16 @@ export function compile(query: SQL): Query {
 }
 
 /**
- * Like `rowsOf`, but each connection plans the query once. Only for hot queries whose text comes
- * in few forms, since a connection keeps every one of them.
+ * Like `rowsOf`, for a hot query with placeholders: its text is built once, and each connection
+ * plans it once.
  */
-export async function preparedRowsOf<Row>(orm: Orm, query: SQL): Promise<Row[]> {
+export function prepare<Row>(
+  orm: Orm,
+  query: SQL,
+): (values: Record<string, unknown>) => Promise<Row[]> {
   const compiled = compile(query);
   const statement = orm._.session.prepareQuery(compiled, undefined, digest(compiled.sql), false);
-  return ((await statement.execute()) as { rows: Row[] }).rows;
+  return async (values) => ((await statement.execute(values)) as { rows: Row[] }).rows;
 }
 
 /** A list of ids as one parameter, so that the query's text does not depend on its length. */

@@ -19,8 +19,6 @@ import { BlocksRepository } from './infrastructure/blocks.repository';
 import { ContributionsRepository } from './infrastructure/contributions.repository';
 import { HiddenCirclesRepository } from './infrastructure/hidden-circles.repository';
 import { ImportedPitchesRepository } from './infrastructure/imported-pitches.repository';
-import { MarkersRepository } from './infrastructure/markers.repository';
-import { NameSample } from './infrastructure/name-sample';
 import { PitchDetailsRepository } from './infrastructure/pitch-details.repository';
 import { PitchPhotosRepository } from './infrastructure/pitch-photos.repository';
 import { PitchesRepository } from './infrastructure/pitches.repository';
@@ -54,8 +52,6 @@ import { VotesController } from './presentation/votes.controller';
     ContributionsService,
     HiddenCirclesRepository,
     ImportedPitchesRepository,
-    MarkersRepository,
-    NameSample,
     PitchDetailsRepository,
     PitchDetailsService,
     PitchEditingService,

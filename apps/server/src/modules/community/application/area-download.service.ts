@@ -20,7 +20,7 @@ export class AreaDownloadService {
   async page(viewer: User, query: AreaQuery): Promise<AreaPage> {
     const after = readCursor(query.cursor, idField) ?? '';
     const all = await this.found.idsWithin(query, areaLimits.pitches);
-    if (all.length > areaLimits.pitches) throw areaTooLarge;
+    if (!all) throw areaTooLarge;
     const remaining = all.filter((id) => id > after);
     const { items: ids, nextCursor } = pageOf(remaining, areaLimits.pageSize, (id) => id);
 

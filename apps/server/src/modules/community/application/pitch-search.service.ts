@@ -1,10 +1,4 @@
-import {
-  clusterInCell,
-  clusterLevelFor,
-  distanceKm,
-  positionOfSearch,
-  streetLevel,
-} from '@caravan/rules';
+import { distanceKm, positionOfSearch } from '@caravan/rules';
 import {
   idField,
   searchLimits,
@@ -19,24 +13,21 @@ import {
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { pageOf, readCursor } from '../../../core/http/paging';
-import { MarkersRepository } from '../infrastructure/markers.repository';
 import { SearchRepository } from '../infrastructure/search.repository';
 
-const sortKeySchema = z.tuple([z.number(), idField]);
+const sortKeySchema = z.tuple([z.number(), idField]).transform(([key, id]) => ({ key, id }));
 
 @Injectable()
 export class PitchSearchService {
-  constructor(
-    private readonly found: SearchRepository,
-    private readonly marked: MarkersRepository,
-  ) {}
+  constructor(private readonly found: SearchRepository) {}
 
   async search(viewer: User, search: PitchSearch): Promise<Page<FoundPitch>> {
-    const rows = await this.found.find(search, viewer.id, readCursor(search.cursor, sortKeySchema));
-    const page = pageOf(rows, searchLimits.pageSize, ({ key, id }) => [key, id]);
+    const after = readCursor(search.cursor, sortKeySchema);
+    const rows = await this.found.find(search, viewer.id, after);
+    const page = pageOf(rows, searchLimits.pageSize, ({ key, pitch }) => [key, pitch.id]);
     const position = positionOfSearch(search);
     // Field by field: on this hot path, spreading each row costs as much as parsing it.
-    const items = page.items.map((row) => ({
+    const items = page.items.map(({ pitch: row }) => ({
       id: row.id,
       creatorId: row.creatorId,
       source: row.source,
@@ -56,19 +47,7 @@ export class PitchSearchService {
     return { items, nextCursor: page.nextCursor };
   }
 
-  async markers(query: ClusterQuery): Promise<PitchMarkers> {
-    const level = clusterLevelFor(query);
-    if (level >= streetLevel.level) {
-      const pitches = await this.marked.pins(query, streetLevel.mostPins + 1);
-      if (pitches.length <= streetLevel.mostPins)
-        return { clusters: [], pitches, total: pitches.length, isTotalExact: true };
-    }
-    const { cells, isExact } = await this.marked.cells(query, level);
-    return {
-      clusters: cells.filter(({ pin }) => !pin).map((cell) => clusterInCell(cell, level)),
-      pitches: cells.flatMap(({ pin }) => pin ?? []),
-      total: cells.reduce((sum, { count }) => sum + count, 0),
-      isTotalExact: isExact,
-    };
+  markers(query: ClusterQuery): Promise<PitchMarkers> {
+    return this.found.markers(query);
   }
 }

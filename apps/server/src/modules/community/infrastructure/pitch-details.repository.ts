@@ -3,9 +3,9 @@ import { Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { rowsOf, type Orm } from '../../../core/database/database';
 import { idArray } from '../../../core/database/statements';
-import { listColumns, type FoundRow } from './search-queries';
+import { listColumns, type ListRow } from './list-columns';
 
-export interface DetailRow extends Omit<FoundRow, 'key'> {
+export interface DetailRow extends ListRow {
   hidden: boolean;
   creatorName: string | null;
   osmId: string | null;

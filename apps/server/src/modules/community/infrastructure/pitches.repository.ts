@@ -4,7 +4,6 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { rowsOf, type Orm } from '../../../core/database/database';
 import { idArray } from '../../../core/database/statements';
-import { keepingCellSums } from './cell-sums';
 import { pitchEdits, pitches } from './pitches.table';
 
 export type PitchRow = typeof pitches.$inferSelect;
@@ -54,33 +53,27 @@ export class PitchesRepository {
     origin: { id: string; source: PitchSource; creatorId: string },
     place: Place,
   ): Promise<PitchRow | undefined> {
-    const [row] = await keepingCellSums(tx, [origin.id], () =>
-      tx
-        .insert(pitches)
-        .values({ ...origin, ...columnsOf(place) })
-        .onConflictDoNothing()
-        .returning(),
-    );
+    const [row] = await tx
+      .insert(pitches)
+      .values({ ...origin, ...columnsOf(place) })
+      .onConflictDoNothing()
+      .returning();
     return row;
   }
 
   async update(tx: Orm, id: string, place: Place): Promise<void> {
-    await keepingCellSums(tx, [id], () =>
-      tx
-        .update(pitches)
-        .set({ ...columnsOf(place), updatedAt: sql`now()` })
-        .where(eq(pitches.id, id)),
-    );
+    await tx
+      .update(pitches)
+      .set({ ...columnsOf(place), updatedAt: sql`now()` })
+      .where(eq(pitches.id, id));
   }
 
   async setHidden(tx: Orm, id: string, hidden: boolean, delisted: boolean): Promise<void> {
-    await keepingCellSums(tx, [id], () =>
-      tx.update(pitches).set({ hidden, delisted }).where(eq(pitches.id, id)),
-    );
+    await tx.update(pitches).set({ hidden, delisted }).where(eq(pitches.id, id));
   }
 
   async remove(tx: Orm, id: string): Promise<void> {
-    await keepingCellSums(tx, [id], () => tx.delete(pitches).where(eq(pitches.id, id)));
+    await tx.delete(pitches).where(eq(pitches.id, id));
   }
 
   async hasOthersWork(tx: Orm, id: string, userId: string): Promise<boolean> {

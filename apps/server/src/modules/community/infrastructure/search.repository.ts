@@ -1,57 +1,42 @@
 import type { Bounds } from '@caravan/rules';
-import type { PitchSearch } from '@caravan/schema';
-import { Injectable } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
-import { Database, rowsOf } from '../../../core/database/database';
-import { preparedRowsOf } from '../../../core/database/statements';
-import { nearBounds, withinBounds, wordsOf } from './conditions';
-import { NameSample } from './name-sample';
-import { rowsPerPage, SearchQueries, type FoundRow, type SortKey } from './search-queries';
-
-const shortWalk = 600;
-const longWalk = 20_000;
-/** With fewer matches than this in the short walk, the long one would not fill a page either. */
-const promisingYield = 3;
-/** A rarer name than this is not worth walking for. */
-const walkableShare = rowsPerPage / shortWalk;
+import type { ClusterQuery, PitchMarkers, PitchSearch } from '@caravan/schema';
+import { Inject, Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import type { Logger } from 'pino';
+import { Database } from '../../../core/database/database';
+import { LOGGER } from '../../../core/logging/logger';
+import { findPage, type FoundRow, type ListPlace } from './search/page-search';
+import { PitchIndex } from './search/pitch-index';
+import { listView, markersIn } from './search/view-search';
 
 @Injectable()
-export class SearchRepository {
-  constructor(
-    private readonly database: Database,
-    private readonly names: NameSample,
-  ) {}
+export class SearchRepository implements BeforeApplicationShutdown {
+  private readonly index: PitchIndex;
 
-  /** A page and, if there is more, at least one row past it. */
-  async find(search: PitchSearch, viewerId: string, after?: SortKey): Promise<FoundRow[]> {
-    const rows = await this.fetch(new SearchQueries(search, viewerId, after), wordsOf(search.q));
-    return rows.sort((a, b) => a.key - b.key || (a.id < b.id ? -1 : 1));
+  constructor({ orm }: Database, http: HttpAdapterHost, @Inject(LOGGER) log: Logger) {
+    this.index = new PitchIndex(orm);
+    // Ahead of the first search, without holding up other routes. Commands never listen.
+    http.listen$.subscribe(() => {
+      this.index.refresh().catch((err: unknown) => log.warn({ err }, 'pitches not yet indexed'));
+    });
   }
 
-  /** In id order, unless there are more than `most`. */
-  async idsWithin(bounds: Bounds, most: number): Promise<string[]> {
-    const rows = await rowsOf<{ id: string }>(
-      this.database.orm,
-      sql`select id from pitches
-        where not hidden and ${nearBounds(bounds)} and ${withinBounds(bounds)} limit ${most + 1}`,
-    );
-    return rows.map(({ id }) => id).sort();
+  beforeApplicationShutdown(): Promise<void> {
+    return this.index.settled();
   }
 
-  /** Tries the cheap ways first. A full page from any of them is the right one. */
-  private async fetch(queries: SearchQueries, words: string[]): Promise<FoundRow[]> {
-    const { orm } = this.database;
-    if (queries.isPlain) return preparedRowsOf(orm, queries.walk(rowsPerPage));
+  /** A page and, if there is more, one row past it. */
+  async find(search: PitchSearch, viewerId: string, after?: ListPlace): Promise<FoundRow[]> {
+    return findPage(await this.index.read(viewerId), search, after);
+  }
 
-    const name = await this.names.estimate(words);
-    let rows: FoundRow[] = [];
-    if (!name || name.share >= walkableShare) {
-      rows = await rowsOf(orm, queries.walk(shortWalk));
-      if (rows.length < rowsPerPage && rows.length >= promisingYield)
-        rows = await rowsOf(orm, queries.walk(longWalk));
-    }
-    const likely = rows.length < rowsPerPage && name && queries.gatherLikely(name);
-    if (likely) rows = await rowsOf(orm, likely);
-    return rows.length < rowsPerPage ? rowsOf(orm, queries.gather(name?.pieces)) : rows;
+  /** In order, or nothing if there are more than `most`. */
+  async idsWithin(bounds: Bounds, most: number): Promise<string[] | undefined> {
+    const found = listView((await this.index.read()).root, bounds, most);
+    return found?.map(({ block, row }) => block.idAt(row)).sort();
+  }
+
+  async markers(query: ClusterQuery): Promise<PitchMarkers> {
+    return markersIn((await this.index.read()).root, query);
   }
 }

@@ -1,11 +1,11 @@
 import 'reflect-metadata';
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { LogController } from 'fastify';
+import helmet from 'helmet';
 import { AppModule } from './app.module';
 import type { Config } from './core/config/config';
 import { honourBodyLimits } from './core/http/body-limit';
@@ -55,7 +55,8 @@ export async function createServer(
   honourBodyLimits(fastify);
   readJsonBodies(fastify);
   const collectors = config.CARAVAN_SENTRY_DSN ? [new URL(config.CARAVAN_SENTRY_DSN).origin] : [];
-  await app.register(helmet, {
+  // Helmet's Fastify plugin would work the headers out anew for each request.
+  const setSafetyHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],
@@ -63,6 +64,9 @@ export async function createServer(
         upgradeInsecureRequests: null,
       },
     },
+  });
+  fastify.addHook('onRequest', (request, reply, done) => {
+    setSafetyHeaders(request.raw, reply.raw, () => done());
   });
   await app.register(multipart);
   await servePreview(fastify, config.CARAVAN_SENTRY_DSN);

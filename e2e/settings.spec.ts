@@ -86,6 +86,23 @@ test('deleting the account needs a tick and the server, and clears the device', 
   await expect(callApi(server, account, 'GET', '/me')).rejects.toThrow('401');
 });
 
+test('an account that is deleted on another device leaves this one too', async ({
+  page,
+  context,
+  server,
+  account,
+}) => {
+  await expect.poll(() => storedOnDevice(page)).toContain('Family van');
+  await context.setOffline(true);
+  await callApi(server, await server.signIn(account.user.email), 'DELETE', '/me');
+  await context.setOffline(false);
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await expect(page.getByLabel('E-mail address')).toHaveValue('');
+  const stored = await storedOnDevice(page);
+  for (const trace of ['Family van', account.token, account.user.email])
+    expect(stored).not.toContain(trace);
+});
+
 test('the credits name the data sources and show each licence', async ({ page }) => {
   await button(page, 'Licences and data credits').click();
   await expect(page.getByRole('link', { name: /OpenStreetMap contributors/ })).toBeVisible();

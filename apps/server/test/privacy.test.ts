@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { deletionReceiptName } from '@caravan/schema';
 import { sql } from 'drizzle-orm';
+import { v5 } from 'uuid';
 import { digest } from '../src/core/digest';
 import { addPitch, read, report, review } from './community';
 import { useTestServer } from './harness';
@@ -95,14 +97,7 @@ test('deleting an account leaves no trace in any table or file, and keeps its pu
   const secondDevice = await server.signIn(owner.user.email);
   await server.stranger.post('/auth/code').send({ email: owner.user.email }).expect(200);
   await push(neighbour.api, 'phone', trip('Untouched'));
-  const traces = [
-    secret,
-    owner.user.id,
-    owner.user.email,
-    digest(owner.user.email),
-    digest(owner.token),
-    ...photos,
-  ];
+  const traces = [secret, owner.user.id, owner.user.email, digest(owner.user.email), ...photos];
   for (const trace of traces) expect(await tablesWith(trace)).not.toEqual([]);
   await neighbour.api.get(`/media/${photos[1]}`).expect(200);
   expect(photoFilesOf(server)).not.toEqual([]);
@@ -115,6 +110,7 @@ test('deleting an account leaves no trace in any table or file, and keeps its pu
 
   await server.runJobs();
   for (const trace of traces) expect(await tablesWith(trace)).toEqual([]);
+  expect(await tablesWith(digest(owner.token))).toEqual(['orphaned_tokens']);
   expect(photoFilesOf(server)).toEqual([]);
   expect(await read(neighbour, `/pitches/${own.id}`)).toMatchObject({
     creatorId: null,
@@ -128,6 +124,25 @@ test('deleting an account leaves no trace in any table or file, and keeps its pu
   const again = await server.signIn(owner.user.email);
   expect(again.user.id).not.toBe(owner.user.id);
   expect(await liveRecords(again.api)).toEqual([]);
+});
+
+test('only the tokens of a deleted account get its receipt, until they would have expired', async () => {
+  const owner = await server.signIn();
+  const [tablet, signedOut] = [
+    await server.signIn(owner.user.email),
+    await server.signIn(owner.user.email),
+  ];
+  const receiptFor = async ({ api }) => (await api.get('/me').expect(401)).body.deletionReceipt;
+  await signedOut.api.post('/auth/sign-out').send({}).expect(204);
+  await owner.api.delete('/me').expect(204);
+  await server.signIn(owner.user.email);
+  await server.runJobs();
+  expect(await receiptFor(tablet)).toBe(v5(deletionReceiptName, owner.user.id));
+  expect(await receiptFor(signedOut)).toBeUndefined();
+
+  await server.orm.execute(sql`update orphaned_tokens set expires_at = now() - interval '1 day'`);
+  await server.runJobs();
+  expect(await tablesWith(digest(tablet.token))).toEqual([]);
 });
 
 test('the export holds everything, in the shapes of the data model', async () => {

@@ -38,3 +38,10 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const profileChangeSchema = z.strictObject({ displayName: displayNameField });
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+/**
+ * The 401 for a token of a deleted account. `deletionReceipt` is the UUID v5 of
+ * `deletionReceiptName` under the user's id, which no other server could work out from the token.
+ */
+export const deletedAccountSchema = z.object({ deletionReceipt: idField });
+export const deletionReceiptName = 'account-deleted';

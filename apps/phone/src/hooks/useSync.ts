@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../store';
+import { leaveDeletedAccount } from '../store/session';
 import { setSyncPolling, startSync, stopSync, syncNow } from '../store/sync';
 import { useInForeground } from './useInForeground';
 import { useOnline } from './useOnline';
@@ -15,7 +16,7 @@ export function useSync(): void {
 
   useEffect(() => {
     if (!isReady) return undefined;
-    dispatch(startSync());
+    dispatch(startSync(() => void dispatch(leaveDeletedAccount())));
     return stopSync;
   }, [dispatch, isReady]);
 

@@ -8,6 +8,7 @@ import {
 import { v4 } from 'uuid';
 import type { AppThunk } from '.';
 import { setBearerToken } from '../api/http';
+import { i18n } from '../i18n';
 import { eraseAccount, revokeToken } from '../services/account.service';
 import { exportFile } from '../services/device/export-file.service';
 import { keychain } from '../services/device/keychain.service';
@@ -17,6 +18,7 @@ import {
   eraseAccountStorage,
   openAccountStorage,
 } from '../services/storage/account-storage';
+import { showNotice } from './noticeSlice';
 import { preferencesChanged } from './preferencesSlice';
 import { allRecordsLoaded, recordsChanged, saveHealthChanged } from './recordsSlice';
 import {
@@ -94,13 +96,8 @@ export const resumeSession =
 
 export const beginSession =
   (session: Session): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const { lapsedUser } = getState().session;
+  async (dispatch) => {
     try {
-      // The same address with another id: the old account was deleted from another device.
-      if (lapsedUser?.email === session.user.email && lapsedUser.id !== session.user.id) {
-        await eraseFromDevice(lapsedUser.id);
-      }
       await keychain.write(JSON.stringify(session));
       await dispatch(openAccount(session));
       // A phone set up from another's backup has its store but must sign in. They now differ.
@@ -155,4 +152,10 @@ export const signOut =
 export const deleteAccount = (): AppThunk<Promise<void>> => async (dispatch) => {
   await eraseAccount();
   await dispatch(leave({ keepsData: false }));
+};
+
+/** For when the server has proved that the account was deleted from another device. */
+export const leaveDeletedAccount = (): AppThunk<Promise<void>> => async (dispatch) => {
+  await dispatch(leave({ keepsData: false }));
+  dispatch(showNotice(i18n.t('sync.accountDeleted')));
 };

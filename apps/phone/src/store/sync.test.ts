@@ -1,3 +1,4 @@
+import { deletionReceiptName } from '@caravan/schema';
 import Share from 'react-native-share';
 import { files } from '../../test/files';
 import { fakeServer, newSession } from '../../test/render';
@@ -5,8 +6,15 @@ import { createStore } from '.';
 import { exportAccount } from '../features/settings/exportAccount';
 import { accountStorage } from '../services/storage/account-storage';
 import { writeLocalPhoto } from '../services/storage/local-photos';
-import { newId, saveRecord } from './records';
-import { beginSession, deleteAccount, resumeSession, signInAgain, signOut } from './session';
+import { derivedId, newId, saveRecord } from './records';
+import {
+  beginSession,
+  deleteAccount,
+  leaveDeletedAccount,
+  resumeSession,
+  signInAgain,
+  signOut,
+} from './session';
 import { startSync, stopSync, syncNow } from './sync';
 
 const trip = { title: 'Brittany', startDate: '2026-06-01', endDate: null };
@@ -25,11 +33,14 @@ const page = (records, more = {}) => [
 
 let store, session;
 const titles = () => store.getState().records.tables.trip.map(({ title }) => title);
+let leaving;
+const start = () =>
+  store.dispatch(startSync(() => (leaving = store.dispatch(leaveDeletedAccount()))));
 async function restart() {
   await accountStorage().queue.settled();
   store = createStore();
   await store.dispatch(resumeSession());
-  store.dispatch(startSync());
+  start();
 }
 
 beforeEach(async () => {
@@ -37,7 +48,7 @@ beforeEach(async () => {
   files.clear();
   store = createStore();
   await store.dispatch(beginSession((session = newSession())));
-  store.dispatch(startSync());
+  start();
 });
 afterEach(stopSync);
 
@@ -92,7 +103,6 @@ test('after a restore, diary photos are queued again', async () => {
 
 test('a reply that arrives after signing out reaches no screen and no disk', async () => {
   const { keyValue } = accountStorage();
-  let leaving;
   fakeServer({
     'GET /sync/pull': () => (
       (leaving = store.dispatch(signOut({ keepsData: false }))),
@@ -118,11 +128,46 @@ test('the export goes through the share sheet, and leaves the device with the ac
   expect(files.size).toBe(0);
 });
 
-test('an account that was deleted elsewhere leaves the device when its address signs in again', async () => {
-  const { keyValue } = accountStorage();
+describe('a 401', () => {
+  const receiptOf = (userId) => ({ deletionReceipt: derivedId(userId, deletionReceiptName) });
+  async function keysAfter(reply) {
+    const { keyValue, queue } = accountStorage();
+    fakeServer({ 'POST /sync/push': reply, 'GET /sync/pull': reply });
+    files.set(`/documents/photos/${session.user.id}/one.jpg`, 'pixels');
+    saveRecord('trip', trip);
+    await syncNow();
+    await Promise.all([leaving, queue.settled()]);
+    return keyValue.getAllKeys();
+  }
+
+  test("with this account's deletion receipt clears the device and says why", async () => {
+    expect(await keysAfter([401, receiptOf(session.user.id)])).toEqual([]);
+    expect(files.size).toBe(0);
+    expect(store.getState()).toMatchObject({
+      session: { phase: 'signedOut' },
+      notice: expect.stringContaining('account was deleted'),
+    });
+  });
+
+  test.each([
+    ['an ended sign-in or a restored backup', { message: 'Sign in to continue.' }],
+    ['a server that only says so', { message: 'This account has been deleted.' }],
+    ['a server that knows another account', receiptOf(newId())],
+    ['a Wi-Fi sign-in page', '<html>Sign in</html>'],
+  ])('from %s keeps the unsent edits', async (_, body) => {
+    await keysAfter([401, body]);
+    await restart();
+    expect(titles()).toEqual(['Brittany']);
+    expect(store.getState().sync.waiting).toBe(1);
+  });
+});
+
+test('the same address with another id, as on a wrong server, erases nothing', async () => {
   saveRecord('trip', trip);
   await store.dispatch(signInAgain());
-  expect(await keyValue.getAllKeys()).not.toEqual([]);
   await store.dispatch(beginSession(newSession()));
-  expect(await keyValue.getAllKeys()).toEqual([]);
+  expect(titles()).toEqual([]);
+  await store.dispatch(signOut({ keepsData: false }));
+  await store.dispatch(beginSession(session));
+  expect(titles()).toEqual(['Brittany']);
 });

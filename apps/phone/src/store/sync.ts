@@ -1,5 +1,6 @@
 import type { AppThunk } from '.';
 import { failureOf } from '../api/http';
+import { provesDeletionOf } from '../services/account.service';
 import { accountStorage } from '../services/storage/account-storage';
 import { SyncEngine } from '../services/sync/sync-engine';
 import { SyncSchedule } from '../services/sync/sync-schedule';
@@ -10,43 +11,55 @@ import { syncChanged } from './syncSlice';
 let active: { engine: SyncEngine; schedule: SyncSchedule; stopping: AbortController } | undefined;
 
 /** Needs all records loaded. */
-export const startSync = (): AppThunk => (dispatch, getState) => {
-  stopSync();
-  const storage = accountStorage();
-  const { records, syncState } = storage;
-  const stopping = new AbortController();
-  const engine = new SyncEngine(storage, syncServer(stopping.signal), () =>
-    dispatch(resendDiaryPhotos(stopping.signal)),
-  );
-  const report = (status: Parameters<typeof syncChanged>[0] = {}) => {
-    if (stopping.signal.aborted) return;
-    const { waitingCount: waiting, refused } = records.outbox;
-    dispatch(syncChanged({ ...status, waiting, refused, hasPulled: syncState.current.hasPulled }));
-  };
+export const startSync =
+  (onAccountDeleted: () => void): AppThunk =>
+  (dispatch, getState) => {
+    stopSync();
+    const { user } = getState().session;
+    const storage = accountStorage();
+    const { records, syncState } = storage;
+    const stopping = new AbortController();
+    const engine = new SyncEngine(storage, syncServer(stopping.signal), () =>
+      dispatch(resendDiaryPhotos(stopping.signal)),
+    );
+    const report = (status: Parameters<typeof syncChanged>[0] = {}) => {
+      if (stopping.signal.aborted) return;
+      const { waitingCount: waiting, refused } = records.outbox;
+      dispatch(
+        syncChanged({ ...status, waiting, refused, hasPulled: syncState.current.hasPulled }),
+      );
+    };
 
-  // A cursor that the server cannot know starts a full sync, which replaces damaged records.
-  const { unreadable } = getState().records;
-  if (unreadable !== syncState.current.unreadable) {
-    syncState.change({ unreadable, ...(unreadable > 0 && { cursor: 'damaged' }) });
-  }
+    // A cursor that the server cannot know starts a full sync, which replaces damaged records.
+    const { unreadable } = getState().records;
+    if (unreadable !== syncState.current.unreadable) {
+      syncState.change({ unreadable, ...(unreadable > 0 && { cursor: 'damaged' }) });
+    }
 
-  const schedule = new SyncSchedule(async () => {
-    const failure = await engine.sync().then(() => null, failureOf);
-    report({ failure, hasTried: true });
-    return failure === null;
-  });
-  const unsubscribe = records.subscribe((changed) => {
-    if (!changed.some(({ pending }) => pending)) return;
+    const schedule = new SyncSchedule(async () => {
+      const failure = await engine.sync().then(
+        () => null,
+        (error: unknown) => {
+          if (user && !stopping.signal.aborted && provesDeletionOf(user.id, error))
+            onAccountDeleted();
+          return failureOf(error);
+        },
+      );
+      report({ failure, hasTried: true });
+      return failure === null;
+    });
+    const unsubscribe = records.subscribe((changed) => {
+      if (!changed.some(({ pending }) => pending)) return;
+      report();
+      schedule.soon();
+    });
+    stopping.signal.addEventListener('abort', () => {
+      unsubscribe();
+      schedule.stop();
+    });
+    active = { engine, schedule, stopping };
     report();
-    schedule.soon();
-  });
-  stopping.signal.addEventListener('abort', () => {
-    unsubscribe();
-    schedule.stop();
-  });
-  active = { engine, schedule, stopping };
-  report();
-};
+  };
 
 export function stopSync(): void {
   active?.stopping.abort();

@@ -9,6 +9,7 @@ export const sync: typeof en = {
   signedOut: 'Synchronisierung pausiert',
   lapsed:
     'Deine Anmeldung ist abgelaufen. Deine Änderungen bleiben auf diesem Gerät und werden gesendet, sobald du dich neu anmeldest.',
+  accountDeleted: 'Dein Konto wurde gelöscht. Seine Daten sind nun auch von diesem Gerät entfernt.',
   signInAgain: 'Neu anmelden',
   notNow: 'Jetzt nicht',
   refused: '„{{name}}“ ist nur auf diesem Gerät. Der Server meldet: {{reason}}',

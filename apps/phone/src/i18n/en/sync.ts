@@ -7,6 +7,7 @@ export const sync = {
   signedOut: 'Sync is paused',
   lapsed:
     'Your sign-in has ended. Your changes stay on this device and sync once you sign in again.',
+  accountDeleted: 'Your account was deleted, so its data has been removed from this device.',
   signInAgain: 'Sign in again',
   notNow: 'Not now',
   refused: '“{{name}}” is only on this device. The server says: {{reason}}',

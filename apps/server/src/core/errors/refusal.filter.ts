@@ -51,11 +51,11 @@ export class RefusalFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const request = host.switchToHttp().getRequest<FastifyRequest>();
     const reply = host.switchToHttp().getResponse<FastifyReply>();
-    const { status, wording, retryAfterSeconds } = refusalFor(error);
+    const { status, wording, retryAfterSeconds, details } = refusalFor(error);
     if (status >= 500) request.log.error({ err: error }, 'request failed');
     // Fastify would hang up on a body that is still arriving, and its sender would miss the reason.
     reply.removeHeader('connection');
     if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
-    reply.status(status).send({ message: wording[requestLanguage(request)] });
+    reply.status(status).send({ message: wording[requestLanguage(request)], ...details });
   }
 }

@@ -6,6 +6,8 @@ export class Refusal extends Error {
     readonly status: number,
     readonly wording: Localized,
     readonly retryAfterSeconds?: number,
+    /** Further fields of the reply, for a program to act on. */
+    readonly details?: object,
   ) {
     super(wording.en);
   }

@@ -1,6 +1,7 @@
-import type { User } from '@caravan/schema';
+import { deletionReceiptName, type User } from '@caravan/schema';
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import pLimit from 'p-limit';
+import { v5 as derivedId } from 'uuid';
 import { AccountData } from '../../../core/account-data.service';
 import { Database } from '../../../core/database/database';
 import { spoolJson } from '../../../core/http/json-stream';
@@ -50,6 +51,7 @@ export class PrivacyService {
       await this.users.lock(transaction, user.id);
       await this.accountData.erase(transaction, user.id);
       await this.codes.remove(transaction, user.email);
+      await this.tokens.orphan(transaction, user.id, derivedId(deletionReceiptName, user.id));
       await this.users.remove(transaction, user.id);
     });
   }

@@ -28,6 +28,14 @@ const wrongCode = new Refusal(422, {
   de: 'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
 });
 
+const accountDeleted = (deletionReceipt: string) =>
+  new Refusal(
+    401,
+    { en: 'This account has been deleted.', de: 'Dieses Konto wurde gelöscht.' },
+    undefined,
+    { deletionReceipt },
+  );
+
 /** A slow hash, since there are only a million codes to try against a stolen row. */
 async function hashCode(code: string, salt: string): Promise<string> {
   return ((await promisify(scrypt)(code, salt, 32)) as Buffer).toString('base64url');
@@ -78,8 +86,12 @@ export class SignInService {
     return { token, user };
   }
 
-  identify(token: string): Promise<User | undefined> {
-    return this.tokens.holderOf(token);
+  /** Refuses the token of a deleted account in a way of its own. */
+  async identify(token: string): Promise<User | undefined> {
+    const user = await this.tokens.holderOf(token);
+    const deletionReceipt = user ? undefined : await this.tokens.deletionReceiptFor(token);
+    if (deletionReceipt) throw accountDeleted(deletionReceipt);
+    return user;
   }
 
   signOut(token: string): Promise<void> {

@@ -4,7 +4,7 @@ import { and, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import { Database, type Orm } from '../../../core/database/database';
 import { users } from '../../../core/database/users.table';
 import { digest } from '../../../core/digest';
-import { accessTokens } from './sign-in.table';
+import { accessTokens, orphanedTokens } from './sign-in.table';
 import { toUser } from './users.repository';
 
 // Longer than a year of disuse, so that an app opened only in summer stays signed in.
@@ -51,8 +51,26 @@ export class AccessTokensRepository {
     await this.database.orm.delete(accessTokens).where(eq(accessTokens.tokenDigest, digest(token)));
   }
 
+  /** Remembers the user's tokens for as long as they would have lasted. */
+  async orphan(transaction: Orm, userId: string, deletionReceipt: string): Promise<void> {
+    await transaction.execute(sql`
+      insert into orphaned_tokens (token_digest, deletion_receipt, expires_at)
+      select token_digest, ${deletionReceipt}::uuid, expires_at
+      from access_tokens where user_id = ${userId}`);
+  }
+
+  async deletionReceiptFor(token: string): Promise<string | undefined> {
+    const [row] = await this.database.orm
+      .select()
+      .from(orphanedTokens)
+      .where(eq(orphanedTokens.tokenDigest, digest(token)));
+    return row?.deletionReceipt;
+  }
+
   async removeExpired(): Promise<void> {
-    await this.database.orm.delete(accessTokens).where(lt(accessTokens.expiresAt, sql`now()`));
+    for (const table of [accessTokens, orphanedTokens]) {
+      await this.database.orm.delete(table).where(lt(table.expiresAt, sql`now()`));
+    }
   }
 
   expiriesOf(orm: Orm, userId: string): Promise<{ expiresAt: Date }[]> {

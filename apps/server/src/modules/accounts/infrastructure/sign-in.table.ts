@@ -20,3 +20,14 @@ export const accessTokens = pgTable(
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
+
+/** The tokens of deleted accounts, so that their other devices can be told. It names no user. */
+export const orphanedTokens = pgTable(
+  'orphaned_tokens',
+  {
+    tokenDigest: text().primaryKey(),
+    deletionReceipt: uuid().notNull(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
+);

@@ -28,7 +28,11 @@ test('each write shows in the very next search of another server', async () => {
   expect(rated.pitches).toMatchObject([{ id: pitch.id, avgRating: 5 }]);
   expect(await near(pitch)).toMatchObject([{ topTip: 'Gate shuts at ten' }]);
 
-  const moved = { lat: 60, lon: 20, description: 'Two lines:\n"Süd" ⛺' };
+  const described = { description: 'Two lines:\n"Süd" ⛺' };
+  await writer.api.patch(`/pitches/${pitch.id}`).send(described).expect(200);
+  expect(await near(pitch)).toMatchObject([described]);
+
+  const moved = { lat: 60, lon: 20 };
   await writer.api.patch(`/pitches/${pitch.id}`).send(moved).expect(200);
   expect(await near(pitch)).toEqual([]);
   expect(await near(moved)).toMatchObject([moved]);

@@ -1,6 +1,7 @@
 import type { NumberRange } from '@caravan/rules';
 import { inLanguage } from '@caravan/schema';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useFormat } from '../../hooks/useFormat';
@@ -16,10 +17,12 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): SchemaForm<Input, Output> {
-  const resolver = zodResolver(schema, inLanguage(useFormat().language));
   // react-hook-form changes its object in place, which React Compiler would take for no change.
-  const { formState, ...methods } = useForm<Input, unknown, Output>({ resolver, defaultValues });
-  return { ...methods, formState, schema };
+  'use no memo';
+  const resolver = zodResolver(schema, inLanguage(useFormat().language));
+  const form = useForm<Input, unknown, Output>({ resolver, defaultValues });
+  const { formState } = form;
+  return useMemo(() => ({ ...form, formState, schema }), [form, formState, schema]);
 }
 
 function unwrapped(schema: unknown): unknown {

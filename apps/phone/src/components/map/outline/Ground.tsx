@@ -1,21 +1,22 @@
 import type { PlanePoint } from '@caravan/rules';
 import { memo } from 'react';
-import Svg, { G, Path, Rect, Text } from 'react-native-svg';
-import { fonts, usePalette } from '../../../theme';
+import { StyleSheet, Text, View } from 'react-native';
+import Svg, { G, Path, Rect } from 'react-native-svg';
+import { fonts, themed, usePalette } from '../../../theme';
 import { mapColoursOf } from '../../../theme/mapColours';
 import { worldWidth } from './camera';
 import { routePath } from './route-path';
-import { type Patch, type Tile, tilesIn, townsOf, useTileSet } from './tiles';
+import { type Patch, type Tile, tilesIn, townsIn, useTileSet } from './tiles';
 
 interface Props extends Patch {
   zoom: number;
+  /** The patch's corner on the layer. */
+  at: PlanePoint;
   route: readonly PlanePoint[];
 }
 
 /** Close in there is little to draw, and a faint grid shows that the map moves. */
 const grid = { fromZoom: 9, step: 64 };
-
-const isWithin = (at: number, length: number) => at > 0 && at < length;
 
 function gridPath({ left, top, width, height }: Patch): string {
   const lines = (from: number, length: number) =>
@@ -43,61 +44,79 @@ const Shapes = memo(function Shapes({ tile, scale }: { tile: Tile; scale: number
   );
 });
 
+const nameWidth = 200;
+
+/** Outside the drawing and placed on the layer, so that a drag lays out only the new names. */
+const TownName = memo(function TownName({ name, x, y }: PlanePoint & { name: string }) {
+  return (
+    <Text
+      allowFontScaling={false}
+      selectable={false}
+      style={[useNameStyles().name, { left: x - nameWidth / 2, top: y - 17 }]}
+    >
+      {name}
+    </Text>
+  );
+});
+
 /** Land, water, borders, towns and the route, for one patch of the world. */
-export const Ground = memo(function Ground({ zoom, route, ...patch }: Props) {
+export const Ground = memo(function Ground({ zoom, route, at, ...patch }: Props) {
   const palette = usePalette();
   const colours = mapColoursOf(palette);
   const tileSet = useTileSet(zoom);
   const world = worldWidth(zoom);
   const tiles = tileSet ? tilesIn(patch, tileSet, world) : [];
   const scale = tileSet ? world / 2 ** tileSet.depth / tileSet.extent : 1;
-  const towns = tiles.flatMap(({ key, tile, left, top }) =>
-    townsOf(tile)
-      .filter(
-        ({ x, y, minZoom }) =>
-          minZoom <= zoom + 0.2 &&
-          isWithin(left + x * scale, patch.width) &&
-          isWithin(top + y * scale, patch.height),
-      )
-      .map(({ name, x, y }) => ({
-        key: `${key}/${x}/${y}`,
-        name,
-        x: Math.round(left + x * scale),
-        y: Math.round(top + y * scale),
-      })),
-  );
+  const towns = townsIn(patch, tiles, scale, zoom);
   const line = routePath(route, patch, world);
 
   return (
-    <Svg width={patch.width} height={patch.height}>
-      {tileSet && <Rect width={patch.width} height={patch.height} fill={colours.water} />}
-      {tiles.map(({ key, tile, left, top }) => (
-        <G key={key} transform={`translate(${left} ${top}) scale(${scale})`}>
-          <Shapes tile={tile} scale={scale} />
-        </G>
+    <View aria-hidden style={styles.placed}>
+      <View style={[styles.placed, { left: at.x, top: at.y }]}>
+        <Svg width={patch.width} height={patch.height}>
+          {tileSet && <Rect width={patch.width} height={patch.height} fill={colours.water} />}
+          {tiles.map(({ key, tile, left, top }) => (
+            <G key={key} transform={`translate(${left} ${top}) scale(${scale})`}>
+              <Shapes tile={tile} scale={scale} />
+            </G>
+          ))}
+          {zoom >= grid.fromZoom && <Path d={gridPath(patch)} stroke={colours.grid} />}
+          {line !== '' && (
+            <Path
+              testID="route-line"
+              d={line}
+              fill="none"
+              stroke={palette.accent}
+              strokeWidth={4}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          )}
+          {towns.length > 0 && (
+            <Path
+              d={towns.map(({ x, y }) => `M${x - 2} ${y}a2 2 0 1 0 0-.1z`).join('')}
+              fill={colours.name}
+            />
+          )}
+        </Svg>
+      </View>
+      {towns.map(({ key, name, x, y }) => (
+        <TownName key={key} name={name} x={x + at.x} y={y + at.y} />
       ))}
-      {zoom >= grid.fromZoom && <Path d={gridPath(patch)} stroke={colours.grid} />}
-      {line !== '' && (
-        <Path
-          testID="route-line"
-          d={line}
-          fill="none"
-          stroke={palette.accent}
-          strokeWidth={4}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      )}
-      <G fill={colours.name} fontFamily={fonts.regular} fontSize={11} textAnchor="middle">
-        {towns.length > 0 && (
-          <Path d={towns.map(({ x, y }) => `M${x - 2} ${y}a2 2 0 1 0 0-.1z`).join('')} />
-        )}
-        {towns.map(({ key, name, x, y }) => (
-          <Text key={key} x={x} y={y - 6}>
-            {name}
-          </Text>
-        ))}
-      </G>
-    </Svg>
+    </View>
   );
 });
+
+const styles = StyleSheet.create({ placed: { position: 'absolute', pointerEvents: 'none' } });
+
+const useNameStyles = themed((palette) => ({
+  name: {
+    position: 'absolute',
+    width: nameWidth,
+    textAlign: 'center',
+    fontFamily: fonts.regular,
+    fontSize: 11,
+    lineHeight: 14,
+    color: mapColoursOf(palette).name,
+  },
+}));

@@ -136,12 +136,12 @@ export function OutlineMap(props: MapSurfaceProps) {
         </GestureDetector>
         {/* A new origin mounts a new layer, so that drawing and transform change in one frame. */}
         <Layer key={`${origin.x}/${origin.y}/${origin.zoom}`} origin={origin} live={live}>
-          <View
-            aria-hidden
-            style={[styles.ground, { left: patch.left - corner.x, top: patch.top - corner.y }]}
-          >
-            <Ground {...patch} zoom={origin.zoom} route={line} />
-          </View>
+          <Ground
+            {...patch}
+            at={{ x: patch.left - Math.round(corner.x), y: patch.top - Math.round(corner.y) }}
+            zoom={origin.zoom}
+            route={line}
+          />
           {herePlace && (
             <At {...herePlace}>
               <HereFace />
@@ -171,5 +171,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
     ...inBrowser({ willChange: 'transform', pointerEvents: 'none' }),
   },
-  ground: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -77,7 +77,7 @@ export function tilesIn(patch: Patch, { depth, tiles }: TileSet, world: number) 
 
 const townsByTile = new WeakMap<Tile, Town[]>();
 
-export function townsOf(tile: Tile): Town[] {
+function townsOf(tile: Tile): Town[] {
   const towns =
     townsByTile.get(tile) ??
     (tile.towns?.split('\n') ?? []).map((line) => {
@@ -86,6 +86,32 @@ export function townsOf(tile: Tile): Town[] {
     });
   townsByTile.set(tile, towns);
   return towns;
+}
+
+const isWithin = (at: number, length: number) => at > 0 && at < length;
+
+/** The towns to name at this zoom, each at a whole point of the patch. */
+export function townsIn(
+  patch: Patch,
+  tiles: ReturnType<typeof tilesIn>,
+  scale: number,
+  zoom: number,
+) {
+  return tiles.flatMap(({ key, tile, left, top }) =>
+    townsOf(tile)
+      .filter(
+        ({ x, y, minZoom }) =>
+          minZoom <= zoom + 0.2 &&
+          isWithin(left + x * scale, patch.width) &&
+          isWithin(top + y * scale, patch.height),
+      )
+      .map(({ name, x, y }) => ({
+        key: `${key}/${x}/${y}`,
+        name,
+        x: Math.round(left + x * scale),
+        y: Math.round(top + y * scale),
+      })),
+  );
 }
 
 /** The most prominent town within a box, or undefined. It looks in the tile at the box's middle. */

@@ -1,5 +1,5 @@
 import type { PlanePoint, ViewSize } from '@caravan/rules';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import {
   usePanGesture,
   usePinchGesture,
@@ -51,7 +51,8 @@ export function useMapMotion(start: () => Camera, { width, height }: ViewSize, e
   const gesturesUnderWay = useSharedValue(0);
 
   const drawInPassing = useCallback((camera: Camera) => {
-    setDrawing((before) => redrawn(before, camera, 1));
+    // As a transition, it yields to the frames of the drag.
+    startTransition(() => setDrawing((before) => redrawn(before, camera, 1)));
   }, []);
 
   const settle = useCallback(

@@ -35,3 +35,12 @@ body {
 [aria-hidden='true'] .scene {
   content-visibility: hidden;
 }
+.list-row {
+  display: grid;
+  contain: layout style;
+}
+.list-cell {
+  display: flex;
+  flex-direction: column;
+  min-width: 0;
+}

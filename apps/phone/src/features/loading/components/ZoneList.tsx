@@ -2,7 +2,8 @@ import { isAboard, massOf } from '@caravan/rules';
 import type { LoadItem, ZoneCode } from '@caravan/schema';
 import { useDeferredValue, useState, type ReactElement, type Ref } from 'react';
 import { AppText } from '../../../components/AppText';
-import { List, type ListRef } from '../../../components/List';
+import { List } from '../../../components/list/List';
+import type { ListRef } from '../../../components/list/list.types';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecords } from '../../../hooks/useRecords';
 import { useTranslation } from '../../../hooks/useTranslation';
@@ -13,7 +14,7 @@ import { OfferRow } from './OfferRow';
 export type ZoneEntry = string | Offer | LoadItem;
 
 interface Props {
-  ref: Ref<ListRef<ZoneEntry>>;
+  ref: Ref<ListRef>;
   planId: string;
   items: readonly LoadItem[];
   zone: ZoneCode | undefined;

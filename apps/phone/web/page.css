@@ -35,12 +35,3 @@ body {
 [aria-hidden='true'] .scene {
   content-visibility: hidden;
 }
-.list-row {
-  display: grid;
-  contain: layout style;
-}
-.list-cell {
-  display: flex;
-  flex-direction: column;
-  min-width: 0;
-}

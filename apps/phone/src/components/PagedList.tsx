@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
-import { List } from './list/List';
+import { List } from './List';
 import { itemsOf, ListEnd, loadMore, Pending, type PagedQuery } from './QueryStates';
 
 interface Props<Item> {

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { Divider } from 'react-native-paper';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/form/SearchField';
-import { List } from '../../../components/list/List';
+import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTranslation } from '../../../hooks/useTranslation';

@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/form/SearchField';
-import { List } from '../../../components/list/List';
+import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { Loading } from '../../../components/Loading';
 import { Sheet } from '../../../components/sheet/Sheet';

@@ -8,7 +8,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { List } from '../../../components/list/List';
+import { List } from '../../../components/List';
 import { Screen } from '../../../components/Screen';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useRecords } from '../../../hooks/useRecords';

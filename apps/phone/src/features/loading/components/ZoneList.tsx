@@ -2,8 +2,7 @@ import { isAboard, massOf } from '@caravan/rules';
 import type { LoadItem, ZoneCode } from '@caravan/schema';
 import { useDeferredValue, useState, type ReactElement, type Ref } from 'react';
 import { AppText } from '../../../components/AppText';
-import { List } from '../../../components/list/List';
-import type { ListRef } from '../../../components/list/list.types';
+import { List, type ListRef } from '../../../components/List';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecords } from '../../../hooks/useRecords';
 import { useTranslation } from '../../../hooks/useTranslation';
@@ -14,7 +13,7 @@ import { OfferRow } from './OfferRow';
 export type ZoneEntry = string | Offer | LoadItem;
 
 interface Props {
-  ref: Ref<ListRef>;
+  ref: Ref<ListRef<ZoneEntry>>;
   planId: string;
   items: readonly LoadItem[];
   zone: ZoneCode | undefined;

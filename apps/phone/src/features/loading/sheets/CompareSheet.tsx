@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Choice } from '../../../components/Choice';
 import { Figure } from '../../../components/Figure';
-import { List } from '../../../components/list/List';
+import { List } from '../../../components/List';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useChildRecords } from '../../../hooks/useRecords';

@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useMemo } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { List } from '../../../components/list/List';
+import { List } from '../../../components/List';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { ItemRow, ListHeading } from '../components/ItemRow';

@@ -8,7 +8,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
-import { List } from '../../../components/list/List';
+import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useFormat } from '../../../hooks/useFormat';

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
-import { List } from '../../../components/list/List';
+import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { NoCaravan } from '../../../components/NoCaravan';
 import { Screen } from '../../../components/Screen';

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../../../components/AppText';
 import { Choice } from '../../../../components/Choice';
-import { List } from '../../../../components/list/List';
-import type { ListRef } from '../../../../components/list/list.types';
+import { List, type ListRef } from '../../../../components/List';
 import { itemsOf, ListEnd, loadMore } from '../../../../components/QueryStates';
 import { Stars } from '../../../../components/Stars';
 import { useTranslation } from '../../../../hooks/useTranslation';
@@ -54,7 +53,7 @@ export function ReviewList({ ref, pitch, onReport, children }: Props) {
   const reducedMotion = useReducedMotion();
   const [sort, setSort] = useState<ReviewSort>('newest');
   const query = pitchApi.useReviewsInfiniteQuery({ pitchId: pitch.id, sort });
-  const list = useRef<ListRef>(null);
+  const list = useRef<ListRef<Review>>(null);
   const above = useRef<View>(null);
   useImperativeHandle(ref, () => ({
     show: () =>

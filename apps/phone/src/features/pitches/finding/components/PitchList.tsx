@@ -6,8 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
-import { List } from '../../../../components/list/List';
-import type { ListRef } from '../../../../components/list/list.types';
+import { List, type ListRef } from '../../../../components/List';
 import { Loading } from '../../../../components/Loading';
 import { usePitchWords } from '../../../../hooks/usePitchWords';
 import { useTranslation } from '../../../../hooks/useTranslation';
@@ -31,7 +30,7 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
   const { t } = useTranslation();
   const words = usePitchWords();
   const { rows, results, listKey } = finder;
-  const list = useRef<ListRef>(null);
+  const list = useRef<ListRef<ListedPitch>>(null);
   useEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
     [listKey, results.isOffline],

@@ -1,7 +1,7 @@
 import { boundsCentre, boundsContain } from '@caravan/rules';
 import type { Pitch } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import { Keyboard, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../../hooks/useIsWide';
@@ -51,7 +51,7 @@ export function PitchesScreen() {
 
   const open = useLatestCallback((pitch: Pitch) => {
     Keyboard.dismiss();
-    finder.selectRow(pitch);
+    startTransition(() => finder.selectRow(pitch));
     navigation.navigate('PitchDetail', { pitchId: pitch.id });
   });
   const add = () => {

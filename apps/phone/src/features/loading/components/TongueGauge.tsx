@@ -61,9 +61,9 @@ export function TongueGauge({ load: { band, tongueKg }, drag, proposedKg }: Prop
           />
         ))}
       </View>
-      {[...(hasRoomForLeast ? [leastKg] : []), band.limitKg].map((kg) => (
+      {[...(hasRoomForLeast ? [leastKg] : []), band.limitKg].map((kg, index) => (
         <AppText
-          key={kg}
+          key={index}
           variant="label"
           tone="muted"
           maxFontSizeMultiplier={1.1}

@@ -1,9 +1,8 @@
-import { recommend } from '@caravan/rules';
 import type { Caravan, ZoneCode } from '@caravan/schema';
 import Layers from 'lucide-react-native/icons/layers';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useRef } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -19,11 +18,12 @@ import { AdviceCard, ChangesCard } from '../components/AdviceCard';
 import { LoadPanel } from '../components/LoadPanel';
 import { PlanArea } from '../components/PlanArea';
 import { SwayHint } from '../components/SwayHint';
+import { useAdvice } from '../hooks/useAdvice';
 import { useBalancing } from '../hooks/useBalancing';
 import { useDrag } from '../hooks/useDrag';
 import { usePlanner } from '../hooks/usePlanner';
-import type { ShowSheet } from '../sheets/open-sheet';
-import { PlannerSheets } from '../sheets/PlannerSheets';
+import type { OpenSheet } from '../sheets/open-sheet';
+import { PlannerSheet } from '../sheets/PlannerSheet';
 
 export function LoadPlannerScreen() {
   const { t } = useTranslation();
@@ -40,13 +40,14 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const planner = usePlanner(caravan);
-  const { plan, items, load } = planner;
+  const { advice, advised } = useAdvice(planner);
   const drag = useDrag();
-  const sheets = useRef<ShowSheet>(null);
-  const show = useCallback<ShowSheet>((sheet) => sheets.current?.(sheet), []);
-  const openZone = useCallback((zone: ZoneCode) => show({ kind: 'zone', zone }), [show]);
-  const explain = useCallback(() => show({ kind: 'why' }), [show]);
-  const advice = useMemo(() => recommend(caravan, items), [caravan, items]);
+  const [sheet, show] = useState<OpenSheet>();
+  // What lies behind a sheet can wait for it.
+  const shown = sheet ? advised : planner;
+  const { plan, items, load } = shown;
+  const openZone = (zone: ZoneCode) => show({ kind: 'zone', zone });
+  const explain = () => show({ kind: 'why' });
 
   const { balance, proposal, isWorking, start, cancel } = useBalancing(planner);
   async function startBalancing() {
@@ -87,8 +88,8 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
   const panel = (
     <LoadPanel {...{ caravan, load, drag }} proposedKg={proposal?.after.tongueKg} onWhy={explain} />
   );
-  const area = <PlanArea {...{ planner, drag, proposal }} onOpen={openZone} />;
-  const bar = <AdviceBar {...{ planner, advice, show }} balance={proposal && balance} />;
+  const area = <PlanArea planner={shown} {...{ drag, proposal }} onOpen={openZone} />;
+  const bar = <AdviceBar planner={advised} {...{ advice, show }} balance={proposal && balance} />;
   const adviceInFull = proposal ? (
     <ChangesCard
       planner={planner}
@@ -98,7 +99,7 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
     />
   ) : items.length > 0 && advice.length > 0 ? (
     advice.map((one, index) => (
-      <AdviceCard key={index} planner={planner} advice={one} onOpenZone={openZone} />
+      <AdviceCard key={index} planner={advised} advice={one} onOpenZone={openZone} />
     ))
   ) : (
     bar
@@ -135,7 +136,7 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
             <ScrollView contentContainerStyle={styles.stack}>
               {panel}
               {adviceInFull}
-              <SwayHint planner={planner} />
+              <SwayHint planner={advised} />
             </ScrollView>
             {actions}
           </View>
@@ -147,7 +148,7 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
           {bar}
         </ScrollView>
       )}
-      <PlannerSheets ref={sheets} {...{ planner, advice, balance }} />
+      {sheet && <PlannerSheet {...{ sheet, show, planner, advised, advice, balance }} />}
     </Screen>
   );
 }

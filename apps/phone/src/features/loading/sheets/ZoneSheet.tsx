@@ -41,12 +41,14 @@ export function ZoneSheet({ planner, show, zone }: SheetProps & { zone?: ZoneCod
     form.reset(blank);
     setPicked(undefined);
   };
-  const submit = () =>
-    void form.handleSubmit((values) => {
-      planner.addItem({ ...values, zone: target, pinned: source?.pinned });
-      clear();
-      if (zone) setTab('contents');
-    })();
+  const submit = useLatestCallback(
+    () =>
+      void form.handleSubmit((values) => {
+        planner.addItem({ ...values, zone: target, pinned: source?.pinned });
+        clear();
+        if (zone) setTab('contents');
+      })(),
+  );
 
   const onPick = useLatestCallback((offer: Offer) => {
     setPicked(offer);

@@ -1,5 +1,4 @@
 import type { BalancePlan, Recommendation } from '@caravan/rules';
-import { useImperativeHandle, useState, type Ref } from 'react';
 import type { Planner } from '../hooks/usePlanner';
 import { AdviceSheet, BalanceSheet } from './AdviceSheets';
 import { CompareSheet } from './CompareSheet';
@@ -15,21 +14,13 @@ interface Props {
   sheet: OpenSheet;
   show: ShowSheet;
   planner: Planner;
+  /** The plan that `advice` was made for. */
+  advised: Planner;
   advice: readonly Recommendation[];
   balance?: BalancePlan;
 }
 
-/** Holds which sheet is open, so that opening one does not draw the plan behind it again. */
-export function PlannerSheets({
-  ref,
-  ...props
-}: Omit<Props, 'sheet' | 'show'> & { ref: Ref<ShowSheet> }) {
-  const [sheet, show] = useState<OpenSheet>();
-  useImperativeHandle(ref, () => show as ShowSheet, []);
-  return sheet && <PlannerSheet {...props} sheet={sheet} show={show} />;
-}
-
-function PlannerSheet({ sheet, advice, balance, ...props }: Props) {
+export function PlannerSheet({ sheet, advised, advice, balance, ...props }: Props) {
   switch (sheet.kind) {
     case 'zone':
       return <ZoneSheet {...props} zone={sheet.zone} />;
@@ -46,7 +37,7 @@ function PlannerSheet({ sheet, advice, balance, ...props }: Props) {
     case 'why':
       return <WhySheet {...props} />;
     case 'advice':
-      return <AdviceSheet {...props} advice={advice} />;
+      return <AdviceSheet {...props} planner={advised} advice={advice} />;
     case 'balance':
       return balance && <BalanceSheet {...props} balance={balance} />;
     case 'kits':

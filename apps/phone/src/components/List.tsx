@@ -5,8 +5,8 @@ export type ListRef<Item> = FlashListRef<Item>;
 
 type Props<Item> = FlashListProps<Item> & { ref?: Ref<ListRef<Item>> };
 
-/** As on a phone. A browser would draw twice as far, which adds to every layout and paint. */
-const drawDistance = 250;
+/** Far enough ahead of the view that a slow device shows no gap. */
+const drawDistance = 500;
 const fromTheTop = { disabled: true };
 
 /** A list of any length. Rows are reused for other items, so they keep no state of their own. */

@@ -108,7 +108,7 @@ export const pitchMarkersSchema = z.object({
   /** Those that stand alone in their cell; at street level, all of them. */
   pitches: z.array(pitchPinSchema),
   total: z.int(),
-  /** False only from servers of 0.1.0, whose outer clusters reach past the view: say "about". */
+  /** Always true; programs written for 0.1.0 read it. */
   isTotalExact: z.boolean(),
 });
 export type PitchMarkers = z.infer<typeof pitchMarkersSchema>;

@@ -43,7 +43,6 @@ export const pitches: typeof en = {
   heading: {
     here_one: '{{shown}} Platz hier',
     here_other: '{{shown}} Plätze hier',
-    about: 'Etwa {{shown}} Plätze',
     area: 'Plätze hier',
     near: 'In deiner Nähe',
     best: 'Die besten bis {{distance}}',

@@ -41,7 +41,6 @@ export const pitches = {
   heading: {
     here_one: '{{shown}} pitch here',
     here_other: '{{shown}} pitches here',
-    about: 'About {{shown}} pitches',
     area: 'Pitches here',
     near: 'Near you',
     best: 'Best within {{distance}}',

@@ -25,9 +25,7 @@ function useTitle({ query, results }: PitchFinder): string {
       : t('pitches.heading.near');
   }
   if (!counted || !results.isCurrent || results.refusal) return t('pitches.heading.area');
-  return tally.isTotalExact
-    ? t('pitches.heading.here', counted)
-    : t('pitches.heading.about', { shown: format.number(Number(tally.total.toPrecision(2))) });
+  return t('pitches.heading.here', counted);
 }
 
 export function ListHeading({ finder, onMore }: { finder: PitchFinder; onMore: () => void }) {

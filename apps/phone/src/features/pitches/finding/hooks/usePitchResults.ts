@@ -73,7 +73,7 @@ export function usePitchResults(
     /** Whether `pitches` answers the present query, rather than the one before. */
     isCurrent: isCurrent && search !== null,
     /** How many there are over all pages, where that is known. */
-    tally: hasMore ? counted : { total: pitches.length, isTotalExact: true },
+    tally: hasMore ? counted : { total: pitches.length },
     isOffline,
     refusal,
     /** Everything that the device holds, while offline. */

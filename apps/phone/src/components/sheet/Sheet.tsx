@@ -1,12 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { useTranslation } from '../../hooks/useTranslation';
 import { radius, size, space, usePalette } from '../../theme';
-import { AfterFirstPaint } from '../AfterFirstPaint';
 import { AppText } from '../AppText';
 import { confirmDiscard } from '../form/discard';
 import { IconButton } from '../IconButton';
@@ -41,6 +40,9 @@ export function Sheet({
   const sheet = useRef<ComponentRef<typeof RBSheet>>(null);
   useEffect(() => sheet.current?.open(), []);
 
+  // The tap is answered first. A sheet that fits its content shows only once it has it.
+  const isFilled = useDeferredValue(true, false);
+
   const requestClose = () => {
     if (dirty) void confirmDiscard().then((agreed) => agreed && onClose());
     else onClose();
@@ -70,6 +72,7 @@ export function Sheet({
           styles.sheet,
           {
             height: tall ? '92%' : 'auto',
+            opacity: tall || isFilled ? 1 : 0,
             backgroundColor: palette.background,
             paddingBottom: isCramped ? 0 : insets.bottom,
           },
@@ -92,16 +95,14 @@ export function Sheet({
         <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
       </Row>
       {tall ? (
-        <View style={[styles.content, styles.fill]}>
-          <AfterFirstPaint>{children}</AfterFirstPaint>
-        </View>
+        <View style={[styles.content, styles.fill]}>{isFilled && children}</View>
       ) : (
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          {children}
+          {isFilled && children}
         </ScrollView>
       )}
       {footer ? <View style={styles.content}>{footer}</View> : null}

@@ -1,6 +1,6 @@
 import { betterWayIn, sunModes } from '@caravan/rules';
 import type { Caravan, Position } from '@caravan/schema';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Choice } from '../../../components/Choice';
 import { DialScreen } from '../../../components/dial/DialScreen';
 import { Headline } from '../../../components/dial/Headline';
@@ -25,7 +25,9 @@ interface Props {
 export const SunOrientation = memo(function SunOrientation({ position, caravan }: Props) {
   const { t } = useTranslation();
   const choices = useSunChoices(position, caravan);
-  const plan = useSunPlan(position, choices);
+  // A control shows its new setting first; the drawing and the figures follow together.
+  const shown = useDeferredValue(choices);
+  const plan = useSunPlan(position, shown);
   const compass = useCompass(position, plan.targetDeg);
   const time = useShownTime(plan);
   const isDark = plan.events.kind === 'polarNight';
@@ -61,10 +63,10 @@ export const SunOrientation = memo(function SunOrientation({ position, caravan }
           />
         )
       }
-      dial={(size) => <SunDial {...{ size, compass, plan, time, caravan, choices }} />}
+      dial={(size) => <SunDial {...{ size, compass, plan, time, caravan }} choices={shown} />}
     >
       {!isDark && <DayCard plan={plan} compass={compass} time={time} />}
-      <SkyNotes plan={plan} choices={choices} />
+      <SkyNotes plan={plan} choices={shown} />
       <SunFigures plan={plan} />
       <SunOptions choices={choices} />
     </DialScreen>

@@ -77,9 +77,13 @@ for (const platform of ['android', 'ios']) {
     '--bundle-output',
     bundle,
   );
-  assert.ok(
-    readFileSync(bundle, 'utf8').includes('https://caravan.example'),
-    'the server address is not in the bundle',
+  const code = readFileSync(bundle, 'utf8');
+  assert.ok(code.includes('https://caravan.example'), 'the server address is not in the bundle');
+  // A browser would run such a function, but a phone's UI thread throws.
+  assert.equal(
+    /__closure\s*=[^;]*\b_temp\d*\b/.exec(code)?.[0],
+    undefined,
+    'React Compiler lifted a callback out of a worklet; make it a worklet at the top of its file',
   );
   run(
     join(modules, 'hermes-compiler/hermesc', hermesHost, 'hermesc'),

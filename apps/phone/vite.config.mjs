@@ -1,10 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import babel from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, normalizePath } from 'vite';
 import buildSettings from './build-settings.js';
 
-const here = (path) => fileURLToPath(new URL(path, import.meta.url));
+const here = (path) => normalizePath(fileURLToPath(new URL(path, import.meta.url)));
 
 // The phone build's two Babel steps. Without the second, gestures register but nothing moves.
 const compile = {

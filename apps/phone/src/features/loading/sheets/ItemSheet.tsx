@@ -1,12 +1,10 @@
 import type { LoadItem } from '@caravan/schema';
 import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
 import { CheckRow } from '../../../components/CheckRow';
 import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useTranslation } from '../../../hooks/useTranslation';
-import { space } from '../../../theme';
 import { ItemFields, useItemForm, type ItemValues } from '../components/ItemFields';
 import { MoveTo } from '../components/MoveTo';
 import { useLoadWords } from '../hooks/useLoadWords';
@@ -44,7 +42,6 @@ export function ItemSheet({ planner, item, onClose }: Props) {
 
   return (
     <Sheet
-      tall
       dirty={!typed.success}
       title={item.name}
       subtitle={words.live(planner.caravan, planner.load)}
@@ -53,41 +50,33 @@ export function ItemSheet({ planner, item, onClose }: Props) {
         onClose();
       }}
     >
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <ItemFields form={form} onBlur={keep} onSubmit={keep} />
-        <CheckRow
-          title={t('loading.item.pin')}
-          detail={t('loading.item.pinDetail')}
-          checked={item.pinned}
-          onChange={(pinned) => planner.changeItem(edited, { pinned })}
-          actions={
-            <IconButton
-              icon={Trash}
-              tone="bad"
-              label={t('common.delete')}
-              onPress={() => {
-                planner.deleteItems([item]);
-                onClose();
-              }}
-            />
-          }
-        />
-        <MoveTo
-          planner={planner}
-          item={edited}
-          onMove={(to, qty) => {
-            if (!typed.success) return void form.trigger();
-            planner.moveItem(edited, to, qty);
-            onClose();
-          }}
-        />
-      </ScrollView>
+      <ItemFields form={form} onBlur={keep} onSubmit={keep} />
+      <CheckRow
+        title={t('loading.item.pin')}
+        detail={t('loading.item.pinDetail')}
+        checked={item.pinned}
+        onChange={(pinned) => planner.changeItem(edited, { pinned })}
+        actions={
+          <IconButton
+            icon={Trash}
+            tone="bad"
+            label={t('common.delete')}
+            onPress={() => {
+              planner.deleteItems([item]);
+              onClose();
+            }}
+          />
+        }
+      />
+      <MoveTo
+        planner={planner}
+        item={edited}
+        onMove={(to, qty) => {
+          if (!typed.success) return void form.trigger();
+          planner.moveItem(edited, to, qty);
+          onClose();
+        }}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: space.md } });

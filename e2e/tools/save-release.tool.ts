@@ -33,6 +33,7 @@ async function seedWhatTheDemoLacks(server, account) {
     { type: 'savedPitch', data: { pitchId, name, lat, lon } },
     { type: 'trip', id: tripId, data: { title: 'Lake Garda', startDate: '2026-06-01' } },
     { type: 'diaryEntry', id: entryId, data: entry },
+    { type: 'keptRoutePart', data: { tripId, entryId, lat: '1', lon: '0', time: '' } },
   ]);
   const rival = {
     type: 'diaryEntry',

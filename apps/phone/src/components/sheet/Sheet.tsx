@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { useTranslation } from '../../hooks/useTranslation';
 import { radius, size, space, usePalette } from '../../theme';
+import { useHasPainted } from '../AfterFirstPaint';
 import { AppText } from '../AppText';
 import { confirmDiscard } from '../form/discard';
 import { IconButton } from '../IconButton';
@@ -41,7 +42,7 @@ export function Sheet({
   useEffect(() => sheet.current?.open(), []);
 
   // The tap is answered first. A sheet that fits its content shows only once it has it.
-  const isFilled = useDeferredValue(true, false);
+  const isFilled = useHasPainted();
 
   const requestClose = () => {
     if (dirty) void confirmDiscard().then((agreed) => agreed && onClose());

@@ -59,6 +59,21 @@ export default tseslint.config(
       ],
     },
   },
+  {
+    files: [
+      'apps/phone/src/**/*-*.{ts,tsx}',
+      'apps/phone/src/features/*/{,components/**/}use[A-Z]*',
+    ],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Program',
+          message: "Name a file in camel case, and keep a feature's hooks in its hooks/.",
+        },
+      ],
+    },
+  },
   importRules.map((config) => ({ ...config, ignores: [...(config.ignores ?? []), ...tests] })),
   {
     files: ['**/*.{js,mjs,cjs}', '**/*.config.ts', ...tests],

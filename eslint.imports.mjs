@@ -5,14 +5,14 @@ const forbid = (files, patterns, ignores) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 const folders = (names, message) =>
-  names.length > 0 ? [{ regex: `^(\\.\\./)+(${names.join('|')})(/|$)`, message }] : [];
+  names.length > 0 ? [{ regex: `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`, message }] : [];
 
 const phone = 'apps/phone/src';
 const features = [
   'sign-in',
   'home',
   'caravans',
-  'loading',
+  'load',
   'sun',
   'satellite',
   'level',
@@ -49,20 +49,23 @@ const nativeLibraries = {
     'Reach native libraries through services/device, services/storage or the map, date and sheet components.',
 };
 
+const climbing = { regex: '^(\\.\\./){3}', message: 'Import from @/ instead.' };
+const inLayer = (layer) => [...above(layer), climbing];
+
 const phoneRules = [
   ...phoneLayers
     .flat()
-    .map((layer) => forbid([`${phone}/${layer}/**`], [...above(layer), nativeLibraries])),
-  forbid([`${phone}/services/{device,storage}/**`], above('services')),
-  forbid([`${phone}/components/{map,date,sheet}/**`], above('components')),
+    .map((layer) => forbid([`${phone}/${layer}/**`], [...inLayer(layer), nativeLibraries])),
+  forbid([`${phone}/services/{device,storage}/**`], inLayer('services')),
+  forbid([`${phone}/components/{map,date,sheet}/**`], inLayer('components')),
   ...features.map((feature) =>
     forbid(
       [`${phone}/features/${feature}/**`],
       [
-        ...above('features'),
+        ...inLayer('features'),
         nativeLibraries,
         ...folders(
-          ['features', ...features.filter((other) => other !== feature)],
+          features.filter((other) => other !== feature).map((other) => `(features/)?${other}`),
           'No feature imports another.',
         ),
       ],
@@ -71,7 +74,7 @@ const phoneRules = [
 ];
 
 const server = 'apps/server/src';
-const modules = ['accounts', 'moderation', 'community', 'sync', 'media'];
+const modules = ['accounts', 'moderation', 'trips', 'pitches', 'sync', 'media'];
 const serverLayers = ['presentation', 'application', 'infrastructure'];
 
 const serverRules = [

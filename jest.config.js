@@ -3,7 +3,11 @@ module.exports = {
   roots: ['<rootDir>/packages', '<rootDir>/apps/server'],
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '\\.(reference|postgres)\\.test\\.ts$'],
-  moduleNameMapper: { '^@caravan/(rules|schema)$': '<rootDir>/packages/$1/src' },
+  moduleNameMapper: {
+    // The sync simulation runs the phone's own code.
+    '^@/(.*)$': '<rootDir>/apps/phone/src/$1',
+    '^@caravan/(rules|schema)$': '<rootDir>/packages/$1/src',
+  },
   setupFiles: ['<rootDir>/jest.seed.js', '<rootDir>/apps/server/test/esm-dependencies.js'],
   testTimeout: 60_000,
   transform: {

@@ -22,6 +22,7 @@ module.exports = {
   },
   transformIgnorePatterns: [`node_modules/(?!(\\.pnpm|${shippedAsEsm.join('|')})/)`],
   moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
     '^@react-native-vector-icons/material-design-icons$': '<rootDir>/src/theme/PaperIcon.tsx',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',

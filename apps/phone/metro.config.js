@@ -2,6 +2,8 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 const paperIcon = { type: 'sourceFile', filePath: path.join(__dirname, 'src/theme/PaperIcon.tsx') };
+const withoutAlias = (name) =>
+  name.startsWith('@/') ? path.join(__dirname, 'src', name.slice(2)) : name;
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // Build settings are written into transformed files, so a change must not reuse the cache.
@@ -13,6 +15,6 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
     resolveRequest: (context, name, platform) =>
       name === '@react-native-vector-icons/material-design-icons'
         ? paperIcon
-        : context.resolveRequest(context, name, platform),
+        : context.resolveRequest(context, withoutAlias(name), platform),
   },
 });

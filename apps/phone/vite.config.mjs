@@ -40,6 +40,7 @@ export default defineConfig(({ mode }) => ({
   },
   resolve: {
     alias: [
+      { find: '@', replacement: here('src') },
       { find: /^react-native$/, replacement: 'react-native-web' },
       // The same icons as plain SVG, which cost a fraction of react-native-svg's.
       { find: /^lucide-react-native\/icons\/(.*)$/, replacement: 'lucide-react/icons/$1' },

@@ -18,13 +18,13 @@ export const stops = {
     shows: own.plan,
     way: load,
     sheets: [
-      ['loading.addItems'],
-      ['loading.list.title', 'Vorzelt'],
+      ['load.addItems'],
+      ['load.list.title', 'Vorzelt'],
       ['#tongue-load'],
       ['#advice-bar'],
-      ['loading.list.title'],
-      ['loading.plans.title'],
-      ['loading.plans.title', 'loading.plans.create'],
+      ['load.list.title'],
+      ['load.plans.title'],
+      ['load.plans.title', 'load.plans.create'],
     ],
   },
   Compass: {
@@ -43,7 +43,7 @@ export const stops = {
     way: editor,
     sheets: [['caravans.templates.change']],
   },
-  MeasureLoad: { shows: 'caravans.measure.title', way: [...load, 'loading.measure'] },
+  MeasureLoad: { shows: 'caravans.measure.title', way: [...load, 'load.measure'] },
   Satellite: { shows: 'satellite.title', way: tool('satellite') },
   Level: { shows: 'level.title', way: tool('level') },
   Maintenance: {

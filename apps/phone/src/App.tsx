@@ -7,7 +7,7 @@ import { ConfirmHost } from './components/confirm';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { LocaleProvider } from './components/LocaleProvider';
 import { SessionGate } from './navigation/SessionGate';
-import { startCrashReports } from './services/device/crash-reports.service';
+import { startCrashReports } from './services/device/crashReports.service';
 import { createStore } from './store';
 import { ThemeProvider } from './theme/ThemeProvider';
 

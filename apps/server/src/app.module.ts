@@ -3,10 +3,11 @@ import type { Logger } from 'pino';
 import type { Config } from './core/config/config';
 import { CoreModule } from './core/core.module';
 import { AccountsModule } from './modules/accounts/accounts.module';
-import { CommunityModule } from './modules/community/community.module';
+import { PitchesModule } from './modules/pitches/pitches.module';
 import { MediaModule } from './modules/media/media.module';
 import { ModerationModule } from './modules/moderation/moderation.module';
 import { SyncModule } from './modules/sync/sync.module';
+import { TripsModule } from './modules/trips/trips.module';
 
 @Module({})
 export class AppModule {
@@ -17,7 +18,8 @@ export class AppModule {
         CoreModule.with(config, log),
         AccountsModule,
         ModerationModule,
-        CommunityModule,
+        TripsModule,
+        PitchesModule,
         SyncModule,
         MediaModule,
       ],

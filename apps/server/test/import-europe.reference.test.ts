@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { foundPitchSchema } from '@caravan/schema';
-import { PitchImportService } from '../src/modules/community/application/pitch-import.service';
+import { PitchImportService } from '../src/modules/pitches/application/pitch-import.service';
 import { read } from './community';
 import { useTestServer } from './harness';
 

@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { readPlace } from '../src/modules/community/application/osm-place';
-import { PitchImportService } from '../src/modules/community/application/pitch-import.service';
+import { readPlace } from '../src/modules/pitches/application/osm-place';
+import { PitchImportService } from '../src/modules/pitches/application/pitch-import.service';
 import { extreme, neverValid, placesIn } from './bad-input';
 import { around, decide, read, review, signInModerator } from './community';
 import { useTestServer } from './harness';

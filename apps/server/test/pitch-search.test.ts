@@ -6,7 +6,7 @@ import { facilities, pitchTypes, unknownFacts } from '@caravan/schema';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { rowsOf } from '../src/core/database/database';
-import { PitchImportService } from '../src/modules/community/application/pitch-import.service';
+import { PitchImportService } from '../src/modules/pitches/application/pitch-import.service';
 import { addPitch, around, decide, idsOf, read, readAll, signInModerator } from './community';
 import { useTestServer } from './harness';
 

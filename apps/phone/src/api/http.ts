@@ -1,6 +1,6 @@
 import axios from 'axios';
-import { buildSettings } from '../buildSettings';
-import { currentLanguage, i18n } from '../i18n';
+import { buildSettings } from '@/buildSettings';
+import { currentLanguage, i18n } from '@/i18n';
 
 let bearerToken: string | undefined;
 

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTranslation } from '../hooks/useTranslation';
-import { useAppDispatch, useAppSelector } from '../store';
-import { showNotice } from '../store/noticeSlice';
-import { size, space, usePalette } from '../theme';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { showNotice } from '@/store/noticeSlice';
+import { size, space, usePalette } from '@/theme';
 import { Banner } from './Banner';
 
 /** Trouble with the device's storage. It shows on every screen, since any edit may be affected. */

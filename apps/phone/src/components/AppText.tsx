@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { textStyles, themed, tones, type TextVariant, type Tone } from '../theme';
-import { scaleText } from '../theme/scaleText';
+import { textStyles, themed, tones, type TextVariant, type Tone } from '@/theme';
+import { scaleText } from '@/theme/scaleText';
 
 interface Props extends Omit<TextProps, 'allowFontScaling'> {
   variant?: TextVariant;

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, space, tint, usePalette, type Tone } from '../theme';
+import { radius, space, tint, usePalette, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type Glyph } from './Icon';
 import { Row } from './Row';

@@ -1,8 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { radius, space, tint, usePalette } from '../theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { radius, space, tint, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';

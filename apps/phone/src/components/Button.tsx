@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { radius, size, space, themed, usePalette } from '../theme';
+import { radius, size, space, themed, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type Glyph } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';

@@ -1,5 +1,5 @@
 import { View, type ViewProps } from 'react-native';
-import { radius, space, themed } from '../theme';
+import { radius, space, themed } from '@/theme';
 import { Tappable } from './Tappable';
 
 interface Props extends ViewProps {

@@ -1,7 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { ReactNode } from 'react';
-import type { Tone } from '../theme';
+import type { Tone } from '@/theme';
 import { ListRow } from './ListRow';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { Button } from './Button';
 import type { Glyph } from './Icon';
 import type { TappableProps } from './Tappable';
-import { usePalette } from '../theme';
+import { usePalette } from '@/theme';
 
 interface Props extends Omit<TappableProps, 'children'> {
   label: string;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { space } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';

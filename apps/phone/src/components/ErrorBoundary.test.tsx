@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../test/render';
-import { reportCrash } from '../services/device/crash-reports.service';
+import { reportCrash } from '@/services/device/crashReports.service';
 import { AppText } from './AppText';
 import { ErrorBoundary } from './ErrorBoundary';
 
-jest.mock('../services/device/crash-reports.service');
+jest.mock('@/services/device/crashReports.service');
 
 test('a failing screen is reported, leaves the rest running, and can be tried again', () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type PropsWithChildren } from 'react';
-import { i18n } from '../i18n';
-import { reportCrash } from '../services/device/crash-reports.service';
+import { i18n } from '@/i18n';
+import { reportCrash } from '@/services/device/crashReports.service';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 

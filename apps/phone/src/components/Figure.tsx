@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Tone } from '../theme';
+import type { Tone } from '@/theme';
 import { AppText } from './AppText';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { size as sizes, usePalette, type Tone } from '../theme';
+import { size as sizes, usePalette, type Tone } from '@/theme';
 
 export type Glyph = LucideIcon;
 

@@ -1,4 +1,4 @@
-import { radius, themed, type Tone } from '../theme';
+import { radius, themed, type Tone } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size, space, type Tone } from '../theme';
+import { size, space, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type Glyph } from './Icon';
 import { Row } from './Row';

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTranslation } from '../hooks/useTranslation';
-import { space, usePalette } from '../theme';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space, usePalette } from '@/theme';
 
 export function Loading() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useLayoutEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LocaleContext } from '../hooks/locale';
-import { useSettings } from '../hooks/useSettings';
-import { deviceLanguage, i18n } from '../i18n';
-import { formatterFor } from '../services/formatter';
+import { LocaleContext } from '@/hooks/locale';
+import { useSettings } from '@/hooks/useSettings';
+import { deviceLanguage, i18n } from '@/i18n';
+import { formatterFor } from '@/services/formatter';
 
 /** Follows the account's language and units. */
 export function LocaleProvider({ children }: PropsWithChildren) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Caravan from 'lucide-react-native/icons/caravan';
-import { useTranslation } from '../hooks/useTranslation';
+import { useTranslation } from '@/hooks/useTranslation';
 import { EmptyState } from './EmptyState';
 
 export function NoCaravan() {

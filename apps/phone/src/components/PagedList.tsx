@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { space } from '@/theme';
 import { List } from './List';
 import { itemsOf, ListEnd, loadMore, Pending, type PagedQuery } from './QueryStates';
 

@@ -1,7 +1,7 @@
 import type { Page } from '@caravan/schema';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { failureOf } from '../api/http';
-import { useTranslation } from '../hooks/useTranslation';
+import { failureOf } from '@/api/http';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { Loading } from './Loading';

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '../theme';
+import { space } from '@/theme';
 
 interface Props extends ViewProps {
   wrap?: boolean;

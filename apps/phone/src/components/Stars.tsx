@@ -1,8 +1,8 @@
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../hooks/useFormat';
-import { useTranslation } from '../hooks/useTranslation';
-import { usePalette } from '../theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { usePalette } from '@/theme';
 
 export const starValues = [1, 2, 3, 4, 5] as const;
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../hooks/useFormat';
-import type { RankedTask } from '../hooks/useMaintenance';
-import { useTranslation } from '../hooks/useTranslation';
-import { space } from '../theme';
+import { useFormat } from '@/hooks/useFormat';
+import type { RankedTask } from '@/hooks/useMaintenance';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Row } from './Row';

@@ -1,5 +1,5 @@
 import { Alert } from 'react-native';
-import { i18n } from '../i18n';
+import { i18n } from '@/i18n';
 
 export interface Question {
   title: string;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { useTranslation } from '../hooks/useTranslation';
-import { space, usePalette } from '../theme';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { createContext } from 'react';
-import { deviceLanguage, i18n } from '../i18n';
-import { formatterFor, type Formatter } from '../services/formatter';
+import { deviceLanguage, i18n } from '@/i18n';
+import { formatterFor, type Formatter } from '@/services/formatter';
 
 export interface Locale {
   t: TFunction;

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useAppDispatch, useAppSelector } from '../store';
-import { communityApi } from '../store/community/communityApi';
-import { resumePhotos, uploadPhoto } from '../store/photos/photoQueue';
-import { failuresForgotten, selectNextUpload } from '../store/photos/photosSlice';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { communityApi } from '@/store/community/communityApi';
+import { resumePhotos, uploadPhoto } from '@/store/photos/photoQueue';
+import { failuresForgotten, selectNextUpload } from '@/store/photos/photosSlice';
 import { useInForeground } from './useInForeground';
 import { useOnline } from './useOnline';
 

@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import type { Formatter } from '../services/formatter';
+import type { Formatter } from '@/services/formatter';
 import { LocaleContext } from './locale';
 
 /** Numbers, quantities and dates in the user's language and units. */

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { watchConnection } from '../services/device/network.service';
+import { watchConnection } from '@/services/device/network.service';
 
 export function useOnline(): boolean {
   const [online, setOnline] = useState(true);

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { type PitchCache, pitchCache } from '../services/storage/pitch-cache';
+import { type PitchCache, pitchCache } from '@/services/storage/pitchCache';
 
 /**
  * What `read` finds in the pitches on the device, kept current. Undefined until it has answered,

@@ -1,7 +1,7 @@
 import { caravanFit, outfitLengthM } from '@caravan/rules';
 import type { Facility, PitchFacts, PitchType } from '@caravan/schema';
 import { useMemo } from 'react';
-import type { Tone } from '../theme';
+import type { Tone } from '@/theme';
 import { useActiveCaravan } from './useActiveCaravan';
 import { useFormat } from './useFormat';
 import { useTranslation } from './useTranslation';

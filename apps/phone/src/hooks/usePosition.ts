@@ -1,9 +1,9 @@
 import type { Position } from '@caravan/schema';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useMemo } from 'react';
-import { useAppDispatch, useAppSelector } from '../store';
-import { freshenPosition, locateDevice } from '../store/position';
-import { positionChosen } from '../store/positionSlice';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { freshenPosition, locateDevice } from '@/store/position';
+import { positionChosen } from '@/store/positionSlice';
 import { useInForeground } from './useInForeground';
 
 export type PositionStatus = 'idle' | 'locating' | 'ready' | 'failed';

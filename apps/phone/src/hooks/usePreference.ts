@@ -1,8 +1,8 @@
 import { useCallback, useMemo } from 'react';
 import type { z } from 'zod';
-import { accountStorage } from '../services/storage/account-storage';
-import { useAppDispatch, useAppSelector } from '../store';
-import { preferencesChanged } from '../store/preferencesSlice';
+import { accountStorage } from '@/services/storage/accountStorage';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { preferencesChanged } from '@/store/preferencesSlice';
 
 function decode<Value>(text: string | undefined, schema: z.ZodType<Value>): Value | undefined {
   try {

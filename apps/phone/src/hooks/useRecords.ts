@@ -1,7 +1,7 @@
 import { parentIdOf, type Entity, type RecordType } from '@caravan/schema';
 import { useMemo } from 'react';
-import { useAppSelector } from '../store';
-import { findIn } from '../store/record-table';
+import { useAppSelector } from '@/store';
+import { findIn } from '@/store/recordTable';
 
 /** Every live record of a type, oldest first. */
 export function useRecords<Type extends RecordType>(type: Type): readonly Entity<Type>[] {

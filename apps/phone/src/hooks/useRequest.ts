@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { failureOf, type Failure } from '../api/http';
+import { failureOf, type Failure } from '@/api/http';
 
 /** Tracks one call to the server, for a button's busy state and an error beside it. */
 export function useRequest(): {

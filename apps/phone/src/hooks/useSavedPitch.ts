@@ -1,7 +1,7 @@
 import type { Pitch } from '@caravan/schema';
 import { useMemo } from 'react';
-import { useAppSelector } from '../store';
-import { deleteRecord, derivedId, saveRecord } from '../store/records';
+import { useAppSelector } from '@/store';
+import { deleteRecord, derivedId, saveRecord } from '@/store/records';
 import { useRecord } from './useRecords';
 
 /** Whether a pitch is saved, on all the account's devices. `toggle` does nothing without a pitch. */

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useAppDispatch, useAppSelector } from '../store';
-import { leaveDeletedAccount } from '../store/session';
-import { setSyncPolling, startSync, stopSync, syncNow } from '../store/sync';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { leaveDeletedAccount } from '@/store/session';
+import { setSyncPolling, startSync, stopSync, syncNow } from '@/store/sync';
 import { useInForeground } from './useInForeground';
 import { useOnline } from './useOnline';
 

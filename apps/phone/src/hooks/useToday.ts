@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { calendarDay } from '../services/device/calendar';
+import { calendarDay } from '@/services/device/calendar';
 import { useInForeground } from './useInForeground';
 
 /** Today as YYYY-MM-DD, kept right past midnight and after days in the background. */

@@ -1,4 +1,4 @@
-import { useAppSelector } from '../store';
+import { useAppSelector } from '@/store';
 
 export function useUserId(): string | undefined {
   return useAppSelector((state) => state.session.user?.id);

@@ -1,17 +1,17 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useDeferredValue, useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { Notice, StorageWarning } from '../components/AppMessages';
-import { EmptyState } from '../components/EmptyState';
-import { useReminders } from '../features/maintenance/useReminders';
-import { FirstSyncScreen } from '../features/sign-in/screens/FirstSyncScreen';
-import { SignInScreen } from '../features/sign-in/screens/SignInScreen';
-import { useRecords } from '../hooks/useRecords';
-import { useSync } from '../hooks/useSync';
-import { useTranslation } from '../hooks/useTranslation';
-import { useAppDispatch, useAppSelector } from '../store';
-import { resumeSession } from '../store/session';
-import { usePalette } from '../theme';
+import { Notice, StorageWarning } from '@/components/AppMessages';
+import { EmptyState } from '@/components/EmptyState';
+import { useReminders } from '@/features/maintenance/hooks/useReminders';
+import { FirstSyncScreen } from '@/features/sign-in/screens/FirstSyncScreen';
+import { SignInScreen } from '@/features/sign-in/screens/SignInScreen';
+import { useRecords } from '@/hooks/useRecords';
+import { useSync } from '@/hooks/useSync';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { resumeSession } from '@/store/session';
+import { usePalette } from '@/theme';
 import { AppNavigator } from './AppNavigator';
 
 /** Resumes the session, and tells it when the first screen has been drawn with its content. */

@@ -6,12 +6,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Weight from 'lucide-react-native/icons/weight';
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
-import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
-import { useIsWide } from '../hooks/useIsWide';
-import { useTranslation } from '../hooks/useTranslation';
-import { space, themed } from '../theme';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space, themed } from '@/theme';
 import type { TabRoutes } from './routes';
 
 const icons = { Home: House, Load: Weight, Compass, Pitches: MapPin, Diary: BookOpen };

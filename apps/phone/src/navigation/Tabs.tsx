@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DiaryScreen } from '../features/diary/screens/DiaryScreen';
-import { HomeScreen } from '../features/home/screens/HomeScreen';
-import { LoadPlannerScreen } from '../features/loading/screens/LoadPlannerScreen';
-import { PitchesScreen } from '../features/pitches/screens/PitchesScreen';
-import { SunScreen } from '../features/sun/screens/SunScreen';
+import { DiaryScreen } from '@/features/diary/screens/DiaryScreen';
+import { HomeScreen } from '@/features/home/screens/HomeScreen';
+import { LoadPlannerScreen } from '@/features/load/screens/LoadPlannerScreen';
+import { PitchesScreen } from '@/features/pitches/screens/PitchesScreen';
+import { SunScreen } from '@/features/sun/screens/SunScreen';
 import type { TabRoutes } from './routes';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';

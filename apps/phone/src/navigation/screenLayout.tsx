@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ErrorBoundary } from '../components/ErrorBoundary';
-import { Loading } from '../components/Loading';
-import { useAppSelector } from '../store';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { Loading } from '@/components/Loading';
+import { useAppSelector } from '@/store';
 import { Scene } from './Scene';
 
 function WithAllRecords({ children }: PropsWithChildren) {

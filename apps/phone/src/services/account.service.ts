@@ -8,7 +8,7 @@ import {
 import axios from 'axios';
 import { v5 } from 'uuid';
 import { z } from 'zod';
-import { http } from '../api/http';
+import { http } from '@/api/http';
 
 export async function fetchProfile(): Promise<User> {
   return userSchema.parse((await http.get('/me')).data);

@@ -1,6 +1,6 @@
 import { displayUnit, type Quantity } from '@caravan/rules';
 import type { Language, UnitSystem } from '@caravan/schema';
-import { localeFor } from '../i18n';
+import { localeFor } from '@/i18n';
 import { noonOf } from './device/calendar';
 
 /** Intl formatters are slow to make, above all on Hermes. */

@@ -1,6 +1,6 @@
 import type { Position } from '@caravan/schema';
 import type { AppThunk } from '.';
-import { readDevicePosition } from '../services/device/position.service';
+import { readDevicePosition } from '@/services/device/position.service';
 import { deviceAnswered, locatingBegan, positionExpired } from './positionSlice';
 
 const minute = 60_000;

@@ -1,6 +1,6 @@
 import type { Position } from '@caravan/schema';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PositionProblem, PositionReading } from '../services/device/position.types';
+import type { PositionProblem, PositionReading } from '@/services/device/position.types';
 
 export interface KnownPosition {
   position: Position;

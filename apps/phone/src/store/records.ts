@@ -1,8 +1,8 @@
 // How screens write personal records. Each call shows at once, is kept on the device and syncs.
 import type { Entity, RecordData, RecordInput, RecordType } from '@caravan/schema';
 import { v5, v7 } from 'uuid';
-import { accountStorage } from '../services/storage/account-storage';
-import type { RecordChange } from '../services/storage/local-records';
+import { accountStorage } from '@/services/storage/accountStorage';
+import type { RecordChange } from '@/services/storage/localRecords';
 
 export type { RecordChange };
 

@@ -1,7 +1,7 @@
 import { recordTypes, type Entity, type RecordType } from '@caravan/schema';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { LocalRecord } from '../services/storage/local-records';
-import { withChanges, type Table } from './record-table';
+import type { LocalRecord } from '@/services/storage/localRecords';
+import { withChanges, type Table } from './recordTable';
 
 export type Tables = { [Type in RecordType]: Table<Entity<Type>> };
 

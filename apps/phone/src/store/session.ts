@@ -7,17 +7,17 @@ import {
 } from '@caravan/schema';
 import { v4 } from 'uuid';
 import type { AppThunk } from '.';
-import { setBearerToken } from '../api/http';
-import { i18n } from '../i18n';
-import { eraseAccount, revokeToken } from '../services/account.service';
-import { exportFile } from '../services/device/export-file.service';
-import { keychain } from '../services/device/keychain.service';
-import { photoFiles } from '../services/device/photo-files.service';
+import { setBearerToken } from '@/api/http';
+import { i18n } from '@/i18n';
+import { eraseAccount, revokeToken } from '@/services/account.service';
+import { exportFile } from '@/services/device/exportFile.service';
+import { keychain } from '@/services/device/keychain.service';
+import { photoFiles } from '@/services/device/photoFiles.service';
 import {
   accountStorage,
   eraseAccountStorage,
   openAccountStorage,
-} from '../services/storage/account-storage';
+} from '@/services/storage/accountStorage';
 import { showNotice } from './noticeSlice';
 import { preferencesChanged } from './preferencesSlice';
 import { allRecordsLoaded, recordsChanged, saveHealthChanged } from './recordsSlice';

@@ -3,9 +3,9 @@ import Share from 'react-native-share';
 import { files } from '../../test/files';
 import { fakeServer, newSession } from '../../test/render';
 import { createStore } from '.';
-import { exportAccount } from '../features/settings/exportAccount';
-import { accountStorage } from '../services/storage/account-storage';
-import { writeLocalPhoto } from '../services/storage/local-photos';
+import { exportAccount } from '@/features/settings/exportAccount';
+import { accountStorage } from '@/services/storage/accountStorage';
+import { writeLocalPhoto } from '@/services/storage/localPhotos';
 import { derivedId, newId, saveRecord } from './records';
 import {
   beginSession,

@@ -1,10 +1,10 @@
 import type { AppThunk } from '.';
-import { failureOf } from '../api/http';
-import { provesDeletionOf } from '../services/account.service';
-import { accountStorage } from '../services/storage/account-storage';
-import { SyncEngine } from '../services/sync/sync-engine';
-import { SyncSchedule } from '../services/sync/sync-schedule';
-import { syncServer } from '../services/sync/sync-server';
+import { failureOf } from '@/api/http';
+import { provesDeletionOf } from '@/services/account.service';
+import { accountStorage } from '@/services/storage/accountStorage';
+import { SyncEngine } from '@/services/sync/syncEngine';
+import { SyncSchedule } from '@/services/sync/syncSchedule';
+import { syncServer } from '@/services/sync/syncServer';
 import { resendDiaryPhotos } from './photos/photoQueue';
 import { syncChanged } from './syncSlice';
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Failure } from '../api/http';
-import type { LocalRecord } from '../services/storage/local-records';
+import type { Failure } from '@/api/http';
+import type { LocalRecord } from '@/services/storage/localRecords';
 
 interface SyncStatus {
   /** The device has once read the whole account, so a missing caravan is really missing. */

@@ -3,7 +3,7 @@ import { OperatorError } from '../core/errors/operator-error';
 import {
   PitchImportService,
   type ImportSummary,
-} from '../modules/community/application/pitch-import.service';
+} from '../modules/pitches/application/pitch-import.service';
 import { withServices } from './with-services';
 
 const counted = (count: number) => count.toLocaleString('en');

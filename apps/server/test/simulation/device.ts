@@ -1,8 +1,8 @@
 import { recordTypes } from '@caravan/schema';
-import { LocalRecords } from '../../../phone/src/services/storage/local-records';
-import { SyncState } from '../../../phone/src/services/storage/sync-state';
-import { WriteQueue } from '../../../phone/src/services/storage/write-queue';
-import { SyncEngine } from '../../../phone/src/services/sync/sync-engine';
+import { LocalRecords } from '../../../phone/src/services/storage/localRecords';
+import { SyncState } from '../../../phone/src/services/storage/syncState';
+import { WriteQueue } from '../../../phone/src/services/storage/writeQueue';
+import { SyncEngine } from '../../../phone/src/services/sync/syncEngine';
 
 const never = () => new Promise(() => undefined);
 

@@ -1,8 +1,8 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
-import { useTranslation } from '../../hooks/useTranslation';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
 import { Labelled, useFieldBox, type FieldProps } from '../form/Labelled';
 import { Icon } from '../Icon';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
-import { useFormat } from '../../hooks/useFormat';
-import { useTranslation } from '../../hooks/useTranslation';
-import { calendarDay, noonOf } from '../../services/device/calendar';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { calendarDay, noonOf } from '@/services/device/calendar';
 import { Tappable } from '../Tappable';
 
 export interface DateTriggerProps {

@@ -7,8 +7,8 @@ import {
 } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
 import { useState } from 'react';
-import { useTranslation } from '../../hooks/useTranslation';
-import { hapticTick } from '../../services/device/haptics.service';
+import { useTranslation } from '@/hooks/useTranslation';
+import { hapticTick } from '@/services/device/haptics.service';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';

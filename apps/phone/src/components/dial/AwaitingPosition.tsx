@@ -1,5 +1,5 @@
 import Compass from 'lucide-react-native/icons/compass';
-import { useTranslation } from '../../hooks/useTranslation';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Badge } from '../Badge';
 import { PositionGate } from '../position/PositionGate';
 import { Screen } from '../Screen';

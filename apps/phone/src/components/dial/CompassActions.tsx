@@ -5,7 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet } from 'react-native';
-import { useTranslation } from '../../hooks/useTranslation';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';

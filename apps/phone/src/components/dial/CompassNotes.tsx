@@ -1,7 +1,7 @@
 import type { Position } from '@caravan/schema';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import { useFormat } from '../../hooks/useFormat';
-import { useTranslation } from '../../hooks/useTranslation';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import type { Compass } from './compass';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Path } from 'react-native-svg';
-import { usePalette } from '../../theme';
+import { usePalette } from '@/theme';
 import { isTurnedByHand, type Compass } from './compass';
 import { DialFace } from './DialFace';
 import { TurningLayer } from './DialLayer';

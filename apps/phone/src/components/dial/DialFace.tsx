@@ -1,8 +1,8 @@
 import { ON_TARGET_DEG } from '@caravan/rules';
 import { memo } from 'react';
 import { Circle, Path, Text } from 'react-native-svg';
-import { useTranslation } from '../../hooks/useTranslation';
-import { fonts, usePalette } from '../../theme';
+import { useTranslation } from '@/hooks/useTranslation';
+import { fonts, usePalette } from '@/theme';
 import { DialLayer } from './DialLayer';
 import { HORIZON, pairOf, pointAt, RIM } from './geometry';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { Tone } from '../../theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Tone } from '@/theme';
 import { AppText } from '../AppText';
 
 const STEADY_MS = 700;

@@ -1,7 +1,7 @@
 import { compassPointOf, turnBetween, wholeBearing } from '@caravan/rules';
 import { useEffect } from 'react';
-import { useTranslation } from '../../hooks/useTranslation';
-import { hapticTick } from '../../services/device/haptics.service';
+import { useTranslation } from '@/hooks/useTranslation';
+import { hapticTick } from '@/services/device/haptics.service';
 import type { Compass } from './compass';
 import { Headline } from './Headline';
 import { usePaced } from './paced';

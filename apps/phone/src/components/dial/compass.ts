@@ -1,6 +1,6 @@
 import { isOnTarget, wholeBearing } from '@caravan/rules';
 import type { SharedValue } from 'react-native-reanimated';
-import { waitingForCompass, type CompassCondition } from '../../services/device/heading.service';
+import { waitingForCompass, type CompassCondition } from '@/services/device/heading.service';
 import { paced } from './paced';
 
 export interface CompassReading extends CompassCondition {

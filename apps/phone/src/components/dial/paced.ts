@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
-import { useLatestCallback } from '../../hooks/useLatestCallback';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 
 const PACE_MS = 200;
 

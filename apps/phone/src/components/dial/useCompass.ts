@@ -3,7 +3,7 @@ import type { Position } from '@caravan/schema';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { watchHeading } from '../../services/device/heading.service';
+import { watchHeading } from '@/services/device/heading.service';
 import { createCompass, type Compass } from './compass';
 import { useTrueNorth } from './useTrueNorth';
 

@@ -2,9 +2,9 @@ import { declinationDeg, distanceKm } from '@caravan/rules';
 import { dateField, positionSchema, type Position } from '@caravan/schema';
 import { useMemo } from 'react';
 import { z } from 'zod';
-import { usePreference } from '../../hooks/usePreference';
-import { useToday } from '../../hooks/useToday';
-import { noonOf } from '../../services/device/calendar';
+import { usePreference } from '@/hooks/usePreference';
+import { useToday } from '@/hooks/useToday';
+import { noonOf } from '@/services/device/calendar';
 
 const sightingSchema = z.object({ deg: z.number(), position: positionSchema, day: dateField });
 // The error that a sighting takes out belongs to the steel nearby, so it does not travel.

@@ -3,9 +3,9 @@ import type { Caravan } from '@caravan/schema';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect as Box } from 'react-native-svg';
-import { usePalette } from '../../theme';
+import { usePalette } from '@/theme';
 import { FurniturePiece } from './FurniturePiece';
-import { type PlanFrame, rectOf, toScreen, wheelWidth } from './plan-frame';
+import { type PlanFrame, rectOf, toScreen, wheelWidth } from './planFrame';
 
 interface Props {
   caravan: CaravanShape & Pick<Caravan, 'axles'>;

@@ -1,7 +1,7 @@
 import type { FurnitureKind } from '@caravan/rules';
 import { Circle, G, Path, Rect as Box } from 'react-native-svg';
-import { usePalette } from '../../theme';
-import type { Rect } from './plan-frame';
+import { usePalette } from '@/theme';
+import type { Rect } from './planFrame';
 
 interface Props {
   kind: FurnitureKind;

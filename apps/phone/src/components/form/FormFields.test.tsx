@@ -2,7 +2,7 @@ import { caravanSchema, settingsId } from '@caravan/schema';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 import { renderScreen, signedInStore } from '../../../test/render';
-import { saveRecord } from '../../store/records';
+import { saveRecord } from '@/store/records';
 import { Button } from '../Button';
 import { FormNumber } from './FormFields';
 import { useSchemaForm } from './useSchemaForm';

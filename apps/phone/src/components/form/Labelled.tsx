@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { radius, size, space, usePalette } from '../../theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { radius, size, space, usePalette } from '@/theme';
 import { AppText } from '../AppText';
 
 export interface FieldProps {

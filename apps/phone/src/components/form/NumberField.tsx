@@ -1,8 +1,8 @@
 import { readNumber, type NumberRange, type NumberReading, type Quantity } from '@caravan/rules';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
-import { useTranslation } from '../../hooks/useTranslation';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -6,8 +6,8 @@ import {
   View,
   type TextInputProps,
 } from 'react-native';
-import { fonts, size, space, usePalette } from '../../theme';
-import { scaleText } from '../../theme/scaleText';
+import { fonts, size, space, usePalette } from '@/theme';
+import { scaleText } from '@/theme/scaleText';
 import { Labelled, useFieldBox, type FieldProps } from './Labelled';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {

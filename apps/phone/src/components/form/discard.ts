@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { i18n } from '../../i18n';
+import { i18n } from '@/i18n';
 import { confirm } from '../confirm';
 
 export function confirmDiscard(): Promise<boolean> {

@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '@/hooks/useFormat';
 
 export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
   Input,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { usePalette } from '../../theme';
-import { mapColoursOf } from '../../theme/mapColours';
+import { usePalette } from '@/theme';
+import { mapColoursOf } from '@/theme/mapColours';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import type { MapMarker } from './map.types';

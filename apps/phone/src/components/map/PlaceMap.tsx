@@ -15,12 +15,12 @@ import {
 } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { buildSettings } from '../../buildSettings';
-import { useLatestCallback } from '../../hooks/useLatestCallback';
-import { useOnline } from '../../hooks/useOnline';
-import { useTranslation } from '../../hooks/useTranslation';
-import { space, usePalette } from '../../theme';
-import { mapColoursOf } from '../../theme/mapColours';
+import { buildSettings } from '@/buildSettings';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space, usePalette } from '@/theme';
+import { mapColoursOf } from '@/theme/mapColours';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import {

@@ -10,7 +10,7 @@ import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react
 import { StyleSheet } from 'react-native';
 import MapView, { type MapMarkerProps, Marker, Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import { usePalette } from '../../theme';
+import { usePalette } from '@/theme';
 import { fitPadding, type MapSurfaceProps } from './map.types';
 import { HereFace, MarkerFace } from './MarkerFace';
 

@@ -1,7 +1,7 @@
 import { boundsCentre, kmPerViewPoint, roundLengthWithin } from '@caravan/rules';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
-import { usePalette } from '../../theme';
+import { useFormat } from '@/hooks/useFormat';
+import { usePalette } from '@/theme';
 import { AppText } from '../AppText';
 import type { MapView } from './map.types';
 

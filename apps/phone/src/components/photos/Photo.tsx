@@ -3,10 +3,10 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useOnline } from '../../hooks/useOnline';
-import { photoFiles, type OpenPhoto } from '../../services/device/photo-files.service';
-import { useAppSelector } from '../../store';
-import { usePalette } from '../../theme';
+import { useOnline } from '@/hooks/useOnline';
+import { photoFiles, type OpenPhoto } from '@/services/device/photoFiles.service';
+import { useAppSelector } from '@/store';
+import { usePalette } from '@/theme';
 import { Icon } from '../Icon';
 
 // Another device may still be uploading the photo.

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useTranslation } from '../../hooks/useTranslation';
-import { radius, space } from '../../theme';
+import { useTranslation } from '@/hooks/useTranslation';
+import { radius, space } from '@/theme';
 import { Tappable } from '../Tappable';
 import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';

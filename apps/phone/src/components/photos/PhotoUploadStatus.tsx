@@ -1,9 +1,9 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useOnline } from '../../hooks/useOnline';
-import { useTranslation } from '../../hooks/useTranslation';
-import { useAppDispatch, useAppSelector } from '../../store';
-import { discardPhoto, retryPhotos } from '../../store/photos/photoQueue';
-import { selectUnsentPhotos } from '../../store/photos/photosSlice';
+import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { discardPhoto, retryPhotos } from '@/store/photos/photoQueue';
+import { selectUnsentPhotos } from '@/store/photos/photosSlice';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { confirm } from '../confirm';

@@ -1,10 +1,10 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
-import { useAppSelector } from '../../store';
-import { selectUnsentPhotos } from '../../store/photos/photosSlice';
-import { radius, space, usePalette } from '../../theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useAppSelector } from '@/store';
+import { selectUnsentPhotos } from '@/store/photos/photosSlice';
+import { radius, space, usePalette } from '@/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 

@@ -1,8 +1,8 @@
 import type { Position } from '@caravan/schema';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useState } from 'react';
-import { usePosition } from '../../hooks/usePosition';
-import { useTranslation } from '../../hooks/useTranslation';
+import { usePosition } from '@/hooks/usePosition';
+import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
 import { PositionPicker } from './PositionPicker';

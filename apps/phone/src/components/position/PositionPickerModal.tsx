@@ -1,4 +1,4 @@
-import { useTranslation } from '../../hooks/useTranslation';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Sheet } from '../sheet/Sheet';
 import { PositionPicker, type PositionPickerProps } from './PositionPicker';
 

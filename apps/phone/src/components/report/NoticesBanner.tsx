@@ -1,8 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useCallback } from 'react';
-import { useTranslation } from '../../hooks/useTranslation';
-import { trustApi } from '../../store/community/trustApi';
+import { useTranslation } from '@/hooks/useTranslation';
+import { trustApi } from '@/store/community/trustApi';
 import { Banner } from '../Banner';
 import { itemsOf } from '../QueryStates';
 

@@ -1,7 +1,7 @@
 import { alteredDefaults, nextRun, placeInList, tickIdOf } from '@caravan/rules';
 import type { ChecklistItem } from '@caravan/schema';
-import { changeRecords, dataOf, newId, type RecordChange } from '../../store/records';
-import { asItemChange, type Checklist } from './useChecklist';
+import { changeRecords, dataOf, newId, type RecordChange } from '@/store/records';
+import { asItemChange, type Checklist } from './hooks/useChecklist';
 
 function tickChange(
   { runId, deriveId }: Checklist,

@@ -6,7 +6,7 @@ import {
   type RecordData,
   type RoutePart,
 } from '@caravan/schema';
-import { changeRecords, dataOf, newId, type RecordChange } from '../../store/records';
+import { changeRecords, dataOf, newId, type RecordChange } from '@/store/records';
 
 export type EntryData = RecordData<'diaryEntry'>;
 export type EntryVersion = Entity<'diaryEntryVersion'>;

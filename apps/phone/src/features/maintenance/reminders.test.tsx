@@ -5,10 +5,10 @@ import validateTrigger from '@notifee/react-native/dist/validators/validateTrigg
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
 import { renderScreen, signedInStore } from '../../../test/render';
-import { deleteRecord, saveRecord, updateRecord } from '../../store/records';
-import { sessionEnded } from '../../store/sessionSlice';
+import { deleteRecord, saveRecord, updateRecord } from '@/store/records';
+import { sessionEnded } from '@/store/sessionSlice';
 import { MaintenanceScreen } from './screens/MaintenanceScreen';
-import { useReminders } from './useReminders';
+import { useReminders } from './hooks/useReminders';
 
 function Shell() {
   useReminders();

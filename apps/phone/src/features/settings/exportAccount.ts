@@ -1,7 +1,7 @@
-import { fetchExport } from '../../services/account.service';
-import { exportFile } from '../../services/device/export-file.service';
-import { accountStorage } from '../../services/storage/account-storage';
-import { syncNow } from '../../store/sync';
+import { fetchExport } from '@/services/account.service';
+import { exportFile } from '@/services/device/exportFile.service';
+import { accountStorage } from '@/services/storage/accountStorage';
+import { syncNow } from '@/store/sync';
 
 /**
  * Shares all that the server holds, and whatever this device could not send it. Rejects if the

@@ -2,7 +2,7 @@ export { common } from './common';
 export { signIn } from './signIn';
 export { home } from './home';
 export { caravans } from './caravans';
-export { loading } from './loading';
+export { load } from './load';
 export { dial } from './dial';
 export { sun } from './sun';
 export { satellite } from './satellite';

@@ -1,8 +1,8 @@
 import { normalBearing } from '@caravan/rules';
 import { Platform } from 'react-native';
 import untypedCompass from 'react-native-compass-heading';
-import type { MagneticHeading } from './sensor-readings';
-import { sharedSensor } from './shared-sensor';
+import type { MagneticHeading } from './sensorReadings';
+import { sharedSensor } from './sharedSensor';
 
 const compass = untypedCompass as {
   start(

@@ -1,7 +1,7 @@
 import { atan2Deg, cosDeg, normalBearing, sinDeg } from '@caravan/rules';
-import { listenToOrientation } from './orientation-events.web';
-import type { MagneticHeading } from './sensor-readings';
-import { sharedSensor } from './shared-sensor';
+import { listenToOrientation } from './orientationEvents.web';
+import type { MagneticHeading } from './sensorReadings';
+import { sharedSensor } from './sharedSensor';
 
 interface SafariOrientation extends DeviceOrientationEvent {
   webkitCompassHeading?: number;

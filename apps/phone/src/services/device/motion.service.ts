@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { accelerometer, magnetometer, setUpdateIntervalForType } from 'react-native-sensors';
-import type { UpVector } from './sensor-readings';
-import { sharedSensor } from './shared-sensor';
+import type { UpVector } from './sensorReadings';
+import { sharedSensor } from './sharedSensor';
 
 /** Which way is up, unsmoothed, about 20 times a second. */
 export const watchUp = sharedSensor<UpVector>(({ onReading, onMissing }) => {

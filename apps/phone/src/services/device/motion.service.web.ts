@@ -1,7 +1,7 @@
 import { cosDeg, sinDeg } from '@caravan/rules';
-import { listenToOrientation } from './orientation-events.web';
-import type { UpVector } from './sensor-readings';
-import { sharedSensor } from './shared-sensor';
+import { listenToOrientation } from './orientationEvents.web';
+import type { UpVector } from './sensorReadings';
+import { sharedSensor } from './sharedSensor';
 
 // From beta and gamma, because Chromium rounds acceleration to about 0.6°.
 export const watchUp = sharedSensor<UpVector>(({ onReading, onMissing }) =>

@@ -1,6 +1,6 @@
 import Geolocation from '@react-native-community/geolocation';
 import { PermissionsAndroid, Platform } from 'react-native';
-import { requestPosition } from './position-request';
+import { requestPosition } from './positionRequest';
 import type { PositionReading } from './position.types';
 
 /** The library's own prompt asks again on every call after an approximate-only grant. */

@@ -1,4 +1,4 @@
-import { requestPosition } from './position-request';
+import { requestPosition } from './positionRequest';
 import type { PositionReading } from './position.types';
 
 export function readDevicePosition(): Promise<PositionReading> {

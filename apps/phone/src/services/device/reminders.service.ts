@@ -1,6 +1,6 @@
 import notifee, { AuthorizationStatus, TriggerType } from '@notifee/react-native';
 import { Linking } from 'react-native';
-import type { Reminder, Reminders } from './reminder-types';
+import type { Reminder, Reminders } from './reminderTypes';
 
 const channelId = 'maintenance';
 

@@ -1,4 +1,4 @@
-import type { Reminder, Reminders } from './reminder-types';
+import type { Reminder, Reminders } from './reminderTypes';
 
 // Polled, because a timer cannot wait beyond 24 days and does not count the time a computer sleeps.
 const pollMs = 30_000;

@@ -1,5 +1,5 @@
 import { depthOf } from '@caravan/schema';
-import { keyOf, type LocalRecord } from './stored-record';
+import { keyOf, type LocalRecord } from './storedRecord';
 
 /** An index of the pending records, so that finding them does not walk the store. */
 export class Outbox {

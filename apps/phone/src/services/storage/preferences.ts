@@ -1,5 +1,5 @@
-import { readBatches, type KeyValue } from './key-value';
-import type { WriteQueue } from './write-queue';
+import { readBatches, type KeyValue } from './keyValue';
+import type { WriteQueue } from './writeQueue';
 
 const prefix = 'preference/';
 

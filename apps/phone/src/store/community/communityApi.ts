@@ -2,7 +2,7 @@ import type { Page } from '@caravan/schema';
 import type { Middleware } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
-import { failureOf, http, type Failure } from '../../api/http';
+import { failureOf, http, type Failure } from '@/api/http';
 import { sessionEnded } from '../sessionSlice';
 
 export type CommunityRequest = Pick<

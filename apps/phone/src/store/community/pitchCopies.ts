@@ -11,8 +11,8 @@ import {
   type Tip,
 } from '@caravan/schema';
 import { isAction, type Middleware, type UnknownAction } from '@reduxjs/toolkit';
-import { failureOf, http } from '../../api/http';
-import { type KeptArea, pitchCache } from '../../services/storage/pitch-cache';
+import { failureOf, http } from '@/api/http';
+import { type KeptArea, pitchCache } from '@/services/storage/pitchCache';
 import { communityApi } from './communityApi';
 import { pitchApi } from './pitchApi';
 import { searchApi } from './searchApi';

@@ -1,16 +1,12 @@
 import { photoLimits } from '@caravan/schema';
 import { v4 } from 'uuid';
 import type { AppThunk } from '..';
-import { failureOf, http } from '../../api/http';
-import { i18n } from '../../i18n';
-import { photoFiles } from '../../services/device/photo-files.service';
-import { pickPhotos } from '../../services/device/photo-picker.service';
-import type { PhotoOrigin, PickProblem } from '../../services/device/photo-picking';
-import {
-  loadLocalPhotos,
-  writeLocalPhoto,
-  type LocalPhoto,
-} from '../../services/storage/local-photos';
+import { failureOf, http } from '@/api/http';
+import { i18n } from '@/i18n';
+import { photoFiles } from '@/services/device/photoFiles.service';
+import { pickPhotos } from '@/services/device/photoPicker.service';
+import type { PhotoOrigin, PickProblem } from '@/services/device/photoPicking';
+import { loadLocalPhotos, writeLocalPhoto, type LocalPhoto } from '@/services/storage/localPhotos';
 import { pitchApi } from '../community/pitchApi';
 import {
   failuresForgotten,

@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '..';
-import type { LocalPhoto } from '../../services/storage/local-photos';
+import type { LocalPhoto } from '@/services/storage/localPhotos';
 
 interface PhotosState {
   local: Record<string, LocalPhoto>;

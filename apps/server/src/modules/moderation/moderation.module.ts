@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { CommunityModule } from '../community/community.module';
+import { PitchesModule } from '../pitches/pitches.module';
 import { CasesService } from './application/cases.service';
 import { ReportsService } from './application/reports.service';
 import { CasesRepository } from './infrastructure/cases.repository';
@@ -8,7 +8,7 @@ import { ModerationController } from './presentation/moderation.controller';
 import { ReportsController } from './presentation/reports.controller';
 
 @Module({
-  imports: [CommunityModule],
+  imports: [PitchesModule],
   controllers: [ModerationController, ReportsController],
   providers: [CasesRepository, CasesService, ReportsRepository, ReportsService],
 })

@@ -2,10 +2,10 @@ import type { PlanePoint } from '@caravan/rules';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
-import { fonts, themed, usePalette } from '../../../theme';
-import { mapColoursOf } from '../../../theme/mapColours';
+import { fonts, themed, usePalette } from '@/theme';
+import { mapColoursOf } from '@/theme/mapColours';
 import { worldWidth } from './camera';
-import { routePath } from './route-path';
+import { routePath } from './routePath';
 import { type Patch, type Tile, tilesIn, townsIn, useTileSet } from './tiles';
 
 interface Props extends Patch {

@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector, useExclusiveGestures, useTapGesture } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useLatestCallback } from '../../../hooks/useLatestCallback';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import type { MapSurfaceProps } from '../map.types';
 import { HereFace } from '../MarkerFace';
 import {
@@ -22,7 +22,7 @@ import {
 } from './camera';
 import { Ground } from './Ground';
 import { At, OutlineMarker } from './OutlineMarker';
-import { projectRoute } from './route-path';
+import { projectRoute } from './routePath';
 import { useDesktopInput } from './useDesktopInput';
 import { useMapMotion } from './useMapMotion';
 

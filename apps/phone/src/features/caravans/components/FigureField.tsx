@@ -3,12 +3,12 @@ import type { EstimableFigure } from '@caravan/schema';
 import Check from 'lucide-react-native/icons/check';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
-import { FormNumber } from '../../../components/form/FormFields';
-import { Row } from '../../../components/Row';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { space } from '../../../theme';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { FormNumber } from '@/components/form/FormFields';
+import { Row } from '@/components/Row';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
 import type { CaravanForm } from '../hooks/useCaravanForm';
 
 /** A figure that says where to find it, and how sure it is until the owner types or confirms it. */

@@ -1,7 +1,7 @@
 import { type Area, bodyOf, type CaravanShape, furnitureOf } from '@caravan/rules';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { usePalette } from '../../../theme';
+import { usePalette } from '@/theme';
 
 const box = { width: 96, height: 40 };
 const beds = ['double', 'single', 'bunk'];

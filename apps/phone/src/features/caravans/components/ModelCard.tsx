@@ -1,12 +1,12 @@
 import { type CaravanTemplate, findTemplate, templateName, type ZoneBasis } from '@caravan/rules';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { FormText } from '../../../components/form/FormFields';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FormText } from '@/components/form/FormFields';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { CaravanForm } from '../hooks/useCaravanForm';
 import { LayoutThumbnail } from './LayoutThumbnail';
 import { TemplateList } from './TemplateList';

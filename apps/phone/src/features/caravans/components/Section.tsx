@@ -2,10 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Icon, type Glyph } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { space } from '../../../theme';
+import { Card } from '@/components/Card';
+import { Icon, type Glyph } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { space } from '@/theme';
 
 interface Props {
   icon: Glyph;

@@ -2,12 +2,12 @@ import { type CaravanTemplate, layouts, searchTemplates, templateName } from '@c
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { Divider } from 'react-native-paper';
-import { EmptyState } from '../../../components/EmptyState';
-import { SearchField } from '../../../components/form/SearchField';
-import { List } from '../../../components/List';
-import { ListRow } from '../../../components/ListRow';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { EmptyState } from '@/components/EmptyState';
+import { SearchField } from '@/components/form/SearchField';
+import { List } from '@/components/List';
+import { ListRow } from '@/components/ListRow';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { LayoutThumbnail } from './LayoutThumbnail';
 
 export function TemplateList({ onChoose }: { onChoose: (template: CaravanTemplate) => void }) {

@@ -2,10 +2,10 @@ import { checkTowing, type TowingCheck } from '@caravan/rules';
 import { licences, towCarSchema } from '@caravan/schema';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useWatch } from 'react-hook-form';
-import { Banner } from '../../../components/Banner';
-import { FormChoice, FormNumber } from '../../../components/form/FormFields';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { Banner } from '@/components/Banner';
+import { FormChoice, FormNumber } from '@/components/form/FormFields';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { CaravanForm } from '../hooks/useCaravanForm';
 
 const tones = { green: 'good', amber: 'warning', red: 'bad' } as const;

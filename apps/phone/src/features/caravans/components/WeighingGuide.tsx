@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Row';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { usePalette } from '../../../theme';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { usePalette } from '@/theme';
 
 const ballHeightMm = 430;
 const steps = ['level', 'scales', 'lower'] as const;

@@ -4,9 +4,9 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useEffect } from 'react';
 import { scheduleOnRN } from 'react-native-worklets';
-import { AppText } from '../../../components/AppText';
-import type { Point, Rect } from '../../../components/floor-plan/plan-frame';
-import { size, usePalette } from '../../../theme';
+import { AppText } from '@/components/AppText';
+import type { Point, Rect } from '@/components/floor-plan/planFrame';
+import { size, usePalette } from '@/theme';
 
 interface Props {
   code: ZoneCode;

@@ -3,21 +3,16 @@ import type { Zone } from '@caravan/schema';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { FloorPlan } from '../../../components/floor-plan/FloorPlan';
-import {
-  planFrame,
-  type Point,
-  toFloor,
-  toScreen,
-} from '../../../components/floor-plan/plan-frame';
-import { FormNumber, FormText } from '../../../components/form/FormFields';
-import { Row } from '../../../components/Row';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { space } from '../../../theme';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { FloorPlan } from '@/components/floor-plan/FloorPlan';
+import { planFrame, type Point, toFloor, toScreen } from '@/components/floor-plan/planFrame';
+import { FormNumber, FormText } from '@/components/form/FormFields';
+import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
 import type { CaravanForm } from '../hooks/useCaravanForm';
 import { ZonePin } from './ZonePin';
 

@@ -1,7 +1,7 @@
 import { followEntry, zoneBasisOf, type ZoneBasis } from '@caravan/rules';
 import { caravanEntrySchema, type RecordData, type RecordInput } from '@caravan/schema';
 import { useEffect, useState } from 'react';
-import { useSchemaForm, type SchemaForm } from '../../../components/form/useSchemaForm';
+import { useSchemaForm, type SchemaForm } from '@/components/form/useSchemaForm';
 
 type CaravanData = RecordData<'caravan'>;
 export type CaravanForm = SchemaForm<RecordInput<'caravan'>, CaravanData>;

@@ -1,12 +1,12 @@
 import { caravanFromTemplate, customCaravan } from '@caravan/rules';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
-import { Screen } from '../../../components/Screen';
-import type { ScreenProps } from '../../../hooks/screenProps';
-import { useRecord } from '../../../hooks/useRecords';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { dataOf } from '../../../store/records';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import type { ScreenProps } from '@/hooks/screenProps';
+import { useRecord } from '@/hooks/useRecords';
+import { useTranslation } from '@/hooks/useTranslation';
+import { dataOf } from '@/store/records';
 import { CaravanEditor } from '../components/CaravanEditor';
 import { TemplateList } from '../components/TemplateList';
 import type { CaravanStart } from '../hooks/useCaravanForm';

@@ -1,7 +1,7 @@
 import { caravanFromTemplate, findTemplate } from '@caravan/rules';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen, signedInStore } from '../../../../test/render';
-import { saveRecord } from '../../../store/records';
+import { saveRecord } from '@/store/records';
 import { MeasureLoadScreen } from './MeasureLoadScreen';
 
 /** 40 kg on the empty nose, and a plan that adds 15 kg to it. */

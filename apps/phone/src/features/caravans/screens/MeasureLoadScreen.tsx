@@ -1,8 +1,8 @@
-import { NoCaravan } from '../../../components/NoCaravan';
-import { Screen } from '../../../components/Screen';
-import type { ScreenProps } from '../../../hooks/screenProps';
-import { useRecord } from '../../../hooks/useRecords';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { NoCaravan } from '@/components/NoCaravan';
+import { Screen } from '@/components/Screen';
+import type { ScreenProps } from '@/hooks/screenProps';
+import { useRecord } from '@/hooks/useRecords';
+import { useTranslation } from '@/hooks/useTranslation';
 import { WeighingForm } from '../components/WeighingForm';
 
 export function MeasureLoadScreen({ route: { params } }: ScreenProps<'MeasureLoad'>) {

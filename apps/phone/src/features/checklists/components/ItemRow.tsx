@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
-import { CheckRow } from '../../../components/CheckRow';
-import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { CheckRow } from '@/components/CheckRow';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export type ItemAction = 'toggle' | 'edit' | 'up' | 'down';
 

@@ -1,15 +1,15 @@
 import { checklistItemText } from '@caravan/rules';
 import { checklistItemSchema, type ChecklistItem } from '@caravan/schema';
 import { z } from 'zod';
-import { Button } from '../../../components/Button';
-import { confirm } from '../../../components/confirm';
-import { FormNumber, FormText } from '../../../components/form/FormFields';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/confirm';
+import { FormNumber, FormText } from '@/components/form/FormFields';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { deleteItem, saveItem } from '../checklistEdits';
-import type { Checklist } from '../useChecklist';
+import type { Checklist } from '../hooks/useChecklist';
 
 interface Props {
   checklist: Checklist;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
-import { Row } from '../../../components/Row';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { space, usePalette } from '../../../theme';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Row } from '@/components/Row';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space, usePalette } from '@/theme';
 
 export function RunProgress({ done, total }: { done: number; total: number }) {
   const { t } = useTranslation();

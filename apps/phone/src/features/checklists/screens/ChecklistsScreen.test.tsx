@@ -2,7 +2,7 @@ import { oldestStamp } from '@caravan/schema';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { renderScreen, signedInStore } from '../../../../test/render';
-import { deleteRecord } from '../../../store/records';
+import { deleteRecord } from '@/store/records';
 import { ChecklistsScreen } from './ChecklistsScreen';
 
 let store;

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import { renderScreen, signedInStore } from '../../../../test/render';
-import { dataOf, deleteRecord, saveRecord, updateRecord } from '../../../store/records';
+import { dataOf, deleteRecord, saveRecord, updateRecord } from '@/store/records';
 import { DefaultChecklistsScreen } from './DefaultChecklistsScreen';
 
 test("restoring brings back deleted, reworded and moved defaults, and keeps the owner's items", async () => {

@@ -1,14 +1,14 @@
 import { alteredDefaults } from '@caravan/rules';
 import { checklistNames, type ChecklistName } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { confirm } from '../../../components/confirm';
-import { Screen } from '../../../components/Screen';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { confirm } from '@/components/confirm';
+import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/hooks/useTranslation';
 import { restoreDefaults } from '../checklistEdits';
-import { useChecklist } from '../useChecklist';
+import { useChecklist } from '../hooks/useChecklist';
 
 export function DefaultChecklistsScreen() {
   const { t } = useTranslation();

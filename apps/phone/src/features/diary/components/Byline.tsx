@@ -1,7 +1,7 @@
 import type { SharedTrip } from '@caravan/schema';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { AppText } from '@/components/AppText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useDiaryWords } from '../hooks/useDiaryWords';
 
 export function Byline({ trip }: { trip: SharedTrip }) {

@@ -1,7 +1,7 @@
 import BookX from 'lucide-react-native/icons/book-x';
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/Screen';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function DeletedTrip() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { PublicEntry } from '@caravan/schema';
 import { useCallback, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { List } from '../../../components/List';
-import { useIsWide } from '../../../hooks/useIsWide';
-import { size, space } from '../../../theme';
+import { List } from '@/components/List';
+import { useIsWide } from '@/hooks/useIsWide';
+import { size, space } from '@/theme';
 import { joinOutlines, outlineOfPoints } from '../routeOutline';
 import { EntryCard, type ShownEntry } from './EntryCard';
 import { RouteMap } from './RouteMap';

@@ -2,9 +2,9 @@ import { thinRoute } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { PlaceMap, type MapMarker } from '../../../components/map/PlaceMap';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { radius } from '../../../theme';
+import { PlaceMap, type MapMarker } from '@/components/map/PlaceMap';
+import { useTranslation } from '@/hooks/useTranslation';
+import { radius } from '@/theme';
 
 export type Stop = Position & { name: string };
 

@@ -1,11 +1,11 @@
 import type { Trip } from '@caravan/schema';
 import Send from 'lucide-react-native/icons/send';
-import { IconButton } from '../../../components/IconButton';
-import { useChildRecords } from '../../../hooks/useRecords';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { shareText } from '../../../services/device/share-text.service';
-import { useAppDispatch } from '../../../store';
-import { showNotice } from '../../../store/noticeSlice';
+import { IconButton } from '@/components/IconButton';
+import { useChildRecords } from '@/hooks/useRecords';
+import { useTranslation } from '@/hooks/useTranslation';
+import { shareText } from '@/services/device/shareText.service';
+import { useAppDispatch } from '@/store';
+import { showNotice } from '@/store/noticeSlice';
 import { useDiaryWords } from '../hooks/useDiaryWords';
 
 /** Offers the share sheet. It names only those `pitches` that may be public. */

@@ -1,8 +1,8 @@
 import type { OwnShare } from '@caravan/schema';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Globe from 'lucide-react-native/icons/globe';
-import { Badge } from '../../../components/Badge';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { Badge } from '@/components/Badge';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function ShareBadge({ share }: { share: OwnShare | undefined }) {
   const { t } = useTranslation();

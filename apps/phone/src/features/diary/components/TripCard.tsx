@@ -2,12 +2,12 @@ import type { TripTeaser } from '@caravan/schema';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { Photo } from '../../../components/photos/Photo';
-import { Row } from '../../../components/Row';
-import { radius, space, tint, usePalette } from '../../../theme';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Photo } from '@/components/photos/Photo';
+import { Row } from '@/components/Row';
+import { radius, space, tint, usePalette } from '@/theme';
 import { useDiaryWords } from '../hooks/useDiaryWords';
 
 interface Props {

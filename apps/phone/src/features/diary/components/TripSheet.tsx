@@ -1,13 +1,13 @@
 import { tripFormSchema, type Trip } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/Button';
-import { confirm } from '../../../components/confirm';
-import { FormDate, FormText } from '../../../components/form/FormFields';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useToday } from '../../../hooks/useToday';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { dataOf, deleteRecord, saveRecord } from '../../../store/records';
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/confirm';
+import { FormDate, FormText } from '@/components/form/FormFields';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
+import { dataOf, deleteRecord, saveRecord } from '@/store/records';
 import { useEntryDraft } from '../hooks/useEntryDraft';
 
 /** Without a trip, it starts one and opens it. */

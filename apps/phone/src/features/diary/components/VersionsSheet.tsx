@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { confirm } from '../../../components/confirm';
-import { PhotoGallery } from '../../../components/photos/PhotoGallery';
-import { Row } from '../../../components/Row';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useFormat } from '../../../hooks/useFormat';
-import { useRecord, useRecords } from '../../../hooks/useRecords';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { useAppDispatch } from '../../../store';
-import { showNotice } from '../../../store/noticeSlice';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { confirm } from '@/components/confirm';
+import { PhotoGallery } from '@/components/photos/PhotoGallery';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecord, useRecords } from '@/hooks/useRecords';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useAppDispatch } from '@/store';
+import { showNotice } from '@/store/noticeSlice';
 import { discardVersion, restoreVersion, type EntryData, type EntryVersion } from '../entryEdits';
 import { useDiaryWords } from '../hooks/useDiaryWords';
 

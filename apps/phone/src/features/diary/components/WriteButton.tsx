@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { Button } from '../../../components/Button';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { Button } from '@/components/Button';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useEntryDraft } from '../hooks/useEntryDraft';
 
 export function WriteButton({ tripId }: { tripId: string }) {

@@ -1,6 +1,6 @@
 import type { RecordData } from '@caravan/schema';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { RouteOutline } from '../routeOutline';
 
 export function useDiaryWords() {

@@ -1,6 +1,6 @@
 import { diaryEntrySchema } from '@caravan/schema';
 import { z } from 'zod';
-import { usePreference } from '../../../hooks/usePreference';
+import { usePreference } from '@/hooks/usePreference';
 
 const draftSchema = z.object({
   // Looser than an entry: the text may be too long to save.

@@ -1,10 +1,10 @@
 import type { PackedPoints } from '@caravan/rules';
 import { diaryEntrySchema, type Trip } from '@caravan/schema';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { useChildRecords, useRecord } from '../../../hooks/useRecords';
-import { useToday } from '../../../hooks/useToday';
-import { dataOf, saveRecord } from '../../../store/records';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { useChildRecords, useRecord } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { dataOf, saveRecord } from '@/store/records';
 import { saveEntry, type EntryData } from '../entryEdits';
 import { useEntryDraft } from './useEntryDraft';
 

@@ -1,7 +1,7 @@
 import { ownShareSchema, type OwnShare } from '@caravan/schema';
 import { useEffect } from 'react';
-import { usePreference } from '../../../hooks/usePreference';
-import { tripsApi } from '../../../store/community/tripsApi';
+import { usePreference } from '@/hooks/usePreference';
+import { tripsApi } from '@/store/community/tripsApi';
 
 const sharesSchema = ownShareSchema.array();
 

@@ -2,10 +2,10 @@ import { foldText, matcherFor, searchPitches } from '@caravan/rules';
 import { searchLimits, type Position } from '@caravan/schema';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
-import { usePitchCache } from '../../../hooks/usePitchCache';
-import { useRecords } from '../../../hooks/useRecords';
-import type { PitchCache } from '../../../services/storage/pitch-cache';
-import { searchApi } from '../../../store/community/searchApi';
+import { usePitchCache } from '@/hooks/usePitchCache';
+import { useRecords } from '@/hooks/useRecords';
+import type { PitchCache } from '@/services/storage/pitchCache';
+import { searchApi } from '@/store/community/searchApi';
 
 export interface PitchChoice extends Position {
   id: string;

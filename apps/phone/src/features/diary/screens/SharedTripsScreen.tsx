@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import { AppText } from '../../../components/AppText';
-import { EmptyState } from '../../../components/EmptyState';
-import { PagedList } from '../../../components/PagedList';
-import { Screen } from '../../../components/Screen';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { tripsApi } from '../../../store/community/tripsApi';
+import { AppText } from '@/components/AppText';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/hooks/useTranslation';
+import { tripsApi } from '@/store/community/tripsApi';
 import { TripCard } from '../components/TripCard';
 
 export function SharedTripsScreen() {

@@ -4,13 +4,13 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Figure } from '../../../components/Figure';
-import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Row';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { CaravanSwitcher } from './CaravanSwitcher';
 
 export function CaravanCard({ caravan }: { caravan: Caravan }) {

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
-import { Button } from '../../../components/Button';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { Button } from '@/components/Button';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useActiveCaravan } from '@/hooks/useActiveCaravan';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function CaravanSwitcher({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

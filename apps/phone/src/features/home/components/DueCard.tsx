@@ -1,11 +1,11 @@
 import { isDue } from '@caravan/rules';
 import type { Caravan } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { TaskSummary } from '../../../components/TaskSummary';
-import { useRankedTasks } from '../../../hooks/useMaintenance';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { TaskSummary } from '@/components/TaskSummary';
+import { useRankedTasks } from '@/hooks/useMaintenance';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const mostShown = 3;
 

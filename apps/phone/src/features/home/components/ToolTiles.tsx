@@ -8,12 +8,12 @@ import Sun from 'lucide-react-native/icons/sun';
 import Weight from 'lucide-react-native/icons/weight';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { useIsWide } from '../../../hooks/useIsWide';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { space } from '../../../theme';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
 
 export function ToolTiles() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { Levelling } from '@caravan/rules';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { AppText } from '@/components/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** The next thing to do, large, and what follows it. */
 export function LevelAdvice({ levelling: { wheel, coupling } }: { levelling: Levelling }) {

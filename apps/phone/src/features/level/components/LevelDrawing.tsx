@@ -1,11 +1,11 @@
 import { levelToleranceDeg, type Corner, type Levelling, type Tilt } from '@caravan/rules';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { AppText } from '../../../components/AppText';
-import { Row } from '../../../components/Row';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { space, usePalette } from '../../../theme';
+import { AppText } from '@/components/AppText';
+import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space, usePalette } from '@/theme';
 
 const vial = { x: 85, y: 165, radius: 58 };
 const bubbleRadius = 13;

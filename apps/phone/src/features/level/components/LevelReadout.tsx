@@ -1,14 +1,14 @@
 import { planLevelling, type Tilt } from '@caravan/rules';
 import type { Caravan } from '@caravan/schema';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Figure } from '../../../components/Figure';
-import { Row } from '../../../components/Row';
-import { useFormat } from '../../../hooks/useFormat';
-import { useIsWide } from '../../../hooks/useIsWide';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { space } from '../../../theme';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
 import { LevelAdvice } from './LevelAdvice';
 import { LevelDrawing } from './LevelDrawing';
 

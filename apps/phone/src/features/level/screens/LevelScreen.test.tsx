@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { accelerometer } from 'react-native-sensors';
 import { renderScreen, signedInStore } from '../../../../test/render';
-import { saveRecord } from '../../../store/records';
+import { saveRecord } from '@/store/records';
 import { LevelScreen } from './LevelScreen';
 
 jest.mock('react-native-sensors', () => ({

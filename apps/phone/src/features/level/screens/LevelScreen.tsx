@@ -3,16 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { Loading } from '../../../components/Loading';
-import { Row } from '../../../components/Row';
-import { Screen } from '../../../components/Screen';
-import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Loading } from '@/components/Loading';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { useActiveCaravan } from '@/hooks/useActiveCaravan';
+import { useTranslation } from '@/hooks/useTranslation';
 import { LevelReadout } from '../components/LevelReadout';
-import { useLevel } from '../useLevel';
+import { useLevel } from '../hooks/useLevel';
 
 const calibrationTones = {
   measuring: 'accent',

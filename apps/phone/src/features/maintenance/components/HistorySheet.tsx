@@ -2,15 +2,15 @@ import { historyByTask } from '@caravan/rules';
 import type { MaintenanceTask, ServiceRecord } from '@caravan/schema';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { confirm } from '../../../components/confirm';
-import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useFormat } from '../../../hooks/useFormat';
-import { useChildRecords } from '../../../hooks/useRecords';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { deleteRecord } from '../../../store/records';
+import { AppText } from '@/components/AppText';
+import { confirm } from '@/components/confirm';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useFormat } from '@/hooks/useFormat';
+import { useChildRecords } from '@/hooks/useRecords';
+import { useTranslation } from '@/hooks/useTranslation';
+import { deleteRecord } from '@/store/records';
 
 export function HistorySheet({ task, onClose }: { task: MaintenanceTask; onClose: () => void }) {
   const { t } = useTranslation();

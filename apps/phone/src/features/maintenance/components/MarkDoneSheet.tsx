@@ -1,13 +1,13 @@
 import { serviceFormSchema, type Caravan, type MaintenanceTask } from '@caravan/schema';
-import { Button } from '../../../components/Button';
-import { FormDate, FormNumber, FormText } from '../../../components/form/FormFields';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useToday } from '../../../hooks/useToday';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { useAppDispatch } from '../../../store';
-import { showNotice } from '../../../store/noticeSlice';
-import { saveRecord } from '../../../store/records';
+import { Button } from '@/components/Button';
+import { FormDate, FormNumber, FormText } from '@/components/form/FormFields';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useAppDispatch } from '@/store';
+import { showNotice } from '@/store/noticeSlice';
+import { saveRecord } from '@/store/records';
 import { raiseOdometer } from '../raiseOdometer';
 
 interface Props {

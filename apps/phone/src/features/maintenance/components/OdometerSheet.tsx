@@ -1,11 +1,11 @@
 import { odometerField, type Caravan } from '@caravan/schema';
 import { z } from 'zod';
-import { Button } from '../../../components/Button';
-import { FormNumber } from '../../../components/form/FormFields';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { updateRecord } from '../../../store/records';
+import { Button } from '@/components/Button';
+import { FormNumber } from '@/components/form/FormFields';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useTranslation } from '@/hooks/useTranslation';
+import { updateRecord } from '@/store/records';
 
 const odometerSchema = z.object({ odometerKm: odometerField.nullable() });
 

@@ -1,10 +1,10 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState } from 'react';
-import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { reminders } from '../../../services/device/reminders.service';
-import { askForReminders, useReminderPermission } from '../useReminderPermission';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { useTranslation } from '@/hooks/useTranslation';
+import { reminders } from '@/services/device/reminders.service';
+import { askForReminders, useReminderPermission } from '../hooks/useReminderPermission';
 
 export function RemindersBanner() {
   const { t } = useTranslation();

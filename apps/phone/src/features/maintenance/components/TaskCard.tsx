@@ -2,15 +2,15 @@ import Check from 'lucide-react-native/icons/check';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, type ViewProps } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Row';
-import { TaskSummary } from '../../../components/TaskSummary';
-import { useFormat } from '../../../hooks/useFormat';
-import type { RankedTask } from '../../../hooks/useMaintenance';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { TaskSummary } from '@/components/TaskSummary';
+import { useFormat } from '@/hooks/useFormat';
+import type { RankedTask } from '@/hooks/useMaintenance';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export type TaskAction = 'markDone' | 'history' | 'edit';
 

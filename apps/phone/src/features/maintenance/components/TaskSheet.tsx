@@ -1,17 +1,17 @@
 import { historyByTask, supersedesLastDone } from '@caravan/rules';
 import { maintenanceTaskFormSchema, type Caravan, type MaintenanceTask } from '@caravan/schema';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { confirm } from '../../../components/confirm';
-import { FormDate, FormNumber, FormText } from '../../../components/form/FormFields';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useChildRecords, useRecord } from '../../../hooks/useRecords';
-import { useToday } from '../../../hooks/useToday';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { dataOf, deleteRecord, saveRecord } from '../../../store/records';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/confirm';
+import { FormDate, FormNumber, FormText } from '@/components/form/FormFields';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useChildRecords, useRecord } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
+import { dataOf, deleteRecord, saveRecord } from '@/store/records';
 import { raiseOdometer } from '../raiseOdometer';
-import { askForReminders } from '../useReminderPermission';
+import { askForReminders } from '../hooks/useReminderPermission';
 
 interface Props {
   caravan: Caravan;

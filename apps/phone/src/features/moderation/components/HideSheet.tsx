@@ -1,11 +1,11 @@
 import { decisionSchema, type ModerationCase } from '@caravan/schema';
 import { useState } from 'react';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { TextField } from '../../../components/form/TextField';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { useDecision } from './useDecision';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useDecision } from '../hooks/useDecision';
 
 export function HideSheet({ item, onClose }: { item: ModerationCase; onClose: () => void }) {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
 import type { BlockedAuthor } from '@caravan/schema';
 import UserX from 'lucide-react-native/icons/user-x';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
-import { ListRow } from '../../../components/ListRow';
-import { PagedList } from '../../../components/PagedList';
-import { Screen } from '../../../components/Screen';
-import { useFormat } from '../../../hooks/useFormat';
-import { useRequest } from '../../../hooks/useRequest';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { trustApi } from '../../../store/community/trustApi';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { useFormat } from '@/hooks/useFormat';
+import { useRequest } from '@/hooks/useRequest';
+import { useTranslation } from '@/hooks/useTranslation';
+import { trustApi } from '@/store/community/trustApi';
 
 function BlockedCard({ userId, displayName, blockedAt }: BlockedAuthor) {
   const { t } = useTranslation();

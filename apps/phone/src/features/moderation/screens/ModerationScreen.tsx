@@ -2,13 +2,13 @@ import { queueNames, type ModerationCase, type QueueName } from '@caravan/schema
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { Choice } from '../../../components/Choice';
-import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
-import { PagedList } from '../../../components/PagedList';
-import { Screen } from '../../../components/Screen';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { trustApi } from '../../../store/community/trustApi';
+import { Choice } from '@/components/Choice';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/hooks/useTranslation';
+import { trustApi } from '@/store/community/trustApi';
 import { CaseCard } from '../components/CaseCard';
 import { HideSheet } from '../components/HideSheet';
 

@@ -2,15 +2,15 @@ import type { Notice } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import { useEffect } from 'react';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
-import { PagedList } from '../../../components/PagedList';
-import { Screen } from '../../../components/Screen';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { trustApi } from '../../../store/community/trustApi';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { trustApi } from '@/store/community/trustApi';
 
 function NoticeCard({ notice }: { notice: Notice }) {
   const { t } = useTranslation();

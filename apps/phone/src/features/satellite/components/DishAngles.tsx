@@ -1,10 +1,10 @@
 import type { DishAim } from '@caravan/rules';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Figure } from '../../../components/Figure';
-import { Row } from '../../../components/Row';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function DishAngles({ aim, name }: { aim: DishAim; name: string }) {
   const { t } = useTranslation();

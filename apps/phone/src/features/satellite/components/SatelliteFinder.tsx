@@ -1,15 +1,15 @@
 import { dishAim, satellites } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
 import { z } from 'zod';
-import { Choice } from '../../../components/Choice';
-import { Dial } from '../../../components/dial/Dial';
-import { DialScreen } from '../../../components/dial/DialScreen';
-import { Headline } from '../../../components/dial/Headline';
-import { TurnInstruction } from '../../../components/dial/TurnInstruction';
-import { useCompass } from '../../../components/dial/useCompass';
-import { useFormat } from '../../../hooks/useFormat';
-import { usePreference } from '../../../hooks/usePreference';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { Choice } from '@/components/Choice';
+import { Dial } from '@/components/dial/Dial';
+import { DialScreen } from '@/components/dial/DialScreen';
+import { Headline } from '@/components/dial/Headline';
+import { TurnInstruction } from '@/components/dial/TurnInstruction';
+import { useCompass } from '@/components/dial/useCompass';
+import { useFormat } from '@/hooks/useFormat';
+import { usePreference } from '@/hooks/usePreference';
+import { useTranslation } from '@/hooks/useTranslation';
 import { DishAngles } from './DishAngles';
 import { SatelliteSky } from './SatelliteSky';
 

@@ -1,9 +1,9 @@
 import type { SkyDirection } from '@caravan/rules';
 import { Circle, G, Path, Rect, Text } from 'react-native-svg';
-import type { Compass } from '../../../components/dial/compass';
-import { DialLayer, TurningLayer } from '../../../components/dial/DialLayer';
-import { HORIZON, pairOf, skyPointAt } from '../../../components/dial/geometry';
-import { fonts, usePalette } from '../../../theme';
+import type { Compass } from '@/components/dial/compass';
+import { DialLayer, TurningLayer } from '@/components/dial/DialLayer';
+import { HORIZON, pairOf, skyPointAt } from '@/components/dial/geometry';
+import { fonts, usePalette } from '@/theme';
 
 const ZENITH = 0;
 const ringElevations = [30, 60];

@@ -1,6 +1,6 @@
-import { AwaitingPosition } from '../../../components/dial/AwaitingPosition';
-import { usePosition } from '../../../hooks/usePosition';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { AwaitingPosition } from '@/components/dial/AwaitingPosition';
+import { usePosition } from '@/hooks/usePosition';
+import { useTranslation } from '@/hooks/useTranslation';
 import { SatelliteFinder } from '../components/SatelliteFinder';
 
 export function SatelliteScreen() {

@@ -2,17 +2,17 @@ import { profileChangeSchema, type User } from '@caravan/schema';
 import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { FormText } from '../../../components/form/FormFields';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useRequest } from '../../../hooks/useRequest';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { changeProfile } from '../../../services/account.service';
-import { useAppDispatch } from '../../../store';
-import { keepProfile } from '../../../store/session';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { FormText } from '@/components/form/FormFields';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useRequest } from '@/hooks/useRequest';
+import { useTranslation } from '@/hooks/useTranslation';
+import { changeProfile } from '@/services/account.service';
+import { useAppDispatch } from '@/store';
+import { keepProfile } from '@/store/session';
 import { Group, LinkRow } from './Group';
 
 function DisplayNameSheet({ displayName, onClose }: { displayName: string; onClose: () => void }) {

@@ -1,15 +1,15 @@
 import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { SyncLine } from '../../../components/SyncStatus';
-import { useRequest } from '../../../hooks/useRequest';
-import { useToday } from '../../../hooks/useToday';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { useAppDispatch } from '../../../store';
-import { showNotice } from '../../../store/noticeSlice';
-import { retrySync } from '../../../store/sync';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { SyncLine } from '@/components/SyncStatus';
+import { useRequest } from '@/hooks/useRequest';
+import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useAppDispatch } from '@/store';
+import { showNotice } from '@/store/noticeSlice';
+import { retrySync } from '@/store/sync';
 import { exportAccount } from '../exportAccount';
 import { Group } from './Group';
 

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { CheckRow } from '../../../components/CheckRow';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useRequest } from '../../../hooks/useRequest';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { useAppDispatch } from '../../../store';
-import { showNotice } from '../../../store/noticeSlice';
-import { deleteAccount } from '../../../store/session';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { CheckRow } from '@/components/CheckRow';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useRequest } from '@/hooks/useRequest';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useAppDispatch } from '@/store';
+import { showNotice } from '@/store/noticeSlice';
+import { deleteAccount } from '@/store/session';
 
 export function DeleteAccountSheet({ email, onClose }: { email: string; onClose: () => void }) {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import {
   type Language,
   type RecordData,
 } from '@caravan/schema';
-import { Choice } from '../../../components/Choice';
-import { useSettings } from '../../../hooks/useSettings';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { saveRecord, updateRecord } from '../../../store/records';
-import { useRecord } from '../../../hooks/useRecords';
+import { Choice } from '@/components/Choice';
+import { useSettings } from '@/hooks/useSettings';
+import { useTranslation } from '@/hooks/useTranslation';
+import { saveRecord, updateRecord } from '@/store/records';
+import { useRecord } from '@/hooks/useRecords';
 import { Group } from './Group';
 
 // Each in its own words, so that it can be found from the other.

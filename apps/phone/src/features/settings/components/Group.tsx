@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ComponentProps, PropsWithChildren } from 'react';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
 
 export function Group({ title, children }: PropsWithChildren<{ title: string }>) {
   return (

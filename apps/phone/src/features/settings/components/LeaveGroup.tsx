@@ -1,13 +1,13 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
-import { Button } from '../../../components/Button';
-import { confirm } from '../../../components/confirm';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { useAppDispatch, type RootState } from '../../../store';
-import { selectUnsentPhotos } from '../../../store/photos/photosSlice';
-import { signOut } from '../../../store/session';
-import { syncNow } from '../../../store/sync';
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/confirm';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useAppDispatch, type RootState } from '@/store';
+import { selectUnsentPhotos } from '@/store/photos/photosSlice';
+import { signOut } from '@/store/session';
+import { syncNow } from '@/store/sync';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 const longestWaitMs = 3000;

@@ -1,12 +1,12 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { Screen } from '../../../components/Screen';
-import { Sheet } from '../../../components/sheet/Sheet';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Group, LinkRow } from '../components/Group';
 import licences from '../licences.json';
 

@@ -1,15 +1,15 @@
 import { verifyRequestSchema, type CodeReply } from '@caravan/schema';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { FormText } from '../../../components/form/FormFields';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { Screen } from '../../../components/Screen';
-import { useRequest } from '../../../hooks/useRequest';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { askForCode, redeemCode } from '../../../services/sign-in.service';
-import { useAppDispatch } from '../../../store';
-import { showNotice } from '../../../store/noticeSlice';
-import { beginSession } from '../../../store/session';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { FormText } from '@/components/form/FormFields';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { Screen } from '@/components/Screen';
+import { useRequest } from '@/hooks/useRequest';
+import { useTranslation } from '@/hooks/useTranslation';
+import { askForCode, redeemCode } from '@/services/signIn.service';
+import { useAppDispatch } from '@/store';
+import { showNotice } from '@/store/noticeSlice';
+import { beginSession } from '@/store/session';
 
 interface Props {
   email: string;

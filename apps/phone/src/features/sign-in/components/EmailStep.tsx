@@ -2,17 +2,17 @@ import { codeRequestSchema, type CodeReply } from '@caravan/schema';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sun from 'lucide-react-native/icons/sun';
 import Weight from 'lucide-react-native/icons/weight';
-import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { FormText } from '../../../components/form/FormFields';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { ListRow } from '../../../components/ListRow';
-import { Screen } from '../../../components/Screen';
-import { useRequest } from '../../../hooks/useRequest';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { askForCode } from '../../../services/sign-in.service';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FormText } from '@/components/form/FormFields';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { useRequest } from '@/hooks/useRequest';
+import { useTranslation } from '@/hooks/useTranslation';
+import { askForCode } from '@/services/signIn.service';
 
 interface Props {
   email: string;

@@ -1,10 +1,10 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/Screen';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { useAppDispatch } from '../../../store';
-import { syncChanged } from '../../../store/syncSlice';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useAppDispatch } from '@/store';
+import { syncChanged } from '@/store/syncSlice';
 
 /** Shown on a new device until it is known whether the account has a caravan. */
 export function FirstSyncScreen() {

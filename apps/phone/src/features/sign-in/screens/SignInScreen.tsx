@@ -1,7 +1,7 @@
 import type { CodeReply } from '@caravan/schema';
 import { useState } from 'react';
-import { useAppDispatch, useAppSelector } from '../../../store';
-import { resumeSession } from '../../../store/session';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { resumeSession } from '@/store/session';
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
 

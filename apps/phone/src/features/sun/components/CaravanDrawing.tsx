@@ -1,9 +1,9 @@
 import type { DoorSide, PanelSide } from '@caravan/schema';
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import type { Compass } from '../../../components/dial/compass';
-import { DialLayer, TurningLayer } from '../../../components/dial/DialLayer';
-import { usePaced } from '../../../components/dial/paced';
-import { usePalette } from '../../../theme';
+import type { Compass } from '@/components/dial/compass';
+import { DialLayer, TurningLayer } from '@/components/dial/DialLayer';
+import { usePaced } from '@/components/dial/paced';
+import { usePalette } from '@/theme';
 import type { CaravanShape } from './caravanShape';
 
 function panelBox({ halfWidth, halfLength }: CaravanShape, side: PanelSide) {

@@ -6,9 +6,9 @@ import Animated, {
   useDerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { movesOften } from '../../../components/dial/DialLayer';
-import { DIAL_UNITS, HORIZON, pointAt } from '../../../components/dial/geometry';
-import { usePalette } from '../../../theme';
+import { movesOften } from '@/components/dial/DialLayer';
+import { DIAL_UNITS, HORIZON, pointAt } from '@/components/dial/geometry';
+import { usePalette } from '@/theme';
 import type { CaravanShape } from './caravanShape';
 import { sweptBand } from './shadowShape';
 import { pointOnTrack, trackOf } from './track';

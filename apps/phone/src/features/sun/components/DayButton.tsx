@@ -1,11 +1,11 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { DateTrigger } from '../../../components/date/DateTrigger';
-import { Icon } from '../../../components/Icon';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { radius, size, space, usePalette } from '../../../theme';
+import { AppText } from '@/components/AppText';
+import { DateTrigger } from '@/components/date/DateTrigger';
+import { Icon } from '@/components/Icon';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { radius, size, space, usePalette } from '@/theme';
 
 export function DayButton({ date, onChange }: { date: string; onChange: (day: string) => void }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { HIGH_SUN_DEG, isSunUp, sunAtMinute, turnBetween } from '@caravan/rules';
-import { Banner } from '../../../components/Banner';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { Banner } from '@/components/Banner';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { SunChoices } from '../hooks/useSunChoices';
 import type { SunPlan } from '../hooks/useSunPlan';
 

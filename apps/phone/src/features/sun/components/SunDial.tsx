@@ -1,7 +1,7 @@
 import type { Caravan } from '@caravan/schema';
-import type { Compass } from '../../../components/dial/compass';
-import { Dial } from '../../../components/dial/Dial';
-import { useTranslation } from '../../../hooks/useTranslation';
+import type { Compass } from '@/components/dial/compass';
+import { Dial } from '@/components/dial/Dial';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ShownTime } from '../hooks/useShownTime';
 import type { SunChoices } from '../hooks/useSunChoices';
 import type { SunPlan } from '../hooks/useSunPlan';

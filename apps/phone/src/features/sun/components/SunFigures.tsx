@@ -1,10 +1,10 @@
 import { isSunUp, sunPosition, wholeBearing } from '@caravan/rules';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Figure } from '../../../components/Figure';
-import { Row } from '../../../components/Row';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useNow } from '../hooks/useNow';
 import type { SunPlan } from '../hooks/useSunPlan';
 import { utcOffsetLabel } from './utcOffsetLabel';

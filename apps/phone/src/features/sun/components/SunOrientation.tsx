@@ -1,12 +1,12 @@
 import { betterWayIn, sunModes } from '@caravan/rules';
 import type { Caravan, Position } from '@caravan/schema';
 import { memo, useDeferredValue } from 'react';
-import { Choice } from '../../../components/Choice';
-import { DialScreen } from '../../../components/dial/DialScreen';
-import { Headline } from '../../../components/dial/Headline';
-import { TurnInstruction } from '../../../components/dial/TurnInstruction';
-import { useCompass } from '../../../components/dial/useCompass';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { Choice } from '@/components/Choice';
+import { DialScreen } from '@/components/dial/DialScreen';
+import { Headline } from '@/components/dial/Headline';
+import { TurnInstruction } from '@/components/dial/TurnInstruction';
+import { useCompass } from '@/components/dial/useCompass';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useShownTime } from '../hooks/useShownTime';
 import { useSunChoices } from '../hooks/useSunChoices';
 import { useSunPlan } from '../hooks/useSunPlan';

@@ -8,13 +8,13 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { AppText } from '../../../components/AppText';
-import { movesOften } from '../../../components/dial/DialLayer';
-import { usePaced } from '../../../components/dial/paced';
-import { Row } from '../../../components/Row';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTranslation } from '../../../hooks/useTranslation';
-import { size, usePalette } from '../../../theme';
+import { AppText } from '@/components/AppText';
+import { movesOften } from '@/components/dial/DialLayer';
+import { usePaced } from '@/components/dial/paced';
+import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { size, usePalette } from '@/theme';
 import type { ShownTime } from '../hooks/useShownTime';
 
 const THUMB = 26;

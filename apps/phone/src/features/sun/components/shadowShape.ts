@@ -1,4 +1,4 @@
-import type { DialPoint } from '../../../components/dial/geometry';
+import type { DialPoint } from '@/components/dial/geometry';
 
 /** A rounded rectangle: the centres of its corners lie `across` and `along` from its middle. */
 export interface Footprint {

@@ -1,6 +1,6 @@
 import type { SunPathPoint } from '@caravan/rules';
 import { interpolate } from 'react-native-reanimated';
-import type { DialPoint } from '../../../components/dial/geometry';
+import type { DialPoint } from '@/components/dial/geometry';
 
 /** Where something lies on the dial through the day, ready to be looked up on the UI thread. */
 interface Track {

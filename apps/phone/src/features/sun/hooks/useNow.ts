@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useInForeground } from '../../../hooks/useInForeground';
+import { useInForeground } from '@/hooks/useInForeground';
 
 /** The sun moves an eighth of a degree in this time. */
 const REFRESH_MS = 30_000;

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { paced } from '../../../components/dial/paced';
+import { paced } from '@/components/dial/paced';
 import type { SunPlan } from './useSunPlan';
 
 /** The time on the slider: every frame of it in `drawn` for the dial, and paced for the words. */

@@ -2,9 +2,9 @@ import { DEFAULT_SHADE_MINUTE, likelyUtcOffset, panelMounts, sunModes } from '@c
 import type { Caravan, DoorSide, PanelSide, Position } from '@caravan/schema';
 import { useState } from 'react';
 import { z } from 'zod';
-import { usePreference } from '../../../hooks/usePreference';
-import { useToday } from '../../../hooks/useToday';
-import { utcOffsetMinutesOn } from '../../../services/device/calendar';
+import { usePreference } from '@/hooks/usePreference';
+import { useToday } from '@/hooks/useToday';
+import { utcOffsetMinutesOn } from '@/services/device/calendar';
 
 const modeSchema = z.enum(sunModes);
 const mountSchema = z.enum(panelMounts);

@@ -1,7 +1,7 @@
-import { AwaitingPosition } from '../../../components/dial/AwaitingPosition';
-import { useActiveCaravan } from '../../../hooks/useActiveCaravan';
-import { usePosition } from '../../../hooks/usePosition';
-import { useTranslation } from '../../../hooks/useTranslation';
+import { AwaitingPosition } from '@/components/dial/AwaitingPosition';
+import { useActiveCaravan } from '@/hooks/useActiveCaravan';
+import { usePosition } from '@/hooks/usePosition';
+import { useTranslation } from '@/hooks/useTranslation';
 import { SunOrientation } from '../components/SunOrientation';
 
 export function SunScreen() {

@@ -13,7 +13,7 @@ import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { Database } from '../../../core/database/database';
 import { cursorInstant, pageOf, readCursor } from '../../../core/http/paging';
-import { ReportTargets } from '../../community/application/report-targets.service';
+import { ReportTargets } from '../../pitches/application/report-targets.service';
 import { CasesRepository, type CaseKey, type CaseRow } from '../infrastructure/cases.repository';
 import { ReportsRepository } from '../infrastructure/reports.repository';
 

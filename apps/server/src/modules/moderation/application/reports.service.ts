@@ -11,7 +11,7 @@ import { AccountData } from '../../../core/account-data.service';
 import { Database, type Orm } from '../../../core/database/database';
 import { Refusal } from '../../../core/errors/refusal';
 import { AllowancesService } from '../../../core/limits/allowances.service';
-import { ReportTargets } from '../../community/application/report-targets.service';
+import { ReportTargets } from '../../pitches/application/report-targets.service';
 import { CasesRepository, type Target } from '../infrastructure/cases.repository';
 import { ReportsRepository } from '../infrastructure/reports.repository';
 

@@ -3,15 +3,15 @@ import Caravan from 'lucide-react-native/icons/caravan';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { AppText } from '../../../../components/AppText';
-import { Card } from '../../../../components/Card';
-import { Icon } from '../../../../components/Icon';
-import { Row } from '../../../../components/Row';
-import { Stars } from '../../../../components/Stars';
-import { Tappable } from '../../../../components/Tappable';
-import { usePitchWords } from '../../../../hooks/usePitchWords';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { space } from '../../../../theme';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Stars } from '@/components/Stars';
+import { Tappable } from '@/components/Tappable';
+import { usePitchWords } from '@/hooks/usePitchWords';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
 
 interface Props {
   pitch: PitchDetail;

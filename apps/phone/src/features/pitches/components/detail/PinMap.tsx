@@ -1,9 +1,9 @@
 import type { Position } from '@caravan/schema';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { PlaceMap } from '../../../../components/map/PlaceMap';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { radius } from '../../../../theme';
+import { PlaceMap } from '@/components/map/PlaceMap';
+import { useTranslation } from '@/hooks/useTranslation';
+import { radius } from '@/theme';
 
 /** A small map of one place, which a page scrolls past. */
 export function PinMap({ lat, lon }: Position) {

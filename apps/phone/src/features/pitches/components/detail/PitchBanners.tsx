@@ -2,9 +2,9 @@ import type { PitchDetail } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { Banner } from '../../../../components/Banner';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { useUserId } from '../../../../hooks/useUserId';
+import { Banner } from '@/components/Banner';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useUserId } from '@/hooks/useUserId';
 
 export function HiddenBanner({ message, isOwn = true }: { message: string; isOwn?: boolean }) {
   const { t } = useTranslation();

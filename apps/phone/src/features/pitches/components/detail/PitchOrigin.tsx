@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { Button } from '../../../../components/Button';
-import { Row } from '../../../../components/Row';
-import { useFormat } from '../../../../hooks/useFormat';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { useUserId } from '../../../../hooks/useUserId';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useUserId } from '@/hooks/useUserId';
 import type { ReportRequest } from '../reviews/Contribution';
 
 interface Props {

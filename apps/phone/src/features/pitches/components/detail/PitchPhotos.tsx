@@ -1,10 +1,10 @@
 import { pitchLimits, type PitchDetail } from '@caravan/schema';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { Button } from '../../../../components/Button';
-import { PhotoGallery } from '../../../../components/photos/PhotoGallery';
-import { PhotoUploadStatus } from '../../../../components/photos/PhotoUploadStatus';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { usePitchPhotoKeys } from '../editor/usePhotoEdits';
+import { Button } from '@/components/Button';
+import { PhotoGallery } from '@/components/photos/PhotoGallery';
+import { PhotoUploadStatus } from '@/components/photos/PhotoUploadStatus';
+import { useTranslation } from '@/hooks/useTranslation';
+import { usePitchPhotoKeys } from '../../hooks/usePhotoEdits';
 
 export function PitchPhotos({ pitch, onEdit }: { pitch: PitchDetail; onEdit: () => void }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { space } from '../../../../theme';
+import { AppText } from '@/components/AppText';
+import { space } from '@/theme';
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (

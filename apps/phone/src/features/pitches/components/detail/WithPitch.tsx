@@ -2,14 +2,14 @@ import type { PitchDetail } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
-import { failureOf } from '../../../../api/http';
-import { EmptyState } from '../../../../components/EmptyState';
-import { Pending } from '../../../../components/QueryStates';
-import { Screen } from '../../../../components/Screen';
-import { useOnline } from '../../../../hooks/useOnline';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { pitchApi } from '../../../../store/community/pitchApi';
-import { usePitchCopy } from './usePitchCopy';
+import { failureOf } from '@/api/http';
+import { EmptyState } from '@/components/EmptyState';
+import { Pending } from '@/components/QueryStates';
+import { Screen } from '@/components/Screen';
+import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
+import { pitchApi } from '@/store/community/pitchApi';
+import { usePitchCopy } from '../../hooks/usePitchCopy';
 
 interface Props {
   pitchId: string;

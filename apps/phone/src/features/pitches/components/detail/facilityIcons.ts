@@ -6,7 +6,7 @@ import ShowerHead from 'lucide-react-native/icons/shower-head';
 import Toilet from 'lucide-react-native/icons/toilet';
 import Trash from 'lucide-react-native/icons/trash';
 import Wifi from 'lucide-react-native/icons/wifi';
-import type { Glyph } from '../../../../components/Icon';
+import type { Glyph } from '@/components/Icon';
 
 export const facilityIcons: Record<Facility, Glyph> = {
   power: Plug,

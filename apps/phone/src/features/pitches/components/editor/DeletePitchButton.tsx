@@ -1,15 +1,15 @@
 import type { PitchDetail } from '@caravan/schema';
 import Trash from 'lucide-react-native/icons/trash';
-import { Banner } from '../../../../components/Banner';
-import { Button } from '../../../../components/Button';
-import { confirm } from '../../../../components/confirm';
-import { useRequest } from '../../../../hooks/useRequest';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { useAppDispatch } from '../../../../store';
-import { pitchApi } from '../../../../store/community/pitchApi';
-import { showNotice } from '../../../../store/noticeSlice';
-import { discardPhoto } from '../../../../store/photos/photoQueue';
-import { usePitchPhotoKeys } from './usePhotoEdits';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/confirm';
+import { useRequest } from '@/hooks/useRequest';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useAppDispatch } from '@/store';
+import { pitchApi } from '@/store/community/pitchApi';
+import { showNotice } from '@/store/noticeSlice';
+import { discardPhoto } from '@/store/photos/photoQueue';
+import { usePitchPhotoKeys } from '../../hooks/usePhotoEdits';
 
 interface Props {
   pitch: PitchDetail;

@@ -3,16 +3,16 @@ import { facilities, pitchFactsSchema, type FactName, type PitchFacts } from '@c
 import Caravan from 'lucide-react-native/icons/caravan';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { Chip } from '../../../../components/Chip';
-import { NumberField } from '../../../../components/form/NumberField';
-import { TextField, type TextFieldProps } from '../../../../components/form/TextField';
-import { rangeAt } from '../../../../components/form/useSchemaForm';
-import { Icon, type Glyph } from '../../../../components/Icon';
-import { Row } from '../../../../components/Row';
-import { usePitchWords } from '../../../../hooks/usePitchWords';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { space } from '../../../../theme';
+import { AppText } from '@/components/AppText';
+import { Chip } from '@/components/Chip';
+import { NumberField } from '@/components/form/NumberField';
+import { TextField, type TextFieldProps } from '@/components/form/TextField';
+import { rangeAt } from '@/components/form/useSchemaForm';
+import { Icon, type Glyph } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { usePitchWords } from '@/hooks/usePitchWords';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
 import { facilityIcons } from '../detail/facilityIcons';
 
 const MM_PER_M = 1000;

@@ -1,11 +1,11 @@
 import type { PitchDetail } from '@caravan/schema';
-import { Banner } from '../../../../components/Banner';
-import { Button } from '../../../../components/Button';
-import { PhotoStrip } from '../../../../components/photos/PhotoStrip';
-import { Sheet } from '../../../../components/sheet/Sheet';
-import { useRequest } from '../../../../hooks/useRequest';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { usePhotoEdits } from './usePhotoEdits';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useRequest } from '@/hooks/useRequest';
+import { useTranslation } from '@/hooks/useTranslation';
+import { usePhotoEdits } from '../../hooks/usePhotoEdits';
 
 export function PhotosSheet({ pitch, onClose }: { pitch: PitchDetail; onClose: () => void }) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import type { PitchDetail } from '@caravan/schema';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { Card } from '../../../../components/Card';
-import { Row } from '../../../../components/Row';
-import { Stars, starValues } from '../../../../components/Stars';
-import { useFormat } from '../../../../hooks/useFormat';
-import { usePitchWords } from '../../../../hooks/usePitchWords';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { space, usePalette } from '../../../../theme';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { Stars, starValues } from '@/components/Stars';
+import { useFormat } from '@/hooks/useFormat';
+import { usePitchWords } from '@/hooks/usePitchWords';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space, usePalette } from '@/theme';
 
 export function Histogram({ pitch }: { pitch: PitchDetail }) {
   const { t } = useTranslation();

@@ -2,17 +2,17 @@ import { reviewSorts, type PitchDetail, type Review, type ReviewSort } from '@ca
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { AppText } from '../../../../components/AppText';
-import { Choice } from '../../../../components/Choice';
-import { List, type ListRef } from '../../../../components/List';
-import { itemsOf, ListEnd, loadMore } from '../../../../components/QueryStates';
-import { Stars } from '../../../../components/Stars';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { pitchApi } from '../../../../store/community/pitchApi';
-import { space } from '../../../../theme';
+import { AppText } from '@/components/AppText';
+import { Choice } from '@/components/Choice';
+import { List, type ListRef } from '@/components/List';
+import { itemsOf, ListEnd, loadMore } from '@/components/QueryStates';
+import { Stars } from '@/components/Stars';
+import { useTranslation } from '@/hooks/useTranslation';
+import { pitchApi } from '@/store/community/pitchApi';
+import { space } from '@/theme';
 import { HiddenBanner } from '../detail/PitchBanners';
 import { Section } from '../detail/Section';
-import { usePitchCopy, withCopied } from '../detail/usePitchCopy';
+import { usePitchCopy, withCopied } from '../../hooks/usePitchCopy';
 import { Contribution, type ReportRequest } from './Contribution';
 import { Histogram } from './Histogram';
 

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { Card } from '../../../../components/Card';
-import { Row } from '../../../../components/Row';
-import { StarShape, starValues } from '../../../../components/Stars';
-import { Tappable } from '../../../../components/Tappable';
-import { useTranslation } from '../../../../hooks/useTranslation';
-import { hapticTick } from '../../../../services/device/haptics.service';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { StarShape, starValues } from '@/components/Stars';
+import { Tappable } from '@/components/Tappable';
+import { useTranslation } from '@/hooks/useTranslation';
+import { hapticTick } from '@/services/device/haptics.service';
 
 const verdicts = ['avoid', 'poor', 'allRight', 'good', 'excellent'] as const;
 

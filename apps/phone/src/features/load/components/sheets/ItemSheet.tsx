@@ -1,0 +1,82 @@
+import type { LoadItem } from '@caravan/schema';
+import Trash from 'lucide-react-native/icons/trash';
+import { useWatch } from 'react-hook-form';
+import { CheckRow } from '@/components/CheckRow';
+import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useTranslation } from '@/hooks/useTranslation';
+import { ItemFields, useItemForm, type ItemValues } from '../ItemFields';
+import { MoveTo } from '../MoveTo';
+import { useLoadWords } from '../../hooks/useLoadWords';
+import type { Planner } from '../../hooks/usePlanner';
+
+interface Props {
+  planner: Planner;
+  item: LoadItem;
+  onClose: () => void;
+}
+
+/** Edits one item. A valid entry is kept on leaving its field or the sheet. */
+export function ItemSheet({ planner, item, onClose }: Props) {
+  const { t } = useTranslation();
+  const words = useLoadWords();
+  const form = useItemForm({ name: item.name, massKg: item.massKg, qty: item.qty });
+  const typed = form.schema.safeParse(useWatch({ control: form.control }));
+  const { defaultValues: kept } = form.formState;
+
+  // Only what was typed here is written, so an edit that arrives from another device survives.
+  const edits = Object.fromEntries(
+    Object.entries((typed.data ?? {}) as Partial<ItemValues>).filter(
+      ([field, value]) => value !== kept?.[field as keyof ItemValues],
+    ),
+  );
+  const edited = { ...item, ...edits };
+
+  function keep() {
+    if (!typed.success) return void form.trigger();
+    form.clearErrors();
+    if (Object.keys(edits).length === 0) return;
+    planner.changeItem(item, edits);
+    form.reset(typed.data as ItemValues, { keepValues: true });
+  }
+
+  return (
+    <Sheet
+      dirty={!typed.success}
+      title={item.name}
+      subtitle={words.live(planner.caravan, planner.load)}
+      onClose={() => {
+        keep();
+        onClose();
+      }}
+    >
+      <ItemFields form={form} onBlur={keep} onSubmit={keep} />
+      <CheckRow
+        title={t('load.item.pin')}
+        detail={t('load.item.pinDetail')}
+        checked={item.pinned}
+        onChange={(pinned) => planner.changeItem(edited, { pinned })}
+        actions={
+          <IconButton
+            icon={Trash}
+            tone="bad"
+            label={t('common.delete')}
+            onPress={() => {
+              planner.deleteItems([item]);
+              onClose();
+            }}
+          />
+        }
+      />
+      <MoveTo
+        planner={planner}
+        item={edited}
+        onMove={(to, qty) => {
+          if (!typed.success) return void form.trigger();
+          planner.moveItem(edited, to, qty);
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}

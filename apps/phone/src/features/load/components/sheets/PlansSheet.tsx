@@ -1,0 +1,126 @@
+import { assessLoad } from '@caravan/rules';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Circle from 'lucide-react-native/icons/circle';
+import Columns from 'lucide-react-native/icons/columns-2';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/confirm';
+import { ListRow } from '@/components/ListRow';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useRecords } from '@/hooks/useRecords';
+import { useTranslation } from '@/hooks/useTranslation';
+import { dataOf } from '@/store/records';
+import { ListHeading } from '../ItemRow';
+import { StatusText } from '../StatusText';
+import { useLoadWords } from '../../hooks/useLoadWords';
+import type { SheetProps } from './openSheet';
+
+/** Leaves room for the words that mark a copy. */
+const longestCopiedName = 50;
+
+export function PlansSheet({ planner, show }: SheetProps) {
+  const { t } = useTranslation();
+  const words = useLoadWords();
+  const { caravan, plan, plans, items } = planner;
+  const everyItem = useRecords('loadItem');
+  const isOnlyPlan = plans.length === 1;
+
+  function duplicate() {
+    const name = plan.name.slice(0, longestCopiedName).replace(/[\ud800-\udbff]$/, '');
+    planner.createPlan(t('load.plans.copyName', { name }), items.map(dataOf<'loadItem'>));
+    show();
+  }
+  // A caravan always has a plan, so its last one is emptied instead.
+  async function remove() {
+    const agreed = await confirm({
+      title: t(`load.plans.${isOnlyPlan ? 'clearTitle' : 'deleteTitle'}`, { name: plan.name }),
+      message: t('load.plans.deleteMessage'),
+      action: t('common.delete'),
+    });
+    if (!agreed) return;
+    if (isOnlyPlan) planner.deleteItems(items);
+    else planner.deletePlan();
+    show();
+  }
+
+  const action = { compact: true, kind: 'outline', style: styles.action } as const;
+  return (
+    <Sheet
+      title={t('load.plans.title')}
+      subtitle={caravan.name}
+      onClose={() => show()}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('load.plans.create')}
+          onPress={() => show({ kind: 'newPlan' })}
+        />
+      }
+    >
+      <View role="radiogroup" aria-label={t('load.plans.title')}>
+        {plans.map(({ id, name }) => {
+          const contents = everyItem.filter(({ planId }) => planId === id);
+          const load = assessLoad(caravan, contents);
+          return (
+            <ListRow
+              key={id}
+              role="radio"
+              aria-checked={id === plan.id}
+              icon={id === plan.id ? CircleDot : Circle}
+              title={name}
+              detail={`${t('load.items', { count: contents.length })} · ${words.total(caravan, load)}`}
+              aside={<StatusText status={load.status} text={words.tongue(load)} />}
+              onPress={() => {
+                planner.open(id);
+                show();
+              }}
+            />
+          );
+        })}
+      </View>
+      <ListHeading text={plan.name} />
+      <Row wrap>
+        <Button
+          {...action}
+          icon={Pencil}
+          label={t('load.plans.rename')}
+          onPress={() => show({ kind: 'rename' })}
+        />
+        <Button {...action} icon={Copy} label={t('load.plans.duplicate')} onPress={duplicate} />
+        {!isOnlyPlan && (
+          <>
+            <Button
+              {...action}
+              icon={Columns}
+              label={t('load.plans.compare')}
+              onPress={() => show({ kind: 'compare' })}
+            />
+            <Button
+              {...action}
+              kind="danger"
+              icon={Trash}
+              label={t('common.delete')}
+              onPress={() => void remove()}
+            />
+          </>
+        )}
+        {isOnlyPlan && items.length > 0 && (
+          <Button
+            {...action}
+            kind="danger"
+            icon={Trash}
+            label={t('load.plans.clear')}
+            onPress={() => void remove()}
+          />
+        )}
+      </Row>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });

@@ -1,0 +1,92 @@
+import { facilities, pitchTypes } from '@caravan/schema';
+import { Button } from '@/components/Button';
+import { CheckRow } from '@/components/CheckRow';
+import { Chip } from '@/components/Chip';
+import { Choice } from '@/components/Choice';
+import { Labelled } from '@/components/form/Labelled';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useFormat } from '@/hooks/useFormat';
+import { usePitchWords } from '@/hooks/usePitchWords';
+import { useTranslation } from '@/hooks/useTranslation';
+import { countOf, noFilters, toggled } from '../../filters';
+import type { PitchQuery } from '../../hooks/usePitchQuery';
+
+const ratings = [3, 4, 4.5];
+
+export function FilterSheet({
+  query: { choice, setChoice },
+  onClose,
+}: {
+  query: PitchQuery;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = usePitchWords();
+  const footer = (
+    <>
+      <Button label={t('pitches.filters.show')} onPress={onClose} />
+      <Button
+        compact
+        kind="quiet"
+        label={t('pitches.filters.clear')}
+        disabled={countOf(choice) === 0}
+        onPress={() => setChoice(noFilters)}
+      />
+    </>
+  );
+
+  return (
+    <Sheet title={t('pitches.filters.title')} onClose={onClose} footer={footer}>
+      <CheckRow
+        title={t('pitches.filters.fits')}
+        detail={
+          words.outfitM === undefined
+            ? t('pitches.filters.fitsWithoutCaravan')
+            : t('pitches.filters.fitsHelp', { length: words.length(words.outfitM) })
+        }
+        checked={choice.fits}
+        onChange={(fits) => setChoice({ ...choice, fits })}
+      />
+      <Labelled label={t('pitches.filters.type')}>
+        <Row wrap>
+          {pitchTypes.map((type) => (
+            <Chip
+              key={type}
+              label={words.type(type)}
+              selected={choice.type.includes(type)}
+              onPress={() => setChoice({ ...choice, type: toggled(choice.type, type) })}
+            />
+          ))}
+        </Row>
+      </Labelled>
+      <Choice
+        label={t('pitches.filters.rating')}
+        options={[
+          { value: null, label: t('pitches.filters.anyRating') },
+          ...ratings.map((value) => ({
+            value,
+            label: t('pitches.filters.stars', { rating: format.number(value, 1) }),
+          })),
+        ]}
+        value={choice.minRating}
+        onChange={(minRating) => setChoice({ ...choice, minRating })}
+      />
+      <Labelled label={t('pitches.filters.facilities')} hint={t('pitches.filters.facilitiesHelp')}>
+        <Row wrap>
+          {facilities.map((facility) => (
+            <Chip
+              key={facility}
+              label={words.facility(facility)}
+              selected={choice.facilities.includes(facility)}
+              onPress={() =>
+                setChoice({ ...choice, facilities: toggled(choice.facilities, facility) })
+              }
+            />
+          ))}
+        </Row>
+      </Labelled>
+    </Sheet>
+  );
+}

@@ -1,0 +1,107 @@
+import type { Pitch } from '@caravan/schema';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { List, type ListRef } from '@/components/List';
+import { Loading } from '@/components/Loading';
+import { usePitchWords } from '@/hooks/usePitchWords';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
+import type { PitchFinder } from '../../hooks/usePitchFinder';
+import type { ListedPitch } from '../../hooks/useSavedPitches';
+import { NoPitches } from './NoPitches';
+import { PitchRow } from './PitchRow';
+
+interface Props {
+  finder: PitchFinder;
+  onOpen: (pitch: Pitch) => void;
+  onAdd: () => void;
+}
+
+const idOf = ({ id }: Pitch) => id;
+/** A row is reused for one of the same build, so that only its words change. */
+const buildOf = ({ photoKeys, topTip }: Pitch) => `${photoKeys.length > 0}/${topTip !== null}`;
+
+export function PitchList({ finder, onOpen, onAdd }: Props) {
+  const { t } = useTranslation();
+  const words = usePitchWords();
+  const { rows, results, listKey } = finder;
+  const list = useRef<ListRef<ListedPitch>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [listKey, results.isOffline],
+  );
+
+  const origin = finder.query.scope?.origin;
+  const selectedId = finder.selected?.id;
+  const renderItem = useCallback(
+    ({ item }: { item: ListedPitch }) => (
+      <PitchRow
+        pitch={item}
+        origin={origin}
+        selected={item.id === selectedId}
+        words={words}
+        onOpen={onOpen}
+      />
+    ),
+    [origin, selectedId, words, onOpen],
+  );
+
+  return (
+    <View aria-busy={!results.isCurrent} style={styles.list}>
+      <List
+        ref={list}
+        testID="pitch-list"
+        data={rows}
+        renderItem={renderItem}
+        keyExtractor={idOf}
+        getItemType={buildOf}
+        keyboardDismissMode="on-drag"
+        onEndReached={results.loadMore}
+        onEndReachedThreshold={3}
+        ListHeaderComponent={
+          results.isOffline ? (
+            <View style={styles.banner}>
+              <Banner tone="warning" icon={CloudOff} message={t('pitches.offline')} />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={<NoPitches finder={finder} />}
+        ListFooterComponent={
+          results.hasMore ? (
+            <View style={styles.more}>{results.isLoadingMore && <Loading />}</View>
+          ) : (
+            <View style={styles.footer}>
+              {results.isCurrent && (
+                <Button
+                  compact
+                  kind="quiet"
+                  icon={MapPinPlus}
+                  label={t('pitches.add')}
+                  onPress={onAdd}
+                />
+              )}
+            </View>
+          )
+        }
+      />
+      {rows.some(({ source }) => source === 'osm') && (
+        <AppText variant="credit" tone="muted" maxFontSizeMultiplier={1.2} style={styles.credit}>
+          {t('pitches.osmCredit')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, overflow: 'hidden' },
+  banner: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  more: { height: 72 },
+  footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  credit: { paddingVertical: 1, textAlign: 'center' },
+});

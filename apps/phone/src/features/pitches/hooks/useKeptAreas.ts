@@ -1,0 +1,86 @@
+import { type Bounds, boundsCentre, formatCoordinates } from '@caravan/rules';
+import { useEffect, useRef, useState } from 'react';
+import { failureOf } from '@/api/http';
+import { mainTownIn } from '@/components/map/outline/tiles';
+import { useFormat } from '@/hooks/useFormat';
+import { usePitchCache } from '@/hooks/usePitchCache';
+import { useTranslation } from '@/hooks/useTranslation';
+import {
+  cacheLimits,
+  type KeptArea,
+  type PitchCache,
+  pitchCache,
+} from '@/services/storage/pitchCache';
+import { downloadArea } from '@/store/community/pitchCopies';
+import { newId } from '@/store/records';
+
+type Keeping = { share: number } | { problem: string } | { done: string };
+
+const readAreas = (cache: PitchCache) => cache.areas();
+
+/** The areas on the device. A download goes on while its sheet is closed. */
+export function useKeptAreas() {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const areas = usePitchCache(readAreas) ?? [];
+  const [keeping, setKeeping] = useState<Keeping>();
+  const download = useRef<AbortController>(null);
+  useEffect(() => () => download.current?.abort(), []);
+
+  async function fetchAndStore(
+    area: Omit<KeptArea, 'count' | 'keptAt'>,
+    signal: AbortSignal,
+  ): Promise<Keeping> {
+    const cache = pitchCache();
+    const pitches = await downloadArea(area, (share) => setKeeping({ share }), signal);
+    if (pitches.length === 0) return { problem: t('pitches.areas.noPitches') };
+    return cache.keepArea({ ...area, keptAt: new Date().toISOString() }, pitches).then(
+      () => ({ done: t('pitches.areas.kept', { name: area.name }) }),
+      () => ({ problem: t('pitches.areas.noRoom') }),
+    );
+  }
+
+  async function update({ id, name, bounds }: Omit<KeptArea, 'count' | 'keptAt'>) {
+    const { signal } = (download.current = new AbortController());
+    setKeeping({ share: 0 });
+    try {
+      setKeeping(await fetchAndStore({ id, name, bounds }, signal));
+    } catch (error) {
+      setKeeping(signal.aborted ? undefined : { problem: failureOf(error).message });
+    }
+  }
+
+  async function keep(bounds: Bounds) {
+    const same = areas.find((area) =>
+      Object.entries(area.bounds).every(([side, at]) => bounds[side as keyof Bounds] === at),
+    );
+    if (same) return update(same);
+    if (areas.length >= cacheLimits.areas)
+      return setKeeping({ problem: t('pitches.areas.tooMany', { limit: cacheLimits.areas }) });
+    setKeeping({ share: 0 });
+    const town = await mainTownIn(bounds).catch(() => undefined);
+    const place = town ?? formatCoordinates(boundsCentre(bounds), language);
+    return update({ id: newId(), name: t('pitches.areas.around', { place }), bounds });
+  }
+
+  const remove = (id: string) =>
+    pitchCache()
+      .removeArea(id)
+      .then(
+        () => setKeeping(undefined),
+        () => setKeeping({ problem: t('common.storage.openFailed') }),
+      );
+
+  return {
+    areas,
+    keeping,
+    keep,
+    update,
+    remove,
+    cancel: () => download.current?.abort(),
+    /** Forgets how the last download ended. */
+    dismiss: () => setKeeping((last) => (last && 'share' in last ? last : undefined)),
+  };
+}
+
+export type KeptAreas = ReturnType<typeof useKeptAreas>;

@@ -1,0 +1,87 @@
+import { type Bounds, markersFor, searchPitches } from '@caravan/rules';
+import type { PitchMarkers } from '@caravan/schema';
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, useState } from 'react';
+import { failureOf } from '@/api/http';
+import { useOnline } from '@/hooks/useOnline';
+import { usePitchCache } from '@/hooks/usePitchCache';
+import type { PitchCache } from '@/services/storage/pitchCache';
+import { searchApi } from '@/store/community/searchApi';
+import type { PitchQuery } from './usePitchQuery';
+import { type ListedPitch, useSavedPitches } from './useSavedPitches';
+
+const retryEveryMs = 15_000;
+const readAll = (cache: PitchCache) => cache.allPitches();
+const none: ListedPitch[] = [];
+
+/** The list and the markers: from the server, or by the same rules from what the device holds. */
+export function usePitchResults(
+  { search, scope, filters, savedOnly }: PitchQuery,
+  mapBounds: Bounds | undefined,
+) {
+  const online = useOnline();
+  const isFocused = useIsFocused();
+  // It outlasts the next request, so that filters answer at once while the server stays away.
+  const [isUnreachable, setUnreachable] = useState(false);
+  const found = searchApi.useFoundPitchesInfiniteQuery(
+    search && online && !savedOnly ? search : skipToken,
+    {
+      pollingInterval: isUnreachable && isFocused ? retryEveryMs : 0,
+    },
+  );
+  const failure = found.isError ? failureOf(found.error) : undefined;
+  const isOutage = failure !== undefined && (failure.status ?? 500) >= 500;
+  if (!found.isFetching && isOutage !== isUnreachable) setUnreachable(isOutage);
+
+  const isOffline = !online || isUnreachable;
+  const isLocal = isOffline || savedOnly;
+  const saved = useSavedPitches(savedOnly);
+  const cached = usePitchCache(isOffline && !savedOnly ? readAll : undefined);
+  const atHand = savedOnly ? saved : cached === null ? none : cached;
+
+  const pages = found.data?.pages;
+  const refusal = failure && !isLocal ? failure.message : undefined;
+  const pitches: ListedPitch[] = useMemo(() => {
+    if (atHand && search) return searchPitches(atHand, search);
+    // The previous answer stays up until the next is there. A rating that changes between two
+    // pages can bring a pitch twice.
+    const items =
+      refusal !== undefined || savedOnly ? none : (pages?.flatMap((page) => page.items) ?? none);
+    return [...new Map(items.map((pitch) => [pitch.id, pitch])).values()];
+  }, [atHand, search, pages, refusal, savedOnly]);
+
+  const markersIn = (bounds: Bounds | null | undefined) =>
+    bounds && !isLocal ? { ...filters, ...bounds } : skipToken;
+  const { data: served } = searchApi.usePitchMarkersQuery(markersIn(mapBounds));
+  const markers: PitchMarkers | undefined = useMemo(
+    () => (atHand && mapBounds ? markersFor(atHand, { ...filters, ...mapBounds }) : served),
+    [atHand, mapBounds, filters, served],
+  );
+
+  const hasMore = !isLocal && found.hasNextPage;
+  const { currentData: counted } = searchApi.usePitchMarkersQuery(
+    markersIn(hasMore ? scope?.bounds : null),
+  );
+  const isCurrent = isLocal
+    ? atHand !== undefined
+    : found.currentData !== undefined || refusal !== undefined;
+
+  return {
+    pitches,
+    markers,
+    /** Whether `pitches` answers the present query, rather than the one before. */
+    isCurrent: isCurrent && search !== null,
+    /** How many there are over all pages, where that is known. */
+    tally: hasMore ? counted : { total: pitches.length },
+    isOffline,
+    refusal,
+    /** Everything that the device holds, while offline. */
+    cached,
+    hasSaved: (saved?.length ?? 0) > 0,
+    hasMore,
+    isLoadingMore: found.isFetchingNextPage,
+    loadMore: () => void (hasMore && !found.isFetching && found.fetchNextPage()),
+    retry: online && !found.isUninitialized ? () => void found.refetch() : undefined,
+  };
+}

@@ -1,0 +1,48 @@
+import { areaLimits, pitchLimits } from '@caravan/schema';
+import { Refusal } from '../../../core/errors/refusal';
+
+// What is hidden is refused in the same words as what never existed.
+export const noSuchPitch = new Refusal(404, {
+  en: 'This pitch is not in the directory.',
+  de: 'Dieser Platz steht nicht im Verzeichnis.',
+});
+export const noSuchReview = new Refusal(404, {
+  en: 'This review is no longer there.',
+  de: 'Diese Bewertung gibt es nicht mehr.',
+});
+export const notYourPitch = new Refusal(403, {
+  en: 'Only the person who added this pitch can change it. Report it if something is wrong.',
+  de: 'Nur wer den Platz eingetragen hat, kann ihn ändern. Melde ihn, wenn etwas nicht stimmt.',
+});
+export const idTaken = new Refusal(409, {
+  en: 'Another pitch has this id. Send it again with a new one.',
+  de: 'Ein anderer Platz hat diese ID. Bitte mit einer neuen senden.',
+});
+export const pitchInUse = new Refusal(409, {
+  en: 'Others have added reviews or photos, so this pitch stays. You can still edit it.',
+  de: 'Andere haben Bewertungen oder Fotos ergänzt, deshalb bleibt der Platz. Du kannst ihn weiter bearbeiten.',
+});
+export const factKnown = new Refusal(409, {
+  en: 'Someone has already filled this in. Reload the pitch, and report it if the fact is wrong.',
+  de: 'Das hat schon jemand eingetragen. Lade den Platz neu und melde ihn, wenn die Angabe falsch ist.',
+});
+export const tooManyPhotos = new Refusal(422, {
+  en: `A pitch holds ${pitchLimits.photos} photos at most.`,
+  de: `Ein Platz kann höchstens ${pitchLimits.photos} Fotos haben.`,
+});
+export const unknownPhoto = new Refusal(422, {
+  en: 'Upload the photo from this account first.',
+  de: 'Bitte lade das Foto zuerst mit diesem Konto hoch.',
+});
+export const notYourPhoto = new Refusal(403, {
+  en: 'You can remove only photos that you added.',
+  de: 'Du kannst nur Fotos entfernen, die du hinzugefügt hast.',
+});
+export const ownVote = new Refusal(422, {
+  en: 'You cannot vote for what you wrote yourself.',
+  de: 'Für eigene Beiträge kannst du nicht abstimmen.',
+});
+export const areaTooLarge = new Refusal(422, {
+  en: `This area has more than ${areaLimits.pitches} pitches. Zoom in and keep it in parts.`,
+  de: `Dieses Gebiet hat mehr als ${areaLimits.pitches} Plätze. Zoome hinein und speichere es in Teilen.`,
+});

@@ -1,0 +1,102 @@
+import { isDeepStrictEqual } from 'node:util';
+import { photoKeysOf } from '@caravan/rules';
+import type { SharedTrip, ShareInput, SharePreview, TripContent, User } from '@caravan/schema';
+import { Injectable } from '@nestjs/common';
+import type { Orm } from '../../../core/database/database';
+import { AllowancesService } from '../../../core/limits/allowances.service';
+import { PhotoUsesService } from '../../media/application/photo-uses.service';
+import { RecordsService } from '../../sync/application/records.service';
+import {
+  SharedTripsRepository,
+  type SharedTripRow,
+} from '../infrastructure/shared-trips.repository';
+import { tripChanged, tripIdTaken } from './refusals';
+import { TripPreviewService } from './trip-preview.service';
+import { TripWithdrawals } from './trip-withdrawals';
+
+const sharesPerAccount = { name: 'trip previews and shares', times: 300, perMinutes: 60 };
+
+const holderOf = (id: string) => ({ type: 'sharedTrip', id });
+const audienceOf = (hidden: boolean) => (hidden ? 'moderators' : 'everyone');
+const originOf = (author: User, id: string, hidden = false) => ({
+  id,
+  hidden,
+  authorId: author.id,
+  authorName: author.displayName,
+});
+
+/** Publishes a copy of a trip. The copy grows only by sharing again, and shrinks by itself. */
+@Injectable()
+export class TripSharingService {
+  constructor(
+    private readonly allowances: AllowancesService,
+    private readonly photoUses: PhotoUsesService,
+    private readonly previews: TripPreviewService,
+    private readonly records: RecordsService,
+    private readonly trips: SharedTripsRepository,
+  ) {
+    records.onChange((tx, ownerId, changes) =>
+      this.withdraw(tx, ownerId, new TripWithdrawals(changes)),
+    );
+  }
+
+  async preview(author: User, id: string): Promise<SharePreview> {
+    await this.allowances.spend(sharesPerAccount, author.id);
+    return this.records.inTurn(author.id, async (tx) => {
+      const { content, ...details } = await this.previews.compose(tx, author.id, id);
+      const [row] = await this.trips.lock(tx, author.id, [id]);
+      const ifPublic = isDeepStrictEqual(row?.content, content) ? 'shared' : 'outdated';
+      return {
+        ...details,
+        state: row?.content ? ifPublic : 'private',
+        trip: { ...originOf(author, id, row?.hidden), ...content },
+      };
+    });
+  }
+
+  async share(author: User, id: string, previewed: ShareInput): Promise<SharedTrip> {
+    await this.allowances.spend(sharesPerAccount, author.id);
+    return this.records.inTurn(author.id, async (tx) => {
+      const { content, digest } = await this.previews.compose(tx, author.id, id);
+      if ((previewed.digest ?? digest) !== digest) throw tripChanged;
+      await this.trips.claim(tx, author.id, id);
+      const [row] = await this.trips.lock(tx, author.id, [id]);
+      if (!row) throw tripIdTaken;
+      await this.publish(tx, row, content);
+      return { ...originOf(author, id, row.hidden), ...content };
+    });
+  }
+
+  unshare(author: User, id: string): Promise<void> {
+    return this.records.inTurn(author.id, async (tx) => {
+      for (const row of await this.trips.lock(tx, author.id, [id]))
+        await this.publish(tx, row, null);
+    });
+  }
+
+  async setHidden(tx: Orm, id: string, hidden: boolean): Promise<void> {
+    await this.trips.setHidden(tx, id, hidden);
+    await this.photoUses.setAudience(tx, holderOf(id), audienceOf(hidden));
+  }
+
+  private async withdraw(tx: Orm, ownerId: string, withdrawals: TripWithdrawals): Promise<void> {
+    const { tripIds, entriesWithLessRoute } = withdrawals;
+    const ids =
+      entriesWithLessRoute.size > 0
+        ? (await this.trips.sharedBy(tx, ownerId)).map(({ id }) => id)
+        : [...tripIds];
+    if (ids.length === 0) return;
+    for (const row of await this.trips.lock(tx, ownerId, ids)) {
+      if (row.content) await this.publish(tx, row, withdrawals.applyTo(row.id, row.content));
+    }
+  }
+
+  private async publish(tx: Orm, row: SharedTripRow, content: TripContent | null): Promise<void> {
+    if (isDeepStrictEqual(row.content, content)) return;
+    await this.trips.setContent(tx, row.id, content);
+    const keys = content ? photoKeysOf(content) : [];
+    await this.photoUses.attach(tx, row.ownerId, [
+      { holder: holderOf(row.id), keys, audience: audienceOf(row.hidden) },
+    ]);
+  }
+}

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { pushRecords } from '@caravan/testkit';
+import { phoneInsets, pushRecords, setSafeAreas } from '@caravan/testkit';
 import { settingsId } from '@caravan/schema';
 import * as de from '../apps/phone/src/i18n/de';
 import * as en from '../apps/phone/src/i18n/en';
@@ -37,6 +37,7 @@ async function expectRoomForEverything(page, name) {
   for (const [kind, { width, height, textScale, wholeWords }] of Object.entries(windows)) {
     if (kind.startsWith('keyboard') && !isForm) continue;
     await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+    await setSafeAreas(devtools, height > 800 ? phoneInsets : { top: 0, bottom: 0 });
     await page.setViewportSize({ width, height });
     await expect(page.locator('html')).toHaveCSS('font-size', `${16 * textScale}px`);
     const faults = async () => {

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { startServerProcess, type ServerProcess, type SignedIn } from '@caravan/testkit';
+import {
+  setSafeAreas,
+  startServerProcess,
+  type ServerProcess,
+  type SignedIn,
+} from '@caravan/testkit';
 import { test as base, expect } from '@playwright/test';
 
 export { expect };
@@ -50,6 +55,10 @@ export const test = base.extend<
     },
     { scope: 'worker', timeout: 120_000 },
   ],
+  page: async ({ page, context }, use) => {
+    await setSafeAreas(await context.newCDPSession(page));
+    await use(page);
+  },
   account: async ({ server }, use) => use(await server.signIn(newEmail())),
   uncaughtErrors: [
     async ({ context }, use) => {

@@ -6,3 +6,4 @@ export * from './push-records';
 export * from './scratch';
 export * from './server-process';
 export * from './touch';
+export * from './safe-areas';

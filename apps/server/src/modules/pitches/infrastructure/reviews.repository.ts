@@ -5,6 +5,7 @@ import type { Orm } from '../../../core/database/database';
 import { idArray } from '../../../core/database/statements';
 import { pitches } from './pitches.table';
 import { helpfulVotes, reviews, type ReviewPart } from './reviews.table';
+import { bestTip } from './top-tip';
 
 export type ReviewRow = typeof reviews.$inferSelect;
 type ReviewChange = Partial<Pick<ReviewRow, keyof ReviewInput | 'hidden' | 'withdrawn'>>;
@@ -95,10 +96,7 @@ export class ReviewsRepository {
 
   async pickTopTips(tx: Orm, pitchIds: readonly string[]): Promise<void> {
     await tx.execute(sql`
-      update pitches set (top_tip, top_tip_author_id) = (
-        select tip, author_id from reviews
-        where pitch_id = pitches.id and tip is not null and not hidden
-        order by tip_votes desc, updated_at desc, id desc limit 1)
+      update pitches set (top_tip, top_tip_author_id) = ${bestTip(sql`tip, author_id`)}
       where id = any(${idArray(pitchIds)})`);
   }
 

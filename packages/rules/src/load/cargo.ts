@@ -1,36 +1,7 @@
-import type { ItemPlace, Region, ZoneCode } from '@caravan/schema';
+import type { ZoneCode } from '@caravan/schema';
+import type { Cargo, LoadCaravan } from './model';
 
-export interface ZonePosition {
-  code: ZoneCode;
-  xMm: number;
-  yMm: number;
-}
-
-/** What the load rules read of a caravan. */
-export interface LoadCaravan {
-  zones: readonly ZonePosition[];
-  widthMm: number;
-  axleToCouplingMm: number;
-  emptyMassKg: number;
-  gvmKg: number;
-  emptyTongueKg: number;
-  carMaxTongueKg: number;
-  couplingMaxTongueKg: number;
-  region?: Region;
-  towCar?: { towingLimitKg?: number | null } | null;
-}
-
-/** What the load rules read of an item. */
-export interface Cargo {
-  id: string;
-  zone: ZoneCode;
-  massKg: number;
-  qty: number;
-  pinned?: boolean;
-  place?: ItemPlace;
-  /** Advice put it in the tail, so it counts against what later advice may put there. */
-  advisedToTail?: boolean;
-}
+export type { Cargo, LoadCaravan };
 
 export interface Move {
   itemId: string;

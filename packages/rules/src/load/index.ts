@@ -1,6 +1,7 @@
 export * from './assess';
 export { isAboard, massOf, sumMass, tailAllowanceKg } from './cargo';
-export type { Cargo, LoadCaravan, LoadTotals, Move, ZonePosition } from './cargo';
+export type { LoadTotals, Move } from './cargo';
+export type * from './model';
 export * from './balance/balance';
 export * from './rearrange';
 export * from './recommend';

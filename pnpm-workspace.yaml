@@ -15,7 +15,6 @@ ignoredBuiltDependencies:
 patchedDependencies:
   '@shopify/flash-list@2.3.3': patches/@shopify__flash-list@2.3.3.patch
   react-native-compass-heading@2.0.2: patches/react-native-compass-heading@2.0.2.patch
-  react-native-gesture-handler@3.5.2: patches/react-native-gesture-handler@3.5.2.patch
   react-native-image-picker@8.3.0: patches/react-native-image-picker@8.3.0.patch
   react-native-sensors@7.3.6: patches/react-native-sensors@7.3.6.patch
 

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { ConfirmHost } from './components/confirm';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { LocaleProvider } from './components/LocaleProvider';
+import { TapShield } from './components/TapShield';
 import { SessionGate } from './navigation/SessionGate';
 import { startCrashReports } from './services/device/crashReports.service';
 import { createStore } from './store';
@@ -33,6 +34,7 @@ export function App() {
           </ThemeProvider>
         </Provider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

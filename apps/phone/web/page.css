@@ -23,15 +23,3 @@
 body {
   margin: 0;
 }
-/* A covered screen keeps its styles and layout, so that coming back to it costs little. */
-.scene {
-  flex: 1;
-  display: flex;
-  flex-direction: column;
-  contain: strict;
-  pointer-events: auto;
-  visibility: visible;
-}
-[aria-hidden='true'] .scene {
-  content-visibility: hidden;
-}

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTranslation } from '@/hooks/useTranslation';
 import { size, space, usePalette } from '@/theme';
-import { AfterFirstPaint } from './AfterFirstPaint';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -70,12 +69,10 @@ export function Screen({ title, subtitle, actions, footer, scroll = true, wide, 
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content, styles.scrolling]}
           >
-            <AfterFirstPaint>{children}</AfterFirstPaint>
+            {children}
           </ScrollView>
         ) : (
-          <View style={[column, styles.content, styles.fill]}>
-            <AfterFirstPaint>{children}</AfterFirstPaint>
-          </View>
+          <View style={[column, styles.content, styles.fill]}>{children}</View>
         )}
         {footer ? (
           <View style={[styles.column, styles.readable, styles.footer]}>{footer}</View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,18 +7,37 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { size } from '@/theme';
+import { raiseShield } from './TapShield';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPressIn'> {
+  /** For a button that is meant to be tapped in quick succession, such as a stepper's. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** Whatever can be tapped: a button by default, large enough for a thumb, dimmed while pressed. */
-export function Tappable({ style, disabled, ...props }: TappableProps) {
+export function Tappable({
+  role = 'button',
+  repeatable = role !== 'button',
+  style,
+  disabled,
+  onPress,
+  ...props
+}: TappableProps) {
+  const finger = useRef<{ x: number; y: number }>(undefined);
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
+      onPressIn={({ nativeEvent: { pageX, pageY } }) => {
+        // A key or a screen reader presses at no position.
+        finger.current = pageX ? { x: pageX, y: pageY } : undefined;
+      }}
+      onPress={(event) => {
+        if (finger.current && !repeatable) raiseShield(finger.current);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -5,6 +5,7 @@ import { space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { TapShield } from './TapShield';
 import type { Question } from './confirm';
 
 type OpenQuestion = Question & { resolve: (agreed: boolean) => void };
@@ -38,6 +39,7 @@ export function ConfirmHost() {
           <Button kind="danger" label={question.action} onPress={() => answer(true)} />
         </Card>
       </View>
+      <TapShield />
     </Modal>
   );
 }

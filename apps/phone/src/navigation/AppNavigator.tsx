@@ -1,7 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
-import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CaravanEditorScreen } from '@/features/caravans/screens/CaravanEditorScreen';
 import { MeasureLoadScreen } from '@/features/caravans/screens/MeasureLoadScreen';
@@ -47,7 +45,7 @@ function navigationTheme({ isDark, accent, background, surface, text, border }: 
 /** The signed-in app. */
 export function AppNavigator() {
   const palette = usePalette();
-  const theme = useMemo(() => navigationTheme(palette), [palette]);
+  const theme = navigationTheme(palette);
   const hasCaravan = useRecords('caravan').length > 0;
   const hasPulled = useAppSelector((state) => state.sync.hasPulled);
   const reducedMotion = useReducedMotion();
@@ -60,8 +58,6 @@ export function AppNavigator() {
     >
       <Stack.Navigator
         screenLayout={screenLayout}
-        // A browser would throw a detached screen's layout away. page.css hides it instead.
-        detachInactiveScreens={Platform.OS !== 'web'}
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Notice, StorageWarning } from '@/components/AppMessages';
 import { EmptyState } from '@/components/EmptyState';
@@ -18,12 +18,11 @@ import { AppNavigator } from './AppNavigator';
 function useColdStart(hasScreen: boolean): void {
   const dispatch = useAppDispatch();
   const onDrawn = useRef<() => void>(undefined);
-  const isDrawn = useDeferredValue(hasScreen);
   useEffect(() => {
     void dispatch(resumeSession(new Promise((resolve) => (onDrawn.current = resolve))));
   }, [dispatch]);
   useEffect(() => {
-    if (isDrawn) onDrawn.current?.();
+    if (hasScreen) onDrawn.current?.();
   });
 }
 

@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Loading } from '@/components/Loading';
 import { useAppSelector } from '@/store';
-import { Scene } from './Scene';
 
 function WithAllRecords({ children }: PropsWithChildren) {
   return useAppSelector((state) => state.records.allLoaded) ? children : <Loading />;
@@ -18,10 +17,8 @@ export function screenLayout({
 }) {
   const opensAtOnce = route.name === 'Tabs' || route.name === 'Home';
   return (
-    <Scene>
-      <ErrorBoundary>
-        {opensAtOnce ? children : <WithAllRecords>{children}</WithAllRecords>}
-      </ErrorBoundary>
-    </Scene>
+    <ErrorBoundary>
+      {opensAtOnce ? children : <WithAllRecords>{children}</WithAllRecords>}
+    </ErrorBoundary>
   );
 }

@@ -150,12 +150,14 @@ export function PlaceMap({
       <View style={[styles.controls, { top: top + space.sm, bottom: bottom + space.sm }]}>
         <IconButton
           icon={Minus}
+          repeatable
           label={t('map.zoomOut')}
           disabled={view && view.zoom <= zoomRange.min}
           onPress={() => surface.current?.zoomBy(-1)}
         />
         <IconButton
           icon={Plus}
+          repeatable
           label={t('map.zoomIn')}
           disabled={isOutline && view && view.zoom >= zoomRange.max}
           onPress={() => surface.current?.zoomBy(1)}

@@ -9,6 +9,7 @@ import { darkPalette, PaletteContext, space } from '@/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
+import { TapShield } from '../TapShield';
 import { Photo } from './Photo';
 
 const SWIPE_POINTS = 48;
@@ -73,15 +74,22 @@ export function PhotoViewer({ photoKeys, startAt, onClose }: Props) {
               <>
                 <IconButton
                   icon={ChevronLeft}
+                  repeatable
                   label={t('photos.previous')}
                   onPress={() => step(-1)}
                 />
-                <IconButton icon={ChevronRight} label={t('photos.next')} onPress={() => step(1)} />
+                <IconButton
+                  icon={ChevronRight}
+                  repeatable
+                  label={t('photos.next')}
+                  onPress={() => step(1)}
+                />
               </>
             )}
           </Row>
         </View>
       </PaletteContext>
+      <TapShield />
     </Modal>
   );
 }

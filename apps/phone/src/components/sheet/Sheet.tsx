@@ -1,16 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import RBSheet from 'react-native-raw-bottom-sheet';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '@/hooks/useIsCramped';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useTranslation } from '@/hooks/useTranslation';
-import { radius, size, space, usePalette } from '@/theme';
-import { useHasPainted } from '../AfterFirstPaint';
+import { space } from '@/theme';
 import { AppText } from '../AppText';
 import { confirmDiscard } from '../form/discard';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
+import { SheetHost, ShowPageContext } from './SheetHost';
 
 interface Props {
   title: string;
@@ -24,8 +23,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open while it is mounted. Show one at a time: iOS cannot present two side by side. */
-export function Sheet({
+/** Open while it is mounted. Sheets that lead to each other go inside one SheetHost. */
+export function Sheet(props: Props) {
+  const page = <SheetPage {...props} />;
+  return useContext(ShowPageContext) ? page : <SheetHost>{page}</SheetHost>;
+}
+
+function SheetPage({
   title,
   subtitle,
   onClose,
@@ -35,53 +39,20 @@ export function Sheet({
   children,
 }: Props) {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const insets = useSafeAreaInsets();
   const isCramped = useIsCramped();
-  const sheet = useRef<ComponentRef<typeof RBSheet>>(null);
-  useEffect(() => sheet.current?.open(), []);
-
-  // The tap is answered first. A sheet that fits its content shows only once it has it.
-  const isFilled = useHasPainted();
-
-  const requestClose = () => {
+  const showPage = useContext(ShowPageContext);
+  const requestClose = useLatestCallback(() => {
     if (dirty) void confirmDiscard().then((agreed) => agreed && onClose());
     else onClose();
-  };
-  const handle = [styles.handle, { backgroundColor: palette.outline }];
+  });
+  useLayoutEffect(
+    () => showPage?.({ title, tall, dirty, requestClose }),
+    [showPage, title, tall, dirty, requestClose],
+  );
 
   return (
-    <RBSheet
-      ref={sheet}
-      // The library animates a fixed height in JavaScript. This sheet fits its content instead.
-      openDuration={0}
-      closeDuration={0}
-      draggable={!dirty}
-      closeOnPressMask={!dirty}
-      onClose={onClose}
-      customModalProps={{
-        'aria-label': title,
-        onRequestClose: requestClose,
-        statusBarTranslucent: true,
-        navigationBarTranslucent: true,
-        supportedOrientations: ['portrait', 'landscape'],
-      }}
-      customAvoidingViewProps={{ behavior: 'padding' }}
-      customStyles={{
-        wrapper: { backgroundColor: palette.scrim, paddingTop: insets.top },
-        container: [
-          styles.sheet,
-          {
-            height: tall ? '92%' : 'auto',
-            opacity: tall || isFilled ? 1 : 0,
-            backgroundColor: palette.background,
-            paddingBottom: isCramped ? 0 : insets.bottom,
-          },
-        ],
-        draggableIcon: handle,
-      }}
-    >
-      {dirty && <View style={[handle, styles.fixedHandle]} />}
+    // A sheet that the content opens lies above this one.
+    <ShowPageContext value={undefined}>
       <Row style={[styles.header, isCramped && styles.hidden]}>
         <View style={styles.fill}>
           <AppText variant="heading" role="heading">
@@ -96,32 +67,23 @@ export function Sheet({
         <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
       </Row>
       {tall ? (
-        <View style={[styles.content, styles.fill]}>{isFilled && children}</View>
+        <View style={[styles.content, styles.fill]}>{children}</View>
       ) : (
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          {isFilled && children}
+          {children}
         </ScrollView>
       )}
       {footer ? <View style={styles.content}>{footer}</View> : null}
-    </RBSheet>
+    </ShowPageContext>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sheet: {
-    maxHeight: '92%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-  },
-  handle: { width: 40, height: 5, borderRadius: 3, margin: 10 },
-  fixedHandle: { alignSelf: 'center' },
   header: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   hidden: { display: 'none' },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },

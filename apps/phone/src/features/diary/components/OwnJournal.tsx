@@ -3,7 +3,6 @@ import type { Trip } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useDeferredValue, useMemo } from 'react';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
@@ -51,16 +50,11 @@ export function OwnJournal({ trip, versionCount, onCompare }: Props) {
   const { t } = useTranslation();
   const words = useDiaryWords();
   const share = useOwnShares().find(({ id }) => id === trip.id);
-  // Saving closes the editor first; list and map follow.
-  const stored = useDeferredValue(useChildRecords('diaryEntry', trip.id));
-  const parts = useDeferredValue(useRecords('routePart'));
-  const entries = useMemo(() => {
-    const partsOf = partsByEntry(parts);
-    return inDiaryOrder(stored).map((entry) => ({
-      ...entry,
-      outline: outlineOfEntry(partsOf.get(entry.id) ?? [], entry.route),
-    }));
-  }, [stored, parts]);
+  const partsOf = partsByEntry(useRecords('routePart'));
+  const entries = inDiaryOrder(useChildRecords('diaryEntry', trip.id)).map((entry) => ({
+    ...entry,
+    outline: outlineOfEntry(partsOf.get(entry.id) ?? [], entry.route),
+  }));
 
   return (
     <Journal

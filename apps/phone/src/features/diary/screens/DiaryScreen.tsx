@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -42,9 +42,8 @@ export function DiaryScreen() {
   const today = useToday();
   const columns = useIsWide() ? 2 : 1;
   const trips = useRecords('trip');
-  // Entries change while this screen is covered, and must not hold up the one on top.
-  const entries = useDeferredValue(useRecords('diaryEntry'));
-  const teasers = useMemo(() => teasersOf(trips, entries), [trips, entries]);
+  const entries = useRecords('diaryEntry');
+  const teasers = teasersOf(trips, entries);
   const shares = useOwnShares();
   const [isAdding, setAdding] = useState(false);
   const underWay = teasers.find(

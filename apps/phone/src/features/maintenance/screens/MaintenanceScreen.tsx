@@ -3,7 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -40,8 +40,7 @@ function TaskList({ caravan }: { caravan: Caravan }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWide();
-  // Saving closes the sheet first; the list follows.
-  const tasks = useDeferredValue(useRankedTasks(caravan));
+  const tasks = useRankedTasks(caravan);
   const [sheet, setSheet] = useState<{ action: TaskAction | 'odometer'; taskId?: string }>();
   const chosen = tasks.find(({ id }) => id === sheet?.taskId);
   const close = () => setSheet(undefined);

@@ -44,6 +44,7 @@ export const stops = {
     sheets: [['caravans.templates.change']],
   },
   MeasureLoad: { shows: 'caravans.measure.title', way: [...load, 'load.measure'] },
+  SunHere: { shows: 'sun.title', way: [...pitch, 'sun.here'] },
   Satellite: { shows: 'satellite.title', way: tool('satellite') },
   Level: { shows: 'level.title', way: tool('level') },
   Maintenance: {

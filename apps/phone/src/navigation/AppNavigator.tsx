@@ -21,6 +21,7 @@ import { ReviewEditorScreen } from '@/features/pitches/screens/ReviewEditorScree
 import { SatelliteScreen } from '@/features/satellite/screens/SatelliteScreen';
 import { CreditsScreen } from '@/features/settings/screens/CreditsScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+import { SunHereScreen } from '@/features/sun/screens/SunHereScreen';
 import { useCommunityUpkeep } from '@/hooks/useCommunityUpkeep';
 import { useRecords } from '@/hooks/useRecords';
 import { useAppSelector } from '@/store';
@@ -69,6 +70,7 @@ export function AppNavigator() {
         <Stack.Screen name="CaravanEditor" component={CaravanEditorScreen} />
         <Stack.Screen name="MeasureLoad" component={MeasureLoadScreen} />
 
+        <Stack.Screen name="SunHere" component={SunHereScreen} />
         <Stack.Screen name="Satellite" component={SatelliteScreen} />
 
         <Stack.Screen name="Level" component={LevelScreen} />

@@ -1,3 +1,4 @@
+import type { Position } from '@caravan/schema';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabRoutes = {
@@ -14,6 +15,8 @@ export type StackRoutes = {
   CaravanEditor: { caravanId?: string };
   MeasureLoad: { caravanId: string; planId?: string };
 
+  /** The dates are YYYY-MM-DD. */
+  SunHere: { name: string; position: Position; from?: string; to?: string };
   Satellite: undefined;
 
   Level: undefined;

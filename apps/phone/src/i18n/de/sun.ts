@@ -2,6 +2,7 @@ import type { sun as en } from '../en/sun';
 
 export const sun: typeof en = {
   title: 'Sonnenstand',
+  here: 'Sonne hier',
   date: 'Datum',
   mode: 'Ausrichten für',
   modes: { solar: 'Solar', shade: 'Schatten' },

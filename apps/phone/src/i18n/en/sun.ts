@@ -1,5 +1,6 @@
 export const sun = {
   title: 'Sun orientation',
+  here: 'Sun here',
   date: 'Date',
   mode: 'Park for',
   modes: { solar: 'Solar', shade: 'Shade' },

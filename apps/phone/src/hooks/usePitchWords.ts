@@ -1,5 +1,5 @@
 import { caravanFit, outfitLengthM } from '@caravan/rules';
-import type { Facility, PitchFacts, PitchType } from '@caravan/schema';
+import type { Facility, Pitch, PitchType } from '@caravan/schema';
 import { useMemo } from 'react';
 import type { Tone } from '@/theme';
 import { useActiveCaravan } from './useActiveCaravan';
@@ -17,12 +17,12 @@ export function usePitchWords() {
     const length = (metres: number) => format.quantity(metres * 1000, 'span');
 
     /** What is known about getting in with the active caravan. Unknown is never shown as yes. */
-    function fit(facts: Pick<PitchFacts, 'caravansAllowed' | 'maxLengthM'>): {
+    function fit(pitch: Pitch): {
       text: string;
       tone: Tone;
     } {
-      const verdict = caravanFit(facts, outfitM ?? 0);
-      const limit = facts.maxLengthM === null ? '' : length(facts.maxLengthM);
+      const verdict = caravanFit(pitch, outfitM ?? 0);
+      const limit = length(Math.max(pitch.facts.maxLengthM ?? 0, pitch.confirmedLengthM ?? 0));
       const tones = {
         fits: outfitM === undefined ? 'muted' : 'good',
         lengthUnknown: 'muted',

@@ -55,7 +55,7 @@ export function markersFor(pitches: readonly Pitch[], query: ClusterQuery): Pitc
   const passes = pitchFilter(query);
   const shown = pitches.filter((pitch) => boundsContain(query, pitch) && passes(pitch));
   const level = clusterLevelFor(query);
-  const counted = { total: shown.length, isTotalExact: true };
+  const counted = { total: shown.length };
   if (level >= streetLevel.level && shown.length <= streetLevel.mostPins)
     return { clusters: [], pitches: shown.map(pinOf), ...counted };
 

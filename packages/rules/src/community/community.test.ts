@@ -1,7 +1,8 @@
-import { unknownFacts } from '@caravan/schema';
+import { nothingWorkedOut, unknownFacts } from '@caravan/schema';
 import { caravanFit, markersFor, outfitLengthM, rankingRating, searchPitches } from '.';
 
 const pitch = (id, fields = {}) => ({
+  ...nothingWorkedOut,
   id,
   name: id,
   lat: 0,
@@ -41,7 +42,7 @@ test.each([
   'caravans %s and %s m, for an outfit of 12 m: %s',
   (caravansAllowed, maxLengthM, fit, isKept) => {
     const facts = { ...unknownFacts, caravansAllowed, maxLengthM };
-    expect(caravanFit(facts, 12)).toBe(fit);
+    expect(caravanFit(pitch('a', { facts }), 12)).toBe(fit);
     expect(found([pitch('a', { facts })], { outfitM: 12 })).toHaveLength(Number(isKept));
   },
 );

@@ -1,4 +1,6 @@
 export * from './clusters';
 export * from './fit';
+export * from './price';
 export * from './rating';
+export * from './season';
 export * from './search';

@@ -29,7 +29,7 @@ export function pitchFilter(filters: PitchFilters): (pitch: Pitch) => boolean {
     (type.length === 0 || type.includes(pitch.type)) &&
     (minRating === undefined || pitch.avgRating >= lowestMeanShownAs(minRating)) &&
     facilities.every((facility) => pitch.facts[facility] === true) &&
-    (outfitM === undefined || mayFit(caravanFit(pitch.facts, outfitM))) &&
+    (outfitM === undefined || mayFit(caravanFit(pitch, outfitM))) &&
     hasName(pitch.name);
 }
 

@@ -16,6 +16,8 @@ export const facilities = [
   'waste',
   'wifi',
   'dogs',
+  'pool',
+  'wheelchair',
 ] as const;
 export type Facility = (typeof facilities)[number];
 
@@ -35,6 +37,19 @@ export const websiteField = textField(1, 300)
     }),
   );
 
+/** As people write it. Only digits and their usual separators pass, since the app dials it. */
+export const phoneField = textField(1, 40).refine(
+  (number) => /^\(?\+?[\d ()./-]+$/.test(number) && /^(\D*\d){5,17}\D*$/.test(number),
+  saying({
+    en: 'Enter a phone number such as +39 045 123 4567.',
+    de: 'Bitte eine Telefonnummer wie +39 045 123 4567 eingeben.',
+  }),
+);
+
+/** `no` is first come, first served. */
+export const reservations = ['required', 'recommended', 'possible', 'no'] as const;
+export type Reservation = (typeof reservations)[number];
+
 const yesOrNo = z.boolean().nullable();
 
 /** Null is "not known", which is never shown as yes or as no. */
@@ -49,9 +64,22 @@ export const pitchFactsSchema = z.strictObject({
   waste: yesOrNo,
   wifi: yesOrNo,
   dogs: yesOrNo,
-  /** As the site words it, such as "18 EUR a night". */
+  pool: yesOrNo,
+  wheelchair: yesOrNo,
+  /** The official classification, not the campers' rating. */
+  stars: z.int().min(1).max(5).nullable(),
+  /** How many outfits and tents it has room for. */
+  capacity: z.int().min(1).max(10_000).nullable(),
+  reservation: z.enum(reservations).nullable(),
+  maxStayNights: z.int().min(1).max(365).nullable(),
+  /** The strongest hook-up. */
+  amperes: z.number().min(1).max(63).nullable(),
+  /** As the site words it, such as "18 EUR a night". The server reads `listedPrice` from it. */
   price: textField(1, 120).nullable(),
+  /** Such as "Apr 01-Oct 31". The server reads `open` from it. */
   season: textField(1, 120).nullable(),
+  address: textField(1, 200).nullable(),
+  phone: phoneField.nullable(),
   website: websiteField.nullable(),
 });
 export type PitchFacts = z.infer<typeof pitchFactsSchema>;
@@ -107,6 +135,41 @@ export type PitchPhotoInput = z.infer<typeof pitchPhotoInputSchema>;
 export const pitchSources = ['community', 'osm', 'sample'] as const;
 export type PitchSource = (typeof pitchSources)[number];
 
+/** An ISO 4217 code. */
+export const currencyField = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/);
+
+/** For one night, in whole units of the currency: 38.5 is €38.50. */
+export const nightlyPriceSchema = z.object({ amount: z.number(), currency: z.string() });
+export type NightlyPrice = z.infer<typeof nightlyPriceSchema>;
+
+/** Days of any year as `MM-DD`, both included. `from` is after `to` across New Year. */
+export const openSpanSchema = z.object({ from: z.string(), to: z.string() });
+export type OpenSpan = z.infer<typeof openSpanSchema>;
+
+/** What the server works out about a pitch. Copies that 0.2.0 left on a device have none of it. */
+const workedOutSchema = z.object({
+  /** From the address, or else the nearest town. */
+  town: z.string().nullable().default(null),
+  /** An ISO 3166 code such as `IT`. */
+  country: z.string().nullable().default(null),
+  /** In other languages, former and official ones. Searches match these too. */
+  otherNames: z.array(z.string()).default([]),
+  /** `facts.season` as dates. Null if it is unknown or names none. */
+  open: z.array(openSpanSchema).nullable().default(null),
+  /** `facts.price` as an amount. */
+  listedPrice: nightlyPriceSchema.nullable().default(null),
+  /** What reviewers typically paid. */
+  paidPrice: nightlyPriceSchema.nullable().default(null),
+  /** The longest outfit that a reviewer got in with. */
+  confirmedLengthM: z.number().nullable().default(null),
+  topTipAuthorId: idField.nullable().default(null),
+});
+export const nothingWorkedOut = workedOutSchema.parse({});
+
 export const pitchSchema = z.object({
   id: idField,
   /** Null if it was imported or its creator has left. */
@@ -118,6 +181,7 @@ export const pitchSchema = z.object({
   type: z.enum(pitchTypes),
   description: z.string(),
   facts: pitchFactsSchema,
+  ...workedOutSchema.shape,
   photoKeys: z.array(idField),
   /** The plain mean; 0 without reviews. */
   avgRating: z.number(),
@@ -134,6 +198,8 @@ export const pitchDetailSchema = pitchSchema.extend({
   creatorName: z.string().nullable(),
   /** Such as `way/330823764`. */
   osmId: z.string().nullable(),
+  /** Set if an import found it to repeat that pitch, which now has its reviews. Open that one. */
+  mergedInto: idField.nullable().default(null),
   /** How many reviews gave one star, two stars and so on. */
   histogram: z.array(z.int()).length(5),
   tipCount: z.int(),

@@ -108,8 +108,6 @@ export const pitchMarkersSchema = z.object({
   /** Those that stand alone in their cell; at street level, all of them. */
   pitches: z.array(pitchPinSchema),
   total: z.int(),
-  /** Always true; programs written for 0.1.0 read it. */
-  isTotalExact: z.boolean(),
 });
 export type PitchMarkers = z.infer<typeof pitchMarkersSchema>;
 

@@ -10,6 +10,8 @@ export const pitches: typeof en = {
     waste: 'Entsorgung',
     wifi: 'WLAN',
     dogs: 'Hunde',
+    pool: 'Pool',
+    wheelchair: 'Barrierefrei',
   },
   fit: {
     fits: 'Gespanne bis {{limit}}',

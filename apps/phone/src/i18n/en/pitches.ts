@@ -8,6 +8,8 @@ export const pitches = {
     waste: 'Waste',
     wifi: 'Wi-Fi',
     dogs: 'Dogs',
+    pool: 'Pool',
+    wheelchair: 'Wheelchair access',
   },
   fit: {
     fits: 'Caravans up to {{limit}}',

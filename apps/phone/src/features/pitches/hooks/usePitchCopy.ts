@@ -13,6 +13,7 @@ function detailOf(row: Pitch): PitchDetail {
     ...row,
     creatorName: null,
     osmId: null,
+    mergedInto: null,
     histogram: [],
     tipCount: row.topTip === null ? 0 : 1,
     myReview: null,

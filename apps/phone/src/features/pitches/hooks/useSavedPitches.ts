@@ -1,4 +1,4 @@
-import { unknownFacts, type Entity, type Pitch } from '@caravan/schema';
+import { nothingWorkedOut, unknownFacts, type Entity, type Pitch } from '@caravan/schema';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useOnline } from '@/hooks/useOnline';
 import { usePitchCache } from '@/hooks/usePitchCache';
@@ -11,6 +11,7 @@ export type ListedPitch = Pitch & { isOutline?: true };
 
 function outlineOf({ pitchId, name, lat, lon }: Entity<'savedPitch'>): ListedPitch {
   return {
+    ...nothingWorkedOut,
     id: pitchId,
     name,
     lat,

@@ -49,7 +49,7 @@ function season(tags: Tags): string | undefined {
 
 export function factsOf(tags: Tags): FactsChange {
   const waterSources = [yesOrNo(tags, 'drinking_water'), yesOrNo(tags, 'water_point')];
-  const read: Record<FactName, unknown> = {
+  const read: Partial<Record<FactName, unknown>> = {
     caravansAllowed: caravansAllowed(tags),
     maxLengthM: lengthM(tags.maxlength),
     power: yesOrNo(tags, 'power_supply', /^(cee|schuko|bs_?\d|sev|nema)/),

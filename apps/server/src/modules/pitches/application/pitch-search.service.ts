@@ -26,21 +26,9 @@ export class PitchSearchService {
     const rows = await this.found.find(search, viewer.id, after);
     const page = pageOf(rows, searchLimits.pageSize, ({ key, pitch }) => [key, pitch.id]);
     const position = positionOfSearch(search);
-    // Field by field: on this hot path, spreading each row costs as much as parsing it.
     const items = page.items.map(({ pitch: row }) => ({
-      id: row.id,
-      creatorId: row.creatorId,
-      source: row.source,
-      name: row.name,
-      lat: row.lat,
-      lon: row.lon,
-      type: row.type,
-      description: row.description,
+      ...row,
       facts: { ...unknownFacts, ...row.facts },
-      photoKeys: row.photoKeys,
-      avgRating: row.avgRating,
-      reviewCount: row.reviewCount,
-      topTip: row.topTip,
       hidden: false,
       distanceKm: position && distanceKm(position, row),
     }));

@@ -1,15 +1,23 @@
 // What a list shows of a pitch, read from its row or from its card in the search index.
-import type { FactsChange, Pitch, PitchSource, PitchType } from '@caravan/schema';
+import {
+  nothingWorkedOut,
+  type FactsChange,
+  type Pitch,
+  type PitchSource,
+  type PitchType,
+} from '@caravan/schema';
 import { sql, type SQL } from 'drizzle-orm';
-import { isNotBlocked } from '../../../core/database/conditions';
 import type { Spot } from './search/block';
+import { topTipColumns } from './top-tip';
 
 export type ListRow = Omit<Pitch, 'facts' | 'hidden'> & { facts: FactsChange };
 
 export function listColumns(viewerId: string): SQL {
   return sql`id, creator_id as "creatorId", source, name, lat, lon, type, description, facts,
+    town, country, other_names as "otherNames", open, listed_price as "listedPrice",
+    paid_price as "paidPrice", confirmed_length_m as "confirmedLengthM",
     photo_keys as "photoKeys", avg_rating as "avgRating", review_count as "reviewCount",
-    case when ${isNotBlocked(sql`top_tip_author_id`, viewerId)} then top_tip end as "topTip"`;
+    ${topTipColumns(viewerId)}`;
 }
 
 /** The columns that no search tests, as one line of JSON. */
@@ -37,6 +45,7 @@ export function listRowAt(
     JSON.parse(block.cardAt(row)) as Card;
   const { lat, lon } = block.positionAt(row);
   return {
+    ...nothingWorkedOut,
     id: block.idAt(row),
     creatorId,
     source,

@@ -9,6 +9,7 @@ export interface DetailRow extends ListRow {
   hidden: boolean;
   creatorName: string | null;
   osmId: string | null;
+  mergedInto: string | null;
   histogram: number[];
   tipCount: number;
   createdAt: string;
@@ -23,7 +24,8 @@ export class PitchDetailsRepository {
   find(orm: Orm, ids: readonly string[], viewerId: string): Promise<DetailRow[]> {
     return rowsOf(
       orm,
-      sql`select ${listColumns(viewerId)}, hidden, osm_id as "osmId", histogram, tip_count as "tipCount",
+      sql`select ${listColumns(viewerId)}, hidden, osm_id as "osmId", merged_into as "mergedInto",
+          histogram, tip_count as "tipCount",
           to_json(created_at) as "createdAt", to_json(updated_at) as "updatedAt",
           (select display_name from users where id = creator_id) as "creatorName",
           array(select field from pitch_edits

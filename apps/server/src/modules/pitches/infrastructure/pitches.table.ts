@@ -1,5 +1,5 @@
 import { ratingPrior } from '@caravan/rules';
-import type { FactsChange, PitchSource, PitchType } from '@caravan/schema';
+import type { FactsChange, NightlyPrice, OpenSpan, PitchSource, PitchType } from '@caravan/schema';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -12,6 +12,7 @@ import {
   primaryKey,
   text,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../../../core/database/columns';
 import { users } from '../../../core/database/users.table';
@@ -40,6 +41,13 @@ export const pitches = pgTable(
     description: text().notNull().default(''),
     /** Only those that are known. */
     facts: jsonb().$type<FactsChange>().notNull().default({}),
+    otherNames: text().array().notNull().default([]),
+    town: text(),
+    country: text(),
+    open: jsonb().$type<OpenSpan[]>(),
+    listedPrice: jsonb().$type<NightlyPrice>(),
+    /** The pitch that this one repeats. Only that one is listed. */
+    mergedInto: uuid().references((): AnyPgColumn => pitches.id, { onDelete: 'set null' }),
     hidden: boolean().notNull().default(false),
     /** Hidden by an import that found it no longer public, rather than by moderation. */
     delisted: boolean().notNull().default(false),
@@ -52,6 +60,8 @@ export const pitches = pgTable(
     tipCount: integer().notNull().default(0),
     topTip: text(),
     topTipAuthorId: uuid(),
+    paidPrice: jsonb().$type<NightlyPrice>(),
+    confirmedLengthM: doublePrecision(),
 
     reviewCount: integer().notNull().generatedAlwaysAs(sql.raw(reviewCount)),
     avgRating: doublePrecision()

@@ -22,7 +22,7 @@ interface Props {
 export function AtAGlance({ pitch, onShowReviews }: Props) {
   const { t } = useTranslation();
   const words = usePitchWords();
-  const fit = words.fit(pitch.facts);
+  const fit = words.fit(pitch);
   const { avgRating, reviewCount, description } = pitch;
   const rating = words.rating(avgRating);
   const reviews = words.reviews(reviewCount);

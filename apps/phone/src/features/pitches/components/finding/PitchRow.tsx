@@ -30,7 +30,7 @@ function Facts({
   distance: string | undefined;
   words: PitchWords;
 }) {
-  const fit = words.fit(pitch.facts);
+  const fit = words.fit(pitch);
   const known = facilities.filter((facility) => pitch.facts[facility]).map(words.facility);
   return (
     <>

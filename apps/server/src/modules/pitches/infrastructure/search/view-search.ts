@@ -94,6 +94,5 @@ export function markersIn(root: TreeNode | undefined, query: ClusterQuery): Pitc
     clusters,
     pitches: alone.map((spot) => pinOf(listRowAt(spot))),
     total: clusters.reduce((total, { count }) => total + count, alone.length),
-    isTotalExact: true,
   };
 }

@@ -24,7 +24,8 @@ const statusesOf = async (requests) =>
 
 /** The pitch's totals against the reviews and tips that it lists. */
 async function expectExactTotals(pitch) {
-  const reviews = await readAll(moderator, `/pitches/${pitch.id}/reviews`);
+  const listed = await readAll(moderator, `/pitches/${pitch.id}/reviews`);
+  const reviews = listed.filter(({ authorId }) => authorId !== null);
   const tips = await readAll(moderator, `/pitches/${pitch.id}/tips`);
   expect(await read(moderator, `/pitches/${pitch.id}`)).toMatchObject({
     reviewCount: reviews.length,

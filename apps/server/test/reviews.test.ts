@@ -1,4 +1,5 @@
 import { reviewSchema, tipSchema } from '@caravan/schema';
+import { sql } from 'drizzle-orm';
 import {
   addPitch,
   decide,
@@ -144,7 +145,7 @@ test('an account’s contributions are exported, and anonymised or removed with 
     creatorId: null,
     creatorName: null,
     photoKeys: [],
-    reviewCount: 1,
+    reviewCount: 0,
     topTip: 'Stays',
   });
   expect((await read(ann, `/pitches/${own.id}/reviews`)).items).toMatchObject([
@@ -160,4 +161,25 @@ test('an account’s contributions are exported, and anonymised or removed with 
     { helpfulCount: 0 },
   ]);
   expect((await read(moderator, '/moderation/queue', { status: 'hidden' })).items).toEqual([]);
+});
+
+test('one mailbox rates a pitch once, under any address and however often it signs up', async () => {
+  const [fan, veteran] = await signInMany(server, 2);
+  const pitch = await addPitch(fan);
+  await review(fan, pitch, { stars: 5 });
+  await review(veteran, pitch, { stars: 4 });
+  await server.orm.execute(
+    sql`update reviews set created_at = now() - interval '91 days' where author_id = ${veteran.user.id}`,
+  );
+  await veteran.api.delete('/me').expect(204);
+  for (let round = 0; round < 2; round++) {
+    const critic = await server.signIn('sour.grapes@gmail.com');
+    await review(critic, pitch, { stars: 1 });
+    await critic.api.delete('/me').expect(204);
+  }
+  await review(await server.signIn('sour.grapes@gmail.com'), pitch, { stars: 3 });
+  const alias = await server.signIn('sourgrapes+2@googlemail.com');
+  await alias.api.post(`/pitches/${pitch.id}/reviews`).send({ stars: 1 }).expect(409, /mailbox/);
+  expect(await read(fan, `/pitches/${pitch.id}`)).toMatchObject({ reviewCount: 3, avgRating: 4 });
+  expect((await read(fan, `/pitches/${pitch.id}/reviews`)).items).toHaveLength(5);
 });

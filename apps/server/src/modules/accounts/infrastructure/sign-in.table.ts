@@ -31,3 +31,10 @@ export const orphanedTokens = pgTable(
   },
   (table) => [index().on(table.expiresAt)],
 );
+
+/** Accounts that a restored backup lacks. Each gets its id back at its next sign-in. */
+export const awaitedAccounts = pgTable('awaited_accounts', {
+  emailDigest: text().primaryKey(),
+  id: uuid().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});

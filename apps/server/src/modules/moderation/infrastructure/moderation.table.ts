@@ -1,5 +1,5 @@
 import type { QueueName, Report, ReportCategory, TargetType } from '@caravan/schema';
-import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../../core/database/columns';
 import { users } from '../../../core/database/users.table';
 
@@ -17,6 +17,8 @@ export const moderationCases = pgTable(
     categories: text().array().$type<ReportCategory[]>().notNull().default([]),
     note: text().notNull().default(''),
     seen: boolean().notNull().default(false),
+    /** When the item came back from being hidden, which its author is told too. */
+    restoredAt: timestamp({ withTimezone: true }),
     updatedAt: instant(),
   },
   (table) => [
@@ -39,6 +41,10 @@ export const reports = pgTable(
     reason: text().notNull(),
     category: text().$type<ReportCategory>().notNull(),
     status: text().$type<Report['status']>().notNull(),
+    /** Sent again after a decision, about the same content. Moderators read it; it hides nothing. */
+    isRepeat: boolean().notNull().default(false),
+    /** When it last helped to hide its item. */
+    hidAt: timestamp({ withTimezone: true }),
     createdAt: instant(),
     /** When its status last changed. */
     updatedAt: instant(),

@@ -42,6 +42,7 @@ export class ContributionsService {
   private async erase(tx: Orm, userId: string): Promise<void> {
     const touched = await this.contributions.lockTouchedPitches(tx, userId);
     for (const photo of await this.photos.addedBy(tx, userId)) await this.photos.remove(tx, photo);
+    await this.reviews.unrateRecent(tx, userId);
     await this.contributions.anonymiseReviewsAndVotes(tx, userId);
     await this.reviews.pickTopTips(tx, touched);
   }

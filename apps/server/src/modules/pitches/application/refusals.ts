@@ -46,3 +46,7 @@ export const areaTooLarge = new Refusal(422, {
   en: `This area has more than ${areaLimits.pitches} pitches. Zoom in and keep it in parts.`,
   de: `Dieses Gebiet hat mehr als ${areaLimits.pitches} Plätze. Zoome hinein und speichere es in Teilen.`,
 });
+export const mailboxReviewed = new Refusal(409, {
+  en: 'Another account with your mailbox has reviewed this pitch. Sign in with it to change that review.',
+  de: 'Ein anderes Konto mit deinem Postfach hat diesen Platz schon bewertet. Melde dich damit an, um die Bewertung zu ändern.',
+});

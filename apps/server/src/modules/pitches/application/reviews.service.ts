@@ -8,7 +8,7 @@ import { ReviewsRepository, type ReviewRow } from '../infrastructure/reviews.rep
 import type { ReviewPart } from '../infrastructure/reviews.table';
 import { writeLimits } from './allowances';
 import { visibleTo } from './pitch-access';
-import { noSuchReview, ownVote } from './refusals';
+import { mailboxReviewed, noSuchReview, ownVote } from './refusals';
 
 @Injectable()
 export class ReviewsService {
@@ -27,6 +27,7 @@ export class ReviewsService {
       visibleTo(author, await this.pitches.lock(tx, pitchId));
       const earlier = await this.reviews.findOwn(tx, pitchId, author.id);
       if (earlier) await this.reviews.update(tx, earlier, { ...input, withdrawn: false });
+      else if (await this.reviews.hasOneFromMailbox(tx, pitchId, author.id)) throw mailboxReviewed;
       else await this.reviews.insert(tx, pitchId, author.id, input);
 
       const [written] = await this.lists.writtenBy(tx, author.id, [pitchId]);

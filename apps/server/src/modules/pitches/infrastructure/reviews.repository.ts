@@ -2,13 +2,14 @@ import type { ReviewInput } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Orm } from '../../../core/database/database';
+import { isSamePerson } from '../../../core/database/mailboxes';
 import { idArray } from '../../../core/database/statements';
 import { pitches } from './pitches.table';
 import { helpfulVotes, reviews, type ReviewPart } from './reviews.table';
 import { bestTip } from './top-tip';
 
 export type ReviewRow = typeof reviews.$inferSelect;
-type ReviewChange = Partial<Pick<ReviewRow, keyof ReviewInput | 'hidden' | 'withdrawn'>>;
+type ReviewChange = Partial<Pick<ReviewRow, keyof ReviewInput | 'hidden' | 'withdrawn' | 'isRated'>>;
 
 /** Writes to reviews and votes. The caller holds the pitch's lock, which keeps its totals exact. */
 @Injectable()
@@ -24,6 +25,24 @@ export class ReviewsRepository {
       .from(reviews)
       .where(and(eq(reviews.pitchId, pitchId), eq(reviews.authorId, authorId)));
     return row;
+  }
+
+  async hasOneFromMailbox(tx: Orm, pitchId: string, authorId: string): Promise<boolean> {
+    const isTheirs = isSamePerson(sql`${reviews.authorId}`, authorId);
+    return (await tx.$count(reviews, and(eq(reviews.pitchId, pitchId), isTheirs))) > 0;
+  }
+
+  /**
+   * Nothing ties an anonymous review to its mailbox, which could sign up and rate again. So only
+   * reviews that have stood for a season go on counting once their author is gone.
+   */
+  async unrateRecent(tx: Orm, authorId: string): Promise<void> {
+    const isRecent = sql`${reviews.createdAt} > now() - interval '90 days'`;
+    const recent = await tx
+      .select()
+      .from(reviews)
+      .where(and(eq(reviews.authorId, authorId), isRecent));
+    for (const review of recent) await this.update(tx, review, { isRated: false });
   }
 
   async insert(tx: Orm, pitchId: string, authorId: string, input: ReviewInput): Promise<void> {
@@ -111,7 +130,7 @@ export class ReviewsRepository {
       return one(after) - one(before);
     };
     const bars = [1, 2, 3, 4, 5].map(
-      (stars) => sql`histogram[${stars}] + ${gain((review) => review.stars === stars)}`,
+      (stars) => sql`histogram[${stars}] + ${gain((review) => review.isRated && review.stars === stars)}`,
     );
     await tx
       .update(pitches)

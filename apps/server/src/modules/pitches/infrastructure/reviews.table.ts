@@ -28,6 +28,8 @@ export const reviews = pgTable(
     hidden: boolean().notNull().default(false),
     /** Deleted while hidden. The emptied row stays, so that writing it again does not unhide it. */
     withdrawn: boolean().notNull().default(false),
+    /** False for a recent review of a deleted account: it is still shown, but not in the rating. */
+    isRated: boolean().notNull().default(true),
     createdAt: instant(),
     updatedAt: instant(),
   },

@@ -179,7 +179,10 @@ test('one mailbox rates a pitch once, under any address and however often it sig
   }
   await review(await server.signIn('sour.grapes@gmail.com'), pitch, { stars: 3 });
   const alias = await server.signIn('sourgrapes+2@googlemail.com');
-  await alias.api.post(`/pitches/${pitch.id}/reviews`).send({ stars: 1 }).expect(409, /mailbox/);
+  await alias.api
+    .post(`/pitches/${pitch.id}/reviews`)
+    .send({ stars: 1 })
+    .expect(409, /mailbox/);
   expect(await read(fan, `/pitches/${pitch.id}`)).toMatchObject({ reviewCount: 3, avgRating: 4 });
   expect((await read(fan, `/pitches/${pitch.id}/reviews`)).items).toHaveLength(5);
 });

@@ -9,7 +9,9 @@ import { helpfulVotes, reviews, type ReviewPart } from './reviews.table';
 import { bestTip } from './top-tip';
 
 export type ReviewRow = typeof reviews.$inferSelect;
-type ReviewChange = Partial<Pick<ReviewRow, keyof ReviewInput | 'hidden' | 'withdrawn' | 'isRated'>>;
+type ReviewChange = Partial<
+  Pick<ReviewRow, keyof ReviewInput | 'hidden' | 'withdrawn' | 'isRated'>
+>;
 
 /** Writes to reviews and votes. The caller holds the pitch's lock, which keeps its totals exact. */
 @Injectable()
@@ -130,7 +132,8 @@ export class ReviewsRepository {
       return one(after) - one(before);
     };
     const bars = [1, 2, 3, 4, 5].map(
-      (stars) => sql`histogram[${stars}] + ${gain((review) => review.isRated && review.stars === stars)}`,
+      (stars) =>
+        sql`histogram[${stars}] + ${gain((review) => review.isRated && review.stars === stars)}`,
     );
     await tx
       .update(pitches)

@@ -10,7 +10,7 @@ declare module 'i18next' {
   }
 }
 
-const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
+export const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
 export const deviceLanguage = languageOf(deviceLocale);
 
 /** The locale for numbers and dates: the device's own if it speaks this language. */

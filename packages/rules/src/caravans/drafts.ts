@@ -1,19 +1,18 @@
-import { caravanSchema, type EstimableFigure, type RecordData } from '@caravan/schema';
-import type { CaravanSize } from './geometry';
 import {
-  type CaravanTemplate,
-  estimateAxleToCouplingMm,
-  estimateEmptyTongueKg,
-  findTemplate,
-  templateName,
-  usualCouplingLimitKg,
-} from './templates';
-import { hasOwnZones, standardZones } from './zones';
+  caravanSchema,
+  type EstimableFigure,
+  type Language,
+  languages,
+  type RecordData,
+} from '@caravan/schema';
+import type { CaravanSize } from './geometry';
+import { estimateAxleToCouplingMm, estimateEmptyTongueKg, estimateLimits } from './guesses';
+import { type Market, marketOf, markets } from './regions';
+import { type CaravanTemplate, findTemplate, templateName } from './templates';
+import { hasOwnZones, resetZones, standardZones, type ZoneBasis } from './zones';
 
 type CaravanData = RecordData<'caravan'>;
-export type ZoneBasis = CaravanSize & Pick<CaravanData, 'layout'>;
 
-const usualCarLimitKg = 75;
 const unweighed: EstimableFigure[] = ['emptyTongueKg', 'axleToCouplingMm', 'carMaxTongueKg'];
 
 /**
@@ -21,7 +20,7 @@ const unweighed: EstimableFigure[] = ['emptyTongueKg', 'axleToCouplingMm', 'carM
  * confirms them, because options change the plate.
  */
 export function caravanFromTemplate(template: CaravanTemplate): CaravanData {
-  const { id, manufacturer, model, provenance, ...figures } = template;
+  const { id, manufacturer, model, size, provenance, ...figures } = template;
   const doubtful = (['couplingMaxTongueKg', 'lengthMm', 'widthMm'] as const).filter(
     (figure) => provenance[figure] !== 'published',
   );
@@ -29,13 +28,13 @@ export function caravanFromTemplate(template: CaravanTemplate): CaravanData {
     ...figures,
     name: templateName(template),
     templateId: id,
-    carMaxTongueKg: usualCarLimitKg,
+    carMaxTongueKg: estimateLimits(template.gvmKg, template.region).carMaxTongueKg,
     estimates: ['emptyMassKg', 'gvmKg', ...unweighed, ...doubtful],
   });
 }
 
 /** A mid-sized caravan to start a custom layout from. Its name and masses are left to the owner. */
-export function customCaravan(): Omit<CaravanData, 'emptyMassKg' | 'gvmKg'> {
+export function customCaravan(market: Market): Omit<CaravanData, 'emptyMassKg' | 'gvmKg'> {
   const lengthMm = 5500;
   const basis: ZoneBasis = {
     lengthMm,
@@ -43,17 +42,17 @@ export function customCaravan(): Omit<CaravanData, 'emptyMassKg' | 'gvmKg'> {
     axleToCouplingMm: estimateAxleToCouplingMm(lengthMm),
     layout: 'open',
   };
-  const { emptyMassKg, gvmKg, ...caravan } = caravanSchema.parse({
+  const usual = caravanSchema.parse({
     ...basis,
+    ...estimateLimits(1500),
     name: 'Caravan',
     zones: standardZones(basis),
     emptyMassKg: 1200,
     gvmKg: 1500,
     emptyTongueKg: estimateEmptyTongueKg(1200),
-    carMaxTongueKg: usualCarLimitKg,
-    couplingMaxTongueKg: usualCouplingLimitKg,
     estimates: [...unweighed, 'couplingMaxTongueKg', 'lengthMm', 'widthMm'],
   });
+  const { emptyMassKg, gvmKg, ...caravan } = inMarket(usual, market);
   return { ...caravan, name: '' };
 }
 
@@ -71,6 +70,33 @@ export function zoneBasisOf(draft: CaravanData, earlier: ZoneBasis): ZoneBasis {
   };
 }
 
+function guessTongue(draft: CaravanData): Partial<CaravanData> {
+  return draft.estimates.includes('emptyTongueKg') && isUsable(draft, 'emptyMassKg')
+    ? { emptyTongueKg: estimateEmptyTongueKg(draft.emptyMassKg, draft.region) }
+    : {};
+}
+
+function guessLimits(draft: CaravanData): Partial<CaravanData> {
+  if (!isUsable(draft, 'gvmKg')) return {};
+  const { carMaxTongueKg, couplingMaxTongueKg } = estimateLimits(draft.gvmKg, draft.region);
+  const template = findTemplate(draft.templateId);
+  const hasSource = template && template.provenance.couplingMaxTongueKg !== 'estimated';
+  return {
+    ...(draft.estimates.includes('carMaxTongueKg') && { carMaxTongueKg }),
+    ...(draft.estimates.includes('couplingMaxTongueKg') && !hasSource && { couplingMaxTongueKg }),
+  };
+}
+
+/** The draft in another market. The guesses follow, and the door unless a maker has placed it. */
+export function inMarket(draft: CaravanData, market: Market): CaravanData {
+  const { region, country, doorSide } = markets[market];
+  const template = findTemplate(draft.templateId);
+  const isMakers = template && !template.size && region === 'europe';
+  const moved = { ...draft, region, country, doorSide: isMakers ? template.doorSide : doorSide };
+  if (region === draft.region) return moved;
+  return { ...moved, ...guessTongue(moved), ...guessLimits(moved) };
+}
+
 /**
  * What else changes when the owner enters `field`: it stops being an estimate, estimates that rest
  * on it are made again, and zones that the owner has not placed follow the dimensions. `earlier`
@@ -82,36 +108,38 @@ export function followEntry(
   earlier: ZoneBasis,
 ): Partial<CaravanData> {
   const estimates = draft.estimates.filter((figure) => figure !== field);
-  const changes: Partial<CaravanData> = { estimates };
-  if (field === 'emptyTongueKg') changes.measurement = null;
-
-  const affectsTongue = field === 'emptyMassKg' || field === 'region';
-  if (affectsTongue && estimates.includes('emptyTongueKg') && isUsable(draft, 'emptyMassKg'))
-    changes.emptyTongueKg = estimateEmptyTongueKg(draft.emptyMassKg, draft.region);
+  const changes: Partial<CaravanData> = {
+    estimates,
+    ...(field === 'emptyTongueKg' && { measurement: null }),
+    ...(field === 'emptyMassKg' && guessTongue(draft)),
+    ...(field === 'gvmKg' && guessLimits(draft)),
+  };
   if (field === 'lengthMm' && estimates.includes('axleToCouplingMm') && isUsable(draft, field))
     changes.axleToCouplingMm = estimateAxleToCouplingMm(draft.lengthMm);
 
-  if (!hasOwnZones({ ...earlier, zones: draft.zones }))
-    changes.zones = standardZones(zoneBasisOf({ ...draft, ...changes }, earlier));
+  if (field in zoneBasisOf(draft, earlier) && !hasOwnZones({ ...earlier, zones: draft.zones }))
+    changes.zones = resetZones(zoneBasisOf({ ...draft, ...changes }, earlier), draft.zones);
   return changes;
 }
 
-/** The draft as another model. What belongs to the owner and the car stays. */
-export function withTemplate(draft: CaravanData, template: CaravanTemplate): CaravanData {
-  const { name, carMaxTongueKg, towCar, panelSide, odometerKm } = draft;
-  const fresh = caravanFromTemplate(template);
-  const estimates = fresh.estimates.filter(
-    (figure) => figure !== 'carMaxTongueKg' || draft.estimates.includes(figure),
-  );
+/** The draft as another model. Its market, and what belongs to the owner and the car, stay. */
+export function withTemplate(
+  draft: CaravanData,
+  template: CaravanTemplate,
+  language: Language = 'en',
+): CaravanData {
+  const fresh = inMarket(caravanFromTemplate(template), marketOf(draft));
+  const { name, country, panelSide, odometerKm, carId, towCar, stabiliser, tyreYear } = draft;
   const earlier = findTemplate(draft.templateId);
-  const isOwnName = name !== '' && !(earlier && name === templateName(earlier));
+  const isOwnName =
+    name !== '' && !(earlier && languages.some((other) => name === templateName(earlier, other)));
   return {
     ...fresh,
-    ...(isOwnName && { name }),
-    carMaxTongueKg,
-    towCar,
-    panelSide,
-    odometerKm,
-    estimates,
+    ...{ country, panelSide, odometerKm, carId, towCar, stabiliser, tyreYear },
+    name: isOwnName ? name : templateName(template, language),
+    ...(!draft.estimates.includes('carMaxTongueKg') && {
+      carMaxTongueKg: draft.carMaxTongueKg,
+      estimates: fresh.estimates.filter((figure) => figure !== 'carMaxTongueKg'),
+    }),
   };
 }

@@ -1,7 +1,13 @@
+export * from './adopt-fittings';
 export * from './drafts';
+export * from './fittings';
 export * from './geometry';
 export * from './layouts';
-export * from './measurement';
+export * from './new-weighing';
+export * from './outfit';
+export * from './places';
+export * from './regions';
 export * from './templates';
 export * from './towing';
+export { newestFirst, type WeighingFacts, withFittingWeighed } from './weighings';
 export * from './zones';

@@ -8,6 +8,8 @@ type Piece = readonly [kind: FurnitureKind, front: number, rear: number, near: n
 
 export interface Layout {
   name: Localized;
+  /** What else owners call it, in any language, for the search. */
+  words: string;
   furniture: readonly Piece[];
   /** The middle of the door, in per cent from the front wall. */
   doorAt: number;
@@ -34,6 +36,7 @@ const rearLounge: Piece[] = [
 export const layouts: Record<LayoutFamily, Layout> = {
   endBedroom: {
     name: { en: 'End bedroom', de: 'Querbett im Heck' },
+    words: 'fixed double rear bed couple Doppelbett Festbett',
     furniture: [
       ...frontLounge,
       ['kitchen', 48, 68, 3, 30],
@@ -46,6 +49,7 @@ export const layouts: Record<LayoutFamily, Layout> = {
   },
   islandBed: {
     name: { en: 'Island bed', de: 'Queensbett' },
+    words: 'fixed queen double couple Doppelbett Festbett Inselbett',
     furniture: [
       ...frontLounge,
       ['kitchen', 38, 54, 70, 97],
@@ -60,6 +64,7 @@ export const layouts: Record<LayoutFamily, Layout> = {
   },
   frenchBed: {
     name: { en: 'French bed', de: 'Französisches Bett' },
+    words: 'fixed corner double couple Doppelbett Festbett',
     furniture: [
       ...frontLounge,
       ['kitchen', 40, 63, 70, 97],
@@ -72,6 +77,7 @@ export const layouts: Record<LayoutFamily, Layout> = {
   },
   twinBeds: {
     name: { en: 'Twin beds', de: 'Einzelbetten im Heck' },
+    words: 'fixed singles couple Festbett',
     furniture: [
       ...frontLounge,
       ['kitchen', 38, 57, 70, 97],
@@ -84,6 +90,7 @@ export const layouts: Record<LayoutFamily, Layout> = {
   },
   frontTwinBeds: {
     name: { en: 'Front twin beds', de: 'Einzelbetten im Bug' },
+    words: 'fixed singles couple Festbett',
     furniture: [
       locker,
       ['single', 15, 43, 3, 37],
@@ -97,6 +104,7 @@ export const layouts: Record<LayoutFamily, Layout> = {
   },
   bunks: {
     name: { en: 'Bunk beds', de: 'Etagenbetten' },
+    words: 'bunks bunkhouse family kids children Stockbetten Familie Kinder',
     furniture: [
       locker,
       ['double', 15, 36, 3, 97],
@@ -112,6 +120,7 @@ export const layouts: Record<LayoutFamily, Layout> = {
   },
   endWashroom: {
     name: { en: 'End washroom', de: 'Heckbad' },
+    words: 'rear bathroom ensuite shower couple Dusche',
     furniture: [
       locker,
       ['seat', 17, 46, 3, 29],
@@ -126,6 +135,7 @@ export const layouts: Record<LayoutFamily, Layout> = {
   },
   rearLounge: {
     name: { en: 'Rear lounge', de: 'Rundsitzgruppe im Heck' },
+    words: 'living club seating Hecksitzgruppe',
     furniture: [
       locker,
       ['double', 15, 44, 3, 60],
@@ -139,6 +149,7 @@ export const layouts: Record<LayoutFamily, Layout> = {
   },
   compact: {
     name: { en: 'Compact with dinette', de: 'Kompakt mit Sitzgruppe' },
+    words: 'small light klein leicht',
     furniture: [
       locker,
       ['seat', 17, 55, 3, 30],
@@ -152,6 +163,7 @@ export const layouts: Record<LayoutFamily, Layout> = {
   },
   open: {
     name: { en: 'No furniture', de: 'Ohne Möbel' },
+    words: '',
     furniture: [],
     doorAt: 71,
     storageAt: [27, 84],

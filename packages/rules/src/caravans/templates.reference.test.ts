@@ -16,7 +16,9 @@ const columns = {
   couplingMaxTongueKg: 'max_nose_kg',
 };
 
-test.each(caravanTemplates)('$id has the figures and the grade of its source', (template) => {
+const makers = caravanTemplates.filter(({ size }) => !size);
+
+test.each(makers)('$id has the figures and the grade of its source', (template) => {
   const row = rows.find(
     ({ manufacturer, model }) =>
       manufacturer.startsWith(template.manufacturer) && model === template.model,

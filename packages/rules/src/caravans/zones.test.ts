@@ -1,8 +1,9 @@
 import { layoutFamilies, zoneCodes } from '@caravan/schema';
 import fc from 'fast-check';
 import { bodyOf, doorOf, furnitureOf } from './geometry';
+import { placesOf, zoneName } from './places';
 import { caravanTemplates } from './templates';
-import { hasOwnZones, standardZones, zoneAreas, zoneName } from './zones';
+import { hasOwnZones, standardZones, zoneAreas } from './zones';
 
 const shape = { lengthMm: 6000, widthMm: 2300, axleToCouplingMm: 4500, layout: 'bunks' };
 
@@ -73,11 +74,36 @@ test.each(layoutFamilies)('in %s no furniture overlaps or blocks the door', (lay
   }
 });
 
-test('a moved or named zone counts as the owner’s', () => {
+test('a moved zone counts as the owner’s', () => {
   const [first, ...rest] = standardZones(shape);
-  expect(hasOwnZones({ ...shape, zones: [first, ...rest] })).toBe(false);
+  expect(hasOwnZones({ ...shape, zones: [{ ...first, label: 'Bikes' }, ...rest] })).toBe(false);
   expect(hasOwnZones({ ...shape, zones: [{ ...first, xMm: 2900 }, ...rest] })).toBe(true);
-  expect(hasOwnZones({ ...shape, zones: [{ ...first, label: 'Bikes' }, ...rest] })).toBe(true);
-  expect(zoneName(first, 'de')).toBe('Deichselkasten');
-  expect(zoneName({ ...first, label: 'Bikes' }, 'de')).toBe('Bikes');
+});
+
+test('zones are named for their furniture, unless the owner has named them', () => {
+  // As 0.2.0 stored them.
+  const zones = standardZones(shape).map(({ outside, ...zone }) => zone);
+  const places = placesOf({ ...shape, doorSide: 'right', zones });
+  expect(places.map((place) => [zoneName(place, 'en'), place.outside])).toEqual([
+    ['Front locker', true],
+    ['Under the bed, left', false],
+    ['Under the bed, right', false],
+    ['Dinette, left', false],
+    ['Kitchen, right', false],
+    ['Under the bunks, left', false],
+    ['Washroom, right', false],
+  ]);
+  expect(zoneName(places[0], 'de')).toBe('Deichselkasten');
+  expect(zoneName({ ...places[0], label: 'Bikes' }, 'de')).toBe('Bikes');
+});
+
+test('no two zones of a template share a name', () => {
+  for (const template of caravanTemplates) {
+    const names = placesOf(template).map((place) => zoneName(place, 'en'));
+    expect([template.id, new Set(names).size, names.some((name) => /Z\d/.test(name))]).toEqual([
+      template.id,
+      7,
+      false,
+    ]);
+  }
 });

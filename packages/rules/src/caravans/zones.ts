@@ -1,23 +1,9 @@
-import type { Caravan, Language, Localized, Zone, ZoneCode } from '@caravan/schema';
+import type { Caravan, Zone, ZoneCode } from '@caravan/schema';
 import { alongBody, type Area, bodyOf, type CaravanSize } from './geometry';
 import { layouts } from './layouts';
 
-export type ZonePoint = Omit<Zone, 'polygon'>;
-
-const zoneNames: Record<ZoneCode, Localized> = {
-  Z1: { en: 'Front locker', de: 'Deichselkasten' },
-  Z2: { en: 'Front left', de: 'Vorn links' },
-  Z3: { en: 'Front right', de: 'Vorn rechts' },
-  Z4: { en: 'Over the axle, left', de: 'Über der Achse, links' },
-  Z5: { en: 'Over the axle, right', de: 'Über der Achse, rechts' },
-  Z6: { en: 'Rear left', de: 'Hinten links' },
-  Z7: { en: 'Rear right', de: 'Hinten rechts' },
-};
-
-/** The owner's name for a zone, or its usual one. */
-export function zoneName(zone: { code: ZoneCode; label?: string }, language: Language): string {
-  return zone.label || zoneNames[zone.code][language];
-}
+type ZonePoint = Omit<Zone, 'polygon'>;
+export type ZoneBasis = CaravanSize & Pick<Caravan, 'layout'>;
 
 // Shares of the body's length that keep every zone large enough to hit and to read.
 const noseShare = 0.15;
@@ -76,7 +62,7 @@ export function zonesAround(size: CaravanSize, points: readonly ZonePoint[]): Zo
 }
 
 /** The seven zones where a caravan of this size and layout usually has its storage. */
-export function standardZones(shape: CaravanSize & Pick<Caravan, 'layout'>): Zone[] {
+export function standardZones(shape: ZoneBasis): Zone[] {
   const [front, rear] = layouts[shape.layout].storageAt;
   const side = shape.widthMm / 4;
   const tens = (mm: number) => Math.round(mm / 10) * 10 + 0;
@@ -87,7 +73,7 @@ export function standardZones(shape: CaravanSize & Pick<Caravan, 'layout'>): Zon
     yMm: Math.sign(y) * tens(Math.abs(y)),
   });
   return zonesAround(shape, [
-    at('Z1', bodyOf(shape).frontMm - lockerDepthMm, 0),
+    { ...at('Z1', bodyOf(shape).frontMm - lockerDepthMm, 0), outside: true },
     at('Z2', alongBody(shape, front), side),
     at('Z3', alongBody(shape, front), -side),
     at('Z4', 0, side),
@@ -97,13 +83,18 @@ export function standardZones(shape: CaravanSize & Pick<Caravan, 'layout'>): Zon
   ]);
 }
 
-/** Whether the owner has moved or named a zone, so that new dimensions must leave them alone. */
-export function hasOwnZones(caravan: CaravanSize & Pick<Caravan, 'layout' | 'zones'>): boolean {
-  return standardZones(caravan).some(
-    (usual) =>
-      !caravan.zones.some(
-        ({ code, xMm, yMm, label }) =>
-          code === usual.code && xMm === usual.xMm && yMm === usual.yMm && label === '',
-      ),
-  );
+const isAt = (a: ZonePoint, b: ZonePoint) =>
+  a.code === b.code && a.xMm === b.xMm && a.yMm === b.yMm;
+
+/** Whether the owner has moved a zone from its usual point. */
+export function hasOwnZones(caravan: ZoneBasis & Pick<Caravan, 'zones'>): boolean {
+  return standardZones(caravan).some((usual) => !caravan.zones.some((zone) => isAt(zone, usual)));
+}
+
+/** The zones at their usual points, with the names and limits that the owner gave them. */
+export function resetZones(basis: ZoneBasis, zones: readonly Zone[]): Zone[] {
+  return standardZones(basis).map((usual) => {
+    const { xMm, yMm, polygon } = usual;
+    return { ...(zones.find(({ code }) => code === usual.code) ?? usual), xMm, yMm, polygon };
+  });
 }

@@ -1,12 +1,13 @@
 import { z } from 'zod';
-import { dateField, odometerField, textField } from '../fields';
+import { dateField, idField, odometerField, textField } from '../fields';
 import { saying } from '../problems';
+import { aboveEmptyMass, carFigures, tongueLimitKg } from './car';
 
 export const zoneCodes = ['Z1', 'Z2', 'Z3', 'Z4', 'Z5', 'Z6', 'Z7'] as const;
 export const zoneCodeField = z.enum(zoneCodes);
 export type ZoneCode = z.infer<typeof zoneCodeField>;
 
-const offsetMm = z.int().min(-12_000).max(12_000);
+export const offsetMm = z.int().min(-12_000).max(12_000);
 
 /** x is the distance ahead of the axle and y to the left of the centre line; polygon is [x, y][]. */
 export const zoneSchema = z.strictObject({
@@ -15,25 +16,30 @@ export const zoneSchema = z.strictObject({
   xMm: offsetMm,
   yMm: offsetMm,
   polygon: z.array(z.tuple([z.number(), z.number()])).max(16),
+  /** Reached from outside. Left out, only the front locker is. */
+  outside: z.boolean().optional(),
+  /** The most that the owner allows there. */
+  limitKg: z.number().min(1).max(1_000).nullish(),
 });
 export type Zone = z.infer<typeof zoneSchema>;
 
 export const regions = ['europe', 'northAmerica', 'australia'] as const;
 export type Region = (typeof regions)[number];
+/** European countries with towing rules or habits of their own. */
+export const countries = ['DE', 'GB', 'other'] as const;
+export type Country = (typeof countries)[number];
 export const doorSides = ['left', 'right'] as const;
 export type DoorSide = (typeof doorSides)[number];
 /** `roof` is a flat roof panel, which gains nothing from turning. */
 export const panelSides = ['left', 'right', 'front', 'rear', 'roof'] as const;
 export type PanelSide = (typeof panelSides)[number];
 
-export const licences = ['B', 'B96', 'BE'] as const;
-export type Licence = (typeof licences)[number];
-
-export const towCarSchema = z.strictObject({
-  towingLimitKg: z.number().min(100).max(15_000).nullable().default(null),
-  emptyMassKg: z.number().min(400).max(10_000).nullable().default(null),
-  gvmKg: z.number().min(400).max(15_000).nullable().default(null),
-  licence: z.enum(licences).nullable().default(null),
+/** The car as caravans held it before it was a record of its own. */
+const towCarSchema = carFigures.pick({
+  towingLimitKg: true,
+  emptyMassKg: true,
+  gvmKg: true,
+  licence: true,
 });
 
 /** Figures that a template can only guess. Each stays marked until the owner enters or measures it. */
@@ -64,20 +70,22 @@ export const layoutFamilies = [
 ] as const;
 export type LayoutFamily = (typeof layoutFamilies)[number];
 
-const caravanMassKg = z.number().min(100).max(10_000);
-const tongueLimitKg = z.number().min(20).max(1_500);
+export const caravanMassKg = z.number().min(100).max(10_000);
 
-/** What the scales showed for the load of that day. The empty figures already reflect it. */
-export const measurementSchema = z.strictObject({
+/** A weighing from before they were records. The stored empty figures already reflect it. */
+const measurementSchema = z.strictObject({
   date: dateField,
   tongueKg: z.number().min(1).max(1_500),
   totalKg: caravanMassKg.nullable().default(null),
 });
-export type Measurement = z.infer<typeof measurementSchema>;
 
-const aboveEmptyMass = saying({
-  en: 'This must be more than the empty mass.',
-  de: 'Sie muss über der Leermasse liegen.',
+const includedKg = z.number().min(0).max(500).nullable().default(null);
+
+/** What the maker counts in the empty mass, by kind of fitting. */
+export const includedSchema = z.strictObject({
+  gas: includedKg,
+  tank: includedKg,
+  battery: includedKg,
 });
 
 export const caravanSchema = z
@@ -106,6 +114,17 @@ export const caravanSchema = z
     doorSide: z.enum(doorSides).default('right'),
     panelSide: z.enum(panelSides).default('roof'),
     region: z.enum(regions).default('europe'),
+    /** Null until the owner is asked; the device's locale stands in. */
+    country: z.enum(countries).nullable().default(null),
+    axleLimitKg: caravanMassKg.nullable().default(null),
+    /** A stabiliser coupling or the trailer's own ESP. */
+    stabiliser: z.boolean().nullable().default(null),
+    /** The year on the older tyre. */
+    tyreYear: z.int().min(1970).max(2100).nullable().default(null),
+    /** Null until the owner is asked. */
+    included: includedSchema.nullable().default(null),
+    /** The car that tows it where a plan names none. */
+    carId: idField.nullable().default(null),
     towCar: towCarSchema.nullable().default(null),
     measurement: measurementSchema.nullable().default(null),
     estimates: z.array(z.enum(estimableFigures)).max(estimableFigures.length).default([]),
@@ -138,12 +157,4 @@ export const caravanEntrySchema = caravanSchema.superRefine((caravan, context) =
         de: 'Das ist mehr als ein Drittel der Leermasse. Prüfe beide Werte.',
       }),
     );
-  const { gvmKg, emptyMassKg } = caravan.towCar ?? {};
-  if (gvmKg && emptyMassKg && gvmKg <= emptyMassKg) refuse(['towCar', 'gvmKg'], aboveEmptyMass);
-});
-
-/** A weighing as it is entered: which load was on board, and perhaps a tape measurement too. */
-export const weighingSchema = measurementSchema.omit({ date: true }).extend({
-  load: z.string(),
-  axleToCouplingMm: caravanSchema.shape.axleToCouplingMm.nullable(),
 });

@@ -1,17 +1,23 @@
 import type { z } from 'zod';
+import { carSchema } from './car';
 import { caravanSchema } from './caravan';
 import { checklistItemSchema, checklistRunSchema, checklistTickSchema } from './checklist';
 import { diaryEntrySchema, routePartSchema, tripSchema } from './diary';
 import { diaryEntryVersionSchema, keptRoutePartSchema } from './diary-version';
+import { fittingSchema } from './fitting';
 import { loadItemSchema, loadPlanSchema } from './load';
 import { maintenanceTaskSchema, serviceRecordSchema } from './maintenance';
 import { savedPitchSchema } from './saved-pitch';
 import { settingsSchema } from './settings';
+import { weighingSchema } from './weighing';
 
 /** Every kind of personal record. An entry here is stored, synced, exported and erased. */
 export const recordSchemas = {
   settings: settingsSchema,
   caravan: caravanSchema,
+  fitting: fittingSchema,
+  weighing: weighingSchema,
+  car: carSchema,
   loadPlan: loadPlanSchema,
   loadItem: loadItemSchema,
   maintenanceTask: maintenanceTaskSchema,
@@ -40,6 +46,8 @@ export type Entity<Type extends RecordType> = RecordData<Type> & { id: string; u
 export const recordParents: {
   [Type in RecordType]?: { type: RecordType; field: keyof RecordData<Type> & string };
 } = {
+  fitting: { type: 'caravan', field: 'caravanId' },
+  weighing: { type: 'caravan', field: 'caravanId' },
   loadPlan: { type: 'caravan', field: 'caravanId' },
   loadItem: { type: 'loadPlan', field: 'planId' },
   maintenanceTask: { type: 'caravan', field: 'caravanId' },
@@ -67,6 +75,9 @@ export function depthOf(type: RecordType): number {
 export const switchTypes: readonly RecordType[] = ['checklistTick', 'savedPitch'];
 
 export type Caravan = Entity<'caravan'>;
+export type Fitting = Entity<'fitting'>;
+export type Weighing = Entity<'weighing'>;
+export type Car = Entity<'car'>;
 export type LoadItem = Entity<'loadItem'>;
 export type MaintenanceTask = Entity<'maintenanceTask'>;
 export type ServiceRecord = Entity<'serviceRecord'>;

@@ -5,6 +5,7 @@ export const caravans: typeof en = {
   editTitle: 'Fahrzeugdaten',
   later: 'Du kannst jeden Wert später ändern',
   name: 'Name',
+  heldCar: 'Auto für {{caravan}}',
   hasErrors: 'Noch nicht gespeichert. Prüfe die rot markierten Felder.',
   saveAndMeasure: 'Speichern und Stützlast wiegen',
   confirm: 'Bestätigen',

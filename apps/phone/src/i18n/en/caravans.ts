@@ -3,6 +3,7 @@ export const caravans = {
   editTitle: 'Edit caravan',
   later: 'You can change every figure later',
   name: 'Name',
+  heldCar: 'Car for {{caravan}}',
   hasErrors: 'Not saved yet. Check the fields marked in red.',
   saveAndMeasure: 'Save and weigh the nose',
   confirm: 'Confirm',

@@ -1,7 +1,6 @@
 import { layouts, type ZoneBasis } from '@caravan/rules';
 import { doorSides, layoutFamilies, panelSides, regions, type Zone } from '@caravan/schema';
 import ArrowDownToDot from 'lucide-react-native/icons/arrow-down-to-dot';
-import Car from 'lucide-react-native/icons/car';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -15,7 +14,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { CaravanForm } from '../hooks/useCaravanForm';
 import { FigureField } from './FigureField';
 import { Section } from './Section';
-import { TowCarFields } from './TowCarFields';
 import { ZonePlacer } from './ZonePlacer';
 
 interface Props {
@@ -146,15 +144,6 @@ export function CaravanSections({ form, basis, showsLayout, onZones, onMeasure }
           hint={t('caravans.regionHint')}
           options={regions.map((value) => ({ value, label: t(`caravans.regions.${value}`) }))}
         />
-      </Section>
-
-      <Section
-        icon={Car}
-        title={t('caravans.sections.car')}
-        detail={t('caravans.sections.carDetail')}
-        hasError={anyError('towCar')}
-      >
-        <TowCarFields form={form} />
       </Section>
     </>
   );

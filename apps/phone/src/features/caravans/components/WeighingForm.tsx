@@ -1,5 +1,5 @@
-import { applyWeighing } from '@caravan/rules';
-import { type Caravan, weighingSchema } from '@caravan/schema';
+import { tryWeighing } from '@caravan/rules';
+import { type Caravan, weighingEntrySchema } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useWatch } from 'react-hook-form';
@@ -11,11 +11,12 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Screen } from '@/components/Screen';
 import { useFormat } from '@/hooks/useFormat';
 import { useChildRecords, useRecords } from '@/hooks/useRecords';
+import { useCaravanRecords } from '@/hooks/useOutfit';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useAppDispatch } from '@/store';
 import { showNotice } from '@/store/noticeSlice';
-import { dataOf, saveRecord } from '@/store/records';
+import { saveRecord, updateRecord } from '@/store/records';
 import { WeighingGuide } from './WeighingGuide';
 
 const noLoad = 'empty';
@@ -29,31 +30,36 @@ export function WeighingForm({ caravan, planId }: { caravan: Caravan; planId?: s
   const plans = useChildRecords('loadPlan', caravan.id);
   const items = useRecords('loadItem');
   // A wrong guess at what is on board would spoil the empty figures, so the owner is asked.
-  const form = useSchemaForm(weighingSchema, {
-    load: plans.length === 0 ? noLoad : plans.find(({ id }) => id === planId)?.id,
+  const form = useSchemaForm(weighingEntrySchema, {
+    plan: plans.length === 0 ? noLoad : plans.find(({ id }) => id === planId)?.id,
     totalKg: null,
     axleToCouplingMm: null,
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  const correctionFor = ({ load, ...weighing }: ReturnType<typeof weighingSchema.parse>) =>
-    applyWeighing(
-      dataOf<'caravan'>(caravan),
-      items.filter((item) => item.planId === load),
+  const records = useCaravanRecords(caravan);
+  const correctionFor = ({ plan, ...weighing }: ReturnType<typeof weighingEntrySchema.parse>) =>
+    tryWeighing(
+      records,
+      {
+        plan: plans.find(({ id }) => id === plan) ?? {},
+        items: items.filter((item) => item.planId === plan),
+      },
       { ...weighing, date },
     );
-  const entered = weighingSchema.safeParse(useWatch({ control: form.control })).data;
+  const entered = weighingEntrySchema.safeParse(useWatch({ control: form.control })).data;
   const preview = entered && correctionFor(entered);
 
   const save = form.handleSubmit((weighing) => {
     const correction = correctionFor(weighing);
     if ('problem' in correction) {
       const field = correction.problem.startsWith('nose') ? 'tongueKg' : 'totalKg';
-      const message = t(`caravans.measure.problems.${correction.problem}`);
+      const message = t(`caravans.measure.problems.${correction.problem as 'massTooLow'}`);
       form.setError(field, { message }, { shouldFocus: true });
       return;
     }
-    saveRecord('caravan', correction.caravan, caravan.id);
+    saveRecord('weighing', { ...correction.weighing, caravanId: caravan.id });
+    updateRecord('caravan', caravan.id, correction.taped);
     dispatch(showNotice(t('caravans.measure.saved')));
     allowLeaving();
     navigation.goBack();
@@ -61,12 +67,12 @@ export function WeighingForm({ caravan, planId }: { caravan: Caravan; planId?: s
 
   const changeOf = (figure: 'emptyTongueKg' | 'emptyMassKg') =>
     preview &&
-    'caravan' in preview && (
+    'after' in preview && (
       <Banner
         icon={CircleCheck}
         message={t(`caravans.measure.changes.${figure}`, {
           before: format.quantity(caravan[figure], 'mass'),
-          after: format.quantity(preview.caravan[figure], 'mass'),
+          after: format.quantity(preview.after[figure], 'mass'),
         })}
       />
     );
@@ -80,7 +86,7 @@ export function WeighingForm({ caravan, planId }: { caravan: Caravan; planId?: s
       <WeighingGuide />
       <FormChoice
         form={form}
-        name="load"
+        name="plan"
         label={t('caravans.measure.load')}
         hint={t('caravans.measure.loadHint')}
         options={[

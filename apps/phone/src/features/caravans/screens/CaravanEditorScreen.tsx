@@ -29,7 +29,7 @@ export function CaravanEditorScreen({ route }: ScreenProps<'CaravanEditor'>) {
           kind="outline"
           icon={PencilRuler}
           label={t('caravans.templates.custom')}
-          onPress={() => setStart(customCaravan())}
+          onPress={() => setStart(customCaravan('europe'))}
         />
       }
     >

@@ -1,3 +1,4 @@
+import { outfitOf } from '@caravan/rules';
 import type { Caravan, ZoneCode } from '@caravan/schema';
 import Layers from 'lucide-react-native/icons/layers';
 import List from 'lucide-react-native/icons/list';
@@ -11,6 +12,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useCaravanRecords } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 import { AdviceBar } from '../components/AdviceBar';
@@ -28,7 +30,7 @@ import { PlannerSheet } from '../components/sheets/PlannerSheet';
 export function LoadPlannerScreen() {
   const { t } = useTranslation();
   const { caravan } = useActiveCaravan();
-  if (caravan) return <LoadPlanner key={caravan.id} caravan={caravan} />;
+  if (caravan) return <LoadPlanner key={caravan.id} stored={caravan} />;
   return (
     <Screen title={t('load.title')}>
       <NoCaravan />
@@ -36,7 +38,8 @@ export function LoadPlannerScreen() {
   );
 }
 
-function LoadPlanner({ caravan }: { caravan: Caravan }) {
+function LoadPlanner({ stored }: { stored: Caravan }) {
+  const caravan = { ...outfitOf(useCaravanRecords(stored)), towCar: stored.towCar };
   const { t } = useTranslation();
   const isWide = useIsWide();
   const planner = usePlanner(caravan);

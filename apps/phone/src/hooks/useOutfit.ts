@@ -1,0 +1,40 @@
+import {
+  type CaravanRecords,
+  marketOfLocale,
+  markets,
+  type Outfit,
+  outfitOf,
+} from '@caravan/rules';
+import type { Caravan, LoadItem } from '@caravan/schema';
+import { deviceLocale } from '@/i18n';
+import { heldCarId, useCars } from './useCars';
+import { useChildRecords, useRecord, useRecords } from './useRecords';
+
+export const deviceMarket = marketOfLocale(deviceLocale);
+
+/** All that is stored about a caravan. `outfitOf(records, plan)` resolves it for any of its plans. */
+export function useCaravanRecords(stored: Caravan): CaravanRecords {
+  const fittings = useChildRecords('fitting', stored.id);
+  const weighings = useChildRecords('weighing', stored.id);
+  const cars = useCars();
+  const firstCarId = useRecords('car')[0]?.id ?? null;
+  const chosenCarId = stored.carId ?? (stored.towCar && heldCarId(stored));
+  const caravan = {
+    ...stored,
+    country: stored.country ?? markets[deviceMarket].country,
+    carId: cars.some(({ id }) => id === chosenCarId) ? chosenCarId : firstCarId,
+  };
+  return { caravan, fittings, weighings, cars };
+}
+
+/** The two arguments of every load rule for a plan, so that all screens reach one verdict. */
+export function useOutfit(
+  caravan: Caravan,
+  planId: string | undefined,
+): { outfit: Outfit; items: LoadItem[] } {
+  const records = useCaravanRecords(caravan);
+  const plan = useRecord('loadPlan', planId);
+  const outfit = outfitOf(records, plan);
+  const items = useChildRecords('loadItem', planId);
+  return { outfit, items };
+}

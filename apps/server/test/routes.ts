@@ -88,6 +88,10 @@ export const routes = {
     others: 200,
     sample: (scene) => ({ query: { ...view(scene), cursor: '' } }),
   },
+  'GET /pitches/pages': {
+    others: 200,
+    sample: ({ pitch, hiddenPitch }) => ({ query: { ids: `${pitch.id},${hiddenPitch.id}` } }),
+  },
   'POST /pitches': {
     others: 409,
     sample: ({ pitch, publicKey }) => ({

@@ -1,12 +1,34 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { communityApi } from '@/store/community/communityApi';
+import { deviceApi } from '@/store/community/deviceApi';
+import { trustApi } from '@/store/community/trustApi';
 import { resumePhotos, uploadPhoto } from '@/store/photos/photoQueue';
 import { failuresForgotten, selectNextUpload } from '@/store/photos/photosSlice';
 import { useInForeground } from './useInForeground';
 import { useOnline } from './useOnline';
+import { useRecords } from './useRecords';
 
 const retryDelayMs = (failures: number) => Math.min(1000 * (2 ** failures - 1), 60_000);
+
+const copyRetryMs = 15_000;
+
+/** Keeps every saved pitch on the device, and knows whose words to leave out there. */
+function usePitchCacheUpkeep(recordsLoaded: boolean): void {
+  const [open, { isUninitialized, isLoading }] = deviceApi.useOpenPitchCacheMutation();
+  useEffect(() => {
+    if (recordsLoaded) void open(undefined);
+  }, [open, recordsLoaded]);
+
+  const skip = isUninitialized || isLoading;
+  const ids = useRecords('savedPitch').map(({ pitchId }) => pitchId);
+  const { isError } = deviceApi.endpoints.missingPages.useQueryState(ids);
+  deviceApi.endpoints.missingPages.useQuerySubscription(ids, {
+    skip: skip || ids.length === 0,
+    pollingInterval: isError ? copyRetryMs : 0,
+  });
+  trustApi.endpoints.blocks.useInfiniteQuerySubscription(undefined, { skip });
+}
 
 /** Runs the photo queue, one upload at a time, and refreshes what is on screen on reconnecting. */
 export function useCommunityUpkeep(): void {
@@ -16,6 +38,7 @@ export function useCommunityUpkeep(): void {
   const recordsLoaded = useAppSelector((state) => state.records.allLoaded);
   const key = useAppSelector((state) => selectNextUpload(state)?.key);
   const failures = useAppSelector((state) => selectNextUpload(state)?.failures ?? 0);
+  usePitchCacheUpkeep(recordsLoaded);
 
   useEffect(() => {
     if (!recordsLoaded) return undefined;

@@ -1,28 +1,79 @@
-import { useEffect, useState } from 'react';
-import { type PitchCache, pitchCache } from '@/services/storage/pitchCache';
+// How screens read the one copy of each pitch.
+import type { Pitch, PitchPin } from '@caravan/schema';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { PitchPage } from '@/services/storage/pitchCache';
+import { useAppSelector, type RootState } from '@/store';
+import { deviceApi, readOnce } from '@/store/community/deviceApi';
+import { pitchApi } from '@/store/community/pitchApi';
 
-/**
- * What `read` finds in the pitches on the device, kept current. Undefined until it has answered,
- * and null if the device cannot be read. Pass a stable function, or none to read nothing.
- */
-export function usePitchCache<Value>(
-  read: ((cache: PitchCache) => Promise<Value>) | undefined,
-): Value | null | undefined {
-  const [answer, setAnswer] = useState<{ to: typeof read; value: Value | null }>();
-  useEffect(() => {
-    if (!read) return;
-    const cache = pitchCache();
-    let isWanted = true;
-    const refresh = () =>
-      void read(cache)
-        .catch(() => null)
-        .then((value) => isWanted && setAnswer({ to: read, value }));
-    refresh();
-    const unsubscribe = cache.subscribe(refresh);
-    return () => {
-      isWanted = false;
-      unsubscribe();
+/** All that is known of a pitch. With only its row, the rest is undefined, which is not "none". */
+export type KnownPitch = Pitch & Partial<PitchPage>;
+
+const selectRows = (state: RootState) => state.pitches.rows;
+const selectBlocked = (state: RootState) => state.pitches.blockedIds;
+
+const isBlocked = (authorId: string | null, blockedIds: readonly string[]) =>
+  authorId !== null && blockedIds.includes(authorId);
+
+/** The same object for as long as nothing changes, so that a row is not drawn again. */
+const shown = weakMapMemoize(
+  <Item extends PitchPin>(item: Item, row: Pitch, blockedIds: readonly string[]): Item => ({
+    ...item,
+    ...row,
+    ...(isBlocked(row.topTipAuthorId, blockedIds) && { topTip: null }),
+  }),
+) as <Item extends PitchPin>(item: Item, row: Pitch, blockedIds: readonly string[]) => Item;
+
+/** These rows or pins as last heard of from anywhere, without those that are gone. */
+export function useLatest<Item extends PitchPin>(items: readonly Item[]): Item[] {
+  const rows = useAppSelector(selectRows);
+  const blockedIds = useAppSelector(selectBlocked);
+  return items.flatMap((item) => {
+    const row = rows[item.id];
+    return row === null ? [] : row ? shown(item, row, blockedIds) : item;
+  });
+}
+
+const selectHeld = createSelector([selectRows, selectBlocked], (rows, blockedIds) =>
+  Object.values(rows).flatMap((row) => (row ? shown(row, row, blockedIds) : [])),
+);
+
+/** Every pitch on the device. Undefined until they are read, and while they are not wanted. */
+export function useHeldPitches(isWanted: boolean): Pitch[] | undefined {
+  const { isSuccess, isError } = deviceApi.useHeldPitchesQuery(undefined, {
+    ...readOnce,
+    skip: !isWanted,
+  });
+  const isRead = isWanted && (isSuccess || isError);
+  return useAppSelector((state) => (isRead ? selectHeld(state) : undefined));
+}
+
+const selectKnown = createSelector(
+  [
+    (state: RootState, id: string) => state.pitches.rows[id],
+    (state: RootState, id: string) => state.pitches.pages[id],
+    selectBlocked,
+  ],
+  (row, page, blockedIds): KnownPitch | null | undefined => {
+    const byOthers = ({ authorId }: { authorId: string | null }) =>
+      !isBlocked(authorId, blockedIds);
+    const rest = page && {
+      ...page,
+      reviews: page.reviews.filter(byOthers),
+      tips: page.tips.filter(byOthers),
     };
-  }, [read]);
-  return answer?.to === read ? answer?.value : undefined;
+    return row && { ...shown(row, row, blockedIds), ...rest };
+  },
+);
+
+/** A pitch at once as far as it is known, then from the device and the server. Null if it is gone. */
+export function usePitch(id: string | undefined) {
+  const pitch = useAppSelector((state) => (id === undefined ? id : selectKnown(state, id)));
+  const { isFetching: isReading } = deviceApi.useHeldPitchesQuery(
+    id === undefined || pitch?.reviews ? skipToken : [id],
+    readOnce,
+  );
+  const { error, isFetching, refetch } = pitchApi.usePitchPageQuery(id ?? skipToken);
+  return { pitch, query: { error, isFetching: isFetching || isReading, refetch } };
 }

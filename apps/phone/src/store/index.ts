@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { communityApi, forgetCommunityOnSignOut } from './community/communityApi';
-import { copyPitchesToDevice } from './community/pitchCopies';
+import { pitchesSlice } from './community/pitchesSlice';
 import { noticeSlice } from './noticeSlice';
 import { photosSlice } from './photos/photosSlice';
 import { positionSlice } from './positionSlice';
@@ -23,6 +23,7 @@ const slices = combineSlices(
   positionSlice,
   noticeSlice,
   photosSlice,
+  pitchesSlice,
   communityApi,
 );
 
@@ -37,7 +38,6 @@ export function createStore() {
       defaults({ immutableCheck: false, serializableCheck: false }).concat(
         forgetCommunityOnSignOut,
         communityApi.middleware,
-        copyPitchesToDevice,
       ),
   });
 }

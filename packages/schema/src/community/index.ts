@@ -1,5 +1,6 @@
 export * from './moderation';
 export * from './pitch';
+export * from './pitch-page';
 export * from './query';
 export * from './review';
 export * from './search';

@@ -108,6 +108,8 @@ export const pitch: typeof en = {
     update: 'Änderung speichern',
     saved: 'Deine Bewertung ist gespeichert.',
     kept: 'Dein Text bleibt auf diesem Gerät erhalten.',
+    foundEarlier: 'Du hast den Platz schon bewertet. Prüfe das Formular und speichere dann.',
+    replaces: 'Dein Entwurf ersetzt, was du früher geschrieben hast:',
     restored: 'Dieser Entwurf ist noch nicht veröffentlicht.',
     hidden: 'Deine Bewertung ist für andere ausgeblendet und zählt nicht zum Durchschnitt.',
     delete: 'Bewertung löschen',

@@ -104,6 +104,8 @@ export const pitch = {
     update: 'Update review',
     saved: 'Your review is saved.',
     kept: 'What you wrote is kept on this device.',
+    foundEarlier: 'You have reviewed this pitch before. Check the form, then update it.',
+    replaces: 'Your draft replaces what you wrote earlier:',
     restored: 'This draft is not published yet.',
     hidden: 'Your review is hidden from others and does not count towards the rating.',
     delete: 'Delete review',

@@ -1,271 +1,139 @@
-import type { Bounds } from '@caravan/rules';
-import { keptPitchSchema, pitchSchema, type KeptPitch, type Pitch } from '@caravan/schema';
+// Pitches on the device, for use with no signal. A key is only ever replaced whole, so writes need
+// no order. They go past the queue of personal records: a cache that does not fit never holds it up.
+import {
+  keptPitchSchema,
+  pitchDetailSchema,
+  pitchFactsSchema,
+  pitchSchema,
+  unknownFacts,
+} from '@caravan/schema';
 import { z } from 'zod';
-import { accountStorage, type AccountStorage } from './accountStorage';
-import { keysPerCall, readBatches, type KeyValue } from './keyValue';
+import { accountStorage } from './accountStorage';
+import { decodeJson } from './decodeJson';
+import { keysPerCall, readBatches } from './keyValue';
 
-export const cacheLimits = { listed: 1000, opened: 100, areas: 20 } as const;
-
-export interface KeptArea {
-  id: string;
-  name: string;
-  bounds: Bounds;
-  keptAt: string;
-  count: number;
-}
-
-const edge = z.number();
-/** A reason to hold pitches. One that is on no shelf is deleted. */
-const shelfSchema = z.object({
-  ids: z.array(z.string()),
-  area: z
-    .object({
-      name: z.string(),
-      keptAt: z.string(),
-      bounds: z.object({ south: edge, west: edge, north: edge, east: edge }),
-    })
-    .optional(),
-});
-type Shelf = z.infer<typeof shelfSchema>;
-
-/** A list gives only the row. Opening or keeping a pitch adds the rest. */
-const entrySchema = z.object({ row: pitchSchema, kept: keptPitchSchema.optional() });
-export type CachedPitch = z.infer<typeof entrySchema>;
-
-const shelfPrefix = 'pitches/shelf/';
-const entryPrefix = 'pitches/entry/';
-
-/** What cannot be read counts as not cached: the server still has it. */
-function decode<Value>(
-  text: string | null | undefined,
-  schema: z.ZodType<Value>,
-): Value | undefined {
-  try {
-    return schema.parse(JSON.parse(text ?? ''));
-  } catch {
-    return undefined;
-  }
-}
-
-const entryOf = (kept: KeptPitch): CachedPitch => ({ row: pitchSchema.parse(kept.pitch), kept });
-
-/**
- * Pitches on the device, for use with no signal. It writes past the queue of personal records,
- * so that a cache that does not fit never holds those up.
- */
-export class PitchCache {
-  private shelves: Map<string, Shelf> | undefined;
-  /** Read only when a search needs them. */
-  private rows: Map<string, Pitch> | undefined;
-  private lastTurn: Promise<unknown> = Promise.resolve();
-  private readonly listeners = new Set<() => void>();
-
-  constructor(private readonly storage: KeyValue) {}
-
-  subscribe(listener: () => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  }
-
-  allPitches(): Promise<Pitch[]> {
-    return this.inTurn(async (shelves) => {
-      if (!this.rows) {
-        const rows = new Map<string, Pitch>();
-        for await (const { row } of this.readEach(
-          [...heldIds(shelves)],
-          entrySchema.pick({ row: true }),
-        ))
-          rows.set(row.id, row);
-        this.rows = rows;
-      }
-      return [...this.rows.values()];
-    });
-  }
-
-  find(ids: readonly string[]): Promise<Map<string, CachedPitch>> {
-    return this.inTurn(() => this.read(ids));
-  }
-
-  /** Newest first. */
-  areas(): Promise<KeptArea[]> {
-    return this.inTurn((shelves) =>
-      [...shelves]
-        .flatMap(([id, { ids, area }]) => (area ? [{ id, count: ids.length, ...area }] : []))
-        .sort((a, b) => (a.keptAt < b.keptAt ? 1 : -1)),
-    );
-  }
-
-  noteListed(pitches: readonly Pitch[]): Promise<void> {
-    return this.change(async (shelves) => {
-      const ids = pitches.map(({ id }) => id);
-      const before = await this.read(ids);
-      const entries = pitches.map((pitch) => {
-        const row = pitchSchema.parse(pitch);
-        const kept = before.get(row.id)?.kept;
-        return { row, kept: kept && { ...kept, pitch: { ...kept.pitch, ...row } } };
-      });
-      await this.shelve(
-        shelves,
-        'listed',
-        latest(ids, shelves.get('listed'), cacheLimits.listed),
-        entries,
-      );
-    });
-  }
-
-  /** Reviews and tips that have not come yet stay as they were. */
-  noteOpened({
-    pitch,
-    reviews,
-    tips,
-  }: Pick<KeptPitch, 'pitch'> & Partial<KeptPitch>): Promise<void> {
-    return this.change(async (shelves) => {
-      const before = (await this.read([pitch.id])).get(pitch.id)?.kept;
-      const kept = {
-        pitch,
-        reviews: reviews ?? before?.reviews ?? [],
-        tips: tips ?? before?.tips ?? [],
-      };
-      const shelf = latest([pitch.id], shelves.get('opened'), cacheLimits.opened);
-      await this.shelve(shelves, 'opened', shelf, [entryOf(kept)]);
-    });
-  }
-
-  holdSaved(ids: readonly string[]): Promise<void> {
-    return this.change((shelves) => this.shelve(shelves, 'saved', { ids: [...ids] }, []));
-  }
-
-  /** Replaces the area of this id. If the device refuses, the area stays as it was. */
-  keepArea({ id, ...area }: Omit<KeptArea, 'count'>, pitches: readonly KeptPitch[]): Promise<void> {
-    const ids = pitches.map(({ pitch }) => pitch.id);
-    return this.change((shelves) => this.shelve(shelves, id, { ids, area }, pitches.map(entryOf)));
-  }
-
-  removeArea(id: string): Promise<void> {
-    return this.change(async (shelves) => {
-      const ids = shelves.get(id)?.ids ?? [];
-      await this.storage.removeMany([shelfPrefix + id]);
-      shelves.delete(id);
-      await this.removeUnheld(shelves, ids);
-    });
-  }
-
-  /** For a pitch that the server has deleted or hidden. */
-  forget(id: string): Promise<void> {
-    return this.change(() => this.remove([id]));
-  }
-
-  /** Takes out the reviews and tips of an author whom the user has blocked. */
-  dropAuthor(authorId: string): Promise<void> {
-    return this.change(async (shelves) => {
-      const changed: CachedPitch[] = [];
-      const byOthers = (written: { authorId: string | null }) => written.authorId !== authorId;
-      for await (const { row, kept } of this.readEach([...heldIds(shelves)], entrySchema)) {
-        if (!kept || [...kept.reviews, ...kept.tips].every(byOthers)) continue;
-        const tips = kept.tips.filter(byOthers);
-        const pitch = { ...kept.pitch, ...row, topTip: tips[0]?.text ?? null };
-        changed.push(entryOf({ pitch, reviews: kept.reviews.filter(byOthers), tips }));
-      }
-      await this.write(changed);
-    });
-  }
-
-  private async shelve(
-    shelves: Map<string, Shelf>,
-    name: string,
-    shelf: Shelf,
-    entries: CachedPitch[],
-  ) {
-    const before = shelves.get(name)?.ids ?? [];
-    try {
-      await this.write(entries);
-      await this.storage.setMany({ [shelfPrefix + name]: JSON.stringify(shelf) });
-      shelves.set(name, shelf);
-    } finally {
-      await this.removeUnheld(shelves, [...before, ...entries.map(({ row }) => row.id)]);
-    }
-  }
-
-  private async write(entries: readonly CachedPitch[]) {
-    for (const batch of batchesOf(entries)) {
-      await this.storage.setMany(
-        Object.fromEntries(
-          batch.map((entry) => [entryPrefix + entry.row.id, JSON.stringify(entry)]),
-        ),
-      );
-      for (const { row } of batch) this.rows?.set(row.id, row);
-    }
-  }
-
-  private removeUnheld(shelves: Map<string, Shelf>, ids: readonly string[]) {
-    const held = heldIds(shelves);
-    return this.remove(ids.filter((id) => !held.has(id)));
-  }
-
-  private async remove(ids: readonly string[]) {
-    for (const batch of batchesOf(ids))
-      await this.storage.removeMany(batch.map((id) => entryPrefix + id));
-    for (const id of ids) this.rows?.delete(id);
-  }
-
-  private async read(ids: readonly string[]) {
-    const entries = new Map<string, CachedPitch>();
-    for await (const entry of this.readEach(ids, entrySchema)) entries.set(entry.row.id, entry);
-    return entries;
-  }
-
-  private async *readEach<Value>(ids: readonly string[], schema: z.ZodType<Value>) {
-    for await (const batch of readBatches(
-      this.storage,
-      ids.map((id) => entryPrefix + id),
-    ))
-      yield* batch.flatMap(([, text]) => decode(text, schema) ?? []);
-  }
-
-  private async readShelves() {
-    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(shelfPrefix));
-    const shelves = new Map<string, Shelf>();
-    for await (const batch of readBatches(this.storage, keys)) {
-      for (const [key, text] of batch)
-        shelves.set(key.slice(shelfPrefix.length), decode(text, shelfSchema) ?? { ids: [] });
-    }
-    return shelves;
-  }
-
-  /** One at a time, since most steps read what they then write. */
-  private inTurn<Result>(
-    step: (shelves: Map<string, Shelf>) => Result | Promise<Result>,
-  ): Promise<Result> {
-    const turn = this.lastTurn.then(async () => step((this.shelves ??= await this.readShelves())));
-    this.lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
-
-  private async change(step: (shelves: Map<string, Shelf>) => Promise<void>): Promise<void> {
-    await this.inTurn(step);
-    for (const listener of this.listeners) listener();
-  }
-}
-
-function heldIds(shelves: Map<string, Shelf>): Set<string> {
-  return new Set([...shelves.values()].flatMap(({ ids }) => ids));
-}
-
-function latest(ids: readonly string[], shelf: Shelf | undefined, limit: number): Shelf {
-  return { ids: [...new Set([...ids, ...(shelf?.ids ?? [])])].slice(0, limit) };
-}
+export const cacheLimits = { browsed: 1000, areas: 20 } as const;
 
 function* batchesOf<Item>(items: readonly Item[]) {
   for (let start = 0; start < items.length; start += keysPerCall)
     yield items.slice(start, start + keysPerCall);
 }
 
-const caches = new WeakMap<AccountStorage, PitchCache>();
+/** Values of one kind, by id. What cannot be read counts as not there: the server still has it. */
+function shelf<Value>(prefix: string, schema: z.ZodType<Value>) {
+  const ids = async () =>
+    (await accountStorage().keyValue.getAllKeys())
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length));
+  return {
+    ids,
+    async read(wanted?: readonly string[]): Promise<[string, Value][]> {
+      const { keyValue } = accountStorage();
+      const keys = (wanted ?? (await ids())).map((id) => prefix + id);
+      const found: [string, Value][] = [];
+      for await (const batch of readBatches(keyValue, keys)) {
+        for (const [key, text] of batch) {
+          const value = decodeJson(text, schema);
+          if (value) found.push([key.slice(prefix.length), value]);
+        }
+      }
+      return found;
+    },
+    async write(values: readonly (readonly [string, Value])[]): Promise<void> {
+      const { keyValue } = accountStorage();
+      for (const batch of batchesOf(values)) {
+        const texts = batch.map(([id, value]) => [prefix + id, JSON.stringify(value)] as const);
+        await keyValue.setMany(Object.fromEntries(texts));
+      }
+    },
+    async remove(unwanted: readonly string[]): Promise<void> {
+      const { keyValue } = accountStorage();
+      for (const batch of batchesOf(unwanted))
+        await keyValue.removeMany(batch.map((id) => prefix + id));
+    },
+  };
+}
 
-/** The open account's cache. */
-export function pitchCache(): PitchCache {
-  const account = accountStorage();
-  const cache = caches.get(account) ?? new PitchCache(account.keyValue);
-  caches.set(account, cache);
-  return cache;
+/** A fact that came after the copy was made is not known. */
+const storedPitchSchema = pitchSchema.extend({
+  facts: pitchFactsSchema
+    .strip()
+    .partial()
+    .transform((facts) => ({ ...unknownFacts, ...facts })),
+});
+
+const inRow = Object.fromEntries(pitchSchema.keyof().options.map((name) => [name, true]));
+const beyondRowSchema = pitchDetailSchema.omit(
+  inRow as Record<keyof typeof pitchSchema.shape, true>,
+);
+/** What a pitch's page shows beyond its row. */
+export const pitchPageSchema = beyondRowSchema.extend(keptPitchSchema.omit({ pitch: true }).shape);
+export type PitchPage = z.infer<typeof pitchPageSchema>;
+
+const edge = z.number();
+const areaSchema = z.object({
+  ids: z.array(z.string()),
+  /** The small photos that are kept with it. */
+  photoKeys: z.array(z.string()).default([]),
+  area: z.object({
+    name: z.string(),
+    keptAt: z.string(),
+    bounds: z.object({ south: edge, west: edge, north: edge, east: edge }),
+  }),
+});
+export type StoredArea = z.infer<typeof areaSchema>;
+
+export const pitchCache = {
+  /** The pitch is null once the server no longer has it. `browsedAt` is 0 for an area's. */
+  rows: shelf(
+    'pitches/row/',
+    z.object({ pitch: storedPitchSchema.nullable(), browsedAt: z.number() }),
+  ),
+  pages: shelf('pitches/page/', pitchPageSchema),
+  areas: shelf('pitches/shelf/', areaSchema),
+  blocks: shelf('pitches/blocks/', z.array(z.string())),
+};
+
+/** Release 0.2.0 held a row and its page under one key. */
+const joined = shelf(
+  'pitches/entry/',
+  z.object({
+    row: storedPitchSchema,
+    kept: keptPitchSchema.extend({ pitch: beyondRowSchema }).optional(),
+  }),
+);
+
+export async function upgradePitchCache(): Promise<void> {
+  for (const ids of batchesOf(await joined.ids())) {
+    const entries = await joined.read(ids);
+    await pitchCache.rows.write(
+      entries.map(([id, { row, kept }]) => {
+        const topTipAuthorId = kept?.tips.find(({ text }) => text === row.topTip)?.authorId ?? null;
+        return [id, { pitch: { ...row, topTipAuthorId }, browsedAt: 1 }];
+      }),
+    );
+    await pitchCache.pages.write(
+      entries.flatMap(([id, { kept }]) =>
+        kept ? [[id, { ...kept.pitch, reviews: kept.reviews, tips: kept.tips }] as const] : [],
+      ),
+    );
+    await joined.remove(ids);
+    await pitchCache.areas.remove(['listed', 'opened', 'saved']);
+  }
+}
+
+/** Leaves what is saved, kept or among the latest browsed. Returns the ids that went. */
+export async function trimPitchCache(savedIds: readonly string[]): Promise<string[]> {
+  const { rows, pages, areas } = pitchCache;
+  const held = new Set([...savedIds, ...(await areas.read()).flatMap(([, { ids }]) => ids)]);
+  const loose = (await rows.ids()).filter((id) => !held.has(id));
+  const latest = (await rows.read(loose))
+    .filter(([, { browsedAt }]) => browsedAt > 0)
+    .sort(([, a], [, b]) => b.browsedAt - a.browsedAt)
+    .slice(0, cacheLimits.browsed);
+  for (const [id] of latest) held.add(id);
+  const unwanted = loose.filter((id) => !held.has(id));
+  await pages.remove(unwanted);
+  await rows.remove(unwanted);
+  return unwanted;
 }

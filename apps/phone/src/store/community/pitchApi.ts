@@ -3,6 +3,7 @@ import {
   toQueryParams,
   type FactsChange,
   type FoundPitch,
+  type KeptPitch,
   type Page,
   type PitchChange,
   type PitchDetail,
@@ -14,18 +15,12 @@ import {
   type Tip,
   type VoteTally,
 } from '@caravan/schema';
-import type { Dispatch } from '@reduxjs/toolkit';
-import { byCursor, communityApi } from './communityApi';
+import { byCursor, communityApi, noting, patience, type CommunityRequest } from './communityApi';
+import { copiesOf, noteCopies, noteDetail } from './pitchCopies';
+import { castVote, voteCast, type Vote } from './pitchesSlice';
 
 /** A pitch within this distance may be the same place. */
 const NEARBY_KM = 0.3;
-
-export interface Vote {
-  pitchId: string;
-  on: 'reviews' | 'tips';
-  id: string;
-  helpful: boolean;
-}
 
 const reviewsChanged = (pitchId: string) =>
   [
@@ -36,25 +31,24 @@ const reviewsChanged = (pitchId: string) =>
   ] as const;
 
 /** The reply is the new detail, so the screen shows it without asking again. */
-async function showReply(
-  _: unknown,
-  lifecycle: { dispatch: Dispatch; queryFulfilled: Promise<{ data: PitchDetail }> },
-): Promise<void> {
-  const detail = (await lifecycle.queryFulfilled.catch(() => undefined))?.data;
-  if (!detail) return;
-  lifecycle.dispatch(
-    pitchQueries.util.upsertQueryEntries([
-      { endpointName: 'pitch', arg: detail.id, value: detail },
-    ]),
-  );
-}
+const changingPitch = <Arg>(request: (arg: Arg) => CommunityRequest) => ({
+  queryFn: noting(request, noteDetail),
+  invalidatesTags: ['PitchList'] as const,
+});
 
-const changesPitch = { onQueryStarted: showReply, invalidatesTags: ['PitchList'] as const };
+export const pagesRequest = (ids: readonly string[]) => ({
+  url: '/pitches/pages',
+  params: toQueryParams({ ids }),
+});
 
 const pitchQueries = communityApi.injectEndpoints({
   endpoints: (build) => ({
-    pitch: build.query<PitchDetail, string>({
-      query: (pitchId) => ({ url: `/pitches/${pitchId}` }),
+    /** Read the pitch itself with `usePitch`. */
+    pitchPage: build.query<Page<KeptPitch>, string>({
+      queryFn: noting(
+        (id) => ({ ...pagesRequest([id]), ...patience }),
+        ({ items }: Page<KeptPitch>, id) => noteCopies(copiesOf(items, [id])),
+      ),
       providesTags: (_pitch, _error, id) => [{ type: 'Pitch', id }],
     }),
     reviews: build.infiniteQuery<Page<Review>, { pitchId: string; sort: ReviewSort }, string>({
@@ -79,54 +73,51 @@ const pitchQueries = communityApi.injectEndpoints({
   }),
 });
 
-function withVote({ id, helpful }: Vote) {
-  return ({ pages }: { pages: Page<VoteTally & { id: string }>[] }) => {
-    const voted = pages.flatMap((page) => page.items).find((item) => item.id === id);
-    if (!voted || voted.votedHelpful === helpful) return;
-    voted.votedHelpful = helpful;
-    voted.helpfulCount += helpful ? 1 : -1;
-  };
-}
+const withVote =
+  (vote: Vote) =>
+  ({ pages }: { pages: Page<VoteTally & { id: string }>[] }) =>
+    castVote(
+      pages.flatMap((page) => page.items),
+      vote,
+    );
 
 export const pitchApi = pitchQueries.injectEndpoints({
   endpoints: (build) => ({
-    addPitch: build.mutation<PitchDetail, PitchInput>({
-      query: (data) => ({ method: 'POST', url: '/pitches', data }),
-      ...changesPitch,
-    }),
-    changePitch: build.mutation<PitchDetail, { pitchId: string; change: PitchChange }>({
-      query: ({ pitchId, change }) => ({
+    addPitch: build.mutation<PitchDetail, PitchInput>(
+      changingPitch((data) => ({ method: 'POST', url: '/pitches', data })),
+    ),
+    changePitch: build.mutation<PitchDetail, { pitchId: string; change: PitchChange }>(
+      changingPitch(({ pitchId, change }) => ({
         method: 'PATCH',
         url: `/pitches/${pitchId}`,
         data: change,
-      }),
-      ...changesPitch,
-    }),
-    changeFacts: build.mutation<PitchDetail, { pitchId: string; facts: FactsChange }>({
-      query: ({ pitchId, facts }) => ({
+      })),
+    ),
+    changeFacts: build.mutation<PitchDetail, { pitchId: string; facts: FactsChange }>(
+      changingPitch(({ pitchId, facts }) => ({
         method: 'PATCH',
         url: `/pitches/${pitchId}/facts`,
         data: facts,
-      }),
-      ...changesPitch,
-    }),
-    addPitchPhoto: build.mutation<PitchDetail, { pitchId: string; photoKey: string }>({
-      query: ({ pitchId, photoKey }) => ({
+      })),
+    ),
+    addPitchPhoto: build.mutation<PitchDetail, { pitchId: string; photoKey: string }>(
+      changingPitch(({ pitchId, photoKey }) => ({
         method: 'POST',
         url: `/pitches/${pitchId}/photos`,
         data: { photoKey },
-      }),
-      ...changesPitch,
-    }),
-    removePitchPhoto: build.mutation<PitchDetail, { pitchId: string; photoKey: string }>({
-      query: ({ pitchId, photoKey }) => ({
+      })),
+    ),
+    removePitchPhoto: build.mutation<PitchDetail, { pitchId: string; photoKey: string }>(
+      changingPitch(({ pitchId, photoKey }) => ({
         method: 'DELETE',
         url: `/pitches/${pitchId}/photos/${photoKey}`,
-      }),
-      ...changesPitch,
-    }),
+      })),
+    ),
     deletePitch: build.mutation<unknown, string>({
-      query: (pitchId) => ({ method: 'DELETE', url: `/pitches/${pitchId}` }),
+      queryFn: noting(
+        (pitchId) => ({ method: 'DELETE', url: `/pitches/${pitchId}` }),
+        (_reply, pitchId) => noteCopies(copiesOf([], [pitchId])),
+      ),
       invalidatesTags: ['PitchList', 'Notices'],
     }),
     writeReview: build.mutation<Review, { pitchId: string; review: ReviewInput }>({
@@ -150,13 +141,15 @@ export const pitchApi = pitchQueries.injectEndpoints({
       async onQueryStarted(vote, { dispatch, queryFulfilled }) {
         const { pitchId } = vote;
         const { updateQueryData } = pitchQueries.util;
-        const patches =
-          vote.on === 'tips'
-            ? [dispatch(updateQueryData('tips', pitchId, withVote(vote)))]
-            : reviewSorts.map((sort) =>
-                dispatch(updateQueryData('reviews', { pitchId, sort }, withVote(vote))),
-              );
-        await queryFulfilled.catch(() => patches.forEach((patch) => patch.undo()));
+        function show(shown: Vote) {
+          dispatch(voteCast(shown));
+          if (shown.on === 'tips')
+            return void dispatch(updateQueryData('tips', pitchId, withVote(shown)));
+          for (const sort of reviewSorts)
+            dispatch(updateQueryData('reviews', { pitchId, sort }, withVote(shown)));
+        }
+        show(vote);
+        await queryFulfilled.catch(() => show({ ...vote, helpful: !vote.helpful }));
       },
     }),
   }),

@@ -6,24 +6,31 @@ import {
   type PitchMarkers,
   type PitchSearch,
 } from '@caravan/schema';
-import { byCursor, communityApi } from './communityApi';
-
-/** On a weak signal, what is on the device serves better than a long wait. */
-const timeout = 8000;
+import { byCursor, communityApi, noting, patience } from './communityApi';
+import { noteRows } from './pitchCopies';
+import { pinsServed } from './pitchesSlice';
 
 export const searchApi = communityApi.injectEndpoints({
   endpoints: (build) => ({
     foundPitches: build.infiniteQuery<Page<FoundPitch>, PitchSearch, string>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg, pageParam: cursor }) => ({
-        url: '/pitches',
-        params: toQueryParams({ ...queryArg, cursor }),
-        timeout,
-      }),
+      queryFn: noting(
+        ({ queryArg, pageParam: cursor }) => ({
+          url: '/pitches',
+          params: toQueryParams({ ...queryArg, cursor }),
+          ...patience,
+        }),
+        (page: Page<FoundPitch>) => noteRows(page),
+      ),
       providesTags: ['PitchList'],
     }),
     pitchMarkers: build.query<PitchMarkers, ClusterQuery>({
-      query: (query) => ({ url: '/pitches/clusters', params: toQueryParams(query), timeout }),
+      queryFn: noting(
+        (query) => ({ url: '/pitches/clusters', params: toQueryParams(query), ...patience }),
+        ({ pitches }: PitchMarkers) =>
+          (dispatch) =>
+            dispatch(pinsServed(pitches)),
+      ),
       providesTags: ['PitchList'],
     }),
   }),

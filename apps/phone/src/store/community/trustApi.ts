@@ -9,7 +9,8 @@ import {
   type Report,
   type ReportInput,
 } from '@caravan/schema';
-import { byCursor, communityApi } from './communityApi';
+import { byCursor, communityApi, noting } from './communityApi';
+import { noteBlocks } from './pitchCopies';
 
 const whatReadersSee = ['PitchList', 'Pitch', 'Reviews', 'SharedTrips'] as const;
 
@@ -26,14 +27,24 @@ export const trustApi = communityApi.injectEndpoints({
     }),
     blocks: build.infiniteQuery<Page<BlockedAuthor>, undefined, string>({
       infiniteQueryOptions: byCursor,
-      query: ({ pageParam }) => pageOf('/me/blocks', pageParam),
+      queryFn: noting(
+        ({ pageParam }) => pageOf('/me/blocks', pageParam),
+        ({ items }: Page<BlockedAuthor>) => noteBlocks(items.map(({ userId }) => userId)),
+      ),
       providesTags: ['Blocks'],
     }),
     setBlocked: build.mutation<unknown, { userId: string; blocked: boolean }>({
-      query: ({ userId, blocked }) => ({
-        method: blocked ? 'PUT' : 'DELETE',
-        url: `/me/blocks/${userId}`,
-      }),
+      queryFn: noting(
+        ({ userId, blocked }) => ({
+          method: blocked ? 'PUT' : 'DELETE',
+          url: `/me/blocks/${userId}`,
+        }),
+        (_reply, { userId, blocked }) =>
+          (dispatch, getState) => {
+            const others = getState().pitches.blockedIds.filter((id) => id !== userId);
+            dispatch(noteBlocks(blocked ? [userId, ...others] : others));
+          },
+      ),
       invalidatesTags: (_reply, error) => (error ? [] : [...whatReadersSee, 'Blocks']),
     }),
     notices: build.infiniteQuery<Page<Notice>, undefined, string>({

@@ -6,6 +6,7 @@ import { ContributionsService } from './application/contributions.service';
 import { PitchDetailsService } from './application/pitch-details.service';
 import { PitchEditingService } from './application/pitch-editing.service';
 import { PitchImportService } from './application/pitch-import.service';
+import { PitchPagesService } from './application/pitch-pages.service';
 import { PitchPhotosService } from './application/pitch-photos.service';
 import { PitchSearchService } from './application/pitch-search.service';
 import { ReportTargets } from './application/report-targets.service';
@@ -47,6 +48,7 @@ import { VotesController } from './presentation/votes.controller';
     PitchDetailsService,
     PitchEditingService,
     PitchImportService,
+    PitchPagesService,
     PitchPhotosRepository,
     PitchPhotosService,
     PitchSearchService,

@@ -2,9 +2,8 @@ import { foldText, matcherFor, searchPitches } from '@caravan/rules';
 import { searchLimits, type Position } from '@caravan/schema';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
-import { usePitchCache } from '@/hooks/usePitchCache';
+import { useHeldPitches } from '@/hooks/usePitchCache';
 import { useRecords } from '@/hooks/useRecords';
-import type { PitchCache } from '@/services/storage/pitchCache';
 import { searchApi } from '@/store/community/searchApi';
 
 export interface PitchChoice extends Position {
@@ -12,8 +11,6 @@ export interface PitchChoice extends Position {
   name: string;
   isSaved?: boolean;
 }
-
-const allPitches = (cache: PitchCache) => cache.allPitches();
 
 /** Saved pitches first, then the nearest: from the server, or else from those on the device. */
 export function usePitchChoices(q: string, position: Position | null) {
@@ -25,7 +22,7 @@ export function usePitchChoices(q: string, position: Position | null) {
   const { currentData, isFetching, isError } = searchApi.useFoundPitchesInfiniteQuery(
     search ?? skipToken,
   );
-  const cached = usePitchCache(allPitches);
+  const cached = useHeldPitches(currentData === undefined);
 
   const choices = useMemo((): PitchChoice[] => {
     const matches = matcherFor(q);

@@ -3,44 +3,43 @@ import { useEffect, useRef, useState } from 'react';
 import { failureOf } from '@/api/http';
 import { mainTownIn } from '@/components/map/outline/tiles';
 import { useFormat } from '@/hooks/useFormat';
-import { usePitchCache } from '@/hooks/usePitchCache';
 import { useTranslation } from '@/hooks/useTranslation';
+import { cacheLimits } from '@/services/storage/pitchCache';
+import { useAppDispatch } from '@/store';
 import {
-  cacheLimits,
+  deviceApi,
+  downloadArea,
+  keepArea,
+  readOnce,
+  removeArea,
   type KeptArea,
-  type PitchCache,
-  pitchCache,
-} from '@/services/storage/pitchCache';
-import { downloadArea } from '@/store/community/pitchCopies';
+} from '@/store/community/deviceApi';
 import { newId } from '@/store/records';
 
 type Keeping = { share: number } | { problem: string } | { done: string };
 
-const readAreas = (cache: PitchCache) => cache.areas();
+type Area = Pick<KeptArea, 'id' | 'name' | 'bounds'>;
 
 /** The areas on the device. A download goes on while its sheet is closed. */
 export function useKeptAreas() {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const areas = usePitchCache(readAreas) ?? [];
+  const dispatch = useAppDispatch();
+  const { data: areas = [] } = deviceApi.useKeptAreasQuery(undefined, readOnce);
   const [keeping, setKeeping] = useState<Keeping>();
   const download = useRef<AbortController>(null);
   useEffect(() => () => download.current?.abort(), []);
 
-  async function fetchAndStore(
-    area: Omit<KeptArea, 'count' | 'keptAt'>,
-    signal: AbortSignal,
-  ): Promise<Keeping> {
-    const cache = pitchCache();
+  async function fetchAndStore({ id, ...area }: Area, signal: AbortSignal): Promise<Keeping> {
     const pitches = await downloadArea(area, (share) => setKeeping({ share }), signal);
     if (pitches.length === 0) return { problem: t('pitches.areas.noPitches') };
-    return cache.keepArea({ ...area, keptAt: new Date().toISOString() }, pitches).then(
+    return dispatch(keepArea(id, { ...area, keptAt: new Date().toISOString() }, pitches)).then(
       () => ({ done: t('pitches.areas.kept', { name: area.name }) }),
       () => ({ problem: t('pitches.areas.noRoom') }),
     );
   }
 
-  async function update({ id, name, bounds }: Omit<KeptArea, 'count' | 'keptAt'>) {
+  async function update({ id, name, bounds }: Area) {
     const { signal } = (download.current = new AbortController());
     setKeeping({ share: 0 });
     try {
@@ -64,12 +63,10 @@ export function useKeptAreas() {
   }
 
   const remove = (id: string) =>
-    pitchCache()
-      .removeArea(id)
-      .then(
-        () => setKeeping(undefined),
-        () => setKeeping({ problem: t('common.storage.openFailed') }),
-      );
+    dispatch(removeArea(id)).then(
+      () => setKeeping(undefined),
+      () => setKeeping({ problem: t('common.storage.openFailed') }),
+    );
 
   return {
     areas,

@@ -1,5 +1,6 @@
-import { pitchLimits, type PitchDetail } from '@caravan/schema';
+import { pitchLimits } from '@caravan/schema';
 import { useState } from 'react';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { pitchApi } from '@/store/community/pitchApi';
 import { discardPhoto, sendPhotosToPitch } from '@/store/photos/photoQueue';
@@ -9,7 +10,7 @@ const without = (keys: readonly string[], others: readonly string[]) =>
   keys.filter((key) => !others.includes(key));
 
 /** A pitch's photos, followed by those still on their way from this device. */
-export function usePitchPhotoKeys(pitch: PitchDetail | undefined) {
+export function usePitchPhotoKeys(pitch: KnownPitch | undefined) {
   const published = pitch?.photoKeys ?? [];
   const unsent = useAppSelector(selectUnsentPhotos)
     .filter(({ pitchId }) => pitchId === pitch?.id)
@@ -21,7 +22,7 @@ export function usePitchPhotoKeys(pitch: PitchDetail | undefined) {
 }
 
 /** A form's photo field. Nothing is published or removed until `saveTo`. */
-export function usePhotoEdits(pitch: PitchDetail | undefined) {
+export function usePhotoEdits(pitch: KnownPitch | undefined) {
   const dispatch = useAppDispatch();
   const [removePhoto] = pitchApi.useRemovePitchPhotoMutation();
   const { keys, othersKeys } = usePitchPhotoKeys(pitch);

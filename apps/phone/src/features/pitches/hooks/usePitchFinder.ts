@@ -1,13 +1,12 @@
 import { type Bounds, boundsContain, boundsShowing } from '@caravan/rules';
 import type { Pitch } from '@caravan/schema';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { z } from 'zod';
 import type { MapHandle, MapView } from '@/components/map/PlaceMap';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { usePitch } from '@/hooks/usePitchCache';
 import { usePosition } from '@/hooks/usePosition';
 import { usePreference } from '@/hooks/usePreference';
-import { pitchApi } from '@/store/community/pitchApi';
 import { placesToShow, scopeAround, scopeWithin } from '../scope';
 import { usePitchQuery } from './usePitchQuery';
 import { usePitchResults } from './usePitchResults';
@@ -101,10 +100,8 @@ export function usePitchFinder() {
   // A marker may stand for a pitch that the list has not reached.
   const isIt = ({ id }: Pitch) => id === selection?.id;
   const listed = results.pitches.find(isIt) ?? results.cached?.find(isIt);
-  const { currentData: fetched } = pitchApi.usePitchQuery(
-    selection?.onTop && !listed ? selection.id : skipToken,
-  );
-  const selected = listed ?? (selection?.onTop ? fetched : undefined);
+  const fetched = usePitch(selection?.onTop && !listed ? selection.id : undefined).pitch;
+  const selected = listed ?? fetched ?? undefined;
   const onTop = selection?.onTop ? selected : undefined;
   const rows = useMemo(
     () =>

@@ -2,17 +2,15 @@ import { type Bounds, markersFor, searchPitches } from '@caravan/rules';
 import type { PitchMarkers } from '@caravan/schema';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { failureOf } from '@/api/http';
 import { useOnline } from '@/hooks/useOnline';
-import { usePitchCache } from '@/hooks/usePitchCache';
-import type { PitchCache } from '@/services/storage/pitchCache';
+import { useHeldPitches, useLatest } from '@/hooks/usePitchCache';
 import { searchApi } from '@/store/community/searchApi';
 import type { PitchQuery } from './usePitchQuery';
 import { type ListedPitch, useSavedPitches } from './useSavedPitches';
 
 const retryEveryMs = 15_000;
-const readAll = (cache: PitchCache) => cache.allPitches();
 const none: ListedPitch[] = [];
 
 /** The list and the markers: from the server, or by the same rules from what the device holds. */
@@ -37,27 +35,26 @@ export function usePitchResults(
   const isOffline = !online || isUnreachable;
   const isLocal = isOffline || savedOnly;
   const saved = useSavedPitches(savedOnly);
-  const cached = usePitchCache(isOffline && !savedOnly ? readAll : undefined);
-  const atHand = savedOnly ? saved : cached === null ? none : cached;
+  const cached = useHeldPitches(isOffline && !savedOnly);
+  const atHand = savedOnly ? saved : cached;
 
   const pages = found.data?.pages;
   const refusal = failure && !isLocal ? failure.message : undefined;
-  const pitches: ListedPitch[] = useMemo(() => {
-    if (atHand && search) return searchPitches(atHand, search);
-    // The previous answer stays up until the next is there. A rating that changes between two
-    // pages can bring a pitch twice.
-    const items =
-      refusal !== undefined || savedOnly ? none : (pages?.flatMap((page) => page.items) ?? none);
-    return [...new Map(items.map((pitch) => [pitch.id, pitch])).values()];
-  }, [atHand, search, pages, refusal, savedOnly]);
+  // The previous answer stays up until the next is there. A rating that changes between two
+  // pages can bring a pitch twice.
+  const items =
+    refusal !== undefined || savedOnly ? none : (pages?.flatMap((page) => page.items) ?? none);
+  const listed = useLatest([...new Map(items.map((pitch) => [pitch.id, pitch])).values()]);
+  const pitches: ListedPitch[] = atHand && search ? searchPitches(atHand, search) : listed;
 
   const markersIn = (bounds: Bounds | null | undefined) =>
     bounds && !isLocal ? { ...filters, ...bounds } : skipToken;
   const { data: served } = searchApi.usePitchMarkersQuery(markersIn(mapBounds));
-  const markers: PitchMarkers | undefined = useMemo(
-    () => (atHand && mapBounds ? markersFor(atHand, { ...filters, ...mapBounds }) : served),
-    [atHand, mapBounds, filters, served],
-  );
+  const pins = useLatest(served?.pitches ?? none);
+  const markers: PitchMarkers | undefined =
+    atHand && mapBounds
+      ? markersFor(atHand, { ...filters, ...mapBounds })
+      : served && { ...served, pitches: pins };
 
   const hasMore = !isLocal && found.hasNextPage;
   const { currentData: counted } = searchApi.usePitchMarkersQuery(

@@ -1,15 +1,16 @@
 import { nothingWorkedOut, unknownFacts, type Entity, type Pitch } from '@caravan/schema';
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useOnline } from '@/hooks/useOnline';
-import { usePitchCache } from '@/hooks/usePitchCache';
+import { useHeldPitches } from '@/hooks/usePitchCache';
 import { useRecords } from '@/hooks/useRecords';
-import type { PitchCache } from '@/services/storage/pitchCache';
-import { copySavedPitches } from '@/store/community/pitchCopies';
+import { useAppSelector } from '@/store';
+import { deviceApi } from '@/store/community/deviceApi';
 
-/** Only the name and place are known of one that was saved elsewhere and is not loaded yet. */
-export type ListedPitch = Pitch & { isOutline?: true };
+/** Only the name and place are known of one that is not loaded yet, or that is gone. */
+export type ListedPitch = Pitch & { isOutline?: true; isGone?: boolean };
 
-function outlineOf({ pitchId, name, lat, lon }: Entity<'savedPitch'>): ListedPitch {
+function outlineOf(
+  { pitchId, name, lat, lon }: Entity<'savedPitch'>,
+  isGone: boolean,
+): ListedPitch {
   return {
     ...nothingWorkedOut,
     id: pitchId,
@@ -17,6 +18,7 @@ function outlineOf({ pitchId, name, lat, lon }: Entity<'savedPitch'>): ListedPit
     lat,
     lon,
     isOutline: true,
+    isGone,
     creatorId: null,
     source: 'community',
     type: 'campsite',
@@ -30,29 +32,13 @@ function outlineOf({ pitchId, name, lat, lon }: Entity<'savedPitch'>): ListedPit
   };
 }
 
-/** Keeps the saved pitches on the device, and gives them while they are `wanted`. */
-export function useSavedPitches(wanted: boolean): ListedPitch[] | undefined {
+/** The saved pitches, brought up to date each time that they are wanted. */
+export function useSavedPitches(isWanted: boolean): ListedPitch[] | undefined {
   const saved = useRecords('savedPitch');
-  const online = useOnline();
-  const ids = useMemo(() => saved.map(({ pitchId }) => pitchId), [saved]);
-
-  useEffect(() => {
-    const copying = new AbortController();
-    // It is tried again with the next change or connection.
-    copySavedPitches(ids, copying.signal).catch(() => undefined);
-    return () => copying.abort();
-  }, [ids, online]);
-
-  const find = useCallback((cache: PitchCache) => cache.find(ids), [ids]);
-  const found = usePitchCache(wanted ? find : undefined);
-  // Removing one bookmark reads the rest again; the list stays up meanwhile.
-  const [held, setHeld] = useState(found);
-  if (found !== undefined && found !== held) setHeld(found);
-  return useMemo(
-    () =>
-      held === undefined
-        ? undefined
-        : saved.map((one) => held?.get(one.pitchId)?.row ?? outlineOf(one)),
-    [held, saved],
-  );
+  const held = useHeldPitches(isWanted);
+  const rows = useAppSelector((state) => (isWanted ? state.pitches.rows : undefined));
+  deviceApi.useSavedPagesQuery(undefined, { skip: !isWanted });
+  if (!held) return undefined;
+  const byId = new Map(held.map((pitch) => [pitch.id, pitch]));
+  return saved.map((one) => byId.get(one.pitchId) ?? outlineOf(one, rows?.[one.pitchId] === null));
 }

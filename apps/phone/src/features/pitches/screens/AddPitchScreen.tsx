@@ -4,7 +4,6 @@ import {
   pitchTypes,
   positionSchema,
   unknownFacts,
-  type PitchDetail,
   type PitchInput,
   type Position,
 } from '@caravan/schema';
@@ -20,6 +19,7 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/hooks/screenProps';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { useRequest } from '@/hooks/useRequest';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -42,7 +42,7 @@ type Values = Omit<PitchInput, 'id' | 'photoKeys'>;
 
 const blank = { name: '', type: 'campsite', description: '', facts: unknownFacts } as const;
 
-const valuesOf = ({ name, lat, lon, type, description, facts }: PitchDetail): Values => ({
+const valuesOf = ({ name, lat, lon, type, description, facts }: KnownPitch): Values => ({
   name,
   lat,
   lon,
@@ -51,7 +51,7 @@ const valuesOf = ({ name, lat, lon, type, description, facts }: PitchDetail): Va
   facts,
 });
 
-function PitchForm({ pitch, start }: { pitch?: PitchDetail; start?: Partial<Position> }) {
+function PitchForm({ pitch, start }: { pitch?: KnownPitch; start?: Partial<Position> }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();

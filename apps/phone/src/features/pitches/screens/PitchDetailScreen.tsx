@@ -1,4 +1,3 @@
-import type { PitchDetail } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -11,6 +10,7 @@ import { ReportSheet } from '@/components/report/ReportSheet';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/hooks/screenProps';
 import { useIsWide } from '@/hooks/useIsWide';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { useSavedPitch } from '@/hooks/useSavedPitch';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -31,7 +31,7 @@ import { useReviewDraft } from '../hooks/useReviewDraft';
 
 const LONGEST_NAME_IN_HEADER = 24;
 
-function ReviewButton({ pitch }: { pitch: PitchDetail }) {
+function ReviewButton({ pitch }: { pitch: KnownPitch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [draft] = useReviewDraft(pitch.id);
@@ -45,7 +45,7 @@ function ReviewButton({ pitch }: { pitch: PitchDetail }) {
   );
 }
 
-function Detail({ pitch, isStale }: { pitch: PitchDetail; isStale: boolean }) {
+function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
   const { t } = useTranslation();
   const words = usePitchWords();
   const isWide = useIsWide();

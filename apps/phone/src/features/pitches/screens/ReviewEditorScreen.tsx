@@ -1,4 +1,4 @@
-import { inLanguage, reviewInputSchema, reviewLimits, type PitchDetail } from '@caravan/schema';
+import { inLanguage, reviewInputSchema, reviewLimits } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/hooks/screenProps';
 import { useFormat } from '@/hooks/useFormat';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { useRequest } from '@/hooks/useRequest';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useAppDispatch, useAppSelector } from '@/store';
@@ -24,12 +25,13 @@ import { useReviewDraft, type ReviewDraft } from '../hooks/useReviewDraft';
 const maxLengths = { text: reviewLimits.textLength, tip: reviewLimits.tipLength };
 const COUNT_FROM_SHARE = 0.8;
 
-function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: PitchDetail }) {
+function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: KnownPitch }) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const displayName = useAppSelector((state) => state.session.user?.displayName);
+  const [loadPage] = pitchApi.useLazyPitchPageQuery();
   const [writeReview] = pitchApi.useWriteReviewMutation();
   const [deleteReview] = pitchApi.useDeleteReviewMutation();
   const { busy, failure, run } = useRequest();
@@ -40,27 +42,35 @@ function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: PitchDe
   // The draft is the form's state, so that each keystroke is kept.
   const { stars = 0, text = '', tip } = myReview ?? {};
   const published = { stars, text, tip: tip ?? '' };
-  const values = draft ?? published;
+  const { basedOn, ...edits } = draft ?? {};
+  const values = { ...published, ...edits };
   const parsed = reviewInputSchema.safeParse(values, inLanguage(language));
 
   function edit(change: Partial<ReviewDraft>) {
-    const next = { ...values, ...change };
-    setDraft(Object.keys(changedFields(published, next)).length > 0 ? next : undefined);
+    const changed = changedFields(published, { ...values, ...change });
+    const began = draft ? basedOn : myReview?.updatedAt;
+    setDraft(Object.keys(changed).length > 0 ? { ...changed, basedOn: began } : undefined);
   }
 
-  const finishWith = (request: () => Promise<unknown>, notice: string) =>
-    run(async () => {
-      await request();
-      if (navigation.isFocused()) navigation.goBack();
-      setDraft(undefined);
-      dispatch(showNotice(notice));
-    });
+  function finish(notice: string) {
+    if (navigation.isFocused()) navigation.goBack();
+    setDraft(undefined);
+    dispatch(showNotice(notice));
+  }
 
   function publish() {
     setChecked(true);
     const review = parsed.data;
     if (!review) return;
-    void finishWith(() => writeReview({ pitchId, review }).unwrap(), t('pitch.review.saved'));
+    void run(async () => {
+      // A review that this device has not seen is shown before anything replaces it.
+      const [latest] = (await loadPage(pitchId).unwrap()).items;
+      const unseen = latest?.pitch.myReview;
+      if (unseen && unseen.updatedAt !== myReview?.updatedAt)
+        return dispatch(showNotice(t('pitch.review.foundEarlier')));
+      await writeReview({ pitchId, review }).unwrap();
+      finish(t('pitch.review.saved'));
+    });
   }
 
   async function remove() {
@@ -69,7 +79,11 @@ function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: PitchDe
       message: t('pitch.review.deleteEffect'),
       action: t('common.delete'),
     });
-    if (agreed) await finishWith(() => deleteReview(pitchId).unwrap(), t('pitch.review.deleted'));
+    if (!agreed) return;
+    await run(async () => {
+      await deleteReview(pitchId).unwrap();
+      finish(t('pitch.review.deleted'));
+    });
   }
 
   async function discardDraft() {
@@ -77,6 +91,10 @@ function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: PitchDe
     setDraft(undefined);
     setRestored(false);
   }
+
+  const replaced = (['text', 'tip'] as const)
+    .filter((field) => field in edits && published[field] !== '' && basedOn !== myReview?.updatedAt)
+    .map((field) => published[field]);
 
   const textField = (field: 'text' | 'tip') => {
     const [used, max] = [values[field].length, maxLengths[field]];
@@ -126,6 +144,9 @@ function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: PitchDe
       }
     >
       {myReview?.hidden && <HiddenBanner message={t('pitch.review.hidden')} />}
+      {replaced.length > 0 && (
+        <Banner tone="warning" message={[t('pitch.review.replaces'), ...replaced].join('\n')} />
+      )}
       {isRestored && draft && (
         <Banner
           message={t('pitch.review.restored')}

@@ -1,10 +1,16 @@
 import {
   factsChangeSchema,
+  keptPitchSchema,
+  pageSchema,
+  pagesQuerySchema,
   pitchChangeSchema,
   pitchDetailSchema,
   pitchInputSchema,
   pitchPhotoInputSchema,
   type FactsChange,
+  type KeptPitch,
+  type Page,
+  type PagesQuery,
   type PitchChange,
   type PitchDetail,
   type PitchInput,
@@ -13,9 +19,10 @@ import {
 } from '@caravan/schema';
 import { Controller, Delete, Get, HttpCode, Patch, Post } from '@nestjs/common';
 import { Caller } from '../../../core/http/caller';
-import { Replies, ValidBody, ValidParam } from '../../../core/http/validated';
+import { Replies, ValidBody, ValidParam, ValidQuery } from '../../../core/http/validated';
 import { PitchDetailsService } from '../application/pitch-details.service';
 import { PitchEditingService } from '../application/pitch-editing.service';
+import { PitchPagesService } from '../application/pitch-pages.service';
 import { PitchPhotosService } from '../application/pitch-photos.service';
 
 @Controller('pitches')
@@ -23,6 +30,7 @@ export class PitchesController {
   constructor(
     private readonly details: PitchDetailsService,
     private readonly editing: PitchEditingService,
+    private readonly pages: PitchPagesService,
     private readonly photos: PitchPhotosService,
   ) {}
 
@@ -33,6 +41,15 @@ export class PitchesController {
     @ValidBody(pitchInputSchema) input: PitchInput,
   ): Promise<PitchDetail> {
     return this.details.show(caller, await this.editing.create(caller, input));
+  }
+
+  @Get('pages')
+  @Replies(pageSchema(keptPitchSchema))
+  async showPages(
+    @Caller() caller: User,
+    @ValidQuery(pagesQuerySchema) { ids }: PagesQuery,
+  ): Promise<Page<KeptPitch>> {
+    return { items: await this.pages.load(caller, ids), nextCursor: null };
   }
 
   @Get(':id')

@@ -1,4 +1,3 @@
-import type { PitchDetail } from '@caravan/schema';
 import Caravan from 'lucide-react-native/icons/caravan';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
@@ -9,12 +8,13 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Stars } from '@/components/Stars';
 import { Tappable } from '@/components/Tappable';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 
 interface Props {
-  pitch: PitchDetail;
+  pitch: KnownPitch;
   onShowReviews: () => void;
 }
 

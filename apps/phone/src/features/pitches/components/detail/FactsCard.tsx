@@ -1,4 +1,4 @@
-import { facilities, type Facility, type PitchDetail } from '@caravan/schema';
+import { facilities, type Facility } from '@caravan/schema';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useAppDispatch } from '@/store';
@@ -56,10 +57,10 @@ function Website({ address }: { address: string }) {
   );
 }
 
-export function FactsCard({ pitch, onEdit }: { pitch: PitchDetail; onEdit: () => void }) {
+export function FactsCard({ pitch, onEdit }: { pitch: KnownPitch; onEdit: () => void }) {
   const { t } = useTranslation();
   const words = usePitchWords();
-  const { facts, editableFacts } = pitch;
+  const { facts, editableFacts = [] } = pitch;
 
   const facilitiesThatAre = (value: boolean | null) =>
     facilities.filter((name) => facts[name] === value);

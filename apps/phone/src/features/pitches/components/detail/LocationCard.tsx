@@ -1,5 +1,4 @@
 import { distanceKm, formatCoordinates, plainCoordinates } from '@caravan/rules';
-import type { PitchDetail } from '@caravan/schema';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { useFormat } from '@/hooks/useFormat';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { usePosition } from '@/hooks/usePosition';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -18,7 +18,7 @@ import { showNotice } from '@/store/noticeSlice';
 import { PinMap } from './PinMap';
 import { Section } from './Section';
 
-export function LocationCard({ pitch }: { pitch: PitchDetail }) {
+export function LocationCard({ pitch }: { pitch: KnownPitch }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { language } = useFormat();

@@ -1,8 +1,8 @@
-import type { PitchDetail } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { Banner } from '@/components/Banner';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUserId } from '@/hooks/useUserId';
 
@@ -18,7 +18,7 @@ export function HiddenBanner({ message, isOwn = true }: { message: string; isOwn
   );
 }
 
-export function PitchBanners({ pitch, isStale }: { pitch: PitchDetail; isStale: boolean }) {
+export function PitchBanners({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
   const { t } = useTranslation();
   const isOwn = useUserId() === pitch.creatorId;
   return (

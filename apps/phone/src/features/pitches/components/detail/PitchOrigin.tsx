@@ -1,4 +1,3 @@
-import type { PitchDetail } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -7,12 +6,13 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { useFormat } from '@/hooks/useFormat';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUserId } from '@/hooks/useUserId';
 import type { ReportRequest } from '../reviews/Contribution';
 
 interface Props {
-  pitch: PitchDetail;
+  pitch: KnownPitch;
   onReport: (request: ReportRequest) => void;
 }
 

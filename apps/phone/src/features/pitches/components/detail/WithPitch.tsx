@@ -1,20 +1,17 @@
-import type { PitchDetail } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
-import { failureOf } from '@/api/http';
 import { EmptyState } from '@/components/EmptyState';
 import { Pending } from '@/components/QueryStates';
 import { Screen } from '@/components/Screen';
 import { useOnline } from '@/hooks/useOnline';
+import { usePitch, type KnownPitch } from '@/hooks/usePitchCache';
 import { useTranslation } from '@/hooks/useTranslation';
-import { pitchApi } from '@/store/community/pitchApi';
-import { usePitchCopy } from '../../hooks/usePitchCopy';
 
 interface Props {
   pitchId: string;
   /** `isStale` means that the server could not confirm what is shown. */
-  children: (pitch: PitchDetail, isStale: boolean) => ReactElement;
+  children: (pitch: KnownPitch, isStale: boolean) => ReactElement;
 }
 
 /** Loads a pitch, and is the whole screen until it is there. */
@@ -22,17 +19,12 @@ export function WithPitch({ pitchId, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
-  const query = pitchApi.usePitchQuery(pitchId);
-  const copy = usePitchCopy(pitchId, query);
-  const isGone = query.error !== undefined && failureOf(query.error).status === 404;
-  if (query.currentData && !isGone) {
-    return children(query.currentData, !online || query.error !== undefined);
-  }
-  if (copy.pitch && !isGone) return children(copy.pitch, true);
+  const { pitch, query } = usePitch(pitchId);
+  if (pitch) return children(pitch, !online || query.error !== undefined);
 
   return (
     <Screen title={t('pitch.title')}>
-      {isGone ? (
+      {pitch === null && !query.isFetching ? (
         <EmptyState
           icon={MapPinOff}
           title={t('pitch.gone')}
@@ -40,7 +32,7 @@ export function WithPitch({ pitchId, children }: Props) {
           action={{ label: t('pitch.backToList'), onPress: () => navigation.goBack() }}
         />
       ) : (
-        <Pending query={{ ...query, isFetching: query.isFetching || copy.isReading }} />
+        <Pending query={query} />
       )}
     </Screen>
   );

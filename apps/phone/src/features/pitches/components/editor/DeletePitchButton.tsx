@@ -1,8 +1,8 @@
-import type { PitchDetail } from '@caravan/schema';
 import Trash from 'lucide-react-native/icons/trash';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { useRequest } from '@/hooks/useRequest';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useAppDispatch } from '@/store';
@@ -12,7 +12,7 @@ import { discardPhoto } from '@/store/photos/photoQueue';
 import { usePitchPhotoKeys } from '../../hooks/usePhotoEdits';
 
 interface Props {
-  pitch: PitchDetail;
+  pitch: KnownPitch;
   onDeleted: () => void;
 }
 

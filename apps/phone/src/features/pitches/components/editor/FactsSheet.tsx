@@ -1,4 +1,4 @@
-import { factsChangeSchema, type PitchDetail } from '@caravan/schema';
+import { factsChangeSchema } from '@caravan/schema';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Sheet } from '@/components/sheet/Sheet';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { useRequest } from '@/hooks/useRequest';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useAppDispatch } from '@/store';
@@ -17,7 +18,7 @@ import { FactFields } from './FactFields';
 const formSchema = z.object({ facts: factsChangeSchema });
 
 /** For the facts that this person may give: unknown ones, their own, or all on their own pitch. */
-export function FactsSheet({ pitch, onClose }: { pitch: PitchDetail; onClose: () => void }) {
+export function FactsSheet({ pitch, onClose }: { pitch: KnownPitch; onClose: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [changeFacts] = pitchApi.useChangeFactsMutation();
@@ -53,7 +54,7 @@ export function FactsSheet({ pitch, onClose }: { pitch: PitchDetail; onClose: ()
       }
     >
       <FormProvider {...form}>
-        <FactFields names={opened.editableFacts} />
+        <FactFields names={opened.editableFacts ?? []} />
       </FormProvider>
     </Sheet>
   );

@@ -1,13 +1,13 @@
-import type { PitchDetail } from '@caravan/schema';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Sheet } from '@/components/sheet/Sheet';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { useRequest } from '@/hooks/useRequest';
 import { useTranslation } from '@/hooks/useTranslation';
 import { usePhotoEdits } from '../../hooks/usePhotoEdits';
 
-export function PhotosSheet({ pitch, onClose }: { pitch: PitchDetail; onClose: () => void }) {
+export function PhotosSheet({ pitch, onClose }: { pitch: KnownPitch; onClose: () => void }) {
   const { t } = useTranslation();
   const photos = usePhotoEdits(pitch);
   const { busy, failure, run } = useRequest();

@@ -36,7 +36,7 @@ export function NoPitches({ finder }: { finder: PitchFinder }) {
       />
     );
 
-  const hasNothingCached = results.cached === null || results.cached?.length === 0;
+  const hasNothingCached = results.cached?.length === 0;
   if (countOf(query.choice) > 0 && !hasNothingCached)
     return (
       <EmptyState

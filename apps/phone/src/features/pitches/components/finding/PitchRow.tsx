@@ -76,7 +76,9 @@ export const PitchRow = memo(function PitchRow({ pitch, origin, selected, words,
             </AppText>
             {pitch.isOutline ? (
               <AppText variant="caption" tone="muted">
-                {[distance, t('pitches.notLoaded')].filter(Boolean).join(' · ')}
+                {[distance, t(pitch.isGone ? 'pitch.gone' : 'pitches.notLoaded')]
+                  .filter(Boolean)
+                  .join(' · ')}
               </AppText>
             ) : (
               <Facts pitch={pitch} distance={distance} words={words} />

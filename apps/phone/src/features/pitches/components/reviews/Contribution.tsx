@@ -14,7 +14,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUserId } from '@/hooks/useUserId';
 import { useAppDispatch } from '@/store';
-import { pitchApi, type Vote } from '@/store/community/pitchApi';
+import { pitchApi } from '@/store/community/pitchApi';
+import type { Vote } from '@/store/community/pitchesSlice';
 import { showNotice } from '@/store/noticeSlice';
 import { space } from '@/theme';
 

@@ -1,20 +1,20 @@
-import type { PitchDetail } from '@caravan/schema';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Stars, starValues } from '@/components/Stars';
 import { useFormat } from '@/hooks/useFormat';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space, usePalette } from '@/theme';
 
-export function Histogram({ pitch }: { pitch: PitchDetail }) {
+export function Histogram({ pitch }: { pitch: KnownPitch }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePitchWords();
   const { raised, warningFill } = usePalette();
-  const { histogram, avgRating, reviewCount } = pitch;
+  const { histogram = [], avgRating, reviewCount } = pitch;
   const bars = starValues.map((stars) => ({ stars, count: histogram[stars - 1] ?? 0 })).reverse();
   const spoken = bars.map(
     ({ stars, count }) => `${t('pitch.stars', { count: stars })}: ${format.number(count)}`,

@@ -1,4 +1,4 @@
-import { reviewSorts, type PitchDetail, type Review, type ReviewSort } from '@caravan/schema';
+import { areaLimits, reviewSorts, type Review, type ReviewSort } from '@caravan/schema';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,12 +7,12 @@ import { Choice } from '@/components/Choice';
 import { List, type ListRef } from '@/components/List';
 import { itemsOf, ListEnd, loadMore } from '@/components/QueryStates';
 import { Stars } from '@/components/Stars';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { useTranslation } from '@/hooks/useTranslation';
 import { pitchApi } from '@/store/community/pitchApi';
 import { space } from '@/theme';
 import { HiddenBanner } from '../detail/PitchBanners';
 import { Section } from '../detail/Section';
-import { usePitchCopy, withCopied } from '../../hooks/usePitchCopy';
 import { Contribution, type ReportRequest } from './Contribution';
 import { Histogram } from './Histogram';
 
@@ -23,7 +23,7 @@ export interface ReviewListHandle {
 
 interface Props {
   ref: Ref<ReviewListHandle>;
-  pitch: PitchDetail;
+  pitch: KnownPitch;
   onReport: (request: ReportRequest) => void;
   /** What scrolls above the reviews. */
   children: ReactNode;
@@ -52,7 +52,12 @@ export function ReviewList({ ref, pitch, onReport, children }: Props) {
   const { t } = useTranslation();
   const reducedMotion = useReducedMotion();
   const [sort, setSort] = useState<ReviewSort>('newest');
-  const query = pitchApi.useReviewsInfiniteQuery({ pitchId: pitch.id, sort });
+  const [wantsMore, setWantsMore] = useState(false);
+  // The page comes with the newest reviews.
+  const query = pitchApi.useReviewsInfiniteQuery(
+    { pitchId: pitch.id, sort },
+    { skip: sort === 'newest' && !wantsMore },
+  );
   const list = useRef<ListRef<Review>>(null);
   const above = useRef<View>(null);
   useImperativeHandle(ref, () => ({
@@ -62,11 +67,11 @@ export function ReviewList({ ref, pitch, onReport, children }: Props) {
       ),
   }));
 
-  // While another order loads, the last one stays, so that the page does not jump.
-  const answered = query.isFetching ? { ...query, currentData: query.data } : query;
-  const copied = usePitchCopy(pitch.id, answered).kept?.reviews;
-  const shown = withCopied(answered, copied && inOrder(copied, sort));
-  const others = itemsOf(shown, ({ id }) => id).filter(({ id }) => id !== pitch.myReview?.id);
+  const { reviews = [] } = pitch;
+  const listed = query.currentData ? itemsOf(query, ({ id }) => id) : inOrder(reviews, sort);
+  const others = listed.filter(({ id }) => id !== pitch.myReview?.id);
+  const showMore = () =>
+    query.isUninitialized ? setWantsMore(reviews.length >= areaLimits.reviews) : loadMore(query);
 
   return (
     <List
@@ -78,7 +83,7 @@ export function ReviewList({ ref, pitch, onReport, children }: Props) {
           <ReviewCard review={item} onReport={onReport} />
         </View>
       )}
-      onEndReached={() => loadMore(query)}
+      onEndReached={showMore}
       ListHeaderComponent={
         <>
           <View ref={above} collapsable={false} style={styles.above}>
@@ -86,7 +91,7 @@ export function ReviewList({ ref, pitch, onReport, children }: Props) {
           </View>
           <Section title={t('pitch.reviews.title')}>
             {pitch.reviewCount > 0
-              ? pitch.histogram.length > 0 && <Histogram pitch={pitch} />
+              ? pitch.histogram && <Histogram pitch={pitch} />
               : !pitch.myReview && <AppText tone="muted">{t('pitch.reviews.none')}</AppText>}
             {pitch.myReview && <ReviewCard review={pitch.myReview} onReport={onReport} />}
             {(others.length > 1 || sort !== 'newest') && (
@@ -105,7 +110,7 @@ export function ReviewList({ ref, pitch, onReport, children }: Props) {
         </>
       }
       ListFooterComponent={
-        <View style={styles.row}>{pitch.reviewCount > 0 && <ListEnd query={shown} />}</View>
+        <View style={styles.row}>{pitch.reviewCount > 0 && <ListEnd query={query} />}</View>
       }
     />
   );

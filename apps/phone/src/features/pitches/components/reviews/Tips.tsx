@@ -1,4 +1,4 @@
-import type { PitchDetail } from '@caravan/schema';
+import { areaLimits } from '@caravan/schema';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,27 +7,31 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { itemsOf, ListEnd, loadMore } from '@/components/QueryStates';
 import { Row } from '@/components/Row';
+import type { KnownPitch } from '@/hooks/usePitchCache';
 import { useTranslation } from '@/hooks/useTranslation';
 import { pitchApi } from '@/store/community/pitchApi';
 import { Section } from '../detail/Section';
-import { usePitchCopy, withCopied } from '../../hooks/usePitchCopy';
 import { Contribution, type ReportRequest } from './Contribution';
 
 const SHOWN_AT_FIRST = 2;
 const SHOWN_MORE = 10;
 
 interface Props {
-  pitch: PitchDetail;
+  pitch: KnownPitch;
   onReport: (request: ReportRequest) => void;
 }
 
 /** Most helpful first. A few at a time, since the facts and reviews come after them. */
 export function Tips({ pitch, onReport }: Props) {
   const { t } = useTranslation();
-  const asked = pitchApi.useTipsInfiniteQuery(pitch.id);
-  const query = withCopied(asked, usePitchCopy(pitch.id, asked).kept?.tips);
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const tips = itemsOf(query, ({ id }) => id);
+  // The page comes with the most helpful tips.
+  const { tips: first = [] } = pitch;
+  const mayHaveMore = first.length >= areaLimits.tips && (pitch.tipCount ?? 0) > first.length;
+  const query = pitchApi.useTipsInfiniteQuery(pitch.id, {
+    skip: !mayHaveMore || shown <= first.length,
+  });
+  const tips = query.currentData ? itemsOf(query, ({ id }) => id) : first;
 
   function showMore() {
     setShown(shown + SHOWN_MORE);
@@ -44,14 +48,9 @@ export function Tips({ pitch, onReport }: Props) {
           </Row>
         </Contribution>
       ))}
-      {tips.length === 0 && query.error !== undefined && pitch.topTip !== null && (
-        <AppText>{pitch.topTip}</AppText>
-      )}
-      {tips.length === 0 && (query.currentData !== undefined || pitch.tipCount === 0) ? (
-        <AppText tone="muted">{t('pitch.tips.none')}</AppText>
-      ) : (
-        shown > tips.length && <ListEnd query={query} />
-      )}
+      {!pitch.tips && pitch.topTip !== null && <AppText>{pitch.topTip}</AppText>}
+      {pitch.tips?.length === 0 && <AppText tone="muted">{t('pitch.tips.none')}</AppText>}
+      {shown > tips.length && <ListEnd query={query} />}
       {(shown < tips.length || (query.hasNextPage && !query.error)) && (
         <Button compact kind="quiet" label={t('pitch.tips.more')} onPress={showMore} />
       )}

@@ -14,7 +14,7 @@ export * from './maintenance/history';
 export * from './maintenance/reminders';
 export * from './maintenance/task-status';
 export * from './sky';
-export * from './sync/who-wins';
+export * from './sync';
 export * from './text/fold';
 export * from './units/quantities';
 export * from './units/read-number';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idField, instantField, textField } from './fields';
-import { recordTypes, type RecordData, type RecordType } from './records';
+import { recordTypes, tripSchema, type RecordData, type RecordType } from './records';
 
 export const syncLimits = {
   recordsPerPush: 500,
@@ -29,6 +29,19 @@ export interface SyncedRecord<Type extends RecordType = RecordType> extends Revi
   data: RecordData<Type> | null;
 }
 
+/** What a device has changed in a record since `base`. It grows until the server answers. */
+export const editSchema = z.object({
+  /** Stays the same while the edit grows, so that the server applies each part of it once. */
+  id: textField(1, 40),
+  /** When each field was last changed, by the device's clock. `deleted` stands for the whole. */
+  at: z.record(z.string().max(60), instantField),
+  /** The counter and the fields that merge by member, as they were at `base`. */
+  from: z.record(z.string().max(60), z.unknown()).default({}),
+  /** The record that this one was split from, as the device had it. */
+  partOf: z.object({ id: idField, base: revisionSchema.nullable() }).optional(),
+});
+export type Edit = z.infer<typeof editSchema>;
+
 /** `data` is checked against the schema of `type` in a second step. */
 export const pushedRecordSchema = z.object({
   type: z.enum(recordTypes),
@@ -38,16 +51,21 @@ export const pushedRecordSchema = z.object({
   data: z.unknown().optional(),
   /** The revision that the change started from; null for a record that the device created. */
   base: revisionSchema.nullable().optional(),
+  edit: editSchema.optional(),
+  /** A diary entry's trip, for the case that another device has deleted it. */
+  trip: tripSchema.optional(),
 });
 export type PushedRecord = z.infer<typeof pushedRecordSchema>;
 
-const syncedRecordSchema = pushedRecordSchema.omit({ base: true }).extend(revisionSchema.shape);
+const syncedRecordSchema = pushedRecordSchema
+  .omit({ base: true, edit: true, trip: true })
+  .extend(revisionSchema.shape);
 
 /** Records are checked one by one, so that a bad one does not hold up the rest. */
 export const pushRequestSchema = z.object({
   deviceId: deviceIdField,
   records: z
-    .array(z.unknown().describe('{ type, id, updatedAt, deleted, data, base? }'))
+    .array(z.unknown().describe('{ type, id, updatedAt, deleted, data, base?, edit?, trip? }'))
     .max(syncLimits.recordsPerPush),
   since: cursorField.optional(),
 });

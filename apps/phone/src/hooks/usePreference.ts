@@ -1,16 +1,9 @@
 import { useCallback, useMemo } from 'react';
 import type { z } from 'zod';
 import { accountStorage } from '@/services/storage/accountStorage';
+import { decodeJson } from '@/services/storage/decodeJson';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { preferencesChanged } from '@/store/preferencesSlice';
-
-function decode<Value>(text: string | undefined, schema: z.ZodType<Value>): Value | undefined {
-  try {
-    return text ? schema.parse(JSON.parse(text)) : undefined;
-  } catch {
-    return undefined;
-  }
-}
 
 /** A small value that survives a restart and stays on this device. Pass a constant schema. */
 export function usePreference<Value>(
@@ -27,5 +20,5 @@ export function usePreference<Value>(
     },
     [dispatch, name],
   );
-  return [useMemo(() => decode(text, schema), [text, schema]), set];
+  return [useMemo(() => decodeJson(text, schema), [text, schema]), set];
 }

@@ -20,15 +20,21 @@ export function dataOf<Type extends RecordType>({
   return data as unknown as RecordData<Type>;
 }
 
-export function changeRecords(changes: readonly RecordChange[]): void {
-  accountStorage().records.change(changes);
+/** Undefined if the record is deleted or unknown. Screens read through `useRecord`. */
+export function liveData(type: RecordType, id: string): object | undefined {
+  return accountStorage().records.get(type, id)?.data ?? undefined;
+}
+
+/** Makes the changes as one action, and returns those that undo it. */
+export function changeRecords(changes: readonly RecordChange[]): RecordChange[] {
+  return accountStorage().records.change(changes);
 }
 
 export function seedRecords(defaults: readonly RecordChange[]): void {
   accountStorage().records.seed(defaults);
 }
 
-/** Creates or replaces a record, and returns its id. */
+/** Creates a record, and returns its id. A form edits one through `useSaveEdits`. */
 export function saveRecord<Type extends RecordType>(
   type: Type,
   data: RecordInput<Type>,
@@ -38,13 +44,27 @@ export function saveRecord<Type extends RecordType>(
   return id;
 }
 
+/**
+ * Turns a record as the user saw it into one with these fields, or with null deletes it. What has
+ * changed since is kept, and a counter changes by the difference.
+ */
+export function editOf<Type extends RecordType>(
+  type: Type,
+  seen: Entity<Type>,
+  fields: Partial<RecordInput<Type>> | null,
+): RecordChange {
+  const from = dataOf(seen);
+  const data = fields && dataOf<Type>({ ...seen, ...fields });
+  return { type, id: seen.id, from, data } as RecordChange;
+}
+
 /** Changes some fields of the record's newest version. A deleted record stays deleted. */
 export function updateRecord<Type extends RecordType>(
   type: Type,
   id: string,
   fields: Partial<RecordInput<Type>>,
 ): void {
-  const data = accountStorage().records.get(type, id)?.data;
+  const data = liveData(type, id);
   if (data) changeRecords([{ type, id, data: { ...data, ...fields } } as RecordChange]);
 }
 

@@ -17,6 +17,8 @@ export const checklistRunSchema = z.strictObject({
   list: z.enum(checklistNames),
   startedAt: instantField,
   completedAt: instantField.nullable().default(null),
+  /** The ticked items that the user had seen on leaving this run. Other ticks came too late. */
+  closedWith: z.array(idField).max(2000).optional(),
 });
 
 export const checklistTickSchema = z.strictObject({ runId: idField, itemId: idField });

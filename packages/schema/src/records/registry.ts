@@ -7,6 +7,7 @@ import { diaryEntryVersionSchema, keptRoutePartSchema } from './diary-version';
 import { fittingSchema } from './fitting';
 import { loadItemSchema, loadPlanSchema } from './load';
 import { maintenanceTaskSchema, serviceRecordSchema } from './maintenance';
+import { mergeNoteSchema } from './merge-note';
 import { savedPitchSchema } from './saved-pitch';
 import { settingsSchema } from './settings';
 import { weighingSchema } from './weighing';
@@ -31,6 +32,7 @@ export const recordSchemas = {
   routePart: routePartSchema,
   keptRoutePart: keptRoutePartSchema,
   savedPitch: savedPitchSchema,
+  mergeNote: mergeNoteSchema,
 };
 
 export type RecordType = keyof typeof recordSchemas;

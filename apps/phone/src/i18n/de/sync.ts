@@ -14,6 +14,12 @@ export const sync: typeof en = {
   notNow: 'Jetzt nicht',
   refused: '„{{name}}“ ist nur auf diesem Gerät. Der Server meldet: {{reason}}',
   unnamed: 'Eine Änderung',
+  deletedMeanwhile: {
+    title: 'Auf einem anderen Gerät gelöscht',
+    message:
+      'Das wurde gelöscht, während du es bearbeitet hast. Du kannst es so zurückholen, wie du es hier siehst. Was sonst mit ihm gelöscht wurde, bleibt gelöscht.',
+    action: 'Zurückholen',
+  },
   first: {
     title: 'Deine Daten werden geladen',
     message: 'Wohnwagen, Ladepläne und Tagebuch sind auf dem Weg zu diesem Gerät.',

@@ -12,6 +12,12 @@ export const sync = {
   notNow: 'Not now',
   refused: '“{{name}}” is only on this device. The server says: {{reason}}',
   unnamed: 'A change',
+  deletedMeanwhile: {
+    title: 'Deleted on another device',
+    message:
+      'This was deleted while you were editing it. You can bring it back as it is shown here. Anything else that was deleted with it stays deleted.',
+    action: 'Bring it back',
+  },
   first: {
     title: 'Fetching your data',
     message: 'Your caravans, loads and diary are on their way to this device.',

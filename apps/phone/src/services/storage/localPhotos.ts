@@ -1,6 +1,7 @@
 import { idField } from '@caravan/schema';
 import { z } from 'zod';
 import { accountStorage } from './accountStorage';
+import { decodeJson } from './decodeJson';
 import { keysPerCall, readBatches } from './keyValue';
 
 const prefix = 'photo/';
@@ -18,14 +19,6 @@ const localPhotoSchema = z.object({
 /** A photo whose file is on this device. */
 export type LocalPhoto = z.infer<typeof localPhotoSchema>;
 
-function decode(text: string | null): LocalPhoto | undefined {
-  try {
-    return localPhotoSchema.parse(JSON.parse(text ?? ''));
-  } catch {
-    return undefined;
-  }
-}
-
 export async function loadLocalPhotos(): Promise<LocalPhoto[]> {
   const { keyValue } = accountStorage();
   const names = (await keyValue.getAllKeys()).filter((name) => name.startsWith(prefix));
@@ -33,7 +26,7 @@ export async function loadLocalPhotos(): Promise<LocalPhoto[]> {
   const emptied: string[] = [];
   for await (const batch of readBatches(keyValue, names)) {
     for (const [name, text] of batch) {
-      const photo = decode(text);
+      const photo = decodeJson(text, localPhotoSchema);
       if (photo) photos.push(photo);
       else emptied.push(name);
     }

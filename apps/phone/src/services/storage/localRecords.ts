@@ -1,4 +1,4 @@
-import { stampAfter } from '@caravan/rules';
+import { noteOn, reapply, stampAfter, type Fields } from '@caravan/rules';
 import {
   oldestStamp,
   parentIdOf,
@@ -7,17 +7,30 @@ import {
   type RecordInput,
   type RecordType,
 } from '@caravan/schema';
+import { v7 } from 'uuid';
 import { readBatches, type KeyValue } from './keyValue';
 import { Outbox } from './outbox';
+import { editAfter, newEdit, sourceOf, type Step } from './recordEdits';
 import { decode, encode, keyOf, type LocalRecord } from './storedRecord';
 import type { WriteQueue } from './writeQueue';
 
 export type { LocalRecord };
 
-/** `data: null` deletes the record and all below it. */
 export type RecordChange = {
-  [Type in RecordType]: { type: Type; id: string; data: RecordInput<Type> | null };
+  [Type in RecordType]: {
+    type: Type;
+    id: string;
+    /** Null deletes the record and all below it. */
+    data: RecordInput<Type> | null;
+    /** The record as the user saw it. With it, only the difference to `data` is applied. */
+    from?: RecordInput<Type> | null;
+  };
 }[RecordType];
+
+type Steps = Map<string, Step>;
+
+const parsed = (type: RecordType, data: object | null): Fields | null =>
+  data && recordSchemas[type].parse(data);
 
 const parentTypes = new Set(Object.values(recordParents).map(({ type }) => type));
 
@@ -69,11 +82,22 @@ export class LocalRecords {
     return unreadable;
   }
 
-  /** Applies the user's edits together. Throws, changing nothing, if one breaks its schema. */
-  change(changes: readonly RecordChange[]): void {
-    this.store(
-      this.withDescendants(changes).map((change) => this.versionOf(change, this.nextStamp(change))),
-    );
+  /**
+   * Applies the user's edits together, and returns the changes that undo them. Throws, changing
+   * nothing, if one breaks its schema.
+   */
+  change(changes: readonly RecordChange[]): RecordChange[] {
+    const planned: Steps = new Map();
+    for (const change of changes) this.plan(planned, change);
+    this.planDescendants(planned, [...planned.values()]);
+    const steps = [...planned.values()];
+    this.store(steps.map((step) => this.versionAfter(step, steps)));
+    return steps
+      .filter(({ type }) => type !== 'mergeNote')
+      .map(
+        ({ type, id, held, data }) =>
+          ({ type, id, from: data, data: held?.data ?? null }) as RecordChange,
+      );
   }
 
   /** Adds defaults that this device has never held. Any real edit or deletion outranks them. */
@@ -81,7 +105,11 @@ export class LocalRecords {
     this.store(
       defaults
         .filter(({ type, id }) => !this.get(type, id))
-        .map((change) => this.versionOf(change, oldestStamp)),
+        .map(({ type, id, data: given }) => {
+          const data = parsed(type, given);
+          const edit = newEdit(type, data);
+          return { type, id, data, edit, updatedAt: oldestStamp, pending: true, base: null };
+        }),
     );
   }
 
@@ -103,38 +131,55 @@ export class LocalRecords {
     for (const listener of this.listeners) listener(current);
   }
 
-  private versionOf({ type, id, data }: RecordChange, updatedAt: string): LocalRecord {
-    return {
-      type,
-      id,
-      updatedAt,
-      data: data && recordSchemas[type].parse(data),
-      pending: true,
-      base: this.get(type, id)?.base ?? null,
-      ownStamp: updatedAt,
-    };
+  private plan(steps: Steps, { type, id, data, from }: RecordChange): void {
+    const held = this.get(type, id);
+    const key = keyOf(type, id);
+    const wanted = parsed(type, data);
+    const given = Object.keys(data ?? {});
+    if (from === undefined) {
+      steps.set(key, { type, id, held, given, data: wanted });
+      return;
+    }
+    const now = (steps.get(key) ?? held)?.data ?? null;
+    const merged = reapply(type, parsed(type, from), wanted, now);
+    if (merged.data ?? now) steps.set(key, { type, id, held, given, data: merged.data });
+    const notes = merged.findings.map((finding) => noteOn(id, merged.data ?? {}, finding));
+    for (const part of merged.parts)
+      this.plan(steps, { type, id: v7(), data: part } as RecordChange);
+    for (const note of notes) this.plan(steps, { type: 'mergeNote', id: v7(), data: note });
   }
 
-  /** Later than the version it replaces, whatever the device's clock says. */
-  private nextStamp({ type, id }: RecordChange): string {
-    const { updatedAt = oldestStamp, ownStamp = oldestStamp } = this.get(type, id) ?? {};
-    return stampAfter(ownStamp > updatedAt ? ownStamp : updatedAt, this.now());
-  }
-
-  private withDescendants(changes: readonly RecordChange[]): RecordChange[] {
+  private planDescendants(steps: Steps, generation: readonly Step[]): void {
     const deleted = new Set(
-      changes
+      generation
         .filter(({ type, data }) => !data && parentTypes.has(type))
         .map(({ type, id }) => keyOf(type, id)),
     );
-    if (deleted.size === 0) return [...changes];
-    const children: RecordChange[] = [];
-    for (const { type, id, data } of this.records.values()) {
+    if (deleted.size === 0) return;
+    const children: Step[] = [];
+    for (const held of this.records.values()) {
+      const { type, id, data } = held;
       const parent = recordParents[type];
       if (parent && data && deleted.has(keyOf(parent.type, parentIdOf(type, data) ?? '')))
-        children.push({ type, id, data: null });
+        children.push({ type, id, held, data: null, given: [] });
     }
-    return [...changes, ...this.withDescendants(children)];
+    for (const child of children) steps.set(keyOf(child.type, child.id), child);
+    this.planDescendants(steps, children);
+  }
+
+  private versionAfter(step: Step, steps: readonly Step[]): LocalRecord {
+    const { type, id, held, data } = step;
+    // Later than the version it replaces, whatever the device's clock says.
+    const { updatedAt: heldAt = oldestStamp, ownStamp = oldestStamp } = held ?? {};
+    const updatedAt = stampAfter(ownStamp > heldAt ? ownStamp : heldAt, this.now());
+    const edit = editAfter(step, this.now());
+    return {
+      ...{ type, id, data, updatedAt, ownStamp: updatedAt, pending: true },
+      base: held?.base ?? null,
+      unknown: held?.unknown,
+      edit: edit && { partOf: sourceOf(step, steps), ...edit },
+      deletedData: data ? undefined : (held?.data ?? held?.deletedData),
+    };
   }
 
   private store(versions: LocalRecord[]): void {

@@ -1,13 +1,17 @@
 import { depthOf } from '@caravan/schema';
 import { keyOf, type LocalRecord } from './storedRecord';
 
+/** A trip's deletion goes after its entries', as the server rescues those that are left. */
+const turnOf = ({ type, data }: LocalRecord) =>
+  type === 'trip' && !data ? depthOf('routePart') + 1 : depthOf(type);
+
 /** An index of the pending records, so that finding them does not walk the store. */
 export class Outbox {
-  private readonly waitingByDepth: (Map<string, LocalRecord> | undefined)[] = [];
+  private readonly waitingByTurn: (Map<string, LocalRecord> | undefined)[] = [];
   private readonly refusedByKey = new Map<string, LocalRecord>();
 
   get waitingCount(): number {
-    return this.waitingByDepth.reduce((count, waiting) => count + (waiting?.size ?? 0), 0);
+    return this.waitingByTurn.reduce((count, waiting) => count + (waiting?.size ?? 0), 0);
   }
 
   get refused(): LocalRecord[] {
@@ -16,13 +20,13 @@ export class Outbox {
 
   /** Parents first: the child of a parent that is still deleted on the server would be deleted. */
   *waiting(): Generator<LocalRecord> {
-    for (const waiting of this.waitingByDepth) yield* waiting?.values() ?? [];
+    for (const waiting of this.waitingByTurn) yield* waiting?.values() ?? [];
   }
 
   note(record: LocalRecord): void {
     const key = keyOf(record.type, record.id);
-    const waiting = (this.waitingByDepth[depthOf(record.type)] ??= new Map());
-    waiting.delete(key);
+    for (const waiting of this.waitingByTurn) waiting?.delete(key);
+    const waiting = (this.waitingByTurn[turnOf(record)] ??= new Map());
     this.refusedByKey.delete(key);
     if (record.pending)
       (record.refusal === undefined ? waiting : this.refusedByKey).set(key, record);

@@ -1,5 +1,6 @@
 import { v4 } from 'uuid';
 import { z } from 'zod';
+import { decodeJson } from './decodeJson';
 import type { KeyValue } from './keyValue';
 import type { WriteQueue } from './writeQueue';
 
@@ -26,12 +27,10 @@ export class SyncState {
 
   async load(): Promise<void> {
     const text = (await this.storage.getMany([key]))[key];
-    try {
-      this.current = stateSchema.parse(JSON.parse(text ?? ''));
-    } catch {
-      // New or damaged. Either way the device reads the account from the top.
-      this.change({});
-    }
+    const stored = decodeJson(text, stateSchema);
+    // If it is new or damaged, the device reads the account from the top.
+    if (stored) this.current = stored;
+    else this.change({});
   }
 
   change(fields: Partial<State>): void {

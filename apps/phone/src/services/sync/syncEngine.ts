@@ -1,13 +1,15 @@
 import { isSameRevision } from '@caravan/rules';
 import {
-  recordSchemas,
+  readRecordData,
   recordTypes,
   syncLimits,
+  withUnknownFields,
   type PullReply,
   type PushedRecord,
   type PushReply,
   type PushRequest,
   type PushResult,
+  type RecordData,
   type SyncedRecord,
 } from '@caravan/schema';
 import type { LocalRecord, LocalRecords } from '../storage/localRecords';
@@ -29,9 +31,13 @@ interface Storage {
 /** Small enough to get through on a weak signal, and under a proxy's usual 1 MB. */
 const charactersPerPush = 250_000;
 
-function toPushed({ type, id, updatedAt, data, base, isResent }: LocalRecord): PushedRecord {
-  // A resent record is no new edit. Without a base it wins only if it is the newest.
-  return { type, id, updatedAt, deleted: data === null, data, ...(!isResent && { base }) };
+function toPushed(record: LocalRecord, records: LocalRecords): PushedRecord {
+  const { type, id, updatedAt, data, unknown, base, edit } = record;
+  const whole = { type, id, updatedAt, deleted: !data, data: withUnknownFields(data, unknown) };
+  // A resent record is no new edit. Without a base it wins only where it is the newest.
+  if (record.isResent) return whole;
+  const trip = type === 'diaryEntry' && data && records.get('trip', String(data.tripId))?.data;
+  return { ...whole, base, edit, ...(trip && { trip: trip as RecordData<'trip'> }) };
 }
 
 const revisionOf = ({ updatedAt, deviceId }: SyncedRecord) => ({ updatedAt, deviceId });
@@ -72,14 +78,11 @@ export class SyncEngine {
 
   private async push(): Promise<void> {
     for (let batch = this.nextBatch(); batch.length > 0; batch = this.nextBatch()) {
+      const pushed = batch.map((record) => toPushed(record, this.records));
       // The server must not learn a stamp that this device could forget and use again.
       await this.queue.settled();
       const { deviceId, cursor: since } = this.state.current;
-      const { results, cursor } = await this.server.push({
-        deviceId,
-        since,
-        records: batch.map(toPushed),
-      });
+      const { results, cursor } = await this.server.push({ deviceId, since, records: pushed });
       if (results.length !== batch.length) throw new Error('The server did not answer each record');
       // Before the acknowledgements, or a restore that loses this push could go unnoticed.
       this.state.change({ cursor });
@@ -93,7 +96,7 @@ export class SyncEngine {
     const batch: LocalRecord[] = [];
     let characters = 0;
     for (const record of this.records.outbox.waiting()) {
-      characters += JSON.stringify(record.data).length;
+      characters += JSON.stringify([record.data, record.edit]).length;
       if (batch.length > 0 && characters > charactersPerPush) break;
       if (batch.push(record) === syncLimits.recordsPerPush) break;
     }
@@ -105,14 +108,14 @@ export class SyncEngine {
     if (!current || !result) return;
     if (result.status === 'superseded') keepRouteIfOverruled(this.records, result.record);
     if (current !== sent) {
-      // Edited while in flight: it stays queued, and builds on what the server has just taken.
-      if (result.status === 'accepted')
+      // Edited while in flight: it stays queued. The server knows how much of an `edit` it has.
+      if (result.status === 'accepted' && !current.edit)
         this.records.keep({ ...current, base: revisionOf(result.record) });
     } else if (result.status === 'refused') {
       this.records.keep({ ...current, refusal: result.message });
     } else if (!this.adopt(result.record)) {
       // The winner needs a later release of the app. Until then this version is only shown.
-      this.records.keep({ ...current, pending: false });
+      this.records.keep({ ...current, pending: false, edit: undefined });
       this.adopt(result.record);
     }
   }
@@ -165,12 +168,12 @@ export class SyncEngine {
       base: revisionOf(record),
       ownStamp: local?.ownStamp,
     };
-    const parsed = recordTypes.includes(type) && recordSchemas[type].safeParse(data);
-    if (!parsed || (data !== null && !parsed.success)) {
+    const content = recordTypes.includes(type) && (data ? readRecordData(type, data) : { data });
+    if (!content) {
       this.records.keepOnDevice(version);
       return false;
     }
-    const readable = { ...version, data: parsed.data ?? null };
+    const readable = { ...version, ...content };
     this.records.keep(readable);
     if (
       local?.updatedAt !== updatedAt ||

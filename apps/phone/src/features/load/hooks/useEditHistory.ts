@@ -1,9 +1,5 @@
-import type { Entity, RecordType } from '@caravan/schema';
-import { useCallback, useState } from 'react';
-import { useStore } from 'react-redux';
-import type { RootState } from '@/store';
-import { findIn } from '@/store/recordTable';
-import { changeRecords, dataOf, type RecordChange } from '@/store/records';
+import { useState } from 'react';
+import { changeRecords, type RecordChange } from '@/store/records';
 
 const mostSteps = 200;
 
@@ -13,33 +9,18 @@ interface Step {
   planId: string;
 }
 
+/** Takes a step and returns the one that leads back, which leaves other devices' work alone. */
+const take = ({ changes, planId }: Step): Step => ({ changes: changeRecords(changes), planId });
+
 /** Edits that are kept at once and can be undone and redone, each as a whole. */
 export function useEditHistory(showPlan: (planId: string) => void) {
-  const store = useStore<RootState>();
   const [{ past, future }, setSteps] = useState({ past: [] as Step[], future: [] as Step[] });
 
-  /** Takes a step and returns the one that leads back. */
-  const take = useCallback(
-    ({ changes, planId }: Step): Step => {
-      const { tables } = store.getState().records;
-      const back = changes.map(({ type, id }) => {
-        const record = findIn<Entity<RecordType>>(tables[type], id);
-        return { type, id, data: record ? dataOf(record) : null } as RecordChange;
-      });
-      changeRecords(changes);
-      return { changes: back, planId };
-    },
-    [store],
-  );
-
-  const commit = useCallback(
-    (planId: string, changes: readonly RecordChange[]) => {
-      if (changes.length === 0) return;
-      const back = take({ changes, planId });
-      setSteps((steps) => ({ past: [back, ...steps.past].slice(0, mostSteps), future: [] }));
-    },
-    [take],
-  );
+  const commit = (planId: string, changes: readonly RecordChange[]) => {
+    if (changes.length === 0) return;
+    const back = take({ changes, planId });
+    setSteps((steps) => ({ past: [back, ...steps.past].slice(0, mostSteps), future: [] }));
+  };
 
   const retake = (step: Step) => {
     showPlan(step.planId);

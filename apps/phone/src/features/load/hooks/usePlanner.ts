@@ -7,7 +7,7 @@ import { useChildRecords } from '@/hooks/useRecords';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootState } from '@/store';
 import { findIn } from '@/store/recordTable';
-import { dataOf, derivedId, newId, saveRecord, seedRecords } from '@/store/records';
+import { dataOf, derivedId, editOf, newId, saveRecord, seedRecords } from '@/store/records';
 import type { RecordChange } from '@/store/records';
 import { useEditHistory } from './useEditHistory';
 
@@ -21,7 +21,7 @@ const put = (item: LoadItem): RecordChange => ({
   id: item.id,
   data: dataOf<'loadItem'>(item),
 });
-const drop = ({ id }: LoadItem): RecordChange => ({ type: 'loadItem', id, data: null });
+const drop = (item: LoadItem): RecordChange => editOf('loadItem', item, null);
 const create = (planId: string, item: NewItem): RecordChange => ({
   type: 'loadItem',
   id: newId(),
@@ -87,7 +87,8 @@ export function usePlanner(caravan: Caravan) {
       );
       edit([same ? put({ ...same, qty: same.qty + item.qty }) : create(planId, item)]);
     },
-    changeItem: (item: LoadItem, fields: Partial<LoadItem>) => edit([put({ ...item, ...fields })]),
+    changeItem: (item: LoadItem, fields: Partial<LoadItem>) =>
+      edit([editOf('loadItem', item, fields)]),
     deleteItems: (deleted: readonly LoadItem[]) => edit(deleted.map(drop)),
     follow(advice: Changes, removeTo?: 'car' | 'home') {
       const before = new Set(items);
@@ -100,9 +101,11 @@ export function usePlanner(caravan: Caravan) {
       edit([record, ...contents.map((item) => create(id, item))], id);
       open(id);
     },
-    renamePlan: (newName: string) =>
-      edit([{ type: 'loadPlan', id: planId, data: { caravanId, name: newName } }]),
-    deletePlan: () => edit([{ type: 'loadPlan', id: planId, data: null }, ...items.map(drop)]),
+    renamePlan(newName: string) {
+      const from = { caravanId, name };
+      edit([{ type: 'loadPlan', id: planId, from, data: { ...from, name: newName } }]);
+    },
+    deletePlan: () => edit([{ type: 'loadPlan', id: planId, data: null }]),
   };
 }
 

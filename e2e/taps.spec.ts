@@ -1,10 +1,11 @@
+import { middleOf, touchDown } from '@caravan/testkit';
 import { button, expect, test } from './support/fixtures';
 import { openWithCaravan } from './support/upkeep';
 
-async function centreOf(target) {
+/** Waits until the target stands still and takes taps. */
+async function restingMiddleOf(target) {
   await target.click({ trial: true });
-  const { x, y, width, height } = await target.boundingBox();
-  return [x + width / 2, y + height / 2];
+  return middleOf(target);
 }
 
 test('a double tap acts once, and a sheet is dragged shut by its handle', async ({
@@ -17,7 +18,10 @@ test('a double tap acts once, and a sheet is dragged shut by its handle', async 
     .first()
     .click();
   const sheet = page.getByRole('dialog');
-  const doubleTap = async (target) => page.mouse.dblclick(...(await centreOf(target)));
+  const doubleTap = async (target) => {
+const { x, y } = await restingMiddleOf(target);
+await page.mouse.dblclick(x, y);
+};
 
   // The second tap falls on the scrim, which would close the sheet again.
   await doubleTap(button(page, 'Add task'));
@@ -31,10 +35,9 @@ test('a double tap acts once, and a sheet is dragged shut by its handle', async 
   await expect(sheet).toHaveCount(0);
 
   await button(page, 'Add task').click();
-  const [, closeY] = await centreOf(button(page, 'Close'));
-  await page.mouse.move(195, closeY - 34);
-  await page.mouse.down();
-  await page.mouse.move(195, closeY + 150, { steps: 4 });
-  await page.mouse.up();
+  const { y } = await restingMiddleOf(button(page, 'Close'));
+  const finger = await touchDown(await page.context().newCDPSession(page), { x: 195, y: y - 34 });
+  await finger.moveTo({ x: 195, y: y + 150 }, 4);
+  await finger.lift();
   await expect(sheet).toHaveCount(0);
 });

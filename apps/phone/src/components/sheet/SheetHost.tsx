@@ -69,9 +69,9 @@ export function SheetHost({ children }: PropsWithChildren) {
       }}
     >
       <Animated.View
-        style={[styles.sheet, surface, !page?.dirty && styles.overGrip, !reducedMotion && slideIn]}
+        style={[styles.sheet, surface, page?.dirty && styles.withoutGrip, !reducedMotion && slideIn]}
       >
-        <View style={styles.handleRow}>
+        <View style={[styles.top, { backgroundColor: palette.background }]}>
           <View style={[styles.handle, { backgroundColor: palette.outline }]} />
         </View>
         <ShowPageContext value={showPage}>{children}</ShowPageContext>
@@ -96,20 +96,19 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     backgroundColor: 'transparent',
   },
-  sheet: {
-    flexGrow: 1,
-    flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-  },
+  sheet: { flexGrow: 1, flexShrink: 1 },
   // The library's grip cannot slide in, so it lies unseen under the handle and takes its drags.
   grip: { height: gripHeight, margin: 0, opacity: 0 },
-  overGrip: { marginTop: -gripHeight, pointerEvents: 'box-none' },
-  handleRow: {
-    height: gripHeight,
+  withoutGrip: { marginTop: gripHeight },
+  top: {
+    position: 'absolute',
+    top: -gripHeight,
+    width: '100%',
+    height: 2 * gripHeight,
     alignItems: 'center',
-    justifyContent: 'center',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
     pointerEvents: 'none',
   },
-  handle: { width: 40, height: 5, borderRadius: 3 },
+  handle: { width: 40, height: 5, marginTop: 10, borderRadius: 3 },
 });

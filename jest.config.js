@@ -6,7 +6,7 @@ module.exports = {
   moduleNameMapper: {
     // The sync simulation runs the phone's own code.
     '^@/(.*)$': '<rootDir>/apps/phone/src/$1',
-    '^@caravan/(rules|schema)$': '<rootDir>/packages/$1/src',
+    '^@caravan/(rules|schema)(/.+)?$': '<rootDir>/packages/$1/src$2',
   },
   setupFiles: ['<rootDir>/jest.seed.js', '<rootDir>/apps/server/test/esm-dependencies.js'],
   testTimeout: 60_000,

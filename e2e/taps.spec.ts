@@ -19,9 +19,9 @@ test('a double tap acts once, and a sheet is dragged shut by its handle', async 
     .click();
   const sheet = page.getByRole('dialog');
   const doubleTap = async (target) => {
-const { x, y } = await restingMiddleOf(target);
-await page.mouse.dblclick(x, y);
-};
+    const { x, y } = await restingMiddleOf(target);
+    await page.mouse.dblclick(x, y);
+  };
 
   // The second tap falls on the scrim, which would close the sheet again.
   await doubleTap(button(page, 'Add task'));

@@ -44,7 +44,10 @@ export default defineConfig(({ mode }) => ({
       { find: /^react-native$/, replacement: 'react-native-web' },
       // The same icons as plain SVG, which cost a fraction of react-native-svg's.
       { find: /^lucide-react-native\/icons\/(.*)$/, replacement: 'lucide-react/icons/$1' },
-      { find: /^@caravan\/(rules|schema)$/, replacement: here('../../packages/$1/src/index.ts') },
+      {
+        find: /^@caravan\/(rules|schema)(\/.+)?$/,
+        replacement: here('../../packages/$1/src$2/index.ts'),
+      },
       {
         find: '@react-native-vector-icons/material-design-icons',
         replacement: here('src/theme/PaperIcon.tsx'),

@@ -9,7 +9,6 @@ import {
   Suspense,
   useEffect,
   useImperativeHandle,
-  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -87,7 +86,6 @@ export function PlaceMap({
   // What was asked for before there was a surface to show it.
   const [wanted, setWanted] = useState<Bounds>();
   const { top = 0, bottom = 0 } = insets ?? {};
-  const stableInsets = useMemo(() => ({ top, bottom }), [top, bottom]);
 
   const show = (bounds: Bounds) =>
     surface.current ? surface.current.show(bounds) : setWanted(bounds);
@@ -97,7 +95,7 @@ export function PlaceMap({
     zoomBy: (steps) => surface.current?.zoomBy(steps),
   }));
 
-  const fitted = useMemo(() => boundsShowing(fit, leastRadiusKm), [fit]);
+  const fitted = boundsShowing(fit, leastRadiusKm);
   const fittedKey = JSON.stringify(fitted);
   const showFitted = useLatestCallback(() => fitted && show(fitted));
   useEffect(() => void showFitted(), [fittedKey, showFitted]);
@@ -125,7 +123,7 @@ export function PlaceMap({
                 ref={surface}
                 {...size}
                 label={props.label}
-                insets={stableInsets}
+                insets={{ top, bottom }}
                 start={view?.bounds ?? wanted ?? fitted ?? start}
                 markers={props.markers ?? none}
                 route={props.route ?? none}
@@ -140,7 +138,7 @@ export function PlaceMap({
         </View>
       </GestureHandlerRootView>
       {isOutline && (
-        <View style={[styles.legend, { bottom: bottom + space.sm, backgroundColor: `${land}99` }]}>
+        <View style={[styles.legend, { bottom }]}>
           {view && <ScaleBar {...view} />}
           <AppText variant="credit" tone="muted" maxFontSizeMultiplier={1}>
             {t('map.credit')}
@@ -170,14 +168,8 @@ export function PlaceMap({
 
 const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
-  legend: {
-    position: 'absolute',
-    left: space.sm,
-    padding: space.xs,
-    borderRadius: space.sm,
-    gap: 2,
-    pointerEvents: 'none',
-  },
+  // On the very edge and without a ground, so that it hides no marker.
+  legend: { position: 'absolute', left: space.sm, gap: 2, pointerEvents: 'none' },
   controls: {
     position: 'absolute',
     right: space.sm,

@@ -69,7 +69,12 @@ export function SheetHost({ children }: PropsWithChildren) {
       }}
     >
       <Animated.View
-        style={[styles.sheet, surface, page?.dirty && styles.withoutGrip, !reducedMotion && slideIn]}
+        style={[
+          styles.sheet,
+          surface,
+          page?.dirty && styles.withoutGrip,
+          !reducedMotion && slideIn,
+        ]}
       >
         <View style={[styles.top, { backgroundColor: palette.background }]}>
           <View style={[styles.handle, { backgroundColor: palette.outline }]} />

@@ -3,7 +3,7 @@ import type { map as en } from '../en/map';
 export const map: typeof en = {
   zoomIn: 'Vergrößern',
   zoomOut: 'Verkleinern',
-  credit: 'Natural Earth · GeoNames',
+  credit: '© OpenStreetMap · Natural Earth · GeoNames',
   pickerMap: 'Karte. Tippe darauf, um die Nadel zu setzen, oder gib unten die Koordinaten ein.',
   pin: 'Gewählte Position',
   whereAreYou: 'Wo bist du?',

@@ -1,7 +1,7 @@
 export const map = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  credit: 'Natural Earth · GeoNames',
+  credit: '© OpenStreetMap · Natural Earth · GeoNames',
   pickerMap: 'Map. Tap it to set the pin, or type the coordinates below.',
   pin: 'Chosen position',
   whereAreYou: 'Where are you?',

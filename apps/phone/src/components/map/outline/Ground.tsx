@@ -2,11 +2,13 @@ import type { PlanePoint } from '@caravan/rules';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
+import { useFormat } from '@/hooks/useFormat';
 import { fonts, themed, usePalette } from '@/theme';
 import { mapColoursOf } from '@/theme/mapColours';
 import { worldWidth } from './camera';
+import { labelsIn } from './labels';
 import { routePath } from './routePath';
-import { type Patch, type Tile, tilesIn, townsIn, useTileSet } from './tiles';
+import { type Patch, type Tile, useTiles } from './tiles';
 
 interface Props extends Patch {
   zoom: number;
@@ -16,7 +18,7 @@ interface Props extends Patch {
 }
 
 /** Close in there is little to draw, and a faint grid shows that the map moves. */
-const grid = { fromZoom: 9, step: 64 };
+const grid = { fromZoom: 11, step: 64 };
 
 function gridPath({ left, top, width, height }: Patch): string {
   const lines = (from: number, length: number) =>
@@ -30,52 +32,62 @@ function gridPath({ left, top, width, height }: Patch): string {
   ].join('');
 }
 
-const Shapes = memo(function Shapes({ tile, scale }: { tile: Tile; scale: number }) {
-  const { land, water, border } = mapColoursOf(usePalette());
+function Shapes({ tile, scale }: { tile: Tile; scale: number }) {
+  const colours = mapColoursOf(usePalette());
+  const area = (path: string | undefined, fill: string) =>
+    path && <Path d={path} fill={fill} fillRule="evenodd" />;
+  const line = (path: string | undefined, stroke: string, points: number) =>
+    path && <Path d={path} fill="none" stroke={stroke} strokeWidth={points / scale} />;
   return (
     <>
-      {tile.land && <Path d={tile.land} fill={land} fillRule="evenodd" />}
-      {tile.rivers && <Path d={tile.rivers} fill="none" stroke={water} strokeWidth={1.8 / scale} />}
-      {tile.lakes && <Path d={tile.lakes} fill={water} fillRule="evenodd" />}
-      {tile.borders && (
-        <Path d={tile.borders} fill="none" stroke={border} strokeWidth={1 / scale} />
-      )}
+      {area(tile.land, colours.land)}
+      {area(tile.builtUp, colours.builtUp)}
+      {line(tile.rivers, colours.water, 1.8)}
+      {area(tile.lakes, colours.water)}
+      {line(tile.borders, colours.border, 1)}
+      {line(tile.roads, colours.road, 1)}
+      {line(tile.motorways, colours.motorway, 1.8)}
     </>
   );
-});
+}
 
 const nameWidth = 200;
 
 /** Outside the drawing and placed on the layer, so that a drag lays out only the new names. */
-const TownName = memo(function TownName({ name, x, y }: PlanePoint & { name: string }) {
+const Label = memo(function Label({
+  name,
+  isLake,
+  x,
+  y,
+}: PlanePoint & { name: string; isLake: boolean }) {
+  const { label, lake } = useLabelStyles();
   return (
     <Text
       allowFontScaling={false}
       selectable={false}
-      style={[useNameStyles().name, { left: x - nameWidth / 2, top: y - 17 }]}
+      style={[label, isLake && lake, { left: x - nameWidth / 2, top: y - (isLake ? 7 : 17) }]}
     >
       {name}
     </Text>
   );
 });
 
-/** Land, water, borders, towns and the route, for one patch of the world. */
-export const Ground = memo(function Ground({ zoom, route, at, ...patch }: Props) {
+/** Land, water, roads, names and the route, for one patch of the world. */
+export function Ground({ zoom, route, at, ...patch }: Props) {
   const palette = usePalette();
   const colours = mapColoursOf(palette);
-  const tileSet = useTileSet(zoom);
-  const world = worldWidth(zoom);
-  const tiles = tileSet ? tilesIn(patch, tileSet, world) : [];
-  const scale = tileSet ? world / 2 ** tileSet.depth / tileSet.extent : 1;
-  const towns = townsIn(patch, tiles, scale, zoom);
-  const line = routePath(route, patch, world);
+  const { language } = useFormat();
+  const tiles = useTiles(patch, zoom);
+  const labels = labelsIn(patch, tiles ?? [], zoom, language);
+  const towns = labels.filter(({ isLake }) => !isLake);
+  const line = routePath(route, patch, worldWidth(zoom));
 
   return (
     <View aria-hidden style={styles.placed}>
       <View style={[styles.placed, { left: at.x, top: at.y }]}>
         <Svg width={patch.width} height={patch.height}>
-          {tileSet && <Rect width={patch.width} height={patch.height} fill={colours.water} />}
-          {tiles.map(({ key, tile, left, top }) => (
+          {tiles && <Rect width={patch.width} height={patch.height} fill={colours.water} />}
+          {tiles?.map(({ key, tile, left, top, scale }) => (
             <G key={key} transform={`translate(${left} ${top}) scale(${scale})`}>
               <Shapes tile={tile} scale={scale} />
             </G>
@@ -100,17 +112,18 @@ export const Ground = memo(function Ground({ zoom, route, at, ...patch }: Props)
           )}
         </Svg>
       </View>
-      {towns.map(({ key, name, x, y }) => (
-        <TownName key={key} name={name} x={x + at.x} y={y + at.y} />
+      {labels.map(({ key, x, y, ...label }) => (
+        <Label key={key} {...label} x={x + at.x} y={y + at.y} />
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ placed: { position: 'absolute', pointerEvents: 'none' } });
 
-const useNameStyles = themed((palette) => ({
-  name: {
+const useLabelStyles = themed((palette) => ({
+  lake: { color: mapColoursOf(palette).lakeName },
+  label: {
     position: 'absolute',
     width: nameWidth,
     textAlign: 'center',

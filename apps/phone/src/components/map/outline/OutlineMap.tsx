@@ -1,6 +1,6 @@
 import { fromMercator } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
-import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector, useExclusiveGestures, useTapGesture } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -54,7 +54,7 @@ function Layer({ origin, live, children }: LayerProps) {
 /** The bundled map, which needs no key and no connection. */
 export function OutlineMap(props: MapSurfaceProps) {
   const { ref, label, width, height, insets, start, markers, route, here, still, onSettle } = props;
-  const view = useMemo(() => ({ width, height, insets }), [width, height, insets]);
+  const view = { width, height, insets };
   const motion = useMapMotion(() => cameraFitting(start, view), view, !still);
   const { live, drawing, rest, moveTo } = motion;
   const surface = useRef<View>(null);
@@ -66,12 +66,14 @@ export function OutlineMap(props: MapSurfaceProps) {
     zoomBy: (steps) => moveTo(zoomed(motion.heading.get(), steps, 0, clearOffset(insets)), true),
   }));
 
+  const { top, bottom } = insets;
   const reported = useRef<typeof rest>(null);
   useEffect(() => {
     const byUser = rest.byUser && reported.current !== rest;
     reported.current = rest;
-    onSettle({ bounds: clearBounds(rest.camera, view), zoom: rest.camera.zoom, byUser });
-  }, [rest, view, onSettle]);
+    const bounds = clearBounds(rest.camera, { width, height, insets: { top, bottom } });
+    onSettle({ bounds, zoom: rest.camera.zoom, byUser });
+  }, [rest, width, height, top, bottom, onSettle]);
 
   const zoomInAt = useLatestCallback((x: number, y: number) =>
     moveTo(zoomed(live.get(), 1, x - width / 2, y - height / 2), true),
@@ -120,7 +122,7 @@ export function OutlineMap(props: MapSurfaceProps) {
     return isDrawn ? { x: point.x * world - corner.x, y: point.y * world - corner.y } : null;
   };
   const herePlace = here && placeOf(here);
-  const line = useMemo(() => projectRoute(route), [route]);
+  const line = projectRoute(route);
 
   return (
     <GestureDetector gesture={motion.gesture} touchAction={still ? 'auto' : 'none'}>

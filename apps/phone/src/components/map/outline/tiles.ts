@@ -1,23 +1,16 @@
-import { type Bounds, boundsCentre, boundsContain, fromMercator, toMercator } from '@caravan/rules';
+import type { Bounds } from '@caravan/rules';
 import { useEffect, useState } from 'react';
+import { worldWidth } from './camera';
+import { blockLoaders, extent, levels } from './data';
 
-/** SVG paths in the tile's own units, and one `name|x|y|minZoom` line a town. */
-export type Tile = Partial<Record<'land' | 'lakes' | 'rivers' | 'borders' | 'towns', string>>;
+type Layer = 'land' | 'builtUp' | 'lakes' | 'rivers' | 'borders' | 'roads' | 'motorways';
 
-/** The world cut into 2^depth tiles each way, by `scripts/outline-map/build.mjs`. */
-export interface TileSet {
-  depth: number;
-  extent: number;
-  /** By `x/y`. Open sea has none. */
-  tiles: Partial<Record<string, Tile>>;
-}
+/** SVG paths in the tile's own units, and its names: see `labels.ts`. */
+export type Tile = Partial<Record<Layer | 'labels', string>>;
 
-export interface Town {
-  name: string;
-  x: number;
-  y: number;
-  minZoom: number;
-}
+/** One file: the closer tiles that replace one tile of the level before, by `x/y`. Open sea has none. */
+type Block = Partial<Record<string, Tile>>;
+type Blocks = Partial<Record<string, Block>>;
 
 /** A part of the world, in points at some zoom. */
 export interface Patch {
@@ -27,104 +20,72 @@ export interface Patch {
   height: number;
 }
 
-const loaders = {
-  world: () => import('./data/world.json'),
-  countries: () => import('./data/countries.json'),
-  regions: () => import('./data/regions.json'),
-};
-type Detail = keyof typeof loaders;
-
-const loaded: Partial<Record<Detail, TileSet>> = {};
-
-const load = async (detail: Detail): Promise<TileSet> =>
-  (loaded[detail] ??= (await loaders[detail]()).default);
-
-function detailAt(zoom: number): Detail {
-  if (zoom < 3.5) return 'world';
-  return zoom < 6 ? 'countries' : 'regions';
+/** A tile with its corner's place in a patch, and the points in each of its units. */
+export interface PlacedTile {
+  key: string;
+  tile: Tile;
+  left: number;
+  top: number;
+  scale: number;
 }
 
-/** The tiles for a zoom, read on first use. Until they are there, any others stand in. */
-export function useTileSet(zoom: number): TileSet | undefined {
-  const detail = detailAt(zoom);
-  const [latest, setLatest] = useState<TileSet>();
-  useEffect(() => {
-    // A browser fetches these, so it takes the rest along while it still has a connection.
-    const others = (Object.keys(loaders) as Detail[]).filter((name) => name !== detail);
-    load(detail)
-      .then(setLatest)
-      .then(() => Promise.all(others.map(load)))
-      // Markers still show on bare ground.
-      .catch(() => undefined);
-  }, [detail]);
-  return loaded[detail] ?? latest;
-}
-
-/** The tiles that a patch touches, each with its corner's place in the patch. */
-export function tilesIn(patch: Patch, { depth, tiles }: TileSet, world: number) {
+/** The cells of one depth that a patch touches. `x` is on the world's first copy. */
+function cellsIn(patch: Patch, zoom: number, depth: number) {
   const count = 2 ** depth;
-  const size = world / count;
-  const found: { key: string; tile: Tile; left: number; top: number }[] = [];
-  for (let x = Math.floor(patch.left / size); x * size < patch.left + patch.width; x++) {
+  const size = worldWidth(zoom) / count;
+  const cells = [];
+  for (
+    let column = Math.floor(patch.left / size);
+    column * size < patch.left + patch.width;
+    column++
+  ) {
     for (let y = Math.floor(patch.top / size); y * size < patch.top + patch.height; y++) {
-      const tile = tiles[`${((x % count) + count) % count}/${y}`];
-      const corner = { left: x * size - patch.left, top: y * size - patch.top };
-      if (tile) found.push({ key: `${depth}/${x}/${y}`, tile, ...corner });
+      const x = ((column % count) + count) % count;
+      cells.push({
+        key: `${depth}/${column}/${y}`,
+        name: `${x}/${y}`,
+        block: `${depth}-${x >> 2}-${y >> 2}`,
+        closerBlock: `${depth + 2}-${x}-${y}`,
+        left: column * size - patch.left,
+        top: y * size - patch.top,
+        scale: size / extent,
+      });
     }
   }
-  return found;
+  return cells;
 }
 
-const townsByTile = new WeakMap<Tile, Town[]>();
+const cellsShown = (patch: Patch, zoom: number) =>
+  levels
+    .filter(({ fromZoom }) => zoom >= fromZoom)
+    .flatMap(({ depth }) => cellsIn(patch, zoom, depth));
 
-function townsOf(tile: Tile): Town[] {
-  const towns =
-    townsByTile.get(tile) ??
-    (tile.towns?.split('\n') ?? []).map((line) => {
-      const [name = '', x, y, minZoom] = line.split('|');
-      return { name, x: Number(x), y: Number(y), minZoom: Number(minZoom) };
-    });
-  townsByTile.set(tile, towns);
-  return towns;
+let blocksRead: Blocks = {};
+
+async function readBlock(name: string): Promise<void> {
+  const block = await blockLoaders[name]?.();
+  blocksRead = { ...blocksRead, [name]: block?.default };
 }
 
-const isWithin = (at: number, length: number) => at > 0 && at < length;
+/** The closest tiles for a patch. Only its own files are read, and coarser tiles stand in until then. */
+export function useTiles(patch: Patch, zoom: number): PlacedTile[] | undefined {
+  const [blocks, setBlocks] = useState(blocksRead);
+  const cells = cellsShown(patch, zoom);
+  const needed = new Set(cells.map(({ block }) => block).filter((name) => name in blockLoaders));
+  const missing = [...needed].filter((name) => !blocks[name]).join();
+  useEffect(() => {
+    if (!missing) return;
+    // A browser fetches them, and may be offline.
+    void Promise.allSettled(missing.split(',').map(readBlock)).then(() => setBlocks(blocksRead));
+  }, [missing]);
 
-/** The towns to name at this zoom, each at a whole point of the patch. */
-export function townsIn(
-  patch: Patch,
-  tiles: ReturnType<typeof tilesIn>,
-  scale: number,
-  zoom: number,
-) {
-  return tiles.flatMap(({ key, tile, left, top }) =>
-    townsOf(tile)
-      .filter(
-        ({ x, y, minZoom }) =>
-          minZoom <= zoom + 0.2 &&
-          isWithin(left + x * scale, patch.width) &&
-          isWithin(top + y * scale, patch.height),
-      )
-      .map(({ name, x, y }) => ({
-        key: `${key}/${x}/${y}`,
-        name,
-        x: Math.round(left + x * scale),
-        y: Math.round(top + y * scale),
-      })),
-  );
+  if (Object.keys(blocks).length === 0) return undefined;
+  return cells.flatMap(({ name, block, closerBlock, ...place }) => {
+    const tile = blocks[block]?.[name];
+    const isReplaced = needed.has(closerBlock) && blocks[closerBlock];
+    return tile && !isReplaced ? [{ tile, ...place }] : [];
+  });
 }
 
-/** The most prominent town within a box, or undefined. It looks in the tile at the box's middle. */
-export async function mainTownIn(bounds: Bounds): Promise<string | undefined> {
-  const { depth, extent, tiles } = await load('regions');
-  const count = 2 ** depth;
-  const middle = toMercator(boundsCentre(bounds));
-  const [column, row] = [Math.floor(middle.x * count), Math.floor(middle.y * count)];
-  // A tile lists its towns largest first.
-  return townsOf(tiles[`${column}/${row}`] ?? {}).find(({ x, y }) =>
-    boundsContain(
-      bounds,
-      fromMercator({ x: (column + x / extent) / count, y: (row + y / extent) / count }),
-    ),
-  )?.name;
-}
+export const mainTownIn = async (bounds: Bounds): Promise<string | undefined> =>
+  (await import('@caravan/rules/places')).mainTownIn(bounds)?.name;

@@ -101,7 +101,8 @@ test('of those who fill in one fact at once, one succeeds', async () => {
     .map(({ api }, index) =>
       api.patch(`/pitches/${pitch.id}/facts`).send({ maxLengthM: 8 + index }),
     );
-  expect(await statusesOf(fills)).toEqual([200, ...Array(5).fill(409)]);
+  expect(await statusesOf(fills)).toEqual(Array(6).fill(200));
+  expect((await read(owner, `/pitches/${pitch.id}`)).suggestions).toHaveLength(5);
 });
 
 test('photos added at once stop at ten', async () => {

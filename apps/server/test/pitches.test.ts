@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { areaPageSchema, pitchDetailSchema, unknownFacts } from '@caravan/schema';
-import { addPitch, around, idsOf, read, review, signInMany } from './community';
+import {
+  addPitch,
+  around,
+  decide,
+  idsOf,
+  read,
+  review,
+  signInMany,
+  signInModerator,
+} from './community';
 import { useTestServer } from './harness';
 import { uploadPhoto } from './photos';
 
@@ -62,22 +71,73 @@ test('only the creator edits, and search and clusters follow', async () => {
   ]);
 });
 
-test('anyone fills in an unknown fact and may correct their own, but no other', async () => {
+const answer = async ({ api }, pitch, facts) =>
+  (await api.patch(`/pitches/${pitch.id}/facts`).send(facts).expect(200)).body;
+
+test('each answer stands alone: an unknown fact is filled in, and a known one is suggested', async () => {
   const pitch = await addPitch(ann, { facts: { power: false } });
-  const fill = ({ api }, facts) => api.patch(`/pitches/${pitch.id}/facts`).send(facts);
-  await fill(ben, { power: true, dogs: true }).expect(409);
-  await fill(ben, { power: false, maxLengthM: 9 }).expect(200);
-  await fill(cem, { maxLengthM: 12 }).expect(409);
-  const { body } = await fill(ben, { maxLengthM: 11.5 }).expect(200);
-  expect(body.facts).toMatchObject({ power: false, dogs: null, maxLengthM: 11.5 });
-  expect(body.editableFacts).toContain('maxLengthM');
+  await answer(ben, pitch, { maxLengthM: 9 });
+  expect(await answer(cem, pitch, { maxLengthM: 12, dogs: true, power: false })).toMatchObject({
+    facts: { maxLengthM: 9, dogs: true, power: false },
+    suggestions: [{ fact: 'maxLengthM', change: { maxLengthM: 12 }, isOwn: true }],
+  });
+  const corrected = await answer(ben, pitch, { maxLengthM: 11.5 });
+  expect(corrected).toMatchObject({ facts: { maxLengthM: 11.5 }, suggestions: [] });
+  expect(corrected.editableFacts).toContain('maxLengthM');
   expect((await read(cem, `/pitches/${pitch.id}`)).editableFacts).not.toContain('maxLengthM');
+});
+
+test('a second person applies a suggestion, and the same mailbox is not one', async () => {
+  const pitch = await addPitch(ann, { facts: { price: '18 EUR', wifi: true } });
+  const [dana, alias] = [
+    await server.signIn('dana@example.org'),
+    await server.signIn('dana+2@example.org'),
+  ];
+  const change = { price: '24 EUR', wifi: null };
+  for (const same of [dana, dana, alias]) await answer(same, pitch, change);
+  const waiting = await read(ben, `/pitches/${pitch.id}`);
+  expect(waiting).toMatchObject({ facts: pitch.facts, hidden: false, suggestions: [{}, {}] });
+
+  expect(await answer(ben, pitch, { ...change, price: '24eur' })).toMatchObject({
+    facts: { price: '24eur', wifi: null },
+    suggestions: [],
+  });
+  expect((await answer(ben, pitch, { price: '99 EUR' })).facts.price).toBe('24eur');
+});
+
+test('confirming dates a fact, and two people who uphold it end a suggestion', async () => {
+  const pitch = await addPitch(ann, { facts: { power: true } });
+  expect(pitch.confirmedAt).toEqual({ power: pitch.createdAt });
+  await answer(await server.signIn(), pitch, { power: false });
+  await answer(ben, pitch, { power: true });
+  const once = await answer(ben, pitch, { power: true });
+  expect(once.confirmedAt.power > pitch.createdAt).toBe(true);
+  expect(once.suggestions).toHaveLength(1);
+  expect((await answer(cem, pitch, { power: true })).suggestions).toEqual([]);
+});
+
+test('a moderator finds suggestions and settles each alone; a deleted account’s go', async () => {
+  const [moderator, leaver] = [await signInModerator(server), await server.signIn()];
+  const pitch = await addPitch(ann, { facts: { power: true, dogs: true, wifi: true } });
+  await answer(ben, pitch, { power: false, dogs: null });
+  await answer(leaver, pitch, { wifi: false });
+  await leaver.api.delete('/me').expect(204);
+  const waiting = async () => idsOf((await read(moderator, '/pitches/suggestions')).items);
+  expect(await waiting()).toContain(pitch.id);
+  expect(await answer(moderator, pitch, { power: false, dogs: true })).toMatchObject({
+    facts: { power: false, dogs: true, wifi: true },
+    suggestions: [],
+  });
+  expect(await waiting()).not.toContain(pitch.id);
 });
 
 test('a creator deletes a pitch only until others have added to it', async () => {
   const [lonely, reviewed] = [await addPitch(ann, { lat: 60 }), await addPitch(ann)];
   await review(ben, reviewed, { stars: 4 });
   await ann.api.delete(`/pitches/${reviewed.id}`).expect(409);
+  const filledIn = await addPitch(ann);
+  await answer(ben, filledIn, { power: true });
+  await ann.api.delete(`/pitches/${filledIn.id}`).expect(409);
   await ben.api.delete(`/pitches/${lonely.id}`).expect(403);
   await ann.api.delete(`/pitches/${lonely.id}`).expect(204);
   await ann.api.get(`/pitches/${lonely.id}`).expect(404);
@@ -119,4 +179,15 @@ test('an area comes with details, reviews and tips', async () => {
       },
     ],
   });
+});
+
+test('pages come for the pitches that the caller can see', async () => {
+  const [pitch, hidden] = [await addPitch(ann), await addPitch(ann)];
+  await review(ben, pitch, { stars: 5 });
+  await decide(await signInModerator(server), 'hide', 'pitch', hidden);
+  const ids = [pitch.id, hidden.id, randomUUID(), pitch.id];
+  expect((await read(ben, '/pitches/pages', { ids })).items).toMatchObject([
+    { pitch: { id: pitch.id }, reviews: [{ stars: 5 }] },
+  ]);
+  expect((await read(ann, '/pitches/pages', { ids })).items).toHaveLength(2);
 });

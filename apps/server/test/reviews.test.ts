@@ -42,15 +42,19 @@ test('acceptance check 9: a second review replaces the first', async () => {
   expect(await detail(ben, pitch)).toMatchObject({ reviewCount: 1, avgRating: 5, myReview: null });
 });
 
-test.each([{ stars: 0 }, { stars: 4.5 }, { stars: '5' }, { stars: 5, text: 'x'.repeat(2001) }])(
-  'refuses bad review %#',
-  async (fields) => {
-    await ben.api
-      .post(`/pitches/${(await addPitch(ann)).id}/reviews`)
-      .send(fields)
-      .expect(422);
-  },
-);
+test.each([
+  { stars: 0 },
+  { stars: 4.5 },
+  { stars: '5' },
+  { stars: 5, text: 'x'.repeat(2001) },
+  { stars: 5, stay: { month: '2099-01' } },
+  { stars: 5, stay: { outfitM: 124 } },
+])('refuses bad review %#', async (fields) => {
+  await ben.api
+    .post(`/pitches/${(await addPitch(ann)).id}/reviews`)
+    .send(fields)
+    .expect(422);
+});
 
 test('reviews and tips are voted on separately, once each and never by their author', async () => {
   const pitch = await addPitch(ann);
@@ -82,6 +86,59 @@ test('reviews and tips are voted on separately, once each and never by their aut
   expect((await detail(cem, pitch)).topTip).toBe('Bread at eight');
 });
 
+test('votes stay through a tidied text, but not through a rewritten one', async () => {
+  const pitch = await addPitch(ann);
+  const { id } = await review(ben, pitch, { stars: 4, text: 'Quiet', tip: 'use the north gate' });
+  for (const part of ['reviews', 'tips']) await cem.api.put(`/${part}/${id}/helpful`).expect(200);
+  const votesAfter = async (fields) => {
+    await review(ben, pitch, { stars: 4, text: 'Quiet', ...fields });
+    const [{ reviews, tips }] = (await read(cem, '/pitches/pages', { ids: pitch.id })).items;
+    return [...reviews, ...tips].map((one) => one.helpfulCount + Number(one.votedHelpful));
+  };
+  expect(await votesAfter({ tip: 'Use the north gate!' })).toEqual([2, 2]);
+  expect(await votesAfter({ tip: 'Never use the north gate' })).toEqual([2, 0]);
+  expect(await votesAfter({ tip: 'Never use the north gate', stars: 1 })).toEqual([0, 0]);
+});
+
+test('one mailbox votes once, and never for itself', async () => {
+  const [author, twin, fan, alias] = await Promise.all(
+    ['eve', 'eve+2', 'fan', 'fan+2'].map((name) => server.signIn(`${name}@example.org`)),
+  );
+  const path = `/reviews/${(await review(author, await addPitch(ann), { stars: 4 })).id}/helpful`;
+  await twin.api.put(path).expect(422);
+  await fan.api.put(path).expect(200);
+  await alias.api.put(path).expect(409);
+});
+
+test('a pitch sums up the stays of its visible reviews', async () => {
+  const pitch = await addPitch(ann);
+  const stay = (amount, outfitM, access) => ({
+    price: { amount, currency: 'eur' },
+    outfitM,
+    access,
+  });
+  await review(ann, pitch, { stars: 4, stay: { ...stay(36, 11, 5), month: '2026-07' } });
+  const longest = await review(ben, pitch, { stars: 4, stay: stay(40, 12.4, 4) });
+  expect(await detail(ann, pitch)).toMatchObject({
+    paidPrice: { amount: 38, currency: 'EUR' },
+    confirmedLengthM: 12.4,
+    aspectRatings: { access: 4.5 },
+    myReview: { stay: { month: '2026-07' } },
+    reviewStaysHidden: false,
+  });
+
+  await decide(await signInModerator(server), 'hide', 'review', longest);
+  await ben.api.delete(`/pitches/${pitch.id}/reviews/mine`).expect(204);
+  expect(await detail(ben, pitch)).toMatchObject({
+    paidPrice: { amount: 36 },
+    confirmedLengthM: 11,
+    myReview: null,
+    reviewStaysHidden: true,
+  });
+  await review(ann, pitch, { stars: 4 });
+  expect(await detail(ann, pitch)).toMatchObject({ paidPrice: null, confirmedLengthM: null });
+});
+
 test('pages hold every review once, in either order', async () => {
   const pitch = await addPitch(ann);
   const written = [];
@@ -97,6 +154,7 @@ test('pages hold every review once, in either order', async () => {
 
 test('a block hides an author’s reviews and tips from the blocker alone', async () => {
   const pitch = await addPitch(ann);
+  await review(ann, pitch, { stars: 4, tip: 'Kind words' });
   await review(ben, pitch, { stars: 1, tip: 'Rude words' });
   const seenBy = async (reader) =>
     JSON.stringify([
@@ -111,6 +169,7 @@ test('a block hides an author’s reviews and tips from the blocker alone', asyn
     { displayName: ben.user.displayName },
   ]);
   expect(await seenBy(cem)).not.toContain('Rude');
+  expect((await detail(cem, pitch)).topTip).toBe('Kind words');
   expect(await seenBy(ann)).toContain('Rude');
   await cem.api.delete(`/me/blocks/${ben.user.id}`).expect(204);
   expect(await seenBy(cem)).toContain('Rude');
@@ -126,13 +185,15 @@ test('an account’s contributions are exported, and anonymised or removed with 
   const voted = await review(ann, other, { stars: 4, tip: 'Older' });
   await review(ben, other, { stars: 4, tip: 'Newer' });
   await leaver.api.put(`/tips/${voted.id}/helpful`).expect(200);
-  await leaver.api.patch(`/pitches/${other.id}/facts`).send({ dogs: true }).expect(200);
+  for (let round = 0; round < 2; round++)
+    await leaver.api.patch(`/pitches/${other.id}/facts`).send({ dogs: true }).expect(200);
   await leaver.api.put(`/me/blocks/${ben.user.id}`).expect(204);
   await report(leaver, 'pitch', other);
 
   expect(await read(leaver, '/me/export')).toMatchObject({
     pitches: [{ id: own.id }],
     pitchEdits: [{ change: { dogs: true } }],
+    factClaims: [{ claim: { dogs: true }, isSuggestion: false }],
     pitchPhotos: [{ photoKey }],
     reviews: [{}, {}],
     helpfulVotes: [{ reviewId: voted.id, part: 'tip' }],

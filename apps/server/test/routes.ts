@@ -41,6 +41,7 @@ export async function makeScene(server, moderator) {
 
 const facts = { power: false, maxLengthM: 9, price: '18 EUR', website: 'example.com' };
 const place = { name: 'Lakeside', lat: 47.1, lon: 9.2, type: 'aire', description: 'Flat', facts };
+const stay = { month: '2026-07', price: { amount: 38, currency: 'EUR' }, outfitM: 12, access: 4 };
 const filters = { q: 'meadow', type: 'campsite', minRating: 1, facilities: 'power', outfitM: 9 };
 const view = ({ pitch }) => around(pitch, 1);
 const onPitch = ({ pitch }) => ({ params: { id: pitch.id } });
@@ -92,6 +93,11 @@ export const routes = {
     others: 200,
     sample: ({ pitch, hiddenPitch }) => ({ query: { ids: `${pitch.id},${hiddenPitch.id}` } }),
   },
+  'GET /pitches/suggestions': {
+    by: 'moderator',
+    others: 403,
+    sample: () => ({ query: { cursor: '' } }),
+  },
   'POST /pitches': {
     others: 409,
     sample: ({ pitch, publicKey }) => ({
@@ -102,7 +108,7 @@ export const routes = {
   'PATCH /pitches/:id': { others: 403, sample: (scene) => ({ ...onPitch(scene), body: place }) },
   'DELETE /pitches/:id': { others: 403, sample: onPitch },
   'PATCH /pitches/:id/facts': {
-    others: 409,
+    others: 200,
     sample: (scene) => ({ ...onPitch(scene), body: facts }),
   },
   'POST /pitches/:id/photos': {
@@ -118,7 +124,10 @@ export const routes = {
   'GET /pitches/:id/tips': { others: 200, sample: listed },
   'POST /pitches/:id/reviews': {
     others: 201,
-    sample: (scene) => ({ ...onPitch(scene), body: { stars: 2, text: 'Loud', tip: 'Go left' } }),
+    sample: (scene) => ({
+      ...onPitch(scene),
+      body: { stars: 2, text: 'Loud', tip: 'Go left', stay },
+    }),
   },
   'DELETE /pitches/:id/reviews/mine': { others: 204, sample: onPitch },
   'PUT /reviews/:id/helpful': { by: 'neighbour', others: 200, sample: onReview },

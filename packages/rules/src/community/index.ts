@@ -3,4 +3,5 @@ export * from './fit';
 export * from './price';
 export * from './rating';
 export * from './season';
+export * from './stays';
 export * from './search';

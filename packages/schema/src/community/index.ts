@@ -4,4 +4,5 @@ export * from './pitch-page';
 export * from './query';
 export * from './review';
 export * from './search';
+export * from './stay';
 export * from './trip';

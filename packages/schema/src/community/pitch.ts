@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idField, instantField, latitudeField, longitudeField, textField } from '../fields';
 import { saying } from '../problems';
 import { reviewSchema } from './review';
+import { aspects } from './stay';
 
 export const pitchLimits = { nameLength: 120, descriptionLength: 2000, photos: 10 } as const;
 
@@ -91,8 +92,8 @@ export const unknownFacts = Object.fromEntries(factNames.map((name) => [name, nu
 >;
 
 /**
- * `PATCH /pitches/:id/facts` → PitchDetail. Anyone may give the facts in the detail's
- * `editableFacts`; changing another one is a 409.
+ * `PATCH /pitches/:id/facts` → PitchDetail. A fact's present value confirms it. Another is applied
+ * if the fact is in `editableFacts` or someone else has suggested it, and else is a suggestion.
  */
 export const factsChangeSchema = pitchFactsSchema.partial();
 export type FactsChange = z.infer<typeof factsChangeSchema>;
@@ -134,13 +135,6 @@ export type PitchPhotoInput = z.infer<typeof pitchPhotoInputSchema>;
 /** `osm` must be credited to OpenStreetMap, and `sample` is made up for the demo. */
 export const pitchSources = ['community', 'osm', 'sample'] as const;
 export type PitchSource = (typeof pitchSources)[number];
-
-/** An ISO 4217 code. */
-export const currencyField = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .regex(/^[A-Z]{3}$/);
 
 /** For one night, in whole units of the currency: 38.5 is €38.50. */
 export const nightlyPriceSchema = z.object({ amount: z.number(), currency: z.string() });
@@ -193,7 +187,20 @@ export const pitchSchema = z.object({
 });
 export type Pitch = z.infer<typeof pitchSchema>;
 
-/** `GET /pitches/:id`. */
+/** The mean stars of the latest reviews that gave any. */
+const aspectRatingsSchema = z.partialRecord(z.enum(aspects), z.number());
+export type AspectRatings = z.infer<typeof aspectRatingsSchema>;
+
+const suggestionSchema = z.object({
+  fact: z.enum(factNames),
+  /** To second it, send this. */
+  change: factsChangeSchema,
+  suggestedAt: instantField,
+  isOwn: z.boolean(),
+});
+export type Suggestion = z.infer<typeof suggestionSchema>;
+
+/** `GET /pitches/:id`. Moderators list those that have suggestions at `GET /pitches/suggestions`. */
 export const pitchDetailSchema = pitchSchema.extend({
   creatorName: z.string().nullable(),
   /** Such as `way/330823764`. */
@@ -203,7 +210,13 @@ export const pitchDetailSchema = pitchSchema.extend({
   /** How many reviews gave one star, two stars and so on. */
   histogram: z.array(z.int()).length(5),
   tipCount: z.int(),
+  aspectRatings: aspectRatingsSchema.default({}),
+  /** When a camper last entered or confirmed each fact. */
+  confirmedAt: z.partialRecord(z.enum(factNames), instantField).default({}),
+  suggestions: z.array(suggestionSchema).default([]),
   myReview: reviewSchema.nullable(),
+  /** The caller's review was hidden. A new one is hidden too, even after deleting that one. */
+  reviewStaysHidden: z.boolean().default(false),
   /** For its creator and for moderators. */
   canEdit: z.boolean(),
   /** Those that are unknown or that the caller filled in; all of them where `canEdit`. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idField, instantField, textField } from '../fields';
 import { pageQuerySchema } from './query';
+import { staySchema } from './stay';
 
 export const reviewLimits = { textLength: 2000, tipLength: 500, pageSize: 20 } as const;
 
@@ -14,13 +15,15 @@ export const reviewInputSchema = z.strictObject({
   tip: textField(0, reviewLimits.tipLength)
     .nullish()
     .transform((tip) => (tip === '' ? null : (tip ?? null))),
+  stay: staySchema.default({}),
 });
 export type ReviewInput = z.infer<typeof reviewInputSchema>;
 
 export const voteTallySchema = z.object({ helpfulCount: z.int(), votedHelpful: z.boolean() });
 /**
  * `PUT` and `DELETE /reviews/:id/helpful`, `PUT` and `DELETE /tips/:id/helpful` → VoteTally.
- * A review and its tip are voted on separately, and never by their author.
+ * A review and its tip are voted on separately, and never by their author. Rewriting one
+ * takes its votes away.
  */
 export type VoteTally = z.infer<typeof voteTallySchema>;
 
@@ -41,6 +44,9 @@ export const reviewSchema = z.object({
   ...contribution,
   stars: z.int(),
   tip: z.string().nullable(),
+  stay: staySchema.default({}),
+  /** False if its author left soon after writing it. */
+  isRated: z.boolean().default(true),
   /** Only its author is ever sent a hidden review, as `myReview`. */
   hidden: z.boolean(),
 });

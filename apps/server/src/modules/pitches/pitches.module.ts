@@ -3,6 +3,7 @@ import { MediaModule } from '../media/media.module';
 import { AreaDownloadService } from './application/area-download.service';
 import { BlocksService } from './application/blocks.service';
 import { ContributionsService } from './application/contributions.service';
+import { CorrectionsService } from './application/corrections.service';
 import { PitchDetailsService } from './application/pitch-details.service';
 import { PitchEditingService } from './application/pitch-editing.service';
 import { PitchImportService } from './application/pitch-import.service';
@@ -14,6 +15,7 @@ import { ReviewListsService } from './application/review-lists.service';
 import { ReviewsService } from './application/reviews.service';
 import { BlocksRepository } from './infrastructure/blocks.repository';
 import { ContributionsRepository } from './infrastructure/contributions.repository';
+import { FactClaimsRepository } from './infrastructure/fact-claims.repository';
 import { ImportedPitchesRepository } from './infrastructure/imported-pitches.repository';
 import { PitchDetailsRepository } from './infrastructure/pitch-details.repository';
 import { PitchPhotosRepository } from './infrastructure/pitch-photos.repository';
@@ -43,6 +45,8 @@ import { VotesController } from './presentation/votes.controller';
     BlocksService,
     ContributionsRepository,
     ContributionsService,
+    CorrectionsService,
+    FactClaimsRepository,
     ImportedPitchesRepository,
     PitchDetailsRepository,
     PitchDetailsService,

@@ -3,6 +3,7 @@ import { AccountData } from '../../../core/account-data.service';
 import type { Orm } from '../../../core/database/database';
 import { BlocksRepository } from '../infrastructure/blocks.repository';
 import { ContributionsRepository } from '../infrastructure/contributions.repository';
+import { FactClaimsRepository } from '../infrastructure/fact-claims.repository';
 import { PitchPhotosRepository } from '../infrastructure/pitch-photos.repository';
 import { ReviewListsRepository } from '../infrastructure/review-lists.repository';
 import { ReviewsRepository } from '../infrastructure/reviews.repository';
@@ -13,6 +14,7 @@ import { PitchDetailsService } from './pitch-details.service';
 export class ContributionsService {
   constructor(
     private readonly blocks: BlocksRepository,
+    private readonly claims: FactClaimsRepository,
     private readonly contributions: ContributionsRepository,
     private readonly details: PitchDetailsService,
     private readonly lists: ReviewListsRepository,
@@ -31,6 +33,7 @@ export class ContributionsService {
     return {
       pitches: await this.details.load(orm, { id: userId, isModerator: false }, ids),
       pitchEdits: await this.contributions.editsBy(orm, userId),
+      factClaims: await this.claims.madeBy(orm, userId),
       pitchPhotos: await this.photos.addedBy(orm, userId),
       reviews: await this.lists.writtenBy(orm, userId),
       helpfulVotes: await this.contributions.votesBy(orm, userId),
@@ -38,7 +41,7 @@ export class ContributionsService {
     };
   }
 
-  /** Foreign keys remove the blocks, and take the name off pitches and edits. */
+  /** Foreign keys remove the blocks and claims, and take the name off pitches and edits. */
   private async erase(tx: Orm, userId: string): Promise<void> {
     const touched = await this.contributions.lockTouchedPitches(tx, userId);
     for (const photo of await this.photos.addedBy(tx, userId)) await this.photos.remove(tx, photo);

@@ -1,14 +1,18 @@
+import { sumUpStays } from '@caravan/rules';
 import { factNames, unknownFacts, type PitchDetail, type User } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { Database, type Orm } from '../../../core/database/database';
+import { FactClaimsRepository } from '../infrastructure/fact-claims.repository';
 import { PitchDetailsRepository } from '../infrastructure/pitch-details.repository';
 import { PitchesRepository } from '../infrastructure/pitches.repository';
 import { ReviewListsRepository } from '../infrastructure/review-lists.repository';
+import { standingOf } from './fact-standing';
 import { mayEdit, visibleTo, type Viewer } from './pitch-access';
 
 @Injectable()
 export class PitchDetailsService {
   constructor(
+    private readonly claims: FactClaimsRepository,
     private readonly database: Database,
     private readonly details: PitchDetailsRepository,
     private readonly pitches: PitchesRepository,
@@ -29,12 +33,19 @@ export class PitchDetailsService {
     const rows = await this.details.find(orm, ids, viewer.id);
     const written = await this.reviews.writtenBy(orm, viewer.id, ids);
     const ownReviews = new Map(written.map((review) => [review.pitchId, review]));
-    return rows.map(({ ownFields, ownPhotoKeys, ...row }) => {
+    const claims = await this.claims.of(orm, ids, viewer.id);
+    return rows.map(({ ownFields, ownPhotoKeys, editedAt, stays, ...row }) => {
       const canEdit = mayEdit(row, viewer);
       const facts = { ...unknownFacts, ...row.facts };
       return {
         ...row,
         facts,
+        ...standingOf(
+          facts,
+          (fact) => editedAt?.[fact] ?? (row.source === 'osm' ? undefined : row.createdAt),
+          claims.filter(({ pitchId }) => pitchId === row.id),
+        ),
+        aspectRatings: sumUpStays(stays).aspectRatings,
         createdAt: new Date(row.createdAt).toISOString(),
         updatedAt: new Date(row.updatedAt).toISOString(),
         myReview: ownReviews.get(row.id) ?? null,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
+  factNames,
   unknownFacts,
-  type FactsChange,
   type PitchChange,
   type PitchInput,
   type PitchSource,
@@ -10,11 +10,12 @@ import {
 import { Injectable } from '@nestjs/common';
 import { Database, type Orm } from '../../../core/database/database';
 import { AllowancesService } from '../../../core/limits/allowances.service';
+import { FactClaimsRepository } from '../infrastructure/fact-claims.repository';
 import { PitchesRepository, type PitchRow } from '../infrastructure/pitches.repository';
 import { writeLimits } from './allowances';
 import { mayEdit, visibleTo } from './pitch-access';
 import { PitchPhotosService } from './pitch-photos.service';
-import { factKnown, idTaken, notYourPitch, pitchInUse } from './refusals';
+import { idTaken, notYourPitch, pitchInUse } from './refusals';
 
 /** A form sends all its fields. Only those that differ count as the person's edits. */
 function differences(pitch: PitchRow, { facts, ...fields }: PitchChange): [string, unknown][] {
@@ -26,6 +27,7 @@ function differences(pitch: PitchRow, { facts, ...fields }: PitchChange): [strin
 export class PitchEditingService {
   constructor(
     private readonly allowances: AllowancesService,
+    private readonly claims: FactClaimsRepository,
     private readonly database: Database,
     private readonly photos: PitchPhotosService,
     private readonly pitches: PitchesRepository,
@@ -41,28 +43,16 @@ export class PitchEditingService {
         (await this.pitches.insert(tx, { id, source, creatorId: user.id }, place)) ??
         (await this.pitches.lock(tx, id));
       if (pitch?.creatorId !== user.id) throw idTaken;
-      await this.apply(tx, pitch, user, place);
+      await this.apply(tx, pitch, user.id, place);
       await this.photos.addTo(tx, pitch, user.id, photoKeys);
     });
     return id;
   }
 
   change(user: User, id: string, change: PitchChange): Promise<void> {
-    return this.withPitch(user, id, (tx, pitch) => {
-      if (!mayEdit(pitch, user)) throw notYourPitch;
-      return this.apply(tx, pitch, user, change);
-    });
-  }
-
-  fillFacts(user: User, id: string, facts: FactsChange): Promise<void> {
     return this.withPitch(user, id, async (tx, pitch) => {
-      const edits = await this.pitches.editsOf(tx, [id]);
-      const isOpen = (name: string) =>
-        !(name in pitch.facts) ||
-        edits.some((edit) => edit.field === name && edit.authorId === user.id);
-      if (!mayEdit(pitch, user) && !differences(pitch, { facts }).every(([name]) => isOpen(name)))
-        throw factKnown;
-      await this.apply(tx, pitch, user, { facts });
+      if (!mayEdit(pitch, user)) throw notYourPitch;
+      await this.apply(tx, pitch, user.id, change);
     });
   }
 
@@ -86,7 +76,7 @@ export class PitchEditingService {
     await this.photos.setHidden(tx, id, hidden);
   }
 
-  private async withPitch(
+  async withPitch(
     user: User,
     id: string,
     work: (tx: Orm, pitch: PitchRow) => Promise<void>,
@@ -97,11 +87,20 @@ export class PitchEditingService {
     );
   }
 
-  private async apply(tx: Orm, pitch: PitchRow, user: User, change: PitchChange): Promise<void> {
+  /** Returns the pitch as it is then. */
+  async apply(
+    tx: Orm,
+    pitch: PitchRow,
+    authorId: string | null,
+    change: PitchChange,
+  ): Promise<PitchRow> {
     const changed = differences(pitch, change);
-    if (changed.length === 0) return;
-    const facts = { ...pitch.facts, ...change.facts };
-    await this.pitches.update(tx, pitch.id, { ...pitch, ...change, facts });
-    await this.pitches.recordEdits(tx, pitch.id, user.id, changed);
+    if (changed.length === 0) return pitch;
+    const next = { ...pitch, ...change, facts: { ...pitch.facts, ...change.facts } };
+    await this.pitches.update(tx, pitch.id, next);
+    await this.pitches.recordEdits(tx, pitch.id, authorId, changed);
+    const facts = factNames.filter((fact) => changed.some(([name]) => name === fact));
+    await this.claims.clear(tx, pitch.id, facts);
+    return next;
   }
 }

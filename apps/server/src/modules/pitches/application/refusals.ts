@@ -11,20 +11,28 @@ export const noSuchReview = new Refusal(404, {
   de: 'Diese Bewertung gibt es nicht mehr.',
 });
 export const notYourPitch = new Refusal(403, {
-  en: 'Only the person who added this pitch can change it. Report it if something is wrong.',
-  de: 'Nur wer den Platz eingetragen hat, kann ihn ändern. Melde ihn, wenn etwas nicht stimmt.',
+  en: 'Only the person who added this pitch can edit it. You can suggest a change to its facts.',
+  de: 'Nur wer den Platz eingetragen hat, kann ihn bearbeiten. Du kannst andere Angaben vorschlagen.',
 });
 export const idTaken = new Refusal(409, {
   en: 'Another pitch has this id. Send it again with a new one.',
   de: 'Ein anderer Platz hat diese ID. Bitte mit einer neuen senden.',
 });
 export const pitchInUse = new Refusal(409, {
-  en: 'Others have added reviews or photos, so this pitch stays. You can still edit it.',
-  de: 'Andere haben Bewertungen oder Fotos ergänzt, deshalb bleibt der Platz. Du kannst ihn weiter bearbeiten.',
+  en: 'Others have added reviews, facts or photos, so this pitch stays. You can still edit it.',
+  de: 'Andere haben Bewertungen, Angaben oder Fotos ergänzt, deshalb bleibt der Platz. Du kannst ihn weiter bearbeiten.',
 });
-export const factKnown = new Refusal(409, {
-  en: 'Someone has already filled this in. Reload the pitch, and report it if the fact is wrong.',
-  de: 'Das hat schon jemand eingetragen. Lade den Platz neu und melde ihn, wenn die Angabe falsch ist.',
+export const moderatorsOnly = new Refusal(403, {
+  en: 'Only moderators can list suggestions. Each pitch shows its own.',
+  de: 'Nur Moderatoren sehen die Liste der Vorschläge. Jeder Platz zeigt seine eigenen.',
+});
+export const stayInFuture = new Refusal(422, {
+  en: 'The month of the stay has not begun yet.',
+  de: 'Der Monat des Aufenthalts hat noch nicht begonnen.',
+});
+export const mailboxVoted = new Refusal(409, {
+  en: 'You have already voted for this with another address of the same mailbox.',
+  de: 'Du hast dafür schon mit einer anderen Adresse desselben Postfachs gestimmt.',
 });
 export const tooManyPhotos = new Refusal(422, {
   en: `A pitch holds ${pitchLimits.photos} photos at most.`,

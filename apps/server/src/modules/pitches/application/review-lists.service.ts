@@ -18,7 +18,7 @@ import { visibleTo } from './pitch-access';
 
 const reviewKeySchema = z.tuple([z.int32(), cursorInstant, idField]);
 
-export function tipOf({ stars, hidden, tip, ...shared }: Review): Tip {
+export function tipOf({ stars, hidden, tip, stay, isRated, ...shared }: Review): Tip {
   return { ...shared, text: tip ?? '' };
 }
 

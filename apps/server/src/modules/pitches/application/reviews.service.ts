@@ -8,7 +8,7 @@ import { ReviewsRepository, type ReviewRow } from '../infrastructure/reviews.rep
 import type { ReviewPart } from '../infrastructure/reviews.table';
 import { writeLimits } from './allowances';
 import { visibleTo } from './pitch-access';
-import { mailboxReviewed, noSuchReview, ownVote } from './refusals';
+import { mailboxReviewed, mailboxVoted, noSuchReview, ownVote, stayInFuture } from './refusals';
 
 @Injectable()
 export class ReviewsService {
@@ -22,6 +22,8 @@ export class ReviewsService {
 
   /** Replaces the author's earlier review, which stays hidden if it was. */
   async write(author: User, pitchId: string, input: ReviewInput): Promise<Review> {
+    if (Date.parse(`${input.stay.month ?? '1970-01'}-01T00:00+14:00`) > Date.now())
+      throw stayInFuture;
     await this.allowances.spend(writeLimits.reviews, author.id);
     return this.database.orm.transaction(async (tx) => {
       visibleTo(author, await this.pitches.lock(tx, pitchId));
@@ -42,7 +44,7 @@ export class ReviewsService {
       await this.pitches.lock(tx, pitchId);
       const review = await this.reviews.findOwn(tx, pitchId, author.id);
       if (review?.hidden)
-        await this.reviews.update(tx, review, { text: '', tip: null, withdrawn: true });
+        await this.reviews.update(tx, review, { text: '', tip: null, stay: {}, withdrawn: true });
       else if (review) await this.reviews.remove(tx, review);
     });
   }
@@ -58,7 +60,9 @@ export class ReviewsService {
       const { review, isPitchHidden } = await this.lock(tx, reviewId);
       if (!review || review.hidden || isPitchHidden || (part === 'tip' && !review.tip))
         throw noSuchReview;
-      if (review.authorId === voter.id) throw ownVote;
+      if (await this.reviews.isByMailbox(tx, review, voter.id)) throw ownVote;
+      if (votedHelpful && (await this.reviews.hasVoteFromAlias(tx, reviewId, part, voter.id)))
+        throw mailboxVoted;
       const helpfulCount = await this.reviews.setVote(tx, review, part, voter.id, votedHelpful);
       return { helpfulCount, votedHelpful };
     });

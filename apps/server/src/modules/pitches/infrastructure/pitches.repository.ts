@@ -81,6 +81,7 @@ export class PitchesRepository {
       tx,
       sql`select from reviews where pitch_id = ${id} and author_id is distinct from ${userId}
         union all select from pitch_photos where pitch_id = ${id} and uploader_id <> ${userId}
+        union all select from pitch_edits where pitch_id = ${id} and author_id is distinct from ${userId}
         limit 1`,
     );
     return found.length > 0;
@@ -96,7 +97,7 @@ export class PitchesRepository {
   async recordEdits(
     tx: Orm,
     pitchId: string,
-    authorId: string,
+    authorId: string | null,
     changes: [string, unknown][],
   ): Promise<void> {
     const fields = changes.map(([field]) => field);

@@ -58,7 +58,8 @@ export class ReviewListsRepository {
   private async read(orm: Orm, part: ReviewPart, viewerId: string, source: SQL): Promise<Review[]> {
     const rows = await rowsOf<Review>(
       orm,
-      sql`select id, pitch_id as "pitchId", author_id as "authorId", stars, text, tip, hidden,
+      sql`select id, pitch_id as "pitchId", author_id as "authorId", stars, text, tip, stay, hidden,
+          is_rated as "isRated",
           (select display_name from users where id = author_id) as "authorName",
           to_json(created_at) as "createdAt", to_json(updated_at) as "updatedAt",
           ${votesOn(part)} as "helpfulCount",

@@ -1,11 +1,13 @@
-import type { ReviewInput } from '@caravan/schema';
+import { foldText, sumUpStays } from '@caravan/rules';
+import type { ReviewInput, Stay } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
-import type { Orm } from '../../../core/database/database';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { rowsOf, type Orm } from '../../../core/database/database';
 import { isSamePerson } from '../../../core/database/mailboxes';
 import { idArray } from '../../../core/database/statements';
+import { latestStays } from './latest-stays';
 import { pitches } from './pitches.table';
-import { helpfulVotes, reviews, type ReviewPart } from './reviews.table';
+import { helpfulVotes, reviewParts, reviews, type ReviewPart } from './reviews.table';
 import { bestTip } from './top-tip';
 
 export type ReviewRow = typeof reviews.$inferSelect;
@@ -56,17 +58,21 @@ export class ReviewsRepository {
   }
 
   async update(tx: Orm, before: ReviewRow, change: ReviewChange): Promise<void> {
-    const losesTip = change.tip === null;
-    if (losesTip) {
-      await tx
-        .delete(helpfulVotes)
-        .where(and(eq(helpfulVotes.reviewId, before.id), eq(helpfulVotes.part, 'tip')));
-    }
+    const next = { ...before, ...change };
+    // Votes were for what it said then.
+    const differs = (part: 'text' | 'tip') =>
+      foldText(next[part] ?? '') !== foldText(before[part] ?? '');
+    const outdated = reviewParts.filter((part) =>
+      part === 'tip' ? differs('tip') : differs('text') || next.stars !== before.stars,
+    );
+    await tx
+      .delete(helpfulVotes)
+      .where(and(eq(helpfulVotes.reviewId, before.id), inArray(helpfulVotes.part, outdated)));
     const [after] = await tx
       .update(reviews)
       .set({
         ...change,
-        ...(losesTip && { tipVotes: 0 }),
+        ...Object.fromEntries(outdated.map((part) => [`${part}Votes`, 0])),
         ...('text' in change && { updatedAt: sql`now()` }),
       })
       .where(eq(reviews.id, before.id))
@@ -77,6 +83,17 @@ export class ReviewsRepository {
   async remove(tx: Orm, review: ReviewRow): Promise<void> {
     await tx.delete(reviews).where(eq(reviews.id, review.id));
     await this.retotal(tx, review.pitchId, review, undefined);
+  }
+
+  async isByMailbox(tx: Orm, review: ReviewRow, userId: string): Promise<boolean> {
+    const isTheirs = isSamePerson(sql`${reviews.authorId}`, userId);
+    return (await tx.$count(reviews, and(eq(reviews.id, review.id), isTheirs))) > 0;
+  }
+
+  async hasVoteFromAlias(tx: Orm, reviewId: string, part: ReviewPart, voterId: string) {
+    const isAlias = and(ne(helpfulVotes.voterId, voterId), isSamePerson(sql`voter_id`, voterId));
+    const isOnPart = and(eq(helpfulVotes.reviewId, reviewId), eq(helpfulVotes.part, part));
+    return (await tx.$count(helpfulVotes, and(isOnPart, isAlias))) > 0;
   }
 
   /** Returns how many votes the part has now. */
@@ -121,6 +138,16 @@ export class ReviewsRepository {
       where id = any(${idArray(pitchIds)})`);
   }
 
+  /** Brings the price paid and the longest outfit in the pitch's row up to date. */
+  async sumUp(tx: Orm, pitchId: string): Promise<void> {
+    const [found] = await rowsOf<{ stays: Stay[] }>(
+      tx,
+      sql`select ${latestStays} as stays from pitches where id = ${pitchId}`,
+    );
+    const { paidPrice, confirmedLengthM } = sumUpStays(found?.stays ?? []);
+    await tx.update(pitches).set({ paidPrice, confirmedLengthM }).where(eq(pitches.id, pitchId));
+  }
+
   private async retotal(
     tx: Orm,
     pitchId: string,
@@ -142,6 +169,7 @@ export class ReviewsRepository {
         tipCount: sql`tip_count + ${gain((review) => review.tip !== null)}`,
       })
       .where(eq(pitches.id, pitchId));
+    if (Object.keys({ ...before?.stay, ...after?.stay }).length > 0) await this.sumUp(tx, pitchId);
     if (before?.tip || after?.tip) await this.pickTopTips(tx, [pitchId]);
   }
 }

@@ -1,8 +1,10 @@
+import type { Stay } from '@caravan/schema';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   smallint,
@@ -23,6 +25,7 @@ export const reviews = pgTable(
     stars: smallint().notNull(),
     text: text().notNull(),
     tip: text(),
+    stay: jsonb().$type<Stay>().notNull().default({}),
     reviewVotes: integer().notNull().default(0),
     tipVotes: integer().notNull().default(0),
     hidden: boolean().notNull().default(false),
@@ -44,9 +47,10 @@ export const reviews = pgTable(
 );
 
 /** The two parts of a review that are listed and voted on separately. */
-export type ReviewPart = 'review' | 'tip';
+export const reviewParts = ['review', 'tip'] as const;
+export type ReviewPart = (typeof reviewParts)[number];
 
-const ofUser = () =>
+export const ofUser = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });

@@ -1,6 +1,7 @@
 import {
   factsChangeSchema,
   keptPitchSchema,
+  pageQuerySchema,
   pageSchema,
   pagesQuerySchema,
   pitchChangeSchema,
@@ -10,6 +11,7 @@ import {
   type FactsChange,
   type KeptPitch,
   type Page,
+  type PageQuery,
   type PagesQuery,
   type PitchChange,
   type PitchDetail,
@@ -20,6 +22,7 @@ import {
 import { Controller, Delete, Get, HttpCode, Patch, Post } from '@nestjs/common';
 import { Caller } from '../../../core/http/caller';
 import { Replies, ValidBody, ValidParam, ValidQuery } from '../../../core/http/validated';
+import { CorrectionsService } from '../application/corrections.service';
 import { PitchDetailsService } from '../application/pitch-details.service';
 import { PitchEditingService } from '../application/pitch-editing.service';
 import { PitchPagesService } from '../application/pitch-pages.service';
@@ -28,6 +31,7 @@ import { PitchPhotosService } from '../application/pitch-photos.service';
 @Controller('pitches')
 export class PitchesController {
   constructor(
+    private readonly corrections: CorrectionsService,
     private readonly details: PitchDetailsService,
     private readonly editing: PitchEditingService,
     private readonly pages: PitchPagesService,
@@ -50,6 +54,15 @@ export class PitchesController {
     @ValidQuery(pagesQuerySchema) { ids }: PagesQuery,
   ): Promise<Page<KeptPitch>> {
     return { items: await this.pages.load(caller, ids), nextCursor: null };
+  }
+
+  @Get('suggestions')
+  @Replies(pageSchema(pitchDetailSchema))
+  waiting(
+    @Caller() caller: User,
+    @ValidQuery(pageQuerySchema) query: PageQuery,
+  ): Promise<Page<PitchDetail>> {
+    return this.corrections.waiting(caller, query);
   }
 
   @Get(':id')
@@ -77,12 +90,12 @@ export class PitchesController {
 
   @Patch(':id/facts')
   @Replies(pitchDetailSchema)
-  async fillFacts(
+  async answer(
     @Caller() caller: User,
     @ValidParam('id') id: string,
     @ValidBody(factsChangeSchema) facts: FactsChange,
   ): Promise<PitchDetail> {
-    await this.editing.fillFacts(caller, id, facts);
+    await this.corrections.answer(caller, id, facts);
     return this.details.show(caller, id);
   }
 

@@ -2,6 +2,12 @@ import { idField, type Caravan } from '@caravan/schema';
 import { usePreference } from './usePreference';
 import { useRecords } from './useRecords';
 
+/** A caravan's name, numbered from the second one that shares it. */
+export function distinctName(caravan: Caravan, caravans: readonly Caravan[]): string {
+  const rank = caravans.filter(({ name }) => name === caravan.name).indexOf(caravan) + 1;
+  return rank > 1 ? `${caravan.name} (${rank})` : caravan.name;
+}
+
 export function useActiveCaravan(): {
   caravan: Caravan | undefined;
   caravans: readonly Caravan[];

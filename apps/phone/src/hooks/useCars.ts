@@ -15,9 +15,11 @@ export function useCars(): readonly CarFacts[] {
     if (!caravan.towCar) return [];
     const id = heldCarId(caravan);
     const name = t('caravans.heldCar', { caravan: caravan.name.slice(0, 40) });
+    // The editor asked for field G of the registration paper, which counts the driver.
+    const includesDriver = caravan.region === 'europe';
     return stored.some((car) => car.id === id)
       ? []
-      : [{ ...carFigures.parse(caravan.towCar), id, name }];
+      : [{ ...carFigures.parse(caravan.towCar), includesDriver, id, name }];
   });
   return held.length > 0 ? [...stored, ...held] : stored;
 }

@@ -2,6 +2,9 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CaravanEditorScreen } from '@/features/caravans/screens/CaravanEditorScreen';
+import { CarEditorScreen } from '@/features/caravans/screens/CarEditorScreen';
+import { CarsScreen } from '@/features/caravans/screens/CarsScreen';
+import { FittingsScreen } from '@/features/caravans/screens/FittingsScreen';
 import { MeasureLoadScreen } from '@/features/caravans/screens/MeasureLoadScreen';
 import { ChecklistsScreen } from '@/features/checklists/screens/ChecklistsScreen';
 import { DefaultChecklistsScreen } from '@/features/checklists/screens/DefaultChecklistsScreen';
@@ -68,6 +71,9 @@ export function AppNavigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
 
         <Stack.Screen name="CaravanEditor" component={CaravanEditorScreen} />
+        <Stack.Screen name="Fittings" component={FittingsScreen} />
+        <Stack.Screen name="Cars" component={CarsScreen} />
+        <Stack.Screen name="CarEditor" component={CarEditorScreen} />
         <Stack.Screen name="MeasureLoad" component={MeasureLoadScreen} />
 
         <Stack.Screen name="SunHere" component={SunHereScreen} />

@@ -1,4 +1,5 @@
 import type { Position } from '@caravan/schema';
+import type { Market } from '@caravan/rules';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabRoutes = {
@@ -12,7 +13,10 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-  CaravanEditor: { caravanId?: string };
+  CaravanEditor: { caravanId?: string; chosen?: { templateId: string | null; market: Market } };
+  Fittings: { caravanId: string; add?: string };
+  Cars: { caravanId: string };
+  CarEditor: { caravanId: string; carId?: string; planId?: string };
   MeasureLoad: { caravanId: string; planId?: string };
 
   /** The dates are YYYY-MM-DD. */

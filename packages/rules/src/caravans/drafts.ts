@@ -91,9 +91,12 @@ function guessLimits(draft: CaravanData): Partial<CaravanData> {
 export function inMarket(draft: CaravanData, market: Market): CaravanData {
   const { region, country, doorSide } = markets[market];
   const template = findTemplate(draft.templateId);
-  const isMakers = template && !template.size && region === 'europe';
-  const moved = { ...draft, region, country, doorSide: isMakers ? template.doorSide : doorSide };
-  if (region === draft.region) return moved;
+  const makersSide = region === 'europe' && !template?.size ? template?.doorSide : undefined;
+  if (region === draft.region) {
+    const keepsDoor = makersSide ?? doorSide === markets[marketOf(draft)].doorSide;
+    return { ...draft, country, doorSide: keepsDoor ? draft.doorSide : doorSide };
+  }
+  const moved = { ...draft, region, country, doorSide: makersSide ?? doorSide };
   return { ...moved, ...guessTongue(moved), ...guessLimits(moved) };
 }
 

@@ -34,7 +34,7 @@ export const fittingSchema = z.strictObject({
 
 /** A fitting as it is entered. `since` is the first weighing that it was like this for, if any. */
 export const fittingEntrySchema = fittingSchema
-  .extend({ since: z.string() })
+  .extend({ since: z.string().nullable() })
   .refine(({ kind, usual }) => kind === 'tank' || Number.isInteger(usual), {
     path: ['usual'],
     ...saying({ en: 'Enter a whole number.', de: 'Bitte eine ganze Zahl eingeben.' }),

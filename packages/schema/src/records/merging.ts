@@ -26,12 +26,19 @@ export interface MergeRules<Data = Record<string, unknown>> {
 const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
   caravan: {
     masses: ['emptyTongueKg', 'emptyMassKg'],
-    limits: ['gvmKg', 'carMaxTongueKg', 'couplingMaxTongueKg'],
+    limits: ['gvmKg', 'carMaxTongueKg', 'couplingMaxTongueKg', 'axleLimitKg'],
     together: [
       ['emptyTongueKg', 'measurement'],
       ['templateId', 'layout'],
+      ['region', 'country'],
     ],
     byMember: ['zones', 'estimates', 'towCar'],
+  },
+  fitting: { masses: ['massKg', 'usual'], limits: ['limitKg'], together: [['spot', 'xMm', 'yMm']] },
+  car: {
+    masses: ['emptyMassKg', 'emptyRearAxleKg'],
+    limits: ['gvmKg', 'trainLimitKg', 'towingLimitKg', 'maxTongueKg', 'rearAxleLimitKg'],
+    together: [['emptyMassKg', 'includesDriver']],
   },
   loadPlan: { masses: ['levels'], byMember: ['levels', 'keptTanks'] },
   loadItem: {

@@ -1,13 +1,24 @@
 import type { caravans as en } from '../en/caravans';
+import { fittings, included } from './caravanFittings';
+import { terms } from './caravanTerms';
 
 export const caravans: typeof en = {
+  terms,
+  fittings,
+  included,
   newTitle: 'Dein Wohnwagen',
+  checkTitle: 'Seine Daten',
   editTitle: 'Fahrzeugdaten',
   later: 'Du kannst jeden Wert später ändern',
   name: 'Name',
   heldCar: 'Auto für {{caravan}}',
   hasErrors: 'Noch nicht gespeichert. Prüfe die rot markierten Felder.',
   saveAndMeasure: 'Speichern und Stützlast wiegen',
+  saveAndFit: 'Speichern und Gas, Wasser, Einbauten eintragen',
+  fromWeighing: 'Errechnet aus der Wägung vom {{date}}.',
+  fromCar: 'Von {{name}}. Ändere sie bei den Daten des Autos.',
+  answers: { yes: 'Ja', no: 'Nein', unknown: 'Weiß nicht' },
+  links: { fittings: 'An Bord', cars: 'Auto', weigh: 'Wiegen' },
   confirm: 'Bestätigen',
   confirmFigure: 'Bestätigen: {{figure}}',
   source: { published: 'Werksangabe', unverified: 'Ungeprüft', estimated: 'Geschätzt' },
@@ -16,7 +27,8 @@ export const caravans: typeof en = {
     search: 'Marke oder Modell suchen',
     none: 'Dieses Modell fehlt noch',
     noneHelp:
-      'Suche nur nach der Marke und nimm ein ähnliches Modell, oder lege einen eigenen Grundriss an.',
+      'Suche nur nach der Marke, einem Grundriss wie „Etagenbetten“ oder „beliebige Marke“. Oder lege einen eigenen Grundriss an.',
+    plain: 'Beliebige Marke, geschätzt',
     custom: 'Eigener Grundriss',
     change: 'Anderes Modell wählen',
     replaces: 'Seine Werte und Zonen ersetzen die bisherigen',
@@ -24,47 +36,12 @@ export const caravans: typeof en = {
   sections: {
     masses: 'Massen',
     massesDetail: 'Vergleiche sie mit dem Typenschild',
-    tongue: 'Stützlast',
     tongueDetail: 'Es gilt die kleinere der beiden Grenzen',
     measuredOn: 'Gewogen am {{date}}',
     body: 'Maße und Grundriss',
     zones: 'Ladezonen',
     zonesDetail: 'Wo dein Stauraum liegt',
-    sides: 'Tür, Solarmodul und Region',
-    car: 'Zugfahrzeug',
-    carDetail: 'Optional: prüft Anhängelast und Führerschein',
-  },
-  figures: {
-    emptyMassKg: {
-      label: 'Leermasse',
-      where: 'Masse in fahrbereitem Zustand: Feld G im Fahrzeugschein oder in den CoC-Papieren.',
-    },
-    gvmKg: {
-      label: 'Zulässige Gesamtmasse',
-      where: 'Auf dem Typenschild oder in Feld F.2 im Fahrzeugschein.',
-    },
-    carMaxTongueKg: {
-      label: 'Zulässige Stützlast des Autos',
-      where:
-        'Der S-Wert auf der Anhängerkupplung oder Feld 13 im Fahrzeugschein des Autos. Nimm den kleineren.',
-    },
-    couplingMaxTongueKg: {
-      label: 'Zulässige Stützlast der Deichsel',
-      where:
-        'Der S-Wert auf der Zugkugelkupplung oder Feld 13 im Schein des Wohnwagens. Nimm den kleineren.',
-    },
-    axleToCouplingMm: {
-      label: 'Achse bis Kupplung',
-      where:
-        'Miss längs von der Radnabe bis zur Mitte der Kupplung, bei Tandemachse ab der Mitte zwischen den Rädern.',
-    },
-    emptyTongueKg: {
-      label: 'Leerstützlast',
-      where:
-        'Die Stützlast vor dem Packen. Hersteller nennen sie selten, wiege sie also bei Gelegenheit.',
-    },
-    lengthMm: { label: 'Aufbaulänge', where: 'Ohne Deichsel: im Handbuch, oder miss nach.' },
-    widthMm: { label: 'Breite', where: 'Feld 19 im Fahrzeugschein.' },
+    sides: 'Region, Tür und Solarmodul',
   },
   axles: 'Achsen',
   singleAxle: 'Einzelachse',
@@ -79,52 +56,82 @@ export const caravans: typeof en = {
     left: '{{code}}: links der Mitte',
     leftHint: 'Negativ, wenn sie in Fahrtrichtung rechts liegt.',
     name: '{{code}}: Name',
-    reset: 'Zonen zurücksetzen',
+    access: '{{code}}: erreichbar von',
+    accessHint: 'Kleidung, Bettzeug und Essen bleiben bei Vorschlägen innen.',
+    inside: 'Innen',
+    outside: 'Außen',
+    limit: '{{code}}: höchste Traglast (optional)',
+    limitHint: 'Vom Aufkleber im Staufach oder aus dem Handbuch.',
+    reset: 'Lage zurücksetzen',
   },
   doorSide: 'Tür und Vorzelt',
   doorHint: 'In Fahrtrichtung gesehen.',
   doorOn: { left: 'Tür links', right: 'Tür rechts' },
   panelSide: 'Solarmodul',
   sides: { left: 'Links', right: 'Rechts', front: 'Vorn', rear: 'Hinten', roof: 'Dach oder keins' },
-  region: 'Gebaut für',
-  regionHint: 'Anhänger aus Nordamerika und Australien brauchen mehr Stützlast als europäische.',
-  regions: { europe: 'Europa', northAmerica: 'Nordamerika', australia: 'Australien' },
-  car: {
-    towingLimitKg: {
-      label: 'Anhängelast, gebremst',
-      where: 'Feld O.1 im Fahrzeugschein des Autos.',
+  market: {
+    question: 'Wo bist du zu Hause?',
+    hint: 'Dort tragen Wohnwagen mindestens {{least}} % ihrer Masse auf der Kupplung.',
+    names: {
+      DE: 'Deutschland',
+      GB: 'UK',
+      europe: 'Übriges Europa',
+      northAmerica: 'Nordamerika',
+      australia: 'Australien',
     },
-    emptyMassKg: { label: 'Leermasse des Autos', where: 'Feld G im Fahrzeugschein des Autos.' },
-    gvmKg: {
-      label: 'Zulässige Gesamtmasse des Autos',
-      where: 'Feld F.2 im Fahrzeugschein des Autos.',
+  },
+  units: { metric: 'Metrisch', imperial: 'Imperial' },
+  tempo: {
+    title: 'Tempo 100',
+    detail: 'Optional: Kupplung und Reifenalter',
+    stabiliser: 'Hat er eine Kupplung gegen Schlingern oder ein eigenes ESP?',
+    tyreYear: 'Baujahr des ältesten Reifens',
+    tyreHint: 'Die DOT-Nummer an der Flanke endet mit Woche und Jahr: 2324 heißt 2024.',
+  },
+  cars: {
+    title: 'Deine Autos',
+    add: 'Auto hinzufügen',
+    editTitle: 'Daten des Autos',
+    firstName: 'Mein Auto',
+    none: 'Noch kein Auto',
+    noneHelp:
+      'Trage dein Auto ein. Dann prüft jeder Plan auch Zuladung, Anhängelast und das ganze Gespann.',
+    optional: 'Was leer bleibt, gilt als „nicht geprüft“',
+    noFigures: 'Noch keine Grenzwerte',
+    summary: {
+      towingLimitKg: 'Zieht {{mass}}',
+      maxTongueKg: '{{mass}} Stützlast',
+      gvmKg: '{{mass}} zulässig',
     },
-    licenceLabel: 'Führerschein',
-    licenceHint:
-      'In Großbritannien gilt der Pkw-Führerschein für Anhänger bis 3500 kg: Wähle dort BE.',
+    usual: 'Zieht diesen Wohnwagen meist',
+    makeUsual: 'Mit diesem ziehen',
+    towing: 'Anhänger',
+    towingDetail: 'Was es ziehen und stützen darf',
+    massesDetail: 'Für Personen, Gepäck und Stützlast',
+    includesDriver: 'Enthält die Leermasse einen Fahrer?',
+    rearAxle: 'Hinterachse',
+    rearAxleDetail: 'Die Stützlast drückt mit einem Hebel darauf',
+    licence: 'Führerschein',
+    licenceInBritain: 'In Großbritannien gilt der Pkw-Führerschein wie BE: Wähle BE.',
     noLicence: 'Nicht prüfen',
-    beyondBE: 'Vorschrift: Für dieses Gespann reicht Klasse BE nicht.',
-    towingLimit: {
-      met: 'Vorschrift: Das Auto darf den voll beladenen Wohnwagen ziehen.',
-      missed:
-        'Vorschrift: Das Auto darf nur {{limit}} ziehen. Du kannst also nicht bis {{value}} laden.',
-    },
-    licence: {
-      met: 'Vorschrift: Dein Führerschein reicht für die zulässigen {{value}} des Gespanns.',
-      missed:
-        'Vorschrift: Das Gespann ist für {{value}} zugelassen. Dafür brauchst du Klasse {{needs}}.',
-    },
-    massRatio: {
-      met: 'Empfehlung: Der volle Wohnwagen wiegt {{percent}} % des leeren Autos und hält die 85-%-Regel ein.',
-      missed:
-        'Empfehlung, keine Vorschrift: Der volle Wohnwagen wiegt {{percent}} % des leeren Autos, mehr als die empfohlenen 85 %.',
-    },
+    remove: 'Auto löschen',
+    removeMessage: 'Seine Pläne gehen an das übliche Auto des Wohnwagens, falls es noch eins gibt.',
+  },
+  history: {
+    title: 'Wägungen',
+    tongueKg: 'Stützlast {{mass}}',
+    totalKg: 'Wohnwagen {{mass}}',
+    axleKg: 'Achse {{mass}}',
+    carKg: 'Auto {{mass}}',
+    trainKg: 'Gespann {{mass}}',
+    remove: 'Wägung vom {{date}} löschen',
+    removeMessage: 'Dann gilt die neueste, die übrig bleibt, oder was du eingegeben hast.',
   },
   remove: {
     action: 'Wohnwagen löschen',
     title: '{{name}} löschen?',
     message:
-      'Seine Ladepläne, Wartungsaufgaben und sein Wartungsverlauf werden mitgelöscht, auf all deinen Geräten.',
+      'Seine Ladepläne, Wägungen, Wartungsaufgaben und sein Wartungsverlauf werden mitgelöscht, auf all deinen Geräten.',
   },
   measure: {
     title: 'Nachwiegen',
@@ -136,19 +143,32 @@ export const caravans: typeof en = {
       lower: 'Kurble das Stützrad knapp vom Boden hoch und lies die Waage ab.',
     },
     load: 'Was ist an Bord?',
-    loadHint: 'Was der gewählte Ladeplan nicht enthält, zählt danach zum leeren Wohnwagen.',
-    noLoad: 'Nichts, er ist leer',
-    tongue: 'Gemessene Stützlast',
+    loadHint:
+      'Was immer an Bord ist, wird mitgezählt. Alles andere gehört danach zum leeren Wohnwagen.',
+    noLoad: 'Kein Gepäck',
     axle: 'Achse bis Kupplung (optional)',
     axleHint:
       'Bisher auf {{estimate}} geschätzt. Miss längs von der Radnabe bis zur Mitte der Kupplung.',
-    total: 'Masse laut Fahrzeugwaage (optional)',
-    totalHint:
-      'Der ganze Wohnwagen, abgekuppelt. Stand er angekuppelt nur mit den Rädern auf der Waage, zähle die Stützlast dazu.',
-    changes: {
-      emptyTongueKg: 'Leerstützlast: {{before}} → {{after}}',
-      emptyMassKg: 'Leermasse: {{before}} → {{after}}',
+    ticket: 'Wiegeschein',
+    ticketDetail: 'Trage ein, was darauf steht',
+    ticketNoCar: 'Mit einem Auto kannst du auch dessen Werte eintragen',
+    readings: {
+      totalKg: { label: 'Wohnwagen, abgekuppelt', where: 'Mit Rädern und Stützrad auf der Waage.' },
+      axleKg: {
+        label: 'Achse des Wohnwagens, angekuppelt',
+        where: 'Nur mit den Rädern des Wohnwagens auf der Waage.',
+      },
+      carKg: {
+        label: 'Auto, angekuppelt',
+        where:
+          'Nur das Auto auf der Waage, mit allen aus dem Plan. Zähle getrennt gewogene Achsen zusammen.',
+      },
+      trainKg: {
+        label: 'Ganzes Gespann',
+        where: 'Auto und Wohnwagen zusammen. Allein angegeben, korrigiert es das Auto.',
+      },
     },
+    emptyCar: 'Leeres Auto, ohne Fahrer',
     problems: {
       noseTooLight:
         'Schon dieser Plan allein ergäbe mehr Stützlast. Prüfe seine Zonen und ob das Stützrad frei ist.',
@@ -158,6 +178,10 @@ export const caravans: typeof en = {
         'Damit bliebe weniger als die halbe Leermasse. Prüfe den Wert und was an Bord ist.',
       massOverPlate:
         'Der leere Wohnwagen läge über seiner zulässigen Gesamtmasse. Prüfe, ob das Auto neben der Waage stand und der Plan vollständig ist.',
+      carTooLight:
+        'Damit bliebe zu wenig für das Auto. Prüfe den Wert und wen und was der Plan im Auto hat.',
+      zoneBeyondCoupling:
+        'Eine deiner Zonen läge vor der Kupplung. Prüfe die Länge, oder verschiebe erst die Zone in den Fahrzeugdaten.',
     },
     save: 'Werte korrigieren',
     saved: 'Die Werte deines Wohnwagens passen jetzt zur Waage.',

@@ -1,11 +1,23 @@
+import { fittings, included } from './caravanFittings';
+import { terms } from './caravanTerms';
+
 export const caravans = {
+  terms,
+  fittings,
+  included,
   newTitle: 'Set up your caravan',
+  checkTitle: 'Your caravan’s figures',
   editTitle: 'Edit caravan',
   later: 'You can change every figure later',
   name: 'Name',
   heldCar: 'Car for {{caravan}}',
   hasErrors: 'Not saved yet. Check the fields marked in red.',
   saveAndMeasure: 'Save and weigh the nose',
+  saveAndFit: 'Save and add gas, water and equipment',
+  fromWeighing: 'Worked out from the weighing on {{date}}.',
+  fromCar: 'From {{name}}. Change it with the car’s figures.',
+  answers: { yes: 'Yes', no: 'No', unknown: 'Don’t know' },
+  links: { fittings: 'On board', cars: 'Car', weigh: 'Weigh' },
   confirm: 'Confirm',
   confirmFigure: 'Confirm: {{figure}}',
   source: { published: 'Maker’s figure', unverified: 'Unverified figure', estimated: 'Estimate' },
@@ -13,7 +25,9 @@ export const caravans = {
     choose: 'Choose your model, or a similar one',
     search: 'Search maker or model',
     none: 'No such model here',
-    noneHelp: 'Try the maker alone and pick a similar model, or enter a custom layout.',
+    noneHelp:
+      'Try the maker alone, a layout such as “bunks”, or “any make”. Or enter a custom layout.',
+    plain: 'Any make, estimated',
     custom: 'Custom layout',
     change: 'Choose another model',
     replaces: 'Its figures and zones replace the present ones',
@@ -21,49 +35,12 @@ export const caravans = {
   sections: {
     masses: 'Masses',
     massesDetail: 'Check them against your caravan’s plate',
-    tongue: 'Tongue load',
     tongueDetail: 'The lower of the two limits applies',
     measuredOn: 'Weighed on {{date}}',
     body: 'Size and layout',
     zones: 'Loading zones',
     zonesDetail: 'Where your storage is',
-    sides: 'Door, solar panel and region',
-    car: 'Tow car',
-    carDetail: 'Optional: checks towing limit and licence',
-  },
-  figures: {
-    emptyMassKg: {
-      label: 'Empty mass',
-      where:
-        'Mass in running order (MRO): on the plate by the door, or field G of the registration paper.',
-    },
-    gvmKg: {
-      label: 'Permitted gross mass',
-      where: 'MTPLM or GVM: on the plate, or field F.2 of the registration paper.',
-    },
-    carMaxTongueKg: {
-      label: 'Car’s maximum tongue load',
-      where: 'The S value on the towbar’s plate, or the car’s handbook if that gives less.',
-    },
-    couplingMaxTongueKg: {
-      label: 'Coupling’s maximum tongue load',
-      where: 'The S value on the caravan’s hitch, or the caravan’s plate if that gives less.',
-    },
-    axleToCouplingMm: {
-      label: 'Axle to coupling',
-      where:
-        'Use a tape, lengthwise from the wheel hub to the middle of the hitch. With two axles, start between them.',
-    },
-    emptyTongueKg: {
-      label: 'Empty tongue load',
-      where:
-        'What the nose weighs before you pack. Makers rarely state it, so weigh it when you can.',
-    },
-    lengthMm: {
-      label: 'Body length',
-      where: 'Without the drawbar: in the handbook, or use a tape.',
-    },
-    widthMm: { label: 'Width', where: 'In the handbook or on the registration paper.' },
+    sides: 'Region, door and solar panel',
   },
   axles: 'Axles',
   singleAxle: 'Single axle',
@@ -78,49 +55,82 @@ export const caravans = {
     left: '{{code}}: left of the centre line',
     leftHint: 'Negative if it is on the right, looking forwards.',
     name: '{{code}}: name',
-    reset: 'Reset the zones',
+    access: '{{code}}: reached from',
+    accessHint: 'Advice keeps clothes, bedding and food inside.',
+    inside: 'Inside',
+    outside: 'Outside',
+    limit: '{{code}}: most that it may hold (optional)',
+    limitHint: 'From a label in the locker, or the handbook.',
+    reset: 'Reset the positions',
   },
   doorSide: 'Door and awning',
   doorHint: 'Looking in the direction of travel.',
   doorOn: { left: 'Door on the left', right: 'Door on the right' },
   panelSide: 'Solar panel',
   sides: { left: 'Left', right: 'Right', front: 'Front', rear: 'Rear', roof: 'Roof or none' },
-  region: 'Built for',
-  regionHint: 'North American and Australian trailers need a heavier nose than European ones.',
-  regions: { europe: 'Europe', northAmerica: 'North America', australia: 'Australia' },
-  car: {
-    towingLimitKg: {
-      label: 'Braked towing limit',
-      where: 'Field O.1 of the car’s registration paper.',
+  market: {
+    question: 'Where do you tow?',
+    hint: 'Caravans there carry at least {{least}} % of their mass on the nose.',
+    names: {
+      DE: 'Germany',
+      GB: 'UK',
+      europe: 'Rest of Europe',
+      northAmerica: 'North America',
+      australia: 'Australia',
     },
-    emptyMassKg: { label: 'Car’s kerb mass', where: 'Field G of the car’s registration paper.' },
-    gvmKg: {
-      label: 'Car’s permitted mass',
-      where: 'Field F.2, or the first figure on the car’s plate.',
+  },
+  units: { metric: 'Metric', imperial: 'Imperial' },
+  tempo: {
+    title: 'Tempo 100',
+    detail: 'Optional: stabiliser and tyre age',
+    stabiliser: 'Does it have a stabiliser coupling or its own ESP?',
+    tyreYear: 'Year of the oldest tyre',
+    tyreHint: 'The DOT code on the sidewall ends with week and year: 2324 is 2024.',
+  },
+  cars: {
+    title: 'Your cars',
+    add: 'Add a car',
+    editTitle: 'Edit car',
+    firstName: 'My car',
+    none: 'No car yet',
+    noneHelp:
+      'Add your car, and each plan also checks its payload, the towing limit and the whole outfit.',
+    optional: 'What you leave empty shows as “not checked”',
+    noFigures: 'No limits yet',
+    summary: {
+      towingLimitKg: 'Tows {{mass}}',
+      maxTongueKg: '{{mass}} on the ball',
+      gvmKg: 'Plated at {{mass}}',
     },
-    licenceLabel: 'Driving licence',
-    licenceHint: 'In Great Britain a car licence covers trailers up to 3500 kg: choose BE.',
+    usual: 'Usually tows this caravan',
+    makeUsual: 'Tow with this one',
+    towing: 'Towing',
+    towingDetail: 'What it may pull and carry on the ball',
+    massesDetail: 'For people, luggage and the caravan’s nose',
+    includesDriver: 'Does the empty mass include a driver?',
+    rearAxle: 'Rear axle',
+    rearAxleDetail: 'The nose presses on it with a lever',
+    licence: 'Driving licence',
+    licenceInBritain: 'In Great Britain a car licence covers all that BE does: choose BE.',
     noLicence: 'Don’t check',
-    beyondBE: 'Law: this outfit needs a higher licence than BE.',
-    towingLimit: {
-      met: 'Law: the car may tow the caravan fully loaded.',
-      missed: 'Law: the car may tow only {{limit}}, so you cannot load up to {{value}}.',
-    },
-    licence: {
-      met: 'Law: your licence covers the plated {{value}} of car and caravan.',
-      missed: 'Law: car and caravan are plated at {{value}}. That needs licence {{needs}}.',
-    },
-    massRatio: {
-      met: 'Advice: the full caravan is {{percent}} % of the empty car, within the 85 % guide.',
-      missed:
-        'Advice, not law: the full caravan is {{percent}} % of the empty car, above the 85 % guide.',
-    },
+    remove: 'Delete car',
+    removeMessage: 'Plans that it towed go to the caravan’s usual car, if there is another.',
+  },
+  history: {
+    title: 'Weighings',
+    tongueKg: 'Nose {{mass}}',
+    totalKg: 'Caravan {{mass}}',
+    axleKg: 'Axle {{mass}}',
+    carKg: 'Car {{mass}}',
+    trainKg: 'Outfit {{mass}}',
+    remove: 'Delete the weighing of {{date}}',
+    removeMessage: 'The figures then rest on the newest one that is left, or on what you entered.',
   },
   remove: {
     action: 'Delete caravan',
     title: 'Delete {{name}}?',
     message:
-      'Its load plans, maintenance tasks and service history are deleted with it, on all your devices.',
+      'Its load plans, weighings, maintenance tasks and service history are deleted with it, on all your devices.',
   },
   measure: {
     title: 'Measure it',
@@ -132,19 +142,35 @@ export const caravans = {
       lower: 'Wind the jockey wheel just clear of the ground, and read the scales.',
     },
     load: 'What is on board?',
-    loadHint: 'Anything not in the chosen load plan will count as part of the empty caravan.',
-    noLoad: 'Nothing, it is empty',
-    tongue: 'Measured tongue load',
+    loadHint:
+      'What is always on board is counted too. Anything else becomes part of the empty caravan.',
+    noLoad: 'No luggage',
     axle: 'Axle to coupling (optional)',
     axleHint:
       'So far an estimate of {{estimate}}. Use a tape, lengthwise from the wheel hub to the middle of the hitch.',
-    total: 'Weighbridge mass (optional)',
-    totalHint:
-      'The whole caravan, unhitched. If only its wheels were weighed while hitched, add the tongue load.',
-    changes: {
-      emptyTongueKg: 'Empty tongue load: {{before}} → {{after}}',
-      emptyMassKg: 'Empty mass: {{before}} → {{after}}',
+    ticket: 'Weighbridge ticket',
+    ticketDetail: 'Enter whichever figures it has',
+    ticketNoCar: 'Add a car to enter its figures too',
+    readings: {
+      totalKg: {
+        label: 'Caravan, unhitched',
+        where: 'With its wheels and the jockey wheel on the plate.',
+      },
+      axleKg: {
+        label: 'Caravan’s axle, hitched',
+        where: 'With only the caravan’s wheels on the plate.',
+      },
+      carKg: {
+        label: 'Car, hitched',
+        where:
+          'With only the car on the plate, and everyone in the plan on board. Add its axles if they are listed apart.',
+      },
+      trainKg: {
+        label: 'Whole outfit',
+        where: 'Car and caravan together. Given alone, it corrects the car.',
+      },
     },
+    emptyCar: 'Empty car, without the driver',
     problems: {
       noseTooLight:
         'This plan alone would put more on the nose. Check its zones, and that the jockey wheel is clear.',
@@ -153,6 +179,10 @@ export const caravans = {
         'That leaves under half of the empty mass. Check the reading and what is on board.',
       massOverPlate:
         'The empty caravan would be over its permitted mass. Check that the car was off the weighbridge and that the plan lists everything.',
+      carTooLight:
+        'That leaves too little for the car. Check the reading, and who and what the plan has in the car.',
+      zoneBeyondCoupling:
+        'One of your zones would lie beyond the coupling. Check the length, or move the zone in the editor first.',
     },
     save: 'Correct my figures',
     saved: 'Your caravan’s figures now match the scales.',

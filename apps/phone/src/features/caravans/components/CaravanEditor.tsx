@@ -1,49 +1,50 @@
-import { withTemplate, zonesAround } from '@caravan/rules';
-import type { RecordData } from '@caravan/schema';
+import { inMarket, withTemplate, zonesAround } from '@caravan/rules';
+import type { Caravan, RecordData } from '@caravan/schema';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import Cylinder from 'lucide-react-native/icons/cylinder';
 import Trash from 'lucide-react-native/icons/trash';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
 import { useDiscardGuard } from '@/components/form/discard';
+import { useSaveEdits } from '@/components/form/useSaveEdits';
 import { Screen } from '@/components/Screen';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
-import { useRecord } from '@/hooks/useRecords';
+import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { deleteRecord, saveRecord } from '@/store/records';
-import { type CaravanStart, useCaravanForm, withoutUnknownCar } from '../hooks/useCaravanForm';
-import { CaravanSections } from './CaravanSections';
+import { deleteRecord } from '@/store/records';
+import { type CaravanStart, useCaravanForm } from '../hooks/useCaravanForm';
+import { FigureSections } from './FigureSections';
+import { LayoutSections } from './LayoutSections';
 import { ModelCard } from './ModelCard';
+import { RegionSections } from './RegionSections';
 
-export function CaravanEditor({ start, caravanId }: { start: CaravanStart; caravanId?: string }) {
+export function CaravanEditor({ start, opened }: { start: CaravanStart; opened?: Caravan }) {
   const { t } = useTranslation();
+  const { language } = useFormat();
   const navigation = useNavigation();
-  const stored = useRecord('caravan', caravanId);
   const { activate } = useActiveCaravan();
   const { form, basis, change } = useCaravanForm(start);
   const { isDirty, errors } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
+  const saveEdits = useSaveEdits('caravan', opened);
+  const draft = () => form.getValues() as RecordData<'caravan'>;
 
-  const saveThen = (leave: (id: string) => void) => () =>
-    void form.handleSubmit((caravan) => {
-      const id = saveRecord(
-        'caravan',
-        {
-          ...withoutUnknownCar(caravan),
-          zones: zonesAround(caravan, caravan.zones),
-          // Maintenance owns this, and another device may have changed it meanwhile.
-          odometerKm: stored?.odometerKm ?? null,
-        },
-        caravanId,
-      );
+  const saveThen = (next?: 'MeasureLoad' | 'Fittings') => () =>
+    void form.handleSubmit(async (caravan) => {
+      const id = await saveEdits({ ...caravan, zones: zonesAround(caravan, caravan.zones) });
+      if (!id) return;
       activate(id);
       allowLeaving();
-      leave(id);
+      // An edit returns to where it was asked for, such as the planner.
+      if (opened) navigation.goBack();
+      else navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+      if (next) navigation.navigate(next, { caravanId: id });
     })();
 
-  async function remove(id: string) {
+  async function remove({ id, name }: Caravan) {
     const agreed = await confirm({
-      title: t('caravans.remove.title', { name: start.name }),
+      title: t('caravans.remove.title', { name }),
       message: t('caravans.remove.message'),
       action: t('common.delete'),
     });
@@ -55,19 +56,14 @@ export function CaravanEditor({ start, caravanId }: { start: CaravanStart; carav
 
   return (
     <Screen
-      title={t(caravanId ? 'caravans.editTitle' : 'caravans.newTitle')}
-      subtitle={caravanId ? undefined : t('caravans.later')}
+      title={t(opened ? 'caravans.editTitle' : 'caravans.checkTitle')}
+      subtitle={opened ? undefined : t('caravans.later')}
       footer={
         <>
           {Object.keys(errors).length > 0 && (
             <Banner tone="bad" message={t('caravans.hasErrors')} />
           )}
-          <Button
-            label={t('common.save')}
-            onPress={saveThen(() =>
-              navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' })),
-            )}
-          />
+          <Button label={t('common.save')} onPress={saveThen()} />
         </>
       }
     >
@@ -75,28 +71,34 @@ export function CaravanEditor({ start, caravanId }: { start: CaravanStart; carav
         form={form}
         basis={basis}
         onChoose={(template) =>
-          change(
-            template
-              ? withTemplate(form.getValues() as RecordData<'caravan'>, template)
-              : { templateId: null },
-          )
+          change(template ? withTemplate(draft(), template, language) : { templateId: null })
         }
       />
-      <CaravanSections
+      <FigureSections
         form={form}
         basis={basis}
-        showsLayout={!caravanId && start.templateId === null}
-        onZones={(zones) => change({ zones })}
-        onMeasure={saveThen((id) =>
-          navigation.dispatch(StackActions.replace('MeasureLoad', { caravanId: id })),
-        )}
+        caravanId={opened?.id}
+        onMeasure={saveThen('MeasureLoad')}
       />
-      {caravanId && (
+      <Button
+        kind="outline"
+        icon={Cylinder}
+        label={t('caravans.saveAndFit')}
+        onPress={saveThen('Fittings')}
+      />
+      <LayoutSections
+        form={form}
+        basis={basis}
+        startOpen={!opened && start.templateId === null}
+        onZones={(zones) => change({ zones })}
+      />
+      <RegionSections form={form} onMarket={(market) => change(inMarket(draft(), market))} />
+      {opened && (
         <Button
           kind="danger"
           icon={Trash}
           label={t('caravans.remove.action')}
-          onPress={() => void remove(caravanId)}
+          onPress={() => void remove(opened)}
         />
       )}
     </Screen>

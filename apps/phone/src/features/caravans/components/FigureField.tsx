@@ -3,22 +3,33 @@ import type { EstimableFigure } from '@caravan/schema';
 import Check from 'lucide-react-native/icons/check';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { FormNumber } from '@/components/form/FormFields';
+import { TextField } from '@/components/form/TextField';
 import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 import type { CaravanForm } from '../hooks/useCaravanForm';
 
+interface Props {
+  form: CaravanForm;
+  name: EstimableFigure;
+  /** A value that follows from something else, and so cannot be typed here. */
+  settled?: { valueKg: number; reason: string };
+}
+
 /** A figure that says where to find it, and how sure it is until the owner types or confirms it. */
-export function FigureField({ form, name }: { form: CaravanForm; name: EstimableFigure }) {
+export function FigureField({ form, name, settled }: Props) {
   const { t } = useTranslation();
-  const [estimates = [], templateId = null] = useWatch({
+  const format = useFormat();
+  const [estimates = [], templateId = null, region = 'europe'] = useWatch({
     control: form.control,
-    name: ['estimates', 'templateId'],
+    name: ['estimates', 'templateId', 'region'],
   });
-  const label = t(`caravans.figures.${name}.label`);
+  const label = t(`caravans.terms.${region}.caravan.${name}.label`);
   const template = findTemplate(templateId);
   const source = template && name !== 'carMaxTongueKg' ? template.provenance[name] : 'estimated';
   const confirm = () =>
@@ -28,6 +39,19 @@ export function FigureField({ form, name }: { form: CaravanForm; name: Estimable
       { shouldDirty: true },
     );
 
+  if (settled) {
+    return (
+      <View testID={`figure-${name}`}>
+        <TextField
+          readOnly
+          label={label}
+          hint={settled.reason}
+          value={format.amount(settled.valueKg, 'mass')}
+          after={<AppText tone="muted">{format.unit('mass').symbol}</AppText>}
+        />
+      </View>
+    );
+  }
   return (
     <View style={styles.field} testID={`figure-${name}`}>
       <FormNumber
@@ -35,7 +59,7 @@ export function FigureField({ form, name }: { form: CaravanForm; name: Estimable
         name={name}
         quantity={name.endsWith('Kg') ? 'mass' : 'length'}
         label={label}
-        hint={t(`caravans.figures.${name}.where`)}
+        hint={t(`caravans.terms.${region}.caravan.${name}.where`)}
       />
       {estimates.includes(name) && (
         <Row wrap spread>

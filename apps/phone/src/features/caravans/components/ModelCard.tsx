@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { FormText } from '@/components/form/FormFields';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/sheet/Sheet';
+import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { CaravanForm } from '../hooks/useCaravanForm';
 import { LayoutThumbnail } from './LayoutThumbnail';
@@ -20,10 +21,11 @@ interface Props {
 
 export function ModelCard({ form, basis, onChoose }: Props) {
   const { t } = useTranslation();
+  const { language } = useFormat();
   const [isChoosing, setChoosing] = useState(false);
-  const [templateId = null, doorSide = 'right'] = useWatch({
+  const [templateId = null, doorSide = 'right', region = 'europe'] = useWatch({
     control: form.control,
-    name: ['templateId', 'doorSide'],
+    name: ['templateId', 'doorSide', 'region'],
   });
   const template = findTemplate(templateId);
   const choose = (chosen: CaravanTemplate | null) => {
@@ -33,7 +35,7 @@ export function ModelCard({ form, basis, onChoose }: Props) {
   return (
     <Card>
       <ListRow
-        title={template ? templateName(template) : t('caravans.templates.custom')}
+        title={template ? templateName(template, language) : t('caravans.templates.custom')}
         tone="accent"
         detail={t('caravans.templates.change')}
         aside={<LayoutThumbnail shape={{ ...basis, doorSide }} />}
@@ -56,7 +58,7 @@ export function ModelCard({ form, basis, onChoose }: Props) {
             )
           }
         >
-          <TemplateList onChoose={choose} />
+          <TemplateList region={region} onChoose={choose} />
         </Sheet>
       )}
     </Card>

@@ -1,6 +1,7 @@
 import { type CaravanTemplate, layouts, searchTemplates, templateName } from '@caravan/rules';
+import type { Region } from '@caravan/schema';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Divider } from 'react-native-paper';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/form/SearchField';
@@ -10,11 +11,18 @@ import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LayoutThumbnail } from './LayoutThumbnail';
 
-export function TemplateList({ onChoose }: { onChoose: (template: CaravanTemplate) => void }) {
+interface Props {
+  region: Region;
+  /** Shown above the models until a search starts. */
+  header?: ReactElement;
+  onChoose: (template: CaravanTemplate) => void;
+}
+
+export function TemplateList({ region, header, onChoose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const [query, setQuery] = useState('');
-  const templates = useMemo(() => searchTemplates(query), [query]);
+  const templates = searchTemplates(query, region);
   return (
     <>
       <SearchField label={t('caravans.templates.search')} value={query} onChangeText={setQuery} />
@@ -23,6 +31,7 @@ export function TemplateList({ onChoose }: { onChoose: (template: CaravanTemplat
         key={query}
         data={templates}
         keyExtractor={({ id }) => id}
+        ListHeaderComponent={query === '' ? header : null}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState
@@ -33,8 +42,8 @@ export function TemplateList({ onChoose }: { onChoose: (template: CaravanTemplat
         }
         renderItem={({ item }) => (
           <ListRow
-            title={templateName(item)}
-            detail={`${layouts[item.layout].name[format.language]} · ${format.quantity(item.gvmKg, 'mass', 0)}`}
+            title={templateName(item, format.language)}
+            detail={`${item.size ? t('caravans.templates.plain') : layouts[item.layout].name[format.language]} · ${format.quantity(item.gvmKg, 'mass', 0)}`}
             aside={<LayoutThumbnail shape={item} />}
             onPress={() => onChoose(item)}
           />

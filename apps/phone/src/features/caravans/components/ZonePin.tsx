@@ -14,7 +14,8 @@ interface Props {
   bounds: Rect;
   isSelected: boolean;
   onSelect: () => void;
-  onDrop: (at: Point) => void;
+  /** How far it was dragged, since a point beyond the bounds is shown at their edge. */
+  onDrop: (by: Point) => void;
 }
 
 function within({ x, y, width, height }: Rect, point: Point): Point {
@@ -44,7 +45,7 @@ export function ZonePin({ code, at, bounds, isSelected, onSelect, onDrop }: Prop
     },
     onDeactivate: () => {
       'worklet';
-      scheduleOnRN(onDrop, position.get());
+      scheduleOnRN(onDrop, { x: position.get().x - x, y: position.get().y - y });
     },
   });
   const place = useAnimatedStyle(() => ({

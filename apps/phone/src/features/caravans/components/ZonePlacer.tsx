@@ -1,13 +1,14 @@
-import { hasOwnZones, standardZones, type ZoneBasis, zoneName } from '@caravan/rules';
+import { hasOwnZones, placesOf, resetZones, type ZoneBasis, zoneName } from '@caravan/rules';
 import type { Zone } from '@caravan/schema';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { Choice } from '@/components/Choice';
 import { FloorPlan } from '@/components/floor-plan/FloorPlan';
-import { planFrame, type Point, toFloor, toScreen } from '@/components/floor-plan/planFrame';
+import { planFrame, type Point, toScreen } from '@/components/floor-plan/planFrame';
 import { FormNumber, FormText } from '@/components/form/FormFields';
 import { Row } from '@/components/Row';
 import { useFormat } from '@/hooks/useFormat';
@@ -22,6 +23,8 @@ interface Props {
   onChange: (zones: Zone[]) => void;
 }
 
+const planHeight = 460;
+
 // Towards zero, so that a pin dropped on a wall stays inside it.
 const snapped = (mm: number) => Math.trunc(mm / 10) * 10 + 0;
 const orZero = (mm: number) => (Number.isFinite(mm) ? mm : 0);
@@ -29,7 +32,6 @@ const orZero = (mm: number) => (Number.isFinite(mm) ? mm : 0);
 export function ZonePlacer({ form, basis, onChange }: Props) {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const planHeight = useWindowDimensions().height * 0.6;
   const [width, setWidth] = useState(0);
   const [chosen, setChosen] = useState(0);
   const [zones, doorSide = 'right', axles = 1] = useWatch({
@@ -42,12 +44,20 @@ export function ZonePlacer({ form, basis, onChange }: Props) {
 
   const points = zones.map((zone) => ({ ...zone, xMm: orZero(zone.xMm), yMm: orZero(zone.yMm) }));
   const frame = planFrame({ ...basis, zones: points }, { width, height: planHeight });
-  const drop = (moved: number, { x, y }: Point) => {
-    const { xMm, yMm } = toFloor(frame, x, y);
-    const point = { xMm: snapped(xMm), yMm: snapped(yMm) };
-    onChange(zones.map((zone, index) => (index === moved ? { ...zone, ...point } : zone)));
+  const { body, coupling } = frame;
+  const bounds = { ...body, y: coupling.y, height: body.y + body.height - coupling.y };
+  const changeZone = (changed: number, fields: Partial<Zone>) =>
+    onChange(zones.map((zone, index) => (index === changed ? { ...zone, ...fields } : zone)));
+  const drop = (moved: number, by: Point) => {
+    const { xMm = 0, yMm = 0 } = points[moved] ?? {};
+    changeZone(moved, {
+      xMm: snapped(Math.min(xMm - by.y / frame.pxPerMmAlong, basis.axleToCouplingMm)),
+      yMm: snapped(yMm - by.x / frame.pxPerMmAcross),
+    });
   };
-  const code = zones[chosen]?.code ?? 'Z1';
+  const unnamed = points.map((zone) => ({ ...zone, label: '' }));
+  const place = placesOf({ ...basis, doorSide, zones: unnamed })[chosen];
+  const code = place?.code ?? 'Z1';
 
   return (
     <>
@@ -62,10 +72,10 @@ export function ZonePlacer({ form, basis, onChange }: Props) {
                 key={zone.code}
                 code={zone.code}
                 at={toScreen(frame, zone.xMm, zone.yMm)}
-                bounds={frame.body}
+                bounds={bounds}
                 isSelected={index === chosen}
                 onSelect={() => setChosen(index)}
-                onDrop={(at) => drop(index, at)}
+                onDrop={(by) => drop(index, by)}
               />
             ))}
           </FloorPlan>
@@ -102,8 +112,25 @@ export function ZonePlacer({ form, basis, onChange }: Props) {
           form={form}
           name={`zones.${chosen}.label`}
           label={t('caravans.zones.name', { code })}
-          placeholder={zoneName({ code }, language)}
+          placeholder={place && zoneName(place, language)}
           maxLength={40}
+        />
+        <Choice
+          label={t('caravans.zones.access', { code })}
+          hint={t('caravans.zones.accessHint')}
+          options={[
+            { value: false, label: t('caravans.zones.inside') },
+            { value: true, label: t('caravans.zones.outside') },
+          ]}
+          value={place?.outside}
+          onChange={(outside) => changeZone(chosen, { outside })}
+        />
+        <FormNumber
+          form={form}
+          name={`zones.${chosen}.limitKg`}
+          quantity="mass"
+          label={t('caravans.zones.limit', { code })}
+          hint={t('caravans.zones.limitHint')}
         />
       </View>
       {hasOwnZones({ ...basis, zones }) && (
@@ -111,7 +138,7 @@ export function ZonePlacer({ form, basis, onChange }: Props) {
           compact
           kind="outline"
           label={t('caravans.zones.reset')}
-          onPress={() => onChange(standardZones(basis))}
+          onPress={() => onChange(resetZones(basis, zones))}
         />
       )}
     </>

@@ -9,19 +9,8 @@ export type CaravanForm = SchemaForm<RecordInput<'caravan'>, CaravanData>;
 /** A caravan whose masses may still be missing. */
 export type CaravanStart = Omit<CaravanData, 'emptyMassKg' | 'gvmKg'>;
 
-const unknownCar = { towingLimitKg: null, emptyMassKg: null, gvmKg: null, licence: null };
-
-/** The form always has the car's fields; the record has no car until one of them is filled. */
-export const withoutUnknownCar = (caravan: CaravanData): CaravanData =>
-  Object.values(caravan.towCar ?? {}).some((figure) => figure !== null)
-    ? caravan
-    : { ...caravan, towCar: null };
-
 export function useCaravanForm(start: CaravanStart) {
-  const form: CaravanForm = useSchemaForm(caravanEntrySchema, {
-    ...start,
-    towCar: start.towCar ?? unknownCar,
-  });
+  const form: CaravanForm = useSchemaForm(caravanEntrySchema, start);
   // The last complete dimensions, so that the plan stays drawn while one is half typed.
   const [basis, setBasis] = useState<ZoneBasis>(start);
 

@@ -1,39 +1,24 @@
-import { caravanFromTemplate, customCaravan } from '@caravan/rules';
-import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import { caravanFromTemplate, customCaravan, findTemplate, inMarket } from '@caravan/rules';
+import { templateName } from '@caravan/rules';
 import { useState } from 'react';
-import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/hooks/screenProps';
+import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
-import { useTranslation } from '@/hooks/useTranslation';
 import { dataOf } from '@/store/records';
 import { CaravanEditor } from '../components/CaravanEditor';
-import { TemplateList } from '../components/TemplateList';
-import type { CaravanStart } from '../hooks/useCaravanForm';
+import { ModelChooser } from '../components/ModelChooser';
 
-/** A new caravan starts with the choice of a model; an existing one goes straight to its figures. */
+/** A new caravan starts with its region and model; an existing one goes straight to its figures. */
 export function CaravanEditorScreen({ route }: ScreenProps<'CaravanEditor'>) {
-  const { t } = useTranslation();
-  const { caravanId } = route.params;
-  const stored = useRecord('caravan', caravanId);
-  const [start, setStart] = useState<CaravanStart | undefined>(stored && dataOf<'caravan'>(stored));
-  if (start) return <CaravanEditor start={start} caravanId={caravanId} />;
+  const { caravanId, chosen } = route.params;
+  const { language } = useFormat();
+  // The form stays open if another device deletes the caravan, and asks when it is saved.
+  const [opened] = useState(useRecord('caravan', caravanId));
+  if (opened) return <CaravanEditor start={dataOf<'caravan'>(opened)} opened={opened} />;
+  if (!chosen) return <ModelChooser />;
 
-  return (
-    <Screen
-      scroll={false}
-      title={t('caravans.newTitle')}
-      subtitle={t('caravans.templates.choose')}
-      footer={
-        <Button
-          kind="outline"
-          icon={PencilRuler}
-          label={t('caravans.templates.custom')}
-          onPress={() => setStart(customCaravan('europe'))}
-        />
-      }
-    >
-      <TemplateList onChoose={(template) => setStart(caravanFromTemplate(template))} />
-    </Screen>
-  );
+  const template = findTemplate(chosen.templateId);
+  if (!template) return <CaravanEditor start={customCaravan(chosen.market)} />;
+  const start = inMarket(caravanFromTemplate(template), chosen.market);
+  return <CaravanEditor start={{ ...start, name: templateName(template, language) }} />;
 }

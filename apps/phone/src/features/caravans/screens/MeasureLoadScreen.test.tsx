@@ -10,6 +10,7 @@ async function openPacked({ namesPlan }) {
   const eriba = caravanFromTemplate(findTemplate('eriba-touring-530'));
   const caravanId = saveRecord('caravan', {
     ...eriba,
+    emptyTongueKg: 40,
     axleToCouplingMm: 4000,
     zones: eriba.zones.map((zone) => (zone.code === 'Z1' ? { ...zone, xMm: 3000 } : zone)),
   });

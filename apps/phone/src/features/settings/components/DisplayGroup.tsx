@@ -1,15 +1,7 @@
-import {
-  languages,
-  settingsId,
-  unitSystems,
-  type Language,
-  type RecordData,
-} from '@caravan/schema';
+import { languages, unitSystems, type Language } from '@caravan/schema';
 import { Choice } from '@/components/Choice';
-import { useSettings } from '@/hooks/useSettings';
+import { changeSettings, useSettings } from '@/hooks/useSettings';
 import { useTranslation } from '@/hooks/useTranslation';
-import { saveRecord, updateRecord } from '@/store/records';
-import { useRecord } from '@/hooks/useRecords';
 import { Group } from './Group';
 
 // Each in its own words, so that it can be found from the other.
@@ -18,18 +10,13 @@ const languageNames: Record<Language, string> = { en: 'English', de: 'Deutsch' }
 export function DisplayGroup() {
   const { t } = useTranslation();
   const { units, language } = useSettings();
-  const isStored = useRecord('settings', settingsId) !== undefined;
-  const change = (fields: Partial<RecordData<'settings'>>) => {
-    if (isStored) updateRecord('settings', settingsId, fields);
-    else saveRecord('settings', fields, settingsId);
-  };
   return (
     <Group title={t('settings.display')}>
       <Choice
         label={t('settings.units')}
         options={unitSystems.map((value) => ({ value, label: t(`settings.unitSystems.${value}`) }))}
         value={units}
-        onChange={(value) => change({ units: value })}
+        onChange={(value) => changeSettings({ units: value })}
       />
       <Choice
         label={t('settings.language')}
@@ -38,7 +25,7 @@ export function DisplayGroup() {
           ...languages.map((value) => ({ value, label: languageNames[value] })),
         ]}
         value={language}
-        onChange={(value) => change({ language: value })}
+        onChange={(value) => changeSettings({ language: value })}
       />
     </Group>
   );

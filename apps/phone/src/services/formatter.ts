@@ -1,6 +1,8 @@
 import { displayUnit, type Quantity } from '@caravan/rules';
 import type { Language, UnitSystem } from '@caravan/schema';
 import { localeFor } from '@/i18n';
+import de from '@/i18n/de/countries.json';
+import en from '@/i18n/en/countries.json';
 import { noonOf } from './device/calendar';
 
 /** Intl formatters are slow to make, above all on Hermes. */
@@ -13,9 +15,14 @@ function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value 
   };
 }
 
+/** From the Unicode CLDR. Hermes has no `Intl.DisplayNames`. */
+const countries: Record<Language, Partial<Record<string, string>>> = { de, en };
+
 const dateStyles = {
   full: { day: 'numeric', month: 'short', year: 'numeric' },
   dayAndMonth: { day: 'numeric', month: 'short' },
+  month: { month: 'short' },
+  monthAndYear: { month: 'short', year: 'numeric' },
   clock: { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -31,6 +38,18 @@ function createFormatter(language: Language, units: UnitSystem) {
   const dates = remembered(
     (style: keyof typeof dateStyles) => new Intl.DateTimeFormat(locale, dateStyles[style]),
   );
+
+  const moneyWith = (digits: number) =>
+    remembered(
+      (currency: string) =>
+        new Intl.NumberFormat(locale, {
+          style: 'currency',
+          currency,
+          minimumFractionDigits: digits,
+          maximumFractionDigits: digits,
+        }),
+    );
+  const [wholeMoney, exactMoney] = [moneyWith(0), moneyWith(2)];
 
   const unit = (quantity: Quantity) => displayUnit(quantity, units);
   const number = (value: number, decimals = 0) =>
@@ -60,10 +79,15 @@ function createFormatter(language: Language, units: UnitSystem) {
     /** As `amount`, with the symbol: "75 kg". */
     quantity: (value: number, quantity: Quantity, decimals?: number) =>
       `${amount(value, quantity, decimals)}\u00a0${unit(quantity).symbol}`,
+    /** "€38" or "€38.50". */
+    money: (sum: { amount: number; currency: string }) =>
+      (Number.isInteger(sum.amount) ? wholeMoney : exactMoney)(sum.currency).format(sum.amount),
+    /** The name for an ISO 3166 code. */
+    country: (code: string) => countries[language][code] ?? code,
     /** Minutes from midnight as a time of day. */
     clock: (minute: number) => dates('clock').format(Math.round(minute) * 60_000),
     /** A YYYY-MM-DD day or an ISO instant. */
-    date: (iso: string, style: 'full' | 'dayAndMonth' = 'full') =>
+    date: (iso: string, style: Exclude<keyof typeof dateStyles, 'clock'> = 'full') =>
       dates(style).format(iso.includes('T') ? new Date(iso) : noonOf(iso)),
   };
 }

@@ -1,4 +1,5 @@
 export * from './clusters';
+export * from './currency';
 export * from './fit';
 export * from './price';
 export * from './rating';

@@ -56,6 +56,7 @@ const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
   checklistItem: { together: [['text', 'defaultKey']] },
   checklistRun: { byMember: ['closedWith'] },
   diaryEntry: { together: [['pitchId', 'pitch']], byMember: ['photoKeys'] },
+  plannedStay: { together: [['arrival', 'departure']] },
   trip: { together: [['startDate', 'endDate']] },
 };
 

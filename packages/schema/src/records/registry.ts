@@ -8,7 +8,7 @@ import { fittingSchema } from './fitting';
 import { loadItemSchema, loadPlanSchema } from './load';
 import { maintenanceTaskSchema, serviceRecordSchema } from './maintenance';
 import { mergeNoteSchema } from './merge-note';
-import { savedPitchSchema } from './saved-pitch';
+import { pitchListSchema, plannedStaySchema, savedPitchSchema } from './saved-pitch';
 import { settingsSchema } from './settings';
 import { weighingSchema } from './weighing';
 
@@ -32,6 +32,8 @@ export const recordSchemas = {
   routePart: routePartSchema,
   keptRoutePart: keptRoutePartSchema,
   savedPitch: savedPitchSchema,
+  pitchList: pitchListSchema,
+  plannedStay: plannedStaySchema,
   mergeNote: mergeNoteSchema,
 };
 
@@ -59,6 +61,7 @@ export const recordParents: {
   diaryEntryVersion: { type: 'trip', field: 'tripId' },
   routePart: { type: 'diaryEntry', field: 'entryId' },
   keptRoutePart: { type: 'trip', field: 'tripId' },
+  plannedStay: { type: 'pitchList', field: 'listId' },
 };
 
 /** The id of the record's parent, if its type has one. */
@@ -74,7 +77,7 @@ export function depthOf(type: RecordType): number {
 }
 
 /** Types that are switched on and off under a derived id, where deleting only means "off". */
-export const switchTypes: readonly RecordType[] = ['checklistTick', 'savedPitch'];
+export const switchTypes: readonly RecordType[] = ['checklistTick', 'savedPitch', 'plannedStay'];
 
 export type Caravan = Entity<'caravan'>;
 export type Fitting = Entity<'fitting'>;

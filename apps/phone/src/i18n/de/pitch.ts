@@ -22,6 +22,29 @@ export const pitch: typeof en = {
   foundHelpful_one: '{{count}} Person fand das hilfreich',
   foundHelpful_other: '{{count}} Personen fanden das hilfreich',
   reportOrBlock: '{{name}} melden oder blockieren',
+  words: {
+    starred: {
+      campsite: '{{stars}}-Sterne-Campingplatz',
+      aire: '{{stars}}-Sterne-Stellplatz',
+      free: 'Kostenlos, {{stars}} Sterne',
+    },
+    gotIn: 'Camper kamen mit {{length}} hinein',
+    overLimit: 'Camper kamen mit {{length}} hinein, erlaubt sind aber {{limit}}',
+    allYear: 'ganzjährig',
+    about: 'etwa {{price}}',
+    noCharge: 'kostenlos',
+  },
+  handOver: {
+    navigate: 'Navigieren',
+    call: 'Anrufen',
+    browse: 'Website',
+    failed: {
+      navigate:
+        'Keine Karten-App hat sich geöffnet. Kopiere die Koordinaten von der Seite des Platzes.',
+      call: 'Dieses Gerät kann nicht telefonieren. Die Nummer steht auf der Seite des Platzes.',
+      browse: 'Die Website ließ sich nicht öffnen.',
+    },
+  },
   photos: {
     title: 'Fotos dieses Platzes',
     public: 'Alle können sie sehen. Standortdaten werden entfernt.',

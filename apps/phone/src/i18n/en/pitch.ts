@@ -19,6 +19,28 @@ export const pitch = {
   foundHelpful_one: '{{count}} camper found this helpful',
   foundHelpful_other: '{{count}} campers found this helpful',
   reportOrBlock: 'Report or block {{name}}',
+  words: {
+    starred: {
+      campsite: '{{stars}}-star campsite',
+      aire: '{{stars}}-star aire',
+      free: 'Free, {{stars}}-star',
+    },
+    gotIn: 'Campers got in with {{length}}',
+    overLimit: 'Campers got in with {{length}}, but the limit is {{limit}}',
+    allYear: 'all year',
+    about: 'about {{price}}',
+    noCharge: 'free of charge',
+  },
+  handOver: {
+    navigate: 'Navigate',
+    call: 'Call',
+    browse: 'Website',
+    failed: {
+      navigate: 'No maps app opened. Copy the coordinates from the pitch’s page.',
+      call: 'This device cannot make calls. The number is on the pitch’s page.',
+      browse: 'The website could not be opened.',
+    },
+  },
   photos: {
     title: 'Photos of this pitch',
     public: 'Everyone can see them. Location data is removed.',

@@ -76,11 +76,11 @@ describe('the route of an entry that is deleted while another device writes in i
     await expectKept(['1', '2']);
   });
 
-  test('goes with the trip, if that is what was deleted', async () => {
+  test('is rescued with the text, if the whole trip was deleted', async () => {
     await writeOnTablet();
     await tablet.sync();
     await deleteOnPhone(journey);
-    await expectKept([]);
+    await expectKept(['1', '2']);
   });
 });
 

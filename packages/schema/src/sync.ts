@@ -34,7 +34,7 @@ export const editSchema = z.object({
   /** Stays the same while the edit grows, so that the server applies each part of it once. */
   id: textField(1, 40),
   /** When each field was last changed, by the device's clock. `deleted` stands for the whole. */
-  at: z.record(z.string().max(60), instantField),
+  at: z.record(z.string().max(60), z.iso.datetime({ precision: 3 })),
   /** The counter and the fields that merge by member, as they were at `base`. */
   from: z.record(z.string().max(60), z.unknown()).default({}),
   /** The record that this one was split from, as the device had it. */

@@ -68,8 +68,8 @@ test('a failing push does not stop the pull', async () => {
   expect(store.getState().sync).toMatchObject({ waiting: 1, failure: { message: 'Broken' } });
 });
 
-test('records from a later release are kept on the device, and hold nothing up', async () => {
-  const records = [held({}, 'boat'), held({ ...trip, colour: 'red' }), held()];
+test('records from a later release are kept on the device, and shown if they can be', async () => {
+  const records = [held({}, 'boat'), held({ ...trip, colour: 'red' }), held({ title: 7 })];
   fakeServer({ 'GET /sync/pull': page(records) });
   await syncNow();
   expect(titles()).toEqual(['Brittany']);

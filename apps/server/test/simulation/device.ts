@@ -53,12 +53,12 @@ export class Device {
     });
   }
 
-  /** False if the app died before the edit was on the disk. */
+  /** The changes that undo it, or false if the app died before the edit was on the disk. */
   async edit(changes) {
     if (this.run.isDead) return false;
-    this.records.change(changes);
+    const undo = this.records.change(changes);
     await Promise.race([this.run.queue.settled(), this.run.death]);
-    return !this.run.isDead;
+    return !this.run.isDead && undo;
   }
 
   /** Rejects like the engine, and starts the app again if it died. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { parentIdOf, pushRequestSchema } from '@caravan/schema';
+import { parentIdOf, pushRequestSchema, readRecordData } from '@caravan/schema';
 import { eq } from 'drizzle-orm';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
@@ -8,7 +8,9 @@ import { SyncService } from '../../src/modules/sync/application/sync.service';
 import { records, syncCommits } from '../../src/modules/sync/infrastructure/sync.table';
 import * as make from '../sync-records';
 import { Device } from './device';
+import { Forms } from './forms';
 import { History } from './history';
+import { Packing } from './packing';
 
 const hourMs = 3_600_000;
 const overTheWire = (value) => value && JSON.parse(JSON.stringify(value));
@@ -32,6 +34,10 @@ export class World {
   private readonly random;
   private readonly sync;
   private devices;
+  private forms;
+  private packing;
+  /** The caravan and plan of `forms` and `packing`, which nobody deletes. */
+  private reserved;
   private ownerId;
   private serial = 0;
   private isStormy = false;
@@ -59,6 +65,12 @@ export class World {
     const summer = this.fresh(make.plan(van));
     const rest = [make.item(summer), make.entry(journey)].map((record) => this.fresh(record));
     for (const record of [van, journey, summer, ...rest]) await this.edit(this.devices[0], record);
+    const packed = this.fresh(make.caravan());
+    const plan = this.fresh(make.plan(packed));
+    this.reserved = [packed.id, plan.id];
+    this.forms = new Forms(this, packed);
+    this.packing = new Packing(this, plan);
+    await this.devices[0].edit([packed, plan, ...this.packing.firstItems()]);
     for (const device of this.devices) await device.sync();
 
     this.isStormy = true;
@@ -118,7 +130,12 @@ export class World {
   }
 
   private async act(device) {
-    const live = device.records.all().filter(({ type, data }) => data && type in markField);
+    const subject = this.pick([this.packing, this.packing, this.forms, undefined, undefined]);
+    if (subject) return subject.act(device);
+    const isFree = ({ id, data }) => !this.reserved.includes(data.planId ?? id);
+    const live = device.records
+      .all()
+      .filter((held) => held.data && held.type in markField && isFree(held));
     const target = this.pick(live);
     const undo = this.undoable.get(device);
     this.undoable.delete(device);
@@ -138,13 +155,18 @@ export class World {
   }
 
   private async edit(device, { type, id, data }, seen = {}) {
-    if (!(await device.edit([{ type, id, data }]))) return undefined;
+    const undo = await device.edit([{ type, id, data }]);
+    if (!undo) return undefined;
+    this.history.noteTexts(undo);
     this.count('edits');
     return this.history.add({ type, id, data }, seen);
   }
 
   private async judge(withRestore) {
-    const held = (await this.serve('pull')).records;
+    const held = (await this.serve('pull')).records.map((record) => ({
+      ...record,
+      data: record.data && readRecordData(record.type, record.data).data,
+    }));
     const final = new Map(held.map((record) => [record.id, record]));
     const contentOf = (list) =>
       Object.fromEntries(list.map(({ id, updatedAt, data }) => [id, { updatedAt, data }]));
@@ -159,7 +181,11 @@ export class World {
     expect(orphans).toEqual([]);
     this.history.expectNothingVanished(final);
     // A restored server has forgotten who saw what, and falls back on the newest stamp.
-    if (!withRestore) this.history.expectNoEditLost(final);
+    if (withRestore) return;
+    this.history.expectNoEditLost(final);
+    this.forms.expectEachFieldKept(final);
+    this.packing.expectNothingLighter(held);
+    for (const { type, data } of held) if (type === 'mergeNote') this.count(`told: ${data.reason}`);
     this.count('records in conflict', this.history.conflicts);
   }
 
@@ -180,9 +206,12 @@ export class World {
     }
   }
 
+  newId() {
+    return `00000000-0000-4000-8000-${String(1000 + ++this.serial).padStart(12, '0')}`;
+  }
+
   private fresh(record) {
-    const id = `00000000-0000-4000-8000-${String(++this.serial).padStart(12, '0')}`;
-    return this.marked({ ...record, id });
+    return this.marked({ ...record, id: this.newId() });
   }
 
   private marked({ type, id, data }) {
@@ -193,7 +222,7 @@ export class World {
     return this.pick([-9, -2, 0, 0, 3, 11]) * hourMs;
   }
 
-  private pick(options) {
+  pick(options) {
     return options[Math.floor(this.random() * options.length)];
   }
 
@@ -203,7 +232,7 @@ export class World {
     return happens;
   }
 
-  private count(name, times = 1) {
+  count(name, times = 1) {
     this.tally[name] = (this.tally[name] ?? 0) + times;
   }
 }

@@ -1,3 +1,3 @@
 export * from './merge-fields';
 export * from './values';
-export * from './who-wins';
+export * from './stamps';

@@ -1,19 +1,22 @@
-import { isDeepStrictEqual } from 'node:util';
-import { boundStamp, stampAfter, whoWins } from '@caravan/rules';
+import { stampAfter, type Fields } from '@caravan/rules';
 import {
   parentIdOf,
-  recordParents,
   syncLimits,
-  type RecordData,
+  type MergeNote,
   type RecordType,
   type SyncedRecord,
 } from '@caravan/schema';
-import { v5 as derivedId } from 'uuid';
+import { v7 as newId } from 'uuid';
 import type { Head } from '../infrastructure/history.repository';
+import type { AppliedEdit, MergeState } from '../infrastructure/merge-state';
 import type { RecordRow } from '../infrastructure/records.repository';
 import { bytesOf, type CheckedRecord } from './check-record';
+import type { RecordState } from './field-writes';
 
-type State = Pick<RecordRow, 'type' | 'id' | 'data' | 'updatedAt' | 'deviceId'>;
+export interface RecordKey {
+  type: RecordType;
+  id: string;
+}
 
 export interface RecordChange extends SyncedRecord {
   /** The data before the change; null if the record is new or was deleted. */
@@ -21,10 +24,10 @@ export interface RecordChange extends SyncedRecord {
 }
 
 const devicesRemembered = 20;
-const keyOf = ({ type, id }: { type: RecordType; id: string }) => `${type}/${id}`;
+const keyOf = ({ type, id }: RecordKey) => `${type}/${id}`;
 
-export function toSynced({ type, id, updatedAt, deviceId, data }: State): SyncedRecord {
-  return { type, id, updatedAt, deviceId, deleted: data === null, data };
+export function toSynced({ type, id, updatedAt, deviceId, data }: RecordState): SyncedRecord {
+  return { type, id, updatedAt, deviceId, deleted: data === null, data } as SyncedRecord;
 }
 
 /** The part of an account that one push touches, changed in memory and then stored in bulk. */
@@ -34,12 +37,11 @@ export class AccountDraft {
   private readonly rows = new Map<string, RecordRow>();
   private readonly unstored = new Map<string, RecordRow>();
   private readonly changed = new Map<string, RecordChange>();
-  /** The trip of each entry whose deletion, in this push, overruled another device's writing. */
-  private readonly overruledEntries = new Map<string, string>();
+  private readonly told = new Set<string>();
 
   constructor(
     head: Head,
-    private readonly nowMs: number,
+    readonly nowMs: number,
   ) {
     this.version = head.version;
     this.accountBytes = head.accountBytes;
@@ -53,7 +55,7 @@ export class AccountDraft {
     for (const row of rows) this.rows.set(keyOf(row), row);
   }
 
-  held(record: { type: RecordType; id: string }): RecordRow | undefined {
+  held(record: RecordKey): RecordRow | undefined {
     return this.rows.get(keyOf(record));
   }
 
@@ -69,87 +71,52 @@ export class AccountDraft {
     return growth <= 0 || this.accountBytes + growth <= syncLimits.bytesPerAccount;
   }
 
-  settle(record: CheckedRecord, deviceId: string): void {
-    const held = this.held(record);
-    const sentAt = new Date(record.updatedAt).toISOString();
-    const change = { ...record, deviceId, updatedAt: boundStamp(sentAt, this.nowMs) };
-    const namesItsBase = record.base !== undefined;
-    const isRepeat = namesItsBase
-      ? held && Object.hasOwn(held.lastSent, deviceId) && sentAt <= (held.lastSent[deviceId] ?? '')
-      : held?.updatedAt === change.updatedAt && isDeepStrictEqual(held.data, change.data);
-    if (isRepeat) return;
-
-    if (held) this.contest(held, change);
-    else this.put(change);
-    this.followDeletedParent(change);
-    if (namesItsBase) this.noteSent(change, sentAt);
+  /** True for a push that is repeated, or that arrives after its successor. */
+  hasHeard(record: RecordKey, deviceId: string, sentAt: string): boolean {
+    const { lastSent = {} } = this.held(record) ?? {};
+    return Object.hasOwn(lastSent, deviceId) && sentAt <= (lastSent[deviceId] ?? '');
   }
 
-  /** Deletes the record if its parent, as far as this draft knows it, is deleted. */
-  followDeletedParent(record: { type: RecordType; id: string }): void {
+  noteHeard(record: RecordKey, deviceId: string, sentAt: string, edit?: AppliedEdit): void {
     const row = this.held(record);
-    const parentType = recordParents[record.type]?.type;
-    if (!row?.parentId || !parentType) return;
-    const parent = this.held({ type: parentType, id: row.parentId });
-    if (parent?.data !== null) return;
-    const updatedAt = stampAfter(row.updatedAt, Date.parse(parent.updatedAt));
-    this.put({ ...row, data: null, updatedAt, deviceId: parent.deviceId });
-  }
-
-  private contest(held: RecordRow, change: CheckedRecord & State): void {
-    const { changeWins, isContested } = whoWins(toSynced(held), change);
-    if (isContested && !isDeepStrictEqual(held.data, change.data)) {
-      this.keepLoser(changeWins ? held : change);
-      if (changeWins && held.type === 'diaryEntry' && held.parentId && change.data === null) {
-        this.overruledEntries.set(held.id, held.parentId);
-      }
-    }
-    if (!changeWins) return;
-    // A winner from a slow clock still gets the later stamp.
-    const updatedAt =
-      change.base === undefined
-        ? change.updatedAt
-        : stampAfter(held.updatedAt, Date.parse(change.updatedAt));
-    this.put({ ...change, updatedAt });
-  }
-
-  private keepLoser({ type, id, data, updatedAt, deviceId }: State): void {
-    if (type !== 'diaryEntry' || data === null) return;
-    this.addKept({
-      type: 'diaryEntryVersion',
-      id: derivedId(`${updatedAt}/${deviceId}`, id),
-      data: { ...(data as RecordData<'diaryEntry'>), entryId: id, writtenAt: updatedAt },
-    });
-  }
-
-  /** The version that lost to a deletion can be restored, and then needs its route. */
-  private keepRouteOfLoser({ type, id, parentId, data }: RecordRow): void {
-    const tripId = type === 'routePart' && parentId && this.overruledEntries.get(parentId);
-    if (!tripId) return;
-    const part = data as RecordData<'routePart'>;
-    this.addKept({ type: 'keptRoutePart', id, data: { ...part, tripId } });
-  }
-
-  private addKept(record: Pick<State, 'type' | 'id' | 'data'>): void {
-    this.put({ ...record, updatedAt: new Date(this.nowMs).toISOString(), deviceId: 'server' });
-    this.followDeletedParent(record);
-  }
-
-  private noteSent(change: State, sentAt: string): void {
-    const row = this.held(change);
     if (!row) return;
     const others = Object.entries(row.lastSent)
-      .filter(([deviceId]) => deviceId !== change.deviceId)
+      .filter(([other]) => other !== deviceId)
       .sort(([, one], [, other]) => other.localeCompare(one))
       .slice(0, devicesRemembered - 1);
-    this.keep({ ...row, lastSent: Object.fromEntries([...others, [change.deviceId, sentAt]]) });
+    const lastSent = Object.fromEntries([...others, [deviceId, sentAt]]);
+    // After a new sign-in, a device goes on with its edit under another id.
+    const edits = Object.entries(row.mergeState.applied ?? {}).filter(
+      ([other, { id }]) => Object.hasOwn(lastSent, other) && id !== edit?.id,
+    );
+    const applied = Object.fromEntries(edit ? [...edits, [deviceId, edit]] : edits);
+    this.keep({ ...row, lastSent, mergeState: { ...row.mergeState, applied } });
   }
 
-  private put({ type, id, data, updatedAt, deviceId }: State): void {
+  /** Changes what merging remembers, which is no change to the record. */
+  remember(record: RecordKey, state: MergeState): void {
+    const row = this.held(record);
+    if (row) this.keep({ ...row, mergeState: { ...row.mergeState, ...state } });
+  }
+
+  /** A record that the server makes. */
+  add(record: RecordKey & { data: Fields }): void {
+    const updatedAt = stampAfter(this.held(record)?.updatedAt, this.nowMs);
+    this.put({ ...record, updatedAt, deviceId: 'server', mergeState: {} });
+  }
+
+  tell(note: MergeNote): void {
+    const words = JSON.stringify(note);
+    if (!this.told.has(words)) this.add({ type: 'mergeNote', id: newId(), data: note });
+    this.told.add(words);
+  }
+
+  put({ type, id, data, updatedAt, deviceId, mergeState }: RecordState): void {
     const held = this.held({ type, id });
-    if (held && data === null) this.keepRouteOfLoser(held);
+    const { applied, parts } = held?.mergeState ?? {};
     const row = {
       ...{ type, id, data, updatedAt, deviceId },
+      mergeState: { ...mergeState, applied, parts },
       parentId: (data && parentIdOf(type, data)) ?? null,
       lastSent: held?.lastSent ?? {},
       version: ++this.version,
@@ -157,7 +124,7 @@ export class AccountDraft {
     };
     this.accountBytes += row.bytes - (held?.bytes ?? 0);
     const earlier = this.changed.get(keyOf(row));
-    const before = earlier ? earlier.before : (held?.data ?? null);
+    const before = earlier ? earlier.before : held ? toSynced(held).data : null;
     this.changed.set(keyOf(row), { ...toSynced(row), before });
     this.keep(row);
   }

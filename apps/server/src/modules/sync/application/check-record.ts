@@ -1,19 +1,33 @@
+import { pickFields, type Fields, type Merged } from '@caravan/rules';
 import {
   inLanguage,
+  mergeRulesOf,
   pushedRecordSchema,
   recordSchemas,
   summarizeProblems,
   syncLimits,
+  type Edit,
   type Language,
   type PushedRecord,
   type PushResult,
-  type SyncedRecord,
+  type RecordType,
 } from '@caravan/schema';
+import { z } from 'zod';
+import type { RecordState } from './field-writes';
 
-/** A pushed record whose data fits its type. A deletion has none. */
+/** A pushed record whose data fits its type, and has only the fields that it mentioned. */
 export interface CheckedRecord extends Omit<PushedRecord, 'data'> {
-  data: SyncedRecord['data'];
+  data: Fields | null;
 }
+export type Change = CheckedRecord & { deviceId: string };
+
+/** What a change does to the record that it meets. */
+export interface Outcome extends Partial<Pick<Merged, 'findings' | 'parts' | 'shortfall'>> {
+  next?: RecordState | undefined;
+  /** The version that was overruled, in whole or in part, without its author's knowledge. */
+  loser?: Omit<RecordState, 'mergeState'> | undefined;
+}
+
 export type RefusedRecord = Extract<PushResult, { status: 'refused' }>;
 
 /** Roughly what a row costs besides its data, so that deletions count towards the limit too. */
@@ -27,6 +41,29 @@ const tooLarge = {
   de: `Dieser Eintrag ist größer als ${mostKilobytes} KB. Bitte kürze ihn.`,
 };
 
+const misfitEdit = {
+  en: 'edit names a field or a count that this type of record cannot have.',
+  de: 'edit nennt ein Feld oder eine Anzahl, die es bei dieser Art von Eintrag nicht gibt.',
+};
+
+function fitsItsType(type: RecordType, { at, from }: Edit): boolean {
+  const { counter, byMember = [] } = mergeRulesOf(type);
+  const isCount = (value: unknown) =>
+    z
+      .int()
+      .min(0)
+      .max(counter?.most ?? 0)
+      .safeParse(value).success;
+  return (
+    Object.keys(at).every(
+      (field) => field === 'deleted' || Object.hasOwn(recordSchemas[type].shape, field),
+    ) &&
+    Object.entries(from).every(([field, value]) =>
+      field === counter?.field ? isCount(value) : byMember.includes(field),
+    )
+  );
+}
+
 export function refuse(pushed: unknown, message: string): RefusedRecord {
   const { type, id } = (pushed ?? {}) as Record<string, unknown>;
   const echo = (value: unknown) => (typeof value === 'string' ? value.slice(0, 100) : null);
@@ -37,10 +74,12 @@ export function checkRecord(pushed: unknown, language: Language): CheckedRecord 
   const envelope = pushedRecordSchema.safeParse(pushed, inLanguage(language));
   if (!envelope.success) return refuse(pushed, summarizeProblems(envelope.error));
   const record = envelope.data;
+  if (record.edit && !fitsItsType(record.type, record.edit))
+    return refuse(pushed, misfitEdit[language]);
   if (record.deleted) return { ...record, data: null };
 
   const content = recordSchemas[record.type].safeParse(record.data, inLanguage(language));
   if (!content.success) return refuse(pushed, summarizeProblems(content.error));
   if (bytesOf(content.data) > syncLimits.bytesPerRecord) return refuse(pushed, tooLarge[language]);
-  return { ...record, data: content.data };
+  return { ...record, data: pickFields(content.data, Object.keys(record.data as object)) };
 }

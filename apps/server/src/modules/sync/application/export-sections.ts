@@ -14,6 +14,7 @@ import {
 } from '@caravan/schema';
 import type { Batches } from '../../../core/http/json-stream';
 import type { ExportCursors, ExportRow } from '../infrastructure/export-cursors';
+import { withDefaults } from './field-writes';
 
 type Exported = Record<string, unknown>;
 
@@ -95,7 +96,12 @@ export async function exportSections(cursors: ExportCursors): Promise<Record<str
   async function* exported(type: RecordType, rows: Batches<ExportRow>): Batches<Exported> {
     const fields = serverFields[type]?.(cursors.ownerId);
     for await (const batch of rows) {
-      yield batch.map(({ id, data, updatedAt }) => ({ id, ...fields, ...data, updatedAt }));
+      yield batch.map(({ id, data, updatedAt }) => ({
+        id,
+        ...fields,
+        ...withDefaults(type, data ?? {}),
+        updatedAt,
+      }));
     }
   }
 

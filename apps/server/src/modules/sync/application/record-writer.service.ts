@@ -7,6 +7,9 @@ import { HistoryRepository, type Head } from '../infrastructure/history.reposito
 import { RecordsRepository } from '../infrastructure/records.repository';
 import { AccountDraft, type RecordChange } from './account-draft';
 import type { CheckedRecord } from './check-record';
+import { withDefaults } from './field-writes';
+import { rescueIdOf } from './kept-writing';
+import { Settlement } from './settlement';
 
 export type ChangeListener = (
   transaction: Orm,
@@ -26,6 +29,31 @@ const accountGone = new Refusal(401, {
   de: 'Dieses Konto wurde gelöscht.',
 });
 const parentTypes = new Set<RecordType>(Object.values(recordParents).map(({ type }) => type));
+
+/** Parents before children, and new records, in the order of their making, before edits. */
+function inSettlingOrder(one: CheckedRecord, other: CheckedRecord): number {
+  return (
+    depthOf(one.type) - depthOf(other.type) ||
+    Number(!!one.base) - Number(!!other.base) ||
+    (one.edit && other.edit ? Number(one.id > other.id) - Number(one.id < other.id) : 0)
+  );
+}
+
+/** The records that settling these may read, besides parts. */
+function idsAround(records: readonly CheckedRecord[]): string[] {
+  const tripIds = new Set<string>();
+  const ids = records.flatMap(({ type, id, data, edit }) => {
+    const parentId = (data && parentIdOf(type, data)) ?? id;
+    if (data ? recordParents[type]?.type === 'trip' : type === 'trip') tripIds.add(parentId);
+    return [id, parentId, edit?.partOf?.id ?? id];
+  });
+  return [...ids, ...[...tripIds].map(rescueIdOf)];
+}
+
+function forListeners({ type, data, before, ...rest }: RecordChange): RecordChange {
+  const [now, then] = [data, before].map((fields) => fields && withDefaults(type, fields));
+  return { ...rest, type, data: now, before: then } as RecordChange;
+}
 
 /** The one path by which records change. */
 @Injectable()
@@ -54,31 +82,42 @@ export class RecordWriter {
   ): Promise<Written> {
     const before = await this.history.head(transaction, ownerId);
     const draft = new AccountDraft(before, Date.now());
-    const ids = records.flatMap(({ type, id, data }) => [
-      id,
-      (data && parentIdOf(type, data)) ?? id,
-    ]);
-    draft.learn(await this.records.withIds(transaction, ownerId, ids));
+    await this.readWithParts(transaction, ownerId, draft, idsAround(records));
 
+    const settlement = new Settlement(draft, deviceId);
     const withoutRoom = new Set<CheckedRecord>();
-    for (const record of records.toSorted(
-      (one, other) => depthOf(one.type) - depthOf(other.type),
-    )) {
-      if (draft.hasRoomFor(record)) draft.settle(record, deviceId);
+    for (const record of records.toSorted(inSettlingOrder)) {
+      if (draft.hasRoomFor(record)) settlement.settle(record);
       else withoutRoom.add(record);
     }
-    await this.storeWithDescendants(transaction, ownerId, draft);
+    await this.storeWithDescendants(transaction, ownerId, draft, settlement);
 
-    const { version, accountBytes, changes } = draft;
+    const { version, accountBytes } = draft;
     if (version === before.version) return { draft, before, after: before, withoutRoom };
     const after = { version, accountBytes, nonce: randomBytes(9).toString('base64url') };
     await this.history.append(transaction, ownerId, after);
+    const changes = draft.changes.map(forListeners);
     for (const listener of this.listeners) await listener(transaction, ownerId, changes);
     return { draft, before, after, withoutRoom };
   }
 
+  private async readWithParts(orm: Orm, ownerId: string, draft: AccountDraft, ids: string[]) {
+    for (let wanted = ids; wanted.length > 0;) {
+      const rows = await this.records.withIds(orm, ownerId, wanted);
+      draft.learn(rows);
+      wanted = rows.flatMap(({ type, mergeState: { parts = [] } }) =>
+        parts.map(({ id }) => id).filter((id) => !draft.held({ type, id })),
+      );
+    }
+  }
+
   /** Each pass stores one generation and deletes the children of its deleted records. */
-  private async storeWithDescendants(transaction: Orm, ownerId: string, draft: AccountDraft) {
+  private async storeWithDescendants(
+    transaction: Orm,
+    ownerId: string,
+    draft: AccountDraft,
+    settlement: Settlement,
+  ) {
     for (let rows = draft.takeUnstored(); rows.length > 0; rows = draft.takeUnstored()) {
       await this.records.store(transaction, ownerId, rows);
       const deletedIds = rows
@@ -87,7 +126,7 @@ export class RecordWriter {
       if (deletedIds.length === 0) return;
       const children = await this.records.childrenOf(transaction, ownerId, deletedIds);
       draft.learn(children);
-      for (const child of children) draft.followDeletedParent(child);
+      for (const child of children) settlement.followDeletedParent(child);
     }
   }
 }

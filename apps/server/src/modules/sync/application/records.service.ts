@@ -5,6 +5,7 @@ import type { Orm } from '../../../core/database/database';
 import { ExportCursors } from '../infrastructure/export-cursors';
 import { RecordsRepository, type RecordRow } from '../infrastructure/records.repository';
 import { exportSections } from './export-sections';
+import { withDefaults } from './field-writes';
 import { RecordWriter, type ChangeListener } from './record-writer.service';
 
 /** Null data deletes the record and its children. */
@@ -15,7 +16,10 @@ export type RecordToWrite = {
 function entitiesOf<Type extends RecordType>(type: Type, rows: RecordRow[]): Entity<Type>[] {
   return rows
     .filter((row) => row.type === type && row.data !== null)
-    .map(({ id, updatedAt, data }) => ({ ...data, id, updatedAt }) as Entity<Type>);
+    .map(
+      ({ id, updatedAt, data }) =>
+        ({ ...withDefaults(type, data ?? {}), id, updatedAt }) as Entity<Type>,
+    );
 }
 
 /** An account's personal records, for other modules. Reads return live records only. */

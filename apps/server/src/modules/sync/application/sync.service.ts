@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
+import { isSame, pickFields } from '@caravan/rules';
 import {
   syncLimits,
   type Language,
@@ -13,6 +13,7 @@ import { HistoryRepository, type Cursor } from '../infrastructure/history.reposi
 import { toSynced } from './account-draft';
 import { checkRecord, refuse, type CheckedRecord } from './check-record';
 import { fromTheTop, readCursor, writeCursor } from './cursor';
+import { withDefaults } from './field-writes';
 import { RecordWriter, type Written } from './record-writer.service';
 
 const pushesPerAccount = { name: 'pushes per account', times: 1200, perMinutes: 1 };
@@ -26,7 +27,10 @@ const accountFull = {
 function resultFor(record: CheckedRecord, written: Written, language: Language): PushResult {
   const winner = written.draft.held(record);
   if (!winner || written.withoutRoom.has(record)) return refuse(record, accountFull[language]);
-  const status = isDeepStrictEqual(winner.data, record.data) ? 'accepted' : 'superseded';
+  const held =
+    winner.data &&
+    pickFields(withDefaults(winner.type, winner.data), Object.keys(record.data ?? {}));
+  const status = isSame(held, record.data) ? 'accepted' : 'superseded';
   return { type: record.type, id: record.id, status, record: toSynced(winner) };
 }
 

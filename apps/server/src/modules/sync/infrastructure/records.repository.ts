@@ -7,7 +7,8 @@ import { records } from './sync.table';
 export type RecordRow = Omit<typeof records.$inferSelect, 'ownerId'>;
 
 const rowColumns = sql`r.type, r.id, r.data, r.parent_id as "parentId", r.updated_at as "updatedAt",
-  r.device_id as "deviceId", r.last_sent as "lastSent", r.version::float8, r.bytes`;
+  r.device_id as "deviceId", r.last_sent as "lastSent", r.version::float8, r.bytes,
+  r.merge_state as "mergeState"`;
 
 /**
  * One index probe for each id. As a plain `= any(…)`, a new account's stale statistics make the
@@ -46,13 +47,14 @@ export class RecordsRepository {
     if (rows.length === 0) return;
     await transaction.execute(sql`
       insert into records
-        (owner_id, type, id, data, parent_id, updated_at, device_id, last_sent, version, bytes)
+        (owner_id, type, id, data, parent_id, updated_at, device_id, last_sent, version, bytes,
+          merge_state)
       select ${ownerId}::uuid, * from jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb)
         as given(type text, id uuid, data jsonb, "parentId" uuid, "updatedAt" text,
-          "deviceId" text, "lastSent" jsonb, version bigint, bytes int)
+          "deviceId" text, "lastSent" jsonb, version bigint, bytes int, "mergeState" jsonb)
       on conflict (owner_id, id, type) do update set
         data = excluded.data, parent_id = excluded.parent_id, updated_at = excluded.updated_at,
         device_id = excluded.device_id, last_sent = excluded.last_sent,
-        version = excluded.version, bytes = excluded.bytes`);
+        version = excluded.version, bytes = excluded.bytes, merge_state = excluded.merge_state`);
   }
 }

@@ -1,4 +1,5 @@
-import type { RecordType, SyncedRecord } from '@caravan/schema';
+import type { Fields } from '@caravan/rules';
+import type { RecordType } from '@caravan/schema';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -11,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../../../core/database/users.table';
+import type { MergeState } from './merge-state';
 
 const owner = () =>
   uuid()
@@ -24,13 +26,14 @@ export const records = pgTable(
     type: text().$type<RecordType>().notNull(),
     id: uuid().notNull(),
     /** Null once deleted. */
-    data: jsonb().$type<SyncedRecord['data']>(),
+    data: jsonb().$type<Fields>(),
     parentId: uuid(),
     /** ISO in UTC. Text, because devices send it back as part of a revision's name. */
     updatedAt: text().notNull(),
     deviceId: text().notNull(),
     /** The last stamp that each device sent, as sent. It tells a repeated push from a new one. */
     lastSent: jsonb().$type<Record<string, string>>().notNull(),
+    mergeState: jsonb().$type<MergeState>().notNull().default({}),
     /** The account's counter at the last change. */
     version: bigint({ mode: 'number' }).notNull(),
     bytes: integer().notNull(),

@@ -1,0 +1,1 @@
+ALTER TABLE "records" ADD COLUMN "merge_state" jsonb DEFAULT '{}'::jsonb NOT NULL;

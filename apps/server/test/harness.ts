@@ -6,6 +6,7 @@ import { Database } from '../src/core/database/database';
 import { Housekeeping } from '../src/core/housekeeping.service';
 import { createLogger } from '../src/core/logging/logger';
 import { createServer } from '../src/create-server';
+import { copyMigratedDatabase } from './migrated-folder';
 
 export const newEmail = () => `${randomUUID()}@example.com`;
 
@@ -21,6 +22,8 @@ export async function startTestServer(settings = {}) {
     LOG_LEVEL: 'info',
     ...settings,
   });
+  if (!config.DATABASE_URL && config.DATA_DIR === folder.path)
+    await copyMigratedDatabase(folder.path);
   const logLines = [];
   const app = await createServer(
     config,

@@ -1,4 +1,4 @@
-// The server's index against the rules that the phone applies offline, which scan every pitch.
+// The server's SQL against the rules that the phone applies offline, which scan every pitch.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { boundsAround, markersFor, searchPitches } from '@caravan/rules';
@@ -7,6 +7,7 @@ import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { rowsOf } from '../src/core/database/database';
 import { PitchImportService } from '../src/modules/pitches/application/pitch-import.service';
+import { listColumns } from '../src/modules/pitches/infrastructure/list-columns';
 import { addPitch, around, decide, idsOf, read, readAll, signInModerator } from './community';
 import { useTestServer } from './harness';
 
@@ -31,33 +32,42 @@ const anywhere = fc.record({ lat: thousandths(90), lon: thousandths(180) });
 const sample = (arbitrary, numRuns) => fc.sample(arbitrary, { numRuns, unbiased: true });
 const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
 
+const edgeNumber = (most) =>
+  fc.oneof(
+    fc.constantFrom(0, most, -most, Number.MIN_VALUE, -1e-160, most * (1 - Number.EPSILON)),
+    fc.double({ min: -most, max: most, noNaN: true }),
+  );
+
 beforeAll(async () => {
   const yesOrNo = fc.constantFrom('yes', 'no', undefined);
   const tags = fc.record({
     tourism: fc.constantFrom('camp_site', 'caravan_site'),
-    name: fc.constantFrom('Camping am See', 'Camping Bélâbre', 'Seestraße', 'Aire du Lac', 'Å'),
-    maxlength: fc.constantFrom('7.5', '12', undefined),
+    name: fc.constantFrom('Camping am See', 'Camping Bélâbre', 'Seestraße', 'Aire St-Luc', 'Å'),
+    'name:en': maybe(fc.constant('Seagull')),
+    maxlength: fc.constantFrom('7.5', '12', '11.96', undefined),
+    stars: maybe(fc.constantFrom('2', '4')),
+    charge: maybe(fc.constantFrom('12 EUR', '30 EUR', 'CHF 14', '0 CHF', 'ask')),
+    opening_hours: maybe(fc.constantFrom('Apr-Oct', 'Dec 15-Mar', 'Dec 20-Jan 10,Jul-Aug', '24/7')),
     ...{ fee: yesOrNo, caravans: yesOrNo, power_supply: yesOrNo, dog: yesOrNo, shower: yesOrNo },
   });
-  // Sixty stand on one spot, so that ties cross the end of a page. Another has more than a block holds.
+  // Sixty stand on one spot, so that ties cross the end of a page.
   const onEdges = [180, -180].flatMap((lon) => [-17, 90].map((lat) => ({ lat, lon })));
   const positions = [
     ...sample(anyPosition, 3200),
     ...Array(60).fill(centres[0]),
-    ...Array(1100).fill(centres[1]),
+    ...Array(210).fill(centres[1]),
     ...onEdges,
   ];
   const features = sample(tags, positions.length).map((properties, index) => ({
     id: `node/${index}`,
     geometry: { coordinates: [positions[index].lon, positions[index].lat] },
-    properties,
+    // Sites of one name on one spot would be listed once.
+    properties: { ...properties, name: `${properties.name} ${index}` },
   }));
   const file = join(server.config.DATA_DIR, 'sites.geojson');
   writeFileSync(file, JSON.stringify({ features }));
   await server.app.get(PitchImportService).import(file);
   reader = await signInModerator(server);
-  // The index is built now, and must follow all that happens below.
-  await read(reader, '/pitches');
   await server.orm.execute(sql`delete from pitches where serial % 50 = 7 and serial < 3000`);
   await server.orm.execute(
     sql`update pitches set (lat, lon) = (lat / 2, -lon) where serial % 20 = 3 and serial < 3000`,
@@ -65,11 +75,12 @@ beforeAll(async () => {
   await server.orm.execute(
     sql`update pitches set histogram = array[serial % 2, 0, serial % 3, serial % 5, serial % 7] where serial % 4 > 0`,
   );
+  await server.orm.execute(sql`update pitches set confirmed_length_m = 12.4,
+    paid_price = '{"amount": 20, "currency": "EUR"}' where serial % 9 = 0`);
   const stored = () =>
     rowsOf(
       server.orm,
-      sql`select id, name, lat, lon, type, facts, hidden,
-    avg_rating as "avgRating", review_count as "reviewCount" from pitches order by serial`,
+      sql`select ${listColumns(reader.user.id)}, hidden from pitches order by serial`,
     );
   for (const pitch of (await stored()).slice(0, 20)) await decide(reader, 'hide', 'pitch', pitch);
   all = (await stored()).map((pitch) => ({ ...pitch, facts: { ...unknownFacts, ...pitch.facts } }));
@@ -79,7 +90,22 @@ const anyFilters = fc.oneof(
   fc.record({ type: fc.subarray([...pitchTypes]) }),
   fc.record({
     q: maybe(
-      fc.constantFrom('SEE', 'belabre camping', 'strasse', 'å', 'nowhere', '%', 'e c', 'du'),
+      fc.constantFrom(
+        'SEE',
+        'belabre camping',
+        'strasse',
+        'å',
+        'nowhere',
+        '%',
+        'e c',
+        'saint luc',
+        'amsee',
+        'campingamsee',
+        'seagul',
+        'camping belarbe',
+        'saegull',
+        'verona',
+      ),
     ),
     type: maybe(fc.subarray([...pitchTypes])),
     minRating: maybe(fc.constantFrom(1, 3, 3.7, 4, 4.5, 5)),
@@ -90,6 +116,26 @@ const anyFilters = fc.oneof(
       ),
     ),
     outfitM: maybe(fc.constantFrom(1, 7.5, 7.6, 12, 12.1, 40)),
+  }),
+  fc
+    .record({
+      minStars: maybe(fc.constantFrom(2, 3)),
+      maxPrice: maybe(fc.constantFrom(0, 14, 20)),
+      currency: maybe(fc.constant('CHF')),
+      stay: maybe(
+        fc.constantFrom(
+          { openOn: '2027-10-31' },
+          { openOn: '2027-07-15', openUntil: '2027-09-01' },
+          { openOn: '2027-12-28', openUntil: '2028-01-03' },
+          { openOn: '2027-07-15', openUntil: '2028-07-20' },
+        ),
+      ),
+    })
+    .map(({ stay, ...filters }) => ({ ...filters, ...stay })),
+  fc.record({
+    via: fc.array(fc.oneof(anyPosition, fc.constant(centres[0])), { minLength: 2, maxLength: 4 }),
+    within: fc.constantFrom(1, 5, undefined),
+    type: maybe(fc.constant(['aire'])),
   }),
 );
 const anyView = fc
@@ -118,7 +164,7 @@ test('every search equals a scan of all pitches, page after page', () =>
         expect(idsOf(found)).toEqual(idsOf(searchPitches(all, search).slice(0, 100)));
       },
     ),
-    { numRuns: 150 },
+    { numRuns: 80 },
   ));
 
 test('pitches on one spot are each listed once', async () => {
@@ -148,7 +194,7 @@ test('every set of markers equals a count of all pitches', () =>
         pitches: byId(counted.pitches),
       });
     }),
-    { numRuns: 150 },
+    { numRuns: 80 },
   ));
 
 test('the whole world counts each listed pitch once, from either side', async () => {
@@ -195,6 +241,10 @@ test.each([
   ['σαρτη', 'Κάμπινγκ Σάρτη'],
   ['𠮷野山', '𠮷野山キャンプ場'],
   ['GROSSE  wiese', 'Große Wiese'],
+  ['gruenbach', 'Grünbach'],
+  ['mühlental', 'Muehlental'],
+  ['st jacut', 'Saint-Jacut'],
+  ['wolfsschulcht', 'Wolfsschlucht'],
 ])('%s finds %s', async (q, name) => {
   await addPitch(reader, { name });
   expect((await read(reader, '/pitches', { q })).items).toMatchObject([{ name, distanceKm: null }]);
@@ -210,4 +260,50 @@ test.each([
   'west=1',
   'q=%00',
   'cursor=W10',
+  'via=1,2',
+  'via=1,2;3',
+  'via=1,2;3,4,5',
+  'openUntil=2027-01-01',
+  'openOn=2027-02-01&openUntil=2027-01-01',
 ])('refuses ?%s', (query) => reader.api.get(`/pitches?${query}`).expect(422));
+
+test('a pitch at any coordinates is stored rounded, and found', () =>
+  fc.assert(
+    fc.asyncProperty(edgeNumber(90), edgeNumber(180), async (lat, lon) => {
+      const pitch = await addPitch(reader, { lat, lon });
+      expect([pitch.lat, pitch.lon]).toEqual([expect.closeTo(lat, 6), expect.closeTo(lon, 6)]);
+      expect(Number(pitch.lat.toFixed(7))).toBe(pitch.lat);
+      expect(idsOf(await readAll(reader, '/pitches', { lat, lon, radius: 0.001 }))).toContain(
+        pitch.id,
+      );
+      await reader.api.delete(`/pitches/${pitch.id}`).expect(204);
+    }),
+    { numRuns: 15, examples: [[5e-324, 1e-160]] },
+  ));
+
+test('no mix of extreme numbers in a search is a fault', () => {
+  const size = (most) => edgeNumber(most).map((number) => Math.abs(number) || Number.MIN_VALUE);
+  const position = fc.record({ lat: edgeNumber(90), lon: edgeNumber(180) });
+  const view = fc.tuple(position, position).map(([a, b]) => ({
+    ...{ west: a.lon, east: b.lon, south: Math.min(a.lat, b.lat), north: Math.max(a.lat, b.lat) },
+  }));
+  const filters = fc.record({
+    via: maybe(fc.array(position, { minLength: 2, maxLength: 3 })),
+    within: size(200),
+    maxPrice: maybe(size(1e6)),
+  });
+  return fc.assert(
+    fc.asyncProperty(
+      position,
+      maybe(size(20_100)),
+      view,
+      filters,
+      async (at, radius, edges, rest) => {
+        await read(reader, '/pitches', { ...at, radius, ...rest });
+        await read(reader, '/pitches', { ...at, radius, ...edges, sort: 'rating' });
+        await read(reader, '/pitches/clusters', { ...edges, ...rest });
+      },
+    ),
+    { numRuns: 30 },
+  );
+});

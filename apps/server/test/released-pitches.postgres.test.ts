@@ -1,4 +1,4 @@
-// Pitches stored by 0.1.0 are older than the record of changes that search follows.
+// Pitches stored by 0.1.0 have no town, and a search text that is out of date.
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { scratchFolder } from '@caravan/testkit';
@@ -22,6 +22,8 @@ test('the pitches of 0.1.0 are all found, and search follows what happens to the
     expect(idsOf(found).toSorted()).toEqual(idsOf(stored));
 
     const [pitch] = found;
+    expect(pitch.town).toEqual(expect.any(String));
+    expect(idsOf(await readAll(person, '/pitches', { q: pitch.town }))).toContain(pitch.id);
     await review(person, pitch, { stars: 5 });
     const [again] = (await read(person, '/pitches', { lat: pitch.lat, lon: pitch.lon })).items;
     expect(again).toMatchObject({ id: pitch.id, reviewCount: pitch.reviewCount + 1 });

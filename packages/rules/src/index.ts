@@ -16,5 +16,6 @@ export * from './maintenance/task-status';
 export * from './sky';
 export * from './sync';
 export * from './text/fold';
+export * from './text/place-names';
 export * from './units/quantities';
 export * from './units/read-number';

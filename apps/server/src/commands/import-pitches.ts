@@ -14,10 +14,10 @@ function showProgress({ read, added, updated }: ImportSummary): void {
 }
 
 export async function importPitches(config: Config, file: string): Promise<void> {
-  const { read, added, updated, unchanged, delisted, skipped } = await withServices(
-    config,
-    (services) => services.get(PitchImportService).import(file, showProgress),
-  );
+  const { read, added, updated, unchanged, delisted, merged, hasOsmData, skipped } =
+    await withServices(config, (services) =>
+      services.get(PitchImportService).import(file, showProgress),
+    );
   const listed = added + updated + unchanged;
   console.log(
     `Read ${counted(read)} features: ${counted(added)} added, ${counted(updated)} updated, ` +
@@ -26,7 +26,8 @@ export async function importPitches(config: Config, file: string): Promise<void>
   for (const [reason, { count, first }] of [...skipped].sort((a, b) => b[1].count - a[1].count))
     console.log(`${counted(count).padStart(9)}  ${reason} (first: feature ${first})`);
   if (delisted > 0) console.log(`Taken off the list as no longer public: ${counted(delisted)}.`);
+  if (merged > 0) console.log(`Listed once with the site that they repeat: ${counted(merged)}.`);
   if (listed + delisted === 0)
     throw new OperatorError(`${file} holds no place that can be listed.`);
-  console.log('Data © OpenStreetMap contributors, ODbL 1.0.');
+  if (hasOsmData) console.log('Data © OpenStreetMap contributors, ODbL 1.0.');
 }

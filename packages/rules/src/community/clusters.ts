@@ -7,8 +7,8 @@ import type {
   PitchPin,
   Position,
 } from '@caravan/schema';
-import { boundsContain, longitudeSpan, type Bounds } from '../geo';
-import { pitchFilter } from './search';
+import { longitudeSpan, type Bounds } from '../geo';
+import { matchingPitches } from './search';
 
 export const finestClusterLevel = 20;
 const mostCellsAcross = 8;
@@ -26,7 +26,7 @@ export function clusterLevelFor(view: Bounds): number {
   return Math.min(finestClusterLevel, Math.floor(Math.log2(mostCellsAcross / share)));
 }
 
-export function gridCellOf({ lat, lon }: Position, level: number): GridCell {
+function gridCellOf({ lat, lon }: Position, level: number): GridCell {
   const cells = 1 << level;
   return {
     x: Math.min(cells - 1, Math.floor(((lon + 180) / 360) * cells)),
@@ -46,14 +46,13 @@ export function clusterInCell(
   return { id: `${level}/${x}/${y}`, lat, lon, count, bounds };
 }
 
-export function pinOf({ id, name, lat, lon, type, avgRating, reviewCount }: PitchPin): PitchPin {
+function pinOf({ id, name, lat, lon, type, avgRating, reviewCount }: PitchPin): PitchPin {
   return { id, name, lat, lon, type, avgRating, reviewCount };
 }
 
 /** What `GET /pitches/clusters` gives, worked out from pitches at hand. */
 export function markersFor(pitches: readonly Pitch[], query: ClusterQuery): PitchMarkers {
-  const passes = pitchFilter(query);
-  const shown = pitches.filter((pitch) => boundsContain(query, pitch) && passes(pitch));
+  const shown = matchingPitches(pitches, query);
   const level = clusterLevelFor(query);
   const counted = { total: shown.length };
   if (level >= streetLevel.level && shown.length <= streetLevel.mostPins)

@@ -6,3 +6,4 @@ export * from './rating';
 export * from './season';
 export * from './stays';
 export * from './search';
+export * from './way';

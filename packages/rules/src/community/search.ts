@@ -1,8 +1,19 @@
-import type { FoundPitch, Pitch, PitchFilters, PitchSearch, Position } from '@caravan/schema';
+// What `GET /pitches` gives, worked out from pitches at hand. The server's SQL is tested against it.
+import {
+  searchLimits,
+  type FoundPitch,
+  type Pitch,
+  type PitchFilters,
+  type PitchSearch,
+  type Position,
+} from '@caravan/schema';
 import { boundsContain, distanceKm, type Bounds } from '../geo';
-import { foldText, matcherFor } from '../text/fold';
+import { canForgive, nameMatcher, searchTextOf } from '../text/place-names';
 import { caravanFit, mayFit } from './fit';
+import { costsAtMost } from './price';
 import { lowestMeanShownAs, rankingRating } from './rating';
+import { mayBeOpen, stayOf } from './season';
+import { legsOf, placeOnWay } from './way';
 
 export function positionOfSearch({ lat, lon }: PitchSearch): Position | null {
   return lat === undefined || lon === undefined ? null : { lat, lon };
@@ -14,38 +25,79 @@ export function boundsOfSearch({ west, south, east, north }: PitchSearch): Bound
   return { west, south, east, north };
 }
 
-function nameFilter(query = ''): (name: string) => boolean {
-  if (query.trim() === '') return () => true;
-  if (foldText(query) === '') return () => false;
-  const matches = matcherFor(query);
-  return (name) => matches(foldText(name));
+export function wayOfSearch({ via, within = searchLimits.usualWithinKm }: PitchFilters) {
+  return via ? { legs: legsOf(via), withinKm: within } : null;
 }
 
-export function pitchFilter(filters: PitchFilters): (pitch: Pitch) => boolean {
-  const { type = [], facilities = [], minRating, outfitM } = filters;
-  const hasName = nameFilter(filters.q);
-  return (pitch) =>
-    !pitch.hidden &&
-    (type.length === 0 || type.includes(pitch.type)) &&
-    (minRating === undefined || pitch.avgRating >= lowestMeanShownAs(minRating)) &&
-    facilities.every((facility) => pitch.facts[facility] === true) &&
-    (outfitM === undefined || mayFit(caravanFit(pitch, outfitM))) &&
-    hasName(pitch.name);
+type Named = Pick<Pitch, 'name' | 'otherNames' | 'town'>;
+
+export function pitchSearchText({ name, otherNames, town }: Named): string {
+  return searchTextOf([name, ...otherNames, ...(town === null ? [] : [town])]);
 }
 
-/** What `GET /pitches` gives over all its pages, worked out from pitches at hand. */
-export function searchPitches(pitches: readonly Pitch[], search: PitchSearch): FoundPitch[] {
+/** Folding the names takes far longer than matching them, and a search runs at every key. */
+const searchTexts = new WeakMap<Named, string>();
+
+function rememberedSearchText(pitch: Named): string {
+  const text = searchTexts.get(pitch) ?? pitchSearchText(pitch);
+  searchTexts.set(pitch, text);
+  return text;
+}
+
+function named<Item extends Named>(pitches: Item[], query = ''): Item[] {
+  if (query === '') return pitches;
+  const matching = (forgiving: boolean) => {
+    const matches = nameMatcher(query, forgiving);
+    return pitches.filter((pitch) => matches(rememberedSearchText(pitch)));
+  };
+  const exact = matching(false);
+  return exact.length === 0 && canForgive(query) ? matching(true) : exact;
+}
+
+/** In no order. */
+export function matchingPitches<Item extends Pitch>(
+  pitches: readonly Item[],
+  search: PitchSearch,
+): Item[] {
+  const { type = [], facilities = [], minRating, minStars, outfitM, maxPrice, radius } = search;
   const position = positionOfSearch(search);
   const bounds = boundsOfSearch(search);
-  const passes = pitchFilter(search);
-  const sortKey =
-    position && search.sort !== 'rating'
-      ? (pitch: FoundPitch) => pitch.distanceKm ?? 0
-      : (pitch: FoundPitch) => -rankingRating(pitch);
+  const way = wayOfSearch(search);
+  const stay = stayOf(search);
+  const passing = pitches.filter(
+    (pitch) =>
+      !pitch.hidden &&
+      (!bounds || boundsContain(bounds, pitch)) &&
+      (type.length === 0 || type.includes(pitch.type)) &&
+      (minRating === undefined || pitch.avgRating >= lowestMeanShownAs(minRating)) &&
+      (minStars === undefined || (pitch.facts.stars ?? 0) >= minStars) &&
+      facilities.every((facility) => pitch.facts[facility] === true) &&
+      (outfitM === undefined || mayFit(caravanFit(pitch, outfitM))) &&
+      (maxPrice === undefined || costsAtMost(pitch, maxPrice, search.currency)) &&
+      (!stay || mayBeOpen(pitch.open, stay)) &&
+      (!position || radius === undefined || distanceKm(position, pitch) <= radius) &&
+      (!way || placeOnWay(way.legs, way.withinKm, pitch) !== null),
+  );
+  return named(passing, search.q);
+}
 
-  return pitches
-    .filter((pitch) => (!bounds || boundsContain(bounds, pitch)) && passes(pitch))
-    .map((pitch) => ({ ...pitch, distanceKm: position && distanceKm(position, pitch) }))
-    .filter((pitch) => (pitch.distanceKm ?? 0) <= (search.radius ?? Infinity))
-    .sort((a, b) => sortKey(a) - sortKey(b) || (a.id < b.id ? -1 : 1));
+/** Gives a pitch's distances from where the search was made. */
+export function distancesFor(search: PitchSearch) {
+  const position = positionOfSearch(search);
+  const way = wayOfSearch(search);
+  return (pitch: Position): Pick<FoundPitch, 'distanceKm' | 'way'> => ({
+    distanceKm: position && distanceKm(position, pitch),
+    way: way && placeOnWay(way.legs, way.withinKm, pitch),
+  });
+}
+
+/** All pages at once, in order. */
+export function searchPitches(pitches: readonly Pitch[], search: PitchSearch): FoundPitch[] {
+  const distancesOf = distancesFor(search);
+  const keyOf = (pitch: FoundPitch) =>
+    (search.sort === 'rating' ? null : (pitch.way?.alongKm ?? pitch.distanceKm)) ??
+    -rankingRating(pitch);
+  return matchingPitches(pitches, search)
+    .map((pitch) => ({ ...pitch, ...distancesOf(pitch) }))
+    .sort((a, b) => keyOf(a) - keyOf(b) || (a.id < b.id ? -1 : 1));
 }

@@ -1,16 +1,24 @@
 import { z } from 'zod';
-import { latitudeField, longitudeField, textField } from '../fields';
+import { dateField, latitudeField, longitudeField, textField } from '../fields';
 import { saying } from '../problems';
+import { currencyField } from './stay';
 import { facilities, pitchDetailSchema, pitchSchema, pitchTypes } from './pitch';
-import { cursorField, pageSchema, queryChoices, queryNumber } from './query';
+import { cursorField, pageSchema, queryChoices, queryNumber, queryPositions } from './query';
 import { reviewSchema, tipSchema } from './review';
 
-export const searchLimits = { pageSize: 50, queryLength: 120, radiusKm: 20_100 } as const;
+export const searchLimits = {
+  pageSize: 50,
+  queryLength: 120,
+  radiusKm: 20_100,
+  stops: 10,
+  withinKm: 200,
+  usualWithinKm: 20,
+} as const;
 export const areaLimits = { pitches: 3000, pageSize: 100, reviews: 20, tips: 10 } as const;
 
 /** Send a query through `toQueryParams`. */
 const filtersSchema = z.object({
-  /** Words that the name holds, in any order, whatever their case and accents. */
+  /** Words in the pitch's names or town, in any order, as people type them. */
   q: textField(0, searchLimits.queryLength).optional(),
   /** Any of these. */
   type: queryChoices(pitchTypes).optional(),
@@ -19,6 +27,17 @@ const filtersSchema = z.object({
   facilities: queryChoices(facilities).optional(),
   /** "Fits my caravan": leaves out what is known to refuse caravans or an outfit this long. */
   outfitM: queryNumber(z.number().min(1).max(40)).optional(),
+  /** At least this many official stars, known to be there. */
+  minStars: queryNumber(z.int().min(1).max(5)).optional(),
+  /** Known to cost at most this a night, in `currency` or else euros. */
+  maxPrice: queryNumber(z.number().min(0).max(1_000_000)).optional(),
+  currency: currencyField.optional(),
+  /** Leaves out what is known to be closed on that day, or on any day up to `openUntil`. */
+  openOn: dateField.optional(),
+  openUntil: dateField.optional(),
+  /** "On the way": only what lies `within` so many km of the straight lines between these. */
+  via: queryPositions(2, searchLimits.stops).optional(),
+  within: queryNumber(z.number().positive().max(searchLimits.withinKm)).optional(),
 });
 export type PitchFilters = z.infer<typeof filtersSchema>;
 
@@ -36,13 +55,19 @@ const upsideDown = saying({
   en: 'south must not be greater than north.',
   de: 'south darf nicht größer sein als north.',
 });
+const hasStayInOrder = ({ openOn, openUntil }: PitchFilters) =>
+  openUntil === undefined || (openOn !== undefined && openOn <= openUntil);
+const stayOutOfOrder = saying({
+  en: 'openUntil needs an openOn that is not after it.',
+  de: 'openUntil braucht ein openOn, das nicht danach liegt.',
+});
 const allOrNone = (...values: unknown[]) =>
   new Set(values.map((value) => value === undefined)).size === 1;
 
 export const pitchSorts = ['distance', 'rating'] as const;
 export type PitchSort = (typeof pitchSorts)[number];
 
-/** `GET /pitches` → Page<FoundPitch>. Nearest first; without a position, best rated first. */
+/** `GET /pitches` → Page<FoundPitch>. In order of travel, or nearest first, or else best rated first. */
 export const pitchSearchSchema = z
   .object({
     ...filtersSchema.shape,
@@ -70,16 +95,25 @@ export const pitchSearchSchema = z
       de: 'Bitte west, south, east und north zusammen angeben.',
     }),
   )
-  .refine(isUpright, upsideDown);
+  .refine(isUpright, upsideDown)
+  .refine(hasStayInOrder, stayOutOfOrder);
 export type PitchSearch = z.infer<typeof pitchSearchSchema>;
 
-export const foundPitchSchema = pitchSchema.extend({ distanceKm: z.number().nullable() });
+/** In straight lines: from the start by the stops before it, and from the line to the pitch. */
+const onWaySchema = z.object({ alongKm: z.number(), offKm: z.number() });
+export type OnWay = z.infer<typeof onWaySchema>;
+
+export const foundPitchSchema = pitchSchema.extend({
+  distanceKm: z.number().nullable(),
+  way: onWaySchema.nullable(),
+});
 export type FoundPitch = z.infer<typeof foundPitchSchema>;
 
 /** `GET /pitches/clusters` → PitchMarkers. */
 export const clusterQuerySchema = edgesSchema
   .extend(filtersSchema.shape)
-  .refine(isUpright, upsideDown);
+  .refine(isUpright, upsideDown)
+  .refine(hasStayInOrder, stayOutOfOrder);
 export type ClusterQuery = z.infer<typeof clusterQuerySchema>;
 
 export const pitchClusterSchema = z.object({

@@ -10,6 +10,7 @@ import { PitchImportService } from './application/pitch-import.service';
 import { PitchPagesService } from './application/pitch-pages.service';
 import { PitchPhotosService } from './application/pitch-photos.service';
 import { PitchSearchService } from './application/pitch-search.service';
+import { RepeatedSitesService } from './application/repeated-sites.service';
 import { ReportTargets } from './application/report-targets.service';
 import { ReviewListsService } from './application/review-lists.service';
 import { ReviewsService } from './application/reviews.service';
@@ -20,6 +21,7 @@ import { ImportedPitchesRepository } from './infrastructure/imported-pitches.rep
 import { PitchDetailsRepository } from './infrastructure/pitch-details.repository';
 import { PitchPhotosRepository } from './infrastructure/pitch-photos.repository';
 import { PitchesRepository } from './infrastructure/pitches.repository';
+import { RepeatedSitesRepository } from './infrastructure/repeated-sites.repository';
 import { ReportedContentRepository } from './infrastructure/reported-content.repository';
 import { ReviewListsRepository } from './infrastructure/review-lists.repository';
 import { ReviewsRepository } from './infrastructure/reviews.repository';
@@ -57,6 +59,8 @@ import { VotesController } from './presentation/votes.controller';
     PitchPhotosService,
     PitchSearchService,
     PitchesRepository,
+    RepeatedSitesRepository,
+    RepeatedSitesService,
     ReportTargets,
     ReportedContentRepository,
     ReviewListsRepository,

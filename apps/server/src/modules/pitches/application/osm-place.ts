@@ -1,8 +1,11 @@
 // Turns one feature of an OpenStreetMap export into a place. docs/importing-pitches.md has the rules.
 import { boundsCentre, boundsOf } from '@caravan/rules';
+import { nearestTown } from '@caravan/rules/places';
 import { pitchLimits, positionSchema, type PitchType, type Position } from '@caravan/schema';
+import { v5 as uuidOf } from 'uuid';
 import { z } from 'zod';
-import type { Place } from '../infrastructure/pitches.repository';
+import type { Place } from '../infrastructure/place-columns';
+import { readPrice } from '../infrastructure/read-price';
 import { factsOf, valueOf, type Tags } from './osm-facts';
 
 /** Reasons that are about the site itself: one that was imported earlier is taken off the list. */
@@ -11,20 +14,26 @@ const notPublic = {
     ['private', 'no', 'members'].includes(valueOf(tags, 'access')),
   backcountry: (tags) => valueOf(tags, 'backcountry') === 'yes',
   'for groups only': (tags) =>
-    valueOf(tags, 'group_only') === 'yes' || valueOf(tags, 'scout') === 'only',
+    valueOf(tags, 'group_only') === 'yes' || ['yes', 'only'].includes(valueOf(tags, 'scout')),
   'no touring pitches': (tags) =>
     ['permanent_camping', 'static_caravans', 'cabins'].some((key) => valueOf(tags, key) === 'only'),
-  'closed down': (tags) => ['disused', 'abandoned'].some((key) => valueOf(tags, key) === 'yes'),
+  'closed down': (tags) =>
+    ['disused', 'abandoned'].some((key) => valueOf(tags, key) === 'yes') ||
+    /^(24\/7 )?(closed|off)[, ]*(".*")?$/i.test(tags.opening_hours ?? ''),
   'not tagged tourism=camp_site or caravan_site': (tags) =>
     !['camp_site', 'caravan_site'].includes(valueOf(tags, 'tourism')),
 } satisfies Record<string, (tags: Tags) => boolean>;
 
+/** `key` is an OpenStreetMap id such as `way/12`, or for a GPX waypoint the pitch's own id. */
 export type Reading =
-  | { osmId: string; place: Place }
-  | { skipped: string; /** Set if the site is not one to list. */ osmId?: string };
+  | { key: string; place: Place }
+  | { skipped: string; /** Set if the site is not one to list. */ key?: string };
+
+export const isOsmId = (key: string) => key.includes('/');
 
 const featureSchema = z.object({
   id: z.unknown().optional(),
+  isWaypoint: z.unknown().optional(),
   properties: z.record(z.string(), z.unknown()),
   geometry: z.unknown().optional(),
 });
@@ -47,12 +56,13 @@ function tagsOf(properties: Record<string, unknown>): Tags {
 
 const kinds = ['node', 'way', 'relation'];
 
-/** Overpass writes `way/12`. osmium writes `w12`, or `a24` for its area and `a25` for relation 12. */
+/** Overpass writes `way/12`. osmium writes `w12`, or `a24` for its area and `a25` for relation 12, and QuickOSM `w12`. */
 function osmIdOf(featureId: unknown, tags: Tags): string | undefined {
   const candidates = [
     featureId,
     tags['@id'],
     tags.id,
+    tags.full_id,
     `${tags['@type'] ?? ''}${tags['@id'] ?? ''}`,
   ];
   for (const candidate of candidates) {
@@ -87,39 +97,77 @@ function positionOf(geometry: unknown): Position | undefined {
   return bounds ? boundsCentre(bounds) : vertices[0];
 }
 
+/** "Camping" reads the same in English and German. */
+export const unnamed = 'Camping · ';
+
+const cut = (text: string, length: number) => text.slice(0, length).replace(/\p{Cs}$/u, '');
+
 function nameOf(tags: Tags, { lat, lon }: Position): string {
   const given = ['name', 'name:en', 'official_name', 'alt_name', 'operator']
     .map((key) => tags[key])
     .find(Boolean);
   const address = [tags['addr:street'], tags['addr:city']].filter(Boolean).join(', ');
-  // "Camping" reads the same in English and German.
-  return given ?? `Camping · ${address || `${lat.toFixed(3)}, ${lon.toFixed(3)}`}`;
+  const near = () => nearestTown({ lat, lon })?.name ?? `${lat.toFixed(3)}, ${lon.toFixed(3)}`;
+  return given ?? unnamed + (address || near());
 }
 
-function typeOf(tags: Tags): PitchType {
-  if (valueOf(tags, 'fee') === 'no') return 'free';
+const nameKey = /^((alt|old|official|short|loc|int|nat|reg)_)?name(_\d)?(:[a-z]{2,3}([-_]\w+)?)?$/;
+const mostOtherNames = 30;
+
+function otherNamesOf(tags: Tags, name: string): string[] {
+  const names = Object.entries(tags)
+    .flatMap(([key, value = '']) => (nameKey.test(key) ? value.split(';') : []))
+    .map((other) => cut(other.trim(), pitchLimits.nameLength));
+  return [...new Set(names)]
+    .filter((other) => other && other !== name)
+    .sort()
+    .slice(0, mostOtherNames);
+}
+
+function countryOf(tags: Tags): string | null {
+  const codes = ['addr:country', '@country'].map((key) => valueOf(tags, key).toUpperCase());
+  return codes.find((code) => /^[A-Z]{2}$/.test(code))?.replace('UK', 'GB') ?? null;
+}
+
+/** A charge for water or power leaves a site free. One for the night does not. */
+function typeOf(tags: Tags, country: string | null): PitchType {
+  const charge = tags.charge ?? '';
+  const isCharged = readPrice(charge, country)?.amount ?? Number(charge);
+  if (valueOf(tags, 'fee') === 'no' && !isCharged) return 'free';
   return valueOf(tags, 'tourism') === 'caravan_site' ? 'aire' : 'campsite';
 }
 
-const cut = (text: string, length: number) => text.slice(0, length).replace(/\p{Cs}$/u, '');
+/** A waypoint has no id, so the same name on the same spot is the same pitch. */
+const waypointKey = (tags: Tags, { lat, lon }: Position) =>
+  uuidOf(`geo:${lat.toFixed(5)},${lon.toFixed(5)}?q=${tags.name ?? ''}`, uuidOf.URL);
 
 export function readPlace(input: unknown): Reading {
   const feature = featureSchema.safeParse(input).data;
   if (!feature) return { skipped: 'not a feature with properties' };
   const tags = tagsOf(feature.properties);
-  const osmId = osmIdOf(feature.id, tags);
-  if (!osmId) return { skipped: 'no OpenStreetMap id such as way/123' };
-  const [reason] = Object.entries(notPublic).find(([, applies]) => applies(tags)) ?? [];
-  if (reason) return { skipped: reason, osmId };
   const position = positionOf(feature.geometry);
-  if (!position) return { skipped: 'no position as [longitude, latitude] in degrees' };
+  const noPosition = { skipped: 'no position as [longitude, latitude] in degrees' };
+  const key = feature.isWaypoint
+    ? position && waypointKey(tags, position)
+    : osmIdOf(feature.id, tags);
+  if (!key)
+    return feature.isWaypoint ? noPosition : { skipped: 'no OpenStreetMap id such as way/123' };
+  const [reason] = Object.entries(notPublic).find(([, applies]) => applies(tags)) ?? [];
+  if (reason) return { skipped: reason, key };
+  if (!position) return noPosition;
 
+  const name = cut(nameOf(tags, position), pitchLimits.nameLength);
+  const town = tags['addr:city']?.split(/[,;]/)[0];
+  const country = countryOf(tags);
   const place = {
     ...position,
-    name: cut(nameOf(tags, position), pitchLimits.nameLength),
-    type: typeOf(tags),
+    name,
+    otherNames: otherNamesOf(tags, name),
+    town: town ? cut(town, pitchLimits.nameLength) : null,
+    country,
+    type: typeOf(tags, country),
     description: cut(tags.description ?? '', pitchLimits.descriptionLength),
-    facts: factsOf(tags),
+    facts: factsOf(tags, country),
   };
-  return { osmId, place };
+  return { key, place };
 }

@@ -1,22 +1,13 @@
-import { foldText } from '@caravan/rules';
-import type { FactsChange, PitchInput, PitchSource } from '@caravan/schema';
+import type { PitchSource } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { rowsOf, type Orm } from '../../../core/database/database';
 import { idArray } from '../../../core/database/statements';
 import { pitchEdits, pitches } from './pitches.table';
+import { columnsOf, type Place } from './place-columns';
 
 export type PitchRow = typeof pitches.$inferSelect;
-/** What a person or an import says about a place. */
-export type Place = Omit<PitchInput, 'id' | 'photoKeys'>;
 export type PitchEdit = typeof pitchEdits.$inferSelect;
-
-export function columnsOf({ name, lat, lon, type, description, facts }: Place) {
-  const known: FactsChange = Object.fromEntries(
-    Object.entries(facts).filter(([, value]) => value !== null),
-  );
-  return { name, foldedName: foldText(name), lat, lon, type, description, facts: known };
-}
 
 @Injectable()
 export class PitchesRepository {
@@ -62,9 +53,14 @@ export class PitchesRepository {
   }
 
   async update(tx: Orm, id: string, place: Place): Promise<void> {
+    const before = await this.lock(tx, id);
+    const isMoved = before?.lat !== place.lat || before.lon !== place.lon;
     await tx
       .update(pitches)
-      .set({ ...columnsOf(place), updatedAt: sql`now()` })
+      .set({
+        ...columnsOf(isMoved ? { ...place, town: null, country: null } : place),
+        updatedAt: sql`now()`,
+      })
       .where(eq(pitches.id, id));
   }
 

@@ -1,5 +1,12 @@
-import { ratingPrior } from '@caravan/rules';
-import type { FactsChange, NightlyPrice, OpenSpan, PitchSource, PitchType } from '@caravan/schema';
+import { finestClusterLevel, ratingPrior } from '@caravan/rules';
+import {
+  facilities,
+  type FactsChange,
+  type NightlyPrice,
+  type OpenSpan,
+  type PitchSource,
+  type PitchType,
+} from '@caravan/schema';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -17,23 +24,35 @@ import {
 import { instant } from '../../../core/database/columns';
 import { users } from '../../../core/database/users.table';
 
-const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
+const cube = customType<{ data: string }>({ dataType: () => 'cube' });
+const multirange = customType<{ data: string }>({ dataType: () => 'int4multirange' });
 
 const eachStar = [1, 2, 3, 4, 5];
 const reviewCount = `(${eachStar.map((stars) => `histogram[${stars}]`).join(' + ')})`;
 const starSum = `(${eachStar.map((stars) => `${stars} * histogram[${stars}]`).join(' + ')})`;
 const rank = `least(1, ${reviewCount}) * (${starSum} + ${ratingPrior.reviews * ratingPrior.stars})::float8 / (${reviewCount} + ${ratingPrior.reviews})`;
 
+const cells = 2 ** finestClusterLevel;
+const cell = (share: string) => sql.raw(`least(${cells - 1}, floor(${share} * ${cells}))::int`);
+const facilityBits = facilities
+  .map((name, bit) => `(facts @> '{"${name}": true}')::int * ${2 ** bit}`)
+  .join(' + ');
+const price = 'coalesce(paid_price, listed_price)';
+
+/** Every search has this condition, so that it can use the indexes. */
+export const isListed = sql`not hidden and merged_into is null`;
+
 export const pitches = pgTable(
   'pitches',
   {
     id: uuid().primaryKey().defaultRandom(),
-    /** What the search index knows the pitch by. */
+    /** Unlike an id, it has a minimum, by which a cluster of one finds its pitch. */
     serial: integer().generatedAlwaysAsIdentity().unique(),
     source: text().$type<PitchSource>().notNull(),
     osmId: text().unique(),
     creatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     name: text().notNull(),
+    /** `pitchSearchText` of the rules. */
     foldedName: text().notNull(),
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
@@ -45,7 +64,11 @@ export const pitches = pgTable(
     town: text(),
     country: text(),
     open: jsonb().$type<OpenSpan[]>(),
+    /** `open` as ranges of month × 100 + day. */
+    openDays: multirange(),
     listedPrice: jsonb().$type<NightlyPrice>(),
+    /** Set by a migration: the next start works out the name's text, town, dates and price anew. */
+    outdated: boolean().notNull().default(false),
     /** The pitch that this one repeats. Only that one is listed. */
     mergedInto: uuid().references((): AnyPgColumn => pitches.id, { onDelete: 'set null' }),
     hidden: boolean().notNull().default(false),
@@ -71,21 +94,60 @@ export const pitches = pgTable(
     rank: doublePrecision().generatedAlwaysAs(sql.raw(rank)),
     /** The longest outfit that may fit: `mayFit` of the rules as one number. */
     roomM: doublePrecision().generatedAlwaysAs(
-      sql`case when facts->>'caravansAllowed' = 'false' then 0 else coalesce((facts->>'maxLengthM')::float8, 99) end`,
+      sql`case when facts->>'caravansAllowed' = 'false' then 0 else floor(greatest(coalesce((facts->>'maxLengthM')::float8, 99), confirmed_length_m) * 10 + 0.5) / 10 end`,
     ),
+    /** A bit for each of `facilities` that is known to be there. */
+    facilityBits: integer().generatedAlwaysAs(sql.raw(facilityBits)),
+    officialStars: integer().generatedAlwaysAs(sql`(facts->>'stars')::int`),
+    /** What `costsAtMost` of the rules compares. */
+    priceAmount: doublePrecision().generatedAlwaysAs(
+      sql.raw(`coalesce((${price}->>'amount')::float8, case when type = 'free' then 0 end)`),
+    ),
+    priceCurrency: text().generatedAlwaysAs(sql.raw(`${price}->>'currency'`)),
+    /** `vectorOf` of the rules: nearness has no special case at 180° or the poles. */
+    earth: cube().generatedAlwaysAs(
+      sql`cube(array[cosd(lat) * cosd(lon), cosd(lat) * sind(lon), sind(lat)])`,
+    ),
+    cellX: integer().generatedAlwaysAs(cell('(lon + 180) / 360')),
+    cellY: integer().generatedAlwaysAs(cell('(lat + 90) / 180')),
   },
   (table) => [
     index()
       .on(table.creatorId)
       .where(sql`creator_id is not null`),
+    index()
+      .on(table.mergedInto)
+      .where(sql`merged_into is not null`),
+    index('pitches_outdated')
+      .on(table.id)
+      .where(sql`outdated`),
+    index('pitches_nearest').using('gist', table.earth).where(isListed),
+    index('pitches_best')
+      .on(sql`(-rank)`, table.id)
+      .where(isListed),
+    index('pitches_named')
+      .using('gin', table.foldedName.op('gin_trgm_ops'))
+      .with({ fastupdate: 'off' })
+      .where(isListed),
+    // It holds all that clusters count by, so that they are counted without reading the table.
+    index('pitches_in_view')
+      .on(
+        table.lon,
+        table.lat,
+        table.cellX,
+        table.cellY,
+        table.serial,
+        table.roomM,
+        table.avgRating,
+        table.facilityBits,
+        table.type,
+        table.officialStars,
+        table.priceAmount,
+        table.priceCurrency,
+        table.openDays,
+      )
+      .where(isListed),
   ],
-);
-
-/** The transaction that last added, changed or removed each pitch. A trigger writes it. */
-export const pitchChanges = pgTable(
-  'pitch_changes',
-  { serial: integer().primaryKey(), changedIn: transactionId().notNull() },
-  (table) => [index().on(table.changedIn)],
 );
 
 export const ofPitch = () =>

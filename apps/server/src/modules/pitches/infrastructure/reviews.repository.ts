@@ -80,6 +80,22 @@ export class ReviewsRepository {
     await this.retotal(tx, before.pitchId, before, after);
   }
 
+  /** Whoever reviewed both pitches keeps their review of each where it is. */
+  async moveAll(tx: Orm, fromId: string, toId: string): Promise<void> {
+    const moved = await tx
+      .update(reviews)
+      .set({ pitchId: toId })
+      .where(
+        sql`pitch_id = ${fromId} and not exists (
+          select from reviews as there where there.pitch_id = ${toId} and there.author_id = reviews.author_id)`,
+      )
+      .returning();
+    for (const review of moved) {
+      await this.retotal(tx, fromId, review, undefined);
+      await this.retotal(tx, toId, undefined, review);
+    }
+  }
+
   async remove(tx: Orm, review: ReviewRow): Promise<void> {
     await tx.delete(reviews).where(eq(reviews.id, review.id));
     await this.retotal(tx, review.pitchId, review, undefined);

@@ -12,6 +12,10 @@ import { useChildRecords, useRecord, useRecords } from './useRecords';
 
 export const deviceMarket = marketOfLocale(deviceLocale);
 
+/** A caravan whose owner was never asked for the region, on a device from another one. */
+export const isRegionInDoubt = ({ region, country }: Pick<Caravan, 'region' | 'country'>) =>
+  country === null && region === 'europe' && markets[deviceMarket].region !== region;
+
 /** All that is stored about a caravan. `outfitOf(records, plan)` resolves it for any of its plans. */
 export function useCaravanRecords(stored: Caravan): CaravanRecords {
   const fittings = useChildRecords('fitting', stored.id);

@@ -134,20 +134,28 @@ export const caravanSchema = z
     ...aboveEmptyMass,
   });
 
-const beyondTheCaravan = saying({
+export const beyondTheCaravan = saying({
   en: 'This lies outside the caravan.',
   de: 'Das liegt außerhalb des Wohnwagens.',
 });
+
+export type CaravanExtent = Record<'axleToCouplingMm' | 'lengthMm' | 'widthMm', number>;
+
+/** Which of a point's two distances cannot be on the caravan. */
+export function fieldsBeyond(caravan: CaravanExtent, { xMm, yMm }: Pick<Zone, 'xMm' | 'yMm'>) {
+  return [
+    ...(xMm > caravan.axleToCouplingMm || xMm < -caravan.lengthMm ? ['xMm'] : []),
+    ...(Math.abs(yMm) > caravan.widthMm / 2 ? ['yMm'] : []),
+  ];
+}
 
 /** The editor also catches slips of the finger: figures that are valid alone but not together. */
 export const caravanEntrySchema = caravanSchema.superRefine((caravan, context) => {
   const refuse = (path: PropertyKey[], wording: ReturnType<typeof saying>) =>
     context.addIssue({ code: 'custom', path, ...wording });
 
-  caravan.zones.forEach(({ xMm, yMm }, index) => {
-    if (xMm > caravan.axleToCouplingMm || xMm < -caravan.lengthMm)
-      refuse(['zones', index, 'xMm'], beyondTheCaravan);
-    if (Math.abs(yMm) > caravan.widthMm / 2) refuse(['zones', index, 'yMm'], beyondTheCaravan);
+  caravan.zones.forEach((zone, index) => {
+    for (const field of fieldsBeyond(caravan, zone)) refuse(['zones', index, field], beyondTheCaravan);
   });
   if (caravan.emptyTongueKg > caravan.emptyMassKg / 3)
     refuse(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField, textField } from '../fields';
 import { saying } from '../problems';
-import { offsetMm, zoneCodes } from './caravan';
+import { beyondTheCaravan, type CaravanExtent, fieldsBeyond, offsetMm, zoneCodes } from './caravan';
 import { rackCodes } from './load';
 
 export const fittingKinds = ['gas', 'tank', 'battery', 'equipment', ...rackCodes] as const;
@@ -33,13 +33,16 @@ export const fittingSchema = z.strictObject({
 });
 
 /** A fitting as it is entered. `since` is the first weighing that it was like this for, if any. */
-export const fittingEntrySchema = fittingSchema
-  .extend({ since: z.string().nullable() })
-  .refine(({ kind, usual }) => kind === 'tank' || Number.isInteger(usual), {
-    path: ['usual'],
-    ...saying({ en: 'Enter a whole number.', de: 'Bitte eine ganze Zahl eingeben.' }),
-  })
-  .refine(({ kind, usual, massKg }) => kind !== 'tank' || usual <= massKg, {
-    path: ['usual'],
-    ...saying({ en: 'The tank does not hold that much.', de: 'So viel fasst der Tank nicht.' }),
+export const fittingEntrySchema = (caravan: CaravanExtent) =>
+  fittingSchema.extend({ since: z.string().nullable() }).superRefine((fitting, context) => {
+    const { kind, usual, massKg, xMm, yMm } = fitting;
+    const refuse = (field: string, wording: ReturnType<typeof saying>) =>
+      context.addIssue({ code: 'custom', path: [field], ...wording });
+
+    if (kind !== 'tank' && !Number.isInteger(usual))
+      refuse('usual', saying({ en: 'Enter a whole number.', de: 'Bitte eine ganze Zahl eingeben.' }));
+    if (kind === 'tank' && usual > massKg)
+      refuse('usual', saying({ en: 'The tank does not hold that much.', de: 'So viel fasst der Tank nicht.' }));
+    for (const field of fieldsBeyond(caravan, { xMm: xMm ?? 0, yMm: yMm ?? 0 }))
+      refuse(field, beyondTheCaravan);
   });

@@ -72,6 +72,8 @@ export const caravans: typeof en = {
   market: {
     question: 'Wo bist du zu Hause?',
     hint: 'Dort tragen Wohnwagen mindestens {{least}} % ihrer Masse auf der Kupplung.',
+    doubt: 'Für diesen Wohnwagen gelten europäische Werte. Anderswo muss die Stützlast höher sein.',
+    check: 'Region prüfen',
     names: {
       DE: 'Deutschland',
       GB: 'UK',

@@ -71,6 +71,8 @@ export const caravans = {
   market: {
     question: 'Where do you tow?',
     hint: 'Caravans there carry at least {{least}} % of their mass on the nose.',
+    doubt: 'This caravan is checked by European figures. Elsewhere the nose must be heavier.',
+    check: 'Check the region',
     names: {
       DE: 'Germany',
       GB: 'UK',

@@ -1,4 +1,4 @@
-import { inMarket, withTemplate, zonesAround } from '@caravan/rules';
+import { inMarket, markets, withTemplate, zonesAround } from '@caravan/rules';
 import type { Caravan, RecordData } from '@caravan/schema';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Cylinder from 'lucide-react-native/icons/cylinder';
@@ -11,6 +11,7 @@ import { useSaveEdits } from '@/components/form/useSaveEdits';
 import { Screen } from '@/components/Screen';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
 import { useFormat } from '@/hooks/useFormat';
+import { deviceMarket } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
 import { deleteRecord } from '@/store/records';
 import { type CaravanStart, useCaravanForm } from '../hooks/useCaravanForm';
@@ -32,7 +33,10 @@ export function CaravanEditor({ start, opened }: { start: CaravanStart; opened?:
 
   const saveThen = (next?: 'MeasureLoad' | 'Fittings') => () =>
     void form.handleSubmit(async (caravan) => {
-      const id = await saveEdits({ ...caravan, zones: zonesAround(caravan, caravan.zones) });
+      const id = await saveEdits({
+ ...caravan,
+ country: caravan.country ?? markets[deviceMarket].country,
+ zones: zonesAround(caravan, caravan.zones) });
       if (!id) return;
       activate(id);
       allowLeaving();

@@ -4,7 +4,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useWatch } from 'react-hook-form';
 import { FormChoice, FormNumber } from '@/components/form/FormFields';
-import { deviceMarket } from '@/hooks/useOutfit';
+import { deviceMarket, isRegionInDoubt } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { CaravanForm } from '../hooks/useCaravanForm';
 import { MarketChoice } from './MarketChoice';
@@ -29,6 +29,7 @@ export function RegionSections({ form, onMarket }: Props) {
     <>
       <Section
         form={form}
+        startsOpen={isRegionInDoubt({ region, country })}
         icon={DoorOpen}
         title={t('caravans.sections.sides')}
         detail={`${t(`caravans.market.names.${market}`)} · ${t(`caravans.doorOn.${doorSide}`)}`}

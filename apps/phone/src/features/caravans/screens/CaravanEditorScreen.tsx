@@ -1,5 +1,4 @@
-import { caravanFromTemplate, customCaravan, findTemplate, inMarket } from '@caravan/rules';
-import { templateName } from '@caravan/rules';
+import { caravanFromTemplate, customCaravan, findTemplate, inMarket, templateName } from '@caravan/rules';
 import { useState } from 'react';
 import type { ScreenProps } from '@/hooks/screenProps';
 import { useFormat } from '@/hooks/useFormat';

@@ -9,6 +9,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
@@ -16,7 +17,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { distinctName, useActiveCaravan } from '@/hooks/useActiveCaravan';
 import { useFormat } from '@/hooks/useFormat';
-import { useCaravanRecords } from '@/hooks/useOutfit';
+import { isRegionInDoubt, useCaravanRecords } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 import { CaravanSwitcher } from './CaravanSwitcher';
@@ -34,6 +35,7 @@ export function CaravanCard({ caravan }: { caravan: Caravan }) {
   const [isSwitching, setSwitching] = useState(false);
   const { caravans } = useActiveCaravan();
   const { emptyMassKg } = outfitOf(useCaravanRecords(caravan));
+  const edit = () => navigation.navigate('CaravanEditor', { caravanId: caravan.id });
   return (
     <Card testID="active-caravan">
       <Row>
@@ -46,7 +48,7 @@ export function CaravanCard({ caravan }: { caravan: Caravan }) {
         <IconButton
           icon={Pencil}
           label={t('home.editCaravan')}
-          onPress={() => navigation.navigate('CaravanEditor', { caravanId: caravan.id })}
+          onPress={edit}
         />
         <IconButton
           icon={ArrowLeftRight}
@@ -58,6 +60,13 @@ export function CaravanCard({ caravan }: { caravan: Caravan }) {
         <Figure label={t('home.emptyMass')} value={format.quantity(emptyMassKg, 'mass', 0)} />
         <Figure label={t('home.permittedMass')} value={format.quantity(caravan.gvmKg, 'mass', 0)} />
       </Row>
+      {isRegionInDoubt(caravan) && (
+        <Banner
+          tone="warning"
+          message={t('caravans.market.doubt')}
+          action={{ label: t('caravans.market.check'), onPress: edit }}
+        />
+      )}
       <Row wrap>
         {links.map(({ route, icon, label }) => (
           <Button

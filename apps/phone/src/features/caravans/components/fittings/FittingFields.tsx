@@ -11,8 +11,10 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { quantityOf, useFittingWords } from '../../hooks/useFittingWords';
 import { Section } from '../Section';
 
+type EntrySchema = ReturnType<typeof fittingEntrySchema>;
+
 interface Props {
-  form: SchemaForm<z.input<typeof fittingEntrySchema>, z.output<typeof fittingEntrySchema>>;
+  form: SchemaForm<z.input<EntrySchema>, z.output<EntrySchema>>;
   outfit: Outfit;
   kind: FittingKind;
   /** Shown after the amounts, ahead of the folded position. */

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
+import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useFormat } from '@/hooks/useFormat';
@@ -37,6 +38,7 @@ export function FittingPicker({ outfit, onPick, onClose }: Props) {
 
   return (
     <Sheet
+      tall
       title={t('caravans.fittings.add')}
       subtitle={t('caravans.fittings.typical')}
       onClose={onClose}
@@ -62,18 +64,20 @@ export function FittingPicker({ outfit, onPick, onClose }: Props) {
         value={group}
         onChange={setGroup}
       />
-      {usual.map((start) => (
-        <ListRow
-          key={start.catalogueId}
-          icon={fittingIcons[start.kind]}
-          title={start.name}
-          aside={
-            <AppText tone="muted">{format.quantity(start.massKg, quantityOf(start.kind))}</AppText>
-          }
-          onPress={() => onPick(start)}
-        />
-      ))}
-      {usual.length === 0 && <AppText tone="muted">{t('caravans.fittings.bothRacks')}</AppText>}
+      <List
+        key={group}
+        data={usual}
+        keyExtractor={({ name }) => name}
+        ListEmptyComponent={<AppText tone="muted">{t('caravans.fittings.bothRacks')}</AppText>}
+        renderItem={({ item }) => (
+          <ListRow
+            icon={fittingIcons[item.kind]}
+            title={item.name}
+            aside={<AppText tone="muted">{format.quantity(item.massKg, quantityOf(item.kind))}</AppText>}
+            onPress={() => onPick(item)}
+          />
+        )}
+      />
     </Sheet>
   );
 }

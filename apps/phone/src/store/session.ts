@@ -32,7 +32,15 @@ import { stopSync } from './sync';
 import { syncChanged } from './syncSlice';
 
 // Home opens on these alone, so a start takes no longer with years of diary behind it.
-const homeTypes: RecordType[] = ['settings', 'caravan', 'maintenanceTask', 'serviceRecord'];
+const homeTypes: RecordType[] = [
+  'settings',
+  'caravan',
+  'fitting',
+  'weighing',
+  'car',
+  'maintenanceTask',
+  'serviceRecord',
+];
 
 const ignore = () => undefined;
 

@@ -155,7 +155,8 @@ export const caravanEntrySchema = caravanSchema.superRefine((caravan, context) =
     context.addIssue({ code: 'custom', path, ...wording });
 
   caravan.zones.forEach((zone, index) => {
-    for (const field of fieldsBeyond(caravan, zone)) refuse(['zones', index, field], beyondTheCaravan);
+    for (const field of fieldsBeyond(caravan, zone))
+      refuse(['zones', index, field], beyondTheCaravan);
   });
   if (caravan.emptyTongueKg > caravan.emptyMassKg / 3)
     refuse(

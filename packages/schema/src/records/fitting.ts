@@ -40,9 +40,15 @@ export const fittingEntrySchema = (caravan: CaravanExtent) =>
       context.addIssue({ code: 'custom', path: [field], ...wording });
 
     if (kind !== 'tank' && !Number.isInteger(usual))
-      refuse('usual', saying({ en: 'Enter a whole number.', de: 'Bitte eine ganze Zahl eingeben.' }));
+      refuse(
+        'usual',
+        saying({ en: 'Enter a whole number.', de: 'Bitte eine ganze Zahl eingeben.' }),
+      );
     if (kind === 'tank' && usual > massKg)
-      refuse('usual', saying({ en: 'The tank does not hold that much.', de: 'So viel fasst der Tank nicht.' }));
+      refuse(
+        'usual',
+        saying({ en: 'The tank does not hold that much.', de: 'So viel fasst der Tank nicht.' }),
+      );
     for (const field of fieldsBeyond(caravan, { xMm: xMm ?? 0, yMm: yMm ?? 0 }))
       refuse(field, beyondTheCaravan);
   });

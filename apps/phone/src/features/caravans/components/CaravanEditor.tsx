@@ -34,9 +34,10 @@ export function CaravanEditor({ start, opened }: { start: CaravanStart; opened?:
   const saveThen = (next?: 'MeasureLoad' | 'Fittings') => () =>
     void form.handleSubmit(async (caravan) => {
       const id = await saveEdits({
- ...caravan,
- country: caravan.country ?? markets[deviceMarket].country,
- zones: zonesAround(caravan, caravan.zones) });
+        ...caravan,
+        country: caravan.country ?? markets[deviceMarket].country,
+        zones: zonesAround(caravan, caravan.zones),
+      });
       if (!id) return;
       activate(id);
       allowLeaving();

@@ -1,4 +1,10 @@
-import { caravanFromTemplate, customCaravan, findTemplate, inMarket, templateName } from '@caravan/rules';
+import {
+  caravanFromTemplate,
+  customCaravan,
+  findTemplate,
+  inMarket,
+  templateName,
+} from '@caravan/rules';
 import { useState } from 'react';
 import type { ScreenProps } from '@/hooks/screenProps';
 import { useFormat } from '@/hooks/useFormat';

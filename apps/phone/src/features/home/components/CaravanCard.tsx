@@ -45,11 +45,7 @@ export function CaravanCard({ caravan }: { caravan: Caravan }) {
           </AppText>
           <AppText variant="title">{distinctName(caravan, caravans)}</AppText>
         </View>
-        <IconButton
-          icon={Pencil}
-          label={t('home.editCaravan')}
-          onPress={edit}
-        />
+        <IconButton icon={Pencil} label={t('home.editCaravan')} onPress={edit} />
         <IconButton
           icon={ArrowLeftRight}
           label={t('home.switchCaravan')}

@@ -73,7 +73,9 @@ export function FittingPicker({ outfit, onPick, onClose }: Props) {
           <ListRow
             icon={fittingIcons[item.kind]}
             title={item.name}
-            aside={<AppText tone="muted">{format.quantity(item.massKg, quantityOf(item.kind))}</AppText>}
+            aside={
+              <AppText tone="muted">{format.quantity(item.massKg, quantityOf(item.kind))}</AppText>
+            }
             onPress={() => onPick(item)}
           />
         )}

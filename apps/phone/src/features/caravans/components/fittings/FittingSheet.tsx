@@ -33,7 +33,11 @@ const afterAll = 'later';
 export function FittingSheet({ outfit, start, opened, onSaved, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const form = useSchemaForm(fittingEntrySchema(outfit), { ...start, caravanId: outfit.id, since: null });
+  const form = useSchemaForm(fittingEntrySchema(outfit), {
+    ...start,
+    caravanId: outfit.id,
+    since: null,
+  });
   const saveEdits = useSaveEdits('fitting', opened, outfit.id);
   const [isRemoving, setRemoving] = useState(false);
 

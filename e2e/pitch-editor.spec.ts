@@ -117,7 +117,7 @@ test('photos wait through a restart, and then others see them at 2048 px', async
   const pitch = await publishPitch(server, account);
   await openPitchAs(page, server, camper, pitch);
   await page.route('**/media?*', (route) => route.abort());
-  await button(page, 'Add the first photo').click();
+  await button(page, 'Add photos').click();
   await chooseFiles(page, [await photoFile(page, { width: 4000, height: 3000 })]);
   await addPhotos(page, 1);
   await expect(page.getByText('2 of 10')).toBeVisible();

@@ -120,43 +120,79 @@ test('reviews and tips load page by page', async ({ page, server }) => {
   await expect(section(page, 'Tips').getByRole('article')).toHaveCount(23);
   await expect(button(page, 'Show more tips')).toBeHidden();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 1500);
-    await expect(cardWith(page, 'Review 1.')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  for (const shown of [3, 23]) {
+    await expect(section(page, 'Reviews').getByRole('article')).toHaveCount(shown);
+    if (shown < 23) await button(page, 'Show more reviews').click();
+  }
+  await expect(button(page, 'Show more reviews')).toBeHidden();
 });
 
-test('anyone fills in an unknown fact, without undoing another person’s', async ({
+test('a review tells of the stay, and the pitch sums it up', async ({ page, server }) => {
+  const unknown = await publishPitch(server, other, { lat: 46.95, lon: 7.45 });
+  const price = { amount: 36, currency: 'CHF' };
+  await publishReview(server, other, unknown, { stars: 4, stay: { price, quiet: 2 } });
+  await openPitchAs(page, server, reader, unknown);
+  await button(page, 'Write a review').click();
+  await radio(page, '5 stars').click();
+  await radio(page, 'Quiet: 5 stars').click();
+  await page
+    .getByRole('radiogroup', { name: 'Month of the stay' })
+    .getByRole('radio')
+    .nth(1)
+    .click();
+  await textbox(page, 'Price paid for a night').fill('40,5');
+  await textbox(page, 'Length of the outfit you got in with').pressSequentially('13,4');
+  await button(page, 'Publish review').click();
+
+  await expect(page.getByText('Campers got in with 13.4 m').last()).toBeInViewport();
+  await expect(page.getByText(/^About CHF\s38 a night/)).toBeInViewport();
+  await expect(section(page, 'Reviews')).toContainText(/Quiet\s*3\.5/);
+  await expect(cardWith(page, 'Your review')).toContainText(/Stayed in .*13\.4 m.*CHF 40\.50/);
+});
+
+test('facts are filled in, confirmed, and corrected by two people', async ({
   page,
   context,
   server,
 }) => {
+  const patch = (who, facts) => callApi(server, who, 'PATCH', `/pitches/${pitch.id}/facts`, facts);
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openPitchAs(page, server, reader, pitch);
-  await expect(page.getByRole('region', { name: 'Facts' })).toContainText(/Not known\s*Power/);
+  await expect(section(page, 'Facts')).toContainText(/Not known\s*Power/);
   await button(page, 'Copy coordinates').click();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('45.50000, 10.72000');
 
-  await button(page, 'Fill in what you know').click();
-  await expect(page.getByRole('radiogroup', { name: 'Caravans allowed' })).toHaveCount(0);
+  await button(page, 'Confirm, correct or add facts').click();
+  await page.getByRole('checkbox', { name: /^Caravans allowed: Yes.*Confirmed on/ }).click();
+  await button(page, 'Correct: Longest outfit').click();
+  await textbox(page, 'Longest outfit').fill('11');
   await radio(page.getByRole('radiogroup', { name: 'Power' }), 'Yes').click();
   await radio(page.getByRole('radiogroup', { name: 'Dogs' }), 'No').click();
+  await radio(page, 'Part of the year').click();
+  await page.getByLabel('First day open').fill('2027-04-01');
   await textbox(page, 'Website').fill('not a site');
   await button(page, 'Save facts').click();
   await expect(page.getByText('Enter a web address such as example.com.')).toBeVisible();
+  await expect(page.getByText('Choose a date.')).toBeVisible();
   await expectAccessible(page);
+  await page.getByLabel('Last day open').fill('2027-10-31');
   await textbox(page, 'Website').fill(' www.example.com/olive ');
   await page.setViewportSize({ width: 844, height: 390 });
-  await callApi(server, other, 'PATCH', `/pitches/${pitch.id}/facts`, { water: true });
+  await patch(other, { water: true, dogs: true });
   await button(page, 'Save facts').click();
 
-  await expect(page.getByRole('link', { name: 'example.com' })).toBeVisible();
-  await expect(section(page, 'Facts')).toContainText(/Not offered\s*Dogs/);
+  await expect(page.getByText(/2 changes wait for a second camper/)).toBeVisible();
+  await expect(section(page, 'Facts')).toContainText(/Season\s*Apr–Oct/);
   expect((await readPitch(server, other, pitch)).facts).toMatchObject({
+    maxLengthM: 14,
     power: true,
     water: true,
-    dogs: false,
-    wifi: null,
+    dogs: true,
     website: 'https://www.example.com/olive',
   });
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openPitchAs(page, server, await newCamper(server, 'Second'), pitch);
+  await button(cardWith(page, 'Longest outfit: 11 m instead of 14 m'), 'That is right').click();
+  await expect(page.getByText('Too short: up to 11 m').last()).toBeVisible();
 });

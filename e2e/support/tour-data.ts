@@ -25,7 +25,7 @@ const items = [
 export const ownWords = [...Object.values(own), ...items.map(({ name }) => name)];
 
 function privateRecords(pitch, tripId) {
-  const [caravanId, planId, taskId] = Array.from({ length: 3 }, () => randomUUID());
+  const [caravanId, planId, taskId, listId] = Array.from({ length: 4 }, () => randomUUID());
   const route = [48.1, 47.3, 46.5, 45.9, 45.5].map((lat, step) => ({ lat, lon: 11.5 - step / 5 }));
   const { id: pitchId, name, lat, lon } = pitch;
   const record = (type, data, id = randomUUID()) => ({ type, data, id });
@@ -35,6 +35,16 @@ function privateRecords(pitch, tripId) {
       plainCaravan({ name: own.caravan, layout: 'endBedroom', odometerKm: 18_400 }).data,
       caravanId,
     ),
+    record('pitchList', { name: own.trip }, listId),
+    record('plannedStay', {
+      listId,
+      pitchId,
+      name,
+      lat,
+      lon,
+      arrival: '2027-07-15',
+      departure: '2027-07-29',
+    }),
     record('loadPlan', { caravanId, name: own.plan }, planId),
     ...items.map((data) => record('loadItem', { ...data, planId })),
     record('maintenanceTask', { caravanId, name: own.task, intervalMonths: 24 }, taskId),
@@ -59,9 +69,26 @@ export async function seedTour(server) {
   const pitch = await publishPitch(server, neighbour, {
     name: own.pitch,
     description: 'Terrassen unter alten Olivenbäumen, fünf Minuten zu Fuß zum See.',
-    facts: { caravansAllowed: true, maxLengthM: 14, power: true, water: true, dogs: false },
+    facts: {
+      caravansAllowed: true,
+      maxLengthM: 14,
+      power: true,
+      water: true,
+      dogs: false,
+      stars: 4,
+      season: 'Apr-Oct',
+      phone: '+44 20 7946 0123',
+      website: 'example.com',
+    },
   });
-  await publishReview(server, neighbour, pitch, { stars: 4, text: own.entry, tip: own.tip });
+  await callApi(server, blocked, 'PATCH', `/pitches/${pitch.id}/facts`, { dogs: true });
+  const stay = {
+    month: '2026-07',
+    price: { amount: 38, currency: 'EUR' },
+    outfitM: 12.4,
+    quiet: 4,
+  };
+  await publishReview(server, neighbour, pitch, { stars: 4, text: own.entry, tip: own.tip, stay });
   const spam = await publishReview(server, blocked, pitch, { stars: 1, text: 'Zelte billig!' });
   await callApi(server, neighbour, 'POST', '/reports', {
     targetType: 'review',

@@ -80,10 +80,18 @@ export const stops = {
   PitchDetail: {
     shows: own.pitch,
     way: pitch,
-    sheets: [['pitch.facts.fillIn'], ['moderation.report.title.pitch']],
+    sheets: [['pitch.facts.fillIn'], ['pitch.lists.add'], ['moderation.report.title.pitch']],
   },
   AddPitch: { shows: 'pitch.editor.addTitle', way: [...pitches, 'pitches.more', 'pitches.add'] },
   ReviewEditor: { shows: 'pitch.yours.reviews', way: [...pitch, 'pitch.review.write'] },
+  SavedLists: {
+    shows: 'pitch.lists.title',
+    way: [...pitches, 'pitches.more', 'pitch.lists.title'],
+  },
+  Suggestions: {
+    shows: 'pitch.suggestion.title',
+    way: [...settings, 'moderation.title', 'pitch.suggestion.title'],
+  },
   Moderation: {
     shows: 'moderation.title',
     way: [...settings, 'moderation.title'],

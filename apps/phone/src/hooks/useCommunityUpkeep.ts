@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { communityApi } from '@/store/community/communityApi';
 import { deviceApi } from '@/store/community/deviceApi';
+import { selectSavedIds } from '@/store/community/savedPitches';
 import { trustApi } from '@/store/community/trustApi';
 import { resumePhotos, uploadPhoto } from '@/store/photos/photoQueue';
 import { failuresForgotten, selectNextUpload } from '@/store/photos/photosSlice';
 import { useInForeground } from './useInForeground';
 import { useOnline } from './useOnline';
-import { useRecords } from './useRecords';
 
 const retryDelayMs = (failures: number) => Math.min(1000 * (2 ** failures - 1), 60_000);
 
@@ -21,7 +21,7 @@ function usePitchCacheUpkeep(recordsLoaded: boolean): void {
   }, [open, recordsLoaded]);
 
   const skip = isUninitialized || isLoading;
-  const ids = useRecords('savedPitch').map(({ pitchId }) => pitchId);
+  const ids = useAppSelector(selectSavedIds);
   const { isError } = deviceApi.endpoints.missingPages.useQueryState(ids);
   deviceApi.endpoints.missingPages.useQuerySubscription(ids, {
     skip: skip || ids.length === 0,

@@ -1,24 +1,24 @@
 import type { Pitch } from '@caravan/schema';
-import { useMemo } from 'react';
 import { useAppSelector } from '@/store';
-import { deleteRecord, derivedId, saveRecord } from '@/store/records';
-import { useRecord } from './useRecords';
+import { bookmarkId } from '@/store/community/savedPitches';
+import { deleteRecord, saveRecord } from '@/store/records';
 
-/** Whether a pitch is saved, on all the account's devices. `toggle` does nothing without a pitch. */
-export function useSavedPitch(pitch: Pick<Pitch, 'id' | 'name' | 'lat' | 'lon'> | undefined) {
+/** Whether a pitch is saved, on all the account's devices. */
+export function useSavedPitch({
+  id: pitchId,
+  name,
+  lat,
+  lon,
+}: Pick<Pitch, 'id' | 'name' | 'lat' | 'lon'>) {
   const userId = useAppSelector((state) => state.session.user?.id);
-  const pitchId = pitch?.id;
-  const recordId = useMemo(
-    () => pitchId && userId && derivedId(userId, `savedPitch/${pitchId}`),
-    [pitchId, userId],
+  const savedAs = useAppSelector(
+    (state) => state.records.tables.savedPitch.find((saved) => saved.pitchId === pitchId)?.id,
   );
-  const isSaved = useRecord('savedPitch', recordId) !== undefined;
 
-  const toggle = () => {
-    if (!pitch || !recordId) return;
-    const { id, name, lat, lon } = pitch;
-    if (isSaved) deleteRecord('savedPitch', recordId);
-    else saveRecord('savedPitch', { pitchId: id, name, lat, lon }, recordId);
-  };
-  return { isSaved, toggle };
+  function toggle() {
+    if (savedAs) deleteRecord('savedPitch', savedAs);
+    else if (userId)
+      saveRecord('savedPitch', { pitchId, name, lat, lon }, bookmarkId(userId, pitchId));
+  }
+  return { isSaved: savedAs !== undefined, toggle };
 }

@@ -21,6 +21,8 @@ import { NoticesScreen } from '@/features/moderation/screens/NoticesScreen';
 import { AddPitchScreen } from '@/features/pitches/screens/AddPitchScreen';
 import { PitchDetailScreen } from '@/features/pitches/screens/PitchDetailScreen';
 import { ReviewEditorScreen } from '@/features/pitches/screens/ReviewEditorScreen';
+import { SavedListsScreen } from '@/features/pitches/screens/SavedListsScreen';
+import { SuggestionsScreen } from '@/features/pitches/screens/SuggestionsScreen';
 import { SatelliteScreen } from '@/features/satellite/screens/SatelliteScreen';
 import { CreditsScreen } from '@/features/settings/screens/CreditsScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
@@ -87,6 +89,8 @@ export function AppNavigator() {
         <Stack.Screen name="PitchDetail" component={PitchDetailScreen} />
         <Stack.Screen name="AddPitch" component={AddPitchScreen} />
         <Stack.Screen name="ReviewEditor" component={ReviewEditorScreen} />
+        <Stack.Screen name="SavedLists" component={SavedListsScreen} />
+        <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Notices" component={NoticesScreen} />
         <Stack.Screen name="BlockedAuthors" component={BlockedAuthorsScreen} />

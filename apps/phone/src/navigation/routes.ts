@@ -31,6 +31,8 @@ export type StackRoutes = {
   PitchDetail: { pitchId: string };
   AddPitch: { pitchId?: string; lat?: number; lon?: number };
   ReviewEditor: { pitchId: string };
+  SavedLists: undefined;
+  Suggestions: undefined;
   Moderation: undefined;
   Notices: undefined;
   BlockedAuthors: undefined;

@@ -195,6 +195,8 @@ const suggestionSchema = z.object({
   fact: z.enum(factNames),
   /** To second it, send this. */
   change: factsChangeSchema,
+  /** A suggested season as dates. */
+  open: z.array(openSpanSchema).nullable(),
   suggestedAt: instantField,
   isOwn: z.boolean(),
 });

@@ -53,6 +53,7 @@ export const communityApi = createApi({
     'Blocks',
     'Notices',
     'Moderation',
+    'Suggestions',
     'Device',
     'Areas',
   ],

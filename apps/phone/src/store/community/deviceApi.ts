@@ -16,8 +16,9 @@ import {
 } from '@/services/storage/pitchCache';
 import { ask, communityApi, outcomeOf } from './communityApi';
 import { pagesRequest } from './pitchApi';
-import { copiesOf, noteCopies, storeCopies } from './pitchCopies';
+import { copiesOf, notePages, storeCopies } from './pitchCopies';
 import { blocksKnown, copiesDropped, copiesRead } from './pitchesSlice';
+import { selectSavedIds } from './savedPitches';
 
 export type KeptArea = StoredArea['area'] & { id: string; count: number; photoKeys: string[] };
 
@@ -27,11 +28,8 @@ const running =
   (arg: Arg, { dispatch, signal }: BaseQueryApi) =>
     outcomeOf((dispatch as AppStore['dispatch'])(work(arg, signal)));
 
-const savedIds = (): AppThunk<string[]> => (_dispatch, getState) =>
-  getState().records.tables.savedPitch.map(({ pitchId }) => pitchId);
-
-const trim = (): AppThunk<Promise<void>> => async (dispatch) => {
-  const dropped = await trimPitchCache(dispatch(savedIds()));
+const trim = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const dropped = await trimPitchCache(selectSavedIds(getState()));
   if (dropped.length > 0) dispatch(copiesDropped(dropped));
 };
 
@@ -61,8 +59,7 @@ const fetchPages =
   async (dispatch) => {
     for (let start = 0; start < ids.length; start += pagesPerRequest) {
       const asked = ids.slice(start, start + pagesPerRequest);
-      const { items } = await ask<Page<KeptPitch>>(pagesRequest(asked), signal);
-      dispatch(noteCopies(copiesOf(items, asked)));
+      dispatch(notePages(await ask<Page<KeptPitch>>(pagesRequest(asked), signal), asked));
     }
     return null;
   };
@@ -103,7 +100,8 @@ export const deviceApi = communityApi.injectEndpoints({
     missingPages: build.query<null, string[]>({ queryFn: running(fetchMissing) }),
     savedPages: build.query<null, undefined>({
       queryFn: running(
-        (_none, signal) => (dispatch) => dispatch(fetchPages(dispatch(savedIds()), signal)),
+        (_none, signal) => (dispatch, getState) =>
+          dispatch(fetchPages(selectSavedIds(getState()), signal)),
       ),
     }),
   }),

@@ -16,7 +16,7 @@ import {
   type VoteTally,
 } from '@caravan/schema';
 import { byCursor, communityApi, noting, patience, type CommunityRequest } from './communityApi';
-import { copiesOf, noteCopies, noteDetail } from './pitchCopies';
+import { noteDetail, notePages } from './pitchCopies';
 import { castVote, voteCast, type Vote } from './pitchesSlice';
 
 /** A pitch within this distance may be the same place. */
@@ -33,7 +33,7 @@ const reviewsChanged = (pitchId: string) =>
 /** The reply is the new detail, so the screen shows it without asking again. */
 const changingPitch = <Arg>(request: (arg: Arg) => CommunityRequest) => ({
   queryFn: noting(request, noteDetail),
-  invalidatesTags: ['PitchList'] as const,
+  invalidatesTags: ['PitchList', 'Suggestions'] as const,
 });
 
 export const pagesRequest = (ids: readonly string[]) => ({
@@ -47,7 +47,7 @@ const pitchQueries = communityApi.injectEndpoints({
     pitchPage: build.query<Page<KeptPitch>, string>({
       queryFn: noting(
         (id) => ({ ...pagesRequest([id]), ...patience }),
-        ({ items }: Page<KeptPitch>, id) => noteCopies(copiesOf(items, [id])),
+        (page: Page<KeptPitch>, id) => notePages(page, [id]),
       ),
       providesTags: (_pitch, _error, id) => [{ type: 'Pitch', id }],
     }),
@@ -66,6 +66,14 @@ const pitchQueries = communityApi.injectEndpoints({
         params: toQueryParams({ cursor }),
       }),
       providesTags: (_pages, _error, id) => [{ type: 'Reviews', id }],
+    }),
+    suggestions: build.infiniteQuery<Page<PitchDetail>, undefined, string>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam: cursor }) => ({
+        url: '/pitches/suggestions',
+        params: toQueryParams({ cursor }),
+      }),
+      providesTags: ['Suggestions'],
     }),
     pitchesCloseBy: build.query<Page<FoundPitch>, Position>({
       query: ({ lat, lon }) => ({ url: '/pitches', params: { lat, lon, radius: NEARBY_KM } }),
@@ -116,7 +124,7 @@ export const pitchApi = pitchQueries.injectEndpoints({
     deletePitch: build.mutation<unknown, string>({
       queryFn: noting(
         (pitchId) => ({ method: 'DELETE', url: `/pitches/${pitchId}` }),
-        (_reply, pitchId) => noteCopies(copiesOf([], [pitchId])),
+        (_reply, pitchId) => notePages({ items: [] }, [pitchId]),
       ),
       invalidatesTags: ['PitchList', 'Notices'],
     }),

@@ -4,6 +4,7 @@ import type { ZodObject, ZodType } from 'zod';
 import type { AppThunk } from '..';
 import { pitchCache, pitchPageSchema } from '@/services/storage/pitchCache';
 import { blocksKnown, copiesServed, type Copies } from './pitchesSlice';
+import { followMerges } from './savedPitches';
 
 /** Rejects if the device has no room. */
 export const storeCopies =
@@ -29,11 +30,14 @@ function partOf<Part extends object>(
 const rowsOf = (pitches: readonly Pitch[]) =>
   Object.fromEntries(pitches.map((pitch) => [pitch.id, partOf(pitch, pitchSchema)]));
 
-/** Those that were asked for and did not come are gone. */
+/** Those that were asked for and did not come are gone. One that repeats another is not listed. */
 export function copiesOf(kept: readonly KeptPitch[], askedIds: readonly string[] = []): Copies {
   const gone = Object.fromEntries(askedIds.map((id) => [id, null]));
   return {
-    rows: { ...gone, ...rowsOf(kept.map(({ pitch }) => pitch)) },
+    rows: {
+      ...gone,
+      ...rowsOf(kept.map(({ pitch }) => (pitch.mergedInto ? { ...pitch, hidden: true } : pitch))),
+    },
     pages: Object.fromEntries(
       kept.map(({ pitch, ...lists }) => [
         pitch.id,
@@ -48,6 +52,13 @@ export const noteCopies =
   (copies: Copies): AppThunk =>
   (dispatch) =>
     void dispatch(storeCopies(copies, Date.now())).catch(() => undefined);
+
+export const notePages =
+  ({ items }: { items: readonly KeptPitch[] }, askedIds: readonly string[]): AppThunk =>
+  (dispatch) => {
+    dispatch(noteCopies(copiesOf(items, askedIds)));
+    dispatch(followMerges(items));
+  };
 
 export const noteRows = ({ items }: { items: readonly Pitch[] }): AppThunk =>
   noteCopies({ rows: rowsOf(items), pages: {} });

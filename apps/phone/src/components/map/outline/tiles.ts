@@ -1,4 +1,3 @@
-import type { Bounds } from '@caravan/rules';
 import { useEffect, useState } from 'react';
 import { worldWidth } from './camera';
 import { blockLoaders, extent, levels } from './data';
@@ -86,6 +85,3 @@ export function useTiles(patch: Patch, zoom: number): PlacedTile[] | undefined {
     return tile && !isReplaced ? [{ tile, ...place }] : [];
   });
 }
-
-export const mainTownIn = async (bounds: Bounds): Promise<string | undefined> =>
-  (await import('@caravan/rules/places')).mainTownIn(bounds)?.name;

@@ -1,7 +1,10 @@
 import { queueNames, type ModerationCase, type QueueName } from '@caravan/schema';
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
+import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -14,6 +17,7 @@ import { HideSheet } from '../components/HideSheet';
 
 export function ModerationScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [queue, setQueue] = useState<QueueName>('open');
   const [hiding, setHiding] = useState<ModerationCase>();
   const cases = trustApi.useModerationQueueInfiniteQuery(queue);
@@ -30,6 +34,13 @@ export function ModerationScreen() {
         />
       }
     >
+      <Button
+        compact
+        kind="outline"
+        icon={ListChecks}
+        label={t('pitch.suggestion.title')}
+        onPress={() => navigation.navigate('Suggestions')}
+      />
       <Choice
         hideLabel
         label={t('moderation.queue')}

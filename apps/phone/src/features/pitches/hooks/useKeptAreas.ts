@@ -1,7 +1,6 @@
 import { type Bounds, boundsCentre, formatCoordinates } from '@caravan/rules';
 import { useEffect, useRef, useState } from 'react';
 import { failureOf } from '@/api/http';
-import { mainTownIn } from '@/components/map/outline/tiles';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { cacheLimits } from '@/services/storage/pitchCache';
@@ -57,7 +56,10 @@ export function useKeptAreas() {
     if (areas.length >= cacheLimits.areas)
       return setKeeping({ problem: t('pitches.areas.tooMany', { limit: cacheLimits.areas }) });
     setKeeping({ share: 0 });
-    const town = await mainTownIn(bounds).catch(() => undefined);
+    const town = await import('@caravan/rules/places').then(
+      ({ mainTownIn }) => mainTownIn(bounds)?.name,
+      () => undefined,
+    );
     const place = town ?? formatCoordinates(boundsCentre(bounds), language);
     return update({ id: newId(), name: t('pitches.areas.around', { place }), bounds });
   }

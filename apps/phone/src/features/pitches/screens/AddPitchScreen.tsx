@@ -32,7 +32,7 @@ import { Section } from '../components/detail/Section';
 import { WithPitch } from '../components/detail/WithPitch';
 import { changedFields } from '../components/editor/changes';
 import { DeletePitchButton } from '../components/editor/DeletePitchButton';
-import { FactFields } from '../components/editor/FactFields';
+import { FactField } from '../components/editor/FactField';
 import { PositionField } from '../components/editor/PositionField';
 import { usePhotoEdits } from '../hooks/usePhotoEdits';
 
@@ -137,7 +137,9 @@ function PitchForm({ pitch, start }: { pitch?: KnownPitch; start?: Partial<Posit
           {t('pitch.facts.onlyIfSure')}
         </AppText>
         <FormProvider {...form}>
-          <FactFields names={factNames} />
+          {factNames.map((fact) => (
+            <FactField key={fact} fact={fact} open={pitch?.open} />
+          ))}
         </FormProvider>
       </Section>
       {pitch && pitch.creatorId === userId && (

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ReportSheet } from '@/components/report/ReportSheet';
 import { Screen } from '@/components/Screen';
@@ -18,45 +16,50 @@ import { space } from '@/theme';
 import { AtAGlance } from '../components/detail/AtAGlance';
 import { FactsCard } from '../components/detail/FactsCard';
 import { LocationCard } from '../components/detail/LocationCard';
+import { PitchActions } from '../components/detail/PitchActions';
 import { PitchBanners } from '../components/detail/PitchBanners';
 import { PitchOrigin } from '../components/detail/PitchOrigin';
 import { PitchPhotos } from '../components/detail/PitchPhotos';
+import { PlanningActions } from '../components/detail/PlanningActions';
 import { WithPitch } from '../components/detail/WithPitch';
 import { FactsSheet } from '../components/editor/FactsSheet';
 import { PhotosSheet } from '../components/editor/PhotosSheet';
 import type { ReportRequest } from '../components/reviews/Contribution';
-import { ReviewList, type ReviewListHandle } from '../components/reviews/ReviewList';
+import { Reviews } from '../components/reviews/Reviews';
 import { Tips } from '../components/reviews/Tips';
-import { useReviewDraft } from '../hooks/useReviewDraft';
+import { StaySheet, type StayTarget } from '../components/saved/StaySheet';
 
-const LONGEST_NAME_IN_HEADER = 24;
-
-function ReviewButton({ pitch }: { pitch: KnownPitch }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [draft] = useReviewDraft(pitch.id);
-  const withoutDraft = pitch.myReview ? 'edit' : 'write';
-  return (
-    <Button
-      icon={PenLine}
-      label={t(`pitch.review.${draft ? 'continue' : withoutDraft}`)}
-      onPress={() => navigation.navigate('ReviewEditor', { pitchId: pitch.id })}
-    />
-  );
-}
+const LONGEST_NAME_IN_HEADER = 40;
 
 function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
   const { t } = useTranslation();
   const words = usePitchWords();
   const isWide = useIsWide();
+  const reducedMotion = useReducedMotion();
   const saved = useSavedPitch(pitch);
-  const reviews = useRef<ReviewListHandle>(null);
+  const page = useRef<ScrollView>(null);
+  const above = useRef<View>(null);
+  // The map is costly to draw, and starts far below the edge of the screen.
+  const [hasScrolled, setScrolled] = useState(false);
   // Sheets are held here: turning the device rebuilds the columns, and must not lose typed text.
   const [editing, setEditing] = useState<'facts' | 'photos'>();
   const [reporting, setReporting] = useState<ReportRequest>();
+  const [planning, setPlanning] = useState<StayTarget>();
   const stopEditing = () => setEditing(undefined);
-  const type = words.type(pitch.type);
   const nameFits = pitch.name.length <= LONGEST_NAME_IN_HEADER;
+  const kind = words.kind(pitch);
+
+  const showReviews = () =>
+    above.current?.measure((_x, _y, _width, y) =>
+      page.current?.scrollTo({ y, animated: !reducedMotion }),
+    );
+  const scrolling = {
+    tabIndex: 0,
+    scrollEventThrottle: 1000,
+    onScroll: hasScrolled ? undefined : () => setScrolled(true),
+    style: styles.column,
+    contentContainerStyle: styles.stack,
+  } as const;
 
   const lead = (
     <>
@@ -66,15 +69,15 @@ function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
         </AppText>
       )}
       <PitchBanners pitch={pitch} isStale={isStale} />
-      <PitchPhotos pitch={pitch} onEdit={() => setEditing('photos')} />
-      <AtAGlance pitch={pitch} onShowReviews={() => reviews.current?.show()} />
+      <PitchPhotos pitch={pitch} />
+      <AtAGlance pitch={pitch} onShowReviews={showReviews} />
+      <PlanningActions pitch={pitch} onPlan={setPlanning} onPhotos={() => setEditing('photos')} />
+      <FactsCard pitch={pitch} onEdit={() => setEditing('facts')} />
     </>
   );
-  const tips = <Tips pitch={pitch} onReport={setReporting} />;
   const place = (
     <>
-      <FactsCard pitch={pitch} onEdit={() => setEditing('facts')} />
-      <LocationCard pitch={pitch} />
+      <LocationCard pitch={pitch} drawsMap={hasScrolled || isWide} />
       <PitchOrigin pitch={pitch} onReport={setReporting} />
     </>
   );
@@ -83,8 +86,8 @@ function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
     <Screen
       wide={isWide}
       scroll={false}
-      title={nameFits ? pitch.name : type}
-      subtitle={nameFits ? type : undefined}
+      title={nameFits ? pitch.name : kind}
+      subtitle={[words.place(pitch), nameFits && kind].filter(Boolean).join(' · ')}
       actions={
         <IconButton
           icon={Bookmark}
@@ -94,26 +97,30 @@ function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
           onPress={saved.toggle}
         />
       }
-      footer={!isWide && <ReviewButton pitch={pitch} />}
+      footer={<PitchActions pitch={pitch} />}
     >
       <View style={styles.columns}>
         {isWide && (
-          <ScrollView tabIndex={0} style={styles.column} contentContainerStyle={styles.side}>
+          <ScrollView {...scrolling}>
             {lead}
             {place}
           </ScrollView>
         )}
-        <View style={[styles.column, isWide && styles.side]}>
-          <ReviewList ref={reviews} pitch={pitch} onReport={setReporting}>
+        <ScrollView ref={page} {...scrolling}>
+          <View ref={above} collapsable={false} style={styles.stack}>
             {!isWide && lead}
-            {tips}
-            {!isWide && place}
-          </ReviewList>
-          {isWide && <ReviewButton pitch={pitch} />}
-        </View>
+            <Tips pitch={pitch} onReport={setReporting} />
+          </View>
+          <Reviews pitch={pitch} onReport={setReporting} />
+          {!pitch.reviews && isStale && (
+            <AppText tone="muted">{t('pitch.reviews.notLoaded')}</AppText>
+          )}
+          {!isWide && place}
+        </ScrollView>
       </View>
       {editing === 'facts' && <FactsSheet pitch={pitch} onClose={stopEditing} />}
       {editing === 'photos' && <PhotosSheet pitch={pitch} onClose={stopEditing} />}
+      {planning && <StaySheet {...planning} onClose={() => setPlanning(undefined)} />}
       {reporting && <ReportSheet {...reporting} onClose={() => setReporting(undefined)} />}
     </Screen>
   );
@@ -130,5 +137,5 @@ export function PitchDetailScreen({ route }: ScreenProps<'PitchDetail'>) {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: space.xl },
   column: { flex: 1 },
-  side: { gap: space.md, paddingBottom: space.sm },
+  stack: { gap: space.md, paddingBottom: space.xs },
 });

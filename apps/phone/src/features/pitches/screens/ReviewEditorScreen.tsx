@@ -1,3 +1,4 @@
+import { currencyIn, usualCurrency } from '@caravan/rules';
 import { inLanguage, reviewInputSchema, reviewLimits } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
@@ -20,12 +21,19 @@ import { HiddenBanner } from '../components/detail/PitchBanners';
 import { WithPitch } from '../components/detail/WithPitch';
 import { changedFields } from '../components/editor/changes';
 import { StarPicker } from '../components/reviews/StarPicker';
-import { useReviewDraft, type ReviewDraft } from '../hooks/useReviewDraft';
+import { StayFields } from '../components/reviews/StayFields';
+import {
+  inputOfValues,
+  useReviewDraft,
+  valuesOfReview,
+  type ReviewValues,
+} from '../hooks/useReviewDraft';
 
 const maxLengths = { text: reviewLimits.textLength, tip: reviewLimits.tipLength };
 const COUNT_FROM_SHARE = 0.8;
 
-function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: KnownPitch }) {
+function ReviewForm({ pitch }: { pitch: KnownPitch }) {
+  const { id: pitchId, name, myReview } = pitch;
   const { t } = useTranslation();
   const { language } = useFormat();
   const dispatch = useAppDispatch();
@@ -38,16 +46,20 @@ function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: KnownPi
   const [draft, setDraft] = useReviewDraft(pitchId);
   const [isRestored, setRestored] = useState(draft !== undefined);
   const [isChecked, setChecked] = useState(false);
+  // A draft cannot store the NaN of a number that is half typed.
+  const [unreadable, setUnreadable] = useState<Partial<ReviewValues>>({});
 
   // The draft is the form's state, so that each keystroke is kept.
-  const { stars = 0, text = '', tip } = myReview ?? {};
-  const published = { stars, text, tip: tip ?? '' };
+  const localCurrency = currencyIn(pitch.country);
+  const published = valuesOfReview(myReview, localCurrency);
   const { basedOn, ...edits } = draft ?? {};
-  const values = { ...published, ...edits };
-  const parsed = reviewInputSchema.safeParse(values, inLanguage(language));
+  const values = { ...published, ...edits, ...unreadable };
+  const parsed = reviewInputSchema.safeParse(inputOfValues(values), inLanguage(language));
 
-  function edit(change: Partial<ReviewDraft>) {
-    const changed = changedFields(published, { ...values, ...change });
+  function edit(change: Partial<ReviewValues>) {
+    const next = { ...values, ...change };
+    setUnreadable(Object.fromEntries(Object.entries(next).filter(([, one]) => Number.isNaN(one))));
+    const changed = changedFields(published, next);
     const began = draft ? basedOn : myReview?.updatedAt;
     setDraft(Object.keys(changed).length > 0 ? { ...changed, basedOn: began } : undefined);
   }
@@ -89,6 +101,7 @@ function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: KnownPi
   async function discardDraft() {
     if (!(await confirmDiscard())) return;
     setDraft(undefined);
+    setUnreadable({});
     setRestored(false);
   }
 
@@ -106,7 +119,12 @@ function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: KnownPi
         hint={
           used > max * COUNT_FROM_SHARE
             ? t('pitch.review.characters', { used, max })
-            : t(`pitch.review.${field}.hint`, { name: displayName })
+            : t(
+                published[field] && field in edits
+                  ? 'pitch.review.losesVotes'
+                  : `pitch.review.${field}.hint`,
+                { name: displayName },
+              )
         }
         error={parsed.error?.issues.find(({ path }) => path[0] === field)?.message}
         value={values[field]}
@@ -143,7 +161,9 @@ function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: KnownPi
         </>
       }
     >
-      {myReview?.hidden && <HiddenBanner message={t('pitch.review.hidden')} />}
+      {pitch.reviewStaysHidden && (
+        <HiddenBanner message={t(myReview ? 'pitch.review.hidden' : 'pitch.review.staysHidden')} />
+      )}
       {replaced.length > 0 && (
         <Banner tone="warning" message={[t('pitch.review.replaces'), ...replaced].join('\n')} />
       )}
@@ -156,6 +176,12 @@ function ReviewForm({ pitch: { id: pitchId, name, myReview } }: { pitch: KnownPi
       <StarPicker value={values.stars} onChange={(chosen) => edit({ stars: chosen })} />
       {textField('text')}
       {textField('tip')}
+      <StayFields
+        values={values}
+        onChange={edit}
+        currencies={[...new Set([localCurrency, published.currency, usualCurrency])]}
+        showsErrors={isChecked}
+      />
       {myReview && (
         <Button
           compact

@@ -6,6 +6,9 @@ import {
   type PitchFacts,
 } from '@caravan/schema';
 import type { FactClaim } from '../infrastructure/fact-claims.repository';
+import { readSeason } from '../infrastructure/read-season';
+
+const suggestionsShown = 30;
 
 /** "18 EUR" agrees with "18 eur", and "+39 045 123" with "+39 045123". */
 export function agree(fact: FactName, one: FactsChange, other: FactsChange): boolean {
@@ -35,10 +38,9 @@ export function standingOf(
     .map(({ fact, claim, claimedAt, isOwn }) => ({
       fact,
       change: claim,
+      open: claim.season ? readSeason(claim.season) : null,
       suggestedAt: claimedAt.toISOString(),
       isOwn,
     }));
   return { confirmedAt, suggestions };
 }
-
-const suggestionsShown = 30;

@@ -1,31 +1,36 @@
+import { nightlyPriceOf } from '@caravan/rules';
+import type { Pitch } from '@caravan/schema';
 import Caravan from 'lucide-react-native/icons/caravan';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Stars } from '@/components/Stars';
 import { Tappable } from '@/components/Tappable';
-import type { KnownPitch } from '@/hooks/usePitchCache';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 
-interface Props {
-  pitch: KnownPitch;
-  onShowReviews: () => void;
-}
+const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** The two questions that come first: can I get in, and is it good? */
-export function AtAGlance({ pitch, onShowReviews }: Props) {
+/** The questions that come first: can I get in, is it good, is it open, and what does it cost? */
+export function AtAGlance({ pitch, onShowReviews }: { pitch: Pitch; onShowReviews: () => void }) {
   const { t } = useTranslation();
   const words = usePitchWords();
+  const { avgRating, reviewCount, description, confirmedLengthM, paidPrice } = pitch;
   const fit = words.fit(pitch);
-  const { avgRating, reviewCount, description } = pitch;
-  const rating = words.rating(avgRating);
-  const reviews = words.reviews(reviewCount);
+  const [price, season] = [words.price(pitch), words.season(pitch)];
+  const [rating, reviews] = [words.rating(avgRating), words.reviews(reviewCount)];
+  const gotIn =
+    confirmedLengthM && t('pitch.words.gotIn', { length: words.length(confirmedLengthM) });
+  const lengths = [
+    gotIn && !fit.text.startsWith(gotIn) && gotIn,
+    words.outfitM && t('pitch.yourOutfit', { length: words.length(words.outfitM) }),
+  ].filter(Boolean);
 
   return (
     <Card style={styles.card}>
@@ -35,19 +40,16 @@ export function AtAGlance({ pitch, onShowReviews }: Props) {
           <AppText variant="heading" tone={fit.tone === 'muted' ? 'text' : fit.tone}>
             {fit.text}
           </AppText>
-          {words.outfitM !== undefined && (
+          {lengths.length > 0 && (
             <AppText variant="caption" tone="muted">
-              {t('pitch.yourOutfit', { length: words.length(words.outfitM) })}
+              {lengths.join('\n')}
             </AppText>
           )}
         </View>
       </Row>
       <Divider />
       {reviewCount === 0 ? (
-        <Row wrap style={styles.line}>
-          <Stars value={0} />
-          <AppText tone="muted">{reviews}</AppText>
-        </Row>
+        <AppText tone="muted">{reviews}</AppText>
       ) : (
         <Tappable
           aria-label={t('pitch.showReviews', { rating, reviews })}
@@ -64,6 +66,18 @@ export function AtAGlance({ pitch, onShowReviews }: Props) {
           <Icon glyph={ChevronDown} tone="muted" />
         </Tappable>
       )}
+      {(price ?? season) !== null && (
+        <Row wrap style={styles.figures}>
+          {price !== null && (
+            <Figure
+              label={t(paidPrice ? 'pitch.glance.paid' : 'pitch.glance.listed')}
+              value={capitalised(price)}
+              note={nightlyPriceOf(pitch)?.amount === 0 ? undefined : t('pitch.glance.aNight')}
+            />
+          )}
+          {season !== null && <Figure label={t('pitch.glance.open')} value={capitalised(season)} />}
+        </Row>
+      )}
       {description !== '' && <AppText>{description}</AppText>}
     </Card>
   );
@@ -73,4 +87,5 @@ const styles = StyleSheet.create({
   card: { gap: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: 2 },
+  figures: { alignItems: 'flex-start', columnGap: space.xl },
 });

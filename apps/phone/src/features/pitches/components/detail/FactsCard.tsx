@@ -1,125 +1,117 @@
-import { facilities, type Facility } from '@caravan/schema';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import ListPlus from 'lucide-react-native/icons/list-plus';
-import { Linking, StyleSheet, View } from 'react-native';
+import { facilities, factNames, type Facility, type FactName } from '@caravan/schema';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/useFormat';
 import type { KnownPitch } from '@/hooks/usePitchCache';
-import { usePitchWords } from '@/hooks/usePitchWords';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useAppDispatch } from '@/store';
-import { showNotice } from '@/store/noticeSlice';
-import { radius, space, tint, usePalette } from '@/theme';
+import { space } from '@/theme';
+import { isFacility, useFactWords } from '../../hooks/useFactWords';
 import { facilityIcons } from './facilityIcons';
 import { Section } from './Section';
+import { keyOfSuggestion, SuggestionCard } from './SuggestionCard';
 
-function Offered({ facility }: { facility: Facility }) {
-  const words = usePitchWords();
-  return (
-    <Row style={[styles.offered, { backgroundColor: tint(usePalette().accent) }]}>
-      <Icon glyph={facilityIcons[facility]} tone="accent" />
-      <AppText variant="strong" style={styles.shrinking}>
-        {words.facility(facility)}
-      </AppText>
-    </Row>
-  );
-}
+/** These stand beside the map, or lead the page. */
+const shownElsewhere: FactName[] = ['address', 'caravansAllowed'];
 
-function Fact({ label, value }: { label: string; value: string | null }) {
-  if (!value) return null;
+function Fact({ label, value }: { label: string; value: string }) {
   return (
     <View accessible style={styles.fact}>
       <AppText variant="label" tone="muted">
         {label}
       </AppText>
-      <AppText>{value}</AppText>
+      <AppText selectable>{value}</AppText>
     </View>
   );
 }
 
-function Website({ address }: { address: string }) {
+function LastConfirmed({ pitch: { confirmedAt, facts } }: { pitch: KnownPitch }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const format = useFormat();
+  const total = factNames.filter((fact) => facts[fact] !== null).length;
+  if (!confirmedAt || total === 0) return null;
+  const days = Object.values(confirmedAt)
+    .sort()
+    .reverse()
+    .map((at) => format.date(at));
+  const [date] = days;
+  const shown = days.filter((day) => day === date).length;
+  const ofSome = shown === total ? 'all' : 'some';
   return (
-    <ListRow
-      role="link"
-      icon={ExternalLink}
-      tone="accent"
-      title={address.replace(/^https?:\/\/(www\.)?|[/?#].*$/g, '')}
-      onPress={() =>
-        void Linking.openURL(address).catch(() => dispatch(showNotice(t('pitch.facts.linkFailed'))))
-      }
-    />
+    <AppText variant="caption" tone="muted">
+      {t(`pitch.facts.confirmed.${date ? ofSome : 'none'}`, { date, shown, total })}
+    </AppText>
   );
 }
 
 export function FactsCard({ pitch, onEdit }: { pitch: KnownPitch; onEdit: () => void }) {
   const { t } = useTranslation();
-  const words = usePitchWords();
-  const { facts, editableFacts = [] } = pitch;
-
-  const facilitiesThatAre = (value: boolean | null) =>
-    facilities.filter((name) => facts[name] === value);
-  const offered = facilitiesThatAre(true);
-  const unknown = [
-    ...facilitiesThatAre(null).map(words.facility),
-    ...(['price', 'season'] as const).flatMap((name) =>
-      facts[name] === null ? t(`pitch.facts.${name}`) : [],
-    ),
-  ];
-  const canFillIn = editableFacts.some((name) => facts[name] === null);
+  const { label, value } = useFactWords();
+  const { facts, suggestions = [] } = pitch;
+  const thatAre = (answer: boolean | null): Facility[] =>
+    facilities.filter((facility) => facts[facility] === answer);
+  const stated = factNames.filter(
+    (fact) => facts[fact] !== null && !isFacility(fact) && !shownElsewhere.includes(fact),
+  );
 
   return (
     <Section title={t('pitch.facts.title')}>
       <Card style={styles.card}>
-        {offered.length > 0 && (
-          <Row wrap>
-            {offered.map((facility) => (
-              <Offered key={facility} facility={facility} />
+        {thatAre(true).length > 0 && (
+          <Row wrap style={styles.facts}>
+            {thatAre(true).map((facility) => (
+              <Row key={facility} style={styles.fact}>
+                <Icon glyph={facilityIcons[facility]} tone="accent" />
+                <AppText variant="strong" style={styles.shrinking}>
+                  {label(facility)}
+                </AppText>
+              </Row>
             ))}
           </Row>
         )}
         <Row wrap style={styles.facts}>
-          <Fact
-            label={t('pitch.facts.maxLengthM')}
-            value={facts.maxLengthM === null ? null : words.length(facts.maxLengthM)}
-          />
-          <Fact label={t('pitch.facts.price')} value={facts.price} />
-          <Fact label={t('pitch.facts.season')} value={facts.season} />
-          <Fact
-            label={t('pitch.facts.absent')}
-            value={facilitiesThatAre(false).map(words.facility).join(', ')}
-          />
-          <Fact label={t('pitch.facts.unknown')} value={unknown.join(', ')} />
+          {stated.map((fact) => (
+            <Fact key={fact} label={label(fact)} value={value(fact, pitch)} />
+          ))}
+          {(
+            [
+              ['absent', false],
+              ['unknown', null],
+            ] as const
+          ).map(
+            ([name, answer]) =>
+              thatAre(answer).length > 0 && (
+                <Fact
+                  key={name}
+                  label={t(`pitch.facts.${name}`)}
+                  value={thatAre(answer).map(label).join(', ')}
+                />
+              ),
+          )}
         </Row>
-        {facts.website !== null && <Website address={facts.website} />}
-        {editableFacts.length > 0 && (
-          <Button
-            compact
-            kind="outline"
-            icon={ListPlus}
-            label={t(canFillIn ? 'pitch.facts.fillIn' : 'pitch.facts.change')}
-            onPress={onEdit}
-          />
-        )}
+        <LastConfirmed pitch={pitch} />
+        <Button
+          compact
+          kind="outline"
+          icon={ListChecks}
+          label={t('pitch.facts.fillIn')}
+          onPress={onEdit}
+        />
       </Card>
+      {suggestions.map((suggestion) => (
+        <SuggestionCard key={keyOfSuggestion(suggestion)} pitch={pitch} suggestion={suggestion} />
+      ))}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
+  card: { gap: space.lg },
   facts: { alignItems: 'flex-start', gap: space.md },
   fact: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
-  offered: {
-    maxWidth: '100%',
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.chip,
-  },
   shrinking: { flexShrink: 1 },
 });

@@ -15,10 +15,10 @@ import { copyText } from '@/services/device/clipboard.service';
 import { shareText } from '@/services/device/shareText.service';
 import { useAppDispatch } from '@/store';
 import { showNotice } from '@/store/noticeSlice';
-import { PinMap } from './PinMap';
+import { PinMap, pinMapHeight } from './PinMap';
 import { Section } from './Section';
 
-export function LocationCard({ pitch }: { pitch: KnownPitch }) {
+export function LocationCard({ pitch, drawsMap }: { pitch: KnownPitch; drawsMap: boolean }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { language } = useFormat();
@@ -35,8 +35,9 @@ export function LocationCard({ pitch }: { pitch: KnownPitch }) {
   return (
     <Section title={t('pitch.location.title')}>
       <Card>
-        <PinMap lat={pitch.lat} lon={pitch.lon} />
+        <View style={styles.map}>{drawsMap && <PinMap lat={pitch.lat} lon={pitch.lon} />}</View>
         <View>
+          {pitch.facts.address !== null && <AppText selectable>{pitch.facts.address}</AppText>}
           <AppText variant="strong" selectable>
             {formatCoordinates(pitch, language, 5)}
           </AppText>
@@ -71,4 +72,7 @@ export function LocationCard({ pitch }: { pitch: KnownPitch }) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  map: { height: pinMapHeight },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

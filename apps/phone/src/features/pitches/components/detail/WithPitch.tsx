@@ -20,6 +20,7 @@ export function WithPitch({ pitchId, children }: Props) {
   const navigation = useNavigation();
   const online = useOnline();
   const { pitch, query } = usePitch(pitchId);
+  if (pitch?.mergedInto) return <WithPitch pitchId={pitch.mergedInto}>{children}</WithPitch>;
   if (pitch) return children(pitch, !online || query.error !== undefined);
 
   return (

@@ -1,52 +1,55 @@
-import { factsChangeSchema } from '@caravan/schema';
-import { useState } from 'react';
+import { factNames, factsChangeSchema, type FactName } from '@caravan/schema';
+import { Fragment, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
+import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Sheet } from '@/components/sheet/Sheet';
 import type { KnownPitch } from '@/hooks/usePitchCache';
-import { useRequest } from '@/hooks/useRequest';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useAppDispatch } from '@/store';
-import { pitchApi } from '@/store/community/pitchApi';
-import { showNotice } from '@/store/noticeSlice';
+import { useFactAnswers } from '../../hooks/useFactAnswers';
+import { Section } from '../detail/Section';
 import { changedFields } from './changes';
-import { FactFields } from './FactFields';
+import { FactField } from './FactField';
+import { KnownFact } from './KnownFact';
 
 const formSchema = z.object({ facts: factsChangeSchema });
 
-/** For the facts that this person may give: unknown ones, their own, or all on their own pitch. */
+type Verdicts = Partial<Record<FactName, 'right' | 'wrong'>>;
+
+/** Known facts are confirmed or corrected, and the others filled in. */
 export function FactsSheet({ pitch, onClose }: { pitch: KnownPitch; onClose: () => void }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const [changeFacts] = pitchApi.useChangeFactsMutation();
-  const { busy, failure, run } = useRequest();
+  const { send, busy, failure } = useFactAnswers(pitch.id);
   const [opened] = useState(pitch);
+  const [verdicts, setVerdicts] = useState<Verdicts>({});
   const form = useSchemaForm(formSchema, { facts: opened.facts });
-  const { isDirty } = form.formState;
+  const known = factNames.filter((fact) => opened.facts[fact] !== null);
+  const unknown = factNames.filter((fact) => opened.facts[fact] === null);
+  const confirmed = known.filter((fact) => verdicts[fact] === 'right');
+  const { isDirty, errors } = form.formState;
+  const hasAnswers = isDirty || confirmed.length > 0;
+  const problem = errors.facts ? t('pitch.editor.checkFields') : failure?.message;
 
-  const save = form.handleSubmit(({ facts }) =>
-    run(async () => {
-      await changeFacts({ pitchId: pitch.id, facts: changedFields(opened.facts, facts) }).unwrap();
-      dispatch(showNotice(t('pitch.facts.saved')));
-      onClose();
-    }),
-  );
+  const save = form.handleSubmit(({ facts }) => {
+    const upheld = Object.fromEntries(confirmed.map((fact) => [fact, opened.facts[fact]]));
+    return send({ ...changedFields(opened.facts, facts), ...upheld }, onClose);
+  });
 
   return (
     <Sheet
       title={t('pitch.facts.sheetTitle')}
       subtitle={t('pitch.facts.onlyIfSure')}
-      dirty={isDirty}
+      dirty={hasAnswers}
       onClose={onClose}
       footer={
         <>
-          {failure && <Banner tone="bad" message={failure.message} />}
+          {problem !== undefined && <Banner tone="bad" message={problem} />}
           <Button
             label={t('pitch.facts.save')}
-            disabled={!isDirty}
+            disabled={!hasAnswers}
             busy={busy}
             onPress={() => void save()}
           />
@@ -54,7 +57,37 @@ export function FactsSheet({ pitch, onClose }: { pitch: KnownPitch; onClose: () 
       }
     >
       <FormProvider {...form}>
-        <FactFields names={opened.editableFacts ?? []} />
+        {known.length > 0 && (
+          <Section title={t('pitch.facts.stillRight')}>
+            {known.map((fact) =>
+              verdicts[fact] === 'wrong' ? (
+                <Fragment key={fact}>
+                  <FactField fact={fact} open={opened.open} />
+                  {!pitch.editableFacts?.includes(fact) && (
+                    <AppText variant="caption" tone="muted">
+                      {t('pitch.facts.needsSecond')}
+                    </AppText>
+                  )}
+                </Fragment>
+              ) : (
+                <KnownFact
+                  key={fact}
+                  fact={fact}
+                  pitch={{ ...opened, confirmedAt: pitch.confirmedAt }}
+                  isConfirmed={verdicts[fact] === 'right'}
+                  onVerdict={(verdict) => setVerdicts({ ...verdicts, [fact]: verdict })}
+                />
+              ),
+            )}
+          </Section>
+        )}
+        {unknown.length > 0 && (
+          <Section title={t('pitch.facts.notKnownYet')}>
+            {unknown.map((fact) => (
+              <FactField key={fact} fact={fact} />
+            ))}
+          </Section>
+        )}
       </FormProvider>
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Route from 'lucide-react-native/icons/route';
 import { Divider } from 'react-native-paper';
@@ -26,6 +27,12 @@ export function MoreSheet({ finder, kept, onAdd, onClose }: Props) {
   };
   return (
     <Sheet title={t('pitches.title')} onClose={() => close()}>
+      <ListRow
+        icon={Bookmark}
+        title={t('pitch.lists.title')}
+        detail={t('pitch.lists.help')}
+        onPress={() => close(() => navigation.navigate('SavedLists'))}
+      />
       <ListRow
         icon={MapPinPlus}
         title={t('pitches.add')}

@@ -15,28 +15,40 @@ interface Props {
   onChange: (stars: number) => void;
 }
 
+/** `of` names what is rated, where that is not the whole stay. */
+export function StarRow({ of, value, onChange }: Props & { of?: string }) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={of ?? t('pitch.review.rating')}
+      style={of ? styles.smallStars : styles.stars}
+    >
+      {starValues.map((stars) => (
+        <Tappable
+          key={stars}
+          role="radio"
+          aria-checked={stars === value}
+          aria-label={[of, t('pitch.stars', { count: stars })].filter(Boolean).join(': ')}
+          onPress={() => {
+            hapticTick();
+            onChange(stars);
+          }}
+          style={[styles.star, !of && styles.largeStar]}
+        >
+          <StarShape filled={value - stars + 1} size={of ? 26 : 40} />
+        </Tappable>
+      ))}
+    </Row>
+  );
+}
+
 export function StarPicker({ value, onChange }: Props) {
   const { t } = useTranslation();
   const chosen = verdicts[value - 1];
   return (
     <Card style={styles.card}>
-      <Row role="radiogroup" aria-label={t('pitch.review.rating')} style={styles.stars}>
-        {starValues.map((stars) => (
-          <Tappable
-            key={stars}
-            role="radio"
-            aria-checked={stars === value}
-            aria-label={t('pitch.stars', { count: stars })}
-            onPress={() => {
-              hapticTick();
-              onChange(stars);
-            }}
-            style={styles.star}
-          >
-            <StarShape filled={value - stars + 1} size={40} />
-          </Tappable>
-        ))}
-      </Row>
+      <StarRow value={value} onChange={onChange} />
       <AppText variant="heading" tone={chosen ? 'text' : 'muted'} aria-live="polite">
         {chosen ? t(`pitch.review.verdicts.${chosen}`) : t('pitch.review.tapAStar')}
       </AppText>
@@ -47,5 +59,7 @@ export function StarPicker({ value, onChange }: Props) {
 const styles = StyleSheet.create({
   card: { alignItems: 'center' },
   stars: { width: '100%', maxWidth: 300, gap: 0 },
-  star: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center' },
+  smallStars: { gap: 0 },
+  largeStar: { flex: 1, minHeight: 56 },
+  star: { alignItems: 'center', justifyContent: 'center' },
 });

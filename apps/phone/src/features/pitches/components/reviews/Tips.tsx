@@ -38,6 +38,7 @@ export function Tips({ pitch, onReport }: Props) {
     if (shown + SHOWN_MORE > tips.length) loadMore(query);
   }
 
+  if (!pitch.tips && pitch.topTip === null) return null;
   return (
     <Section title={t('pitch.tips.title')}>
       {tips.slice(0, shown).map((tip) => (
@@ -48,7 +49,7 @@ export function Tips({ pitch, onReport }: Props) {
           </Row>
         </Contribution>
       ))}
-      {!pitch.tips && pitch.topTip !== null && <AppText>{pitch.topTip}</AppText>}
+      {!pitch.tips && <AppText>{pitch.topTip}</AppText>}
       {pitch.tips?.length === 0 && <AppText tone="muted">{t('pitch.tips.none')}</AppText>}
       {shown > tips.length && <ListEnd query={query} />}
       {(shown < tips.length || (query.hasNextPage && !query.error)) && (

@@ -1,6 +1,8 @@
+import { aspects } from '@caravan/schema';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
 import { Row } from '@/components/Row';
 import { Stars, starValues } from '@/components/Stars';
 import { useFormat } from '@/hooks/useFormat';
@@ -9,12 +11,18 @@ import { usePitchWords } from '@/hooks/usePitchWords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space, usePalette } from '@/theme';
 
-export function Histogram({ pitch }: { pitch: KnownPitch }) {
+export function RatingSummary({ pitch }: { pitch: KnownPitch }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePitchWords();
   const { raised, warningFill } = usePalette();
-  const { histogram = [], avgRating, reviewCount } = pitch;
+  const { histogram, avgRating, reviewCount, aspectRatings = {} } = pitch;
+  if (!histogram) return null;
+  // The row may be newer than the bars.
+  const total = Math.max(
+    1,
+    histogram.reduce((sum, count) => sum + count),
+  );
   const bars = starValues.map((stars) => ({ stars, count: histogram[stars - 1] ?? 0 })).reverse();
   const spoken = bars.map(
     ({ stars, count }) => `${t('pitch.stars', { count: stars })}: ${format.number(count)}`,
@@ -40,9 +48,7 @@ export function Histogram({ pitch }: { pitch: KnownPitch }) {
         <View style={styles.tracks}>
           {bars.map(({ stars, count }) => (
             <View key={stars} style={[styles.track, { backgroundColor: raised }]}>
-              <View
-                style={{ width: `${(100 * count) / reviewCount}%`, backgroundColor: warningFill }}
-              />
+              <View style={{ width: `${(100 * count) / total}%`, backgroundColor: warningFill }} />
             </View>
           ))}
         </View>
@@ -54,12 +60,29 @@ export function Histogram({ pitch }: { pitch: KnownPitch }) {
           ))}
         </View>
       </Row>
+      {Object.keys(aspectRatings).length > 0 && (
+        <Row wrap spread style={styles.aspects}>
+          {aspects.map((aspect) => {
+            const mean = aspectRatings[aspect];
+            return (
+              mean && (
+                <Figure
+                  key={aspect}
+                  label={t(`pitch.aspects.${aspect}`)}
+                  value={words.rating(mean)}
+                />
+              )
+            );
+          })}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
+  aspects: { width: '100%', columnGap: space.lg },
   average: { alignItems: 'center', gap: 2 },
   chart: { flexGrow: 1, flexBasis: 120, alignItems: 'stretch' },
   tracks: { flex: 1, justifyContent: 'space-around' },

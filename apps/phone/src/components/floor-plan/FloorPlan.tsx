@@ -1,6 +1,6 @@
 import { type CaravanShape, doorOf, furnitureOf } from '@caravan/rules';
 import type { Caravan } from '@caravan/schema';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect as Box } from 'react-native-svg';
 import { usePalette } from '@/theme';
@@ -26,7 +26,7 @@ function zoneLines({ zones, body, origin }: PlanFrame): string {
   return `${edges.join('')}M${origin.x} ${noseEnd}V${body.y + body.height}`;
 }
 
-const Drawing = memo(function Drawing({ caravan, frame }: Omit<Props, 'couplingColor'>) {
+function Drawing({ caravan, frame }: Omit<Props, 'couplingColor'>) {
   const { surface, outline, muted, accent } = usePalette();
   const { body, coupling, pxPerMmAlong } = frame;
   const axleYs = (caravan.axles === 2 ? [tandemMm / 2, -tandemMm / 2] : [0]).map(
@@ -36,14 +36,14 @@ const Drawing = memo(function Drawing({ caravan, frame }: Omit<Props, 'couplingC
   const { xMm, yMm } = doorOf(caravan);
   const door = toScreen(frame, xMm, yMm);
   const doorLength = doorMm * pxPerMmAlong;
-  const spread = body.width / 6;
+  const spread = body.width / 5;
   return (
     <Svg width={frame.width} height={frame.height}>
       <Path
         d={`M${coupling.x - spread} ${body.y + 2}L${coupling.x} ${coupling.y}L${coupling.x + spread} ${body.y + 2}`}
         fill="none"
         stroke={outline}
-        strokeWidth={5}
+        strokeWidth={4}
         strokeLinejoin="round"
       />
       {axleYs.map((y) => (
@@ -53,11 +53,11 @@ const Drawing = memo(function Drawing({ caravan, frame }: Omit<Props, 'couplingC
           y={y - tyre / 2}
           width={body.width + 2 * wheelWidth}
           height={tyre}
-          rx={6}
+          rx={3}
           fill={outline}
         />
       ))}
-      <Box {...body} rx={22} fill={surface} stroke={muted} strokeWidth={2} />
+      <Box {...body} rx={body.width / 9} fill={surface} stroke={muted} strokeWidth={2} />
       {furnitureOf(caravan).map(({ kind, ...area }, index) => (
         <FurniturePiece
           key={index}
@@ -72,18 +72,18 @@ const Drawing = memo(function Drawing({ caravan, frame }: Omit<Props, 'couplingC
         strokeOpacity={0.35}
         strokeWidth={2}
       />
-      <Path d={zoneLines(frame)} stroke={outline} strokeOpacity={0.8} strokeDasharray="4 4" />
+      <Path d={zoneLines(frame)} stroke={outline} strokeOpacity={0.8} strokeDasharray="3 4" />
       <Box
-        x={door.x - 3.5}
+        x={door.x - 3}
         y={door.y - doorLength / 2}
-        width={7}
+        width={6}
         height={doorLength}
         rx={3}
         fill={accent}
       />
     </Svg>
   );
-});
+}
 
 /** The caravan from above, behind children that are placed by the same frame. */
 export function FloorPlan({
@@ -109,5 +109,5 @@ export function FloorPlan({
 
 const styles = StyleSheet.create({
   drawing: { position: 'absolute', pointerEvents: 'none' },
-  coupling: { position: 'absolute', width: 14, height: 14, margin: -7, borderRadius: 7 },
+  coupling: { position: 'absolute', width: 12, height: 12, margin: -6, borderRadius: 6 },
 });

@@ -13,19 +13,19 @@ interface Props {
 function Pillows({ kind, rect: { x, y, width, height }, isInFront }: Props) {
   const count = kind === 'double' ? 2 : 1;
   const depth = Math.min(height / 5, 26);
-  const share = (width - 8) / count;
-  const top = isInFront ? y + 6 : y + height - 6 - depth;
-  const fold = isInFront ? top + depth + 6 : top - 6;
+  const share = (width - 4) / count;
+  const top = isInFront ? y + 4 : y + height - 4 - depth;
+  const fold = isInFront ? top + depth + 4 : top - 4;
   return (
     <>
       {Array.from({ length: count }, (_, index) => (
         <Box
           key={index}
-          x={x + 8 + index * share}
+          x={x + 4 + index * share}
           y={top}
-          width={share - 8}
+          width={share - 4}
           height={depth}
-          rx={5}
+          rx={3}
         />
       ))}
       <Path d={`M${x} ${fold}h${width}`} />
@@ -82,14 +82,14 @@ function Details(props: Props) {
   }
 }
 
-/** Drawn faintly, since labels and items lie on top of it. */
+/** Drawn faintly, since items lie on top of it. */
 export function FurniturePiece(props: Props) {
   const { raised, surface, isDark } = usePalette();
   return (
     <G>
       <Box
         {...props.rect}
-        rx={props.kind === 'table' ? 10 : 6}
+        rx={props.kind === 'table' ? 6 : 4}
         fill={raised}
         fillOpacity={isDark ? 0.7 : 0.9}
       />

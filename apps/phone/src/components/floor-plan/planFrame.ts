@@ -1,4 +1,4 @@
-import { type Area, bodyOf, type CaravanSize, zoneAreas } from '@caravan/rules';
+import { type Area, bodyOf, type CaravanSize, usualDrawbarMm, zoneAreas } from '@caravan/rules';
 import type { Zone, ZoneCode } from '@caravan/schema';
 
 export interface Point {
@@ -30,16 +30,15 @@ export interface PlanFrame extends PlanScale {
 export interface PlanRoom {
   width: number;
   height: number;
-  /** Below this the plan grows past `height` rather than squeeze its zones. */
-  minBodyLength?: number;
+  /** Leaves the rest of the width to what stands beside the body. */
+  maxBodyWidth?: number;
 }
 
-export const wheelWidth = 12;
-const topMargin = 10;
-const bottomMargin = 4;
-const drawbarShare = 0.11;
-// Two zones side by side, each with room for a label and a chip.
-const readableBodyWidth = 280;
+export const wheelWidth = 7;
+const topMargin = 8;
+const bottomMargin = 2;
+/** A narrow body may be drawn this much wider than it is, which the eye does not notice. */
+const mostStretch = 1.14;
 
 export function toScreen(scale: PlanScale, xMm: number, yMm: number): Point {
   'worklet';
@@ -57,14 +56,15 @@ export function toFloor(scale: PlanScale, x: number, y: number): { xMm: number; 
   };
 }
 
-export function zoneAt(frame: PlanFrame, x: number, y: number): ZoneCode | null {
+export function contains({ x, y, width, height }: Rect, point: Point): boolean {
   'worklet';
-  for (const zone of frame.zones) {
-    if (x >= zone.x && x <= zone.x + zone.width && y >= zone.y && y <= zone.y + zone.height)
-      return zone.code;
-  }
-  return null;
+  return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
 }
+
+export const middleOf = ({ x, y, width, height }: Rect): Point => ({
+  x: x + width / 2,
+  y: y + height / 2,
+});
 
 export function rectOf(scale: PlanScale, area: Area): Rect {
   return {
@@ -74,34 +74,27 @@ export function rectOf(scale: PlanScale, area: Area): Rect {
   };
 }
 
-/**
- * Fits the caravan into the room. The body keeps its true proportions where that leaves the zones
- * readable; otherwise it is drawn wider, still to scale along each direction.
- */
+/** Fits the caravan into the room, to scale from its coupling to its rear wall. */
 export function planFrame(
   caravan: CaravanSize & { zones: readonly Pick<Zone, 'code' | 'xMm' | 'yMm'>[] },
-  { width, height, minBodyLength = 320 }: PlanRoom,
+  { width, height, maxBodyWidth = width - 2 * wheelWidth - 4 }: PlanRoom,
 ): PlanFrame {
-  const aspect = caravan.widthMm / caravan.lengthMm;
-  const longest = (height - topMargin - bottomMargin) / (1 + drawbarShare);
-  const widest = Math.max(width - 2 * wheelWidth - 4, 1);
-  const bodyLength = Math.max(Math.min(longest, widest / aspect), minBodyLength);
-  const bodyWidth = Math.min(Math.max(bodyLength * aspect, readableBodyWidth), widest);
-
   const body = bodyOf(caravan);
-  const bodyTop = topMargin + drawbarShare * bodyLength;
-  const pxPerMmAlong = bodyLength / caravan.lengthMm;
-  const scale = {
-    origin: { x: width / 2, y: bodyTop + body.frontMm * pxPerMmAlong },
-    pxPerMmAlong,
-    pxPerMmAcross: bodyWidth / caravan.widthMm,
-  };
+  const topMm = Math.max(caravan.axleToCouplingMm, body.frontMm + usualDrawbarMm);
+  const fittingAlong = Math.max(height - topMargin - bottomMargin, 1) / (topMm - body.rearMm);
+  const pxPerMmAcross = Math.min(
+    fittingAlong * mostStretch,
+    Math.max(maxBodyWidth, 1) / caravan.widthMm,
+  );
+  const pxPerMmAlong = Math.min(fittingAlong, pxPerMmAcross);
+  const origin = { x: width / 2, y: topMargin + topMm * pxPerMmAlong };
+  const scale = { origin, pxPerMmAlong, pxPerMmAcross };
   return {
     ...scale,
     width,
-    height: bodyTop + bodyLength + bottomMargin,
+    height: toScreen(scale, body.rearMm, 0).y + bottomMargin,
     body: rectOf(scale, body),
-    coupling: { x: width / 2, y: topMargin },
+    coupling: toScreen(scale, caravan.axleToCouplingMm, 0),
     zones: zoneAreas(caravan, caravan.zones).map((area) => ({
       code: area.zone.code,
       ...rectOf(scale, area),

@@ -1,6 +1,6 @@
 // Starting values for figures that nobody publishes, and how far off they may be.
 import type { EstimableFigure, Region } from '@caravan/schema';
-import { nearLimitKg, tongueShares } from '../load/assess';
+import { nearLimitKg, tongueShares } from '../load/tongue';
 import type { Doubts } from '../load/model';
 import { usualDrawbarMm } from './geometry';
 

@@ -1,5 +1,6 @@
-import type { Language, Localized, ZoneCode } from '@caravan/schema';
+import type { Language, Localized, Placement, ZoneCode } from '@caravan/schema';
 import { foldText, matcherFor } from '../text/fold';
+import { essentialIds, iconByCategory, iconById, placementById, type ItemIcon } from './habits';
 import {
   catalogueCategories,
   type CatalogueCategory,
@@ -15,8 +16,14 @@ export interface CatalogueItem {
   massKg: number;
   zone: ZoneCode;
   pinned: boolean;
+  placement: Placement;
+  essential: boolean;
+  icon: ItemIcon;
   kind: FixedKind | 'loose';
 }
+
+/** The fields that give an item a placement. */
+export const placedAs = (placement: Placement) => ({ placement, pinned: placement === 'fixed' });
 
 export const catalogue: readonly CatalogueItem[] = (
   Object.keys(usualItems) as CatalogueCategory[]
@@ -27,10 +34,42 @@ export const catalogue: readonly CatalogueItem[] = (
     name: { en, de },
     massKg,
     zone,
-    pinned: kind !== undefined,
+    ...placedAs(kind ? 'fixed' : (placementById.get(id) ?? 'inside')),
+    essential: kind !== undefined || essentialIds.has(id),
+    icon: iconById.get(id) ?? iconByCategory[category],
     kind: kind ?? 'loose',
   })),
 );
+
+const plainName = (name: string) => name.toLowerCase().replace(/\s+/g, ' ').trim();
+
+const byName = new Map(
+  catalogue.flatMap((item) => Object.values(item.name).map((name) => [plainName(name), item])),
+);
+
+/** The entry of this name, in any language. */
+export const catalogueItemNamed = (name: string): CatalogueItem | undefined =>
+  byName.get(plainName(name));
+
+export const iconOf = (name: string): ItemIcon => catalogueItemNamed(name)?.icon ?? 'Package';
+
+interface Habits {
+  pinned: boolean;
+  placement: Placement;
+  essential: boolean;
+}
+
+/** Fills in what an item does not say from the catalogue. The owner's own things stay inside. */
+export function withHabits<Item extends Partial<Habits> & { name: string }>(
+  item: Item,
+): Item & Habits {
+  const usual = catalogueItemNamed(item.name);
+  return {
+    ...item,
+    ...placedAs(item.pinned ? 'fixed' : (item.placement ?? usual?.placement ?? 'inside')),
+    essential: item.essential ?? usual?.essential ?? false,
+  };
+}
 
 /** Items that match in any language: names that start with the query, other names, categories. */
 export function searchCatalogue(query: string, language: Language): CatalogueItem[] {

@@ -4,7 +4,7 @@ import { catalogue } from './catalogue';
 export interface StarterKit {
   id: string;
   name: Localized;
-  /** Quantities by catalogue id. Gas and water are left to the owner, who knows the empty mass. */
+  /** Quantities by catalogue id. Gas and water belong to the caravan. */
   contents: Readonly<Record<string, number>>;
 }
 
@@ -99,9 +99,9 @@ export const starterKits: readonly StarterKit[] = [
 export function starterKitItems(
   kit: StarterKit,
   language: Language,
-): Pick<LoadItem, 'name' | 'massKg' | 'qty' | 'zone' | 'pinned'>[] {
-  return catalogue.flatMap(({ id, name, massKg, zone, pinned }) => {
+): Pick<LoadItem, 'name' | 'massKg' | 'qty' | 'zone' | 'pinned' | 'placement' | 'essential'>[] {
+  return catalogue.flatMap(({ id, name, massKg, zone, pinned, placement, essential }) => {
     const qty = kit.contents[id];
-    return qty ? [{ name: name[language], massKg, qty, zone, pinned }] : [];
+    return qty ? [{ name: name[language], massKg, qty, zone, pinned, placement, essential }] : [];
   });
 }

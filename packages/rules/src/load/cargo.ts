@@ -1,61 +1,101 @@
-import type { ZoneCode } from '@caravan/schema';
-import type { Cargo, LoadCaravan } from './model';
+import type { Placement, ZoneCode } from '@caravan/schema';
+import type { Cargo, LoadCaravan, Place, Spot } from './model';
 
-export type { Cargo, LoadCaravan };
-
-export interface Move {
-  itemId: string;
-  qty: number;
-  from: ZoneCode;
-  to: ZoneCode;
-}
-
-/** The three sums that decide every colour. `sideKg` is positive when the left is heavier. */
-export interface LoadTotals {
-  totalKg: number;
-  tongueKg: number;
-  sideKg: number;
-}
-
-/** What one kilogram in a zone adds. */
+/** What one kilogram at a spot adds, and what the spot takes. */
 export interface Lever {
-  code: ZoneCode;
+  code: Spot;
+  xMm: number;
   tongue: number;
   side: number;
-  /** Yaw inertia about the axle, in kg·m². */
+  /** Yaw inertia about the middle of the axle, in kg·m². */
   inertia: number;
-  atEnd: boolean;
   inTail: boolean;
+  kind: 'inside' | 'outside' | 'rack';
+  limitKg: number;
 }
 
-/** Zones further than this from the axle are the ends; the rear one is the tail. */
-const endMm = 1500;
+export type Levers = Record<ZoneCode, Lever> & Partial<Record<Spot, Lever>>;
+export type Located = Pick<Cargo, 'zone' | 'place'>;
+export type Weighable = Omit<Cargo, 'id'>;
+
+/** Spots further than this behind the axle are the tail. */
+const tailMm = 1500;
+/** A bike may also be strapped to the floor, this near the axle. */
+const overAxleMm = 750;
 /** Advice puts less than this into the tail: it would cure a heavy nose at the price of sway. */
 export const tailAllowanceKg = 20;
 /** Sums of decimal masses miss a boundary by a rounding error; this much still counts as on it. */
 export const roundingKg = 1e-9;
 
-export type Levers = Record<ZoneCode, Lever>;
+export const inertiaAt = ({ xMm, yMm }: { xMm: number; yMm: number }): number =>
+  (xMm * xMm + yMm * yMm) / 1e6;
 
 export function leversOf(caravan: LoadCaravan): Levers {
   const levers = {} as Levers;
-  for (const { code, xMm, yMm } of caravan.zones) {
-    levers[code] = {
-      code,
-      tongue: xMm / caravan.axleToCouplingMm,
-      side: yMm / (caravan.widthMm / 2),
-      inertia: (xMm / 1000) ** 2,
-      atEnd: Math.abs(xMm) > endMm,
-      inTail: xMm < -endMm,
+  const add = (
+    spot: { code: Spot; xMm: number; yMm: number; limitKg?: number | null },
+    kind: Lever['kind'],
+  ) => {
+    levers[spot.code] = {
+      code: spot.code,
+      xMm: spot.xMm,
+      tongue: spot.xMm / caravan.axleToCouplingMm,
+      side: spot.yMm / (caravan.widthMm / 2),
+      inertia: inertiaAt(spot),
+      inTail: spot.xMm < -tailMm,
+      kind,
+      limitKg: spot.limitKg ?? Infinity,
     };
-  }
+  };
+  for (const zone of caravan.zones) add(zone, zone.outside ? 'outside' : 'inside');
+  for (const rack of caravan.racks ?? []) add(rack, 'rack');
   return levers;
 }
 
-export const isAboard = (item: Pick<Cargo, 'place'>): boolean =>
-  (item.place ?? 'caravan') === 'caravan';
+export const isAboard = ({ place }: Pick<Cargo, 'place'>): boolean =>
+  place !== 'car' && place !== 'home';
 
-export const isMovable = (item: Cargo): boolean => !item.pinned && isAboard(item);
+/** An item on a rack that is no longer fitted counts in its zone, so that its mass is not lost. */
+export function placeOf(caravan: LoadCaravan, { place = 'caravan', zone }: Located): Place {
+  if (place === 'caravan') return zone;
+  if (place === 'car' || place === 'home') return place;
+  return caravan.racks?.some(({ code }) => code === place) ? place : zone;
+}
+
+/** The lever of an item that is aboard. */
+export const leverOf = (levers: Levers, { place = 'caravan', zone }: Located): Lever =>
+  (place !== 'caravan' && levers[place as Spot]) || levers[zone];
+
+const isZone = (place: Place): place is ZoneCode => place.startsWith('Z');
+
+/** The fields that put an item at a place, where it has yet to be packed. */
+export const placeFields = (to: Place) => ({
+  ...(isZone(to) ? { place: 'caravan' as const, zone: to } : { place: to }),
+  packed: false,
+  advisedToTail: false,
+});
+
+export const placementOf = (item: Pick<Cargo, 'pinned' | 'placement'>): Placement =>
+  item.pinned ? 'fixed' : (item.placement ?? 'anywhere');
+
+export function suits(placement: Placement, { kind, xMm }: Lever): boolean {
+  if (placement === 'anywhere') return kind !== 'rack';
+  if (placement === 'rack' && kind === 'inside') return Math.abs(xMm) <= overAxleMm;
+  return placement === kind;
+}
+
+/** Whether advice could put the item at this spot. */
+export function mayGo(
+  caravan: LoadCaravan,
+  item: Pick<Cargo, 'pinned' | 'placement'>,
+  spot: Spot,
+): boolean {
+  const lever = leversOf(caravan)[spot];
+  return lever !== undefined && suits(placementOf(item), lever);
+}
+
+export const isMovable = (item: Cargo): boolean =>
+  isAboard(item) && placementOf(item) !== 'fixed' && !item.declined?.includes('move');
 
 export const massOf = (item: Pick<Cargo, 'massKg' | 'qty'>): number => item.massKg * item.qty;
 
@@ -67,14 +107,7 @@ export const entersTail = (from: Lever, to: Lever): boolean => to.inTail && !fro
 /** The most that advice may still move into the tail. */
 export function tailRoomKg(levers: Levers, items: readonly Cargo[]): number {
   const advised = items.filter(
-    (item) => item.advisedToTail && isAboard(item) && levers[item.zone].inTail,
+    (item) => item.advisedToTail && isAboard(item) && leverOf(levers, item).inTail,
   );
   return Math.max(0, tailAllowanceKg - sumMass(advised) - 1e-6);
 }
-
-/** The totals with `kg` more at a lever; a negative mass takes it out. */
-export const withMass = (totals: LoadTotals, lever: Lever, kg: number): LoadTotals => ({
-  totalKg: totals.totalKg + kg,
-  tongueKg: totals.tongueKg + kg * lever.tongue,
-  sideKg: totals.sideKg + kg * lever.side,
-});

@@ -1,5 +1,6 @@
 import { foldText } from '../text/fold';
-import { isAboard, massOf, roundingKg, type Cargo } from './cargo';
+import { isAboard, massOf, roundingKg } from './cargo';
+import type { Cargo } from './model';
 
 type Named = Omit<Cargo, 'id'> & { name: string };
 
@@ -17,6 +18,7 @@ export function packingDifferences(first: readonly Named[], second: readonly Nam
     ['second', second, -1],
   ] as const) {
     for (const item of items.filter(isAboard)) {
+      const spot = item.place && item.place !== 'caravan' ? item.place : item.zone;
       const key = foldText(item.name) || item.name;
       const row = rows.get(key) ?? {
         name: item.name,
@@ -25,11 +27,11 @@ export function packingDifferences(first: readonly Named[], second: readonly Nam
       };
       row[side] = {
         kg: row[side].kg + massOf(item),
-        zones: [...new Set([...row[side].zones, item.zone])].sort(),
+        zones: [...new Set([...row[side].zones, spot])].sort(),
       };
       rows.set(key, row);
       const change = zoneKg.get(key) ?? new Map<string, number>();
-      zoneKg.set(key, change.set(item.zone, (change.get(item.zone) ?? 0) + sign * massOf(item)));
+      zoneKg.set(key, change.set(spot, (change.get(spot) ?? 0) + sign * massOf(item)));
     }
   }
   return [...rows]

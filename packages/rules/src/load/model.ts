@@ -108,4 +108,5 @@ export interface Cargo {
   declined?: readonly AdviceKind[];
   /** Advice put it in the tail, so it counts against what later advice may put there. */
   advisedToTail?: boolean;
+  packed?: boolean;
 }

@@ -1,14 +1,29 @@
-import type { ItemPlace } from '@caravan/schema';
+import type { AdviceKind } from '@caravan/schema';
 import { assessLoad, type LoadAssessment } from './assess';
-import { entersTail, leversOf } from './cargo';
-import type { Cargo, LoadCaravan, Move } from './cargo';
+import { entersTail, leverOf, leversOf, placeFields } from './cargo';
+import type { Cargo, LoadCaravan, Spot } from './model';
+
+export interface Move {
+  itemId: string;
+  qty: number;
+  from: Spot;
+  to: Spot;
+}
 
 export interface Removal {
   itemId: string;
   qty: number;
+  /** `caravan` takes it out of an overloaded car, back into its zone. */
+  to: 'car' | 'home' | 'caravan';
+}
+
+export interface Drain {
+  fittingId: string;
+  kg: number;
 }
 
 export interface Changes {
+  drains: readonly Drain[];
   removals: readonly Removal[];
   moves: readonly Move[];
 }
@@ -32,46 +47,58 @@ export function changePart<Item extends Cargo>(
   ];
 }
 
-interface ApplyOptions {
-  newId?: () => string;
-  removeTo?: Exclude<ItemPlace, 'caravan'>;
-}
-
 /** The items after following advice. Those that it leaves alone stay the same objects. */
 export function applyAdvice<Item extends Cargo>(
   caravan: LoadCaravan,
   items: readonly Item[],
-  { removals, moves }: Changes,
-  { newId = () => '', removeTo = 'home' }: ApplyOptions = {},
+  { removals = [], moves = [] }: Partial<Changes>,
+  { newId = () => '' }: { newId?: () => string } = {},
 ): Item[] {
   const levers = leversOf(caravan);
-  const byId = new Map(items.map((item) => [item.id, item]));
-  const parts: Item[] = [];
-  const apply = ({ itemId, qty }: Removal, changeOf: (item: Item) => Partial<Cargo>) => {
-    const item = byId.get(itemId);
+  const after = [...items];
+  const apply = ({ itemId, qty }: Removal | Move, changeOf: (item: Item) => Partial<Cargo>) => {
+    const index = after.findIndex(({ id }) => id === itemId);
+    const item = after[index];
     if (!item) return;
     const [kept = item, ...split] = changePart(item, qty, changeOf(item), newId);
-    byId.set(itemId, kept);
-    parts.push(...split);
+    after[index] = kept;
+    after.push(...split);
   };
 
-  for (const removal of removals) apply(removal, () => ({ place: removeTo }));
+  for (const removal of removals) {
+    apply(removal, (item) => placeFields(removal.to === 'caravan' ? item.zone : removal.to));
+  }
   for (const move of moves) {
     const to = levers[move.to];
+    if (!to) continue;
     apply(move, (item) => ({
-      zone: move.to,
-      advisedToTail: entersTail(levers[item.zone], to) || (to.inTail && !!item.advisedToTail),
+      ...placeFields(move.to),
+      advisedToTail: entersTail(leverOf(levers, item), to) || (to.inTail && !!item.advisedToTail),
     }));
   }
-  return [...byId.values(), ...parts];
+  return after;
+}
+
+export function drained(caravan: LoadCaravan, drains: readonly Drain[]): LoadCaravan {
+  if (drains.length === 0) return caravan;
+  const fitted = caravan.fitted?.map((tank) => {
+    const kg = drains.find(({ fittingId }) => fittingId === tank.id)?.kg ?? 0;
+    return { ...tank, massKg: tank.massKg - kg, drainableKg: (tank.drainableKg ?? 0) - kg };
+  });
+  return { ...caravan, fitted };
 }
 
 /** Works the promised figures out from the changed items, so that they are what applying gives. */
-export const rearrangement = (
+export function rearrangement(
   caravan: LoadCaravan,
   items: readonly Cargo[],
-  changes: Changes,
-): Rearrangement => ({
-  ...changes,
-  after: assessLoad(caravan, applyAdvice(caravan, items, changes)),
+  { drains = [], removals = [], moves = [] }: Partial<Changes>,
+): Rearrangement {
+  const changed = applyAdvice(caravan, items, { removals, moves });
+  return { drains, removals, moves, after: assessLoad(drained(caravan, drains), changed) };
+}
+
+/** "Not that one": the field that keeps advice of this kind off an item. */
+export const decline = ({ declined = [] }: Pick<Cargo, 'declined'>, kind: AdviceKind) => ({
+  declined: [...new Set([...declined, kind])],
 });

@@ -1,79 +1,105 @@
 import type { ZoneCode } from '@caravan/schema';
-import { assessLoad, assessTotals, tongueShares, type LoadAssessment } from './assess';
-import { leversOf, withMass } from './cargo';
-import type { Cargo, Lever, LoadCaravan } from './cargo';
-import { rearrangement, type Rearrangement, type Removal } from './rearrange';
+import { assessLoad, assessShift, type LoadAssessment } from './assess';
+import { isClearlySteadier, isTooHeavy, searchGreen } from './balance/balance';
+import { steadiestPlan, thoroughness } from './balance/balance';
+import { planFrom } from './balance/plan';
+import { leversOf } from './cargo';
+import type { Cargo, LoadCaravan } from './model';
+import type { Obstacle } from './obstacle';
+import { rearrangement, type Move, type Rearrangement } from './rearrange';
+import { isRed, rankOf } from './standing';
 import { suggestMoves } from './suggest-moves';
-import { relieveNose, shedMass } from './take-out';
+import { compareSway } from './sway/compare';
+import { tongueShares } from './tongue';
 
 export type Recommendation =
-  | ({ kind: 'move'; kg: number } & Rearrangement)
-  /** `removals` is empty when only pinned items, or none, could make the difference. */
+  /** `fineTuning`: the load is green already, and this only brings it nearer the aim. */
+  | ({ kind: 'move'; kg: number; fineTuning: boolean } & Rearrangement)
+  /** No single move is enough. */
+  | ({ kind: 'plan' } & Rearrangement)
+  /** The load is green, but these moves clearly calm its sway. */
+  | ({ kind: 'steady' } & Rearrangement)
+  /** `kg` is the excess over a limit or, for a heavy nose, what comes out. */
   | ({ kind: 'reduce'; kg: number } & Rearrangement)
-  | { kind: 'addAtFront'; kg: number; zone: ZoneCode; after: LoadAssessment };
+  | { kind: 'addAtFront'; kg: number; zone: ZoneCode; after: LoadAssessment }
+  | ({ kind: 'explain' } & Obstacle);
 
 const mostRecommendations = 3;
-/** Aim this far inside the green band, so that the rounded figure reads as inside it too. */
-const insideKg = 0.5;
 
-const frontLever = (caravan: LoadCaravan): Lever =>
-  Object.values(leversOf(caravan)).reduce((a, b) => (b.tongue > a.tongue ? b : a));
-
-/** What to leave behind so that the mass is permitted or, if it is, so that the nose is not too heavy. */
-function reduce(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment) {
-  const without = (removals: Removal[]) => rearrangement(caravan, items, { removals, moves: [] });
-  if (now.massStatus === 'red') {
-    const kg = -now.payloadLeftKg;
-    return {
-      kind: 'reduce' as const,
-      kg,
-      ...(shedMass(caravan, items, kg, without) ?? without([])),
-    };
+/** The whole kilograms to add in the foremost zone that takes them, for a nose that is too light. */
+export function addAtFront(caravan: LoadCaravan, now: LoadAssessment) {
+  const levers = leversOf(caravan);
+  const { hasGreen, leastKg, nearKg } = now.band;
+  const shortKg = (hasGreen ? leastKg : nearKg) - now.tongueKg;
+  // Added mass also raises the least tongue load, which is a share of the total.
+  const share = hasGreen ? tongueShares[caravan.region ?? 'europe'].least : 0;
+  for (const { code: zone } of [...caravan.zones].sort((a, b) => b.xMm - a.xMm)) {
+    const gain = levers[zone].tongue - share;
+    if (gain <= 0 || shortKg <= 0) break;
+    const kg = Math.ceil(shortKg / gain);
+    const after = assessShift(caravan, now, kg, 'home', zone);
+    if (!isRed(after)) return { kind: 'addAtFront' as const, kg, zone, after };
   }
-
-  const { limitKg, nearKg, hasGreen } = now.band;
-  const downTo = (tongueKg: number) => relieveNose(caravan, items, now.tongueKg - tongueKg);
-  const removals =
-    (hasGreen ? downTo(nearKg - insideKg) : null) ??
-    (now.finding === 'overLimit' ? downTo(limitKg) : null);
-  const result = removals && without(removals);
-  if (result && result.after.status !== 'red') {
-    return { kind: 'reduce' as const, kg: now.totalKg - result.after.totalKg, ...result };
-  }
-  const { tongue } = frontLever(caravan);
-  if (now.finding !== 'overLimit' || tongue <= 0) return null;
-  return { kind: 'reduce' as const, kg: (now.tongueKg - limitKg) / tongue, ...without([]) };
+  return null;
 }
 
-/** The whole kilograms to add in the front zone for a nose that is too light, if they fit. */
-export function addAtFront(caravan: LoadCaravan, now: LoadAssessment) {
-  const front = frontLever(caravan);
-  const { hasGreen, leastKg, nearKg } = now.band;
-  // Added mass also raises the least tongue load, which is a share of the total.
-  const gain = front.tongue - (hasGreen ? tongueShares[caravan.region ?? 'europe'].least : 0);
-  const shortKg = (hasGreen ? leastKg : nearKg) - now.tongueKg;
-  if (gain <= 0 || shortKg <= 0) return null;
-  const kg = Math.ceil(shortKg / gain);
-  const after = assessTotals(caravan, withMass(now, front, kg));
-  return after.status === 'red'
-    ? null
-    : { kind: 'addAtFront' as const, kg, zone: front.code, after };
+function steadying(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment) {
+  if (compareSway(caravan, items, now).word === 'good') return [];
+  const plan = steadiestPlan(caravan, items, searchGreen(caravan, items, now), thoroughness.live);
+  const helps = plan && isClearlySteadier(caravan, plan.after, now);
+  return helps ? [{ kind: 'steady' as const, ...plan }] : [];
+}
+
+const massObstacles: readonly Obstacle['obstacle'][] = [
+  'overloaded',
+  'overTowingLimit',
+  'carOverloaded',
+  'trainOverloaded',
+  'axleOverloaded',
+  'placeOverloaded',
+];
+
+function adviceFor(caravan: LoadCaravan, items: readonly Cargo[]): Recommendation[] {
+  const now = assessLoad(caravan, items);
+  const fineTuning = rankOf(now) === 0;
+  const single = (move: Move) => ({
+    kind: 'move' as const,
+    kg: move.qty * (items.find((item) => item.id === move.itemId)?.massKg ?? 0),
+    fineTuning,
+    ...rearrangement(caravan, items, { moves: [move] }),
+  });
+  const singles = isTooHeavy(now) ? [] : suggestMoves(caravan, items).map(single);
+  if (fineTuning) {
+    const green = singles.filter(({ after }) => rankOf(after) === 0);
+    return [...steadying(caravan, items, now), ...green];
+  }
+  if (singles[0] && rankOf(singles[0].after) === 0) return singles;
+
+  const { obstacle, options } = planFrom(caravan, items, now, searchGreen(caravan, items, now));
+  const plans = options.map((option): Recommendation => {
+    const [move, ...more] = option.moves;
+    if (option.drains.length + option.removals.length === 0) {
+      return move && more.length === 0 ? single(move) : { kind: 'plan', ...option };
+    }
+    const overMass = obstacle && massObstacles.includes(obstacle.obstacle);
+    const kg = overMass ? obstacle.kg : now.totalKg - option.after.totalKg;
+    return { kind: 'reduce', kg, ...option };
+  });
+  const planned = new Set(
+    plans.flatMap((plan) => (plan.kind === 'move' ? plan.moves.map(({ itemId }) => itemId) : [])),
+  );
+  const others = singles.filter(({ moves }) => !planned.has(moves[0]?.itemId ?? ''));
+  if (!obstacle) return [...plans, ...others];
+
+  const explanation = { kind: 'explain' as const, ...obstacle };
+  const ballast = obstacle.obstacle === 'noseLight' ? addAtFront(caravan, now) : null;
+  const steps = [...plans, ...others.filter(({ after }) => !isRed(after))];
+  if (obstacle.obstacle === 'noGreenBand' && now.finding === 'nearLimit') {
+    return [explanation, ...plans];
+  }
+  return [...steps.slice(0, mostRecommendations - 1), ballast ?? explanation];
 }
 
 /** Up to three things to do, best first, each with its result. */
-export function recommend(caravan: LoadCaravan, items: readonly Cargo[]): Recommendation[] {
-  const now = assessLoad(caravan, items);
-  const moves = suggestMoves(caravan, items).map((move): Recommendation => {
-    const kg = move.qty * (items.find((item) => item.id === move.itemId)?.massKg ?? 0);
-    return { kind: 'move', kg, ...rearrangement(caravan, items, { removals: [], moves: [move] }) };
-  });
-
-  const tooHeavy =
-    now.finding === 'overLimit' || (now.finding === 'nearLimit' && now.band.hasGreen);
-  const stuck = moves.length === 0;
-  const remedy =
-    now.massStatus === 'red' || (stuck && tooHeavy)
-      ? reduce(caravan, items, now)
-      : stuck && addAtFront(caravan, now);
-  return (remedy ? [remedy, ...moves] : moves).slice(0, mostRecommendations);
-}
+export const recommend = (caravan: LoadCaravan, items: readonly Cargo[]): Recommendation[] =>
+  adviceFor(caravan, items).slice(0, mostRecommendations);

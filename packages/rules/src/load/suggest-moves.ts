@@ -1,12 +1,16 @@
-import { assessLoad, findingStatus, isLopsided, statusRank, tongueFinding } from './assess';
-import { entersTail, isMovable, leversOf, roundingKg, tailRoomKg } from './cargo';
-import type { Cargo, LoadCaravan, Move } from './cargo';
+import { assessLoad, isLopsided, type LoadAssessment } from './assess';
+import { entersTail, isMovable, leverOf, leversOf, placementOf, roundingKg } from './cargo';
+import { suits, tailRoomKg, type Lever } from './cargo';
+import type { Cargo, LoadCaravan } from './model';
+import type { Move } from './rearrange';
+import { noseWindow } from './standing';
+import { findingStatus, statusRank, tongueFinding } from './tongue';
 
 const mostSuggestions = 3;
 const worthwhileKg = 1;
 
 interface Candidate extends Move {
-  /** The tongue load's colour, then that of the sides; lower is better. */
+  /** Limits still broken, then the tongue load's colour, then that of the sides; lower is better. */
   colour: number;
   offAimKg: number;
   inertia: number;
@@ -21,56 +25,81 @@ const byMerit = (a: Candidate, b: Candidate) =>
   apart(a.inertia - b.inertia) ||
   a.imbalanceKg - b.imbalanceKg;
 
-/** Up to three single moves, best first. They are alternatives, each for a different item. */
-export function suggestMoves(caravan: LoadCaravan, items: readonly Cargo[]): Move[] {
-  const now = assessLoad(caravan, items);
-  const { band } = now;
-  const levers = leversOf(caravan);
-  const destinations = Object.values(levers);
-  const tailRoom = tailRoomKg(levers, items);
+/** Rates the move of `qty` of an item, or gives null if it breaks a rule or does not help. */
+function judgeFor(caravan: LoadCaravan, now: LoadAssessment) {
+  const { band, excessKg } = now;
   const rankNow = statusRank[now.tongueStatus];
   const worstRank = Math.min(rankNow, statusRank.amber);
   const lopsidedNow = isLopsided(now.sideKg);
   const nearerKg = Math.abs(now.tongueKg - band.aimKg) - worthwhileKg + roundingKg;
+  const window = noseWindow(caravan, now);
+  const [fromKg, toKg] = [window.fromKg - roundingKg, window.toKg + roundingKg];
+  const [leastKg, mostKg] = [Math.min(fromKg, now.tongueKg), Math.max(toKg, now.tongueKg)];
+  const brokenNow = now.overfull.length + (now.tongueKg < fromKg || now.tongueKg > toKg ? 1 : 0);
+
+  return (item: Cargo, qty: number, from: Lever, to: Lever): Candidate | null => {
+    const kg = qty * item.massKg;
+    const tongueKg = now.tongueKg + kg * (to.tongue - from.tongue);
+    if (tongueKg < leastKg || tongueKg > mostKg) return null;
+    const rank = statusRank[findingStatus[tongueFinding(band, tongueKg)]];
+    const broken =
+      brokenNow &&
+      now.overfull.length -
+        (kg + roundingKg >= (excessKg[from.code] ?? Infinity) ? 1 : 0) +
+        (tongueKg < fromKg || tongueKg > toKg ? 1 : 0);
+    const mends = broken < brokenNow;
+    if (rank > (mends ? statusRank.amber : worstRank)) return null;
+
+    const imbalanceKg = Math.abs(now.sideKg + kg * (to.side - from.side));
+    const lopsided = isLopsided(imbalanceKg);
+    const tilts = lopsided && imbalanceKg > now.imbalanceKg + roundingKg;
+    const offAimKg = Math.abs(tongueKg - band.aimKg);
+    const helps =
+      mends ||
+      rank < rankNow ||
+      (lopsidedNow && !lopsided) ||
+      (offAimKg <= nearerKg && !(tilts && rankNow === statusRank.green));
+    if (!helps) return null;
+    return {
+      itemId: item.id,
+      qty,
+      from: from.code,
+      to: to.code,
+      colour: 4 * broken + 2 * rank + (lopsided ? 1 : 0),
+      offAimKg,
+      inertia: (kg * (to.xMm ** 2 - from.xMm ** 2)) / 1e6,
+      imbalanceKg,
+    };
+  };
+}
+
+/** Up to three single moves, best first. They are alternatives, each for a different item. */
+export function suggestMoves(caravan: LoadCaravan, items: readonly Cargo[]): Move[] {
+  const now = assessLoad(caravan, items);
+  const levers = leversOf(caravan);
+  const destinations = Object.values(levers);
+  const tailRoom = tailRoomKg(levers, items);
+  const judge = judgeFor(caravan, now);
 
   // Moves that push the sides out of balance are kept apart, as a last resort.
   const even: Candidate[] = [];
   const tilting: Candidate[] = [];
   for (const item of items) {
     if (!isMovable(item)) continue;
-    const from = levers[item.zone];
+    const from = leverOf(levers, item);
+    const placement = placementOf(item);
     let bestEven: Candidate | undefined;
     let bestTilting: Candidate | undefined;
 
     for (const to of destinations) {
-      if (to === from) continue;
-      const mostKg = entersTail(from, to) ? tailRoom : Infinity;
+      if (to === from || !suits(placement, to)) continue;
+      const roomKg = to.limitKg - now.placeKg[to.code] + roundingKg;
+      const mostKg = entersTail(from, to) ? Math.min(roomKg, tailRoom) : roomKg;
       for (let qty = 1; qty <= item.qty && qty * item.massKg <= mostKg; qty++) {
-        const kg = qty * item.massKg;
-        const tongueKg = now.tongueKg + kg * (to.tongue - from.tongue);
-        const rank = statusRank[findingStatus[tongueFinding(band, tongueKg)]];
-        if (rank > worstRank) continue;
-
-        const imbalanceKg = Math.abs(now.sideKg + kg * (to.side - from.side));
-        const lopsided = isLopsided(imbalanceKg);
-        const tilts = lopsided && imbalanceKg > now.imbalanceKg + roundingKg;
-        const offAimKg = Math.abs(tongueKg - band.aimKg);
-        const helps =
-          rank < rankNow ||
-          (lopsidedNow && !lopsided) ||
-          (offAimKg <= nearerKg && !(tilts && rankNow === statusRank.green));
-        if (!helps) continue;
-
-        const candidate = {
-          itemId: item.id,
-          qty,
-          from: from.code,
-          to: to.code,
-          colour: 2 * rank + (lopsided ? 1 : 0),
-          offAimKg,
-          inertia: kg * (to.inertia - from.inertia),
-          imbalanceKg,
-        };
+        const candidate = judge(item, qty, from, to);
+        if (!candidate) continue;
+        const { imbalanceKg } = candidate;
+        const tilts = isLopsided(imbalanceKg) && imbalanceKg > now.imbalanceKg + roundingKg;
         const rival = tilts ? bestTilting : bestEven;
         if (rival && byMerit(candidate, rival) >= 0) continue;
         if (tilts) bestTilting = candidate;

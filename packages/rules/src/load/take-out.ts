@@ -1,74 +1,202 @@
-import { assessLoad, assessTotals, statusRank } from './assess';
-import { isMovable, leversOf, massOf, roundingKg, withMass } from './cargo';
-import type { Cargo, Lever, LoadCaravan, LoadTotals } from './cargo';
-import type { Rearrangement, Removal } from './rearrange';
+import { assessLoad, assessShift, type LoadAssessment } from './assess';
+import { isAboard, leverOf, leversOf, massOf, placementOf, placeOf, roundingKg } from './cargo';
+import type { Lever } from './cargo';
+import { ballLeverage, onRearAxle } from './limits';
+import type { Cargo, LoadCaravan, Place } from './model';
+import { applyAdvice, drained, type Drain, type Removal } from './rearrange';
+import { leftOf, rankOf } from './standing';
 
-/**
- * Few items whose removal relieves `excessKg`, where a kilogram in a zone relieves `reliefOf`.
- * The largest go first, unless `firstFrom` favours one end (1 the front, -1 the rear). The last is
- * the one that ends in the best colour with the least left behind.
- * Null if everything that may be taken out is not enough.
- */
-function takeOut(
-  caravan: LoadCaravan,
-  items: readonly Cargo[],
-  excessKg: number,
-  reliefOf: (lever: Lever) => number,
-  firstFrom = 0,
-): Removal[] | null {
-  const levers = leversOf(caravan);
-  const candidates = items
-    .filter(isMovable)
-    .map((item) => ({ item, reliefKg: massOf(item) * reliefOf(levers[item.zone]) }))
-    .filter(({ reliefKg }) => reliefKg > 0)
-    .sort(
-      (a, b) =>
-        firstFrom * (levers[b.item.zone].tongue - levers[a.item.zone].tongue) ||
-        b.reliefKg - a.reliefKg,
-    );
-
-  const removals: Removal[] = [];
-  let totals: LoadTotals = assessLoad(caravan, items);
-  let leftKg = excessKg - roundingKg / 2;
-  for (const { item, reliefKg } of candidates) {
-    if (reliefKg >= leftKg) break;
-    removals.push({ itemId: item.id, qty: item.qty });
-    totals = withMass(totals, levers[item.zone], -massOf(item));
-    leftKg -= reliefKg;
-  }
-
-  let last: (Removal & { rank: number; kg: number }) | undefined;
-  for (const { item, reliefKg } of candidates.slice(removals.length)) {
-    if (reliefKg < leftKg) continue;
-    const qty = Math.min(item.qty, Math.max(1, Math.ceil((leftKg / reliefKg) * item.qty)));
-    const kg = qty * item.massKg;
-    const rank = statusRank[assessTotals(caravan, withMass(totals, levers[item.zone], -kg)).status];
-    if (!last || (rank - last.rank || kg - last.kg) < 0) last = { itemId: item.id, qty, rank, kg };
-  }
-  return last ? [...removals, { itemId: last.itemId, qty: last.qty }] : null;
+/** A load from which things are being taken out. */
+export interface Unloading {
+  caravan: LoadCaravan;
+  items: readonly Cargo[];
+  load: LoadAssessment;
+  drains: readonly Drain[];
+  removals: readonly Removal[];
 }
 
-/** What to take out so that the nose is `excessKg` lighter. */
-export const relieveNose = (caravan: LoadCaravan, items: readonly Cargo[], excessKg: number) =>
-  takeOut(caravan, items, excessKg, (lever) => lever.tongue);
+/** Something that is too heavy. */
+export interface Excess {
+  kgOf: (load: LoadAssessment) => number;
+  /** What a kilogram off the caravan relieves. Only a tank has no code. */
+  reliefOf: (at: Pick<Lever, 'tongue'> & Partial<Lever>) => number;
+  carHelps: boolean;
+}
+
+export interface Manner {
+  /** The end that is emptied first: 1 the front, -1 the rear, 0 neither. */
+  firstFrom: number;
+  /** Keeps room in the car for a nose at its limit, and not just for the least that it needs. */
+  cautious?: boolean;
+}
+
+/** The luggage that advice allows in a car whose limit is unknown. */
+export const uncheckedCarKg = 100;
+
+export function startUnloading(caravan: LoadCaravan, items: readonly Cargo[]): Unloading {
+  return { caravan, items, load: assessLoad(caravan, items), drains: [], removals: [] };
+}
+
+function extended(state: Unloading, drains: Drain[], removals: Removal[]): Unloading {
+  if (drains.length + removals.length === 0) return state;
+  const caravan = drained(state.caravan, drains);
+  // A part that splits off has no id yet, so nothing further can be said of it.
+  const items = applyAdvice(caravan, state.items, { removals }).map((item) =>
+    item.id === '' ? { ...item, pinned: true } : item,
+  );
+  return {
+    ...startUnloading(caravan, items),
+    drains: [...state.drains, ...drains],
+    removals: [...state.removals, ...removals],
+  };
+}
+
+const isLoose = (item: Cargo) =>
+  placementOf(item) !== 'fixed' && !item.declined?.includes('remove');
+
+interface Candidate {
+  item: Cargo;
+  /** What one piece relieves, and how much room it takes where it goes. */
+  reliefKg: number;
+  roomKg: number;
+  order: number;
+}
 
 /**
- * What to take out so that the caravan is `excessKg` lighter. Where it comes from changes the tongue
- * load, so up to three selections are tried, and `resultOf` says what each one leads to.
+ * Few items that relieve `needKg`, or as much of it as `roomKg` allows. The largest go first. The
+ * last is the one that ends in the best colour with the least taken out.
  */
-export function shedMass(
-  caravan: LoadCaravan,
-  items: readonly Cargo[],
-  excessKg: number,
-  resultOf: (removals: Removal[]) => Rearrangement,
-): Rearrangement | null {
-  let best: Rearrangement | null = null;
-  for (const firstFrom of [0, -1, 1]) {
-    const removals = takeOut(caravan, items, excessKg, () => 1, firstFrom);
-    if (!removals) break;
-    const result = resultOf(removals);
-    if (!best || statusRank[result.after.status] < statusRank[best.after.status]) best = result;
-    if (best.after.status === 'green') break;
+function choose(
+  { caravan, load }: Unloading,
+  candidates: Candidate[],
+  to: 'car' | 'home',
+  needKg: number,
+  roomKg = Infinity,
+): Removal[] {
+  const fitting = (each: Candidate) => Math.min(each.item.qty, Math.floor(roomKg / each.roomKg));
+  const queue = candidates
+    .filter(({ reliefKg }) => reliefKg > 0)
+    .sort((a, b) => a.order - b.order || b.reliefKg * b.item.qty - a.reliefKg * a.item.qty);
+  const removals: Removal[] = [];
+  const placeKg = { ...load.placeKg };
+  needKg -= roundingKg / 2;
+  let taken = 0;
+  for (const each of queue) {
+    const qty = Math.max(0, fitting(each));
+    if (qty * each.reliefKg >= needKg) break;
+    taken++;
+    if (qty === 0) continue;
+    removals.push({ itemId: each.item.id, qty, to });
+    placeKg[placeOf(caravan, each.item)] -= qty * each.item.massKg;
+    placeKg[to] += qty * each.item.massKg;
+    needKg -= qty * each.reliefKg;
+    roomKg -= qty * each.roomKg;
   }
-  return best;
+  if (needKg <= 0) return removals;
+
+  const lightest = new Map<Place, Removal & { kg: number }>();
+  for (const each of queue.slice(taken)) {
+    const qty = Math.ceil(needKg / each.reliefKg);
+    const [place, kg] = [placeOf(caravan, each.item), qty * each.item.massKg];
+    if (qty > fitting(each) || kg >= (lightest.get(place)?.kg ?? Infinity)) continue;
+    lightest.set(place, { itemId: each.item.id, qty, to, kg });
+  }
+  const [last] = [...lightest]
+    .map(([place, { kg, ...removal }]) => {
+      const rank = rankOf(assessShift(caravan, { ...load, placeKg }, kg, place, to));
+      return { removal, kg, rank };
+    })
+    .sort((a, b) => a.rank - b.rank || a.kg - b.kg);
+  return last ? [...removals, last.removal] : removals;
+}
+
+/** What the boot may still take, with room kept for the nose load that the caravan needs. */
+function carRoomKg({ caravan, load }: Unloading, { cautious }: Manner): number {
+  const { band, limit, placeKg, tongueKg } = load;
+  const noseKg = cautious ? band.limitKg : Math.min(band.limitKg, band.leastKg + 1);
+  const keptKg = Math.max(0, noseKg - Math.max(0, tongueKg));
+  const leverage = ballLeverage(caravan.towCar ?? {}) ?? 1;
+  return Math.min(
+    (limit.car.leftKg ?? uncheckedCarKg + keptKg - placeKg.car) - keptKg,
+    (leftOf(limit.rearAxle) - keptKg * leverage) / onRearAxle.boot,
+  );
+}
+
+function drainFor(state: Unloading, { kgOf, reliefOf }: Excess): Unloading {
+  const { fitted = [], axleToCouplingMm } = state.caravan;
+  const tanks = fitted
+    .map(({ id, xMm, drainableKg: kg = 0 }) => {
+      return { fittingId: id, kg, reliefKg: kg * reliefOf({ tongue: xMm / axleToCouplingMm }) };
+    })
+    // A tank over the axle does nothing for the nose that would be worth the water.
+    .filter(({ kg, reliefKg }) => kg > 0 && reliefKg > kg / 10)
+    .sort((a, b) => b.reliefKg - a.reliefKg);
+  const drains: Drain[] = [];
+  let needKg = kgOf(state.load);
+  for (const { reliefKg, ...drain } of tanks) {
+    if (needKg > roundingKg) drains.push(drain);
+    needKg -= reliefKg;
+  }
+  return extended(state, drains, []);
+}
+
+function takeOff(state: Unloading, excess: Excess, manner: Manner, to: 'car' | 'home', kg: number) {
+  if (kg <= roundingKg) return state;
+  const levers = leversOf(state.caravan);
+  const leverage = ballLeverage(state.caravan.towCar ?? {}) ?? 1;
+  const candidates = state.items
+    .filter((item) => isAboard(item) && isLoose(item) && (to === 'car' || !item.essential))
+    // Bikes do not fit in a boot.
+    .filter((item) => to === 'home' || item.placement !== 'rack')
+    .map((item) => {
+      const lever = leverOf(levers, item);
+      return {
+        item,
+        reliefKg: item.massKg * excess.reliefOf(lever),
+        // What leaves the rear also puts more on the tow ball.
+        roomKg: item.massKg * (1 + leverage * Math.max(0, -lever.tongue)),
+        order: -manner.firstFrom * lever.tongue,
+      };
+    });
+  const roomKg = to === 'car' ? carRoomKg(state, manner) : Infinity;
+  return extended(state, [], choose(state, candidates, to, kg, roomKg));
+}
+
+/** Relieves an excess as far as it can: water first, then the car, then what may stay at home. */
+export function relieve(start: Unloading, excess: Excess, manner: Manner): Unloading {
+  if (excess.kgOf(start.load) <= roundingKg) return start;
+  const dry = drainFor(start, excess);
+  const step = (state: Unloading, to: 'car' | 'home', kg = excess.kgOf(state.load)) =>
+    takeOff(state, excess, manner, to, kg);
+  if (!excess.carHelps) return step(dry, 'home');
+
+  const shortKg = excess.kgOf(step(dry, 'car').load);
+  // What stays at home is chosen first, which keeps the car for what must come along.
+  return step(step(step(dry, 'home', shortKg), 'car'), 'home');
+}
+
+/** Takes `needKg` out of the car: back into the caravan as far as `caravanRoomKg`, else home. */
+export function relieveCar(start: Unloading, needKg: number, caravanRoomKg: number): Unloading {
+  if (needKg <= roundingKg) return start;
+  const inCar = ({ items }: Unloading) =>
+    items.filter((item) => item.place === 'car' && isLoose(item));
+  const levers = leversOf(start.caravan);
+  const placeKg = { ...start.load.placeKg };
+  const back: Removal[] = [];
+  for (const item of inCar(start).sort((a, b) => massOf(b) - massOf(a))) {
+    const [kg, zone] = [massOf(item), levers[item.zone]];
+    const fits = kg <= caravanRoomKg && placeKg[item.zone] + kg <= zone.limitKg;
+    const belongs = !zone.inTail && (zone.kind === 'inside' || item.placement !== 'inside');
+    if (needKg <= roundingKg || !fits || !belongs) continue;
+    back.push({ itemId: item.id, qty: item.qty, to: 'caravan' });
+    placeKg[item.zone] += kg;
+    caravanRoomKg -= kg;
+    needKg -= kg * (1 - zone.tongue);
+  }
+  const state = extended(start, [], back);
+  if (needKg <= roundingKg) return state;
+  const optional = inCar(state)
+    .filter((item) => !item.essential)
+    .map((item) => ({ item, reliefKg: item.massKg, roomKg: item.massKg, order: 0 }));
+  return extended(state, [], choose(state, optional, 'home', needKg));
 }

@@ -1,16 +1,15 @@
-import { assessLoad, sideLimitKg, statusRank, tongueShares } from '../assess';
-import type { LoadAssessment } from '../assess';
-import { isMovable, leversOf, roundingKg, tailRoomKg } from '../cargo';
-import type { Cargo, LoadCaravan, Move } from '../cargo';
-import { applyAdvice, rearrangement, type Rearrangement, type Removal } from '../rearrange';
-import { relieveNose, shedMass } from '../take-out';
-import { fewestShifts } from './search';
+import { assessLoad, sideLimitKg, type LoadAssessment } from '../assess';
+import type { Cargo, LoadCaravan } from '../model';
+import { rearrangement, type Move, type Rearrangement } from '../rearrange';
+import { noseWindow } from '../standing';
+import { clearlyBetter, dampingOf, swaySlopes } from '../sway/estimate';
+import { problemOf, type Goal, type Problem, type Shift } from './problem';
+import { calmestShifts, fewestShifts, type Thoroughness } from './search';
 
-/** Where the tongue load should end, and the most side imbalance to accept. */
-interface Goal {
-  fromKg: number;
-  toKg: number;
-  sideKg: number;
+/** A goal narrowed to what the car and the caravan's axle bear. */
+function bearable(caravan: LoadCaravan, now: LoadAssessment, goal: Goal): Goal {
+  const { fromKg, toKg } = noseWindow(caravan, now);
+  return { ...goal, fromKg: Math.max(goal.fromKg, fromKg), toKg: Math.min(goal.toKg, toKg) };
 }
 
 /** Green ends just short of the amber band below the limit. */
@@ -20,114 +19,92 @@ const greenGoal = ({ band }: LoadAssessment, sideKg = sideLimitKg): Goal => ({
   sideKg,
 });
 
-function movesTo(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment, goal: Goal) {
-  if (goal.fromKg > goal.toKg) return { moves: null, proven: true };
-  const levers = leversOf(caravan);
-  const edge = roundingKg / 2;
-  const { shifts, proven } = fewestShifts(
-    items.filter(isMovable).map((item) => ({ item, from: levers[item.zone] })),
-    Object.values(levers),
-    {
-      tongueFrom: goal.fromKg - now.tongueKg - edge,
-      tongueTo: goal.toKg - now.tongueKg + edge,
-      sideFrom: -goal.sideKg - now.sideKg - edge,
-      sideTo: goal.sideKg - now.sideKg + edge,
-      tailKg: tailRoomKg(levers, items),
-    },
-  );
-  const moves = shifts?.map(({ piece, qty, to }): Move => ({
+const movesOf = (shifts: readonly Shift[]): Move[] =>
+  shifts.map(({ piece, qty, to }) => ({
     itemId: piece.item.id,
     qty,
     from: piece.from.code,
     to: to.code,
   }));
-  return { moves: moves ?? null, proven };
+
+export interface Search {
+  /** Null if the goal is out of reach. */
+  moves: Move[] | null;
+  /** Fewer moves are ruled out or, without moves, any number of them. */
+  proven: boolean;
+  found?: { problem: Problem; shifts: Shift[] };
+}
+
+function search(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment, wanted: Goal) {
+  const goal = bearable(caravan, now, wanted);
+  if (goal.fromKg > goal.toKg) return { moves: null, proven: true };
+  const problem = problemOf(caravan, items, now, goal, swaySlopes(caravan, now));
+  const { shifts, proven } = fewestShifts(problem);
+  return shifts
+    ? { moves: movesOf(shifts), proven, found: { problem, shifts } }
+    : { moves: null, proven };
+}
+
+/** No move within the caravan changes these. */
+export const isTooHeavy = (load: LoadAssessment): boolean =>
+  load.massStatus === 'red' || load.limit.train.status === 'red';
+
+export function searchGreen(
+  caravan: LoadCaravan,
+  items: readonly Cargo[],
+  now: LoadAssessment,
+): Search {
+  if (isTooHeavy(now)) return { moves: null, proven: true };
+  return search(caravan, items, now, greenGoal(now));
 }
 
 /** The fewest moves that reach green with the sides balanced; none if it is there or cannot be. */
-export function balanceLoad(caravan: LoadCaravan, items: readonly Cargo[]): Move[] {
-  const now = assessLoad(caravan, items);
-  if (now.massStatus === 'red') return [];
-  return movesTo(caravan, items, now, greenGoal(now)).moves ?? [];
-}
+export const balanceLoad = (caravan: LoadCaravan, items: readonly Cargo[]): Move[] =>
+  searchGreen(caravan, items, assessLoad(caravan, items)).moves ?? [];
 
-/** Why moves alone do not reach green with the sides balanced. */
-export type BalanceObstacle =
-  'overloaded' | 'overTowingLimit' | 'noGreenBand' | 'noseHeavy' | 'noseLight' | 'sides';
-
-export interface BalancePlan {
-  obstacle: BalanceObstacle | null;
-  /** The search ruled out fewer moves or, with an obstacle, any way by moves alone. */
-  proven: boolean;
-  /** Alternatives, the least sacrifice first. Empty if nothing is needed or nothing helps. */
-  options: Rearrangement[];
-}
-
-/** The best that moves can do: green, else green with uneven sides, else within the limits. */
-function bestMoves(caravan: LoadCaravan, items: readonly Cargo[]): Move[] {
-  const now = assessLoad(caravan, items);
+/** The best that moves can do short of that: green with uneven sides, else within the limits. */
+export function nextBestMoves(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment) {
+  if (isTooHeavy(now)) return [];
   const { nearKg, limitKg, legalMinimumKg } = now.band;
-  const noWorse = Math.max(sideLimitKg, now.imbalanceKg);
+  const sides = [...new Set([sideLimitKg, Math.max(sideLimitKg, now.imbalanceKg)])];
   const goals = [
-    greenGoal(now),
-    greenGoal(now, noWorse),
-    { fromKg: nearKg, toKg: limitKg, sideKg: sideLimitKg },
-    { fromKg: nearKg, toKg: limitKg, sideKg: noWorse },
-    { fromKg: legalMinimumKg ?? 0, toKg: limitKg, sideKg: noWorse },
+    ...sides.slice(1).map((sideKg) => greenGoal(now, sideKg)),
+    ...sides.map((sideKg) => ({ fromKg: nearKg, toKg: limitKg, sideKg })),
+    ...[...sides, now.totalKg].map((sideKg) => ({
+      fromKg: Math.max(legalMinimumKg ?? 0, Math.min(now.tongueKg, now.band.leastKg, nearKg)),
+      toKg: limitKg,
+      sideKg,
+    })),
   ];
   for (const goal of goals) {
-    const { moves } = movesTo(caravan, items, now, goal);
+    const { moves } = search(caravan, items, now, goal);
     if (moves) return moves;
   }
   return [];
 }
 
-/** A green band this wide can be hit with real luggage. */
-const usableBandKg = 1;
+const extraMoves = 3;
 
-function obstacleOf(now: LoadAssessment, best: LoadAssessment): BalanceObstacle {
-  if (now.massStatus === 'red')
-    return now.massLimitedBy === 'car' ? 'overTowingLimit' : 'overloaded';
-  if (!now.band.hasGreen) return 'noGreenBand';
-  if (best.tongueStatus === 'green') return 'sides';
-  return now.tongueKg < now.band.leastKg ? 'noseLight' : 'noseHeavy';
+export const thoroughness = {
+  live: { pieces: 12, budget: 1_000, sides: [0] },
+  full: { pieces: 60, budget: 30_000, sides: [0, 0.1, -0.1] },
+} satisfies Record<string, Thoroughness>;
+
+/** The best damped green plan with up to three moves more than the fewest. */
+export function steadiestPlan(
+  caravan: LoadCaravan,
+  items: readonly Cargo[],
+  { found }: Search,
+  effort: Thoroughness = thoroughness.full,
+): Rearrangement | null {
+  if (!found) return null;
+  const { problem, shifts } = found;
+  const calmest = calmestShifts(problem, shifts, shifts.length + extraMoves, effort);
+  return rearrangement(caravan, items, { moves: movesOf(calmest) });
 }
 
-/** "Balance for me": the fewest moves or, where green is out of reach, why and what comes closest. */
-export function planBalance(caravan: LoadCaravan, items: readonly Cargo[]): BalancePlan {
-  const now = assessLoad(caravan, items);
-  const overloaded = now.massStatus === 'red';
-  const { moves, proven } = overloaded
-    ? { moves: null, proven: true }
-    : movesTo(caravan, items, now, greenGoal(now));
-  if (moves) {
-    const options =
-      moves.length > 0 ? [rearrangement(caravan, items, { removals: [], moves })] : [];
-    return { obstacle: null, proven, options };
-  }
-
-  const after = (removals: Removal[]) =>
-    rearrangement(caravan, items, {
-      removals,
-      moves: bestMoves(caravan, applyAdvice(caravan, items, { removals, moves: [] })),
-    });
-  const least =
-    (overloaded ? shedMass(caravan, items, -now.payloadLeftKg, after) : null) ?? after([]);
-  const helps = least.after.status !== 'red' && least.removals.length + least.moves.length > 0;
-  const options = helps ? [least] : [];
-
-  if (least.after.status !== 'green') {
-    const share = tongueShares[caravan.region ?? 'europe'].least;
-    const greenUpToKg = Math.min(now.massLimitKg, (now.band.nearKg - usableBandKg) / share);
-    const noseExcessKg = now.tongueKg - now.band.nearKg + usableBandKg / 2;
-    const fromNose = noseExcessKg > 0 ? relieveNose(caravan, items, noseExcessKg) : null;
-    const lighter =
-      now.totalKg > greenUpToKg
-        ? shedMass(caravan, items, now.totalKg - greenUpToKg, after)
-        : fromNose && after(fromNose);
-    if (lighter && statusRank[lighter.after.status] < statusRank[least.after.status]) {
-      options.push(lighter);
-    }
-  }
-  return { obstacle: obstacleOf(now, least.after), proven, options };
-}
+export const isClearlySteadier = (
+  caravan: LoadCaravan,
+  load: LoadAssessment,
+  than: LoadAssessment,
+): boolean => dampingOf(caravan, load) - dampingOf(caravan, than) >= clearlyBetter;

@@ -19,9 +19,11 @@ export const stops = {
     way: load,
     sheets: [
       ['load.addItems'],
-      ['load.list.title', 'Vorzelt'],
+      ['#chip-Vorzelt'],
       ['#tongue-load'],
-      ['#advice-bar'],
+      ['#advice-words'],
+      ['#advice-words', 'load.balance'],
+      ['load.onBoard.title'],
       ['load.list.title'],
       ['load.plans.title'],
       ['load.plans.title', 'load.plans.create'],

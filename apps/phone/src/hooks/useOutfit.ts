@@ -4,6 +4,7 @@ import {
   markets,
   type Outfit,
   outfitOf,
+  withHabits,
 } from '@caravan/rules';
 import type { Caravan, LoadItem } from '@caravan/schema';
 import { deviceLocale } from '@/i18n';
@@ -31,14 +32,26 @@ export function useCaravanRecords(stored: Caravan): CaravanRecords {
   return { caravan, fittings, weighings, cars };
 }
 
+/** An item that says where it may go and whether it must come along. */
+export type PlanItem = ReturnType<typeof withHabits<LoadItem>>;
+
+// An unchanged record stays the same object, so that its rows are not drawn again.
+const planItems = new WeakMap<LoadItem, PlanItem>();
+
+export function planItemOf(stored: LoadItem): PlanItem {
+  const item = planItems.get(stored) ?? withHabits(stored);
+  planItems.set(stored, item);
+  return item;
+}
+
 /** The two arguments of every load rule for a plan, so that all screens reach one verdict. */
 export function useOutfit(
   caravan: Caravan,
   planId: string | undefined,
-): { outfit: Outfit; items: LoadItem[] } {
+): { outfit: Outfit; items: PlanItem[] } {
   const records = useCaravanRecords(caravan);
   const plan = useRecord('loadPlan', planId);
   const outfit = outfitOf(records, plan);
-  const items = useChildRecords('loadItem', planId);
+  const items = useChildRecords('loadItem', planId).map(planItemOf);
   return { outfit, items };
 }

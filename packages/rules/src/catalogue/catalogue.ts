@@ -88,8 +88,3 @@ export function searchCatalogue(query: string, language: Language): CatalogueIte
   }
   return ranks.flat();
 }
-
-/** Makers count some gas and water in the empty mass, so adding these may count them twice. */
-export function mayBeInEmptyMass(item: Pick<CatalogueItem, 'kind'>): boolean {
-  return item.kind === 'gas' || item.kind === 'water';
-}

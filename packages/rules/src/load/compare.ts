@@ -1,12 +1,12 @@
 import { foldText } from '../text/fold';
 import { isAboard, massOf, roundingKg } from './cargo';
-import type { Cargo } from './model';
+import type { Cargo, Spot } from './model';
 
 type Named = Omit<Cargo, 'id'> & { name: string };
 
 export interface Stowage {
   kg: number;
-  zones: string[];
+  zones: Spot[];
 }
 
 /** What two packings carry in different amounts or zones, matched by name, largest change first. */
@@ -18,7 +18,7 @@ export function packingDifferences(first: readonly Named[], second: readonly Nam
     ['second', second, -1],
   ] as const) {
     for (const item of items.filter(isAboard)) {
-      const spot = item.place && item.place !== 'caravan' ? item.place : item.zone;
+      const spot = (item.place && item.place !== 'caravan' ? item.place : item.zone) as Spot;
       const key = foldText(item.name) || item.name;
       const row = rows.get(key) ?? {
         name: item.name,

@@ -1,7 +1,9 @@
 import {
   catalogue,
   catalogueCategories,
+  fittingKindOf,
   foldText,
+  isFittingItem,
   matcherFor,
   searchCatalogue,
 } from '@caravan/rules';
@@ -9,8 +11,13 @@ import type { CatalogueItem } from '@caravan/rules';
 import type { Language, LoadItem } from '@caravan/schema';
 
 /** Something that can be packed with a tap. */
-export interface Offer extends Pick<LoadItem, 'name' | 'massKg' | 'zone' | 'pinned'> {
+export interface Offer extends Pick<
+  LoadItem,
+  'name' | 'massKg' | 'zone' | 'pinned' | 'placement' | 'essential'
+> {
   key: string;
+  /** It belongs to the caravan, and is entered there. */
+  isFitting?: boolean;
   /** The catalogue's entry, whose mass is only typical. */
   typical?: CatalogueItem;
 }
@@ -22,9 +29,22 @@ const mostOwnShown = 8;
 export const offerKey = ({ name, massKg }: Pick<LoadItem, 'name' | 'massKg'>) =>
   `${massKg} ${name}`;
 
+/** What a new item takes over from the offer that it is made from. */
+export const habitsOf = ({ zone, pinned, placement, essential }: Offer) => ({
+  zone,
+  pinned,
+  placement,
+  essential,
+});
+
 const offerOf = (typical: CatalogueItem, language: Language): Offer => {
   const offer = { ...typical, name: typical.name[language] };
-  return { ...offer, key: offerKey(offer), typical };
+  return {
+    ...offer,
+    key: offerKey(offer),
+    typical,
+    isFitting: fittingKindOf(typical) !== undefined,
+  };
 };
 
 /** What the user has packed before, the latest first. An unchanged catalogue item stays typical. */
@@ -33,7 +53,7 @@ export function ownOffers(items: readonly LoadItem[], language: Language): OwnOf
   const offers = new Map<string, OwnOffer>();
   for (const item of [...items].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1))) {
     const key = offerKey(item);
-    if (offers.has(key)) continue;
+    if (offers.has(key) || isFittingItem(item)) continue;
     offers.set(key, { ...item, key, folded: foldText(item.name), typical: usual.get(key) });
   }
   return [...offers.values()];

@@ -9,3 +9,5 @@ export const statusLooks = {
   amber: { tone: 'warning', fill: 'warningFill', icon: TriangleAlert },
   red: { tone: 'bad', fill: 'badFill', icon: OctagonAlert },
 } as const satisfies Record<LoadStatus, object>;
+
+export const swayTones = { good: 'good', fair: 'warning', poor: 'warning' } as const;

@@ -1,34 +1,30 @@
-import type { LoadStatus } from '@caravan/rules';
-import { memo } from 'react';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
+import type { Remark } from '@/hooks/useLoadWords';
 import { space, type TextVariant } from '@/theme';
 import { statusLooks } from '../status';
 
-interface Props {
-  status: LoadStatus;
-  text: string;
-  variant?: TextVariant;
-}
-
-/** Words in a status's colour, behind its icon. */
-export const StatusText = memo(function StatusText({
+/** Words in a status's colour, behind its icon. A guess never gets the tick. */
+export function StatusText({
   status,
+  guessed,
   text,
   variant = 'captionStrong',
-}: Props) {
+}: Remark & { variant?: TextVariant }) {
   const { tone, icon } = statusLooks[status];
+  const glyph = guessed && status === 'green' ? CircleQuestionMark : icon;
   return (
     <Row style={styles.row}>
-      <Icon glyph={icon} tone={tone} size={variant === 'strong' ? 17 : 14} />
+      <Icon glyph={glyph} tone={tone} size={variant === 'strong' ? 16 : 14} />
       <AppText variant={variant} tone={tone} style={styles.text}>
         {text}
       </AppText>
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { gap: space.xs, maxWidth: '100%' },

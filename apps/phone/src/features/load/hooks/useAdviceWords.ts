@@ -1,47 +1,58 @@
-import type { Changes, Recommendation, Removal } from '@caravan/rules';
+import type { Obstacle, Outfit, Recommendation, Step } from '@caravan/rules';
+import { useFormat } from '@/hooks/useFormat';
+import { useLoadWords } from '@/hooks/useLoadWords';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useLoadWords } from './useLoadWords';
-import type { Planner } from './usePlanner';
 
-const mostSteps = 100;
-
-/** Advice about the open plan, in words. */
-export function useAdviceWords({ caravan, items }: Planner) {
+/** Advice in words. */
+export function useAdviceWords(caravan: Outfit) {
   const { t } = useTranslation();
+  const format = useFormat();
   const words = useLoadWords();
 
-  function part({ itemId, qty }: Removal): string {
-    const item = items.find(({ id }) => id === itemId);
-    if (!item) return '';
-    return item.qty > 1 ? `${qty} × ${item.name}` : item.name;
+  function step(one: Step) {
+    if (one.kind === 'drain') {
+      const volume = format.quantity(one.kg, 'volume');
+      const detail = caravan.fittings.find(({ id }) => id === one.fittingId)?.name ?? '';
+      return { title: t('load.advice.drain', { volume }), detail };
+    }
+    const [from, to] = [one.from, one.to].map((place) => words.place(caravan, place));
+    return {
+      title: `${words.item(one)} → ${to}`,
+      detail: t('load.advice.from', { mass: words.mass(one.massKg * one.qty), from }),
+    };
   }
 
-  return {
-    title(advice: Recommendation): string {
-      if (advice.kind === 'reduce')
-        return t('load.advice.reduce', { mass: words.excess(advice.kg) });
-      const mass = words.mass(advice.kg);
-      return advice.kind === 'move'
-        ? t('load.advice.move', { mass, from: advice.moves[0]?.from, to: advice.moves[0]?.to })
-        : t('load.advice.addAtFront', { mass, zone: advice.zone });
-    },
-    /** What the advice is about, in one line. */
-    subject(advice: Recommendation): string {
-      if (advice.kind === 'addAtFront') return t('load.advice.addAtFrontDetail');
-      const parts = [...advice.removals.slice(0, 3), ...advice.moves].map(part);
-      return parts.join(', ') || t('load.advice.onlyPinned');
-    },
-    steps({ removals, moves }: Changes): string[] {
-      const unlisted = removals.length - mostSteps;
-      return [
-        ...removals
-          .slice(0, mostSteps)
-          .map((removal) => t('load.advice.takeOut', { item: part(removal) })),
-        ...(unlisted > 0 ? [t('load.advice.moreSteps', { count: unlisted })] : []),
-        ...moves.map(({ from, to, ...move }) =>
-          t('load.advice.step', { item: part(move), from, to, name: words.zone(caravan, to) }),
-        ),
-      ];
-    },
+  const obstacle = ({ obstacle: kind, kg }: Obstacle) => {
+    const mass = words.roundedUp(kg);
+    return {
+      title: t(`load.obstacles.${kind}.title`, { mass }),
+      detail: t(`load.obstacles.${kind}.help`, { mass }),
+    };
   };
+
+  function advice(one: Recommendation, steps: readonly Step[]) {
+    const [first] = steps;
+    const count = steps.length;
+    switch (one.kind) {
+      case 'explain':
+        return obstacle(one);
+      case 'addAtFront': {
+        const title = t('load.advice.addAtFront', { mass: words.roundedUp(one.kg) });
+        return { title, detail: words.place(caravan, one.zone) };
+      }
+      case 'move':
+        return first ? step(first) : { title: '', detail: '' };
+      case 'plan':
+        return { title: t('load.advice.plan', { count }), detail: t('load.advice.planDetail') };
+      case 'steady':
+        return { title: t('load.advice.steady', { count }), detail: t('load.advice.steadyDetail') };
+      case 'reduce': {
+        const title = t('load.advice.reduce', { mass: words.roundedUp(one.kg) });
+        const detail = first && count === 1 ? step(first).title : t('load.steps.count', { count });
+        return { title, detail };
+      }
+    }
+  }
+
+  return { step, obstacle, advice };
 }

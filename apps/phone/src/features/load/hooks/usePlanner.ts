@@ -1,111 +1,136 @@
-import { applyAdvice, assessLoad, changePart, type Cargo, type Changes } from '@caravan/rules';
-import { idField, type Caravan, type LoadItem, type RecordInput } from '@caravan/schema';
-import { useCallback, useMemo } from 'react';
-import { useStore } from 'react-redux';
+import { applyAdvice, assessLoad, changePart, decline, placeFields, placeOf } from '@caravan/rules';
+import type { Changes, Place, Step } from '@caravan/rules';
+import { idField, type Caravan, type LoadItem, type Entity } from '@caravan/schema';
+import type { RecordInput } from '@caravan/schema';
+import { useFittingsInPlans } from '@/hooks/useFittingsInPlans';
+import { useOutfit } from '@/hooks/useOutfit';
 import { usePreference } from '@/hooks/usePreference';
 import { useChildRecords } from '@/hooks/useRecords';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { RootState } from '@/store';
-import { findIn } from '@/store/recordTable';
-import { dataOf, derivedId, editOf, newId, saveRecord, seedRecords } from '@/store/records';
-import type { RecordChange } from '@/store/records';
+import { dataOf, derivedId, editOf, liveData, newId } from '@/store/records';
+import { saveRecord, seedRecords, type RecordChange } from '@/store/records';
 import { useEditHistory } from './useEditHistory';
 
-export type NewItem = Omit<RecordInput<'loadItem'>, 'planId'>;
-export type Destination = Pick<Cargo, 'zone'> | { place: 'car' | 'home' };
+type NewItem = Omit<RecordInput<'loadItem'>, 'planId'>;
+type PlanFields = Partial<RecordInput<'loadPlan'>>;
 
 const mostQty = 99;
 
-const put = (item: LoadItem): RecordChange => ({
-  type: 'loadItem',
-  id: item.id,
-  data: dataOf<'loadItem'>(item),
-});
-const drop = (item: LoadItem): RecordChange => editOf('loadItem', item, null);
 const create = (planId: string, item: NewItem): RecordChange => ({
   type: 'loadItem',
   id: newId(),
   data: { ...item, planId },
 });
 
+/** The changes that lead from these items to those: edits of what was there, and new parts. */
+function differences(before: readonly LoadItem[], after: readonly LoadItem[]): RecordChange[] {
+  const seen = new Map(before.map((item) => [item.id, item]));
+  return after.flatMap((item): RecordChange[] => {
+    const [old, data] = [seen.get(item.id), dataOf<'loadItem'>(item)];
+    if (old === item) return [];
+    return [old ? editOf('loadItem', old, data) : { type: 'loadItem', id: item.id, data }];
+  });
+}
+
 /** A caravan's open plan, its figures, and every edit that can be made to it. */
-export function usePlanner(caravan: Caravan) {
+export function usePlanner(stored: Caravan) {
   const { t } = useTranslation();
-  const store = useStore<RootState>();
-  const caravanId = caravan.id;
-  const stored = useChildRecords('loadPlan', caravanId);
+  const caravanId = stored.id;
+  const plans = useChildRecords('loadPlan', caravanId);
   const [openId, open] = usePreference(`openPlan/${caravanId}`, idField);
   // Two devices that each start packing a new caravan offline must end up in the same plan.
-  const firstId = useMemo(() => derivedId(caravanId, 'first-plan'), [caravanId]);
-  const plan = stored.find(({ id }) => id === openId) ??
-    stored[0] ?? { id: firstId, name: t('load.firstPlan') };
-  const { id: planId, name } = plan;
-  const items = useChildRecords('loadItem', planId);
-  const load = useMemo(() => assessLoad(caravan, items), [caravan, items]);
+  const first = {
+    id: derivedId(caravanId, 'first-plan'),
+    caravanId,
+    name: t('load.firstPlan'),
+    updatedAt: '',
+  };
+  const plan: Entity<'loadPlan'> = plans.find(({ id }) => id === openId) ?? plans[0] ?? first;
+  const { outfit: caravan, items } = useOutfit(stored, plan.id);
+  const strays = useFittingsInPlans(stored);
   const { commit, undo, redo } = useEditHistory(open);
 
-  const edit = useCallback(
-    (changes: readonly RecordChange[], showing = planId) => {
-      const isMissing = () => !findIn(store.getState().records.tables.loadPlan, planId);
-      const data = { caravanId, name };
-      // As a seed, the default name never overwrites one given on another device.
-      if (isMissing()) seedRecords([{ type: 'loadPlan', id: planId, data }]);
-      if (isMissing()) saveRecord('loadPlan', data, planId);
-      commit(showing, changes);
-    },
-    [caravanId, commit, name, planId, store],
-  );
+  function edit(changes: readonly RecordChange[], showing = plan.id) {
+    const isMissing = () => !liveData('loadPlan', plan.id);
+    const data = dataOf<'loadPlan'>(plan);
+    // As a seed, the default name never overwrites one given on another device.
+    if (isMissing()) seedRecords([{ type: 'loadPlan', id: plan.id, data }]);
+    if (isMissing()) saveRecord('loadPlan', data, plan.id);
+    commit(showing, changes);
+  }
 
-  const moveItem = useCallback(
-    (item: LoadItem, to: Destination, qty?: number) => {
-      const change = { place: 'caravan' as const, advisedToTail: false, ...to };
-      edit(changePart(item, qty ?? item.qty, change, newId).map(put));
-    },
-    [edit],
-  );
+  const changePlan = (fields: PlanFields) => edit([editOf('loadPlan', plan, fields)]);
+  const changeItems = (changed: readonly LoadItem[], fields: Partial<LoadItem>) =>
+    edit(changed.map((item) => editOf('loadItem', item, fields)));
+
+  function levelsAfter(drains: Changes['drains']): PlanFields {
+    const levels = { ...plan.levels };
+    for (const { id, amount } of caravan.fittings) {
+      const kg = drains.find(({ fittingId }) => fittingId === id)?.kg;
+      if (kg) levels[id] = Math.max(0, amount - kg);
+    }
+    return { levels };
+  }
 
   return {
+    stored,
     caravan,
     plan,
-    plans: stored.length > 0 ? stored : [plan],
+    plans: plans.length > 0 ? plans : [plan],
     items,
-    load,
+    load: assessLoad(caravan, items),
     undo,
     redo,
     open,
-    moveItem,
-    addItems: (added: readonly NewItem[]) => edit(added.map((item) => create(planId, item))),
-    /** More of what a zone already holds raises its quantity. */
-    addItem(item: NewItem) {
+    changePlan,
+    changeItems,
+    /** Items in any of the caravan's plans that are really its fittings. */
+    strays: strays.items,
+    adoptStrays: () => edit(strays.changes()),
+    setLevel: (fittingId: string, level: number) =>
+      changePlan({ levels: { ...plan.levels, [fittingId]: level } }),
+    refill: (fittingId: string, kg: number) => changePlan(levelsAfter([{ fittingId, kg: -kg }])),
+    addItems: (added: readonly NewItem[]) => edit(added.map((item) => create(plan.id, item))),
+    /** More of what a place already holds raises its quantity. */
+    addItem(item: Omit<NewItem, 'zone'> & Partial<NewItem>, place: Place) {
       const same = items.find(
         (other) =>
-          other.place === 'caravan' &&
-          other.zone === item.zone &&
+          placeOf(caravan, other) === place &&
           other.name === item.name &&
           other.massKg === item.massKg &&
           other.qty + item.qty <= mostQty,
       );
-      edit([same ? put({ ...same, qty: same.qty + item.qty }) : create(planId, item)]);
+      if (same) changeItems([same], { qty: same.qty + item.qty, packed: false });
+      else edit([create(plan.id, { zone: 'Z4', ...item, ...placeFields(place) })]);
     },
-    changeItem: (item: LoadItem, fields: Partial<LoadItem>) =>
-      edit([editOf('loadItem', item, fields)]),
-    deleteItems: (deleted: readonly LoadItem[]) => edit(deleted.map(drop)),
-    follow(advice: Changes, removeTo?: 'car' | 'home') {
-      const before = new Set(items);
-      const after = applyAdvice(caravan, items, advice, { newId, removeTo });
-      edit(after.filter((item) => !before.has(item)).map(put));
+    changeItem: (item: LoadItem, fields: Partial<LoadItem>) => changeItems([item], fields),
+    /** `item` may hold edits that are not saved yet. */
+    moveItem(item: LoadItem, to: Place, qty = item.qty) {
+      edit(differences(items, changePart(item, qty, placeFields(to), newId)));
     },
-    createPlan(newName: string, contents: readonly NewItem[]) {
+    deleteItems: (deleted: readonly LoadItem[]) =>
+      edit(deleted.map((item) => editOf('loadItem', item, null))),
+    follow(advice: Changes) {
+      const drained =
+        advice.drains.length > 0 ? [editOf('loadPlan', plan, levelsAfter(advice.drains))] : [];
+      edit([...drained, ...differences(items, applyAdvice(caravan, items, advice, { newId }))]);
+    },
+    /** "Not that one": advice will not suggest this step again. */
+    refuse(step: Step) {
+      if (step.kind === 'drain')
+        return changePlan({ keptTanks: [...(plan.keptTanks ?? []), step.fittingId] });
+      const item = items.find(({ id }) => id === step.itemId);
+      const isRemoval = [step.from, step.to].some((place) => place === 'car' || place === 'home');
+      if (item) changeItems([item], decline(item, isRemoval ? 'remove' : 'move'));
+    },
+    /** A new plan keeps the car and its people. */
+    createPlan(fields: PlanFields & { name: string }, contents: readonly NewItem[]) {
       const id = newId();
-      const record = { type: 'loadPlan' as const, id, data: { caravanId, name: newName } };
-      edit([record, ...contents.map((item) => create(id, item))], id);
+      const data = { caravanId, carId: plan.carId, occupants: plan.occupants, ...fields };
+      edit([{ type: 'loadPlan', id, data }, ...contents.map((item) => create(id, item))], id);
       open(id);
     },
-    renamePlan(newName: string) {
-      const from = { caravanId, name };
-      edit([{ type: 'loadPlan', id: planId, from, data: { ...from, name: newName } }]);
-    },
-    deletePlan: () => edit([{ type: 'loadPlan', id: planId, data: null }]),
+    deletePlan: () => edit([{ type: 'loadPlan', id: plan.id, data: null }]),
   };
 }
 

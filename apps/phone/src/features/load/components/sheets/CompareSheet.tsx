@@ -1,6 +1,5 @@
-import { assessLoad, packingDifferences, shareAtEnds, type Stowage } from '@caravan/rules';
-import type { Caravan, LoadItem } from '@caravan/schema';
-import { useMemo, useState } from 'react';
+import { compareSway, packingDifferences, type Stowage } from '@caravan/rules';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -9,66 +8,56 @@ import { Figure } from '@/components/Figure';
 import { List } from '@/components/List';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet/Sheet';
-import { useChildRecords } from '@/hooks/useRecords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 import { StatusText } from '../StatusText';
-import { useLoadWords } from '../../hooks/useLoadWords';
-import { statusLooks } from '../../status';
+import { useLoadWords } from '@/hooks/useLoadWords';
+import { usePlanLoads, type PlanLoad } from '../../hooks/usePlanLoads';
+import { statusLooks, swayTones } from '../../status';
 import type { SheetProps } from './openSheet';
 
-function PlanFigures({
-  caravan,
-  name,
-  items,
-}: {
-  caravan: Caravan;
-  name: string;
-  items: LoadItem[];
-}) {
+function PlanFigures({ plan, caravan, items, load }: PlanLoad) {
   const { t } = useTranslation();
   const words = useLoadWords();
-  const load = assessLoad(caravan, items);
+  const { total, share, side } = words.figures(caravan, load);
+  const car = words.tightest(load);
+  const sway = compareSway(caravan, items, load).word;
   const figures = [
-    ['tongue', words.tongue(load), load.tongueStatus],
-    ['total', words.total(caravan, load), load.massStatus],
-    ['share', words.share(load), load.shareStatus],
-    ['side', words.mass(load.imbalanceKg, 0), load.sideStatus],
+    [words.tongueTerm(caravan), words.tongue(caravan, load), statusLooks[load.tongueStatus].tone],
+    [t('load.panel.total'), total, statusLooks[load.massStatus].tone],
+    [t('load.panel.share'), share, statusLooks[load.shareStatus].tone],
+    [t('load.panel.side'), side, statusLooks[load.sideStatus].tone],
+    [car.label, car.text, car.status ? statusLooks[car.status].tone : 'muted'],
+    [t('load.panel.sway'), t(`load.sway.${sway}`), swayTones[sway]],
   ] as const;
   return (
     <Card style={[styles.half, styles.figures]}>
       <AppText variant="strong" numberOfLines={1}>
-        {name}
+        {plan.name}
       </AppText>
-      {figures.map(([key, value, status]) => (
-        <Figure
-          key={key}
-          label={t(`load.panel.${key}`)}
-          value={value}
-          tone={statusLooks[status].tone}
-        />
+      {figures.map(([label, value, tone]) => (
+        <Figure key={label} {...{ label, value, tone }} />
       ))}
-      <Figure
-        label={t('load.plans.ends')}
-        value={`${Math.round(100 * shareAtEnds(caravan, items))}\u00a0%`}
-      />
       <StatusText {...words.verdict(caravan, load)} />
     </Card>
   );
 }
 
 /** The open plan beside another: their figures, then what is packed differently. */
-export function CompareSheet({ planner: { caravan, plan, plans, items }, show }: SheetProps) {
+export function CompareSheet({ planner, show }: SheetProps) {
+  const { caravan, plan, plans, items } = planner;
   const { t } = useTranslation();
   const words = useLoadWords();
   const others = plans.filter(({ id }) => id !== plan.id);
   const [otherId, setOtherId] = useState<string>();
   const other = others.find(({ id }) => id === otherId) ?? others[0] ?? plan;
-  const otherItems = useChildRecords('loadItem', other.id);
-  const differences = useMemo(() => packingDifferences(items, otherItems), [items, otherItems]);
+  const compared = usePlanLoads(planner)(other);
+  const differences = packingDifferences(items, compared.items);
   const stowage = ({ kg, zones }: Stowage) => (
     <AppText tone="muted" style={styles.half}>
-      {zones.length > 0 ? `${words.mass(kg)} · ${zones.join(', ')}` : '–'}
+      {zones.length > 0
+        ? `${words.mass(kg)} · ${zones.map((zone) => words.place(caravan, zone)).join('; ')}`
+        : '–'}
     </AppText>
   );
 
@@ -83,8 +72,8 @@ export function CompareSheet({ planner: { caravan, plan, plans, items }, show }:
         />
       )}
       <Row style={styles.pair}>
-        <PlanFigures caravan={caravan} name={plan.name} items={items} />
-        <PlanFigures caravan={caravan} name={other.name} items={otherItems} />
+        <PlanFigures {...planner} />
+        <PlanFigures {...compared} />
       </Row>
     </View>
   );

@@ -1,18 +1,18 @@
-import type { LoadItem } from '@caravan/schema';
 import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
-import { CheckRow } from '@/components/CheckRow';
-import { IconButton } from '@/components/IconButton';
+import { Button } from '@/components/Button';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useTranslation } from '@/hooks/useTranslation';
-import { ItemFields, useItemForm, type ItemValues } from '../ItemFields';
-import { MoveTo } from '../MoveTo';
-import { useLoadWords } from '../../hooks/useLoadWords';
+import { ItemFields, useItemForm, type ItemValues } from '../items/ItemFields';
+import { ItemHabits } from '../items/ItemHabits';
+import { MoveTo } from '../items/MoveTo';
+import { useLoadWords } from '@/hooks/useLoadWords';
+import type { PlanItem } from '@/hooks/useOutfit';
 import type { Planner } from '../../hooks/usePlanner';
 
 interface Props {
   planner: Planner;
-  item: LoadItem;
+  item: PlanItem;
   onClose: () => void;
 }
 
@@ -51,29 +51,23 @@ export function ItemSheet({ planner, item, onClose }: Props) {
       }}
     >
       <ItemFields form={form} onBlur={keep} onSubmit={keep} />
-      <CheckRow
-        title={t('load.item.pin')}
-        detail={t('load.item.pinDetail')}
-        checked={item.pinned}
-        onChange={(pinned) => planner.changeItem(edited, { pinned })}
-        actions={
-          <IconButton
-            icon={Trash}
-            tone="bad"
-            label={t('common.delete')}
-            onPress={() => {
-              planner.deleteItems([item]);
-              onClose();
-            }}
-          />
-        }
-      />
+      <ItemHabits item={item} onChange={(fields) => planner.changeItem(item, fields)} />
       <MoveTo
         planner={planner}
         item={edited}
         onMove={(to, qty) => {
           if (!typed.success) return void form.trigger();
           planner.moveItem(edited, to, qty);
+          onClose();
+        }}
+      />
+      <Button
+        compact
+        kind="danger"
+        icon={Trash}
+        label={t('common.delete')}
+        onPress={() => {
+          planner.deleteItems([item]);
           onClose();
         }}
       />

@@ -10,7 +10,8 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useLoadWords } from '../../hooks/useLoadWords';
+import { useLoadWords } from '@/hooks/useLoadWords';
+import { StraysOffer } from '../StraysOffer';
 import type { SheetProps } from './openSheet';
 
 const nameSchema = loadPlanSchema.pick({ name: true });
@@ -23,8 +24,8 @@ export function PlanNameSheet({ planner, show, isNew }: SheetProps & { isNew: bo
   const [kit, setKit] = useState<StarterKit>();
   const submit = () =>
     void form.handleSubmit(({ name }) => {
-      if (isNew) planner.createPlan(name, kit ? starterKitItems(kit, language) : []);
-      else planner.renamePlan(name);
+      if (isNew) planner.createPlan({ name }, kit ? starterKitItems(kit, language) : []);
+      else planner.changePlan({ name });
       show();
     })();
 
@@ -55,6 +56,7 @@ export function PlanNameSheet({ planner, show, isNew }: SheetProps & { isNew: bo
           ]}
         />
       )}
+      {isNew && <StraysOffer planner={planner} />}
     </Sheet>
   );
 }

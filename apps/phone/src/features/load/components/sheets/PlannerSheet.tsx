@@ -1,29 +1,28 @@
-import type { BalancePlan, Recommendation } from '@caravan/rules';
-import type { Planner } from '../../hooks/usePlanner';
-import { AdviceSheet, BalanceSheet } from './AdviceSheets';
+import type { Recommendation } from '@caravan/rules';
+import { SheetHost } from '@/components/sheet/SheetHost';
+import { AdviceSheet } from './AdviceSheet';
 import { CompareSheet } from './CompareSheet';
 import { ItemSheet } from './ItemSheet';
-import type { OpenSheet, ShowSheet } from './openSheet';
+import { OnBoardSheet } from './OnBoardSheet';
+import type { OpenSheet, SheetProps } from './openSheet';
 import { PackingListSheet } from './PackingListSheet';
+import { PlaceSheet } from './PlaceSheet';
 import { KitsSheet, PlanNameSheet } from './PlanNameSheet';
 import { PlansSheet } from './PlansSheet';
+import { StepsSheet } from './StepsSheet';
 import { WhySheet } from './WhySheet';
-import { ZoneSheet } from './ZoneSheet';
 
-interface Props {
+interface Props extends SheetProps {
   sheet: OpenSheet;
-  show: ShowSheet;
-  planner: Planner;
   /** The plan that `advice` was made for. */
-  advised: Planner;
+  advised: SheetProps['planner'];
   advice: readonly Recommendation[];
-  balance?: BalancePlan;
 }
 
-export function PlannerSheet({ sheet, advised, advice, balance, ...props }: Props) {
+function pageOf({ sheet, advised, advice, ...props }: Props) {
   switch (sheet.kind) {
-    case 'zone':
-      return <ZoneSheet {...props} zone={sheet.zone} />;
+    case 'place':
+      return <PlaceSheet {...props} place={sheet.place} />;
     case 'item': {
       const item = props.planner.items.find(({ id }) => id === sheet.itemId);
       return (
@@ -35,11 +34,16 @@ export function PlannerSheet({ sheet, advised, advice, balance, ...props }: Prop
     case 'list':
       return <PackingListSheet {...props} />;
     case 'why':
+    case 'outfit':
       return <WhySheet {...props} />;
     case 'advice':
       return <AdviceSheet {...props} planner={advised} advice={advice} />;
+    case 'steps':
+      return <StepsSheet {...props} source={sheet.rank ?? 0} />;
     case 'balance':
-      return balance && <BalanceSheet {...props} balance={balance} />;
+      return <StepsSheet {...props} source="balance" />;
+    case 'onBoard':
+      return <OnBoardSheet {...props} />;
     case 'kits':
       return <KitsSheet {...props} />;
     case 'plans':
@@ -50,4 +54,9 @@ export function PlannerSheet({ sheet, advised, advice, balance, ...props }: Prop
     case 'compare':
       return <CompareSheet {...props} />;
   }
+}
+
+export function PlannerSheet(props: Props) {
+  const page = pageOf(props);
+  return page && <SheetHost>{page}</SheetHost>;
 }

@@ -1,4 +1,3 @@
-import { assessLoad } from '@caravan/rules';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Circle from 'lucide-react-native/icons/circle';
 import Columns from 'lucide-react-native/icons/columns-2';
@@ -12,12 +11,12 @@ import { confirm } from '@/components/confirm';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet/Sheet';
-import { useRecords } from '@/hooks/useRecords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { dataOf } from '@/store/records';
-import { ListHeading } from '../ItemRow';
+import { usePlanLoads } from '../../hooks/usePlanLoads';
+import { ListHeading } from '../items/ItemRow';
 import { StatusText } from '../StatusText';
-import { useLoadWords } from '../../hooks/useLoadWords';
+import { useLoadWords } from '@/hooks/useLoadWords';
 import type { SheetProps } from './openSheet';
 
 /** Leaves room for the words that mark a copy. */
@@ -27,12 +26,15 @@ export function PlansSheet({ planner, show }: SheetProps) {
   const { t } = useTranslation();
   const words = useLoadWords();
   const { caravan, plan, plans, items } = planner;
-  const everyItem = useRecords('loadItem');
+  const loadOf = usePlanLoads(planner);
   const isOnlyPlan = plans.length === 1;
 
   function duplicate() {
     const name = plan.name.slice(0, longestCopiedName).replace(/[\ud800-\udbff]$/, '');
-    planner.createPlan(t('load.plans.copyName', { name }), items.map(dataOf<'loadItem'>));
+    planner.createPlan(
+      { ...dataOf<'loadPlan'>(plan), name: t('load.plans.copyName', { name }) },
+      items.map((item) => ({ ...dataOf<'loadItem'>(item), packed: false })),
+    );
     show();
   }
   // A caravan always has a plan, so its last one is emptied instead.
@@ -63,9 +65,12 @@ export function PlansSheet({ planner, show }: SheetProps) {
       }
     >
       <View role="radiogroup" aria-label={t('load.plans.title')}>
-        {plans.map(({ id, name }) => {
-          const contents = everyItem.filter(({ planId }) => planId === id);
-          const load = assessLoad(caravan, contents);
+        {plans.map(loadOf).map(({ plan: { id, name }, caravan: outfit, items: contents, load }) => {
+          const facts = [
+            t('load.items', { count: contents.length }),
+            words.figures(outfit, load).total,
+            `${words.tongueTerm(outfit)} ${words.tongue(outfit, load)}`,
+          ];
           return (
             <ListRow
               key={id}
@@ -73,8 +78,12 @@ export function PlansSheet({ planner, show }: SheetProps) {
               aria-checked={id === plan.id}
               icon={id === plan.id ? CircleDot : Circle}
               title={name}
-              detail={`${t('load.items', { count: contents.length })} · ${words.total(caravan, load)}`}
-              aside={<StatusText status={load.status} text={words.tongue(load)} />}
+              detail={facts.join(' · ')}
+              aside={
+                <View style={styles.verdict}>
+                  <StatusText {...words.verdict(outfit, load)} />
+                </View>
+              }
               onPress={() => {
                 planner.open(id);
                 show();
@@ -123,4 +132,7 @@ export function PlansSheet({ planner, show }: SheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, minWidth: '45%' },
+  verdict: { maxWidth: '45%' },
+});

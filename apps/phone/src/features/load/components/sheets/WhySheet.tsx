@@ -1,97 +1,98 @@
-import {
-  checkTowing,
-  isLimitAssumed,
-  isTongueEstimated,
-  massOf,
-  tongueTerms,
-} from '@caravan/rules';
+import { massOf, placeOf, tongueTerms } from '@caravan/rules';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useFormat } from '@/hooks/useFormat';
+import { useLoadWords } from '@/hooks/useLoadWords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
-import { StatusText } from '../StatusText';
-import { SwayHint } from '../SwayHint';
-import { useLoadWords } from '../../hooks/useLoadWords';
+import { useNextSteps } from '../../hooks/useNextSteps';
 import type { SheetProps } from './openSheet';
 
-/** The tongue load as a sum, item by item. */
 const amount = (text: string) => <AppText variant="strong">{text}</AppText>;
 
-function Terms({ planner }: Pick<SheetProps, 'planner'>) {
+/** The tongue load as a sum, term by term, with what is still a guess. */
+export function WhySheet({ planner, show }: SheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useLoadWords();
+  const { weighNose, checkLimit } = useNextSteps(planner, () => show());
   const { caravan, items, load } = planner;
+  const { doubts, weighedOn, axleToCouplingMm } = caravan;
   const { band } = load;
-  const terms = tongueTerms(caravan, items);
   const distance = (mm: number) => format.quantity(Math.abs(mm), 'span', 2);
 
+  const fitted = caravan.fitted
+    .filter(({ massKg }) => massKg !== 0)
+    .map(({ id, massKg, xMm }) => {
+      const title = caravan.fittings.find((fitting) => fitting.id === id)?.name;
+      return {
+        id,
+        title: title ?? t('load.why.included'),
+        place: t('load.onBoard.title'),
+        kg: massKg,
+        xMm,
+      };
+    });
+  const packed = tongueTerms(caravan, items).map(({ item, xMm }) => {
+    const place = words.place(caravan, placeOf(caravan, item));
+    return { id: item.id, title: words.item(item), place, kg: massOf(item), xMm };
+  });
+
+  const facts = [
+    band.hasGreen
+      ? t('load.why.band', { from: words.mass(band.leastKg), to: words.mass(band.nearKg) })
+      : t('load.why.noGreen'),
+    !doubts.limit && t(`load.why.limits.${band.limitedBy}`, { mass: words.mass(band.limitKg) }),
+    load.finding === 'belowLegal' &&
+      t('load.why.legalMinimum', { mass: words.mass(band.legalMinimumKg ?? 0) }),
+    weighedOn && t('load.why.measured', { date: format.date(weighedOn) }),
+    t('load.why.centre'),
+  ];
   const header = (
     <View style={styles.header}>
-      <AppText>{t('load.why.rule', { length: distance(caravan.axleToCouplingMm) })}</AppText>
-      <AppText tone="muted">
-        {band.hasGreen
-          ? t('load.why.band', {
-              from: words.mass(band.leastKg),
-              to: words.mass(band.nearKg),
-              limit: words.mass(band.limitKg),
-            })
-          : t('load.notes.noGreen', { mass: words.mass(band.limitKg) })}{' '}
-        {t('load.why.centre')}{' '}
-        {caravan.measurement &&
-          t('load.why.measured', { date: format.date(caravan.measurement.date) })}
-      </AppText>
-      {isTongueEstimated(caravan) && <Banner message={t('load.why.estimated')} />}
-      {isLimitAssumed(caravan) && <Banner message={t('load.why.assumed')} />}
-      <SwayHint planner={planner} />
-      {checkTowing(caravan, load.totalKg).map((check) => (
-        <StatusText key={check.rule} {...words.towing(check)} />
-      ))}
+      {doubts.tongueKg > 0 && (
+        <Banner message={t('load.why.estimated', { mass: words.roundedUp(doubts.tongueKg) })} />
+      )}
+      {doubts.limit && <Banner message={t('load.why.assumed')} action={checkLimit} />}
+      <AppText>{t('load.why.rule', { length: distance(axleToCouplingMm) })}</AppText>
+      <AppText tone="muted">{facts.filter(Boolean).join(' ')}</AppText>
       <ListRow title={t('load.why.empty')} aside={amount(words.mass(caravan.emptyTongueKg))} />
     </View>
   );
   return (
-    <List
-      tabIndex={0}
-      data={terms}
-      keyExtractor={({ item }) => item.id}
-      ListHeaderComponent={header}
-      renderItem={({ item: { item, xMm, tongueKg } }) => (
-        <ListRow
-          title={words.item(item)}
-          detail={`${item.zone} · ${t(
-            `load.why.${xMm === 0 ? 'over' : xMm > 0 ? 'ahead' : 'behind'}`,
-            {
-              mass: words.mass(massOf(item)),
-              distance: distance(xMm),
-            },
-          )}`}
-          aside={amount(`${tongueKg < 0 ? '−' : '+'} ${words.mass(Math.abs(tongueKg))}`)}
-        />
-      )}
-    />
-  );
-}
-
-export function WhySheet({ planner, show }: SheetProps) {
-  const { t } = useTranslation();
-  const words = useLoadWords();
-  const { load } = planner;
-  return (
     <Sheet
       tall
-      title={t('load.why.title', { mass: words.tongue(load) })}
+      title={t('load.why.title', { mass: words.tongue(caravan, load) })}
+      subtitle={words.verdict(caravan, load).text}
       onClose={() => show()}
-      footer={
-        <ListRow title={t('load.panel.tongue')} aside={amount(`= ${words.mass(load.tongueKg)}`)} />
-      }
+      footer={<Button compact {...weighNose} />}
     >
-      <Terms planner={planner} />
+      <List
+        tabIndex={0}
+        data={[...fitted, ...packed]}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <ListRow
+            title={words.tongueTerm(caravan)}
+            aside={amount(`= ${words.mass(load.tongueKg)}`)}
+          />
+        }
+        renderItem={({ item: { title, place, kg, xMm } }) => {
+          const tongueKg = (kg * xMm) / axleToCouplingMm;
+          const lever = t(`load.why.${xMm === 0 ? 'over' : xMm > 0 ? 'ahead' : 'behind'}`, {
+            mass: words.mass(Math.abs(kg)),
+            distance: distance(xMm),
+          });
+          const term = `${tongueKg < 0 ? '−' : '+'} ${words.mass(Math.abs(tongueKg))}`;
+          return <ListRow title={title} detail={`${place} · ${lever}`} aside={amount(term)} />;
+        }}
+      />
     </Sheet>
   );
 }

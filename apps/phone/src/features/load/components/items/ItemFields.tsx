@@ -13,13 +13,11 @@ export const useItemForm = (values: Partial<ItemValues>) => useSchemaForm(itemFi
 interface Props {
   form: ReturnType<typeof useItemForm>;
   placeholder?: string;
-  /** Asks for litres, each of which weighs a kilogram. */
-  isWater?: boolean;
   onBlur?: () => void;
   onSubmit: () => void;
 }
 
-export function ItemFields({ form, placeholder, isWater, onBlur, onSubmit }: Props) {
+export function ItemFields({ form, placeholder, onBlur, onSubmit }: Props) {
   const { t } = useTranslation();
   const style = { flexGrow: 1, flexBasis: 120 * useWindowDimensions().fontScale };
   const number = { form, onBlur, onSubmitEditing: onSubmit, style };
@@ -36,14 +34,7 @@ export function ItemFields({ form, placeholder, isWater, onBlur, onSubmit }: Pro
         onSubmitEditing={() => form.setFocus('massKg')}
       />
       <Row wrap style={styles.numbers}>
-        <FormNumber
-          // What was typed in one unit must not stand beside the other.
-          key={isWater ? 'volume' : 'mass'}
-          {...number}
-          name="massKg"
-          label={t(`load.item.${isWater ? 'volume' : 'mass'}`)}
-          quantity={isWater ? 'volume' : 'mass'}
-        />
+        <FormNumber {...number} name="massKg" label={t('load.item.mass')} quantity="mass" />
         <FormNumber {...number} name="qty" label={t('load.item.qty')} />
       </Row>
     </>

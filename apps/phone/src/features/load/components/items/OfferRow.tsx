@@ -1,37 +1,41 @@
-import { mayBeInEmptyMass } from '@caravan/rules';
-import type { ZoneCode } from '@caravan/schema';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { useLoadWords } from '@/hooks/useLoadWords';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useLoadWords } from '../hooks/useLoadWords';
-import type { Offer } from '../offers';
+import { itemGlyph } from '../../glyphs';
+import type { Offer } from '../../offers';
 
 interface Props {
   offer: Offer;
-  zone: ZoneCode;
+  placeName: string;
   packed: number;
   onPick: (offer: Offer) => void;
   onAdd: (offer: Offer) => void;
 }
 
-export const OfferRow = memo(function OfferRow({ offer, zone, packed, onPick, onAdd }: Props) {
+export function OfferRow({ offer, placeName, packed, onPick, onAdd }: Props) {
   const { name, massKg, typical } = offer;
   const { t } = useTranslation();
   const mass = useLoadWords().mass(massKg);
-  const facts = [
-    typical ? t('load.item.typical', { mass }) : mass,
-    zone,
-    typical && mayBeInEmptyMass(typical) && t('load.item.mayBeCounted'),
-  ];
+  const row = { icon: itemGlyph(offer), title: name, onPress: () => onPick(offer) };
+  if (offer.isFitting) {
+    return (
+      <ListRow
+        {...row}
+        detail={t('load.item.fitting')}
+        aside={<Icon glyph={ChevronRight} tone="muted" />}
+      />
+    );
+  }
   return (
     <ListRow
-      title={name}
-      detail={facts.filter(Boolean).join(' · ')}
-      onPress={() => onPick(offer)}
+      {...row}
+      detail={`${typical ? t('load.item.typical', { mass }) : mass} · ${placeName}`}
       actions={
         <>
           {packed > 0 && (
@@ -40,6 +44,7 @@ export const OfferRow = memo(function OfferRow({ offer, zone, packed, onPick, on
             </View>
           )}
           <IconButton
+            repeatable
             icon={Plus}
             tone="accent"
             label={t('load.item.addOne', { name })}
@@ -49,4 +54,4 @@ export const OfferRow = memo(function OfferRow({ offer, zone, packed, onPick, on
       }
     />
   );
-});
+}

@@ -1,5 +1,10 @@
-import { assessLoad, isAboard, previewZones, type LoadAssessment } from '@caravan/rules';
-import { zoneCodes, type LoadItem } from '@caravan/schema';
+import {
+  assessLoad,
+  placeOf,
+  previewPlaces,
+  type LoadAssessment,
+  type Place,
+} from '@caravan/rules';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -10,14 +15,16 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { useTranslation } from '@/hooks/useTranslation';
 import { radius, space } from '@/theme';
-import { useLoadWords } from '../hooks/useLoadWords';
-import type { Destination, Planner } from '../hooks/usePlanner';
-import { StatusText } from './StatusText';
+import { useLoadWords } from '@/hooks/useLoadWords';
+import type { PlanItem } from '@/hooks/useOutfit';
+import type { Planner } from '../../hooks/usePlanner';
+import { usePreviewWords } from '../../hooks/usePreviewWords';
+import { StatusText } from '../StatusText';
 
 interface Props {
   planner: Planner;
-  item: LoadItem;
-  onMove: (to: Destination, qty: number) => void;
+  item: PlanItem;
+  onMove: (to: Place, qty: number) => void;
 }
 
 /** Every place that some or all of an item can go, laid out like the plan, with what each gives. */
@@ -26,34 +33,41 @@ export function MoveTo({ planner: { caravan, items }, item, onMove }: Props) {
   const words = useLoadWords();
   const [staying, setStaying] = useState(0);
   const qty = Math.max(1, item.qty - staying);
+  const previewOf = usePreviewWords();
   // `item` may hold what is still being typed, so the figures are worked out with it.
-  const loadWith = (count: number) =>
-    assessLoad(
-      caravan,
-      items.map((other) => (other.id === item.id ? { ...item, qty: count } : other)),
-    );
-  const previews = previewZones(caravan, loadWith(item.qty), item, qty);
-  const takenOut = loadWith(item.qty - qty);
+  const load = assessLoad(
+    caravan,
+    items.map((other) => (other.id === item.id ? item : other)),
+  );
+  const previews = Object.entries(previewPlaces(caravan, load, item, qty)) as [
+    Place,
+    LoadAssessment,
+  ][];
 
-  function place(to: Destination, name: string, after: LoadAssessment, isHere: boolean) {
-    const style = [styles.place, 'zone' in to && to.zone === 'Z1' && styles.fullWidth];
-    const mass = words.tongue(after);
-    const status = t(`load.statuses.${after.status}`);
-    const label = t('load.item.gives', { place: name, mass, status });
+  function card([place, after]: [Place, LoadAssessment]) {
+    const isHere = place === placeOf(caravan, item);
+    const { figure, status, objection } = previewOf(caravan, item, place, after);
+    const isAlone = place === 'Z1' || (caravan.racks.length === 1 && place.endsWith('Rack'));
     return (
       <Card
-        key={name}
+        key={place}
         selected={isHere}
-        style={style}
-        {...(!isHere && { 'aria-label': label, onPress: () => onMove(to, qty) })}
+        style={[styles.place, isAlone && styles.fullWidth]}
+        onPress={isHere ? undefined : () => onMove(place, qty)}
       >
-        <AppText variant="captionStrong">{name}</AppText>
+        <AppText variant="captionStrong" style={styles.name}>
+          {words.place(caravan, place)}
+        </AppText>
         {isHere ? (
           <AppText variant="caption" tone="muted">
             {t('load.item.here')}
           </AppText>
         ) : (
-          <StatusText status={after.status} text={mass} />
+          <StatusText
+            status={status}
+            guessed={after.verdict.guessed}
+            text={objection ? `${figure}, ${objection}` : figure}
+          />
         )}
       </Card>
     );
@@ -70,12 +84,14 @@ export function MoveTo({ planner: { caravan, items }, item, onMove }: Props) {
         {item.qty > 1 && (
           <>
             <IconButton
+              repeatable
               icon={Minus}
               label={t('load.item.fewer')}
               disabled={qty === 1}
               onPress={() => setStaying(item.qty - qty + 1)}
             />
             <IconButton
+              repeatable
               icon={Plus}
               label={t('load.item.more')}
               disabled={qty === item.qty}
@@ -85,17 +101,7 @@ export function MoveTo({ planner: { caravan, items }, item, onMove }: Props) {
         )}
       </Row>
       <Row wrap style={styles.places}>
-        {zoneCodes.map((zone) =>
-          place(
-            { zone },
-            `${zone} · ${words.zone(caravan, zone)}`,
-            previews[zone],
-            isAboard(item) && item.zone === zone,
-          ),
-        )}
-        {(['car', 'home'] as const).map((away) =>
-          place({ place: away }, t(`load.places.${away}`), takenOut, item.place === away),
-        )}
+        {previews.map(card)}
       </Row>
     </>
   );
@@ -103,6 +109,7 @@ export function MoveTo({ planner: { caravan, items }, item, onMove }: Props) {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
+  name: { textAlign: 'center' },
   places: { alignItems: 'stretch', gap: 6 },
   place: {
     flexGrow: 1,

@@ -1,26 +1,30 @@
 import { massOf } from '@caravan/rules';
-import type { LoadItem } from '@caravan/schema';
-import Pin from 'lucide-react-native/icons/pin';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { useLoadWords } from '@/hooks/useLoadWords';
+import type { PlanItem } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
-import { useLoadWords } from '../hooks/useLoadWords';
+import { itemGlyph } from '../../glyphs';
 
-export function ItemRow({ item, onPress }: { item: LoadItem; onPress: () => void }) {
+export function ItemRow({ item, onPress }: { item: PlanItem; onPress: () => void }) {
   const { t } = useTranslation();
   const words = useLoadWords();
+  const habits = [
+    t(`load.placements.${item.placement}`),
+    item.essential && t('load.item.essential'),
+  ];
   return (
     <ListRow
+      icon={itemGlyph(item)}
       title={words.item(item)}
-      detail={item.pinned ? t('load.item.pin') : undefined}
+      detail={habits.filter(Boolean).join(' · ')}
       onPress={onPress}
       aside={
         <>
-          {item.pinned && <Icon glyph={Pin} tone="muted" size={16} />}
           <AppText variant="strong">{words.mass(massOf(item))}</AppText>
           <Icon glyph={ChevronRight} tone="muted" />
         </>

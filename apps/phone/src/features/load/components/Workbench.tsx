@@ -1,0 +1,113 @@
+import { placeOf, previewPlaces } from '@caravan/rules';
+import type { Place, Rearrangement, Recommendation, SwayWord } from '@caravan/rules';
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { Button } from '@/components/Button';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
+import { isFineTuning } from '../hooks/useAdvice';
+import { useDrag } from '../hooks/useDrag';
+import type { Planner } from '../hooks/usePlanner';
+import { useSteps } from '../hooks/useSteps';
+import { AdviceBar } from './advice/AdviceBar';
+import { LoadPanel } from './panel/LoadPanel';
+import { DraggedItem } from './plan/DraggedItem';
+import { PlanArea } from './plan/PlanArea';
+import type { SheetProps } from './sheets/openSheet';
+import { Tray } from './tray/Tray';
+
+interface Props extends SheetProps {
+  /** The plan that `advice` was made for, a moment behind `planner`. */
+  advised: Planner;
+  advice: readonly Recommendation[];
+  sway: SwayWord;
+}
+
+const tallFrom = 640;
+
+function liftedFrom({ caravan, items, load }: Planner, id: string | undefined) {
+  const item = id === undefined ? undefined : items.find((one) => one.id === id);
+  return item && { item, previews: previewPlaces(caravan, load, item) };
+}
+
+/** The figures, the plan, the items and the advice, all in view together. */
+export function Workbench({ planner, advised, advice: [best], sway, show }: Props) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const isTall = useWindowDimensions().height >= tallFrom;
+  const steps = useSteps(advised);
+  const { drag, liftedId } = useDrag((id, to) => {
+    const item = planner.items.find((one) => one.id === id);
+    if (item && placeOf(planner.caravan, item) !== to) planner.moveItem(item, to);
+  });
+
+  const lifted = liftedFrom(advised, liftedId);
+  useEffect(() => {
+    const tongues = Object.entries(lifted?.previews ?? {}).map(([to, after]) => [
+      to,
+      after.tongueKg,
+    ]);
+    drag.tongueByPlace.set(Object.fromEntries(tongues) as Partial<Record<Place, number>>);
+  }, [drag, lifted]);
+
+  const advice = best && !isFineTuning(best) ? best : undefined;
+  const drawn: Rearrangement | undefined =
+    steps.begun?.rest ?? (advice && 'moves' in advice ? advice : undefined);
+
+  const { caravan, load, undo, redo } = planner;
+  const panel = (
+    <LoadPanel {...{ caravan, load, sway, drag, show }} advisedKg={drawn?.after.tongueKg} />
+  );
+  const plan = (
+    <PlanArea
+      planner={advised}
+      {...{ drawn, drag, lifted, undo, redo }}
+      onOpen={(place) => show({ kind: 'place', place })}
+    />
+  );
+  const tray = <Tray {...{ planner, drag, show }} isColumn={isWide && isTall} />;
+  const bar = <AdviceBar planner={advised} {...{ advice, steps, show }} />;
+  const Side = isTall ? View : ScrollView;
+
+  return (
+    <Animated.View ref={drag.stage} style={[styles.stage, isWide && styles.columns]}>
+      <ScrollView
+        testID="workbench"
+        alwaysBounceVertical={false}
+        style={styles.main}
+        contentContainerStyle={styles.stack}
+      >
+        {!isWide && panel}
+        {plan}
+        {!isWide && tray}
+        {!isWide && bar}
+      </ScrollView>
+      {isWide && (
+        <Side style={styles.side}>
+          <View style={styles.stack}>
+            {panel}
+            {bar}
+            <Button
+              compact
+              kind="outline"
+              label={t('load.balance')}
+              onPress={() => show({ kind: 'balance' })}
+            />
+            {tray}
+          </View>
+        </Side>
+      )}
+      {lifted && <DraggedItem item={lifted.item} drag={drag} />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+  columns: { flexDirection: 'row', gap: space.lg },
+  main: { flex: 1 },
+  side: { flexGrow: 0, width: '46%', minWidth: 358, maxWidth: 480 },
+  stack: { flexGrow: 1, gap: space.sm, paddingBottom: space.sm },
+});

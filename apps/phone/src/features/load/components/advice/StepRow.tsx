@@ -1,0 +1,60 @@
+import type { Outfit, Step } from '@caravan/rules';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { CheckRow } from '@/components/CheckRow';
+import { Choice } from '@/components/Choice';
+import { Row } from '@/components/Row';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space, themed } from '@/theme';
+import { useAdviceWords } from '../../hooks/useAdviceWords';
+
+interface Props {
+  caravan: Outfit;
+  step: Step;
+  isDone: boolean;
+  onTick: (isDone: boolean) => void;
+  onRedirect: (to: 'car' | 'home') => void;
+  onRefuse: () => void;
+}
+
+export function StepRow({ caravan, step, isDone, onTick, onRedirect, onRefuse }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const words = useAdviceWords(caravan).step(step);
+  const leavesCaravan =
+    step.kind === 'carry' && step.from !== 'car' && (step.to === 'car' || step.to === 'home');
+  return (
+    <View testID="step" style={styles.step}>
+      <CheckRow {...words} tone={isDone ? 'muted' : undefined} checked={isDone} onChange={onTick} />
+      {!isDone && (
+        <Row wrap style={styles.choices}>
+          {leavesCaravan && (
+            <View style={styles.destination}>
+              <Choice
+                hideLabel
+                label={t('load.steps.whereTo', { name: step.name })}
+                value={step.to as 'car' | 'home'}
+                onChange={onRedirect}
+                options={(['car', 'home'] as const).map((value) => ({
+                  value,
+                  label: t(`load.steps.${value}`),
+                }))}
+              />
+            </View>
+          )}
+          <Button compact kind="quiet" label={t('load.advice.notThat')} onPress={onRefuse} />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed(({ border }) => ({
+  step: {
+    paddingVertical: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: border,
+  },
+  choices: { paddingLeft: space.xl, gap: 0 },
+  destination: { paddingLeft: space.md, maxWidth: '100%' },
+}));

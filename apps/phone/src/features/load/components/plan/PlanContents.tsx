@@ -1,0 +1,143 @@
+import { placeOf, type Changes, type Outfit, type Place } from '@caravan/rules';
+import type { LoadItem } from '@caravan/schema';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useCompetingGestures, useTapGesture } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { contains, middleOf, toScreen } from '@/components/floor-plan/planFrame';
+import type { PlanFrame } from '@/components/floor-plan/planFrame';
+import { size } from '@/theme';
+import { fittingGlyph, itemGlyph } from '../../glyphs';
+import { useItemPan, type Drag } from '../../hooks/useDrag';
+import type { PlanPlace } from '../../planPlaces';
+import { layOutTokens, setApart } from '../../tokenLayout';
+import { MoveArrows } from './PlanMarks';
+import { Token } from './Token';
+
+interface Props {
+  caravan: Outfit;
+  items: readonly LoadItem[];
+  drawn: Changes | undefined;
+  frame: PlanFrame;
+  places: readonly PlanPlace[];
+  drag: Drag;
+  liftedId: string | undefined;
+  onOpen: (place: Place) => void;
+}
+
+const fittingSize = 20;
+const mostArrows = 6;
+const mostDigits = 99;
+
+function arrange({
+  caravan,
+  items,
+  drawn,
+  frame,
+  places,
+}: Omit<Props, 'drag' | 'liftedId' | 'onOpen'>) {
+  const fittings = setApart(
+    caravan.fittings
+      .filter(({ kind }) => !places.some(({ place }) => place === kind))
+      .map((fitting) => ({
+        fitting,
+        size: fittingSize,
+        ...toScreen(frame, fitting.xMm, fitting.yMm),
+      })),
+  );
+  const moves = [...(drawn?.moves ?? []), ...(drawn?.removals ?? [])];
+  const first = moves.slice(0, mostArrows);
+  // What was just dropped must not vanish into a full place.
+  const latest = items.reduce((a, b) => (a && a.updatedAt >= b.updatedAt ? a : b), items[0]);
+  const wanted = new Set([...first.map(({ itemId }) => itemId), latest?.id ?? '']);
+  const byPlace = places
+    .filter(({ place }) => place !== 'car')
+    .map(({ place, area }) => {
+      const held = items.filter((item) => placeOf(caravan, item) === place);
+      return layOutTokens(area, held, fittings, wanted);
+    });
+  const tokens = byPlace.flatMap(({ shown }) => shown);
+  const areaOf = (name: string) => places.find(({ place }) => place === name)?.area;
+  const arrows = first.flatMap(({ itemId, to }) => {
+    const [area, car] = [areaOf(to), areaOf('car')];
+    const from = tokens.find(({ item }) => item.id === itemId) ?? (car && middleOf(car));
+    return area && from ? [{ from, to: area }] : [];
+  });
+  const advised = new Set(moves.map(({ itemId }) => itemId));
+  return { fittings, tokens, arrows, advised, rests: byPlace.flatMap(({ rest }) => rest ?? []) };
+}
+
+/** What is fitted and packed, and the advised moves. One gesture serves all items, by nearness. */
+export function PlanContents({ caravan, items, drawn, frame, places, ...props }: Props) {
+  const { drag, liftedId, onOpen } = props;
+  const { fittings, tokens, arrows, advised, rests } = arrange({
+    caravan,
+    items,
+    drawn,
+    frame,
+    places,
+  });
+  const left = frame.body.x;
+  const grips = tokens.map(({ item, x, y }) => ({ id: item.id, x: x - left, y }));
+
+  const { pan, handle } = useItemPan(
+    drag,
+    (touch) => {
+      'worklet';
+      let [nearest, least]: [string | undefined, number] = [undefined, size.target];
+      for (const { id, x, y } of grips) {
+        const distance = Math.hypot(x - touch.x, y - touch.y);
+        if (distance < least) [nearest, least] = [id, distance];
+      }
+      return nearest;
+    },
+    'plan',
+  );
+  const tap = useTapGesture({
+    onActivate: ({ x, y }) => {
+      'worklet';
+      const tapped = places.find(({ area }) => contains(area, { x: x + left, y }));
+      if (tapped) scheduleOnRN(onOpen, tapped.place);
+    },
+  });
+  const gesture = useCompetingGestures(pan, tap);
+
+  const lookOf = ({ id, pinned }: LoadItem) =>
+    id === liftedId ? 'lifted' : advised.has(id) ? 'advised' : pinned ? 'fixed' : 'loose';
+  return (
+    <View aria-hidden style={styles.layer}>
+      <View style={styles.marks}>
+        {fittings.map(({ fitting, ...disc }) => (
+          <Token key={fitting.id} {...disc} glyph={fittingGlyph(fitting)} look="fixed" />
+        ))}
+        {rests.map(({ count, ...disc }, index) => (
+          <Token
+            key={index}
+            {...disc}
+            text={count > mostDigits ? `${mostDigits}+` : `+${count}`}
+            look="fixed"
+          />
+        ))}
+        {tokens.map(({ item, ...disc }) => (
+          <Token
+            key={item.id}
+            testID={`token-${item.name}`}
+            {...disc}
+            glyph={itemGlyph(item)}
+            look={lookOf(item)}
+          />
+        ))}
+        {arrows.length > 0 && !liftedId && <MoveArrows arrows={arrows} />}
+      </View>
+      <GestureDetector gesture={gesture}>
+        <Animated.View ref={handle} style={[styles.handle, { left, width: frame.body.width }]} />
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  marks: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  handle: { position: 'absolute', top: 0, bottom: 0 },
+});

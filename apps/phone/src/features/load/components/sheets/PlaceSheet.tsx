@@ -1,0 +1,123 @@
+import { placeOf, usualPlace, type Place } from '@caravan/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Choice } from '@/components/Choice';
+import { confirmDiscard } from '@/components/form/discard';
+import type { ListRef } from '@/components/List';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useLoadWords } from '@/hooks/useLoadWords';
+import type { PlanItem } from '@/hooks/useOutfit';
+import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
+import { habitsOf, type Offer } from '../../offers';
+import { ItemFields, useItemForm } from '../items/ItemFields';
+import { PlaceList, type PlaceEntry } from '../items/PlaceList';
+import type { SheetProps } from './openSheet';
+
+const blank = { name: '', massKg: null as unknown as number, qty: 1 };
+
+/** Adds items, by hand or from the catalogue, and lists what the place holds. */
+export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Place }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const words = useLoadWords();
+  const { caravan, items, load } = planner;
+  const list = useRef<ListRef<PlaceEntry>>(null);
+  const form = useItemForm(blank);
+  const [query, massKg] = useWatch({ control: form.control, name: ['name', 'massKg'] });
+  const [picked, setPicked] = useState<Offer>();
+  const source = picked && query.includes(picked.name) ? picked : undefined;
+
+  const contents = items.filter((item) => placeOf(caravan, item) === place);
+  const [tab, setTab] = useState(contents.length > 0 ? 'contents' : 'catalogue');
+  const placeFor = (offer?: Offer) => place ?? usualPlace(caravan, load, offer);
+
+  const clear = () => {
+    form.reset(blank);
+    setPicked(undefined);
+  };
+  const submit = () =>
+    void form.handleSubmit((values) => {
+      planner.addItem({ ...(source && habitsOf(source)), ...values }, placeFor(source));
+      clear();
+      if (place) setTab('contents');
+    })();
+
+  function onPick(offer: Offer) {
+    if (offer.isFitting) {
+      show();
+      return navigate('Fittings', { caravanId: caravan.id, add: offer.typical?.id });
+    }
+    setPicked(offer);
+    form.reset({ name: offer.name, massKg: offer.massKg, qty: 1 });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+  function onAdd(offer: Offer) {
+    planner.addItem(
+      { ...habitsOf(offer), name: offer.name, massKg: offer.massKg, qty: 1 },
+      placeFor(offer),
+    );
+    if (query !== '') clear();
+  }
+
+  // A word typed only to search is no loss; a mass is.
+  const isDirty = (massKg as number | null) !== null && massKg !== source?.massKg;
+  async function openItem({ id }: PlanItem) {
+    if (isDirty && !(await confirmDiscard())) return;
+    show({ kind: 'item', itemId: id, back: { kind: 'place', place } });
+  }
+
+  const limitKg = [...caravan.zones, ...caravan.racks].find(({ code }) => code === place)?.limitKg;
+  const header = (
+    <View style={styles.header}>
+      {place && limitKg ? (
+        <AppText variant="caption" tone="muted">
+          {t('load.item.holds', {
+            mass: words.roundedUp(load.placeKg[place]),
+            limit: words.mass(limitKg, 0),
+          })}
+        </AppText>
+      ) : null}
+      <ItemFields form={form} placeholder={t('load.item.nameHint')} onSubmit={submit} />
+      <Button
+        compact
+        label={t('load.item.addTo', { place: words.place(caravan, placeFor(source)) })}
+        onPress={submit}
+      />
+      {place && query === '' && (
+        <Choice
+          hideLabel
+          label={words.place(caravan, place)}
+          value={tab}
+          onChange={setTab}
+          options={[
+            { value: 'contents', label: t('load.item.inPlace', { count: contents.length }) },
+            { value: 'catalogue', label: t('load.item.catalogue') },
+          ]}
+        />
+      )}
+    </View>
+  );
+  return (
+    <Sheet
+      tall
+      dirty={isDirty}
+      title={place ? words.place(caravan, place) : t('load.addItems')}
+      subtitle={words.live(caravan, load)}
+      onClose={() => show()}
+    >
+      <PlaceList
+        ref={list}
+        contents={tab === 'contents' && query === '' ? contents : undefined}
+        onOpen={(item) => void openItem(item)}
+        {...{ planner, header, query, placeFor, onPick, onAdd }}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.sm, paddingBottom: space.sm } });

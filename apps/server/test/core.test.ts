@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { sql } from 'drizzle-orm';
 import { scratchFolder } from '@caravan/testkit';
 import { lockFolder } from '../src/core/database/folder-lock';
@@ -16,6 +17,12 @@ test('health and the API reference are open, with protective headers', async () 
       .required,
   ).toEqual(['email', 'code']);
   await server.stranger.get('/').expect(302).expect('location', '/app/');
+});
+
+test('health says when the disk is full', async () => {
+  jest.spyOn(fs.promises, 'statfs').mockResolvedValueOnce({ bavail: 10, bsize: 4096 });
+  await server.stranger.get('/health').expect(503, /disk is full/);
+  await server.stranger.get('/health').expect(200);
 });
 
 test('broken JSON and oversized bodies get a message', async () => {

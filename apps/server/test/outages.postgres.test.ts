@@ -1,7 +1,11 @@
 // Whatever fails, nothing acknowledged is lost, the message is true, and work resumes by itself.
+import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
-import { startPostgres } from '@caravan/testkit';
+import { cliPath, startPostgres } from '@caravan/testkit';
 import { Client } from 'pg';
 import { addPitch, read } from './community';
 import { samplePhoto, sendFile } from './photos';
@@ -99,6 +103,32 @@ test.each(databases)('a server killed while it writes loses nothing (%s)', async
   await load.progress();
   await load.stopAndCheck();
   expect(new Set(load.failures)).toEqual(new Set(['no reply']));
+});
+
+test('when its disk takes no more, the embedded database ends the server and loses nothing', async () => {
+  const server = await start({});
+  const load = await keepWriting(server);
+  await load.progress();
+  // From here on, the server cannot write past the first 64 KB of any file.
+  execFileSync('prlimit', [`--pid=${server.pid()}`, '--fsize=65536']);
+  await until(() => server.pid() === undefined);
+  await server.start();
+  await load.progress();
+  await load.stopAndCheck();
+});
+
+test('a first start that is cut short leaves nothing in the way of the next', async () => {
+  const server = await start({});
+  await server.stop();
+  const { DATA_DIR } = server.env;
+  rmSync(DATA_DIR, { recursive: true });
+  const first = spawn(process.execPath, [cliPath, 'serve'], { env: server.env });
+  const isWritingTables = (name) => existsSync(join(DATA_DIR, name, 'base'));
+  await until(() => existsSync(DATA_DIR) && readdirSync(DATA_DIR).some(isWritingTables));
+  first.kill('SIGKILL');
+  await once(first, 'exit');
+  await server.start();
+  await server.signIn();
 });
 
 const databaseAway = '503 The server cannot reach its database. Try again in a moment.';

@@ -1,10 +1,9 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { withFixedAllocator } from './commands/allocator';
 import { readConfig } from './core/config/config';
 import { OperatorError } from './core/errors/operator-error';
 
-// Commands are loaded on demand, so that a process which only watches the server stays small.
+// Commands are loaded on demand, so that help and refused settings come at once.
 program
   .name('caravan-load')
   .description('The Caravan Load server. Settings come from the environment.');
@@ -13,14 +12,12 @@ program
   .command('serve')
   .description("run the API and the app's browser preview")
   .option('--demo', 'use a data folder of its own, with samples in it')
-  .action(({ demo }: { demo?: true }) =>
-    withFixedAllocator(async () => {
+  .action(async ({ demo }: { demo?: true }) => {
       const serve = demo
         ? (await import('./commands/demo/serve-demo.js')).serveDemo
         : (await import('./commands/serve.js')).serve;
       await serve(readConfig(process.env));
-    }),
-  );
+  });
 
 program
   .command('import-pitches')

@@ -79,25 +79,37 @@ test('sharing again, or another trip from the same home, shows the same gap', as
 test('a pitch near an end stays private, wherever the entry claims it is', async () => {
   const { author, journey, day, path } = await travelled();
   const near = await addPitch(author, destinationOf(home, 0, 0.3));
-  const far = await addPitch(author, destinationOf(home, 90, 5));
+  const far = await addPitch(await server.signIn(), destinationOf(home, 90, 5));
   const pitch = { name: 'Elsewhere', lat: 1, lon: 1 };
   const next = edited(entry(journey), 1, { date: '2026-06-03', pitchId: far.id });
-  await push(author.api, 'phone', edited(day, 1, { pitchId: near.id, pitch }), next);
+  const last = edited(entry(journey), 1, { date: '2026-06-04', route: [{ lat: 40, lon: 9 }] });
+  await push(author.api, 'phone', edited(day, 1, { pitchId: near.id, pitch }), next, last);
   const { trip: shown, hiddenPitches } = await read(author, `${path}/share`);
-  expect(shown.entries.map((one) => one.pitch?.name)).toEqual([undefined, far.name]);
+  expect(shown.entries.map((one) => one.pitch?.name)).toEqual([undefined, far.name, undefined]);
   expect(hiddenPitches).toBe(1);
 });
 
-test("without a route, the author's own first and last pitch stay private", async () => {
+test('the first and last pitch stay private whoever added them, also beside a route', async () => {
   const [author, other] = await signInMany(server, 2);
-  const [driveway, campsite] = [await addPitch(author), await addPitch(other)];
+  const pitches = [await addPitch(author), await addPitch(other), await addPitch(other)];
   const journey = trip();
-  const days = [driveway, campsite].map(({ id }, index) =>
+  const days = pitches.map(({ id }, index) =>
     edited(entry(journey), 0, { pitchId: id, date: `2026-06-0${index + 1}` }),
   );
-  await push(author.api, 'phone', journey, ...days);
+  await push(author.api, 'phone', journey, ...days, ...partsOf(days[1], drive(200)));
   const { entries } = await share(author, journey);
-  expect(entries.map(({ pitch }) => pitch?.id)).toEqual([undefined, campsite.id]);
+  expect(entries.map(({ pitch }) => pitch?.id)).toEqual([undefined, pitches[1].id, undefined]);
+});
+
+test('words removed from an entry or the title leave the public copy with that push', async () => {
+  const [author, reader] = await signInMany(server, 2);
+  const journey = trip('Brittany with Ann');
+  const day = entry(journey, 'Ann was ill. It rained.');
+  await push(author.api, 'phone', journey, day);
+  await share(author, journey);
+  await push(author.api, 'phone', edited(journey, 1, { title: 'Brittany' }), edited(day, 1, { text: 'It rained. Not yet shared.' }));
+  expect(await read(reader, `/trips/${journey.id}`)).toMatchObject({ title: 'Brittany', entries: [{ text: 'It rained.' }] });
+  expect((await readAll(reader, '/trips'))[0]).toMatchObject({ title: 'Brittany', excerpt: 'It rained.' });
 });
 
 test('what is written after the preview is not published with it', async () => {

@@ -7,7 +7,7 @@ import type { TrackPoint } from './route';
 export const hiddenKm = { aroundEnds: 0.5, circle: 1, offset: 0.4 } as const;
 
 /** The first and last point, and the earliest and latest, since tracks come in any order. */
-export function endsOf(route: readonly TrackPoint[]): Position[] {
+function endsOf(route: readonly TrackPoint[]): Position[] {
   let earliest: TrackPoint | undefined;
   let latest: TrackPoint | undefined;
   for (const point of route) {
@@ -16,6 +16,38 @@ export function endsOf(route: readonly TrackPoint[]): Position[] {
     if (point.seconds >= (latest?.seconds ?? -Infinity)) latest = point;
   }
   return [route[0], route[route.length - 1], earliest, latest].filter((end) => !!end);
+}
+
+/** Where one entry says that the trip was. */
+export interface Whereabouts {
+  date: string;
+  pitch: (Position & { isOwn: boolean }) | null;
+  track: readonly TrackPoint[];
+  picked: readonly TrackPoint[];
+}
+
+/**
+ * Every place at which a trip may have begun or ended, from its entries in diary order. Nothing
+ * tells the order within a day, so on the first and last day with a place, every pitch counts, and
+ * both ends of every track and of the picked points with and without a time. So do the ends of the
+ * whole route, and the first and last pitch that the author entered, which may be the driveway.
+ */
+export function endsOfTrip(entries: readonly Whereabouts[]): Position[] {
+  const placed = entries.filter(({ pitch, track, picked }) => pitch ?? track[0] ?? picked[0]);
+  const endDays = [placed[0]?.date, placed.at(-1)?.date];
+  const ownPitches = entries.flatMap(({ pitch }) => (pitch?.isOwn ? pitch : []));
+  return [
+    ...placed
+      .filter(({ date }) => endDays.includes(date))
+      .flatMap(({ pitch, track, picked }) => [
+        pitch,
+        ...endsOf(track),
+        ...endsOf(picked.filter(({ seconds }) => seconds === null)),
+        ...endsOf(picked.filter(({ seconds }) => seconds !== null)),
+      ]),
+    ...endsOf(entries.flatMap(({ track, picked }) => track.concat(picked))),
+    ...[ownPitches[0], ownPitches.at(-1)],
+  ].filter((end) => !!end);
 }
 
 /**

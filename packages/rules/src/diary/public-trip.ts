@@ -39,6 +39,27 @@ export function showsAnything({ text, photoKeys, pitch, route }: PublicEntry): b
   return text !== '' || photoKeys.length > 0 || pitch !== null || route.length > 0;
 }
 
+const wordsOf = (text: string): string[] => text.match(/\S+/g) ?? [];
+const sentencesOf = (text: string) => text.match(/[^]+?(?:[.!?…]\s+|\n\s*|$)/g) ?? [];
+const spaced = (text: string) => wordsOf(text).join(' ');
+
+/** The public sentences that the entry still has. One that was changed goes whole. */
+function sentencesLeft(shown: string, now: string): string {
+  const kept = new Set(sentencesOf(now).map(spaced));
+  // The last one may have had no end, and have been continued.
+  const isContinued = (sentence: string) => ` ${spaced(now)} `.includes(` ${spaced(sentence)} `);
+  return sentencesOf(shown)
+    .filter((sentence, nth, all) => kept.has(spaced(sentence)) || (nth === all.length - 1 && isContinued(sentence)))
+    .join('')
+    .trimEnd();
+}
+
+/** The words of a public title that the trip's title still has. */
+export function titleLeft(shown: string, now: string): string {
+  const left = wordsOf(shown).filter((word) => wordsOf(now).includes(word));
+  return left.length === wordsOf(shown).length ? shown : left.join(' ') || '…';
+}
+
 /** What stays public of an entry that its owner has changed: removals count, additions do not. */
 export function afterRemovals(
   shown: PublicEntry,
@@ -46,7 +67,7 @@ export function afterRemovals(
 ): PublicEntry {
   return {
     ...shown,
-    text: now.text === '' ? '' : shown.text,
+    text: sentencesLeft(shown.text, now.text),
     photoKeys: shown.photoKeys.filter((key) => now.photoKeys.includes(key)),
     pitch: shown.pitch?.id === now.pitchId ? shown.pitch : null,
   };

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import {
   circlesFor,
-  endsOf,
+  endsOfTrip,
   inDiaryOrder,
   partsByEntry,
   publicEntries,
@@ -35,12 +35,7 @@ export class TripPreviewService {
     if (!trip) throw tripNotSynced;
     const whole = await this.entriesOf(tx, ownerId, tripId);
 
-    // Without a route, a pitch that the author entered may be the driveway.
-    const route = whole.flatMap((entry) => entry.route);
-    const ownPitches = whole.flatMap(({ pitch }) =>
-      pitch?.creatorId === ownerId ? { ...pitch, seconds: null } : [],
-    );
-    const ends = endsOf(route.length > 0 ? route : ownPitches);
+    const ends = endsOfTrip(whole.map(({ whereabouts }) => whereabouts));
     const { centres, added } = circlesFor(ends, await this.circles.of(tx, ownerId), secureRandom);
     await this.circles.add(tx, ownerId, added);
 
@@ -73,11 +68,20 @@ export class TripPreviewService {
     }
     if (points > sharingLimits.routePoints) throw tripTooLarge;
 
-    return entries.map((entry) => ({
-      ...entry,
-      pitch: pitches.get(entry.pitchId ?? '') ?? null,
-      photoKeys: entry.photoKeys.filter((key) => ownKeys.has(key)),
-      route: routeOf(entry, partsOf.get(entry.id) ?? []),
-    }));
+    return entries.map((entry) => {
+      const pitch = pitches.get(entry.pitchId ?? '') ?? null;
+      // One that the directory no longer shows may still be the home.
+      const place = pitch ?? entry.pitch;
+      const own = partsOf.get(entry.id) ?? [];
+      const [track, picked] = [routeOf({}, own), routeOf(entry, [])];
+      const isOwn = pitch?.creatorId === ownerId;
+      return {
+        ...entry,
+        pitch,
+        photoKeys: entry.photoKeys.filter((key) => ownKeys.has(key)),
+        route: track.concat(picked),
+        whereabouts: { date: entry.date, track, picked, pitch: place ? { ...place, isOwn } : null },
+      };
+    });
   }
 }

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { afterRemovals, showsAnything } from '@caravan/rules';
+import { afterRemovals, showsAnything, titleLeft } from '@caravan/rules';
 import type { RecordData, TripContent } from '@caravan/schema';
 import type { ChangeListener } from '../../sync/application/record-writer.service';
 
+type Trip = RecordData<'trip'>;
 type Entry = RecordData<'diaryEntry'>;
 
 /** What one push takes away from the account's trips. */
@@ -10,14 +11,14 @@ export class TripWithdrawals {
   /** Those known from the changes alone. A route part names only its entry. */
   readonly tripIds = new Set<string>();
   readonly entriesWithLessRoute = new Set<string>();
-  private readonly deletedTrips = new Set<string>();
+  private readonly changedTrips = new Map<string, Trip | null>();
   private readonly changedEntries = new Map<string, Entry | null>();
 
   constructor(changes: Parameters<ChangeListener>[2]) {
     for (const { type, id, before, data } of changes) {
       if (before === null) continue;
-      if (type === 'trip' && data === null) {
-        this.deletedTrips.add(id);
+      if (type === 'trip') {
+        this.changedTrips.set(id, data as Trip | null);
         this.tripIds.add(id);
       }
       if (type === 'routePart' && !isDeepStrictEqual(before, data))
@@ -27,14 +28,16 @@ export class TripWithdrawals {
   }
 
   applyTo(tripId: string, content: TripContent): TripContent | null {
-    if (this.deletedTrips.has(tripId)) return null;
+    const trip = this.changedTrips.get(tripId);
+    if (trip === null) return null;
     const entries = content.entries.flatMap((shown) => {
       const now = this.changedEntries.get(shown.id);
-      if (now === null) return [];
+      if (now === null || (now && now.tripId !== tripId)) return [];
       const left = now ? afterRemovals(shown, now) : shown;
       return this.entriesWithLessRoute.has(shown.id) ? { ...left, route: [] } : left;
     });
-    return { ...content, entries: entries.filter(showsAnything) };
+    const title = trip ? titleLeft(content.title, trip.title) : content.title;
+    return { ...content, title, entries: entries.filter(showsAnything) };
   }
 
   private noteEntry(id: string, { tripId, route = [] }: Entry, now: Entry | null): void {

@@ -69,14 +69,27 @@ async function signInAndOpenPreview(folder) {
 const clone = join(scratch, 'clone');
 run(scratch, 'git', 'clone', repositoryRoot, clone);
 // What an operator's checkout may hold besides the commit.
-const strays = ['.env', 'infrastructure/.env', 'infrastructure/.env.old', 'infrastructure/key.pem', 'docs/notes.txt'];
+const strays = [
+  '.env',
+  'infrastructure/.env',
+  'infrastructure/.env.old',
+  'infrastructure/key.pem',
+  'docs/notes.txt',
+];
 for (const stray of strays) writeFileSync(join(clone, stray), 'PASSWORD=secret');
 const tarball = join(clone, run(clone, 'npm', 'pack', '--silent').trim());
 
 /** @param {string} text */
 const linesOf = (text) => text.trim().split('\n');
 const isBuilt = /^apps\/(phone\/dist\/|server\/release\/bin\/caravan-load\.js$)/;
-const shipped = ['package.json', 'README.md', 'CHANGELOG.md', 'docs', 'infrastructure', 'apps/server/migrations'];
+const shipped = [
+  'package.json',
+  'README.md',
+  'CHANGELOG.md',
+  'docs',
+  'infrastructure',
+  'apps/server/migrations',
+];
 assert.deepEqual(
   linesOf(run(clone, 'tar', '-tzf', tarball))
     .map((path) => path.replace('package/', ''))

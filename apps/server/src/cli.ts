@@ -13,10 +13,10 @@ program
   .description("run the API and the app's browser preview")
   .option('--demo', 'use a data folder of its own, with samples in it')
   .action(async ({ demo }: { demo?: true }) => {
-      const serve = demo
-        ? (await import('./commands/demo/serve-demo.js')).serveDemo
-        : (await import('./commands/serve.js')).serve;
-      await serve(readConfig(process.env));
+    const serve = demo
+      ? (await import('./commands/demo/serve-demo.js')).serveDemo
+      : (await import('./commands/serve.js')).serve;
+    await serve(readConfig(process.env));
   });
 
 program

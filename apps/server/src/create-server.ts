@@ -11,6 +11,7 @@ import type { Config } from './core/config/config';
 import { honourBodyLimits } from './core/http/body-limit';
 import { readJsonBodies } from './core/http/json-body';
 import { servePreview } from './core/http/preview';
+import { Journal } from './core/journal/journal.service';
 import { createLogger } from './core/logging/logger';
 
 function serveApiReference(app: NestFastifyApplication): void {
@@ -40,6 +41,9 @@ export async function createServer(
     { abortOnError: false, bodyParser: false, logger: false },
   );
 
+  const journal = app.get(Journal);
+  await journal.catchUp();
+
   const fastify = adapter.getInstance();
   fastify.addHook('onResponse', (request, reply, done) => {
     // The route's pattern, never its address: queries hold coordinates and paths hold ids.
@@ -50,6 +54,7 @@ export async function createServer(
       status: reply.statusCode,
       ms: Math.round(reply.elapsedTime),
     });
+    if (method !== 'GET') void journal.writeNoted();
     done();
   });
   honourBodyLimits(fastify);

@@ -1,7 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
-import { join } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
 import {
   createDatabase,
@@ -16,6 +14,7 @@ import { digest } from '../src/core/digest';
 import { newEmail } from './harness';
 import { startNginx } from './nginx';
 import { uploadPhoto } from './photos';
+import { runBackup } from './processes';
 import { liveRecords, pull, push, trip } from './sync-records';
 
 jest.setTimeout(180_000);
@@ -108,17 +107,15 @@ test('a stopping process finishes its requests, and nginx carries on with the ot
   await servers[0].start();
 });
 
-test('a backup restores into an empty database and store, and devices notice what it lacks', async () => {
+test('a backup restores into an empty store too, with everyone signed out and no trip shared', async () => {
   const account = await signInThroughNginx();
   const api = apiOf(servers[1], account);
   const folder = scratchFolder();
-  const backup = (action, env) =>
-    execFileSync(join(__dirname, '../../../infrastructure/backup.sh'), [action, folder.path], {
-      env: { PATH: process.env.PATH, ...env },
-      stdio: 'pipe',
-    });
+  const backup = (action, env) => runBackup(env, action, folder);
 
-  await push(api, 'phone', trip('Before'));
+  const before = trip('Before');
+  await push(api, 'phone', before);
+  await api.post(`/trips/${before.id}/share`).expect(201);
   const photoKey = await uploadPhoto(api);
   await api
     .post('/pitches')
@@ -139,7 +136,15 @@ test('a backup restores into an empty database and store, and devices notice wha
   try {
     backup('restore', newSettings);
     restored = await startServerProcess(newSettings);
-    const restoredApi = apiOf(restored, account);
+    await apiOf(restored, account).get('/me').expect(401);
+    const { email } = account.user;
+    await request(restored.url).post('/auth/code').send({ email }).expect(200);
+    const code = mailbox.codeFor(email);
+    const restoredApi = apiOf(
+      restored,
+      (await request(restored.url).post('/auth/verify').send({ email, code })).body,
+    );
+    await restoredApi.get(`/trips/${before.id}`).expect(404);
     await restoredApi.get(`/media/${photoKey}`).expect(200);
     expect((await restoredApi.get('/pitches?lat=45.5&lon=10.7&radius=5')).body.items).toMatchObject(
       [{ name: 'Reed Bay' }],

@@ -1,8 +1,10 @@
-import { packRoute } from '@caravan/rules';
+import { packRoute, readGpx } from '@caravan/rules';
+import { unzip } from '@caravan/testkit';
 import { v7 } from 'uuid';
 import { AccountData } from '../src/core/account-data.service';
 import { read } from './community';
 import { useTestServer } from './harness';
+import { uploadPhoto } from './photos';
 import { at, caravan, edited, entry, item, plan, push, trip } from './sync-records';
 
 const server = useTestServer();
@@ -51,6 +53,61 @@ test('routes, last services and children without a parent keep their shapes', as
   expect(exported.maintenanceTasks).toMatchObject([{ lastDoneAt: '2026-06-02', lastDoneKm: 7 }]);
   expect(exported.serviceRecords).toHaveLength(120);
   expect(exported.loadItems).toMatchObject([{ name: 'Stray' }]);
+});
+
+const archiveOf = ({ api }) => api.get('/me/export/archive').responseType('blob');
+
+test('the archive holds the export file, each photo, and each route as GPX', async () => {
+  const [owner, other] = [await server.signIn(), await server.signIn()];
+  const [key] = [await uploadPhoto(owner.api), await uploadPhoto(other.api)];
+  const journey = trip('Tom & <Ann>');
+  const day = edited(entry(journey, 'Rain', [key]), 0, {
+    route: [{ lat: 1e-7, lon: -10, t: null }],
+  });
+  const points = many(6000, (n) => ({ lat: n / 1000, lon: 1, seconds: 1e9 + n }));
+  const parts = packRoute(points).map((part) => record('routePart', { ...part, entryId: day.id }));
+  await push(owner.api, 'phone', journey, day, entry(journey), ...parts.reverse());
+
+  const files = await unzip(
+    (await archiveOf(owner).expect('content-type', 'application/zip')).body,
+  );
+  const [json, photo, gpx] = [
+    'caravan-load.json',
+    `photos/${key}.jpg`,
+    `routes/${day.data.date}-${day.id}.gpx`,
+  ];
+  expect(Object.keys(files).sort()).toEqual([json, photo, gpx]);
+  expect(JSON.parse(files[json])).toEqual({
+    ...(await read(owner, '/me/export')),
+    exportedAt: expect.any(String),
+  });
+  expect(files[photo]).toEqual((await owner.api.get(`/media/${key}`)).body);
+  const text = String(files[gpx]);
+  expect(text).toContain('<name>Tom &#38; &#60;Ann&#62;, ');
+  expect(text).toContain('<trkpt lat="0.0000001" lon="-10"></trkpt>');
+  expect((await readGpx(text)).points.slice(0, -1)).toMatchObject(points);
+});
+
+test('an archive that fails half way breaks off, and one whose reader leaves ends', async () => {
+  const [unlucky, leaver] = [await server.signIn(), await server.signIn()];
+  let onEnd;
+  const hasEnded = new Promise((resolve) => (onEnd = resolve));
+  server.app.get(AccountData).add({
+    async *files(userId) {
+      if (userId === unlucky.user.id) throw new Error('The store went away');
+      try {
+        for (let nth = 0; ; nth++) yield { name: `${nth}.jpg`, content: [Buffer.alloc(2 ** 20)] };
+      } finally {
+        onEnd();
+      }
+    },
+  });
+  await expect(archiveOf(unlucky)).rejects.toThrow('aborted');
+  const headers = { authorization: `Bearer ${leaver.token}` };
+  let bytes = 0;
+  for await (const chunk of (await fetch(`${server.url}/me/export/archive`, { headers })).body)
+    if ((bytes += chunk.length) > 2 ** 20) break;
+  await hasEnded;
 });
 
 test('a failure half way is a status and not half a file', async () => {

@@ -5,7 +5,8 @@ import { startObjectStore } from '@caravan/testkit';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { users } from '../src/core/database/users.table';
-import { fileName, PhotoStore } from '../src/modules/media/infrastructure/photo-store';
+import { FileStore } from '../src/core/files/file-store';
+import { fileName } from '../src/modules/media/infrastructure/file-name';
 import { photos } from '../src/modules/media/infrastructure/photos.table';
 import { startTestServer } from './harness';
 import { samplePhoto, sendFile, uploadPhoto } from './photos';
@@ -30,7 +31,7 @@ test('photos go to the bucket, come back, and leave it with their account', asyn
   expect(existsSync(join(server.config.DATA_DIR, 'photos'))).toBe(false);
 
   const [{ fileId }] = await server.orm.select().from(photos).where(eq(photos.key, key));
-  const stored = () => server.app.get(PhotoStore).read(fileName(fileId, 'full'));
+  const stored = () => server.app.get(FileStore).read(fileName(fileId, 'full'));
   expect(await stored()).toBeDefined();
   await server.orm.delete(users).where(eq(users.id, user.id));
   await server.runJobs();

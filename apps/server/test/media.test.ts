@@ -1,5 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { rmSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
@@ -59,6 +61,40 @@ describe('uploading', () => {
   ])('%s is refused', async (_, file) => {
     const { api } = await server.signIn();
     await sendFile(api, await file()).expect(422, /JPEG, PNG or WebP/);
+  });
+
+  test.each([false, true])(
+    'a JPEG without its end marker is shown (progressive: %s)',
+    async (progressive) => {
+      const { api } = await server.signIn();
+      const raw = { width: 300, height: 200, channels: 3 };
+      const whole = await sharp(randomBytes(180_000), { raw }).jpeg({ progressive }).toBuffer();
+      const { body } = await sendFile(api, whole.subarray(0, -2)).expect(201);
+      expect(await servedImage(api, `/media/${body.photoKey}`)).toMatchObject({ width: 300 });
+      await sendFile(api, whole.subarray(0, -500)).expect(422);
+    },
+  );
+
+  test('uploads that stall hold up no other account, and leave the line when they break off', async () => {
+    const [flooder, other] = [await server.signIn(), await server.signIn()];
+    const headers = {
+      authorization: `Bearer ${flooder.token}`,
+      'content-type': 'multipart/form-data; boundary=cut',
+    };
+    const opening =
+      '--cut\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nsome';
+    const stalled = Array.from({ length: 251 }, (_, nth) => {
+      const upload = request(`${server.url}/media`, { method: 'POST', headers });
+      upload.on('error', () => undefined).write(nth % 2 ? opening : '--');
+      return upload;
+    });
+    const [refusal] = await Promise.any(stalled.map((upload) => once(upload, 'response')));
+    expect([refusal.statusCode, refusal.headers['retry-after']]).toEqual([429, '10']);
+    await uploadPhoto(other.api);
+
+    for (const upload of stalled) upload.destroy();
+    await other.api.get('/me').expect(200);
+    await uploadPhoto(flooder.api);
   });
 
   test('a request without the file, or with one over 5 MB, is told so', async () => {
@@ -148,6 +184,7 @@ describe('who sees a photo', () => {
     const key = await uploadPhoto(owner.api);
     await attach(owner, holder, [key]);
     const { headers } = await api.get(`/media/${key}`).expect('cache-control', /^private, max-age/);
+    await owner.api.get(`/media/${key}`).expect('cache-control', 'private, no-store');
     const askAgain = () => api.get(`/media/${key}`).set('if-none-match', headers.etag);
     await askAgain().expect(304);
     await attach(owner, holder, []);

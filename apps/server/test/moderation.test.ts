@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { moderationCaseSchema, noticeSchema } from '@caravan/schema';
+import { sql } from 'drizzle-orm';
 import {
   addPitch,
   around,
@@ -11,7 +12,7 @@ import {
   signInMany,
   signInModerator,
 } from './community';
-import { useTestServer } from './harness';
+import { newEmail, useTestServer } from './harness';
 import { uploadPhoto } from './photos';
 
 const server = useTestServer();
@@ -25,6 +26,8 @@ const about = (item) => (entry) => entry.targetId === item.id;
 const caseOf = async (item, status = 'open') =>
   (await readAll(moderator, '/moderation/queue', { status })).find(about(item));
 const noticeOf = async (item) => (await readAll(author, '/me/notices')).find(about(item));
+const newsOf = async (item) =>
+  (await readAll(author, '/me/notices', { include: 'restored' })).find(about(item));
 const countOf = async (pitch) => (await read(reader, `/pitches/${pitch.id}`)).reviewCount;
 
 async function reportedByAll(type, item) {
@@ -126,18 +129,64 @@ test('neither editing nor deleting and rewriting unhides a review', async () => 
   });
 });
 
-test('closed reports do not count again until the item is changed', async () => {
+test('reports on a restored review reach moderators, but count again only once it is changed', async () => {
   const pitch = await addPitch(reader);
   const written = await review(author, pitch, { stars: 2 });
   await reportedByAll('review', written);
   await decide(moderator, 'restore', 'review', written);
+  const news = noticeSchema.parse(await newsOf(written));
+  expect(news).toMatchObject({ restoredAt: expect.any(String), seen: false });
+  await author.api.put(`/me/notices/${news.id}/seen`).expect(204);
+
   await reportedByAll('review', written);
-  await report(reader, 'review', written);
-  expect(await caseOf(written)).toMatchObject({ hidden: false, openReports: 1 });
+  await reportedByAll('review', written);
+  await report(reader, 'review', written, { reason: 'Still untrue' });
+  expect(await caseOf(written)).toMatchObject({ hidden: false, openReports: 4 });
+  await decide(moderator, 'restore', 'review', written);
+  expect(await newsOf(written)).toEqual({ ...news, seen: true });
 
   await review(author, pitch, { stars: 2, text: 'Now it is an advert' });
   await reportedByAll('review', written);
   expect(await countOf(pitch)).toBe(0);
+});
+
+const isHidden = async ({ id }) => (await read(moderator, `/pitches/${id}`)).hidden;
+
+test('one mailbox is one reporter, and a deleted account hides nothing', async () => {
+  const [pitch, email] = [await addPitch(author), newEmail()];
+  const aliases = [];
+  for (const tag of ['+1@', '+2@', '+3@'])
+    aliases.push(await server.signIn(email.replace('@', tag)));
+  for (const alias of [...aliases, reporters[0]]) await report(alias, 'pitch', pitch);
+  expect(await caseOf(pitch)).toMatchObject({ hidden: false, openReports: 2 });
+
+  const third = await server.signIn();
+  await report(third, 'pitch', pitch);
+  await aliases[0].api.delete('/me').expect(204);
+  expect(await isHidden(pitch)).toBe(true);
+  await third.api.delete('/me').expect(204);
+  expect(await isHidden(pitch)).toBe(false);
+  expect(await caseOf(pitch)).toMatchObject({ hidden: false, openReports: 2 });
+});
+
+test('a person’s reports hide ten items a day, and a moderator undoes them all at once', async () => {
+  const gang = await signInMany(server, 3);
+  const pitches = await Promise.all(Array.from({ length: 13 }, () => addPitch(author)));
+  const hiddenCount = async () => (await Promise.all(pitches.map(isHidden))).filter(Boolean).length;
+  const late = pitches.at(-1);
+  const reportAll = (items) =>
+    Promise.all(items.flatMap((pitch) => gang.map((one) => report(one, 'pitch', pitch))));
+  const [{ body: sent }] = await reportAll(pitches.slice(0, -1));
+  expect(await hiddenCount()).toBe(10);
+  await server.orm.execute(sql`update reports set hid_at = hid_at - interval '25 hours'`);
+  await reportAll([late]);
+  await report(reader, 'pitch', late);
+  expect((await caseOf(late)).reports.map(({ openByReporter }) => openByReporter)).toContain(13);
+
+  const dismiss = () => moderator.api.post('/moderation/dismissals').send({ reportId: sent.id });
+  await dismiss().expect(200, { dismissed: 13, restored: 10 });
+  expect([await hiddenCount(), await isHidden(late)]).toEqual([1, true]);
+  await dismiss().expect(200, { dismissed: 0, restored: 0 });
 });
 
 test('refuses reports of one’s own or of missing items, and others’ decisions', async () => {

@@ -1,5 +1,6 @@
 // The built server as a process, for tests that starve or kill it.
-import { execFile } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { cliPath, createDatabase, startServerProcess } from '@caravan/testkit';
 import request from 'supertest';
@@ -17,6 +18,12 @@ export const databases = [
 
 export const runCommand = ({ env }, ...args) =>
   promisify(execFile)(process.execPath, [cliPath, ...args], { env });
+
+export const runBackup = (env, action, folder) =>
+  execFileSync(join(__dirname, '../../../infrastructure/backup.sh'), [action, folder.path], {
+    env: { PATH: process.env.PATH, ...env },
+    stdio: 'pipe',
+  });
 
 /** Its `signIn` is that of the test harness. */
 export async function startBuiltServer(settings, args?) {

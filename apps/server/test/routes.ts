@@ -1,7 +1,7 @@
 // Every route of the API, with a request that works. access.test.ts fails when one is missing.
 import { randomUUID } from 'node:crypto';
 import request from 'supertest';
-import { addPitch, around, decide, read, review } from './community';
+import { addPitch, around, decide, read, report, review } from './community';
 import { newEmail } from './harness';
 import { samplePhoto, uploadPhoto } from './photos';
 import { at, caravan, edited, entry, item, plan, push, trip } from './sync-records';
@@ -17,6 +17,7 @@ export async function makeScene(server, moderator) {
   const ownReview = await review(owner, pitch, { stars: 4, tip: 'Come early' });
   const hiddenPitch = await addPitch(owner, { lon: 7.3, name: secret });
   await decide(moderator, 'hide', 'pitch', hiddenPitch, secret);
+  const reportId = (await report(neighbour, 'review', ownReview)).body.id;
   const [notice] = (await read(owner, '/me/notices')).items;
   await owner.api.put(`/me/blocks/${neighbour.user.id}`).expect(204);
 
@@ -34,7 +35,7 @@ export async function makeScene(server, moderator) {
   await owner.api.post(`/trips/${sharedTrip.id}/share`).expect(201);
   const { digest } = await read(owner, `/trips/${sharedTrip.id}/share`);
   return {
-    ...{ owner, neighbour, moderator, pitch, ownReview, hiddenPitch, notice, records },
+    ...{ owner, neighbour, moderator, pitch, ownReview, hiddenPitch, notice, records, reportId },
     ...{ journey, sharedTrip, digest, privateKey, publicKey, photo: await samplePhoto() },
   };
 }
@@ -69,10 +70,14 @@ export const routes = {
   'PATCH /me': { others: 200, sample: () => ({ body: { displayName: 'Kim' } }) },
   'DELETE /me': { others: 204 },
   'GET /me/export': { others: 200 },
+  'GET /me/export/archive': { others: 200 },
   'GET /me/blocks': { others: 200 },
   'PUT /me/blocks/:userId': { others: 204, sample: onNeighbour },
   'DELETE /me/blocks/:userId': { others: 204, sample: onNeighbour },
-  'GET /me/notices': { others: 200, sample: () => ({ query: { cursor: '' } }) },
+  'GET /me/notices': {
+    others: 200,
+    sample: () => ({ query: { cursor: '', include: 'restored' } }),
+  },
   'PUT /me/notices/:id/seen': { others: 204, sample: ({ notice: { id } }) => ({ params: { id } }) },
 
   'GET /pitches': {
@@ -159,6 +164,11 @@ export const routes = {
     by: 'moderator',
     others: 403,
     sample: (scene) => ({ body: { ...target(scene), action: 'hide', note: 'Closed' } }),
+  },
+  'POST /moderation/dismissals': {
+    by: 'moderator',
+    others: 403,
+    sample: ({ reportId }) => ({ body: { reportId } }),
   },
 
   'POST /media': {

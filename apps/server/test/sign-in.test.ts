@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { rowsOf } from '../src/core/database/database';
+import { digest } from '../src/core/digest';
 import { newEmail, useTestServer } from './harness';
 
 const server = useTestServer();
@@ -25,6 +26,31 @@ test('a mailed code signs in, however the address and code were typed', async ()
   expect(me.body).toMatchObject({ email: 'robin.example@example.com', isModerator: false });
   expect(me.body.displayName).toMatch(/^Camper \d{4}$/);
 });
+
+test.each([
+  ['post@müller.example', 'Post@xn--mller-kva.example'],
+  ['tom&ann@example.com', 'TOM&ANN@example.com'],
+  ['jürgen@example.com', 'ju\u0308rgen@example.com'],
+  ['почта@пример.рф', 'Почта@xn--e1afmkfd.xn--p1ai'],
+])('%s signs in, and is the same account as %s', async (email, respelled) => {
+  const signIn = async (typed) => {
+    await askForCode(typed).expect(200);
+    return (await verify(typed, server.mailbox.codeFor(email)).expect(200)).body.user;
+  };
+  const user = await signIn(email);
+  expect(user.email).toBe(email);
+  expect(await signIn(respelled)).toEqual(user);
+});
+
+test.each([
+  'a@b',
+  'a b@c.de',
+  'a@b.de,c@d.de',
+  'a..b@c.de',
+  '"a"@b.de',
+  'a%b.de@c.de',
+  'a@1.2.3.4',
+])('%s is no address', (email) => askForCode(email).expect(422, /name@example.com/));
 
 test('a code works once, even when sent several times at once', async () => {
   const { email, code } = await mailedCode();
@@ -61,12 +87,24 @@ test('replies are the same with and without an account', async () => {
   expect(await replies(user.email)).toEqual(await replies(newEmail()));
 });
 
-test('an address gets ten codes an hour, and its neighbours are not affected', async () => {
+test('an address gets ten codes an hour, and what it is refused costs its neighbours nothing', async () => {
   const email = newEmail();
   await Promise.all(Array.from({ length: 10 }, () => askForCode(email).expect(200)));
+  const spent = () => rowsOf(server.orm, sql`select sum(count) from rate_counters`);
+  const before = await spent();
   const refused = await askForCode(email).expect(429);
+  await verify(newEmail(), '123456').expect(422);
+  expect(await spent()).toEqual(before);
   expect(Number(refused.headers['retry-after'])).toBeGreaterThan(3000);
   await askForCode(newEmail()).expect(200);
+});
+
+test('a mailbox gets thirty codes a day, under all its addresses together', async () => {
+  const email = newEmail();
+  await askForCode(email).expect(200);
+  const key = digest(`codes per mailbox, daily:${email}`);
+  await server.orm.execute(sql`update rate_counters set count = 30 where key = ${key}`);
+  await askForCode(email.replace('@', '+more@')).expect(429);
 });
 
 test('signing out ends that token and no other', async () => {

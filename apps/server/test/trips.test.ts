@@ -107,9 +107,20 @@ test('words removed from an entry or the title leave the public copy with that p
   const day = entry(journey, 'Ann was ill. It rained.');
   await push(author.api, 'phone', journey, day);
   await share(author, journey);
-  await push(author.api, 'phone', edited(journey, 1, { title: 'Brittany' }), edited(day, 1, { text: 'It rained. Not yet shared.' }));
-  expect(await read(reader, `/trips/${journey.id}`)).toMatchObject({ title: 'Brittany', entries: [{ text: 'It rained.' }] });
-  expect((await readAll(reader, '/trips'))[0]).toMatchObject({ title: 'Brittany', excerpt: 'It rained.' });
+  await push(
+    author.api,
+    'phone',
+    edited(journey, 1, { title: 'Brittany' }),
+    edited(day, 1, { text: 'It rained. Not yet shared.' }),
+  );
+  expect(await read(reader, `/trips/${journey.id}`)).toMatchObject({
+    title: 'Brittany',
+    entries: [{ text: 'It rained.' }],
+  });
+  expect((await readAll(reader, '/trips'))[0]).toMatchObject({
+    title: 'Brittany',
+    excerpt: 'It rained.',
+  });
 });
 
 test('what is written after the preview is not published with it', async () => {

@@ -2,7 +2,19 @@ import { z } from 'zod';
 import { idField, instantField, textField } from './fields';
 import { saying } from './problems';
 
-export const emailField = z.string().trim().toLowerCase().max(254).pipe(z.email());
+// Letters of any script. Left out are quotes, and `%`, `!` and `?`, with which mail servers can be
+// led to deliver one address to another's mailbox.
+const word = /[\p{L}\p{M}\p{N}#$&'*+/=^_`{|}~-]+/u.source;
+const label = /[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*/u.source;
+const pattern = new RegExp(`^${word}(\\.${word})*@(${label}\\.)+(?=\\p{L}[^.])${label}$`, 'u');
+
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .normalize()
+  .max(254)
+  .pipe(z.email({ pattern }));
 export const displayNameField = textField(2, 30);
 
 export const codeRequestSchema = z.strictObject({ email: emailField });

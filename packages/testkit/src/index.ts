@@ -7,3 +7,4 @@ export * from './scratch';
 export * from './server-process';
 export * from './touch';
 export * from './safe-areas';
+export * from './unzip';

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Orm } from './database/database';
+import type { ArchiveFile } from './http/zip-stream';
 
 /** What one module holds about an account. */
 export interface AccountHolding {
@@ -13,6 +14,8 @@ export interface AccountHolding {
     userId: string,
     soFar: Record<string, unknown>,
   ) => Promise<Record<string, unknown>>;
+  /** What the archive holds beside the export file. Each is read as it is sent. */
+  files?: (userId: string) => AsyncIterable<ArchiveFile>;
   /**
    * Removes or anonymises, inside the transaction that then deletes the user's row. Rows that
    * refer to `users` with `onDelete: 'cascade'` or `'set null'` need nothing here. Files are left
@@ -35,6 +38,10 @@ export class AccountData {
     for (const holding of this.holdings)
       Object.assign(sections, await holding.export?.(orm, userId, sections));
     return sections;
+  }
+
+  async *files(userId: string): AsyncIterable<ArchiveFile> {
+    for (const holding of this.holdings) yield* holding.files?.(userId) ?? [];
   }
 
   async erase(transaction: Orm, userId: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
@@ -8,11 +9,18 @@ import { Database } from './database/database';
 import { EmbeddedVacuum } from './database/embedded-vacuum.service';
 import { openDatabase } from './database/open-database';
 import { RefusalFilter } from './errors/refusal.filter';
+import { DiskFileStore } from './files/disk-file-store';
+import { FileStore } from './files/file-store';
+import { S3FileStore } from './files/s3-file-store';
 import { HealthController } from './health/health.controller';
 import { Housekeeping } from './housekeeping.service';
+import { Journal } from './journal/journal.service';
 import { AllowancesService } from './limits/allowances.service';
 import { LOGGER } from './logging/logger';
 import { Mailer } from './mail/mailer.service';
+
+const openFileStore = (config: Config): FileStore =>
+  config.S3_BUCKET ? new S3FileStore(config) : new DiskFileStore(join(config.DATA_DIR, 'photos'));
 
 @Module({})
 export class CoreModule {
@@ -21,9 +29,11 @@ export class CoreModule {
       { provide: CONFIG, useValue: config },
       { provide: LOGGER, useValue: log },
       { provide: Database, useFactory: () => openDatabase(config, log) },
+      { provide: FileStore, useFactory: () => openFileStore(config) },
       AccountData,
       AllowancesService,
       Housekeeping,
+      Journal,
       Mailer,
     ];
     return {

@@ -70,7 +70,8 @@ function travel(home, days, isReversed) {
       for (const kind of told) {
         const isTimed = kind.startsWith('timed');
         if (kind.endsWith('pitch')) entry.pitch ??= { ...reach(), isOwn: kind === 'own pitch' };
-        else if (kind.endsWith('pick')) entry.picked[isReversed ? 'unshift' : 'push'](reach(isTimed));
+        else if (kind.endsWith('pick'))
+          entry.picked[isReversed ? 'unshift' : 'push'](reach(isTimed));
         else if (entry.track.length === 0) entry.track = [1, 2, 3].map(() => reach(isTimed));
       }
       return entry;
@@ -82,22 +83,39 @@ function travel(home, days, isReversed) {
 
 test('start and end are hidden in every mix and order of pitches, picked points and tracks', () =>
   fc.assert(
-    fc.property(fc.array(dayKinds, { minLength: 1, maxLength: 4 }), fc.boolean(), chance, (days, isReversed, random) => {
-      const { journey, entries } = travel({ lat: 48, lon: 11 }, days, isReversed);
-      const unplaced = { date: '', pitch: null, track: [], picked: [] };
-      const { centres } = circlesFor(endsOfTrip([unplaced, ...entries]), [], random);
-      const whole = entries.map((entry) => ({ ...entry, text: '', photoKeys: [], route: [...entry.track, ...entry.picked] }));
-      const shown = publicEntries(whole, centres).entries.flatMap(({ pitch, route }) => [...route, ...(pitch ? [pitch] : [])]);
-      const nearest = (place) => Math.min(...shown.map((point) => distanceKm(point, place)));
-      expect(Math.min(nearest(journey[0]), nearest(journey.at(-1)))).toBeGreaterThan(0.5);
-      for (const { track } of entries) if (track[1]) expect(nearest(track[1])).toBe(0);
-    }),
+    fc.property(
+      fc.array(dayKinds, { minLength: 1, maxLength: 4 }),
+      fc.boolean(),
+      chance,
+      (days, isReversed, random) => {
+        const { journey, entries } = travel({ lat: 48, lon: 11 }, days, isReversed);
+        const unplaced = { date: '', pitch: null, track: [], picked: [] };
+        const { centres } = circlesFor(endsOfTrip([unplaced, ...entries]), [], random);
+        const whole = entries.map((entry) => ({
+          ...entry,
+          text: '',
+          photoKeys: [],
+          route: [...entry.track, ...entry.picked],
+        }));
+        const shown = publicEntries(whole, centres).entries.flatMap(({ pitch, route }) => [
+          ...route,
+          ...(pitch ? [pitch] : []),
+        ]);
+        const nearest = (place) => Math.min(...shown.map((point) => distanceKm(point, place)));
+        expect(Math.min(nearest(journey[0]), nearest(journey.at(-1)))).toBeGreaterThan(0.5);
+        for (const { track } of entries) if (track[1]) expect(nearest(track[1])).toBe(0);
+      },
+    ),
     { numRuns: 1000 },
   ));
 
 test.each([
   ['We left. The key is under the mat. Rain!', 'We left. Rain!', 'We left. Rain!'],
-  ['We left.\n\nAnn was ill. Rain', 'New. We left.\nWe were tired. Rain all day', 'We left.\n\nRain'],
+  [
+    'We left.\n\nAnn was ill. Rain',
+    'New. We left.\nWe were tired. Rain all day',
+    'We left.\n\nRain',
+  ],
   ['Met Ann Smith at 3.30 today.', 'Met Ann at 3.30 today.', ''],
   ['Ann', 'Annual leave', ''],
   ['One.  Two.\n\nThree', 'One.  Two.\n\nThree', 'One.  Two.\n\nThree'],

@@ -3,3 +3,4 @@ export * from './gpx';
 export * from './hidden-circles';
 export * from './public-trip';
 export * from './route';
+export * from './write-gpx';

@@ -49,7 +49,10 @@ function sentencesLeft(shown: string, now: string): string {
   // The last one may have had no end, and have been continued.
   const isContinued = (sentence: string) => ` ${spaced(now)} `.includes(` ${spaced(sentence)} `);
   return sentencesOf(shown)
-    .filter((sentence, nth, all) => kept.has(spaced(sentence)) || (nth === all.length - 1 && isContinued(sentence)))
+    .filter(
+      (sentence, nth, all) =>
+        kept.has(spaced(sentence)) || (nth === all.length - 1 && isContinued(sentence)),
+    )
     .join('')
     .trimEnd();
 }

@@ -4,6 +4,8 @@ import { pageQuerySchema } from './query';
 
 /** Open reports from this many different people hide an item until a moderator decides. */
 export const reportsToHide = 3;
+/** One person's reports help to hide this many items in 24 hours. The rest wait for a moderator. */
+export const hidesPerReporter = 10;
 
 export const targetTypes = ['pitch', 'review', 'trip'] as const;
 export const targetTypeField = z.enum(targetTypes);
@@ -71,10 +73,16 @@ export const moderationCaseSchema = z.object({
   ...target,
   hidden: z.boolean(),
   content: reportedContentSchema,
+  /** Counted by person. */
   openReports: z.int(),
   /** The latest twenty. */
   reports: z.array(
-    reportSchema.pick({ id: true, reason: true, category: true, status: true, createdAt: true }),
+    reportSchema
+      .pick({ id: true, reason: true, category: true, status: true, createdAt: true })
+      .extend({
+        /** Its reporter's open reports, on all items. */
+        openByReporter: z.int(),
+      }),
   ),
   note: z.string(),
   updatedAt: instantField,
@@ -90,10 +98,21 @@ export const decisionSchema = z.strictObject({
 });
 export type Decision = z.infer<typeof decisionSchema>;
 
-/**
- * `GET /me/notices` → Page<Notice>: one for each of the caller's items that is hidden now.
- * `PUT /me/notices/:id/seen` → 204.
- */
+/** `POST /moderation/dismissals`: closes all open reports of the person who sent this one. */
+export const dismissalSchema = z.strictObject({ reportId: idField });
+export type Dismissal = z.infer<typeof dismissalSchema>;
+
+/** How many items lost a report, and how many of them are visible again. */
+export const dismissedSchema = z.object({ dismissed: z.int(), restored: z.int() });
+export type Dismissed = z.infer<typeof dismissedSchema>;
+
+/** `GET /me/notices` → Page<Notice>: the caller's hidden items, and on request the restored ones. */
+export const noticesQuerySchema = pageQuerySchema.extend({
+  include: z.literal('restored').optional(),
+});
+export type NoticesQuery = z.infer<typeof noticesQuerySchema>;
+
+/** `PUT /me/notices/:id/seen` → 204. */
 export const noticeSchema = z.object({
   id: idField,
   ...target,
@@ -104,6 +123,8 @@ export const noticeSchema = z.object({
   categories: z.array(categoryField),
   note: z.string(),
   hiddenAt: instantField,
+  /** If this is set, the item is visible again, and what is said of its hiding no longer applies. */
+  restoredAt: instantField.nullable(),
   seen: z.boolean(),
 });
 export type Notice = z.infer<typeof noticeSchema>;

@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from '../errors/operator-error';
 
-const loopbackHosts = ['127.0.0.1', '::1', 'localhost'];
+export const isLoopback = (host: string) => /^(127(\.\d+){3}|\[?::1\]?|localhost)$/i.test(host);
 
 const environmentSchema = z
   .object({
@@ -54,7 +54,7 @@ const environmentSchema = z
     if (s3.some((name) => env[name])) {
       for (const name of s3) if (!env[name]) refuse(name, 'An S3 store needs this setting too');
     }
-    if (!env.SMTP_URL && !loopbackHosts.includes(env.HOST)) {
+    if (!env.SMTP_URL && !isLoopback(env.HOST)) {
       refuse('HOST', 'Without SMTP_URL codes are printed, so the server listens on loopback only');
     }
   });

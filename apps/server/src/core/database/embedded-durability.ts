@@ -41,7 +41,7 @@ function harden(files: NodeFileSystem, stop: (cause: string) => never): void {
   // The write that fills a disk is only cut short. The next one names the cause.
   files.stream_ops.write = ({ nfd }, heap, offset, length, at) =>
     files.tryFSOperation(() => {
-      for (let done = 0; done < length; )
+      for (let done = 0; done < length;)
         done += writeSync(nfd, heap, offset + done, length - done, at + done);
       return length;
     });

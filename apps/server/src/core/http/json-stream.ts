@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { open, unlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { StreamableFile } from '@nestjs/common';
+import { openScratchFile } from '../files/scratch-file';
 
 /** An array that arrives a few items at a time. It can be read once. */
 export type Batches<Item = unknown> = AsyncIterable<readonly Item[]>;
@@ -54,10 +51,8 @@ const charactersPerWrite = 2 ** 16;
 export async function spoolJson(
   produce: (write: (value: object) => Promise<void>) => Promise<void>,
 ): Promise<StreamableFile> {
-  const path = join(tmpdir(), `caravan-reply-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
+  const file = await openScratchFile();
   try {
-    await unlink(path);
     let unwritten = '';
     await produce((value) =>
       writeJson(value, async (text) => {

@@ -26,8 +26,22 @@ export class AllowancesService {
     );
   }
 
-  /** Takes back one use that failed through no fault of the user. */
-  async refund({ name }: Allowance, who: string): Promise<void> {
+  /** Spends from each allowance, and gives it all back unless the work then succeeds. */
+  async spendOn<Result>(uses: [Allowance, string][], work: () => Promise<Result>): Promise<Result> {
+    const spent: typeof uses = [];
+    try {
+      for (const use of uses) {
+        spent.push(use);
+        await this.spend(...use);
+      }
+      return await work();
+    } catch (error) {
+      for (const use of spent) await this.refund(...use);
+      throw error;
+    }
+  }
+
+  private async refund({ name }: Allowance, who: string): Promise<void> {
     await this.database.orm
       .update(rateCounters)
       .set({ count: sql`greatest(0, ${rateCounters.count} - 1)` })

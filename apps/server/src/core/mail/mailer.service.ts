@@ -2,7 +2,7 @@ import type { CodeReply } from '@caravan/schema';
 import { Inject, Injectable } from '@nestjs/common';
 import { createTransport } from 'nodemailer';
 import type { Logger } from 'pino';
-import { CONFIG, type Config } from '../config/config';
+import { CONFIG, isLoopback, type Config } from '../config/config';
 import { Refusal } from '../errors/refusal';
 import { LOGGER } from '../logging/logger';
 
@@ -15,6 +15,9 @@ export interface Letter {
 // Shorter than the app's own wait, so that it hears why.
 const timeouts = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000 };
 
+/** Over smtp://, nodemailer would send the password in the clear unless it is offered STARTTLS. */
+const needsTls = ({ password, hostname }: URL) => password !== '' && !isLoopback(hostname);
+
 @Injectable()
 export class Mailer {
   private readonly transport;
@@ -24,9 +27,8 @@ export class Mailer {
     @Inject(LOGGER) private readonly log: Logger,
   ) {
     const url = config.SMTP_URL;
-    // Over smtp://, nodemailer would send the password in the clear unless it is offered STARTTLS.
-    const requireTLS = config.NODE_ENV === 'production' && !!url && new URL(url).password !== '';
-    this.transport = url && createTransport({ url, requireTLS, ...timeouts });
+    this.transport =
+      url && createTransport({ url, requireTLS: needsTls(new URL(url)), ...timeouts });
   }
 
   /** Sends plain text, or prints it where no mail server is set. */
@@ -36,7 +38,11 @@ export class Mailer {
       return 'terminal';
     }
     try {
-      await this.transport.sendMail({ from: this.config.MAIL_FROM, ...letter });
+      await this.transport.sendMail({
+        from: this.config.MAIL_FROM,
+        ...letter,
+        to: { name: '', address: letter.to },
+      });
       return 'mail';
     } catch (error) {
       this.log.error({ err: error }, 'mail not sent');

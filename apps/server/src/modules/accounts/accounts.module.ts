@@ -1,9 +1,11 @@
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
-import { PrivacyService } from './application/privacy.service';
+import { AccountsService } from './application/accounts.service';
+import { ExportService } from './application/export.service';
 import { ProfileService } from './application/profile.service';
 import { SignInService } from './application/sign-in.service';
 import { AccessTokensRepository } from './infrastructure/access-tokens.repository';
+import { AwaitedAccountsRepository } from './infrastructure/awaited-accounts.repository';
 import { SignInCodesRepository } from './infrastructure/sign-in-codes.repository';
 import { UsersRepository } from './infrastructure/users.repository';
 import { BearerGuard } from './presentation/bearer.guard';
@@ -14,7 +16,9 @@ import { SignInController } from './presentation/sign-in.controller';
   controllers: [SignInController, MeController],
   providers: [
     AccessTokensRepository,
-    PrivacyService,
+    AccountsService,
+    AwaitedAccountsRepository,
+    ExportService,
     ProfileService,
     SignInCodesRepository,
     SignInService,

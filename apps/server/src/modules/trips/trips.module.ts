@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { MediaModule } from '../media/media.module';
 import { PitchesModule } from '../pitches/pitches.module';
 import { SyncModule } from '../sync/sync.module';
+import { RouteFiles } from './application/route-files.service';
 import { SharedTripsService } from './application/shared-trips.service';
 import { TripPreviewService } from './application/trip-preview.service';
 import { TripSharingService } from './application/trip-sharing.service';
@@ -14,6 +15,7 @@ import { TripsController } from './presentation/trips.controller';
   controllers: [TripsController],
   providers: [
     HiddenCirclesRepository,
+    RouteFiles,
     SharedTripsRepository,
     SharedTripsService,
     TripPreviewService,

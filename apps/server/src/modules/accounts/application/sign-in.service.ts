@@ -2,22 +2,25 @@ import { randomBytes, randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import type { CodeReply, Language, Session, User, VerifyRequest } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
+import { Database } from '../../../core/database/database';
+import { digest } from '../../../core/digest';
 import { Refusal } from '../../../core/errors/refusal';
 import { Housekeeping } from '../../../core/housekeeping.service';
+import { Journal, type Note } from '../../../core/journal/journal.service';
 import { AllowancesService } from '../../../core/limits/allowances.service';
 import { Mailer } from '../../../core/mail/mailer.service';
 import { AccessTokensRepository } from '../infrastructure/access-tokens.repository';
 import { SignInCodesRepository } from '../infrastructure/sign-in-codes.repository';
 import { UsersRepository } from '../infrastructure/users.repository';
+import { AccountsService } from './accounts.service';
+import { storedAddress } from './address';
 import { codeLetter } from './code-letter';
 
 const codeValidMinutes = 10;
 const mostTries = 5;
 
-const codesPerAddress = [
-  { name: 'codes per address, hourly', times: 10, perMinutes: 60 },
-  { name: 'codes per address, daily', times: 30, perMinutes: 24 * 60 },
-];
+const codesPerHour = { name: 'codes per address, hourly', times: 10, perMinutes: 60 };
+const codesPerDay = { name: 'codes per mailbox, daily', times: 30, perMinutes: 24 * 60 };
 // A whole campsite's Wi-Fi is one IP address.
 const codesPerIp = { name: 'codes per IP', times: 600, perMinutes: 60 };
 const triesPerIp = { name: 'tries per IP', times: 3000, perMinutes: 60 };
@@ -43,44 +46,53 @@ async function hashCode(code: string, salt: string): Promise<string> {
 
 @Injectable()
 export class SignInService {
+  private readonly noteSignedOut: Note<string>;
+
   constructor(
+    private readonly accounts: AccountsService,
+    private readonly allowances: AllowancesService,
     private readonly codes: SignInCodesRepository,
+    private readonly database: Database,
+    private readonly mailer: Mailer,
     private readonly tokens: AccessTokensRepository,
     private readonly users: UsersRepository,
-    private readonly allowances: AllowancesService,
-    private readonly mailer: Mailer,
     housekeeping: Housekeeping,
+    journal: Journal,
   ) {
     housekeeping.add('expired codes', () => codes.removeExpired());
     housekeeping.add('expired tokens', () => tokens.removeExpired());
+    this.noteSignedOut = journal.keep('signedOut', (tx, token) => tokens.revoke(tx, token));
+    journal.onLoss((tx) => tokens.revokeAll(tx));
   }
 
-  async sendCode(email: string, ip: string, language: Language): Promise<CodeReply> {
-    await this.allowances.spend(codesPerIp, ip);
-    for (const allowance of codesPerAddress) await this.allowances.spend(allowance, email);
-
+  /** Only mail that was sent counts, and only that ends the address's last code. */
+  async sendCode(address: string, ip: string, language: Language): Promise<CodeReply> {
+    const email = storedAddress(address);
+    const mailbox = await this.users.mailboxOf(email);
     const code = String(randomInt(1_000_000)).padStart(6, '0');
+    const delivery = await this.allowances.spendOn(
+      [
+        [codesPerHour, email],
+        [codesPerDay, mailbox],
+        [codesPerIp, ip],
+      ],
+      () => this.mailer.send(codeLetter(email, code, codeValidMinutes, language)),
+    );
     const salt = randomBytes(16).toString('base64url');
-    const codeHash = await hashCode(code, salt);
-    // Tries while the mail server is away neither lock the address out nor end its last code.
-    const delivery = await this.mailer
-      .send(codeLetter(email, code, codeValidMinutes, language))
-      .catch(async (error: unknown) => {
-        for (const allowance of codesPerAddress) await this.allowances.refund(allowance, email);
-        throw error;
-      });
-    await this.codes.store(email, { salt, codeHash }, codeValidMinutes);
+    await this.codes.store(email, { salt, codeHash: await hashCode(code, salt) }, codeValidMinutes);
     return { delivery };
   }
 
-  async verify({ email, code }: VerifyRequest, ip: string): Promise<Session> {
-    await this.allowances.spend(triesPerIp, ip);
+  async verify(request: VerifyRequest, ip: string): Promise<Session> {
+    const email = storedAddress(request.email);
     const stored = await this.codes.takeTry(email, mostTries);
-    if (!stored || !(await this.codes.redeem(email, await hashCode(code, stored.salt))))
+    if (!stored) throw wrongCode;
+    // Only tries at a live code count, or one address could use up those of its whole campsite.
+    await this.allowances.spend(triesPerIp, ip);
+    if (!(await this.codes.redeem(email, await hashCode(request.code, stored.salt))))
       throw wrongCode;
 
-    // Display names are public, so this one says nothing about the address.
-    const user = await this.users.findOrCreate(email, `Camper ${randomInt(1000, 10_000)}`);
+    const user = await this.accounts.findOrCreate(email);
     const token = randomBytes(32).toString('base64url');
     await this.tokens.grant(token, user.id);
     return { token, user };
@@ -95,6 +107,8 @@ export class SignInService {
   }
 
   signOut(token: string): Promise<void> {
-    return this.tokens.revoke(token);
+    return this.database.orm.transaction(async (tx) => {
+      if (await this.tokens.revoke(tx, digest(token))) await this.noteSignedOut(tx, digest(token));
+    });
   }
 }

@@ -8,8 +8,10 @@ import { accessTokens, orphanedTokens } from './sign-in.table';
 import { toUser } from './users.repository';
 
 // Longer than a year of disuse, so that an app opened only in summer stays signed in.
-const nextExpiry = sql`now() + interval '400 days'`;
+export const nextExpiry = sql`now() + interval '400 days'`;
 const isDueForRenewal = sql<boolean>`${accessTokens.expiresAt} < ${nextExpiry} - interval '7 days'`;
+
+export type OrphanedToken = Record<keyof typeof orphanedTokens.$inferSelect, string>;
 
 @Injectable()
 export class AccessTokensRepository {
@@ -47,16 +49,36 @@ export class AccessTokensRepository {
     return row && toUser(row);
   }
 
-  async revoke(token: string): Promise<void> {
-    await this.database.orm.delete(accessTokens).where(eq(accessTokens.tokenDigest, digest(token)));
+  /** False if there is no such token. */
+  async revoke(tx: Orm, tokenDigest: string): Promise<boolean> {
+    const revoked = await tx
+      .delete(accessTokens)
+      .where(eq(accessTokens.tokenDigest, tokenDigest))
+      .returning();
+    return revoked.length > 0;
+  }
+
+  async revokeAll(tx: Orm): Promise<void> {
+    await tx.delete(accessTokens);
   }
 
   /** Remembers the user's tokens for as long as they would have lasted. */
-  async orphan(transaction: Orm, userId: string, deletionReceipt: string): Promise<void> {
-    await transaction.execute(sql`
+  async orphan(tx: Orm, userId: string, deletionReceipt: string): Promise<OrphanedToken[]> {
+    const held = await tx.select().from(accessTokens).where(eq(accessTokens.userId, userId));
+    const orphans = held.map(({ tokenDigest, expiresAt }) => ({
+      ...{ tokenDigest, deletionReceipt },
+      expiresAt: expiresAt.toISOString(),
+    }));
+    await this.keepOrphans(tx, orphans);
+    return orphans;
+  }
+
+  async keepOrphans(tx: Orm, orphans: OrphanedToken[]): Promise<void> {
+    await tx.execute(sql`
       insert into orphaned_tokens (token_digest, deletion_receipt, expires_at)
-      select token_digest, ${deletionReceipt}::uuid, expires_at
-      from access_tokens where user_id = ${userId}`);
+      select * from jsonb_to_recordset(${JSON.stringify(orphans)}::text::jsonb)
+        as given ("tokenDigest" text, "deletionReceipt" uuid, "expiresAt" timestamptz)
+      on conflict do nothing`);
   }
 
   async deletionReceiptFor(token: string): Promise<string | undefined> {

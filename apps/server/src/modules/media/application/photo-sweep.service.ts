@@ -1,7 +1,8 @@
 import { photoSizes } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { Housekeeping } from '../../../core/housekeeping.service';
-import { fileName, PhotoStore } from '../infrastructure/photo-store';
+import { FileStore } from '../../../core/files/file-store';
+import { fileName } from '../infrastructure/file-name';
 import { PhotoSweepRepository } from '../infrastructure/photo-sweep.repository';
 
 const FILES_PER_ROUND = 1000;
@@ -11,7 +12,7 @@ const FILES_PER_ROUND = 1000;
 export class PhotoSweepService {
   constructor(
     private readonly discards: PhotoSweepRepository,
-    private readonly store: PhotoStore,
+    private readonly store: FileStore,
     housekeeping: Housekeeping,
   ) {
     housekeeping.add('unused photos', () => this.sweep());

@@ -5,9 +5,11 @@ import type { Logger } from 'pino';
 import { AccountData } from '../../../core/account-data.service';
 import { CONFIG, type Config } from '../../../core/config/config';
 import { Database } from '../../../core/database/database';
+import type { ArchiveFile } from '../../../core/http/zip-stream';
 import { AllowancesService } from '../../../core/limits/allowances.service';
 import { LOGGER } from '../../../core/logging/logger';
-import { fileName, PhotoStore } from '../infrastructure/photo-store';
+import { FileStore } from '../../../core/files/file-store';
+import { fileName } from '../infrastructure/file-name';
 import { PhotosRepository } from '../infrastructure/photos.repository';
 import { renderPhoto } from '../infrastructure/render-photo';
 import { keyTaken, noSuchPhoto, notAPhoto, overQuota, storeAway } from './refusals';
@@ -28,12 +30,13 @@ export class PhotosService {
     private readonly allowances: AllowancesService,
     private readonly database: Database,
     private readonly photos: PhotosRepository,
-    private readonly store: PhotoStore,
+    private readonly store: FileStore,
     accountData: AccountData,
   ) {
     // Erasure needs nothing here: a photo without an owner is served to nobody, and is swept.
     accountData.add({
       export: async (orm, userId) => ({ photos: await photos.uploadedBy(orm, userId) }),
+      files: (userId) => this.filesOf(userId),
     });
   }
 
@@ -50,7 +53,9 @@ export class PhotosService {
     await this.photos.announceFile(fileId);
     await this.orUnavailable(
       Promise.all(
-        photoSizes.map((size) => this.store.write(fileName(fileId, size), rendered[size])),
+        photoSizes.map((size) =>
+          this.store.write(fileName(fileId, size), rendered[size], 'image/jpeg'),
+        ),
       ),
     );
     const isKept = await this.database.orm.transaction(async (tx) => {
@@ -76,6 +81,15 @@ export class PhotosService {
     const jpeg = await this.orUnavailable(this.store.read(fileName(fileId, size)));
     if (!jpeg) throw noSuchPhoto;
     return jpeg;
+  }
+
+  private async *filesOf(ownerId: string): AsyncIterable<ArchiveFile> {
+    for (const { key } of await this.photos.uploadedBy(this.database.orm, ownerId)) {
+      // It may have been swept while the archive was on its way.
+      const fileId = (await this.photos.find(key))?.fileId;
+      const jpeg = fileId && (await this.store.read(fileName(fileId, 'full')));
+      if (jpeg) yield { name: `photos/${key}.jpg`, content: [jpeg] };
+    }
   }
 
   private async hasArrived(key: string, ownerId: string): Promise<boolean> {

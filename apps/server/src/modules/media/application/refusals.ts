@@ -38,3 +38,23 @@ export const overQuota = (quotaMb: number) =>
     en: `Your ${quotaMb} MB of photo storage is full. Remove photos that you no longer need.`,
     de: `Deine ${quotaMb} MB Fotospeicher sind voll. Entferne Fotos, die du nicht mehr brauchst.`,
   });
+
+const retryAfterSeconds = 10;
+
+export const tooManyAtOnce = new Refusal(
+  429,
+  {
+    en: 'Too many photos are being sent at once. Send this one again when the others have arrived.',
+    de: 'Es werden zu viele Fotos auf einmal gesendet. Sende dieses erneut, wenn die anderen angekommen sind.',
+  },
+  retryAfterSeconds,
+);
+
+export const serverBusy = new Refusal(
+  503,
+  {
+    en: 'The server is busy with other photos. Try again in a moment.',
+    de: 'Der Server ist mit anderen Fotos ausgelastet. Bitte gleich noch einmal versuchen.',
+  },
+  retryAfterSeconds,
+);

@@ -1,6 +1,6 @@
 import { photoLimits, type PhotoSize } from '@caravan/schema';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type FailOnOptions } from 'sharp';
 
 /** Progressive JPEG, interlaced PNG and WebP are unpacked whole; the others line by line. */
 export const pictureLimits = { megapixels: 64, megapixelsUnpackedWhole: 25, sidePx: 20_000 };
@@ -17,8 +17,15 @@ sharp.unblock({
 });
 sharp.cache(false);
 
-function toJpeg(image: Buffer, sidePx: number, quality: number): Promise<Buffer> {
-  return sharp(image, { limitInputPixels: pictureLimits.megapixels * 1e6, failOn: 'error' })
+const jpegEndMarker = Buffer.from([0xff, 0xd9]);
+
+function toJpeg(
+  image: Buffer,
+  sidePx: number,
+  quality: number,
+  failOn: FailOnOptions = 'error',
+): Promise<Buffer> {
+  return sharp(image, { limitInputPixels: pictureLimits.megapixels * 1e6, failOn })
     .timeout({ seconds: 15 })
     .rotate()
     .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true })
@@ -40,7 +47,13 @@ export async function renderPhoto(upload: Buffer): Promise<Record<PhotoSize, Buf
 
   const inTurn = longerSide > photoLimits.maxSidePx ? largePictures : usualPictures;
   return inTurn(async () => {
-    const full = await toJpeg(upload, photoLimits.maxSidePx, 82);
+    const toFull = (image: Buffer, failOn?: FailOnOptions) =>
+      toJpeg(image, photoLimits.maxSidePx, 82, failOn);
+    const full = await toFull(upload).catch((error: unknown) => {
+      if (format !== 'jpeg') throw error;
+      // Some cameras leave out the end marker. If pixels are missing too, the decoder warns.
+      return toFull(Buffer.concat([upload, jpegEndMarker]), 'warning');
+    });
     return { full, thumbnail: await toJpeg(full, photoLimits.thumbnailSidePx, 72) };
   });
 }

@@ -1,5 +1,4 @@
 import {
-  photoLimits,
   photoQuerySchema,
   photoUploadQuerySchema,
   photoUploadReplySchema,
@@ -8,33 +7,25 @@ import {
   type PhotoUploadReply,
   type User,
 } from '@caravan/schema';
-import { Controller, Get, Post, Req, Res } from '@nestjs/common';
+import { Controller, Get, Post, Res } from '@nestjs/common';
 import { ApiBody, ApiConsumes, ApiProduces } from '@nestjs/swagger';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import { Caller } from '../../../core/http/caller';
 import { Replies, ValidParam, ValidQuery } from '../../../core/http/validated';
 import { PhotosService } from '../application/photos.service';
-import { noFile, tooLarge } from '../application/refusals';
+import { UploadIntake } from './upload-intake';
 
-// Other people's photos can be hidden or withdrawn, so devices ask again after five minutes.
-const ownCaching = 'private, max-age=31536000, immutable';
+// The app keeps its user's photos itself, where signing out erases them.
+const ownCaching = 'private, no-store';
+// Other people's can be hidden or withdrawn.
 const publishedCaching = 'private, max-age=300';
-
-const limits = { fileSize: photoLimits.maxBytes, files: 1, fields: 10, fieldSize: 1024 };
-
-async function fileOf(request: FastifyRequest): Promise<Buffer> {
-  const part = await request.file({ limits }).catch(() => undefined);
-  if (part?.fieldname !== 'file') throw noFile;
-  const file = await part.toBuffer().catch(() => undefined);
-  // `toBuffer` can also resolve with the first 5 MB, depending on how the chunks arrive.
-  if (part.file.truncated) throw tooLarge;
-  if (!file) throw noFile;
-  return file;
-}
 
 @Controller('media')
 export class MediaController {
-  constructor(private readonly photos: PhotosService) {}
+  constructor(
+    private readonly intake: UploadIntake,
+    private readonly photos: PhotosService,
+  ) {}
 
   @Post()
   @ApiConsumes('multipart/form-data')
@@ -45,9 +36,10 @@ export class MediaController {
   async upload(
     @Caller() caller: User,
     @ValidQuery(photoUploadQuerySchema) { key }: PhotoUploadQuery,
-    @Req() request: FastifyRequest,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<PhotoUploadReply> {
-    return { photoKey: await this.photos.upload(caller.id, await fileOf(request), key) };
+    const keep = (file: Buffer) => this.photos.upload(caller.id, file, key);
+    return { photoKey: await this.intake.take(caller.id, reply, keep) };
   }
 
   @Get(':key')

@@ -3,8 +3,8 @@ import {
   targetTypes,
   type ModerationCase,
   type Notice,
+  type NoticesQuery,
   type Page,
-  type PageQuery,
   type QueueQuery,
   type ReportedContent,
   type User,
@@ -59,9 +59,9 @@ export class CasesService {
     return { ...page, items };
   }
 
-  async notices(author: User, { cursor }: PageQuery): Promise<Page<Notice>> {
+  async notices(author: User, { cursor, include }: NoticesQuery): Promise<Page<Notice>> {
     const page = await this.page(cursor, (limit, after) =>
-      this.cases.hiddenFrom(author.id, limit, after),
+      this.cases.toTell(author.id, include === 'restored', limit, after),
     );
     const items = page.items.map(
       ({
@@ -74,6 +74,7 @@ export class CasesService {
         note,
         seen,
         updatedAt,
+        restoredAt,
       }): Notice => ({
         id,
         targetType,
@@ -84,7 +85,8 @@ export class CasesService {
         title: content.title,
         pitchId: content.pitchId,
         hiddenBy: status === 'hidden' ? 'moderator' : 'reports',
-        hiddenAt: updatedAt.toISOString(),
+        hiddenAt: (restoredAt ?? updatedAt).toISOString(),
+        restoredAt: restoredAt?.toISOString() ?? null,
       }),
     );
     return { ...page, items };

@@ -1,8 +1,10 @@
 import {
+  hidesPerReporter,
   reportsToHide,
   type Decision,
+  type Dismissal,
+  type Dismissed,
   type Report,
-  type ReportedContent,
   type ReportInput,
   type User,
 } from '@caravan/schema';
@@ -10,9 +12,10 @@ import { Injectable } from '@nestjs/common';
 import { AccountData } from '../../../core/account-data.service';
 import { Database, type Orm } from '../../../core/database/database';
 import { Refusal } from '../../../core/errors/refusal';
+import { Journal, type Note } from '../../../core/journal/journal.service';
 import { AllowancesService } from '../../../core/limits/allowances.service';
 import { ReportTargets } from '../../pitches/application/report-targets.service';
-import { CasesRepository, type Target } from '../infrastructure/cases.repository';
+import { CasesRepository, type CaseRow, type Target } from '../infrastructure/cases.repository';
 import { ReportsRepository } from '../infrastructure/reports.repository';
 
 const reportsPerAccount = { name: 'reports', times: 200, perMinutes: 60 };
@@ -21,6 +24,10 @@ const noSuchItem = new Refusal(404, {
   en: 'This item is no longer there.',
   de: 'Diesen Beitrag gibt es nicht mehr.',
 });
+const noSuchReport = new Refusal(404, {
+  en: 'This report is no longer there. Its sender has deleted their account.',
+  de: 'Diese Meldung gibt es nicht mehr. Die Person hat ihr Konto gelöscht.',
+});
 const ownItem = new Refusal(422, {
   en: 'This is yours, so edit or delete it instead of reporting it.',
   de: 'Das ist dein Beitrag. Bearbeite oder lösche ihn, statt ihn zu melden.',
@@ -28,6 +35,8 @@ const ownItem = new Refusal(422, {
 
 @Injectable()
 export class ReportsService {
+  private readonly noteDecision: Note<Decision>;
+
   constructor(
     private readonly allowances: AllowancesService,
     private readonly cases: CasesRepository,
@@ -35,69 +44,108 @@ export class ReportsService {
     private readonly reports: ReportsRepository,
     private readonly targets: ReportTargets,
     accountData: AccountData,
+    journal: Journal,
   ) {
     accountData.add({
       export: async (orm, userId) => ({ reports: await reports.filedBy(orm, userId) }),
+      // Its reports go with the account, and nothing stays hidden without reports to read.
+      erase: async (tx, userId) => this.reconsider(tx, await reports.closeOfAccount(tx, userId)),
     });
+    this.noteDecision = journal.keep('decision', (tx, decision) => this.apply(tx, decision));
   }
 
   async report(reporter: User, input: ReportInput): Promise<Report> {
     await this.allowances.spend(reportsPerAccount, reporter.id);
     return this.database.orm.transaction(async (tx) => {
       const content = await this.contentOf(tx, input);
+      if (!content) throw noSuchItem;
       if (content.authorId === reporter.id) throw ownItem;
-      const { id: caseId, hidden, status } = await this.cases.lock(tx, input, content.authorId);
+      const reported = await this.cases.lock(tx, input, content.authorId);
       const { reason, category } = input;
+      // What a moderator has hidden needs no second decision.
+      const status = reported.status === 'hidden' ? 'closed' : 'open';
       await this.reports.file(
         tx,
-        // What a moderator has hidden needs no second decision.
-        {
-          caseId,
-          reporterId: reporter.id,
-          reason,
-          category,
-          status: status === 'hidden' ? 'closed' : 'open',
-        },
+        { caseId: reported.id, reporterId: reporter.id, reason, category, status },
         content.updatedAt,
       );
-
-      const open = await this.reports.openCategories(tx, caseId);
-      const hidesNow = !hidden && open.length >= reportsToHide;
-      if (hidesNow) await this.targets.setHidden(tx, input.targetType, input.targetId, true);
-      if (open.length > 0 && !hidden) {
-        await this.cases.update(tx, caseId, {
-          status: 'open',
-          ...(hidesNow && { hidden: true, categories: [...new Set(open)], note: '', seen: false }),
-        });
+      if (!reported.hidden) {
+        const hiding = await this.hideIfAgreed(tx, reported);
+        await this.cases.update(tx, reported.id, { status: 'open', ...hiding });
       }
 
-      const [report] = await this.reports.filedBy(tx, reporter.id, caseId);
+      const [report] = await this.reports.filedBy(tx, reporter.id, reported.id);
       if (!report) throw noSuchItem;
       return report;
     });
   }
 
   async decide(decision: Decision): Promise<void> {
-    const hidden = decision.action === 'hide';
     await this.database.orm.transaction(async (tx) => {
-      const { authorId } = await this.contentOf(tx, decision);
-      const { id, categories } = await this.cases.lock(tx, decision, authorId);
-      const open = await this.reports.openCategories(tx, id);
-      await this.targets.setHidden(tx, decision.targetType, decision.targetId, hidden);
-      await this.reports.close(tx, id);
-      await this.cases.update(tx, id, {
-        status: hidden ? 'hidden' : 'closed',
-        hidden,
-        categories: hidden ? [...new Set([...categories, ...open])] : [],
-        note: decision.note,
-        seen: false,
-      });
+      if (!(await this.apply(tx, decision))) throw noSuchItem;
+      await this.noteDecision(tx, decision, `case:${decision.targetId}`);
     });
   }
 
-  private async contentOf(tx: Orm, { targetType, targetId }: Target): Promise<ReportedContent> {
-    const content = (await this.targets.describe(tx, targetType, [targetId])).get(targetId);
-    if (!content) throw noSuchItem;
-    return content;
+  dismissReporter({ reportId }: Dismissal): Promise<Dismissed> {
+    return this.database.orm.transaction(async (tx) => {
+      const reporterId = await this.reports.reporterOf(tx, reportId);
+      if (!reporterId) throw noSuchReport;
+      const affected = await this.reports.closeOfPerson(tx, reporterId);
+      return { dismissed: affected.length, restored: await this.reconsider(tx, affected) };
+    });
+  }
+
+  private async hideIfAgreed(tx: Orm, reported: CaseRow): Promise<Partial<CaseRow>> {
+    if ((await this.reports.voicesOn(tx, reported.id)).length < reportsToHide) return {};
+    await this.reports.lockHiding(tx);
+    const voices = (await this.reports.voicesOn(tx, reported.id)).filter(
+      ({ hidesToday }) => hidesToday < hidesPerReporter,
+    );
+    if (voices.length < reportsToHide) return {};
+    await this.reports.markHiding(tx, voices);
+    return { ...(await this.setHidden(tx, reported, true)), note: '' };
+  }
+
+  /** False if the item is gone. */
+  private async apply(tx: Orm, decision: Decision): Promise<boolean> {
+    const content = await this.contentOf(tx, decision);
+    if (!content) return false;
+    const decided = await this.cases.lock(tx, decision, content.authorId);
+    const hidden = decision.action === 'hide';
+    const change = await this.setHidden(tx, decided, hidden);
+    await this.reports.close(tx, decided.id);
+    const status = hidden ? 'hidden' : 'closed';
+    await this.cases.update(tx, decided.id, { ...change, status, note: decision.note });
+    return true;
+  }
+
+  /** For cases that have lost a report. Gives how many items are visible again. */
+  private async reconsider(tx: Orm, affected: CaseRow[]): Promise<number> {
+    let restored = 0;
+    for (const one of affected) {
+      const isBacked = (await this.reports.voicesOn(tx, one.id)).length >= reportsToHide;
+      // The case of a deleted item stays as it is, since the item is still hidden if it comes back.
+      if (one.hidden && (isBacked || !(await this.contentOf(tx, one)))) continue;
+      const isOpen = (await this.reports.openCategories(tx, one.id)).length > 0;
+      const change = one.hidden && (await this.setHidden(tx, one, false));
+      await this.cases.update(tx, one.id, { ...change, status: isOpen ? 'open' : 'closed' });
+      if (one.hidden) restored++;
+    }
+    return restored;
+  }
+
+  /** Gives the change to the case, which is what the item's author is told. */
+  private async setHidden(tx: Orm, one: CaseRow, hidden: boolean): Promise<Partial<CaseRow>> {
+    await this.targets.setHidden(tx, one.targetType, one.targetId, hidden);
+    if (!hidden)
+      return one.hidden ? { hidden, categories: [], seen: false, restoredAt: new Date() } : {};
+    const open = await this.reports.openCategories(tx, one.id);
+    const categories = [...new Set([...one.categories, ...open])];
+    return { hidden, categories, seen: false, restoredAt: null };
+  }
+
+  private async contentOf(tx: Orm, { targetType, targetId }: Target) {
+    return (await this.targets.describe(tx, targetType, [targetId])).get(targetId);
   }
 }

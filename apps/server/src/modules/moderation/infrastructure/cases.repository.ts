@@ -1,6 +1,6 @@
 import type { QueueName, TargetType } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { Database, type Orm } from '../../../core/database/database';
 import { moderationCases as cases } from './moderation.table';
 
@@ -37,8 +37,14 @@ export class CasesRepository {
     return this.list(eq(cases.status, status), limit, after);
   }
 
-  hiddenFrom(authorId: string, limit: number, after?: CaseKey): Promise<CaseRow[]> {
-    return this.list(and(eq(cases.authorId, authorId), cases.hidden), limit, after);
+  toTell(
+    authorId: string,
+    withRestored: boolean,
+    limit: number,
+    after?: CaseKey,
+  ): Promise<CaseRow[]> {
+    const isNews = or(cases.hidden, withRestored ? isNotNull(cases.restoredAt) : undefined);
+    return this.list(and(eq(cases.authorId, authorId), isNews), limit, after);
   }
 
   async markSeen(id: string, authorId: string): Promise<void> {

@@ -1,9 +1,13 @@
 import {
   decisionSchema,
+  dismissalSchema,
+  dismissedSchema,
   moderationCaseSchema,
   pageSchema,
   queueQuerySchema,
   type Decision,
+  type Dismissal,
+  type Dismissed,
   type ModerationCase,
   type Page,
   type QueueQuery,
@@ -32,5 +36,12 @@ export class ModerationController {
   @HttpCode(204)
   decide(@ValidBody(decisionSchema) decision: Decision): Promise<void> {
     return this.reports.decide(decision);
+  }
+
+  @Post('dismissals')
+  @HttpCode(200)
+  @Replies(dismissedSchema)
+  dismiss(@ValidBody(dismissalSchema) dismissal: Dismissal): Promise<Dismissed> {
+    return this.reports.dismissReporter(dismissal);
   }
 }

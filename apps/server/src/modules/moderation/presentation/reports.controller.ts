@@ -1,12 +1,12 @@
 import {
   noticeSchema,
-  pageQuerySchema,
+  noticesQuerySchema,
   pageSchema,
   reportInputSchema,
   reportSchema,
   type Notice,
+  type NoticesQuery,
   type Page,
-  type PageQuery,
   type Report,
   type ReportInput,
   type User,
@@ -37,7 +37,7 @@ export class ReportsController {
   @Replies(pageSchema(noticeSchema))
   notices(
     @Caller() caller: User,
-    @ValidQuery(pageQuerySchema) query: PageQuery,
+    @ValidQuery(noticesQuerySchema) query: NoticesQuery,
   ): Promise<Page<Notice>> {
     return this.cases.notices(caller, query);
   }

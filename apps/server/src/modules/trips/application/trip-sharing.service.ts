@@ -3,6 +3,7 @@ import { photoKeysOf } from '@caravan/rules';
 import type { SharedTrip, ShareInput, SharePreview, TripContent, User } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import type { Orm } from '../../../core/database/database';
+import { Journal, type Note } from '../../../core/journal/journal.service';
 import { AllowancesService } from '../../../core/limits/allowances.service';
 import { PhotoUsesService } from '../../media/application/photo-uses.service';
 import { RecordsService } from '../../sync/application/records.service';
@@ -25,16 +26,31 @@ const originOf = (author: User, id: string, hidden = false) => ({
   authorName: author.displayName,
 });
 
+function showsAllOf(next: TripContent, { title, entries }: TripContent): boolean {
+  const byId = new Map(next.entries.map((entry) => [entry.id, entry]));
+  return (
+    next.title === title && entries.every((entry) => isDeepStrictEqual(entry, byId.get(entry.id)))
+  );
+}
+
 /** Publishes a copy of a trip. The copy grows only by sharing again, and shrinks by itself. */
 @Injectable()
 export class TripSharingService {
+  private readonly noteWithdrawn: Note<string>;
+
   constructor(
     private readonly allowances: AllowancesService,
     private readonly photoUses: PhotoUsesService,
     private readonly previews: TripPreviewService,
     private readonly records: RecordsService,
     private readonly trips: SharedTripsRepository,
+    journal: Journal,
   ) {
+    // A backup holds the copy from before, so none of it may be shown until it is shared again.
+    this.noteWithdrawn = journal.keep('tripWithdrawn', (tx, id) => this.withdrawWhole(tx, id));
+    journal.onLoss(async (tx) => {
+      for (const id of await trips.publicIds(tx)) await this.withdrawWhole(tx, id);
+    });
     records.onChange((tx, ownerId, changes) =>
       this.withdraw(tx, ownerId, new TripWithdrawals(changes)),
     );
@@ -91,8 +107,15 @@ export class TripSharingService {
     }
   }
 
+  private async withdrawWhole(tx: Orm, id: string): Promise<void> {
+    await this.trips.setContent(tx, id, null);
+    await this.photoUses.release(tx, holderOf(id));
+  }
+
   private async publish(tx: Orm, row: SharedTripRow, content: TripContent | null): Promise<void> {
     if (isDeepStrictEqual(row.content, content)) return;
+    if (row.content && !(content && showsAllOf(content, row.content)))
+      await this.noteWithdrawn(tx, row.id, row.id);
     await this.trips.setContent(tx, row.id, content);
     const keys = content ? photoKeysOf(content) : [];
     await this.photoUses.attach(tx, row.ownerId, [

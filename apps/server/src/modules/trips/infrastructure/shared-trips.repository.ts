@@ -42,6 +42,11 @@ export class SharedTripsRepository {
     await tx.update(sharedTrips).set({ hidden: isHidden }).where(eq(id, tripId));
   }
 
+  async publicIds(orm: Orm): Promise<string[]> {
+    const rows = await orm.select({ id }).from(sharedTrips).where(isNotNull(teaser));
+    return rows.map((row) => row.id);
+  }
+
   sharedBy(orm: Orm, owner: string): Promise<OwnShare[]> {
     return orm
       .select({ id, hidden })

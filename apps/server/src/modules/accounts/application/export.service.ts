@@ -1,19 +1,17 @@
-import { deletionReceiptName, type User } from '@caravan/schema';
-import { Injectable, type StreamableFile } from '@nestjs/common';
+import type { User } from '@caravan/schema';
+import { Injectable, StreamableFile } from '@nestjs/common';
 import pLimit from 'p-limit';
-import { v5 as derivedId } from 'uuid';
 import { AccountData } from '../../../core/account-data.service';
 import { Database } from '../../../core/database/database';
 import { spoolJson } from '../../../core/http/json-stream';
+import { zipOf, type ArchiveFile } from '../../../core/http/zip-stream';
 import { AllowancesService } from '../../../core/limits/allowances.service';
 import { AccessTokensRepository } from '../infrastructure/access-tokens.repository';
-import { SignInCodesRepository } from '../infrastructure/sign-in-codes.repository';
-import { UsersRepository } from '../infrastructure/users.repository';
 
 const exportsPerAccount = { name: 'exports per account', times: 30, perMinutes: 60 };
 
 @Injectable()
-export class PrivacyService {
+export class ExportService {
   /** An export holds a connection while it reads the account. */
   private readonly inTurn = pLimit(2);
 
@@ -21,10 +19,18 @@ export class PrivacyService {
     private readonly database: Database,
     private readonly accountData: AccountData,
     private readonly allowances: AllowancesService,
-    private readonly users: UsersRepository,
-    private readonly codes: SignInCodesRepository,
     private readonly tokens: AccessTokensRepository,
   ) {}
+
+  /** The export file, the photos and the routes. */
+  async archive(user: User): Promise<StreamableFile> {
+    const json = (await this.export(user)).getStream();
+    const zip = zipOf(this.filesOf(user, json)).once('close', () => json.destroy());
+    return new StreamableFile(zip, {
+      type: 'application/zip',
+      disposition: 'attachment; filename="caravan-load.zip"',
+    });
+  }
 
   /** Everything held about the user, as of one moment. */
   async export(user: User): Promise<StreamableFile> {
@@ -45,14 +51,8 @@ export class PrivacyService {
     );
   }
 
-  /** All or nothing. Tokens and personal records go with the user's row. */
-  async erase(user: User): Promise<void> {
-    await this.database.orm.transaction(async (transaction) => {
-      await this.users.lock(transaction, user.id);
-      await this.accountData.erase(transaction, user.id);
-      await this.codes.remove(transaction, user.email);
-      await this.tokens.orphan(transaction, user.id, derivedId(deletionReceiptName, user.id));
-      await this.users.remove(transaction, user.id);
-    });
+  private async *filesOf({ id }: User, json: ArchiveFile['content']): AsyncIterable<ArchiveFile> {
+    yield { name: 'caravan-load.json', content: json };
+    yield* this.accountData.files(id);
   }
 }

@@ -1,12 +1,12 @@
-import { NoSuchKey, S3 } from '@aws-sdk/client-s3';
+import { NoSuchBucket, NoSuchKey, S3 } from '@aws-sdk/client-s3';
 import type { OnApplicationShutdown } from '@nestjs/common';
-import type { Config } from '../../../core/config/config';
-import type { PhotoStore } from './photo-store';
+import type { Config } from '../config/config';
+import type { FileStore } from './file-store';
 
 // Shorter than the app's own wait, so that it hears why.
 const inTime = () => ({ abortSignal: AbortSignal.timeout(10_000) });
 
-export class S3PhotoStore implements PhotoStore, OnApplicationShutdown {
+export class S3FileStore implements FileStore, OnApplicationShutdown {
   private readonly client: S3;
   private readonly bucket: string | undefined;
 
@@ -26,9 +26,9 @@ export class S3PhotoStore implements PhotoStore, OnApplicationShutdown {
     });
   }
 
-  async write(name: string, jpeg: Buffer): Promise<void> {
+  async write(name: string, bytes: Buffer, contentType: string): Promise<void> {
     await this.client.putObject(
-      { Bucket: this.bucket, Key: name, Body: jpeg, ContentType: 'image/jpeg' },
+      { Bucket: this.bucket, Key: name, Body: bytes, ContentType: contentType },
       inTime(),
     );
   }
@@ -45,6 +45,23 @@ export class S3PhotoStore implements PhotoStore, OnApplicationShutdown {
 
   async remove(name: string): Promise<void> {
     await this.client.deleteObject({ Bucket: this.bucket, Key: name }, inTime());
+  }
+
+  async list(folder: string): Promise<string[]> {
+    const names: string[] = [];
+    let ContinuationToken: string | undefined;
+    try {
+      do {
+        const query = { Bucket: this.bucket, Prefix: `${folder}/`, ContinuationToken };
+        const page = await this.client.listObjectsV2(query, inTime());
+        names.push(...(page.Contents ?? []).flatMap(({ Key }) => Key ?? []));
+        ContinuationToken = page.NextContinuationToken;
+      } while (ContinuationToken);
+    } catch (error) {
+      // SeaweedFS makes the bucket with its first file.
+      if (!(error instanceof NoSuchBucket)) throw error;
+    }
+    return names;
   }
 
   onApplicationShutdown(): void {

@@ -1,0 +1,39 @@
+import { routeOf, unpackPoints, writeGpx } from '@caravan/rules';
+import type { DiaryEntry, RoutePart } from '@caravan/schema';
+import { Injectable } from '@nestjs/common';
+import { AccountData } from '../../../core/account-data.service';
+import { Database } from '../../../core/database/database';
+import type { ArchiveFile } from '../../../core/http/zip-stream';
+import { RecordsService } from '../../sync/application/records.service';
+
+/** `routeOf`, one part at a time. */
+function* stretchesOf(entry: DiaryEntry, parts: RoutePart[]) {
+  for (const part of parts.toSorted((a, b) => (a.id < b.id ? -1 : 1))) yield unpackPoints(part);
+  yield routeOf(entry, []);
+}
+
+/** Puts the route of each diary entry into the account's archive. */
+@Injectable()
+export class RouteFiles {
+  constructor(
+    private readonly database: Database,
+    private readonly records: RecordsService,
+    accountData: AccountData,
+  ) {
+    accountData.add({ files: (userId) => this.filesOf(userId) });
+  }
+
+  private async *filesOf(ownerId: string): AsyncIterable<ArchiveFile> {
+    const { orm } = this.database;
+    for (const trip of await this.records.all(orm, ownerId, 'trip')) {
+      for (const entry of await this.records.childrenOf(orm, ownerId, 'diaryEntry', [trip.id])) {
+        const parts = await this.records.childrenOf(orm, ownerId, 'routePart', [entry.id]);
+        if (parts.length === 0 && !entry.route?.length) continue;
+        yield {
+          name: `routes/${entry.date}-${entry.id}.gpx`,
+          content: writeGpx(`${trip.title}, ${entry.date}`, stretchesOf(entry, parts)),
+        };
+      }
+    }
+  }
+}

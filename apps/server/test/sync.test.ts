@@ -124,6 +124,13 @@ describe('a diary entry', () => {
     ]);
   });
 
+  test('loses its pitch when the app of 0.2.0 leaves that out', async () => {
+    const pitch = { name: 'Ty Nadan', lat: 47.9, lon: -3.5 };
+    const [placed] = await push(api, 'phone', basedOn(edited(day, 1, { pitch }), created));
+    const [cleared] = await push(api, 'phone', basedOn(edited(day, 2, {}), placed));
+    expect(cleared.record.data).toEqual(day.data);
+  });
+
   test('changed in turn keeps no copy', async () => {
     await push(api, 'tablet', basedOn(edited(day, 1, { text: 'Sun' }), created));
     expect(await versions()).toEqual([]);
@@ -190,9 +197,10 @@ test('each record is refused alone, with the cause', async () => {
     { ...trip(), updatedAt: 'yesterday' },
     edited(trip(), 0, { title: 'a\0b' }),
     edited(trip(), 0, { shared: true }),
+    { ...item(trip()), base: null, edit: { id: 'a', at: {}, from: { qty: 'many' } } },
     { ...trip('Good'), base: null, updatedAt: '9999-12-31T23:59:59-10:00' },
   );
-  expect(results.map(({ status }) => status)).toEqual([...Array(5).fill('refused'), 'accepted']);
+  expect(results.map(({ status }) => status)).toEqual([...Array(6).fill('refused'), 'accepted']);
   expect(results[4].message).toBe('Unknown field: shared.');
   expect(await titles()).toEqual(['Good']);
 });

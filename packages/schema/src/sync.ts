@@ -53,7 +53,7 @@ export const pushedRecordSchema = z.object({
   base: revisionSchema.nullable().optional(),
   edit: editSchema.optional(),
   /** A diary entry's trip, for the case that another device has deleted it. */
-  trip: tripSchema.optional(),
+  trip: tripSchema.strip().optional(),
 });
 export type PushedRecord = z.infer<typeof pushedRecordSchema>;
 

@@ -15,7 +15,7 @@ export class Device {
   private run;
 
   constructor(
-    readonly name,
+    public name,
     public clockOffsetMs,
     private readonly network,
   ) {}

@@ -1,0 +1,355 @@
+// Two devices with the phone's own storage and sync code, against the server.
+import { randomUUID } from 'node:crypto';
+import { changePart } from '@caravan/rules';
+import { recordSchemas, settingsId } from '@caravan/schema';
+import { z } from 'zod';
+import { useTestServer } from './harness';
+import { Device } from './simulation/device';
+import { caravan, entry, item, liveRecords, plan, pull, push, trip } from './sync-records';
+
+const server = useTestServer();
+let api, phone, tablet, failsPushes, losesReplies, onServer;
+
+beforeEach(async () => {
+  ({ api } = await server.signIn());
+  failsPushes = losesReplies = false;
+  onServer = (work) => work();
+  const network = {
+    idle: () => undefined,
+    async carry(_device, kind, request) {
+      if (kind === 'pull') return onServer(() => pull(api, request));
+      if (failsPushes) throw new Error('No signal');
+      const reply = await onServer(() => api.post('/sync/push').send(request).expect(200));
+      if (losesReplies) throw new Error('No signal');
+      return reply.body;
+    },
+  };
+  // The tablet's edits are the later ones.
+  [phone, tablet] = [new Device('phone', -60_000, network), new Device('tablet', 0, network)];
+  await phone.start();
+  await tablet.start();
+});
+
+const dataOn = (device, { type, id }) => device.records.get(type, id).data;
+const allOn = (device, wanted) =>
+  device.records.all().flatMap(({ type, data }) => (type === wanted && data) || []);
+const change = (device, record, fields) =>
+  device.edit([{ ...record, data: fields && { ...dataOn(device, record), ...fields } }]);
+const told = () => allOn(phone, 'mergeNote');
+
+async function syncInTurn(first = phone) {
+  const second = first === phone ? tablet : phone;
+  for (const device of [first, second, first]) await device.sync();
+}
+async function share(...records) {
+  await phone.edit(records);
+  await syncInTurn();
+}
+
+describe.each(['phone', 'tablet'])('edits made apart, and the %s syncs first', (firstName) => {
+  let van, summer;
+  const meet = () => syncInTurn({ phone, tablet }[firstName]);
+  beforeEach(() => {
+    van = caravan();
+    van.data.estimates = ['emptyTongueKg', 'gvmKg', 'lengthMm'];
+    summer = plan(van);
+  });
+
+  test('a weighing survives an odometer reading, and each clears its own estimate', async () => {
+    await share(van);
+    await change(phone, van, { emptyTongueKg: 88, estimates: ['gvmKg', 'lengthMm'] });
+    await change(tablet, van, { odometerKm: 1234, estimates: ['emptyTongueKg', 'lengthMm'] });
+    await meet();
+    const both = { emptyTongueKg: 88, odometerKm: 1234, estimates: ['lengthMm'] };
+    for (const device of [phone, tablet]) expect(dataOn(device, van)).toMatchObject(both);
+    expect(told()).toEqual([]);
+  });
+
+  test('the heavier mass and the lower limit stand, and the user is told', async () => {
+    await share(van);
+    await change(phone, van, { emptyTongueKg: 88, carMaxTongueKg: 70, name: 'Earlier' });
+    await change(tablet, van, { emptyTongueKg: 69, carMaxTongueKg: 80, name: 'Later' });
+    await meet();
+    expect(dataOn(phone, van)).toMatchObject({ emptyTongueKg: 88, carMaxTongueKg: 70, name: 'Later' });
+    expect(told()).toMatchObject([
+      { reason: 'heavier', field: 'emptyTongueKg', kept: 88, dropped: 69 },
+      { reason: 'lower', field: 'carMaxTongueKg', kept: 70, dropped: 80 },
+    ]);
+  });
+
+  test('figures that do not fit together give a valid caravan, the heavier one', async () => {
+    await share(van);
+    await change(phone, van, { emptyMassKg: 1400 });
+    await change(tablet, van, { gvmKg: 1300, name: 'Renamed' });
+    await meet();
+    expect(dataOn(phone, van)).toMatchObject({ emptyMassKg: 1400, gvmKg: 1500, name: 'Renamed' });
+    expect(told()).toMatchObject([{ reason: 'misfit', field: 'gvmKg' }]);
+  });
+
+  test('zones and tank levels merge member by member', async () => {
+    const [fresh, waste] = [randomUUID(), randomUUID()];
+    const zonesWith = (at, fields) => van.data.zones.with(at, { ...van.data.zones[at], ...fields });
+    await share(van, summer);
+    await change(phone, van, { zones: zonesWith(0, { xMm: 2500 }) });
+    await change(tablet, van, { zones: zonesWith(0, { label: 'Locker' }) });
+    await change(phone, summer, { levels: { [fresh]: 40, [waste]: 5 } });
+    await change(tablet, summer, { levels: { [fresh]: 10 } });
+    await meet();
+    expect(dataOn(phone, van).zones[0]).toMatchObject({ xMm: 2500, label: 'Locker' });
+    expect(dataOn(tablet, summer).levels).toEqual({ [fresh]: 40, [waste]: 5 });
+  });
+
+  test('units and language, also if each device made the settings', async () => {
+    const settings = { type: 'settings', id: settingsId };
+    await phone.edit([{ ...settings, data: { units: 'imperial' } }]);
+    await tablet.edit([{ ...settings, data: { language: 'de' } }]);
+    await meet();
+    expect(dataOn(phone, settings)).toMatchObject({ units: 'imperial', language: 'de' });
+  });
+
+  test('a clock that once ran fast does not win later conflicts', async () => {
+    await share(van);
+    phone.clockOffsetMs = 400 * 86_400_000;
+    await change(phone, van, { name: 'From the future' });
+    await syncInTurn();
+    phone.clockOffsetMs = -60_000;
+    await change(phone, van, { name: 'Earlier' });
+    await change(tablet, van, { name: 'Later' });
+    await meet();
+    expect(dataOn(phone, van).name).toBe('Later');
+  });
+
+  const set = (fields) => (device, crates) => change(device, crates, fields);
+  const add = (more) => (device, crates) =>
+    change(device, crates, { qty: dataOn(device, crates).qty + more });
+  const move = (qty, to) => (device, crates) =>
+    device.edit(
+      changePart({ ...dataOn(device, crates), id: crates.id }, qty, to, randomUUID).map(
+        ({ id, ...data }) => ({ type: 'loadItem', id, data }),
+      ),
+    );
+  const [z2, z3, car] = [{ zone: 'Z2' }, { zone: 'Z3' }, { place: 'car' }];
+  const loadOn = (device) =>
+    allOn(device, 'loadItem')
+      .map(({ qty, massKg, zone, place }) => `${qty}×${massKg} ${place === 'car' ? place : zone}`)
+      .sort()
+      .join(', ');
+  async function shareCrates(qty) {
+    const crates = item(summer, 'Crate');
+    Object.assign(crates.data, { zone: 'Z5', qty });
+    await share(van, summer, crates);
+    return crates;
+  }
+
+  test.each([
+    ['both add', 1, add(2), add(1), '4×32 Z5'],
+    ['both move one', 2, move(1, z3), move(1, z3), '1×32 Z3, 1×32 Z3'],
+    ['a correction and a move', 1, set({ massKg: 48 }), move(1, z2), '1×48 Z2'],
+    ['a correction and a split', 3, set({ massKg: 48 }), move(1, z2), '1×48 Z2, 2×48 Z5'],
+    ['an addition and a deletion', 1, add(2), set(null), '2×32 Z5'],
+    ['an addition and a move to the car', 1, add(2), move(1, car), '1×32 car, 2×32 Z5'],
+    ['a move and a move to the car', 1, move(1, z2), move(1, car), '1×32 Z2'],
+    ['both take the same ones', 3, move(2, z2), move(2, car), '1×32 car, 2×32 Z2'],
+    ['both remove the last', 1, set(null), set(null), ''],
+    ['more than a row holds', 1, add(60), add(60), '22×32 Z5, 99×32 Z5'],
+  ])('%s', async (_, qty, onPhone, onTablet, load) => {
+    const crates = await shareCrates(qty);
+    await onPhone(phone, crates);
+    await onTablet(tablet, crates);
+    await meet();
+    expect([loadOn(phone), loadOn(tablet)]).toEqual([load, load]);
+  });
+
+  test('Undo takes back only its own bike', async () => {
+    const bike = item(summer, 'Bike');
+    await share(van, summer);
+    const undo = await phone.edit([bike]);
+    await syncInTurn();
+    await add(1)(tablet, bike);
+    if (firstName === 'tablet') await meet();
+    await phone.edit(undo);
+    await meet();
+    expect(loadOn(tablet)).toBe('1×32 Z4');
+  });
+
+  test('an addition whose reply was lost counts once, also after a new sign-in', async () => {
+    const crates = await shareCrates(1);
+    await add(2)(phone, crates);
+    losesReplies = true;
+    await expect(phone.sync()).rejects.toThrow('No signal');
+    losesReplies = false;
+    await add(1)(phone, crates);
+    await add(5)(tablet, crates);
+    phone.name = 'phone, signed in again';
+    await phone.start();
+    await meet();
+    expect(loadOn(tablet)).toBe('9×32 Z5');
+  });
+
+  test('an entry written in a deleted trip is rescued, with its photos', async () => {
+    const [journey, photoKeys] = [trip(), [randomUUID()]];
+    await share(journey, entry(journey, 'Seen and deleted'));
+    await change(phone, journey, null);
+    await tablet.edit([entry(journey, 'Unseen', photoKeys)]);
+    await meet();
+    const [{ recordId, ...note }] = told();
+    expect(note).toEqual({ reason: 'rescued', name: 'Brittany' });
+    expect(dataOn(tablet, journey)).toBeNull();
+    expect(dataOn(tablet, { type: 'trip', id: recordId })).toMatchObject(journey.data);
+    expect(allOn(phone, 'diaryEntry')).toMatchObject([{ tripId: recordId, text: 'Unseen', photoKeys }]);
+  });
+
+  test('an entry keeps the text of one device and the photos of both', async () => {
+    const [journey, one, two] = [trip(), randomUUID(), randomUUID()];
+    const day = entry(journey);
+    await share(journey, day);
+    await change(phone, day, { text: 'Sun', photoKeys: [one] });
+    await change(tablet, day, { photoKeys: [two] });
+    await meet();
+    expect(dataOn(tablet, day).text).toBe('Sun');
+    expect(dataOn(phone, day).photoKeys.toSorted()).toEqual([one, two].sort());
+    expect(allOn(phone, 'diaryEntryVersion')).toEqual([]);
+  });
+
+  test('a pending change in a store of 0.2.0 opens, and erases no weighing', async () => {
+    await share(van);
+    const key = `record/caravan/${van.id}`;
+    const { base, data } = JSON.parse(tablet.disk.get(key));
+    const stored = { format: 1, updatedAt: new Date().toISOString(), pending: true, base };
+    tablet.disk.set(key, JSON.stringify({ ...stored, data: { ...data, odometerKm: 5 } }));
+    await tablet.start();
+    await change(phone, van, { emptyTongueKg: 50, doorSide: 'left' });
+    await meet();
+    expect(dataOn(tablet, van)).toMatchObject({ emptyTongueKg: 50, doorSide: 'left', odometerKm: 5 });
+  });
+});
+
+describe('beside a release that is one field ahead', () => {
+  const today = { ...recordSchemas };
+  const next = {
+    trip: today.trip.extend({ mood: z.string().default('fine'), colour: z.string().optional() }),
+    diaryEntry: today.diaryEntry.extend({
+      pitch: today.diaryEntry.shape.pitch.unwrap().extend({ town: z.string() }).optional(),
+    }),
+  };
+  async function ahead(work) {
+    const before = { ...recordSchemas };
+    Object.assign(recordSchemas, next);
+    try {
+      return await work();
+    } finally {
+      Object.assign(recordSchemas, before);
+    }
+  }
+  let journey;
+  beforeEach(async () => {
+    onServer = ahead;
+    await phone.edit([(journey = trip())]);
+    await phone.sync();
+    await ahead(() => tablet.sync());
+  });
+
+  test("the server adds no default to the older app's trip", async () => {
+    expect((await liveRecords(api))[0].data).toEqual(journey.data);
+    expect(dataOn(tablet, journey).mood).toBe('fine');
+  });
+
+  test('the older app shows and edits what the newer wrote, and wipes nothing', async () => {
+    const day = entry(journey);
+    const pitch = { name: 'Ty Nadan', lat: 47.9, lon: -3.5 };
+    await ahead(async () => {
+      await change(tablet, journey, { mood: 'grand', colour: 'red' });
+      await tablet.edit([{ ...day, data: { ...day.data, pitch: { ...pitch, town: 'Locunolé' } } }]);
+      await tablet.sync();
+    });
+    await phone.sync();
+    await phone.start();
+    expect(dataOn(phone, journey)).toEqual(journey.data);
+    await change(phone, journey, { title: 'Finistère' });
+    await change(phone, day, { pitch: { ...pitch, name: 'Le Ty Nadan' } });
+    await phone.sync();
+
+    const [held, heldDay] = (await liveRecords(api)).map(({ data }) => data);
+    expect(held).toMatchObject({ title: 'Finistère', mood: 'grand', colour: 'red' });
+    expect(heldDay.pitch).toMatchObject({ name: 'Le Ty Nadan', town: 'Locunolé' });
+    await ahead(() => phone.start());
+    expect(dataOn(phone, journey)).toEqual(held);
+  });
+
+  test.each([true, false])('a whole record resets nothing (with a base: %s)', async (hasBase) => {
+    await ahead(async () => {
+      await change(tablet, journey, { mood: 'grand', colour: 'red' });
+      await tablet.sync();
+      const [base] = await liveRecords(api);
+      const updatedAt = new Date(Date.now() + 1000).toISOString();
+      const whole = { ...journey, updatedAt, data: { ...journey.data, title: 'Finistère' } };
+      expect(await push(api, 'program', { ...whole, ...(hasBase && { base }) })).toMatchObject([
+        { status: 'accepted', record: { data: { title: 'Finistère', mood: 'grand', colour: 'red' } } },
+      ]);
+    });
+  });
+});
+
+describe('the route of an entry that is deleted while another device writes in it', () => {
+  let journey, day;
+  const part = (lat) => ({
+    ...{ type: 'routePart', id: randomUUID() },
+    data: { entryId: day.id, lat, lon: '0', time: '' },
+  });
+  const deleteOnPhone = (record) => change(phone, record, null);
+  const writeOnTablet = (...more) =>
+    tablet.edit([{ ...day, data: { ...day.data, text: 'Sun' } }, ...more]);
+  const keptOn = (records) =>
+    records.flatMap(({ type, data }) => (type === 'keptRoutePart' && data?.lat) || []).sort();
+  async function expectKept(lats) {
+    await syncInTurn();
+    expect(keptOn(await liveRecords(api))).toEqual(lats);
+    for (const device of [phone, tablet]) expect(keptOn(device.records.all())).toEqual(lats);
+  }
+  beforeEach(() => {
+    journey = trip();
+    day = entry(journey);
+    return share(journey, day, part('1'), part('2'));
+  });
+
+  test('is kept by the server if the deletion arrives last, until the trip goes', async () => {
+    await writeOnTablet(part('3'));
+    await tablet.sync();
+    await deleteOnPhone(day);
+    await phone.sync();
+    expect(keptOn(phone.records.all())).toEqual(['1', '2', '3']);
+    await expectKept(['1', '2', '3']);
+    await deleteOnPhone(journey);
+    await expectKept([]);
+  });
+
+  test('is kept by the writing device if the deletion arrived first', async () => {
+    await deleteOnPhone(day);
+    await phone.sync();
+    await writeOnTablet(part('3'));
+    await expectKept(['1', '2', '3']);
+  });
+
+  test('is kept if that device reads of the deletion before it can send', async () => {
+    await deleteOnPhone(day);
+    await phone.sync();
+    await writeOnTablet();
+    failsPushes = true;
+    await expect(tablet.sync()).rejects.toThrow('No signal');
+    await tablet.start();
+    failsPushes = false;
+    await expectKept(['1', '2']);
+  });
+
+  test('is rescued with the text, if the whole trip was deleted', async () => {
+    await writeOnTablet();
+    await tablet.sync();
+    await deleteOnPhone(journey);
+    await expectKept(['1', '2']);
+  });
+
+test('is not kept if nobody else wrote in it', async () => {
+  await deleteOnPhone(day);
+  await expectKept([]);
+});
+});

@@ -219,6 +219,7 @@ test('an entry that another device deletes during an edit keeps its route', asyn
     await context.setOffline(false);
     await expect(button(page, 'Delete entry')).toHaveCount(0);
     await button(page, 'Save').click();
+    await button(page, 'Bring it back').click();
     await expectOnServer('Sun');
   });
 });

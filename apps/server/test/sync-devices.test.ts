@@ -70,7 +70,11 @@ describe.each(['phone', 'tablet'])('edits made apart, and the %s syncs first', (
     await change(phone, van, { emptyTongueKg: 88, carMaxTongueKg: 70, name: 'Earlier' });
     await change(tablet, van, { emptyTongueKg: 69, carMaxTongueKg: 80, name: 'Later' });
     await meet();
-    expect(dataOn(phone, van)).toMatchObject({ emptyTongueKg: 88, carMaxTongueKg: 70, name: 'Later' });
+    expect(dataOn(phone, van)).toMatchObject({
+      emptyTongueKg: 88,
+      carMaxTongueKg: 70,
+      name: 'Later',
+    });
     expect(told()).toMatchObject([
       { reason: 'heavier', field: 'emptyTongueKg', kept: 88, dropped: 69 },
       { reason: 'lower', field: 'carMaxTongueKg', kept: 70, dropped: 80 },
@@ -196,7 +200,9 @@ describe.each(['phone', 'tablet'])('edits made apart, and the %s syncs first', (
     expect(note).toEqual({ reason: 'rescued', name: 'Brittany' });
     expect(dataOn(tablet, journey)).toBeNull();
     expect(dataOn(tablet, { type: 'trip', id: recordId })).toMatchObject(journey.data);
-    expect(allOn(phone, 'diaryEntry')).toMatchObject([{ tripId: recordId, text: 'Unseen', photoKeys }]);
+    expect(allOn(phone, 'diaryEntry')).toMatchObject([
+      { tripId: recordId, text: 'Unseen', photoKeys },
+    ]);
   });
 
   test('an entry keeps the text of one device and the photos of both', async () => {
@@ -220,7 +226,11 @@ describe.each(['phone', 'tablet'])('edits made apart, and the %s syncs first', (
     await tablet.start();
     await change(phone, van, { emptyTongueKg: 50, doorSide: 'left' });
     await meet();
-    expect(dataOn(tablet, van)).toMatchObject({ emptyTongueKg: 50, doorSide: 'left', odometerKm: 5 });
+    expect(dataOn(tablet, van)).toMatchObject({
+      emptyTongueKg: 50,
+      doorSide: 'left',
+      odometerKm: 5,
+    });
   });
 });
 
@@ -284,7 +294,10 @@ describe('beside a release that is one field ahead', () => {
       const updatedAt = new Date(Date.now() + 1000).toISOString();
       const whole = { ...journey, updatedAt, data: { ...journey.data, title: 'Finistère' } };
       expect(await push(api, 'program', { ...whole, ...(hasBase && { base }) })).toMatchObject([
-        { status: 'accepted', record: { data: { title: 'Finistère', mood: 'grand', colour: 'red' } } },
+        {
+          status: 'accepted',
+          record: { data: { title: 'Finistère', mood: 'grand', colour: 'red' } },
+        },
       ]);
     });
   });
@@ -348,8 +361,8 @@ describe('the route of an entry that is deleted while another device writes in i
     await expectKept(['1', '2']);
   });
 
-test('is not kept if nobody else wrote in it', async () => {
-  await deleteOnPhone(day);
-  await expectKept([]);
-});
+  test('is not kept if nobody else wrote in it', async () => {
+    await deleteOnPhone(day);
+    await expectKept([]);
+  });
 });

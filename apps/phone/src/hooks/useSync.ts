@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { leaveDeletedAccount } from '@/store/session';
-import { setSyncPolling, startSync, stopSync, syncNow } from '@/store/sync';
+import { setSyncPolling, startSync, stopSync, syncAfresh } from '@/store/sync';
 import { useInForeground } from './useInForeground';
 import { useOnline } from './useOnline';
 
@@ -23,6 +23,6 @@ export function useSync(): void {
   // Also on leaving the foreground, which is the last chance to send the latest edits.
   useEffect(() => {
     setSyncPolling(inForeground);
-    void syncNow();
+    void syncAfresh();
   }, [isReady, online, inForeground]);
 }

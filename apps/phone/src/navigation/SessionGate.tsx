@@ -34,7 +34,7 @@ export function SessionGate() {
   const phase = useAppSelector((state) => state.session.phase);
   const hasCaravan = useRecords('caravan').length > 0;
   const isFirstSync =
-    useAppSelector(({ sync }) => !sync.hasPulled && !sync.hasTried) && !hasCaravan;
+    useAppSelector(({ sync }) => !sync.hasPulled && !sync.isWaitSkipped) && !hasCaravan;
 
   useColdStart(phase !== 'starting');
   useReminders();

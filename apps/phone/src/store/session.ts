@@ -18,6 +18,7 @@ import {
   eraseAccountStorage,
   openAccountStorage,
 } from '@/services/storage/accountStorage';
+import { forgetKeptAccount, noteKeptAccount } from '@/services/storage/keptAccounts';
 import { showNotice } from './noticeSlice';
 import { preferencesChanged } from './preferencesSlice';
 import { allRecordsLoaded, recordsChanged, saveHealthChanged } from './recordsSlice';
@@ -83,9 +84,10 @@ function closeAccount(): void {
   setBearerToken(undefined);
 }
 
-async function eraseFromDevice(userId: string): Promise<void> {
+export async function eraseFromDevice(userId: string): Promise<void> {
   await eraseAccountStorage(userId);
   await photoFiles.removeAll(userId);
+  await forgetKeptAccount(userId);
 }
 
 /** Needs no network. Records that Home does not show are read after `homeDrawn`. */
@@ -126,6 +128,8 @@ export const keepProfile =
 /** Shows sign-in and keeps everything, the old session included, so that there is a way back. */
 export const signInAgain = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   await accountStorage().queue.settled();
+  // The next to sign in may be another account.
+  if (openSession) await noteKeptAccount(openSession.user).catch(ignore);
   closeAccount();
   dispatch(sessionEnded(getState().session.user ?? undefined));
 };
@@ -133,11 +137,11 @@ export const signInAgain = (): AppThunk<Promise<void>> => async (dispatch, getSt
 const leave =
   ({ keepsData }: { keepsData: boolean }): AppThunk<Promise<void>> =>
   async (dispatch) => {
-    const userId = openSession?.user.id;
+    const user = openSession?.user;
     closeAccount();
     dispatch(sessionClosing());
     try {
-      if (userId && !keepsData) await eraseFromDevice(userId);
+      if (user) await (keepsData ? noteKeptAccount(user) : eraseFromDevice(user.id));
       await exportFile.removeOld();
       await keychain.clear();
       dispatch(sessionEnded());

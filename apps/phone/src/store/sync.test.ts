@@ -2,20 +2,23 @@ import { deletionReceiptName } from '@caravan/schema';
 import Share from 'react-native-share';
 import { files } from '../../test/files';
 import { fakeServer, newSession } from '../../test/render';
+import { http } from '@/api/http';
 import { createStore } from '.';
 import { exportAccount } from '@/features/settings/exportAccount';
 import { accountStorage } from '@/services/storage/accountStorage';
+import { loadKeptAccounts } from '@/services/storage/keptAccounts';
 import { writeLocalPhoto } from '@/services/storage/localPhotos';
 import { derivedId, newId, saveRecord } from './records';
 import {
   beginSession,
   deleteAccount,
+  eraseFromDevice,
   leaveDeletedAccount,
   resumeSession,
   signInAgain,
   signOut,
 } from './session';
-import { startSync, stopSync, syncNow } from './sync';
+import { retrySync, startSync, stopSync, syncNow } from './sync';
 
 const trip = { title: 'Brittany', startDate: '2026-06-01', endDate: null };
 const held = (data = trip, type = 'trip') => ({
@@ -66,6 +69,46 @@ test('a failing push does not stop the pull', async () => {
   await syncNow();
   expect(titles().sort()).toEqual(['Brittany', 'Mine']);
   expect(store.getState().sync).toMatchObject({ waiting: 1, failure: { message: 'Broken' } });
+});
+
+describe('a request that hangs', () => {
+  /** Resolves once the request is under way. Later ones get through. */
+  const hang = () =>
+    new Promise((underWay) => {
+      http.defaults.adapter = ({ signal }) => {
+        fakeServer({ 'GET /sync/pull': page([held()]) });
+        underWay();
+        return new Promise((_, reject) => signal.addEventListener('abort', reject));
+      };
+      void syncNow();
+    });
+  afterEach(() => jest.useRealTimers());
+
+  test('is cut short by "Sync now", and is no failure', async () => {
+    await hang();
+    await retrySync();
+    expect(titles()).toEqual(['Brittany']);
+    expect(store.getState().sync.failure).toBeNull();
+  });
+
+  test('is given up and repeated after 20 s of silence', async () => {
+    jest.useFakeTimers();
+    await hang();
+    await jest.advanceTimersByTimeAsync(20_100);
+    expect(titles()).toEqual(['Brittany']);
+  });
+});
+
+test('data that stayed at a sign-out is listed until it is removed', async () => {
+  const { keyValue, queue } = accountStorage();
+  const kept = { id: session.user.id, hint: 'ow…@example.com' };
+  saveRecord('trip', trip);
+  await queue.settled();
+  await store.dispatch(signOut({ keepsData: true }));
+  expect(await loadKeptAccounts()).toContainEqual(kept);
+  await eraseFromDevice(kept.id);
+  expect(await keyValue.getAllKeys()).toEqual([]);
+  expect(await loadKeptAccounts()).not.toContainEqual(kept);
 });
 
 test('records from a later release are kept on the device, and shown if they can be', async () => {

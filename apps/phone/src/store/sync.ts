@@ -9,6 +9,8 @@ import { resendDiaryPhotos } from './photos/photoQueue';
 import { syncChanged } from './syncSlice';
 
 let active: { engine: SyncEngine; schedule: SyncSchedule; stopping: AbortController } | undefined;
+/** Ends the requests of the round that is under way. */
+let round = new AbortController();
 
 /** Needs all records loaded. */
 export const startSync =
@@ -19,8 +21,11 @@ export const startSync =
     const storage = accountStorage();
     const { records, syncState } = storage;
     const stopping = new AbortController();
-    const engine = new SyncEngine(storage, syncServer(stopping.signal), () =>
-      dispatch(resendDiaryPhotos(stopping.signal)),
+    let { signal } = stopping;
+    const engine = new SyncEngine(
+      storage,
+      syncServer(() => signal),
+      () => dispatch(resendDiaryPhotos(stopping.signal)),
     );
     const report = (status: Parameters<typeof syncChanged>[0] = {}) => {
       if (stopping.signal.aborted) return;
@@ -37,6 +42,8 @@ export const startSync =
     }
 
     const schedule = new SyncSchedule(async () => {
+      round = new AbortController();
+      ({ signal } = round);
       const failure = await engine.sync().then(
         () => null,
         (error: unknown) => {
@@ -45,6 +52,8 @@ export const startSync =
           return failureOf(error);
         },
       );
+      // A round that was cut short has shown nothing, and the next is on its way.
+      if (signal.aborted) return true;
       report({ failure, hasTried: true });
       return failure === null;
     });
@@ -63,6 +72,7 @@ export const startSync =
 
 export function stopSync(): void {
   active?.stopping.abort();
+  round.abort();
   active = undefined;
 }
 
@@ -71,9 +81,15 @@ export async function syncNow(): Promise<void> {
   await active?.schedule.now();
 }
 
+/** Does not wait for a request that may be hanging in a dead spot. Every request can be repeated. */
+export function syncAfresh(): Promise<void> {
+  round.abort();
+  return syncNow();
+}
+
 export function retrySync(): Promise<void> {
   active?.engine.retryRefused();
-  return syncNow();
+  return syncAfresh();
 }
 
 export function setSyncPolling(isPolling: boolean): void {

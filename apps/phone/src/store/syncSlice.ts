@@ -5,7 +5,9 @@ import type { LocalRecord } from '@/services/storage/localRecords';
 interface SyncStatus {
   /** The device has once read the whole account, so a missing caravan is really missing. */
   hasPulled: boolean;
-  /** A round has ended since the start, or the user chose not to wait for one. */
+  /** The user chose to go on without that. */
+  isWaitSkipped: boolean;
+  /** A round has ended since the start. */
   hasTried: boolean;
   /** Why the last round failed. A 401 means that the sign-in has ended. */
   failure: Failure | null;
@@ -15,6 +17,7 @@ interface SyncStatus {
 
 const initialState: SyncStatus = {
   hasPulled: false,
+  isWaitSkipped: false,
   hasTried: false,
   failure: null,
   waiting: 0,

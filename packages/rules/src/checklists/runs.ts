@@ -8,17 +8,20 @@ export function firstRunId(list: ChecklistName, deriveId: DeriveId): string {
   return deriveId(`checklistRun:${list}`);
 }
 
-/** The run started last. The first run never displaces another, though a new device may restamp it. */
+/** The first run never displaces another, though a new device may restamp it. */
+function startOf({ id, list, startedAt }: RunDraft, deriveId: DeriveId): number {
+  return id === firstRunId(list, deriveId) ? 0 : Date.parse(startedAt);
+}
+
+/** The run started last. */
 export function currentRun<Run extends RunDraft>(
   runs: readonly Run[],
   list: ChecklistName,
   deriveId: DeriveId,
 ): Run | undefined {
-  const firstId = firstRunId(list, deriveId);
-  const startOf = (run: Run) => (run.id === firstId ? 0 : Date.parse(run.startedAt));
   return runs
     .filter((run) => run.list === list)
-    .sort((a, b) => startOf(b) - startOf(a) || (a.id < b.id ? -1 : 1))[0];
+    .sort((a, b) => startOf(b, deriveId) - startOf(a, deriveId) || (a.id < b.id ? -1 : 1))[0];
 }
 
 /**
@@ -34,6 +37,27 @@ export function nextRun(previous: RunDraft, now: Date, deriveId: DeriveId): RunD
     startedAt: new Date(start).toISOString(),
     completedAt: null,
   };
+}
+
+/**
+ * Ticks outside the current run that nobody saw when leaving theirs: another device went on
+ * ticking, or started a run of its own. Runs from before any was closed are history.
+ */
+export function lateTicks(
+  runs: readonly RunDraft[],
+  current: RunDraft | undefined,
+  ticks: readonly RecordData<'checklistTick'>[],
+  deriveId: DeriveId,
+): RecordData<'checklistTick'>[] {
+  const left = runs.filter(({ id, list }) => list === current?.list && id !== current.id);
+  const closedStarts = left.filter((run) => run.closedWith).map((run) => startOf(run, deriveId));
+  const since = Math.min(...closedStarts);
+  const seenIn = new Map(
+    left
+      .filter((run) => startOf(run, deriveId) >= since)
+      .map((run) => [run.id, run.closedWith ?? []]),
+  );
+  return ticks.filter(({ runId, itemId }) => seenIn.get(runId)?.includes(itemId) === false);
 }
 
 /** One record for an item in a run, however many devices tick it. */

@@ -19,6 +19,10 @@ function ancestorsOf(type: RecordType, parentId: string | undefined): RecordChan
   return [...ancestorsOf(parentType, parentIdOf(parentType, data)), parent];
 }
 
+/** Asks whether to save what another device has deleted meanwhile. */
+export const confirmRevival = () =>
+  confirm(i18n.t('sync.deletedMeanwhile', { returnObjects: true }));
+
 const isGone = ({ type, id }: Pick<RecordChange, 'type' | 'id'>) => !liveData(type, id);
 
 /**
@@ -43,8 +47,7 @@ export function useSaveEdits<Type extends RecordType>(
   ): Promise<string | undefined> => {
     const opened = seen.current;
     const wasDeleted = (opened && isGone({ type, id })) || ancestors.some(isGone);
-    if (wasDeleted && !(await confirm(i18n.t('sync.deletedMeanwhile', { returnObjects: true }))))
-      return undefined;
+    if (wasDeleted && !(await confirmRevival())) return undefined;
     const data = { ...opened, ...fields };
     const from = isGone({ type, id }) ? undefined : opened;
     const edit = { type, id, data, from } as RecordChange;

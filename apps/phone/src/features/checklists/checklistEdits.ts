@@ -1,6 +1,6 @@
 import { alteredDefaults, nextRun, placeInList, tickIdOf } from '@caravan/rules';
-import type { ChecklistItem } from '@caravan/schema';
-import { changeRecords, dataOf, newId, type RecordChange } from '@/store/records';
+import type { ChecklistItem, RecordData } from '@caravan/schema';
+import { changeRecords, dataOf, liveData, newId, type RecordChange } from '@/store/records';
 import { asItemChange, type Checklist } from './hooks/useChecklist';
 
 function tickChange(
@@ -12,32 +12,62 @@ function tickChange(
   return { type: 'checklistTick', id: tickIdOf(tick, deriveId), data: isTicked ? tick : null };
 }
 
+type Run = RecordData<'checklistRun'>;
+
+function runChange(id: string, fieldsFor: (run: Run) => Partial<Run>): RecordChange {
+  const from = liveData('checklistRun', id) as Run;
+  return { type: 'checklistRun', id, from, data: { ...from, ...fieldsFor(from) } };
+}
+
 /** Stores the first run at its first tick, and notes when a run is completed or reopened. */
 function runChanges({ list, run, runId }: Checklist, done: number, total: number): RecordChange[] {
   const isComplete = total > 0 && done === total;
   if (run ? (run.completedAt !== null) === isComplete : done === 0) return [];
   const now = new Date().toISOString();
-  const data = { list, startedAt: run?.startedAt ?? now, completedAt: isComplete ? now : null };
-  return [{ type: 'checklistRun', id: runId, data }];
+  const completedAt = isComplete ? now : null;
+  if (run) return [runChange(runId, () => ({ completedAt }))];
+  return [{ type: 'checklistRun', id: runId, data: { list, startedAt: now, completedAt } }];
+}
+
+/** Notes that the user has seen these ticks, in runs that are being left or have been. */
+function closings(ticks: readonly RecordData<'checklistTick'>[]): RecordChange[] {
+  return [...new Set(ticks.map(({ runId }) => runId))].map((id) => {
+    const seen = ticks.filter(({ runId }) => runId === id).map(({ itemId }) => itemId);
+    return runChange(id, ({ closedWith = [] }) => ({
+      closedWith: [...new Set([...closedWith, ...seen])],
+    }));
+  });
 }
 
 export function setTicked(checklist: Checklist, itemId: string, isTicked: boolean): void {
-  const { ticked, items } = checklist;
+  const { ticked, late, items } = checklist;
   const done = ticked.size - Number(ticked.has(itemId)) + Number(isTicked);
   changeRecords([
+    ...closings(late.filter((tick) => tick.itemId === itemId)),
     ...runChanges(checklist, done, items.length),
     tickChange(checklist, itemId, isTicked),
   ]);
 }
 
 export function startNewRun(checklist: Checklist): void {
-  const { run, deriveId, ticked, items } = checklist;
+  const { run, runId, deriveId, ticked, late, items } = checklist;
   if (!run) return;
   const { id, ...data } = nextRun(run, new Date(), deriveId);
   // Ticks from two devices can complete a run without either having seen it happen.
   changeRecords([
     ...runChanges(checklist, ticked.size, items.length),
+    ...closings([...late, ...[...ticked].map((itemId) => ({ runId, itemId }))]),
     { type: 'checklistRun', id, data },
+  ]);
+}
+
+/** Ticks these items in the current run, and puts all late ticks to rest. */
+export function settleLateTicks(checklist: Checklist, taken: readonly ChecklistItem[]): void {
+  const { ticked, late, items } = checklist;
+  changeRecords([
+    ...closings(late),
+    ...runChanges(checklist, ticked.size + taken.length, items.length),
+    ...taken.map(({ id }) => tickChange(checklist, id, true)),
   ]);
 }
 

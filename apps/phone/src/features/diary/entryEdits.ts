@@ -1,4 +1,4 @@
-import type { PackedPoints } from '@caravan/rules';
+import { changedFields, type PackedPoints } from '@caravan/rules';
 import {
   diaryEntrySchema,
   type DiaryEntry,
@@ -13,8 +13,13 @@ export type EntryVersion = Entity<'diaryEntryVersion'>;
 
 const entryFields = diaryEntrySchema.strip();
 
-/** Parsing puts the keys in one order, whatever order the server sent them in. */
-const contentOf = (entry: EntryData) => JSON.stringify(entryFields.parse(entry));
+/** Whether saving replaces something that another device wrote after `openedWith`. */
+function overwrites(data: EntryData, stored: DiaryEntry, openedWith: EntryData): boolean {
+  const theirs = changedFields(openedWith, stored);
+  return changedFields(openedWith, data).some(
+    (one) => !['photoKeys', 'tripId'].includes(one) && theirs.includes(one),
+  );
+}
 
 function keptVersionOf(entry: DiaryEntry): RecordChange {
   const data = { ...dataOf<'diaryEntry'>(entry), entryId: entry.id, writtenAt: entry.updatedAt };
@@ -35,8 +40,8 @@ export interface RouteEdits {
 }
 
 /**
- * `stored` is the entry as it is now, and `openedWith` as it was when the writing began. If another
- * device changed it in between, that version is kept. If it deleted it, a new entry is made.
+ * `stored` is the entry as it is now, and `openedWith` as it was when the writing began. Only what
+ * was changed since is saved. If the entry has been deleted, a new one is made.
  */
 export function saveEntry(
   data: EntryData,
@@ -45,10 +50,10 @@ export function saveEntry(
   { dropped, added }: RouteEdits,
 ): void {
   const entryId = stored?.id ?? newId();
-  const isOvertaken = stored && openedWith && contentOf(stored) !== contentOf(openedWith);
+  const isOvertaken = stored && openedWith && overwrites(data, stored, openedWith);
   changeRecords([
     ...(isOvertaken ? [keptVersionOf(stored)] : []),
-    { type: 'diaryEntry', id: entryId, data },
+    { type: 'diaryEntry', id: entryId, data, from: stored && openedWith },
     ...dropped.map(({ id }): RecordChange => ({ type: 'routePart', id, data: null })),
     ...newParts(entryId, added),
   ]);

@@ -22,6 +22,14 @@ export const checklists: typeof en = {
     message_other: 'Die Liste ist noch nicht fertig. Die {{count}} Haken werden entfernt.',
     action: 'Haken entfernen',
   },
+  late: {
+    message_one:
+      'Ein anderes Gerät hat diesen Punkt in einem anderen Durchgang abgehakt: {{names}}.',
+    message_other:
+      'Ein anderes Gerät hat diese Punkte in einem anderen Durchgang abgehakt: {{names}}.',
+    take: 'Auch hier abhaken',
+    drop: 'Offen lassen',
+  },
   empty: {
     title: 'Diese Liste ist leer',
     message: 'Füge eigene Punkte hinzu oder stell die Vorlage in den Einstellungen wieder her.',

@@ -5,6 +5,8 @@ export const sync: typeof en = {
   upToDate: 'Alles ist synchronisiert',
   waiting_one: '{{count}} Änderung wartet auf diesem Gerät',
   waiting_other: '{{count}} Änderungen warten auf diesem Gerät',
+  photosWaiting_one: '{{count}} Foto wartet',
+  photosWaiting_other: '{{count}} Fotos warten',
   nothingWaiting: 'Keine Änderung wartet',
   signedOut: 'Synchronisierung pausiert',
   lapsed:
@@ -20,9 +22,55 @@ export const sync: typeof en = {
       'Das wurde gelöscht, während du es bearbeitet hast. Du kannst es so zurückholen, wie du es hier siehst. Was sonst mit ihm gelöscht wurde, bleibt gelöscht.',
     action: 'Zurückholen',
   },
+  merged: {
+    heavier:
+      '„{{name}}“: Zwei Geräte haben {{figure}} geändert, auf {{kept}} und {{dropped}}. Es gilt der höhere Wert, {{kept}}. Bitte prüfe ihn.',
+    lower:
+      '„{{name}}“: Zwei Geräte haben {{figure}} geändert, auf {{kept}} und {{dropped}}. Es gilt der niedrigere Wert, {{kept}}. Bitte prüfe ihn.',
+    aboard:
+      '„{{name}}“ wurde auf einem Gerät umgeladen und auf einem anderen ausgeladen. Es zählt als an Bord. Bitte prüfe, wo es liegt.',
+    overdrawn:
+      'Zwei Geräte haben „{{name}}“ umgeladen. Jedes Stück zählt einmal. Bitte prüfe, wo alles liegt.',
+    misfit:
+      '„{{name}}“: Die Änderungen zweier Geräte passen nicht zusammen, deshalb fehlt eine. Bitte prüfe die Angaben.',
+    rescued:
+      '„{{name}}“ wurde auf einem Gerät gelöscht, während ein anderes darin schrieb. Der Text und seine Fotos sind in einer Reise gleichen Namens wiederhergestellt.',
+    understood: 'Verstanden',
+    openTrip: 'Reise öffnen',
+  },
+  figures: {
+    massKg: 'das Gewicht',
+    emptyMassKg: 'die Leermasse',
+    emptyTongueKg: 'die Leerstützlast',
+    gvmKg: 'die zulässige Gesamtmasse',
+    carMaxTongueKg: 'die zulässige Stützlast des Autos',
+    maxTongueKg: 'die zulässige Stützlast',
+    couplingMaxTongueKg: 'die zulässige Stützlast der Kupplung',
+    axleLimitKg: 'die zulässige Achslast',
+    emptyRearAxleKg: 'die leere Hinterachslast',
+    rearAxleLimitKg: 'die zulässige Hinterachslast',
+    trainLimitKg: 'die zulässige Masse des Gespanns',
+    towingLimitKg: 'die Anhängelast',
+    limitKg: 'die Traglast',
+    usual: 'die übliche Menge',
+    levels: 'die Menge an Wasser oder Gas',
+    other: 'eine Angabe',
+  },
+  kept: {
+    message:
+      'Daten von {{hint}} sind noch auf diesem Gerät. Meldest du dich dort an, wird der Rest gesendet.',
+    title: 'Daten von {{hint}} entfernen?',
+    effect:
+      'Änderungen, Entwürfe und Fotos, die nie gesendet wurden, gehen verloren. Was das Konto auf dem Server hat, bleibt unberührt.',
+    action: 'Entfernen',
+    failed: 'Die Daten ließen sich nicht entfernen. Versuche es erneut.',
+  },
   first: {
     title: 'Deine Daten werden geladen',
     message: 'Wohnwagen, Ladepläne und Tagebuch sind auf dem Weg zu diesem Gerät.',
+    failed: 'Deine Daten sind noch nicht da',
+    failedHelp:
+      '{{cause}}Alles in deinem Konto ist sicher und erscheint hier, sobald es sich laden lässt.',
     skip: 'Ohne Warten fortfahren',
   },
 };

@@ -20,6 +20,12 @@ export const checklists = {
     message_other: 'This run is not finished. Its {{count}} ticks will be cleared.',
     action: 'Start new run',
   },
+  late: {
+    message_one: 'Another device ticked this in a different run: {{names}}.',
+    message_other: 'Another device ticked these in a different run: {{names}}.',
+    take: 'Tick here too',
+    drop: 'Leave unticked',
+  },
   empty: {
     title: 'This list is empty',
     message: 'Add your own items, or restore the default ones in Settings.',

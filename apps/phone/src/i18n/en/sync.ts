@@ -3,6 +3,8 @@ export const sync = {
   upToDate: 'Everything is synced',
   waiting_one: '{{count}} change is waiting on this device',
   waiting_other: '{{count}} changes are waiting on this device',
+  photosWaiting_one: '{{count}} photo is waiting',
+  photosWaiting_other: '{{count}} photos are waiting',
   nothingWaiting: 'Nothing is waiting',
   signedOut: 'Sync is paused',
   lapsed:
@@ -18,9 +20,55 @@ export const sync = {
       'This was deleted while you were editing it. You can bring it back as it is shown here. Anything else that was deleted with it stays deleted.',
     action: 'Bring it back',
   },
+  merged: {
+    heavier:
+      '“{{name}}”: two devices changed {{figure}}, to {{kept}} and {{dropped}}. The greater, {{kept}}, stands. Please check it.',
+    lower:
+      '“{{name}}”: two devices changed {{figure}}, to {{kept}} and {{dropped}}. The lower, {{kept}}, stands. Please check it.',
+    aboard:
+      '“{{name}}” was moved on one device and taken out on another. It counts as on board. Please check where it is.',
+    overdrawn:
+      'Two devices moved the same “{{name}}”. Each piece counts once. Please check where they are.',
+    misfit:
+      '“{{name}}”: two devices made changes that do not fit together, so one was left out. Please check it.',
+    rescued:
+      '“{{name}}” was deleted on one device while another wrote in it. That writing and its photos have been restored in a trip of the same name.',
+    understood: 'Got it',
+    openTrip: 'Open trip',
+  },
+  figures: {
+    massKg: 'the mass',
+    emptyMassKg: 'the empty mass',
+    emptyTongueKg: 'the empty tongue load',
+    gvmKg: 'the maximum mass',
+    carMaxTongueKg: 'the car’s tongue load limit',
+    maxTongueKg: 'the tongue load limit',
+    couplingMaxTongueKg: 'the coupling’s limit',
+    axleLimitKg: 'the axle’s limit',
+    emptyRearAxleKg: 'the empty rear axle load',
+    rearAxleLimitKg: 'the rear axle’s limit',
+    trainLimitKg: 'the limit for car and caravan',
+    towingLimitKg: 'the towing limit',
+    limitKg: 'the load limit',
+    usual: 'the usual amount',
+    levels: 'the amount of water or gas',
+    other: 'a figure',
+  },
+  kept: {
+    message:
+      'Data of {{hint}} is still on this device. Signing in to that account sends what is left.',
+    title: 'Remove the data of {{hint}}?',
+    effect:
+      'Changes, drafts and photos that were never sent are lost. What the account holds on the server is not touched.',
+    action: 'Remove',
+    failed: 'The data could not be removed. Try again.',
+  },
   first: {
     title: 'Fetching your data',
     message: 'Your caravans, loads and diary are on their way to this device.',
+    failed: 'Your data has not arrived yet',
+    failedHelp:
+      '{{cause}}Anything in your account is safe, and appears here once it can be fetched.',
     skip: 'Continue without waiting',
   },
 };

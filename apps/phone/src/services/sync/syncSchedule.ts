@@ -46,11 +46,13 @@ export class SyncSchedule {
 
   private async run(): Promise<void> {
     this.sleep();
+    const startedAtMs = Date.now();
     const hasSucceeded = await this.round();
     this.running = undefined;
     this.failures = hasSucceeded ? 0 : this.failures + 1;
-    if (this.isPolling)
-      this.wakeIn(hasSucceeded ? pollMs : backoffMs(this.failures, Math.random()));
+    // A request that hung has been wait enough.
+    const backoff = backoffMs(this.failures, Math.random()) - Math.max(0, Date.now() - startedAtMs);
+    if (this.isPolling) this.wakeIn(hasSucceeded ? pollMs : Math.max(0, backoff));
   }
 
   private wakeIn(delayMs: number): void {

@@ -1,9 +1,11 @@
 import { checklistItemText } from '@caravan/rules';
 import { checklistItemSchema, type ChecklistItem } from '@caravan/schema';
+import { useState } from 'react';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
 import { FormNumber, FormText } from '@/components/form/FormFields';
+import { confirmRevival } from '@/components/form/useSaveEdits';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useFormat } from '@/hooks/useFormat';
@@ -22,24 +24,30 @@ interface Props {
 export function ItemSheet({ checklist, item, onSaved, onClose }: Props) {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const shownText = item ? checklistItemText(item, language) : '';
   const lastPosition = checklist.items.length + (item ? 0 : 1);
+  const now = {
+    text: item ? checklistItemText(item, language) : '',
+    position: item ? checklist.items.indexOf(item) + 1 : lastPosition,
+  };
+  const [opened] = useState({ ...now, isNew: !item });
   const form = useSchemaForm(
     z.object({ text: checklistItemSchema.shape.text, position: z.int().min(1).max(lastPosition) }),
-    { text: shownText, position: item ? checklist.items.indexOf(item) + 1 : lastPosition },
+    { text: opened.text, position: opened.position },
   );
 
-  const save = form.handleSubmit(({ text, position }) => {
-    const wording = item && text === shownText ? item : { text, defaultKey: null };
-    saveItem(checklist, item, wording, position - 1);
-    onSaved(position - 1);
+  const save = form.handleSubmit(async ({ text, position }) => {
+    if (!item && !opened.isNew && !(await confirmRevival())) return;
+    const wording = item && text === opened.text ? item : { text, defaultKey: null };
+    const index = (item && position === opened.position ? now.position : position) - 1;
+    saveItem(checklist, item, wording, index);
+    onSaved(index);
     onClose();
   });
 
   async function remove(id: string) {
     const agreed = await confirm({
       title: t('checklists.item.deleteTitle'),
-      message: shownText,
+      message: now.text,
       action: t('common.delete'),
     });
     if (!agreed) return;

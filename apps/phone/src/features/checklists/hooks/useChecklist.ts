@@ -3,13 +3,14 @@ import {
   defaultChecklistItems,
   firstRunId,
   inListOrder,
+  lateTicks,
   tickedItemIds,
   type DefaultChecklistItem,
   type DeriveId,
   type RunDraft,
 } from '@caravan/rules';
-import type { ChecklistItem, ChecklistName } from '@caravan/schema';
-import { useCallback, useLayoutEffect, useMemo } from 'react';
+import type { ChecklistItem, ChecklistName, RecordData } from '@caravan/schema';
+import { useLayoutEffect } from 'react';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useAppSelector } from '@/store';
@@ -23,6 +24,7 @@ export interface Checklist {
   /** Undefined until the first run has a tick. */
   run: RunDraft | undefined;
   ticked: ReadonlySet<string>;
+  late: RecordData<'checklistTick'>[];
   deriveId: DeriveId;
 }
 
@@ -43,23 +45,16 @@ export function useChecklist(list: ChecklistName): Checklist {
   ];
 
   // The screen is drawn once more as the account signs out.
-  const deriveId = useCallback(
-    (name: string) => (ownerId ? derivedId(ownerId, name) : name),
-    [ownerId],
-  );
-  const defaults = useMemo(
-    () => defaultChecklistItems(list, language, deriveId),
-    [list, language, deriveId],
-  );
+  const deriveId = (name: string) => (ownerId ? derivedId(ownerId, name) : name);
+  const defaults = defaultChecklistItems(list, language, deriveId);
   useLayoutEffect(() => {
     if (ownerId) seedRecords(defaults.map(asItemChange));
   }, [ownerId, defaults]);
 
-  return useMemo(() => {
-    const items = inListOrder(allItems.filter((item) => item.list === list));
-    const run = currentRun(runs, list, deriveId);
-    const runId = run?.id ?? firstRunId(list, deriveId);
-    const ticked = tickedItemIds(runId, items, ticks);
-    return { list, items, defaults, runId, run, ticked, deriveId };
-  }, [list, allItems, defaults, runs, ticks, deriveId]);
+  const items = inListOrder(allItems.filter((item) => item.list === list));
+  const run = currentRun(runs, list, deriveId);
+  const runId = run?.id ?? firstRunId(list, deriveId);
+  const ticked = tickedItemIds(runId, items, ticks);
+  const late = lateTicks(runs, run, ticks, deriveId);
+  return { list, items, defaults, runId, run, ticked, late, deriveId };
 }

@@ -2,7 +2,7 @@ import { oldestStamp } from '@caravan/schema';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { renderScreen, signedInStore } from '../../../../test/render';
-import { deleteRecord } from '@/store/records';
+import { dataOf, deleteRecord, saveRecord } from '@/store/records';
 import { ChecklistsScreen } from './ChecklistsScreen';
 
 let store;
@@ -34,4 +34,39 @@ test('the last tick completes the run, and taking one back reopens it', () => {
   fireEvent.press(screen.getByText(first.text));
   expect(all('checklistRun')).toMatchObject([{ completedAt: null }]);
   expect(all('checklistTick')).toMatchObject([{ itemId: second.id }]);
+});
+
+describe.each([
+  ['goes on ticking the old run', (old) => old.id],
+  [
+    'started a run of its own',
+    ({ list, startedAt }) => saveRecord('checklistRun', { list, startedAt }),
+  ],
+])('when another device %s', (_, runOf) => {
+  let late;
+  beforeEach(() => {
+    const [first, second, ...rest] = all('checklistItem');
+    late = second;
+    fireEvent.press(screen.getByText(first.text));
+    const [old] = all('checklistRun');
+    act(() => [second, ...rest].forEach(({ id }) => deleteRecord('checklistItem', id)));
+    fireEvent.press(screen.getByText('New run'));
+    expect(screen.queryByText(/Another device/)).toBeNull();
+    act(() => {
+      saveRecord('checklistItem', dataOf(late), late.id);
+      saveRecord('checklistTick', { runId: runOf(old), itemId: late.id });
+    });
+  });
+
+  test.each([
+    ['Tick here too', '1/2'],
+    ['Leave unticked', '0/2'],
+  ])('its ticks are shown until "%s"', (choice, progress) => {
+    expect(screen.getByText(/Another device ticked this/)).toHaveTextContent(late.text, {
+      exact: false,
+    });
+    fireEvent.press(screen.getByText(choice));
+    expect(screen.getByText(progress)).toBeTruthy();
+    expect(screen.queryByText(/Another device/)).toBeNull();
+  });
 });

@@ -23,6 +23,7 @@ import { space } from '@/theme';
 import { saveItem, setTicked, startNewRun } from '../checklistEdits';
 import { ItemRow, type ItemAction } from '../components/ItemRow';
 import { ItemSheet } from '../components/ItemSheet';
+import { LateTicks } from '../components/LateTicks';
 import { RunProgress } from '../components/RunProgress';
 import { useChecklist } from '../hooks/useChecklist';
 
@@ -123,6 +124,7 @@ export function ChecklistsScreen() {
           }}
           style={styles.list}
         >
+          <LateTicks checklist={checklist} />
           {items.length === 0 && (
             <EmptyState
               icon={ListChecks}

@@ -3,11 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
 import { FormDate, FormText } from '@/components/form/FormFields';
+import { useSaveEdits } from '@/components/form/useSaveEdits';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
-import { dataOf, deleteRecord, saveRecord } from '@/store/records';
+import { dataOf, deleteRecord } from '@/store/records';
 import { useEntryDraft } from '../hooks/useEntryDraft';
 
 /** Without a trip, it starts one and opens it. */
@@ -18,8 +19,10 @@ export function TripSheet({ trip, onClose }: { trip?: Trip; onClose: () => void 
   const blank = { title: '', startDate: useToday(), endDate: null };
   const form = useSchemaForm(tripFormSchema, trip ? dataOf<'trip'>(trip) : blank);
 
-  const save = form.handleSubmit((data) => {
-    const tripId = saveRecord('trip', data, trip?.id);
+  const saveEdits = useSaveEdits('trip', trip);
+  const save = form.handleSubmit(async (data) => {
+    const tripId = await saveEdits(data);
+    if (!tripId) return;
     onClose();
     if (!trip) navigation.navigate('Trip', { tripId });
   });

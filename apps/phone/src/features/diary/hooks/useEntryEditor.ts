@@ -1,6 +1,7 @@
 import type { PackedPoints } from '@caravan/rules';
 import { diaryEntrySchema, type Trip } from '@caravan/schema';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { confirmRevival } from '@/components/form/useSaveEdits';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useChildRecords, useRecord } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
@@ -53,10 +54,7 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
   );
 
   const [{ dropsStored, added }, editParts] = useState(unedited);
-  const parts = useMemo(
-    () => [...(dropsStored ? [] : storedParts), ...added],
-    [dropsStored, storedParts, added],
-  );
+  const parts = [...(dropsStored ? [] : storedParts), ...added];
 
   return {
     form,
@@ -74,13 +72,18 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
       isClosed.current = true;
       setDraft(undefined);
     },
-    save: (data: EntryData) => {
-      // Another device may have deleted the trip while this was written.
-      const tripId = tripExists ? openedTrip.id : saveRecord('trip', dataOf<'trip'>(openedTrip));
+    /** False if another device has deleted the entry or its trip, and the user leaves it so. */
+    save: async (data: EntryData) => {
+      const isDeleted = !stored && (entryId !== undefined || !tripExists);
+      if (isDeleted && !(await confirmRevival())) return false;
+      const tripId =
+        stored?.tripId ??
+        (tripExists ? openedTrip.id : saveRecord('trip', dataOf<'trip'>(openedTrip)));
       const route = stored
         ? { dropped: dropsStored ? storedParts : [], added }
         : { dropped: [], added: parts };
       saveEntry({ ...data, tripId }, stored, start.openedWith, route);
+      return true;
     },
   };
 }

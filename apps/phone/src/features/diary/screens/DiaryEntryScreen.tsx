@@ -34,9 +34,8 @@ function EntryForm({ trip, entryId }: { trip: Trip; entryId: string | undefined 
     navigation.goBack();
   }
 
-  const save = form.handleSubmit((data) => {
-    editor.save(data);
-    leave();
+  const save = form.handleSubmit(async (data) => {
+    if (await editor.save(data)) leave();
   });
 
   async function remove(id: string) {

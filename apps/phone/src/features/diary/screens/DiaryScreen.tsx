@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { List } from '@/components/List';
+import { MergeNotes } from '@/components/MergeNotes';
 import { Screen } from '@/components/Screen';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useRecords } from '@/hooks/useRecords';
@@ -68,6 +69,7 @@ export function DiaryScreen() {
       }
       footer={underWay && <WriteButton tripId={underWay.id} />}
     >
+      <MergeNotes about="diary" />
       {teasers.length === 0 ? (
         <EmptyState
           icon={BookOpen}

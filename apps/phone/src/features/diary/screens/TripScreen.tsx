@@ -14,12 +14,11 @@ import { TripSheet } from '../components/TripSheet';
 import { VersionsSheet } from '../components/VersionsSheet';
 import { WriteButton } from '../components/WriteButton';
 
-function OwnTrip({ trip }: { trip: Trip }) {
+function OwnTrip({ trip, onEdit }: { trip: Trip; onEdit: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const versions = useChildRecords('diaryEntryVersion', trip.id);
-  const [sheet, setSheet] = useState<'trip' | 'versions'>();
-  const close = () => setSheet(undefined);
+  const [isComparing, setComparing] = useState(false);
 
   return (
     <Screen
@@ -28,7 +27,7 @@ function OwnTrip({ trip }: { trip: Trip }) {
       title={trip.title}
       actions={
         <>
-          <IconButton icon={Pencil} label={t('diary.trip.edit')} onPress={() => setSheet('trip')} />
+          <IconButton icon={Pencil} label={t('diary.trip.edit')} onPress={onEdit} />
           <IconButton
             icon={Share2}
             label={t('diary.share.title')}
@@ -38,18 +37,20 @@ function OwnTrip({ trip }: { trip: Trip }) {
       }
       footer={<WriteButton tripId={trip.id} />}
     >
-      <OwnJournal
-        trip={trip}
-        versionCount={versions.length}
-        onCompare={() => setSheet('versions')}
-      />
-      {sheet === 'trip' && <TripSheet trip={trip} onClose={close} />}
-      {sheet === 'versions' && <VersionsSheet versions={versions} onClose={close} />}
+      <OwnJournal trip={trip} versionCount={versions.length} onCompare={() => setComparing(true)} />
+      {isComparing && <VersionsSheet versions={versions} onClose={() => setComparing(false)} />}
     </Screen>
   );
 }
 
 export function TripScreen({ route }: ScreenProps<'Trip'>) {
   const trip = useRecord('trip', route.params.tripId);
-  return trip ? <OwnTrip trip={trip} /> : <DeletedTrip />;
+  // The form outlives a deletion on another device.
+  const [edited, setEdited] = useState<Trip>();
+  return (
+    <>
+      {trip ? <OwnTrip trip={trip} onEdit={() => setEdited(trip)} /> : <DeletedTrip />}
+      {edited && <TripSheet trip={edited} onClose={() => setEdited(undefined)} />}
+    </>
+  );
 }

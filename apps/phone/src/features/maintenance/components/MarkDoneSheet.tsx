@@ -1,13 +1,13 @@
 import { serviceFormSchema, type Caravan, type MaintenanceTask } from '@caravan/schema';
 import { Button } from '@/components/Button';
 import { FormDate, FormNumber, FormText } from '@/components/form/FormFields';
+import { useSaveEdits } from '@/components/form/useSaveEdits';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useAppDispatch } from '@/store';
 import { showNotice } from '@/store/noticeSlice';
-import { saveRecord } from '@/store/records';
 import { raiseOdometer } from '../raiseOdometer';
 
 interface Props {
@@ -27,9 +27,10 @@ export function MarkDoneSheet({ caravan, task, onClose }: Props) {
     note: '',
   });
 
-  const save = form.handleSubmit(({ cost, ...service }) => {
+  const saveService = useSaveEdits('serviceRecord', undefined, task.id);
+  const save = form.handleSubmit(async ({ cost, ...service }) => {
     const costCents = cost === null ? null : Math.round(cost * 100);
-    saveRecord('serviceRecord', { ...service, costCents, taskId: task.id });
+    if (!(await saveService({ ...service, costCents, taskId: task.id }))) return;
     raiseOdometer(caravan, service.km);
     dispatch(showNotice(t('maintenance.done.saved', { name: task.name })));
     onClose();

@@ -2,19 +2,19 @@ import { odometerField, type Caravan } from '@caravan/schema';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { FormNumber } from '@/components/form/FormFields';
+import { useSaveEdits } from '@/components/form/useSaveEdits';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useTranslation } from '@/hooks/useTranslation';
-import { updateRecord } from '@/store/records';
 
 const odometerSchema = z.object({ odometerKm: odometerField.nullable() });
 
 export function OdometerSheet({ caravan, onClose }: { caravan: Caravan; onClose: () => void }) {
   const { t } = useTranslation();
   const form = useSchemaForm(odometerSchema, { odometerKm: caravan.odometerKm });
-  const save = form.handleSubmit((reading) => {
-    updateRecord('caravan', caravan.id, reading);
-    onClose();
+  const saveEdits = useSaveEdits('caravan', caravan);
+  const save = form.handleSubmit(async (reading) => {
+    if (await saveEdits(reading)) onClose();
   });
 
   return (

@@ -1,15 +1,17 @@
 import { historyByTask, supersedesLastDone } from '@caravan/rules';
 import { maintenanceTaskFormSchema, type Caravan, type MaintenanceTask } from '@caravan/schema';
+import { useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
 import { FormDate, FormNumber, FormText } from '@/components/form/FormFields';
+import { useSaveEdits } from '@/components/form/useSaveEdits';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useChildRecords, useRecord } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
-import { dataOf, deleteRecord, saveRecord } from '@/store/records';
+import { dataOf, deleteRecord } from '@/store/records';
 import { raiseOdometer } from '../raiseOdometer';
 import { askForReminders } from '../hooks/useReminderPermission';
 
@@ -30,15 +32,16 @@ const blank = {
 
 export function TaskSheet({ caravan, taskId, onClose }: Props) {
   const { t } = useTranslation();
-  const task = useRecord('maintenanceTask', taskId);
+  const [task] = useState(useRecord('maintenanceTask', taskId));
+  const saveEdits = useSaveEdits('maintenanceTask', task, caravan.id);
   const newest = historyByTask(useChildRecords('serviceRecord', taskId)).get(taskId ?? '')?.[0];
   const form = useSchemaForm(
     maintenanceTaskFormSchema(useToday()),
     task ? dataOf<'maintenanceTask'>(task) : { ...blank, caravanId: caravan.id },
   );
 
-  const save = form.handleSubmit((data) => {
-    saveRecord('maintenanceTask', data, task?.id);
+  const save = form.handleSubmit(async (data) => {
+    if (!(await saveEdits(data))) return;
     if (data.lastDoneKm !== task?.lastDoneKm) raiseOdometer(caravan, data.lastDoneKm);
     // Asked here, where it is plain what the notifications are for.
     if (!task && data.intervalMonths !== null) void askForReminders();

@@ -1,4 +1,4 @@
-import type { Caravan } from '@caravan/schema';
+import type { Caravan, MaintenanceTask } from '@caravan/schema';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -41,8 +41,9 @@ function TaskList({ caravan }: { caravan: Caravan }) {
   const format = useFormat();
   const isWide = useIsWide();
   const tasks = useRankedTasks(caravan);
-  const [sheet, setSheet] = useState<{ action: TaskAction | 'odometer'; taskId?: string }>();
-  const chosen = tasks.find(({ id }) => id === sheet?.taskId);
+  const [sheet, setSheet] = useState<{ action: TaskAction | 'odometer'; task?: MaintenanceTask }>();
+  // A form outlives its task's deletion on another device.
+  const chosen = tasks.find(({ id }) => id === sheet?.task?.id);
   const close = () => setSheet(undefined);
 
   return (
@@ -91,7 +92,7 @@ function TaskList({ caravan }: { caravan: Caravan }) {
           <View style={styles.cell}>
             <TaskCard
               task={item}
-              onAction={(action) => setSheet({ action, taskId: item.id })}
+              onAction={(action) => setSheet({ action, task: item })}
               style={styles.card}
             />
           </View>
@@ -100,10 +101,10 @@ function TaskList({ caravan }: { caravan: Caravan }) {
 
       {sheet?.action === 'odometer' && <OdometerSheet caravan={caravan} onClose={close} />}
       {sheet?.action === 'edit' && (
-        <TaskSheet caravan={caravan} taskId={sheet.taskId} onClose={close} />
+        <TaskSheet caravan={caravan} taskId={sheet.task?.id} onClose={close} />
       )}
-      {sheet?.action === 'markDone' && chosen && (
-        <MarkDoneSheet caravan={caravan} task={chosen} onClose={close} />
+      {sheet?.action === 'markDone' && sheet.task && (
+        <MarkDoneSheet caravan={caravan} task={sheet.task} onClose={close} />
       )}
       {sheet?.action === 'history' && chosen && <HistorySheet task={chosen} onClose={close} />}
     </Screen>

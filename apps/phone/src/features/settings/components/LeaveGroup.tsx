@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
+import { KeptAccounts } from '@/components/KeptAccounts';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useAppDispatch, type RootState } from '@/store';
 import { selectUnsentPhotos } from '@/store/photos/photosSlice';
@@ -36,11 +37,13 @@ export function LeaveGroup({ email }: { email: string }) {
       message: t(count > 0 ? 'settings.signOut.unsentMessage' : 'settings.signOut.message'),
       action: t(count > 0 ? 'settings.signOut.anyway' : 'settings.signOut.action'),
     });
-    if (agreed) await dispatch(signOut({ keepsData: unsentIn(store.getState()) > 0 }));
+    // Data that the question promised to keep stays, even if all has been sent meanwhile.
+    if (agreed) await dispatch(signOut({ keepsData: count + unsentIn(store.getState()) > 0 }));
   }
 
   return (
     <>
+      <KeptAccounts />
       <Button
         kind="outline"
         icon={LogOut}

@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormText } from '@/components/form/FormFields';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { KeptAccounts } from '@/components/KeptAccounts';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { useRequest } from '@/hooks/useRequest';
@@ -56,6 +57,7 @@ export function EmailStep({ email, onSent, onCancel }: Props) {
       />
       {failure && <Banner tone="bad" message={failure.message} />}
       {onCancel && <Button kind="outline" label={t('sync.notNow')} onPress={onCancel} />}
+      <KeptAccounts />
       <Card>
         <ListRow icon={Weight} title={t('signIn.load')} detail={t('signIn.loadDetail')} />
         <ListRow icon={Sun} title={t('signIn.sun')} detail={t('signIn.sunDetail')} />

@@ -1,0 +1,44 @@
+import type { MergeNote } from '@caravan/schema';
+import { useNavigation } from '@react-navigation/native';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
+import { useTranslation } from '@/hooks/useTranslation';
+import { sync } from '@/i18n/en/sync';
+import { deleteRecord } from '@/store/records';
+import { Banner } from './Banner';
+
+const isNamed = (field: string): field is keyof typeof sync.figures => field in sync.figures;
+
+/** What merging two devices' edits had to decide, one note at a time. */
+export function MergeNotes({ about }: { about?: 'diary' | 'load' }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const note = useRecords('mergeNote').find(
+    ({ reason }) => !about || (reason === 'rescued') === (about === 'diary'),
+  );
+  if (!note) return null;
+
+  const wordsOf = ({ reason, name, field = '', kept = 0, dropped = 0 }: MergeNote) => {
+    const figure = (value: number) =>
+      field.endsWith('Kg') ? format.quantity(value, 'mass') : format.number(value);
+    return t(`sync.merged.${reason}`, {
+      name,
+      figure: t(`sync.figures.${isNamed(field) ? field : 'other'}`),
+      kept: figure(kept),
+      dropped: figure(dropped),
+    });
+  };
+  const isRescue = note.reason === 'rescued';
+  const onPress = () => {
+    deleteRecord('mergeNote', note.id);
+    if (isRescue) navigation.navigate('Trip', { tripId: note.recordId });
+  };
+  return (
+    <Banner
+      tone="warning"
+      message={wordsOf(note)}
+      action={{ label: t(isRescue ? 'sync.merged.openTrip' : 'sync.merged.understood'), onPress }}
+    />
+  );
+}

@@ -29,6 +29,7 @@ export const textStyles = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
   chip: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 18 },
+  small: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 16 },
   note: { fontFamily: fonts.regular, fontSize: 11, lineHeight: 14 },
   credit: { fontFamily: fonts.regular, fontSize: 10, lineHeight: 14 },

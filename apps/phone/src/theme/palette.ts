@@ -27,6 +27,8 @@ export const lightPalette = {
   shadow: '#B4BFCF',
   caravanShell: '#F8FAFC',
   solarPanel: '#312E81',
+  foliage: '#CFE5A8',
+  foliageInk: '#3F6212',
 };
 
 export type Palette = typeof lightPalette;
@@ -54,6 +56,8 @@ export const darkPalette: Palette = {
   shadow: '#0A1122',
   caravanShell: '#E2E8F0',
   solarPanel: '#312E81',
+  foliage: '#365314',
+  foliageInk: '#D9F99D',
 };
 
 /** The colours that text may have. */

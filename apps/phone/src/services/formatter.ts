@@ -26,6 +26,10 @@ const dateStyles = {
   clock: { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Rounded here, halves away from zero: on iOS, Hermes's Intl rounds them to even. Never -0. */
+const rounded = (value: number, decimals: number) =>
+  (Math.sign(value) * Math.round(Math.abs(value) * 10 ** decimals)) / 10 ** decimals + 0;
+
 function createFormatter(language: Language, units: UnitSystem) {
   const locale = localeFor(language);
   // Four digits stay ungrouped, as on a caravan's plate: "1.350" is read two ways.
@@ -53,9 +57,7 @@ function createFormatter(language: Language, units: UnitSystem) {
 
   const unit = (quantity: Quantity) => displayUnit(quantity, units);
   const number = (value: number, decimals = 0) =>
-    (Math.abs(value) < 10_000 ? plain : grouped)(decimals).format(
-      Math.abs(value) < 0.5 / 10 ** decimals ? 0 : value,
-    );
+    (Math.abs(value) < 10_000 ? plain : grouped)(decimals).format(rounded(value, decimals));
   const amount = (value: number, quantity: Quantity, decimals = unit(quantity).decimals) =>
     number(value / unit(quantity).size, decimals);
 
@@ -73,7 +75,7 @@ function createFormatter(language: Language, units: UnitSystem) {
         .replace(/^-(?=[0.]+$)/, '')
         .replace('.', number(1.1, 1).charAt(1)),
     /** Without grouping, to be edited. */
-    editable: (value: number, decimals: number) => plain(decimals).format(value),
+    editable: (value: number, decimals: number) => plain(decimals).format(rounded(value, decimals)),
     /** A stored metric value in the user's unit, without the symbol. */
     amount,
     /** As `amount`, with the symbol: "75 kg". */
@@ -81,7 +83,9 @@ function createFormatter(language: Language, units: UnitSystem) {
       `${amount(value, quantity, decimals)}\u00a0${unit(quantity).symbol}`,
     /** "€38" or "€38.50". */
     money: (sum: { amount: number; currency: string }) =>
-      (Number.isInteger(sum.amount) ? wholeMoney : exactMoney)(sum.currency).format(sum.amount),
+      (Number.isInteger(sum.amount) ? wholeMoney : exactMoney)(sum.currency).format(
+        rounded(sum.amount, 2),
+      ),
     /** The name for an ISO 3166 code. */
     country: (code: string) => countries[language][code] ?? code,
     /** Minutes from midnight as a time of day. */

@@ -1,9 +1,6 @@
 import type { Language, Position } from '@caravan/schema';
 
-const notations: Record<Language, { point: string; east: string }> = {
-  en: { point: '.', east: 'E' },
-  de: { point: ',', east: 'O' },
-};
+const decimalPoints: Record<Language, string> = { en: '.', de: ',' };
 
 /** For people to read: "45.50° N 10.72° E". Two decimals are about a kilometre, five a metre. */
 export function formatCoordinates(
@@ -11,13 +8,13 @@ export function formatCoordinates(
   language: Language,
   decimals = 2,
 ): string {
-  const { point, east } = notations[language];
   const half = (degrees: number, positive: string, negative: string) => {
     const digits = Math.abs(degrees).toFixed(decimals);
     const side = degrees < 0 && Number(digits) > 0 ? negative : positive;
-    return `${digits.replace('.', point)}° ${side}`;
+    return `${digits.replace('.', decimalPoints[language])}° ${side}`;
   };
-  return `${half(lat, 'N', 'S')} ${half(lon, east, 'W')}`;
+  // E in German too: pasted elsewhere, an O may be read as the French west.
+  return `${half(lat, 'N', 'S')} ${half(lon, 'E', 'W')}`;
 }
 
 /** For pasting into a satnav or another map, in any language: "45.50000, -10.72000". */

@@ -40,16 +40,7 @@ export function fromMercator({ x, y }: PlanePoint): Position {
   };
 }
 
-/** Where a position lies in a view. The world repeats sideways; this is the nearest copy. */
-export function toViewPoint(position: Position, camera: MapCamera, size: ViewSize): PlanePoint {
-  const world = worldWidthAt(camera.zoom);
-  return {
-    x: size.width / 2 + (wrapLongitude(position.lon - camera.lon) / 360) * world,
-    y: size.height / 2 + (toMercator(position).y - toMercator(camera).y) * world,
-  };
-}
-
-export function fromViewPoint({ x, y }: PlanePoint, camera: MapCamera, size: ViewSize): Position {
+function fromViewPoint({ x, y }: PlanePoint, camera: MapCamera, size: ViewSize): Position {
   const world = worldWidthAt(camera.zoom);
   const centre = toMercator(camera);
   return fromMercator({

@@ -1,11 +1,21 @@
 import type { Position } from '@caravan/schema';
+import { coordinatesInLink, coordinatesInPlusCode, linkPattern } from './map-links';
 
 export type CoordinateProblem =
-  'empty' | 'incomplete' | 'unreadable' | 'latitudeRange' | 'longitudeRange' | 'minutesRange';
+  | 'empty'
+  | 'incomplete'
+  | 'unreadable'
+  | 'linkWithoutPlace'
+  | 'latitudeRange'
+  | 'longitudeRange'
+  | 'minutesRange';
 
-export type CoordinateReading = { position: Position } | { problem: CoordinateProblem };
+export type CoordinateReading =
+  | { position: Position }
+  | { problem: CoordinateProblem }
+  | { problem: 'eastOrWest'; readings: [east: Position, west: Position] };
 
-const longestText = 120;
+const longest = { text: 120, link: 4000 };
 
 const whole = String.raw`\d{1,3}`;
 const decimal = String.raw`\d{1,3}(?:\.\d+)?`;
@@ -35,12 +45,18 @@ function tidy(typed: string): string {
     .replace(/[−–—]/g, '-')
     .replace(/[\s\p{Cf}]+/gu, ' ')
     .trim()
-    .replace(/^GEO:|^\(|\)$/g, '');
+    .replace(/^(GPS|GEO|[CK]OORD\p{L}*|POSITION)\b[ :]*|^\(|\)$/gu, '')
+    .replace(
+      /^(?:LAT|LATITUDE|BREITE)\b[ .:=]*(.+?)[ ,;]+(?:LON|LONG|LNG|LONGITUDE|L\u00C4NGE)\b[ .:=]*/,
+      '$1; ',
+    );
   // "52,52,13" could be 52.52 and 13, or 52 and 52.13; left as it is, no layout matches it.
   if (/^[-+]?\d+,\d+,\d+$/.test(marked)) return marked;
-  // Beside decimal points a comma parts the halves; without them, one between digits is the point.
-  const pointed = marked.includes('.') ? marked : marked.replace(/(\d+),(\d+)/g, '$1.$2');
-  return pointed
+  // A comma between two whole numbers is their point. Beside a decimal point it parts the halves.
+  return marked
+    .replace(/[\d.]+,[\d.]+/g, (number) =>
+      number.includes('.') ? number : number.replace(',', '.'),
+    )
     .replace(/ ?([,;/NSEWO]) ?/g, '$1')
     .replace(/ (?=[°'"])/g, '')
     .replace(/([-+]) /g, '$1')
@@ -61,14 +77,21 @@ function degreesOf(half: string): number | null {
   return (/[-SW]/.test(half) ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600) + 0;
 }
 
+/** O is the German east and the French west. Here, the west would lie far out in the Atlantic. */
+const canOnlyBeEast = ({ lat, lon }: Position) => lat > 40 && lat < 62 && lon > 11 && lon < 50;
+
 /**
- * Reads a position as people type or paste it: decimal degrees with a point or a comma, or degrees,
- * minutes and seconds, with signs or compass letters. O is the German east. Latitude comes first
- * unless the letters say otherwise. Text that could mean two places is refused.
+ * Reads a position as people type or paste it: decimal degrees with a point or a comma, degrees,
+ * minutes and seconds with signs or compass letters, a map app's link, or a plus code. Latitude comes
+ * first unless the letters say otherwise. Text that could mean two places is refused.
  */
-export function readCoordinates(typed: string): CoordinateReading {
-  if (typed.trim() === '') return { problem: 'empty' };
-  if (typed.length > longestText) return { problem: 'unreadable' };
+export function readCoordinates(pasted: string): CoordinateReading {
+  if (pasted.trim() === '') return { problem: 'empty' };
+  if (pasted.length > longest.link) return { problem: 'unreadable' };
+  const [link] = linkPattern.exec(pasted) ?? [];
+  const typed = (link && coordinatesInLink(link)) ?? coordinatesInPlusCode(pasted) ?? pasted;
+  if (link && typed === pasted) return { problem: 'linkWithoutPlace' };
+  if (typed.length > longest.text) return { problem: 'unreadable' };
 
   const text = tidy(typed);
   const halves = halvesOf(text);
@@ -82,5 +105,8 @@ export function readCoordinates(typed: string): CoordinateReading {
   if (lat === null || lon === null) return { problem: 'minutesRange' };
   if (Math.abs(lat) > 90) return { problem: 'latitudeRange' };
   if (Math.abs(lon) > 180) return { problem: 'longitudeRange' };
-  return { position: { lat, lon } };
+  const position = { lat, lon };
+  return east.includes('O') && lon > 0 && !canOnlyBeEast(position)
+    ? { problem: 'eastOrWest', readings: [position, { lat, lon: -lon }] }
+    : { position };
 }

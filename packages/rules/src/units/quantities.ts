@@ -33,3 +33,16 @@ export type Quantity = keyof typeof displayUnits;
 export function displayUnit(quantity: Quantity, system: UnitSystem): DisplayUnit {
   return displayUnits[quantity][system];
 }
+
+/** What is stored for a value in the user's unit. */
+export const storedValue = (shown: number, size: number, integer = false): number =>
+  integer ? Math.round(shown * size) : Number((shown * size).toFixed(6));
+
+const roundSteps = [1, 0.5, 0.25, 0.1, 0.01, 0.001];
+
+/** The roundest value that would be stored as this one, so that 3000 miles come back as 3000. */
+export function typedValue(stored: number, size: number, integer = false): number {
+  const nearest = (step: number) => Number((Math.round(stored / size / step) * step).toFixed(3));
+  const candidates = roundSteps.map(nearest);
+  return candidates.find((value) => storedValue(value, size, integer) === stored) ?? nearest(0.01);
+}

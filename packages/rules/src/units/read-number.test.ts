@@ -20,6 +20,17 @@ test.each([
   ['572,69', caravanMass, 572.69],
   ['15.000', odometer, 15_000],
   ['1.234.567', odometer, 1_234_567],
+  ['12 kg', itemMass, 12],
+  ['12KG', itemMass, 12],
+  ['1.350 kg', caravanMass, 1350],
+  ['750 g', itemMass, 0.75],
+  ['2 lb 4 oz', itemMass, expect.closeTo(1.02)],
+  ['€ 89,90', itemMass, 89.9],
+  ['89,90 EUR', itemMass, 89.9],
+  ['89,- €', itemMass, 89],
+  ['١٢', itemMass, 12],
+  ['۱۲٫۵', itemMass, 12.5],
+  ['１２．５', itemMass, 12.5],
   ['−1200', { min: -5000, max: 5000 }, -1200],
 ])('reads %p', (text, range, value) => {
   expect(readNumber(text, range)).toEqual({ value });
@@ -29,6 +40,10 @@ test.each([
   ['', itemMass, 'empty'],
   ['12 5', itemMass, 'notNumber'],
   ['1e2', itemMass, 'notNumber'],
+  ['1½', itemMass, 'notNumber'],
+  ['4 oz 2 lb', itemMass, 'notNumber'],
+  ['12 km', itemMass, 'otherUnit'],
+  ['1 constructor', itemMass, 'otherUnit'],
   ['1.2.3', itemMass, 'notNumber'],
   ['501', itemMass, 'outOfRange'],
   ['-3', itemMass, 'outOfRange'],
@@ -36,6 +51,16 @@ test.each([
   ['1.350', { min: 0, max: 5000 }, 'ambiguous'],
 ])('refuses %p', (text, range, problem) => {
   expect(readNumber(text, range)).toMatchObject({ problem });
+});
+
+test.each([
+  ['4,1 m', 'mm', 4100],
+  [`7' 6"`, 'in', 90],
+  ['26 ft.', 'ft', 26],
+  ['10 mi', 'km', 16.09344],
+  ['12 Monate', 'Monate', 12],
+])('reads %p in a field of %s', (text, unit, value) => {
+  expect(readNumber(text, { min: 0, max: 10_000 }, unit)).toEqual({ value });
 });
 
 test('comma and point always mean the same', () => {

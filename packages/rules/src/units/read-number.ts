@@ -1,3 +1,5 @@
+import { unitsPer } from './typed-units';
+
 export interface NumberRange {
   min: number;
   max: number;
@@ -6,7 +8,7 @@ export interface NumberRange {
 
 export type NumberReading =
   | { value: number }
-  | { problem: 'empty' | 'notNumber' | 'notWhole' | 'outOfRange' }
+  | { problem: 'empty' | 'notNumber' | 'otherUnit' | 'notWhole' | 'outOfRange' }
   | { problem: 'ambiguous'; readings: [number, number] };
 
 const longestNumber = 40;
@@ -25,16 +27,62 @@ function readingsOf(text: string): number[] {
   return readings.map((value) => sign * value + 0);
 }
 
-/** Reads a number as people type it. The range decides between two readings, or they are asked. */
+/** Where the digits of Arabic, Persian, Devanagari, Bengali and Thai begin. */
+const zeros = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+
+function westernDigit(digit: string): string {
+  const values = zeros.map((zero) => digit.charCodeAt(0) - zero);
+  return String(values.find((value) => value >= 0 && value <= 9) ?? digit);
+}
+
+const currency = '(?:[€£$]|euro?|chf|gbp|usd|aud)';
+const moneyMarks = new RegExp(`^${currency} ?| ?${currency}$|[.,][-–]+(?= ?${currency}?$)`, 'g');
+
+const tidy = (typed: string) =>
+  typed
+    .replace(/[’′]/g, "'")
+    .replace(/[”″]/g, '"')
+    // Not all of NFKC, which would turn 1½ into 11⁄2.
+    .replace(/[\uFF00-\uFF5E]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/\p{Nd}/gu, westernDigit)
+    .replace(/\u066B/g, '.')
+    .replace(/\u066C/g, "'")
+    .replace(/[\s\p{Cf}]+/gu, ' ')
+    .toLowerCase()
+    .trim()
+    .replace(moneyMarks, '');
+
+/** A number with its unit, then perhaps a smaller one: "12 kg", "2 lb 4 oz". */
+const unitName = `([a-z]+(?: [a-z]+)?|['"])\\.?`;
+const withUnits = new RegExp(`^(.*?\\d) ?${unitName}(?: ?([\\d.,]+) ?${unitName})?$`);
+
+/** Undefined for a unit that the field cannot take. */
+function readingsIn(unit: string, text: string): number[] | undefined {
+  const [, amount, name, rest, restName] = withUnits.exec(text) ?? [];
+  if (!amount || !name) return readingsOf(text);
+  const [size, restSize] = [unitsPer(name, unit), restName ? unitsPer(restName, unit) : 0];
+  if (size === undefined || restSize === undefined) return undefined;
+  const [added] = rest ? readingsOf(rest) : [0];
+  if (added === undefined || restSize >= size) return [];
+  return readingsOf(amount).map((value) =>
+    Number((value * size + (value < 0 ? -added : added) * restSize).toPrecision(12)),
+  );
+}
+
+/**
+ * Reads a number as people type it, in the field's `unit`. The range decides between two readings,
+ * or they are asked.
+ */
 export function readNumber(
   typed: string,
   { min, max, integer = false }: NumberRange,
+  unit = 'kg',
 ): NumberReading {
-  const text = typed.trim();
-  if (text === '') return { problem: 'empty' };
-  if (text.length > longestNumber) return { problem: 'notNumber' };
+  if (typed.trim() === '') return { problem: 'empty' };
+  if (typed.trim().length > longestNumber) return { problem: 'notNumber' };
 
-  const readings = readingsOf(text.replace(/\s+/g, ' ').replace(/’/g, "'"));
+  const readings = readingsIn(unit, tidy(typed));
+  if (!readings) return { problem: 'otherUnit' };
   if (readings.length === 0) return { problem: 'notNumber' };
   const inRange = readings.filter((value) => value >= min && value <= max);
   if (inRange.length === 0) return { problem: 'outOfRange' };

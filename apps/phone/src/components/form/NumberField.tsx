@@ -1,4 +1,11 @@
-import { readNumber, type NumberRange, type NumberReading, type Quantity } from '@caravan/rules';
+import {
+  readNumber,
+  storedValue,
+  typedValue,
+  type NumberRange,
+  type NumberReading,
+  type Quantity,
+} from '@caravan/rules';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
@@ -54,10 +61,9 @@ export function NumberField({
   // What was typed stands until the value is changed from outside.
   const draft = typed && Object.is(typed.value, value) ? typed : undefined;
 
-  function storedValue(reading: NumberReading): number | null {
+  function valueOf(reading: NumberReading): number | null {
     if ('problem' in reading) return reading.problem === 'empty' ? null : NaN;
-    const stored = reading.value * unit.size;
-    return range.integer ? Math.round(stored) : Number(stored.toFixed(6));
+    return storedValue(reading.value, unit.size, range.integer);
   }
 
   function problemWith(reading: NumberReading): string | undefined {
@@ -74,13 +80,15 @@ export function NumberField({
   }
 
   const restingText =
-    value === null || Number.isNaN(value) ? '' : format.editable(value / unit.size, 2);
+    value === null || Number.isNaN(value)
+      ? ''
+      : format.editable(typedValue(value, unit.size, range.integer), 3);
   return (
     <TextField
       value={draft?.text ?? restingText}
       onChangeText={(text) => {
-        const reading = readNumber(text, shownRange);
-        const next = storedValue(reading);
+        const reading = readNumber(text, shownRange, unit.symbol ?? '');
+        const next = valueOf(reading);
         setTyped({ text, value: next, reading, isFinished: false });
         onChange(next);
       }}

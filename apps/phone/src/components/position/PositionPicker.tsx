@@ -82,7 +82,7 @@ export function PositionPicker({
         label={t('map.coordinates')}
         hint={t('map.coordinatesHint')}
         error={
-          isChecked && 'problem' in reading
+          'problem' in reading && (isChecked || 'readings' in reading)
             ? t(`map.coordinateProblems.${reading.problem}`)
             : undefined
         }
@@ -94,6 +94,18 @@ export function PositionPicker({
         selectTextOnFocus
         enterKeyHint="done"
       />
+      {'readings' in reading &&
+        reading.readings
+          .map(write)
+          .map((meaning) => (
+            <Button
+              key={meaning}
+              compact
+              kind="outline"
+              label={meaning}
+              onPress={() => type(meaning)}
+            />
+          ))}
       <Button label={confirmLabel ?? t('map.usePosition')} onPress={submit} />
       <Button
         compact

@@ -27,6 +27,7 @@ export const common: typeof en = {
   number: {
     empty: 'Diese Angabe fehlt.',
     notNumber: 'Gib eine Zahl ein, etwa 12,5 oder 1350.',
+    otherUnit: 'Diese Einheit passt hier nicht. Gib nur die Zahl ein.',
     notWhole: 'Gib eine ganze Zahl ein.',
     outOfRange: 'Gib einen Wert von {{min}} bis {{max}} ein.',
     ambiguous:

@@ -13,7 +13,8 @@ export const map: typeof en = {
     'Ohne Netz kann das einige Sekunden dauern. Unter freiem Himmel geht es am schnellsten.',
   pickInstead: 'Auf der Karte wählen',
   coordinates: 'Koordinaten',
-  coordinatesHint: 'Tippe auf die Karte oder gib sie ein, etwa 52,52N 13,40O.',
+  coordinatesHint:
+    'Tippe auf die Karte, gib sie wie 52,52N 13,40E ein oder füge einen Kartenlink ein.',
   usePosition: 'Diese Position verwenden',
   useDevice: 'Meinen Standort verwenden',
   change: {
@@ -30,7 +31,10 @@ export const map: typeof en = {
   coordinateProblems: {
     empty: 'Tippe zuerst auf die Karte oder gib Koordinaten ein.',
     incomplete: 'Gib Breite und Länge an, mit einem Leerzeichen dazwischen.',
-    unreadable: "Schreibe sie wie 52,52 13,40 oder 52,52N 13,40O oder 52°31,2'N 13°24'O.",
+    unreadable: "Schreibe sie wie 52,52 13,40 oder 52,52N 13,40E oder 52°31,2'N 13°24'E.",
+    linkWithoutPlace:
+      'Dieser Link enthält keine Koordinaten. Öffne ihn und kopiere sie aus der Karte.',
+    eastOrWest: 'O heißt auf Deutsch Ost und auf Französisch West. Welchen Ort meinst du?',
     latitudeRange: 'Die Breite steht zuerst und reicht von 90° Süd bis 90° Nord.',
     longitudeRange: 'Die Länge reicht von 180° West bis 180° Ost.',
     minutesRange: 'Minuten und Sekunden müssen kleiner als 60 sein.',

@@ -24,6 +24,7 @@ export const common = {
   number: {
     empty: 'This is required.',
     notNumber: 'Enter a number, such as 12.5 or 1350.',
+    otherUnit: 'This field does not take that unit. Enter the number alone.',
     notWhole: 'Enter a whole number.',
     outOfRange: 'Enter a value from {{min}} to {{max}}.',
     ambiguous:

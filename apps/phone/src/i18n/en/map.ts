@@ -10,7 +10,7 @@ export const map = {
   locatingHelp: 'With no signal this can take a few seconds. It is quickest under open sky.',
   pickInstead: 'Choose on the map',
   coordinates: 'Coordinates',
-  coordinatesHint: 'Tap the map, or type them, such as 52.52N 13.40E.',
+  coordinatesHint: 'Tap the map, type them as 52.52N 13.40E, or paste a map link.',
   usePosition: 'Use this position',
   useDevice: 'Use my location',
   change: {
@@ -26,6 +26,8 @@ export const map = {
     empty: 'Tap the map or type coordinates first.',
     incomplete: 'Give both latitude and longitude, with a space between them.',
     unreadable: "Write them like 52.52 13.40, 52.52N 13.40E or 52°31.2'N 13°24'E.",
+    linkWithoutPlace: 'This link holds no coordinates. Open it, and copy them from the map.',
+    eastOrWest: 'O is east in German and west in French. Which place do you mean?',
     latitudeRange: 'Latitude comes first, and runs from 90° south to 90° north.',
     longitudeRange: 'Longitude runs from 180° west to 180° east.',
     minutesRange: 'Minutes and seconds must be less than 60.',

@@ -1,30 +1,18 @@
 // Plans once held gas, water and fitted equipment as items. These belong to the caravan.
 import type { FittingKind, LoadItem, RecordData } from '@caravan/schema';
-import type { CatalogueItem } from '../catalogue';
+import { catalogueItemNamed } from '../catalogue';
 import { massOf } from '../load/cargo';
-import { foldText } from '../text/fold';
-import { fittingKindOf, isRack, usualFittings, usualRackLimitsKg } from './fittings';
+import { fittingKindOf, usualRackLimitsKg } from './fittings';
 import type { FittingFacts, PlanSettings } from './outfit';
 
 type Item = Pick<LoadItem, 'id' | 'planId' | 'name' | 'zone' | 'massKg' | 'qty' | 'place'>;
 type Plan = PlanSettings & { id: string };
 
-const entriesByName = new Map(
-  usualFittings.flatMap((entry) =>
-    Object.values(entry.name).map((name) => [foldText(name), entry] as const),
-  ),
-);
-
-// The planner asks again for every item at each edit, and folding a name is slow.
-const entriesSeen = new Map<string, CatalogueItem | undefined>();
-function entryNamed(name: string): CatalogueItem | undefined {
-  if (!entriesSeen.has(name)) entriesSeen.set(name, entriesByName.get(foldText(name)));
-  return entriesSeen.get(name);
-}
-
 /** Whether an item on board is really part of the caravan. */
-export const isFittingItem = (item: Pick<Item, 'name' | 'place'>): boolean =>
-  item.place === 'caravan' && entryNamed(item.name) !== undefined;
+export function isFittingItem({ name, place }: Pick<Item, 'name' | 'place'>): boolean {
+  const entry = catalogueItemNamed(name);
+  return place === 'caravan' && entry !== undefined && fittingKindOf(entry) !== undefined;
+}
 
 const hasLevel = (kind: FittingKind) => kind === 'gas' || kind === 'tank';
 
@@ -54,7 +42,7 @@ export function adoptFittings(
   for (const plan of plans) {
     const amounts = new Map<FittingFacts, number>();
     for (const item of items) {
-      const entry = entryNamed(item.name);
+      const entry = catalogueItemNamed(item.name);
       const kind = entry && fittingKindOf(entry);
       if (item.planId !== plan.id || item.place !== 'caravan' || !kind) continue;
 
@@ -68,7 +56,7 @@ export function adoptFittings(
         fitting = {
           ...{ id: idFor(item.id), caravanId, kind, name: item.name, catalogueId: entry.id },
           ...{ massKg: item.massKg, usual: 0, spot: item.zone, xMm: null, yMm: null },
-          limitKg: isRack(kind) ? (usualRackLimitsKg[kind] ?? null) : null,
+          limitKg: usualRackLimitsKg[kind] ?? null,
         };
         added.push(fitting);
       }

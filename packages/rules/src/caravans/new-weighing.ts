@@ -4,45 +4,46 @@ import {
   type Readings,
   type RecordData,
   type WeighedLoad,
+  zoneCodes,
 } from '@caravan/schema';
-import { massOf, sumMass } from '../load/cargo';
+import { assessLoad } from '../load/assess';
+import { occupantsOf } from '../load/limits';
 import type { Cargo } from '../load/model';
 import { followEntry } from './drafts';
-import { type CaravanRecords, type Outfit, outfitOf, type PlanSettings } from './outfit';
+import { isRack } from './fittings';
+import {
+  type CaravanRecords,
+  type FittingFacts,
+  type Outfit,
+  outfitOf,
+  type PlanSettings,
+} from './outfit';
 import type { WeighingFacts } from './weighings';
 
 type Item = Omit<Cargo, 'id'>;
 
 /** A plan, or the caravan with nothing packed. */
-export interface Packing {
+interface Packing {
   plan: PlanSettings;
   items: readonly Item[];
 }
 
-const driverKg = 75;
-
 /** What is on board, in the form that a weighing keeps. */
-export function weighedLoadOf(records: CaravanRecords, { plan, items }: Packing): WeighedLoad {
-  const { car, racks } = outfitOf(records, plan);
-  const kgOn = (place: string) => sumMass(items.filter((item) => item.place === place));
-  const zoneKg: WeighedLoad['zoneKg'] = {};
-  for (const item of items) {
-    const isAway = item.place === 'car' || item.place === 'home';
-    if (!isAway && !racks.some(({ code }) => code === item.place))
-      zoneKg[item.zone] = (zoneKg[item.zone] ?? 0) + massOf(item);
-  }
-  const { occupants = [] } = plan;
-  const peopleKg = occupants.reduce((sum, { massKg }) => sum + massKg, 0);
+function weighedLoadOf(records: CaravanRecords, { plan, items }: Packing): WeighedLoad {
+  const outfit = outfitOf(records, plan);
+  const { placeKg } = assessLoad(outfit, items);
+  const peopleKg = occupantsOf(plan.occupants).reduce((sum, { massKg }) => sum + massKg, 0);
+  const cargoKgOn = ({ id, kind }: FittingFacts) =>
+    isRack(kind) && outfit.racks.some((rack) => rack.id === id) ? placeKg[kind] : 0;
   return {
-    zoneKg,
-    fittings: records.fittings.map(({ id, kind, massKg, usual, spot, xMm, yMm }) => ({
-      ...{ id, kind, massKg, spot, xMm, yMm },
-      amount: plan.levels?.[id] ?? usual,
-      cargoKg: records.fittings.find((other) => other.kind === kind)?.id === id ? kgOn(kind) : 0,
-    })),
-    carId: car?.id ?? null,
-    carLoadKg:
-      kgOn('car') + peopleKg + (occupants.some(({ kind }) => kind === 'adult') ? 0 : driverKg),
+    zoneKg: Object.fromEntries(zoneCodes.map((code) => [code, placeKg[code]])),
+    fittings: records.fittings.map((fitting) => {
+      const { id, kind, massKg, usual, spot, xMm, yMm } = fitting;
+      const amount = plan.levels?.[id] ?? usual;
+      return { id, kind, massKg, spot, xMm, yMm, amount, cargoKg: cargoKgOn(fitting) };
+    }),
+    carId: outfit.car?.id ?? null,
+    carLoadKg: placeKg.car + peopleKg,
   };
 }
 

@@ -29,7 +29,7 @@ export interface Outfit extends Omit<Caravan, 'zones' | 'towCar'> {
   zones: (Zone & ZonePlace)[];
   fittings: FittingAboard[];
   fitted: FittedMass[];
-  racks: (RackPosition & { name: string })[];
+  racks: (RackPosition & { id: string; name: string })[];
   /** The record of the car that tows. `towCar` has its figures as the weighbridge corrected them. */
   car: CarFacts | undefined;
   towCar: TowCar;
@@ -49,10 +49,10 @@ function fittingsAboard({ caravan, fittings }: CaravanRecords, plan: PlanSetting
 
 function racksOf({ caravan, fittings }: CaravanRecords): Outfit['racks'] {
   return fittings.flatMap((rack) => {
-    const { kind, name, limitKg } = rack;
+    const { id, kind, name, limitKg } = rack;
     const isFirst = rack === fittings.find((other) => other.kind === kind);
     return isRack(kind) && isFirst
-      ? [{ code: kind, name, limitKg, ...cargoPointOf(caravan, rack) }]
+      ? [{ id, code: kind, name, limitKg, ...cargoPointOf(caravan, rack) }]
       : [];
   });
 }

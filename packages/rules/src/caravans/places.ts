@@ -61,9 +61,6 @@ const localized = (words: (language: Language) => string): Localized => ({
   de: words('de'),
 });
 
-export const isOutsideZone = (zone: { code: ZoneCode; outside?: boolean }): boolean =>
-  zone.outside ?? zone.code === 'Z1';
-
 /** The zones with the names of the furniture that they lie in. No two share a name. */
 export function placesOf<Facts extends ZoneFacts>(
   caravan: CaravanShape & { zones: readonly Facts[] },
@@ -72,7 +69,7 @@ export function placesOf<Facts extends ZoneFacts>(
   const taken = new Set<string>();
 
   function placeOf(zone: Facts): ZonePlace {
-    const outside = isOutsideZone(zone);
+    const outside = zone.outside ?? zone.code === 'Z1';
     const side = zone.yMm === 0 ? undefined : zone.yMm > 0 ? 'left' : 'right';
     const where = sides[side ?? (outside ? 'outside' : 'inside')];
     const { label } = zone;

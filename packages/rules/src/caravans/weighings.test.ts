@@ -1,0 +1,154 @@
+import { layoutFamilies } from '@caravan/schema';
+import fc from 'fast-check';
+import { car, fitting, knaus, recordsOf } from '../../test/outfit-fixtures';
+import { starterKitItems, starterKits } from '../catalogue';
+import { assessLoad } from '../load/assess';
+import { followEntry } from './drafts';
+import { recoverWeighing, tryWeighing } from './new-weighing';
+import { outfitOf } from './outfit';
+import { withFittingWeighed } from './weighings';
+
+const unread = { tongueKg: null, totalKg: null, axleKg: null, carKg: null, trainKg: null };
+const family = { plan: {}, items: starterKitItems(starterKits[3], 'en') };
+const nothing = { plan: {}, items: [] };
+
+const attempt = (records, packing, readings) =>
+  tryWeighing(records, packing, {
+    ...unread,
+    date: '2027-05-01',
+    axleToCouplingMm: null,
+    ...readings,
+  });
+
+function weighed(records, packing, readings) {
+  const { weighing } = attempt(records, packing, readings);
+  return { ...records, weighings: [...records.weighings, weighing] };
+}
+
+const loadOf = (records, { plan, items }) => assessLoad(outfitOf(records, plan), items);
+
+test('the weighed load reads what the scales showed, whatever is edited afterwards', () => {
+  const mm = (min, max) => fc.integer({ min, max });
+  const edits = fc.array(
+    fc.oneof(
+      fc.tuple(fc.constant('axleToCouplingMm'), mm(3800, 5200)),
+      fc.tuple(fc.constant('lengthMm'), mm(4500, 7000)),
+      fc.tuple(fc.constant('layout'), fc.constantFrom(...layoutFamilies)),
+      fc.tuple(fc.constant('emptyMassKg'), mm(1100, 1500)),
+      fc.tuple(fc.constant('included'), fc.record({ gas: mm(0, 30) })),
+    ),
+    { maxLength: 4 },
+  );
+  const fittings = [fitting('gas-steel-5'), fitting('mover'), fitting('bike-rack-drawbar')];
+  const bike = { zone: 'Z4', place: 'drawbarRack', massKg: 15, qty: 1 };
+  fc.assert(
+    fc.property(fc.constantFrom(...starterKits), edits, (kit, changes) => {
+      const packing = { plan: {}, items: [...starterKitItems(kit, 'en'), bike] };
+      const records = weighed(recordsOf({ fittings }), packing, { tongueKg: 97, totalKg: 1600 });
+      const caravan = changes.reduce((before, [field, value]) => {
+        const draft = { ...before, [field]: value };
+        return { ...draft, ...followEntry(draft, field, before) };
+      }, knaus);
+      expect(loadOf({ ...records, caravan }, packing)).toMatchObject({
+        tongueKg: expect.closeTo(97),
+        totalKg: expect.closeTo(1600),
+      });
+    }),
+  );
+});
+
+test('each figure rests on the newest weighing that has it, and is no longer a guess', () => {
+  let records = weighed(recordsOf(), nothing, { tongueKg: 70, date: '2027-06-01' });
+  records = weighed(records, nothing, { tongueKg: 50, totalKg: 1400, date: '2027-05-01' });
+  expect(outfitOf(records)).toMatchObject({
+    emptyTongueKg: 70,
+    emptyMassKg: 1400,
+    weighedOn: '2027-06-01',
+    massWeighedOn: '2027-05-01',
+    doubts: { tongueKg: 0 },
+  });
+});
+
+test('a fitting adds to the reading only if it came after the weighing', () => {
+  const mover = fitting('mover');
+  const records = { ...weighed(recordsOf(), family, { totalKg: 1550 }), fittings: [mover] };
+  expect(loadOf(records, family).totalKg).toBeCloseTo(1584);
+  const weighings = records.weighings.map((weighing) => ({
+    ...weighing,
+    load: withFittingWeighed(weighing.load, mover.id, mover),
+  }));
+  expect(loadOf({ ...records, weighings }, family).totalKg).toBeCloseTo(1550);
+});
+
+describe('a weighbridge ticket', () => {
+  const hitched = recordsOf({
+    caravan: { ...knaus, carId: 'estate' },
+    cars: [car('estate', { emptyMassKg: 1600, includesDriver: true }), car('hatchback')],
+  });
+  const holiday = {
+    plan: {
+      occupants: [
+        { kind: 'adult', massKg: 90 },
+        { kind: 'pet', massKg: 20 },
+      ],
+    },
+    items: [...family.items, { zone: 'Z4', place: 'car', massKg: 40, qty: 1 }],
+  };
+
+  test.each([
+    { axleKg: 1500 },
+    { carKg: 1960 },
+    { trainKg: 3500 },
+    { carKg: 1960, trainKg: 3500 },
+    { axleKg: 1500, trainKg: 3500 },
+    { totalKg: 1580, trainKg: 3500 },
+    { totalKg: 1580, axleKg: 1500 },
+    { tongueKg: 77, axleKg: 1500, carKg: 1960 },
+  ])('with %j is what the load then reads', (readings) => {
+    const load = loadOf(weighed(hitched, holiday, readings), holiday);
+    for (const [name, kg] of Object.entries(readings)) expect(load[name]).toBeCloseTo(kg);
+  });
+
+  test('says nothing about another car', () => {
+    const records = weighed(hitched, holiday, { carKg: 1960 });
+    expect(outfitOf(records, { carId: 'hatchback' }).towCar.emptyMassKg).toBeNull();
+  });
+
+  test('overrules a nose gauge only where they clearly differ', () => {
+    const gauged = weighed(hitched, holiday, { tongueKg: 77 });
+    const noseBy = (axleKg) => loadOf(weighed(gauged, holiday, { totalKg: 1580, axleKg }), holiday);
+    expect(noseBy(1510).tongueKg).toBeCloseTo(77);
+    expect(noseBy(1460).tongueKg).toBeCloseTo(120);
+  });
+
+  test.each([
+    [{ tongueKg: 1 }, 'noseTooLight'],
+    [{ tongueKg: 800 }, 'noseTooHeavy'],
+    [{ totalKg: 155 }, 'massTooLow'],
+    [{ axleKg: 3100 }, 'massOverPlate'],
+    [{ trainKg: 1960 }, 'carTooLight'],
+  ])('with %j is refused as %s', (readings, problem) => {
+    const noseHeavy = { plan: {}, items: [{ zone: 'Z1', massKg: 30, qty: 1 }] };
+    expect(attempt(hitched, noseHeavy, readings)).toEqual({ problem });
+  });
+});
+
+test('a taped length that the editor would refuse is refused', () => {
+  const zones = knaus.zones.with(0, { ...knaus.zones[0], xMm: 4000 });
+  const readings = { tongueKg: 60, axleToCouplingMm: 3900 };
+  expect(attempt(recordsOf({ caravan: { ...knaus, zones } }), nothing, readings)).toEqual({
+    problem: 'zoneBeyondCoupling',
+  });
+  expect(attempt(recordsOf(), nothing, readings).after.axleToCouplingMm).toBe(3900);
+});
+
+test('a weighing stored by 0.2.0 finds its load again while a plan still gives its reading', () => {
+  const cargoKg = assessLoad(knaus, family.items).tongueKg - knaus.emptyTongueKg;
+  const caravan = {
+    ...knaus,
+    emptyTongueKg: Math.round((77 - cargoKg) * 100) / 100,
+    measurement: { date: '2026-07-02', tongueKg: 77, totalKg: null },
+  };
+  expect(recoverWeighing(recordsOf({ caravan }), [nothing, family]).packing).toBe(family);
+  expect(recoverWeighing(recordsOf({ caravan }), [nothing])).toBeUndefined();
+});

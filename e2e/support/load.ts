@@ -33,7 +33,7 @@ export async function addToZone(page, zone, name, mass) {
   await page.getByTestId(`zone-${zone}`).tap();
   await field(page, 'Name').fill(name);
   await field(page, 'Mass of one').fill(mass);
-  await button(page, /^Add to /).tap();
+  await button(page, 'Add here').tap();
   await button(page, 'Close').tap();
 }
 

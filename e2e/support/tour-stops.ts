@@ -23,7 +23,7 @@ export const stops = {
       ['#tongue-load'],
       ['#advice-words'],
       ['#advice-words', 'load.balance'],
-      ['load.onBoard.title'],
+      ['#on-board'],
       ['load.list.title'],
       ['load.plans.title'],
       ['load.plans.title', 'load.plans.create'],

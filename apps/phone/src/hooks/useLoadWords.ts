@@ -19,7 +19,7 @@ function loadWords(t: TFunction, format: Formatter) {
   const whole = (units: number) => `${format.number(units)}\u00a0${symbol}`;
   const spare = (units: number) =>
     t(`load.panel.${units < 0 ? 'over' : 'left'}`, { amount: format.number(Math.abs(units)) });
-  const tongueTerm = ({ region }: Outfit) => t(`load.tongue.${region}`);
+  const tongueTerm = ({ region }: Outfit) => t(`caravans.terms.${region}.tongue`);
 
   function placeParts(caravan: Outfit, place: Place) {
     const zone = caravan.zones.find(({ code }) => code === place);
@@ -42,7 +42,8 @@ function loadWords(t: TFunction, format: Formatter) {
       }),
       share: `${format.fixed(shown.percent, 1)}\u00a0%`,
       total: whole(shown.total),
-      left: spare(shown.left),
+      /** What is left or, where the verdict says how much is over, the limit. */
+      left: shown.left < 0 ? `/\u00a0${format.number(shown.massLimit)}` : spare(shown.left),
       side: whole(shown.side),
     };
   }

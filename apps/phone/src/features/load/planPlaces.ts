@@ -1,4 +1,4 @@
-import type { Place, RackPosition } from '@caravan/rules';
+import type { CaravanSize, Place, RackPosition } from '@caravan/rules';
 import { toScreen, wheelWidth, type PlanFrame, type Rect } from '@/components/floor-plan/planFrame';
 import { size } from '@/theme';
 
@@ -10,14 +10,16 @@ export interface PlanPlace {
   isLeft: boolean;
 }
 
-export const rearRackRoom = size.target;
-const rackDepth = 30;
-const gutter = wheelWidth + 4;
+export const rearRackRoom = 34;
+const rackDepth = 28;
+const gutter = wheelWidth + 2;
 const noseLabelHeight = 50;
+const leastBodyLength = 190;
 const carWidth = 112;
 
-/** Leaves a label's width on each side of the body. */
-export const maxBodyWidthIn = (width: number) => Math.max(0.37 * width, width - 240);
+/** Leaves a label's width on each side, unless that would make the zones too short to tap. */
+export const maxBodyWidthIn = (width: number, { widthMm, lengthMm }: CaravanSize) =>
+  Math.max(0.34 * width, width - 228, (leastBodyLength * widthMm) / lengthMm);
 
 /** The zones and racks, each with a label on its side of the body, and the car in the corner. */
 export function planPlaces(frame: PlanFrame, racks: readonly RackPosition[]): PlanPlace[] {
@@ -37,11 +39,14 @@ export function planPlaces(frame: PlanFrame, racks: readonly RackPosition[]): Pl
 
   const onRacks = racks.map(({ code, xMm }) => {
     const isRear = code === 'rearRack';
+    const height = isRear ? rackDepth : Math.max(rackDepth, 0.18 * body.width);
     const y = isRear
       ? body.y + body.height + 5
-      : Math.min(toScreen(frame, xMm, 0).y - rackDepth / 2, body.y - rackDepth - 2);
-    const area = { x: body.x + 0.15 * body.width, y, width: 0.7 * body.width, height: rackDepth };
-    const labelY = isRear ? frame.height : Math.max(size.target + 2, y - 7);
+      : Math.min(toScreen(frame, xMm, 0).y - height / 2, body.y - height - 2);
+    const area = { x: body.x + 0.15 * body.width, y, width: 0.7 * body.width, height };
+    const labelY = isRear
+      ? frame.height + rearRackRoom - size.target
+      : Math.max(size.target + 2, y - 7);
     return { place: code, area, ...beside(false, labelY, size.target) };
   });
 

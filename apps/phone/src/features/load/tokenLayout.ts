@@ -14,7 +14,9 @@ export interface Tokens {
 }
 
 const inset = 2;
-const cell = { most: 46, least: 19, whenCrowded: 26 };
+const cell = { most: 46, least: 16, whenCrowded: 24 };
+/** In the densest grid, tokens overlap a little rather than shrink below this. */
+const leastSize = 18;
 const fullSizeKg = 30;
 
 const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
@@ -36,7 +38,7 @@ function cellsIn(area: Rect, side: number, taken: readonly Disc[]): Disc[] {
 }
 
 function roomiestCells(area: Rect, count: number, taken: readonly Disc[]): Disc[] {
-  for (let side = cell.most; side >= cell.least; side -= 3) {
+  for (let side = cell.most; side >= cell.least; side -= 2) {
     const cells = cellsIn(area, side, taken);
     if (cells.length >= count) return cells;
   }
@@ -67,7 +69,12 @@ export function layOutTokens(
     .map((item, index) => {
       const { x, y, size } = cells[index] as Disc;
       const share = 0.7 + 0.3 * Math.min(1, massOf(item) / fullSizeKg);
-      return { item, x, y, size: Math.round(Math.min(size, Math.max(22, size * share))) };
+      return {
+        item,
+        x,
+        y,
+        size: Math.round(Math.max(leastSize, Math.min(size, Math.max(22, size * share)))),
+      };
     });
   return { shown, rest: last && { ...last, count: items.length - shown.length } };
 }

@@ -1,12 +1,11 @@
 import { placeOf, previewPlaces } from '@caravan/rules';
 import type { Place, Rearrangement, Recommendation, SwayWord } from '@caravan/rules';
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Button } from '@/components/Button';
-import { useIsWide } from '@/hooks/useIsWide';
+import { MergeNotes } from '@/components/MergeNotes';
 import { useTranslation } from '@/hooks/useTranslation';
-import { space } from '@/theme';
 import { isFineTuning } from '../hooks/useAdvice';
 import { useDrag } from '../hooks/useDrag';
 import type { Planner } from '../hooks/usePlanner';
@@ -17,6 +16,7 @@ import { DraggedItem } from './plan/DraggedItem';
 import { PlanArea } from './plan/PlanArea';
 import type { SheetProps } from './sheets/openSheet';
 import { Tray } from './tray/Tray';
+import { WorkbenchLayout } from './WorkbenchLayout';
 
 interface Props extends SheetProps {
   /** The plan that `advice` was made for, a moment behind `planner`. */
@@ -24,8 +24,6 @@ interface Props extends SheetProps {
   advice: readonly Recommendation[];
   sway: SwayWord;
 }
-
-const tallFrom = 640;
 
 function liftedFrom({ caravan, items, load }: Planner, id: string | undefined) {
   const item = id === undefined ? undefined : items.find((one) => one.id === id);
@@ -35,8 +33,6 @@ function liftedFrom({ caravan, items, load }: Planner, id: string | undefined) {
 /** The figures, the plan, the items and the advice, all in view together. */
 export function Workbench({ planner, advised, advice: [best], sway, show }: Props) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
-  const isTall = useWindowDimensions().height >= tallFrom;
   const steps = useSteps(advised);
   const { drag, liftedId } = useDrag((id, to) => {
     const item = planner.items.find((one) => one.id === id);
@@ -50,6 +46,8 @@ export function Workbench({ planner, advised, advice: [best], sway, show }: Prop
       after.tongueKg,
     ]);
     drag.tongueByPlace.set(Object.fromEntries(tongues) as Partial<Record<Place, number>>);
+    // A sync can take the item away in mid-drag, and with it the end of the gesture.
+    if (!lifted) drag.over.set(null);
   }, [drag, lifted]);
 
   const advice = best && !isFineTuning(best) ? best : undefined;
@@ -67,47 +65,26 @@ export function Workbench({ planner, advised, advice: [best], sway, show }: Prop
       onOpen={(place) => show({ kind: 'place', place })}
     />
   );
-  const tray = <Tray {...{ planner, drag, show }} isColumn={isWide && isTall} />;
-  const bar = <AdviceBar planner={advised} {...{ advice, steps, show }} />;
-  const Side = isTall ? View : ScrollView;
-
   return (
-    <Animated.View ref={drag.stage} style={[styles.stage, isWide && styles.columns]}>
-      <ScrollView
-        testID="workbench"
-        alwaysBounceVertical={false}
-        style={styles.main}
-        contentContainerStyle={styles.stack}
-      >
-        {!isWide && panel}
-        {plan}
-        {!isWide && tray}
-        {!isWide && bar}
-      </ScrollView>
-      {isWide && (
-        <Side style={styles.side}>
-          <View style={styles.stack}>
-            {panel}
-            {bar}
-            <Button
-              compact
-              kind="outline"
-              label={t('load.balance')}
-              onPress={() => show({ kind: 'balance' })}
-            />
-            {tray}
-          </View>
-        </Side>
-      )}
+    <Animated.View ref={drag.stage} style={styles.stage}>
+      <WorkbenchLayout
+        notes={<MergeNotes about="load" />}
+        panel={panel}
+        plan={plan}
+        tray={(isColumn) => <Tray {...{ planner, drag, show, isColumn }} />}
+        advice={<AdviceBar planner={advised} {...{ advice, steps, show }} />}
+        balance={
+          <Button
+            compact
+            kind="outline"
+            label={t('load.balance')}
+            onPress={() => show({ kind: 'balance' })}
+          />
+        }
+      />
       {lifted && <DraggedItem item={lifted.item} drag={drag} />}
     </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({
-  stage: { flex: 1 },
-  columns: { flexDirection: 'row', gap: space.lg },
-  main: { flex: 1 },
-  side: { flexGrow: 0, width: '46%', minWidth: 358, maxWidth: 480 },
-  stack: { flexGrow: 1, gap: space.sm, paddingBottom: space.sm },
-});
+const styles = StyleSheet.create({ stage: { flex: 1 } });

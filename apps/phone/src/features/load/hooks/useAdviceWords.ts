@@ -48,8 +48,11 @@ export function useAdviceWords(caravan: Outfit) {
         return { title: t('load.advice.steady', { count }), detail: t('load.advice.steadyDetail') };
       case 'reduce': {
         const title = t('load.advice.reduce', { mass: words.roundedUp(one.kg) });
-        const detail = first && count === 1 ? step(first).title : t('load.steps.count', { count });
-        return { title, detail };
+        const detail = first ? step(first).title : '';
+        return {
+          title,
+          detail: count > 1 ? t('load.steps.andMore', { step: detail, count: count - 1 }) : detail,
+        };
       }
     }
   }

@@ -99,6 +99,7 @@ export function AdviceBar(props: Props) {
   const { t } = useTranslation();
   const words = useLoadWords();
   const { title, detail, after, action } = useContent(props);
+  const figure = planner.load.massStatus === 'red' ? 'total' : 'tongue';
   const isEmpty = planner.items.length === 0;
   return (
     <Card testID="advice-bar" style={styles.bar}>
@@ -108,11 +109,11 @@ export function AdviceBar(props: Props) {
         onPress={() => show({ kind: steps.begun ? 'steps' : isEmpty ? 'place' : 'advice' })}
       >
         <AppText variant="captionStrong">{title}</AppText>
-        <AppText variant="note" tone="muted">
+        <AppText variant="small" tone="muted">
           {detail}
           {after && (
             <AppText variant="chip" tone={statusLooks[after.verdict.status].tone}>
-              {` →\u00a0${words.figures(planner.caravan, after).tongue}`}
+              {` →\u00a0${words.figures(planner.caravan, after)[figure]}`}
             </AppText>
           )}
           {!isEmpty && (
@@ -131,7 +132,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingVertical: space.xs + 2,
+    paddingVertical: space.xs,
     paddingLeft: space.md,
     paddingRight: space.sm,
   },
@@ -140,7 +141,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 150,
-    minHeight: size.target + 10,
+    minHeight: size.target + 8,
     justifyContent: 'center',
   },
 });

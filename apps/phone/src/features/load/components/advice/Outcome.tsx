@@ -10,14 +10,13 @@ export function Outcome({ caravan, after }: { caravan: Outfit; after: LoadAssess
   const { t } = useTranslation();
   const words = useLoadWords();
   const { total, side } = words.figures(caravan, after);
-  const tongue = `${words.tongueTerm(caravan)} ${words.tongue(caravan, after)}`;
-  const verdict = words.verdict(caravan, after);
+  const tongue = words.tongue(caravan, after);
   return (
     <View testID="outcome">
-      <StatusText {...verdict} text={t('load.advice.then', { verdict: verdict.text })} />
       <AppText variant="caption" tone="muted">
         {t('load.advice.result', { tongue, total, side })}
       </AppText>
+      <StatusText {...words.verdict(caravan, after)} />
     </View>
   );
 }

@@ -23,26 +23,31 @@ export function StepRow({ caravan, step, isDone, onTick, onRedirect, onRefuse }:
   const words = useAdviceWords(caravan).step(step);
   const leavesCaravan =
     step.kind === 'carry' && step.from !== 'car' && (step.to === 'car' || step.to === 'home');
+  const refuse = (
+    <Button compact kind="quiet" label={t('load.advice.notThat')} onPress={onRefuse} />
+  );
   return (
     <View testID="step" style={styles.step}>
-      <CheckRow {...words} tone={isDone ? 'muted' : undefined} checked={isDone} onChange={onTick} />
-      {!isDone && (
-        <Row wrap style={styles.choices}>
-          {leavesCaravan && (
-            <View style={styles.destination}>
-              <Choice
-                hideLabel
-                label={t('load.steps.whereTo', { name: step.name })}
-                value={step.to as 'car' | 'home'}
-                onChange={onRedirect}
-                options={(['car', 'home'] as const).map((value) => ({
-                  value,
-                  label: t(`load.steps.${value}`),
-                }))}
-              />
-            </View>
-          )}
-          <Button compact kind="quiet" label={t('load.advice.notThat')} onPress={onRefuse} />
+      <CheckRow
+        {...words}
+        tone={isDone ? 'muted' : undefined}
+        checked={isDone}
+        onChange={onTick}
+        actions={!isDone && !leavesCaravan && refuse}
+      />
+      {!isDone && leavesCaravan && (
+        <Row wrap spread style={styles.choices}>
+          <Choice
+            hideLabel
+            label={t('load.steps.whereTo', { name: step.name })}
+            value={step.to as 'car' | 'home'}
+            onChange={onRedirect}
+            options={(['car', 'home'] as const).map((value) => ({
+              value,
+              label: t(`load.steps.${value}`),
+            }))}
+          />
+          {refuse}
         </Row>
       )}
     </View>
@@ -55,6 +60,5 @@ const useStyles = themed(({ border }) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: border,
   },
-  choices: { paddingLeft: space.xl, gap: 0 },
-  destination: { paddingLeft: space.md, maxWidth: '100%' },
+  choices: { paddingLeft: space.xl + space.md, paddingBottom: space.xs, gap: 0 },
 }));

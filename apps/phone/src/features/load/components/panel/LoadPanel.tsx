@@ -1,6 +1,6 @@
 import type { LoadAssessment, LoadStatus, Outfit, SwayWord } from '@caravan/rules';
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
@@ -29,15 +29,17 @@ interface ReadingProps {
   value: string;
   note?: string;
   tone: Tone;
+  /** Room for its usual values, so that its neighbours stay where they are. */
+  minWidth: number;
 }
 
-function Reading({ testID, label, value, note, tone }: ReadingProps) {
+function Reading({ testID, label, value, note, tone, minWidth }: ReadingProps) {
   return (
-    <View testID={testID}>
+    <View testID={testID} style={[styles.reading, { minWidth }]}>
       <AppText variant="label" tone="muted">
         {label}
       </AppText>
-      <AppText variant="strong" tone={tone}>
+      <AppText variant={tone === 'muted' ? 'captionStrong' : 'strong'} tone={tone}>
         {value}
         {note && <AppText variant="note" tone="muted">{` ${note}`}</AppText>}
       </AppText>
@@ -55,12 +57,14 @@ function useStatusAnnouncement(status: LoadStatus, words: string) {
   }, [status, words]);
 }
 
-const longVerdict = 21;
+const longVerdict = 20;
+const leastVerdictWidth = 150;
 
 /** The figures, each in a place of its own, so that no remark pushes the plan down. */
 export function LoadPanel({ caravan, load, sway, advisedKg, drag, show }: Props) {
   const { t } = useTranslation();
   const words = useLoadWords();
+  const { fontScale } = useWindowDimensions();
   const verdict = words.verdict(caravan, load);
   const figures = words.figures(caravan, load);
   const car = words.tightest(load);
@@ -70,7 +74,22 @@ export function LoadPanel({ caravan, load, sway, advisedKg, drag, show }: Props)
   return (
     <Card testID="load-panel" style={styles.panel}>
       <Tappable accessibilityHint={t('load.panel.why')} onPress={explain}>
-        <Row wrap aria-live="polite" style={styles.answer}>
+        <Row wrap spread style={styles.tight}>
+          <AppText variant="label" tone="muted">
+            {`${words.tongueTerm(caravan)} · `}
+            <AppText
+              variant="label"
+              testID="tongue-share"
+              tone={statusLooks[load.shareStatus].tone}
+            >
+              {figures.share}
+            </AppText>
+          </AppText>
+          <AppText variant="note" tone="muted">
+            {figures.limit}
+          </AppText>
+        </Row>
+        <Row wrap aria-live="polite" style={[styles.tight, styles.answer]}>
           <AppText
             variant="narrowHero"
             testID="tongue-load"
@@ -85,22 +104,11 @@ export function LoadPanel({ caravan, load, sway, advisedKg, drag, show }: Props)
             )}
             {figures.tongue}
           </AppText>
-          <View style={styles.verdict}>
+          <View style={[styles.verdict, { flexBasis: leastVerdictWidth * fontScale }]}>
             <StatusText
               {...verdict}
-              variant={verdict.text.length > longVerdict ? 'chip' : 'strong'}
+              variant={verdict.text.length > longVerdict ? 'captionStrong' : 'strong'}
             />
-            <AppText variant="note" tone="muted" style={styles.atEnd}>
-              {`${words.tongueTerm(caravan)} `}
-              <AppText
-                variant="note"
-                testID="tongue-share"
-                tone={statusLooks[load.shareStatus].tone}
-              >
-                {figures.share}
-              </AppText>
-              {` · ${figures.limit}`}
-            </AppText>
           </View>
         </Row>
         <TongueGauge
@@ -109,10 +117,11 @@ export function LoadPanel({ caravan, load, sway, advisedKg, drag, show }: Props)
           isLimitGuessed={caravan.doubts.limit ?? false}
         />
       </Tappable>
-      <Row wrap style={styles.halves}>
+      <Row wrap style={styles.tight}>
         <Tappable style={styles.half} onPress={explain}>
           <Reading
             testID="total-mass"
+            minWidth={108}
             label={t('load.panel.total')}
             value={figures.total}
             note={figures.left}
@@ -120,6 +129,7 @@ export function LoadPanel({ caravan, load, sway, advisedKg, drag, show }: Props)
           />
           <Reading
             testID="side-imbalance"
+            minWidth={44}
             label={t('load.panel.side')}
             value={figures.side}
             tone={statusLooks[load.sideStatus].tone}
@@ -132,12 +142,14 @@ export function LoadPanel({ caravan, load, sway, advisedKg, drag, show }: Props)
         >
           <Reading
             testID="outfit-limit"
+            minWidth={80}
             label={car.label}
             value={car.text}
             tone={car.status ? statusLooks[car.status].tone : 'muted'}
           />
           <Reading
             testID="sway"
+            minWidth={52}
             label={t('load.panel.sway')}
             value={`${t(`load.sway.${sway}`)}\u00a0›`}
             tone={swayTones[sway]}
@@ -151,23 +163,22 @@ export function LoadPanel({ caravan, load, sway, advisedKg, drag, show }: Props)
 const styles = StyleSheet.create({
   panel: {
     paddingTop: space.sm,
-    paddingBottom: space.xs,
+    paddingBottom: 2,
     paddingHorizontal: space.md,
     gap: 0,
     overflow: 'hidden',
   },
-  answer: { rowGap: 0, marginBottom: 2 },
+  tight: { rowGap: 0 },
+  answer: { marginTop: -2 },
+  reading: { flexGrow: 1, justifyContent: 'space-between' },
   about: { letterSpacing: 0 },
-  verdict: { flexGrow: 1, flexShrink: 1, flexBasis: 130, alignItems: 'flex-end' },
-  atEnd: { textAlign: 'right' },
-  halves: { rowGap: 0, columnGap: space.md },
+  verdict: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
   half: {
     flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.md,
+    columnGap: space.sm,
   },
 });

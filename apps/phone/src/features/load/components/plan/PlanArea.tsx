@@ -35,7 +35,7 @@ interface Props {
 }
 
 /** With less, the labels beside the zones would touch; a smaller screen scrolls instead. */
-const leastHeight = 320;
+const leastHeight = 300;
 
 function Board({
   planner,
@@ -50,7 +50,7 @@ function Board({
   const words = useLoadWords();
   const previewOf = usePreviewWords();
   const { caravan, items, load } = planner;
-  const frame = planFrame(caravan, { width, height, maxBodyWidth: maxBodyWidthIn(width) });
+  const frame = planFrame(caravan, { width, height, maxBodyWidth: maxBodyWidthIn(width, caravan) });
   const places = planPlaces(frame, caravan.racks);
   useEffect(() => drag.places.set(places), [drag, places]);
 

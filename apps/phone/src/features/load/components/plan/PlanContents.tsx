@@ -11,7 +11,7 @@ import { fittingGlyph, itemGlyph } from '../../glyphs';
 import { useItemPan, type Drag } from '../../hooks/useDrag';
 import type { PlanPlace } from '../../planPlaces';
 import { layOutTokens, setApart } from '../../tokenLayout';
-import { MoveArrows } from './PlanMarks';
+import { AdvisedMoves } from './PlanMarks';
 import { Token } from './Token';
 
 interface Props {
@@ -25,8 +25,8 @@ interface Props {
   onOpen: (place: Place) => void;
 }
 
-const fittingSize = 20;
-const mostArrows = 6;
+/** A share of the body's width. */
+const fittingShare = 0.15;
 const mostDigits = 99;
 
 function arrange({
@@ -41,15 +41,15 @@ function arrange({
       .filter(({ kind }) => !places.some(({ place }) => place === kind))
       .map((fitting) => ({
         fitting,
-        size: fittingSize,
+        size: Math.max(18, fittingShare * frame.body.width),
         ...toScreen(frame, fitting.xMm, fitting.yMm),
       })),
   );
-  const moves = [...(drawn?.moves ?? []), ...(drawn?.removals ?? [])];
-  const first = moves.slice(0, mostArrows);
+  const moves = [...(drawn?.removals ?? []), ...(drawn?.moves ?? [])];
+  const advised = new Set(moves.map(({ itemId }) => itemId));
   // What was just dropped must not vanish into a full place.
   const latest = items.reduce((a, b) => (a && a.updatedAt >= b.updatedAt ? a : b), items[0]);
-  const wanted = new Set([...first.map(({ itemId }) => itemId), latest?.id ?? '']);
+  const wanted = new Set([latest?.id ?? '', ...advised]);
   const byPlace = places
     .filter(({ place }) => place !== 'car')
     .map(({ place, area }) => {
@@ -57,20 +57,31 @@ function arrange({
       return layOutTokens(area, held, fittings, wanted);
     });
   const tokens = byPlace.flatMap(({ shown }) => shown);
-  const areaOf = (name: string) => places.find(({ place }) => place === name)?.area;
-  const arrows = first.flatMap(({ itemId, to }) => {
-    const [area, car] = [areaOf(to), areaOf('car')];
-    const from = tokens.find(({ item }) => item.id === itemId) ?? (car && middleOf(car));
-    return area && from ? [{ from, to: area }] : [];
+  const areas = places
+    .filter(({ place }) => moves.some(({ to }) => to === place))
+    .map(({ area }) => area);
+  const [arrow] = moves.flatMap(({ itemId, to }) => {
+    const from = tokens.find(({ item }) => item.id === itemId);
+    const area = places.find(({ place }) => place === to)?.area;
+    // The car's middle holds its words.
+    return from && area
+      ? [{ from, to: { ...middleOf(area), ...(to === 'car' && { x: area.x }) } }]
+      : [];
   });
-  const advised = new Set(moves.map(({ itemId }) => itemId));
-  return { fittings, tokens, arrows, advised, rests: byPlace.flatMap(({ rest }) => rest ?? []) };
+  return {
+    fittings,
+    tokens,
+    areas,
+    arrow,
+    advised,
+    rests: byPlace.flatMap(({ rest }) => rest ?? []),
+  };
 }
 
 /** What is fitted and packed, and the advised moves. One gesture serves all items, by nearness. */
 export function PlanContents({ caravan, items, drawn, frame, places, ...props }: Props) {
   const { drag, liftedId, onOpen } = props;
-  const { fittings, tokens, arrows, advised, rests } = arrange({
+  const { fittings, tokens, areas, arrow, advised, rests } = arrange({
     caravan,
     items,
     drawn,
@@ -127,7 +138,7 @@ export function PlanContents({ caravan, items, drawn, frame, places, ...props }:
             look={lookOf(item)}
           />
         ))}
-        {arrows.length > 0 && !liftedId && <MoveArrows arrows={arrows} />}
+        {arrow && !liftedId && <AdvisedMoves areas={areas} arrow={arrow} />}
       </View>
       <GestureDetector gesture={gesture}>
         <Animated.View ref={handle} style={[styles.handle, { left, width: frame.body.width }]} />

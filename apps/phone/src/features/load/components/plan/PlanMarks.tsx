@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path, Rect as Box } from 'react-native-svg';
-import { middleOf, type Point, type Rect } from '@/components/floor-plan/planFrame';
-import { tint, usePalette } from '@/theme';
+import type { Point, Rect } from '@/components/floor-plan/planFrame';
+import { radius, tint, usePalette } from '@/theme';
+import type { Disc } from '../../tokenLayout';
 
 const markSize = 10;
 
@@ -22,49 +23,45 @@ export function CentreOfGravity({ x, y }: Point) {
 }
 
 export interface Arrow {
-  from: Point;
-  to: Rect;
+  from: Disc;
+  to: Point;
 }
 
-/** A bowed line, so that moves in opposite directions do not cover each other, and its head. */
-function curve({ from, to: area }: Arrow) {
-  const to = middleOf(area);
+/** A bowed line from the rim of a disc, and its head. */
+function curve({ from, to }: Arrow) {
   const bow = Math.min(0.25, 44 / Math.hypot(to.x - from.x, to.y - from.y));
   const bend = {
     x: (from.x + to.x) / 2 + (to.y - from.y) * bow,
     y: (from.y + to.y) / 2 - (to.x - from.x) * bow,
   };
+  const rim = from.size / 2 / Math.hypot(bend.x - from.x, bend.y - from.y);
+  const start = `${from.x + rim * (bend.x - from.x)} ${from.y + rim * (bend.y - from.y)}`;
   const heading = Math.atan2(to.y - bend.y, to.x - bend.x);
   const barb = (turn: number) =>
     `M${to.x} ${to.y}l${-10 * Math.cos(heading + turn)} ${-10 * Math.sin(heading + turn)}`;
-  return {
-    line: `M${from.x} ${from.y}Q${bend.x} ${bend.y} ${to.x} ${to.y}`,
-    head: barb(0.5) + barb(-0.5),
-  };
+  return { line: `M${start}Q${bend.x} ${bend.y} ${to.x} ${to.y}`, head: barb(0.5) + barb(-0.5) };
 }
 
-/** Advised moves, each from an item to the place that it should go to. */
-export function MoveArrows({ arrows }: { arrows: readonly Arrow[] }) {
+/** The places that advice fills, and an arrow for its next move. */
+export function AdvisedMoves({ areas, arrow }: { areas: readonly Rect[]; arrow: Arrow }) {
   const { goodFill, surface } = usePalette();
-  const curves = arrows.map(curve);
-  const heads = curves.map(({ head }) => head).join('');
-  const lines = curves.map(({ line }) => line).join('');
+  const { line, head } = curve(arrow);
   return (
-    <View testID="move-arrows" style={StyleSheet.absoluteFill}>
+    <View testID="advised-move" style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" fill="none" strokeLinecap="round">
-        {[...new Set(arrows.map(({ to }) => to))].map(({ x, y, width, height }, index) => (
+        {areas.map(({ x, y, width, height }, index) => (
           <Box
             key={index}
             {...{ x: x + 1, y: y + 1, width: width - 2, height: height - 2 }}
-            rx={8}
+            rx={radius.chip}
             fill={tint(goodFill)}
             stroke={goodFill}
             strokeWidth={2}
           />
         ))}
-        <Path d={heads} stroke={surface} strokeWidth={5.5} />
-        <Path d={lines} stroke={goodFill} strokeWidth={2.5} strokeDasharray="4 6" />
-        <Path d={heads} stroke={goodFill} strokeWidth={2.5} />
+        <Path d={head} stroke={surface} strokeWidth={5.5} />
+        <Path d={line} stroke={goodFill} strokeWidth={2.5} strokeDasharray="4 6" />
+        <Path d={head} stroke={goodFill} strokeWidth={2.5} />
       </Svg>
     </View>
   );

@@ -32,7 +32,10 @@ export function Token({ x, y, size, glyph, text, look, testID }: Props) {
 const tones = { loose: 'text', fixed: 'muted', advised: 'onPrimary', lifted: 'muted' } as const;
 
 const useLooks = themed(({ isDark, border, surface, outline, background, primary, accent }) => ({
-  loose: { backgroundColor: isDark ? border : surface, borderColor: outline },
+  loose: {
+    backgroundColor: isDark ? `${outline}CC` : surface,
+    borderColor: isDark ? surface : outline,
+  },
   fixed: { backgroundColor: isDark ? background : border, borderColor: border },
   advised: { backgroundColor: primary, borderColor: accent, borderWidth: 2 },
   lifted: { borderColor: outline, borderStyle: 'dashed' },

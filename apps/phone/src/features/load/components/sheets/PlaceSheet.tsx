@@ -85,7 +85,9 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
       <ItemFields form={form} placeholder={t('load.item.nameHint')} onSubmit={submit} />
       <Button
         compact
-        label={t('load.item.addTo', { place: words.place(caravan, placeFor(source)) })}
+        label={t(place ? 'load.item.addHere' : 'load.item.addTo', {
+          place: words.place(caravan, placeFor(source)),
+        })}
         onPress={submit}
       />
       {place && query === '' && (

@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
 import { ListRow } from '@/components/ListRow';
@@ -69,7 +70,6 @@ export function PlansSheet({ planner, show }: SheetProps) {
           const facts = [
             t('load.items', { count: contents.length }),
             words.figures(outfit, load).total,
-            `${words.tongueTerm(outfit)} ${words.tongue(outfit, load)}`,
           ];
           return (
             <ListRow
@@ -81,6 +81,7 @@ export function PlansSheet({ planner, show }: SheetProps) {
               detail={facts.join(' · ')}
               aside={
                 <View style={styles.verdict}>
+                  <AppText variant="strong">{words.tongue(outfit, load)}</AppText>
                   <StatusText {...words.verdict(outfit, load)} />
                 </View>
               }
@@ -134,5 +135,5 @@ export function PlansSheet({ planner, show }: SheetProps) {
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1, minWidth: '45%' },
-  verdict: { maxWidth: '45%' },
+  verdict: { maxWidth: '45%', alignItems: 'flex-end' },
 });

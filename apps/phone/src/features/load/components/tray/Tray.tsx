@@ -81,7 +81,8 @@ export function Tray({ planner: { caravan, items, load, strays }, drag, isColumn
     <View style={isColumn ? styles.fill : styles.inRow}>
       <TrayChip
         glyph={Fuel}
-        title={t('load.onBoard.title')}
+        testID="on-board"
+        title={t(`load.onBoard.${isColumn ? 'title' : 'short'}`)}
         detail={
           offer ||
           (caravan.fittings.length > 0 ? words.roundedUp(load.fittedKg) : t('load.onBoard.hint'))

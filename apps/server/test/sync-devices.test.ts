@@ -1,7 +1,7 @@
 // Two devices with the phone's own storage and sync code, against the server.
 import { randomUUID } from 'node:crypto';
 import { changePart } from '@caravan/rules';
-import { recordSchemas, settingsId } from '@caravan/schema';
+import { recordSchemas, settingsId, tripFormSchema } from '@caravan/schema';
 import { z } from 'zod';
 import { useTestServer } from './harness';
 import { Device } from './simulation/device';
@@ -88,6 +88,21 @@ describe.each(['phone', 'tablet'])('edits made apart, and the %s syncs first', (
     await meet();
     expect(dataOn(phone, van)).toMatchObject({ emptyMassKg: 1400, gvmKg: 1500, name: 'Renamed' });
     expect(told()).toMatchObject([{ reason: 'misfit', field: 'gvmKg' }]);
+  });
+
+  test("a trip's two dates both change, unless it would end before it starts", async () => {
+    const [fitting, crossed] = [trip('Fitting'), trip('Crossed')];
+    await share(fitting, crossed);
+    for (const one of [fitting, crossed]) await change(phone, one, { startDate: '2026-06-10' });
+    await change(tablet, fitting, { endDate: '2026-06-20' });
+    await change(tablet, crossed, { endDate: '2026-06-05' });
+    await meet();
+    expect(dataOn(phone, fitting)).toMatchObject({
+      startDate: '2026-06-10',
+      endDate: '2026-06-20',
+    });
+    expect(tripFormSchema.safeParse(dataOn(phone, crossed)).success).toBe(true);
+    expect(told()).toMatchObject([{ reason: 'misfit', name: 'Crossed' }]);
   });
 
   test('zones and tank levels merge member by member', async () => {

@@ -68,9 +68,9 @@ export class World {
     const packed = this.fresh(make.caravan());
     const plan = this.fresh(make.plan(packed));
     this.reserved = [packed.id, plan.id];
-    this.forms = new Forms(this, packed);
+    this.forms = new Forms(this, packed, plan);
     this.packing = new Packing(this, plan);
-    await this.devices[0].edit([packed, plan, ...this.packing.firstItems()]);
+    await this.devices[0].edit([...this.forms.records, plan, ...this.packing.firstItems()]);
     for (const device of this.devices) await device.sync();
 
     this.isStormy = true;

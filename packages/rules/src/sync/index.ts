@@ -1,3 +1,4 @@
 export * from './merge-fields';
+export { memberKeyOf } from './merge-members';
 export * from './values';
 export * from './stamps';

@@ -72,7 +72,11 @@ function newerSide(fields: string[], mine: Side, held: Side): Verdict {
 function validPart(type: RecordType, merged: Fields, mine: Side, held: Side): Fields {
   const rules = mergeRulesOf(type);
   const anyCount = rules.counter && { [rules.counter.field]: 1 };
-  const isValid = (data: Fields) => recordSchemas[type].safeParse({ ...data, ...anyCount }).success;
+  const fits = (data: Fields) => rules.fits?.(data) ?? true;
+  // A side that did not fit before is not this merge's doing.
+  const mustFit = fits(mine.data) && fits(held.data);
+  const isValid = (data: Fields) =>
+    recordSchemas[type].safeParse({ ...data, ...anyCount }).success && (!mustFit || fits(data));
   if (isValid(merged)) return merged;
   const start = saferSide(rules, rules.masses ?? [], mine, held)?.mineWins ? mine : held;
   return groupsOf(rules, changedFields(start.data, merged)).reduce((data, group) => {

@@ -5,27 +5,44 @@ type Choose = (mine: unknown, held: unknown) => unknown;
 const listOf = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
 const fieldsOf = (value: unknown): Fields => (isFields(value) ? value : {});
 
-function mergeValue(from: unknown, mine: unknown, held: unknown, choose: Choose): unknown {
-  if (isSame(mine, from) || isSame(mine, held)) return held;
-  if (isSame(held, from)) return mine;
-  if (!isFields(mine) || !isFields(held)) return choose(mine, held);
-  const members = keysOfBoth(held, mine).map((key) => {
-    const start = fieldsOf(from)[key];
-    return [key, mergeValue(start, mine[key], held[key], choose)] as const;
-  });
+export function memberKeyOf(member: unknown): string | undefined {
+  const { id, code } = fieldsOf(member);
+  return (typeof member === 'string' ? member : (id ?? code)) as string | undefined;
+}
+
+function mergeMap(from: Fields, mine: Fields, held: Fields, choose: Choose): Fields {
+  const members = keysOfBoth(held, mine).map(
+    (key) => [key, mergeMembers(from[key], mine[key], held[key], choose)] as const,
+  );
   return Object.fromEntries(members.filter(([, value]) => value !== undefined));
 }
 
-/** Both sides' changes to a set, a map or a list of objects. `choose` settles one member. */
-export function mergeMembers(from: unknown, mine: unknown, held: unknown, choose: Choose): unknown {
-  if (isSame(mine ?? null, from)) return held;
-  if (isSame(held ?? null, from)) return mine;
-  if (!Array.isArray(mine ?? held)) return mergeValue(from, mine ?? {}, held ?? {}, choose);
+/** Each member of `others` takes one like it away. */
+function without(members: unknown[], others: unknown[]): unknown[] {
+  return others.reduce<unknown[]>((left, other) => {
+    const place = left.findIndex((member) => isSame(member, other));
+    return left.filter((_, at) => at !== place);
+  }, members);
+}
 
-  const [before, own, theirs] = [listOf(from), listOf(mine), listOf(held)];
-  if (own.some(isFields))
-    return own.map((one, at) => mergeValue(before[at], one, theirs[at], choose));
-  const [had, has] = [new Set(before), new Set(own)];
-  const kept = theirs.filter((member) => has.has(member) || !had.has(member));
-  return [...new Set([...kept, ...own.filter((member) => !had.has(member))])];
+/** Members without a name, such as the people in a car, are added and removed as they were. */
+function mergeList(from: unknown[], mine: unknown[], held: unknown[], choose: Choose): unknown {
+  const members = [...from, ...mine, ...held];
+  if (members.every((member) => memberKeyOf(member) !== undefined)) {
+    const byKey = (list: unknown[]) =>
+      Object.fromEntries(list.map((one) => [memberKeyOf(one) ?? '', one]));
+    return Object.values(mergeMap(byKey(from), byKey(mine), byKey(held), choose));
+  }
+  if (!members.every(isFields)) return choose(mine, held);
+  return [...without(held, without(from, mine)), ...without(mine, from)];
+}
+
+/** Both sides' changes to a map or a list. `choose` settles a value that both have changed. */
+export function mergeMembers(from: unknown, mine: unknown, held: unknown, choose: Choose): unknown {
+  if (isSame(mine ?? null, from ?? null)) return held;
+  if (isSame(held ?? null, from ?? null)) return mine;
+  if (Array.isArray(mine ?? held))
+    return mergeList(listOf(from), listOf(mine), listOf(held), choose);
+  if (isFields(mine) && isFields(held)) return mergeMap(fieldsOf(from), mine, held, choose);
+  return isSame(mine, held) ? held : choose(mine, held);
 }

@@ -1,3 +1,6 @@
+import { carEntrySchema } from './car';
+import { caravanEntrySchema } from './caravan';
+import { tripFormSchema } from './diary';
 import type { RecordData, RecordType } from './registry';
 
 type Field<Data> = keyof Data & string;
@@ -19,8 +22,10 @@ export interface MergeRules<Data = Record<string, unknown>> {
   limits?: Field<Data>[];
   /** Each group comes whole from one edit. Its first mass or limit that differs decides which. */
   together?: Field<Data>[][];
-  /** Sets, maps and lists of fixed length, which merge member by member. */
+  /** Maps and lists that merge member by member. A member's `id` or `code` says which it is. */
   byMember?: Field<Data>[];
+  /** What the form asks of several fields at once. An edit that would break it is left out. */
+  fits?: (data: Data) => boolean;
 }
 
 const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
@@ -32,15 +37,23 @@ const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
       ['templateId', 'layout'],
       ['region', 'country'],
     ],
-    byMember: ['zones', 'estimates', 'towCar'],
+    byMember: ['zones', 'estimates', 'towCar', 'included'],
+    fits: (caravan) => caravanEntrySchema.safeParse(caravan).success,
   },
-  fitting: { masses: ['massKg', 'usual'], limits: ['limitKg'], together: [['spot', 'xMm', 'yMm']] },
+  fitting: {
+    masses: ['massKg', 'usual'],
+    limits: ['limitKg'],
+    together: [['spot', 'xMm', 'yMm']],
+    fits: ({ kind, usual, massKg }) => kind !== 'tank' || usual <= massKg,
+  },
+  weighing: { byMember: ['load'] },
   car: {
     masses: ['emptyMassKg', 'emptyRearAxleKg'],
     limits: ['gvmKg', 'trainLimitKg', 'towingLimitKg', 'maxTongueKg', 'rearAxleLimitKg'],
     together: [['emptyMassKg', 'includesDriver']],
+    fits: (car) => carEntrySchema.safeParse(car).success,
   },
-  loadPlan: { masses: ['levels'], byMember: ['levels', 'keptTanks'] },
+  loadPlan: { masses: ['levels'], byMember: ['levels', 'keptTanks', 'occupants'] },
   loadItem: {
     counter: {
       field: 'qty',
@@ -52,12 +65,15 @@ const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
     together: [['pinned', 'placement']],
     byMember: ['declined'],
   },
-  maintenanceTask: { together: [['lastDoneAt', 'lastDoneKm']] },
+  maintenanceTask: {
+    together: [['lastDoneAt', 'lastDoneKm']],
+    fits: ({ intervalMonths, intervalKm }) => (intervalMonths ?? intervalKm) !== null,
+  },
   checklistItem: { together: [['text', 'defaultKey']] },
   checklistRun: { byMember: ['closedWith'] },
   diaryEntry: { together: [['pitchId', 'pitch']], byMember: ['photoKeys'] },
   plannedStay: { together: [['arrival', 'departure']] },
-  trip: { together: [['startDate', 'endDate']] },
+  trip: { fits: (trip) => tripFormSchema.safeParse(trip).success },
 };
 
 export const mergeRulesOf = (type: RecordType) => (declared[type] ?? {}) as MergeRules;

@@ -4,6 +4,7 @@ import {
   isFields,
   isNewer,
   isSame,
+  memberKeyOf,
   pickFields,
   stampAfter,
   stampedFields,
@@ -17,11 +18,16 @@ import type { RecordState } from './field-writes';
 /** The app of release 0.2.0 clears these by leaving them out. */
 const clearedByOmission = { pitch: undefined, route: undefined };
 
-function overlay(held: unknown, given: unknown, isFixedList = false): unknown {
-  if (isFixedList && Array.isArray(held) && Array.isArray(given))
-    return given.map((member, at) => overlay(held[at], member));
+function overlay(held: unknown, given: unknown, isByMember = false): unknown {
+  if (isByMember && Array.isArray(held) && Array.isArray(given)) {
+    const heldByKey = new Map(held.map((member) => [memberKeyOf(member), member as unknown]));
+    heldByKey.delete(undefined);
+    return given.map((member) => overlay(heldByKey.get(memberKeyOf(member)), member));
+  }
   if (!isFields(held) || !isFields(given)) return given;
-  const laid = Object.entries(given).map(([key, value]) => [key, overlay(held[key], value)]);
+  const laid = Object.entries(given).map(
+    ([key, value]) => [key, overlay(held[key], value)] as const,
+  );
   return { ...held, ...Object.fromEntries(laid) };
 }
 

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { packRoute, readGpx } from '@caravan/rules';
 import { unzip } from '@caravan/testkit';
 import { v7 } from 'uuid';
@@ -105,8 +107,8 @@ test('an archive that fails half way breaks off, and one whose reader leaves end
   await expect(archiveOf(unlucky)).rejects.toThrow('aborted');
   const headers = { authorization: `Bearer ${leaver.token}` };
   let bytes = 0;
-  for await (const chunk of (await fetch(`${server.url}/me/export/archive`, { headers })).body)
-    if ((bytes += chunk.length) > 2 ** 20) break;
+  const [reply] = await once(get(`${server.url}/me/export/archive`, { headers }), 'response');
+  for await (const chunk of reply) if ((bytes += chunk.length) > 2 ** 20) break;
   await hasEnded;
 });
 

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { unzip } from '@caravan/testkit';
 import { expectAccessible } from './support/accessibility';
 import { button, callApi, expect, test } from './support/fixtures';
 import { recordsOnServer } from './support/records';
@@ -36,7 +37,7 @@ test('name, units and language change at once, and are kept', async ({ page, ser
   await expect(page.getByText('Kestrel')).toBeVisible();
 });
 
-test('the export downloads one file, which includes what could not be sent', async ({
+test('the export downloads an archive, and beside it what could not be sent', async ({
   page,
   context,
   account,
@@ -48,15 +49,18 @@ test('the export downloads one file, which includes what could not be sent', asy
   await page.getByRole('radio', { name: /^Imperial/ }).click();
   await context.setOffline(false);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Export my data').click(),
-  ]);
-  expect(download.suggestedFilename()).toMatch(/^caravan-load-\d{4}-\d\d-\d\d\.json$/);
-  expect(JSON.parse(readFileSync(await download.path(), 'utf8'))).toMatchObject({
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download));
+  await button(page, 'Export my data').click();
+  await expect.poll(() => downloads.length).toBe(2);
+  const [archive, unsent] = await Promise.all(downloads.map(async (one) => readFileSync(await one.path())));
+  expect(downloads[0].suggestedFilename()).toMatch(/^caravan-load-\d{4}-\d\d-\d\d\.zip$/);
+  expect(JSON.parse((await unzip(archive))['caravan-load.json'])).toMatchObject({
     user: { email: account.user.email },
     caravans: [{ name: 'Family van' }],
     maintenanceTasks: [{ name: 'Gas test' }],
+  });
+  expect(JSON.parse(unsent)).toMatchObject({
     unsentChanges: [{ type: 'settings', data: { units: 'imperial' } }],
   });
 });

@@ -87,6 +87,29 @@ test('acceptance check 10: a third report hides a review and lists it in Moderat
   });
 });
 
+test('a moderator dismisses all of one person’s reports, and the author hears of it', async ({ page, server }) => {
+  const [author, moderator] = [await newCamper(server, 'Author'), await newModerator(server)];
+  const pitches = [await publishPitch(server, author), await publishPitch(server, author)];
+  const vandal = await newCamper(server, 'Vandal');
+  for (const { id: targetId } of pitches) {
+    await reportedByTwo(server, 'pitch', targetId);
+    await callApi(server, vandal, 'POST', '/reports', { targetType: 'pitch', targetId, reason: 'Out of spite' });
+  }
+  await openAs(page, server, moderator);
+  await openFromSettings(page, 'Moderation');
+  const reported = page.getByTestId('case').filter({ hasText: pitches[1].name });
+  await button(reported, 'Dismiss this person’s 2 reports').click();
+  await button(page, 'Dismiss all').click();
+  await expect(page.getByText('Dismissed: 2. Visible again: 2.')).toBeVisible();
+  await expect(reported).toContainText('Still visible');
+
+  await openAs(page, server, author);
+  await expect(page.getByText('2 hidden posts of yours are visible again.')).toBeVisible();
+  await button(page, 'Show').click();
+  await expect(page.getByText('This is visible to everyone again.')).toHaveCount(2);
+  await expectAccessible(page);
+});
+
 test('a pitch that the third report hides leaves the screen and the list', async ({
   page,
   server,

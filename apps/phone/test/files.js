@@ -6,7 +6,8 @@ const under = (path) => [...files.keys()].filter((file) => `${file}/`.startsWith
 export const CachesDirectoryPath = '/caches';
 export const DocumentDirectoryPath = '/documents';
 export const exists = async (path) => under(path).length > 0;
-export const mkdir = async () => undefined;
+export const mkdir = jest.fn(async () => undefined);
+export const copyFile = async (from, to) => void files.set(to, files.get(from));
 export const unlink = async (path) => under(path).forEach((file) => files.delete(file));
 export const writeFile = async (path, content) => void files.set(path, content);
 export const readFile = async (path) => files.get(path);
@@ -19,3 +20,13 @@ export async function moveFile(from, to) {
   files.set(to, files.get(from));
   files.delete(from);
 }
+
+export const downloadFile = jest.fn(() => ({ promise: Promise.reject(new Error('No signal')) }));
+
+/** Answers the next download. As in the library, only a success is written to the file. */
+export const serveDownload = (statusCode, type, body) =>
+  downloadFile.mockImplementationOnce(({ toFile }) => {
+    if (statusCode === 200) files.set(toFile, body);
+    const reply = { statusCode, headers: { 'Content-Type': type } };
+    return { promise: Promise.resolve(statusCode === 200 ? reply : { ...reply, body }) };
+  });

@@ -7,7 +7,6 @@ import {
 } from '@caravan/schema';
 import axios from 'axios';
 import { v5 } from 'uuid';
-import { z } from 'zod';
 import { http } from '@/api/http';
 
 export async function fetchProfile(): Promise<User> {
@@ -16,11 +15,6 @@ export async function fetchProfile(): Promise<User> {
 
 export async function changeProfile(change: ProfileChange): Promise<User> {
   return userSchema.parse((await http.patch('/me', change)).data);
-}
-
-export async function fetchExport(): Promise<object> {
-  const reply = await http.get('/me/export', { timeout: 180_000 });
-  return z.looseObject({ exportedAt: z.string() }).parse(reply.data);
 }
 
 export async function eraseAccount(): Promise<void> {

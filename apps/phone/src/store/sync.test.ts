@@ -1,17 +1,14 @@
 import { deletionReceiptName } from '@caravan/schema';
-import Share from 'react-native-share';
 import { files } from '../../test/files';
 import { fakeServer, newSession } from '../../test/render';
 import { http } from '@/api/http';
 import { createStore } from '.';
-import { exportAccount } from '@/features/settings/exportAccount';
 import { accountStorage } from '@/services/storage/accountStorage';
 import { loadKeptAccounts } from '@/services/storage/keptAccounts';
 import { writeLocalPhoto } from '@/services/storage/localPhotos';
 import { derivedId, newId, saveRecord } from './records';
 import {
   beginSession,
-  deleteAccount,
   eraseFromDevice,
   leaveDeletedAccount,
   resumeSession,
@@ -156,19 +153,6 @@ test('a reply that arrives after signing out reaches no screen and no disk', asy
   await leaving;
   expect(titles()).toEqual([]);
   expect(await keyValue.getAllKeys()).toEqual([]);
-});
-
-test('the export goes through the share sheet, and leaves the device with the account', async () => {
-  fakeServer({ 'GET /me/export': [200, { exportedAt: 'now' }], 'DELETE /me': [204] });
-  Share.open.mockResolvedValue({});
-  files.set(`/documents/photos/${session.user.id}/one.jpg`, 'pixels');
-  expect(await exportAccount('2027-06-01')).toBe(true);
-  const path = '/caches/export/caravan-load-2027-06-01.json';
-  expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({ url: `file://${path}` }));
-  expect(JSON.parse(files.get(path))).toEqual({ exportedAt: 'now', unsentChanges: [] });
-
-  await store.dispatch(deleteAccount());
-  expect(files.size).toBe(0);
 });
 
 describe('a 401', () => {

@@ -6,6 +6,7 @@ import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-n
 import { useOnline } from '@/hooks/useOnline';
 import { photoFiles, type OpenPhoto } from '@/services/device/photoFiles.service';
 import { useAppSelector } from '@/store';
+import { selectKeysInDiary } from '@/store/photos/photosSlice';
 import { usePalette } from '@/theme';
 import { Icon } from '../Icon';
 
@@ -27,16 +28,21 @@ function usePhotoSource(photoKey: string, size: PhotoSize) {
   const localOwner = useAppSelector(({ photos, session }) =>
     photoKey in photos.local ? session.user?.id : undefined,
   );
+  const diaryOwner = useAppSelector((state) =>
+    selectKeysInDiary(state).has(photoKey) ? state.session.user?.id : undefined,
+  );
   const [source, setSource] = useState<OpenPhoto['source']>();
   const [hasFailed, setFailed] = useState(false);
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
+    const fromServer = () =>
+      diaryOwner ? photoFiles.openPrivate(diaryOwner, photoKey, size) : photoFiles.openRemote(photoKey, size);
     // If the file on the device is damaged, the server may have the photo.
     const opening =
       localOwner && attempt % 2 === 0
         ? photoFiles.openLocal(localOwner, photoKey)
-        : photoFiles.openRemote(photoKey, size);
+        : fromServer();
     let isWanted = true;
     opening.then(
       (photo) => {
@@ -50,7 +56,7 @@ function usePhotoSource(photoKey: string, size: PhotoSize) {
       isWanted = false;
       opening.then((photo) => photo.close?.()).catch(() => undefined);
     };
-  }, [photoKey, size, localOwner, attempt]);
+  }, [photoKey, size, localOwner, diaryOwner, attempt]);
 
   useEffect(() => {
     const delay = retryAfterMs[attempt];

@@ -1,4 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useCallback } from 'react';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -6,7 +7,7 @@ import { trustApi } from '@/store/community/trustApi';
 import { Banner } from '../Banner';
 import { itemsOf } from '../QueryStates';
 
-/** Tells an author that something of theirs was hidden, until they have read why. */
+/** Tells an author that something of theirs was hidden or is back, until they have read it. */
 export function NoticesBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -14,17 +15,26 @@ export function NoticesBanner() {
   const { refetch } = notices;
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
-  const count = itemsOf(notices, ({ id }) => id).filter(({ seen }) => !seen).length;
-  if (count === 0) return null;
+  const unseen = itemsOf(notices, ({ id }) => id).filter(({ seen }) => !seen);
+  if (unseen.length === 0) return null;
+  const hidden = unseen.filter(({ restoredAt }) => !restoredAt).length;
+  const onPress = () => navigation.navigate('Notices');
+  if (hidden === 0) {
+    return (
+      <Banner
+        tone="good"
+        icon={Eye}
+        message={t('moderation.notices.unseenRestored', { count: unseen.length })}
+        action={{ label: t('moderation.notices.see'), onPress }}
+      />
+    );
+  }
   return (
     <Banner
       tone="warning"
       icon={EyeOff}
-      message={t('moderation.notices.unseen', { count })}
-      action={{
-        label: t('moderation.notices.seeWhy'),
-        onPress: () => navigation.navigate('Notices'),
-      }}
+      message={t('moderation.notices.unseen', { count: hidden })}
+      action={{ label: t('moderation.notices.seeWhy'), onPress }}
     />
   );
 }

@@ -46,6 +46,13 @@ export const moderation: typeof en = {
     hide: 'Ausgeblendet. Die Meldungen sind erledigt.',
     restore: 'Für alle sichtbar. Die Meldungen sind erledigt.',
   },
+  dismiss: {
+    offer: 'Alle {{total}} Meldungen dieser Person verwerfen',
+    question: 'Alle {{total}} offenen Meldungen verwerfen?',
+    effect: 'Was nur wegen der Meldungen dieser Person ausgeblendet ist, wird wieder sichtbar.',
+    action: 'Alle verwerfen',
+    done: 'Verworfen: {{dismissed}}. Wieder sichtbar: {{restored}}.',
+  },
   report: {
     title: { pitch: 'Platz melden', review: 'Bewertung melden', trip: 'Reise melden' },
     anonymous: 'Die Moderation prüft das. Wer es verfasst hat, erfährt deinen Namen nicht.',
@@ -75,6 +82,10 @@ export const moderation: typeof en = {
     unseen_one: 'Einer deiner Beiträge wurde ausgeblendet.',
     unseen_other: '{{count}} deiner Beiträge wurden ausgeblendet.',
     seeWhy: 'Grund ansehen',
+    unseenRestored_one: 'Ein ausgeblendeter Beitrag von dir ist wieder sichtbar.',
+    unseenRestored_other: '{{count}} ausgeblendete Beiträge von dir sind wieder sichtbar.',
+    see: 'Ansehen',
+    restored: 'Das ist wieder für alle sichtbar.',
     by: {
       reports:
         'Mehrere Personen haben das gemeldet. Es bleibt ausgeblendet, bis die Moderation es geprüft hat.',

@@ -16,7 +16,7 @@ export const settings: typeof en = {
   syncNow: 'Jetzt synchronisieren',
   export: {
     action: 'Daten exportieren',
-    hint: 'Der Export ist eine JSON-Datei mit allem, was über dich gespeichert ist. Er braucht eine Verbindung.',
+    hint: 'Der Export ist eine ZIP-Datei mit allem, was über dich gespeichert ist: deine Daten, deine Fotos und deine Routen als GPX. Er braucht eine Verbindung und kann groß sein.',
     notWritten: 'Der Export ließ sich nicht speichern. Gib Speicher frei und versuche es erneut.',
   },
   more: 'Mehr',

@@ -44,6 +44,13 @@ export const moderation = {
     hide: 'Hidden. The reports are closed.',
     restore: 'Visible to readers. The reports are closed.',
   },
+  dismiss: {
+    offer: 'Dismiss this person’s {{total}} reports',
+    question: 'Dismiss all {{total}} open reports?',
+    effect: 'Whatever is hidden only because of this person’s reports becomes visible again.',
+    action: 'Dismiss all',
+    done: 'Dismissed: {{dismissed}}. Visible again: {{restored}}.',
+  },
   report: {
     title: { pitch: 'Report this pitch', review: 'Report this review', trip: 'Report this trip' },
     anonymous: 'A moderator will look. The author is not told who reported.',
@@ -73,6 +80,10 @@ export const moderation = {
     unseen_one: 'One of your posts was hidden.',
     unseen_other: '{{count}} of your posts were hidden.',
     seeWhy: 'See why',
+    unseenRestored_one: 'A hidden post of yours is visible again.',
+    unseenRestored_other: '{{count}} hidden posts of yours are visible again.',
+    see: 'Show',
+    restored: 'This is visible to everyone again.',
     by: {
       reports: 'Several people reported this. It is hidden until a moderator has looked at it.',
       moderator: 'A moderator has hidden this. Editing does not bring it back.',

@@ -14,7 +14,7 @@ export const settings = {
   syncNow: 'Sync now',
   export: {
     action: 'Export my data',
-    hint: 'The export is one JSON file with everything that is stored about you. It needs a connection.',
+    hint: 'The export is a ZIP file with everything that is stored about you: your data, your photos, and your routes as GPX. It needs a connection and can be large.',
     notWritten: 'The export could not be saved. Free some storage and try again.',
   },
   more: 'More',

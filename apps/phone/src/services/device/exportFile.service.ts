@@ -1,22 +1,48 @@
-import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, copyFile, mkdir, writeFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
+import { download, removeIfThere } from './download';
+import { findPhotoFile } from './photoFiles.service';
+
+/** What the server does not have. It goes beside the archive. */
+export interface Unsent {
+  userId: string;
+  changes: object[];
+  photoKeys: string[];
+}
 
 // Android can share only from the cache folder.
 const folder = `${CachesDirectoryPath}/export`;
 
+/** The server gathers the whole account before it answers. */
+const timeout = 180_000;
+
 export const exportFile = {
-  async share(name: string, json: string): Promise<void> {
+  /** Downloads the account's archive, and hands it to the share sheet. */
+  async share(name: string, { userId, changes, photoKeys }: Unsent): Promise<void> {
+    await exportFile.removeOld();
     await mkdir(folder);
-    await writeFile(`${folder}/${name}`, json, 'utf8');
+    const archive = `${folder}/${name}.zip`;
+    await download({ url: '/me/export/archive', timeout }, 'application/zip', archive);
+
+    const paths = [archive];
+    if (changes.length > 0) {
+      const path = `${folder}/${name}-unsent.json`;
+      await writeFile(path, JSON.stringify({ unsentChanges: changes }, null, 2), 'utf8');
+      paths.push(path);
+    }
+    for (const key of photoKeys) {
+      const from = await findPhotoFile(userId, key);
+      if (!from) continue;
+      await copyFile(from, `${folder}/${key}.jpg`);
+      paths.push(`${folder}/${key}.jpg`);
+    }
     await Share.open({
-      url: `file://${folder}/${name}`,
-      type: 'application/json',
+      urls: paths.map((path) => `file://${path}`),
+      type: paths.length === 1 ? 'application/zip' : '*/*',
       failOnCancel: false,
     });
   },
 
   /** Not straight after sharing, when the receiving app may still be reading. */
-  async removeOld(): Promise<void> {
-    if (await exists(folder)) await unlink(folder);
-  },
+  removeOld: (): Promise<void> => removeIfThere(folder),
 };

@@ -1,5 +1,6 @@
+import type { PhotoSize } from '@caravan/schema';
 import { createStore, del, get, set } from 'idb-keyval';
-import { http } from '@/api/http';
+import { fetchBlob } from './blob.web';
 import type { OpenPhoto, photoFiles as onPhone } from './photoFiles.service';
 
 const files = createStore('photo-files', 'files');
@@ -10,6 +11,10 @@ function opened(jpeg: Blob | undefined): OpenPhoto {
   return { source: { uri }, close: () => URL.revokeObjectURL(uri) };
 }
 
+// An <img> cannot send the bearer token.
+const fetchPhoto = (key: string, size: PhotoSize) =>
+  fetchBlob({ url: `/media/${key}`, params: { size } }, 'image/jpeg');
+
 export const photoFiles: typeof onPhone = {
   async keep(userId, key, uri) {
     await set([userId, key], await (await fetch(uri)).blob(), files);
@@ -17,13 +22,16 @@ export const photoFiles: typeof onPhone = {
   },
   formPart: (userId, key) => get<Blob>([userId, key], files),
   openLocal: (userId, key) => get<Blob>([userId, key], files).then(opened),
-  // An <img> cannot send the bearer token.
-  openRemote: (key, size) =>
-    http
-      .get<Blob>(`/media/${key}`, { params: { size }, responseType: 'blob' })
-      .then(({ data }) => opened(data)),
+  async openPrivate(userId, key, size) {
+    const kept = await get<Blob>([userId, key, size], files);
+    if (kept) return opened(kept);
+    const jpeg = await fetchPhoto(key, size);
+    await set([userId, key, size], jpeg, files);
+    return opened(jpeg);
+  },
+  openRemote: (key, size) => fetchPhoto(key, size).then(opened),
   remove: (userId, key) => del([userId, key], files),
   removeAll: (userId) =>
     files('readwrite', (store) => void store.delete(IDBKeyRange.bound([userId], [userId, []]))),
-  clearPickerLeftovers: () => Promise.resolve(),
+  tidy: () => Promise.resolve(),
 };

@@ -2,10 +2,14 @@ import {
   toQueryParams,
   type BlockedAuthor,
   type Decision,
+  type Dismissal,
+  type Dismissed,
   type ModerationCase,
   type Notice,
+  type NoticesQuery,
   type Page,
   type QueueName,
+  type QueueQuery,
   type Report,
   type ReportInput,
 } from '@caravan/schema';
@@ -13,10 +17,12 @@ import { byCursor, communityApi, noting } from './communityApi';
 import { noteBlocks } from './pitchCopies';
 
 const whatReadersSee = ['PitchList', 'Pitch', 'Reviews', 'SharedTrips'] as const;
+const afterModerating = (_reply: unknown, error: unknown) =>
+  error ? [] : ([...whatReadersSee, 'Moderation', 'Notices'] as const);
 
-const pageOf = (url: string, cursor: string, status?: QueueName) => ({
+const pageOf = (url: string, cursor: string, query?: NoticesQuery | QueueQuery) => ({
   url,
-  params: toQueryParams({ cursor, status }),
+  params: toQueryParams({ ...query, cursor }),
 });
 
 export const trustApi = communityApi.injectEndpoints({
@@ -49,7 +55,7 @@ export const trustApi = communityApi.injectEndpoints({
     }),
     notices: build.infiniteQuery<Page<Notice>, undefined, string>({
       infiniteQueryOptions: byCursor,
-      query: ({ pageParam }) => pageOf('/me/notices', pageParam),
+      query: ({ pageParam }) => pageOf('/me/notices', pageParam, { include: 'restored' }),
       providesTags: ['Notices'],
     }),
     markNoticeSeen: build.mutation<unknown, string>({
@@ -58,13 +64,16 @@ export const trustApi = communityApi.injectEndpoints({
     }),
     moderationQueue: build.infiniteQuery<Page<ModerationCase>, QueueName, string>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg, pageParam }) => pageOf('/moderation/queue', pageParam, queryArg),
+      query: ({ queryArg, pageParam }) => pageOf('/moderation/queue', pageParam, { status: queryArg }),
       providesTags: ['Moderation'],
+    }),
+    dismissReporter: build.mutation<Dismissed, Dismissal>({
+      query: (data) => ({ method: 'POST', url: '/moderation/dismissals', data }),
+      invalidatesTags: afterModerating,
     }),
     decide: build.mutation<unknown, Decision>({
       query: (data) => ({ method: 'POST', url: '/moderation/decisions', data }),
-      invalidatesTags: (_reply, error) =>
-        error ? [] : [...whatReadersSee, 'Moderation', 'Notices'],
+      invalidatesTags: afterModerating,
     }),
   }),
 });

@@ -106,7 +106,7 @@ export const resumePhotos =
       const isDoneWith = isSent || (pitchId === null && Date.now() - addedAt > UNUSED_PHOTO_MS);
       if (isDoneWith && !inDiary.has(key)) dispatch(discardPhoto(key));
     }
-    await photoFiles.clearPickerLeftovers();
+    await photoFiles.tidy();
   };
 
 /** After a restore of the server, this device may hold the only copy. */

@@ -19,14 +19,22 @@ import { DeletedTrip } from '../components/DeletedTrip';
 import { Journal, usePublicEntries } from '../components/Journal';
 import { SendSummary } from '../components/SendSummary';
 import { useDiaryWords } from '../hooks/useDiaryWords';
+import { useOwnShares } from '../hooks/useOwnShares';
 
-function Decision({ preview, isRefreshing }: { preview: SharePreview; isRefreshing: boolean }) {
+interface DecisionProps {
+  tripId: string;
+  /** Stopping needs none, so that a trip which cannot be previewed is not stuck in public. */
+  preview: SharePreview | undefined;
+  isPublic: boolean;
+  isRefreshing: boolean;
+}
+
+function Decision({ tripId, preview, isPublic, isRefreshing }: DecisionProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [share] = tripsApi.useShareTripMutation();
   const [unshare] = tripsApi.useUnshareTripMutation();
   const { busy, failure, run } = useRequest();
-  const { trip, state, digest } = preview;
   const act = (call: () => { unwrap: () => Promise<unknown> }, notice: string) => () =>
     void run(async () => {
       await call().unwrap();
@@ -36,20 +44,20 @@ function Decision({ preview, isRefreshing }: { preview: SharePreview; isRefreshi
   return (
     <>
       {failure && <Banner tone="bad" message={failure.message} />}
-      {state !== 'shared' && (
+      {preview && preview.state !== 'shared' && (
         <Button
           icon={Globe}
-          label={t(state === 'private' ? 'diary.share.publish' : 'diary.share.update')}
+          label={t(isPublic ? 'diary.share.update' : 'diary.share.publish')}
           busy={busy || isRefreshing}
-          onPress={act(() => share({ id: trip.id, digest }), t('diary.share.published'))}
+          onPress={act(() => share({ id: tripId, digest: preview.digest }), t('diary.share.published'))}
         />
       )}
-      {state !== 'private' && (
+      {isPublic && (
         <Button
           kind="outline"
           label={t('diary.share.stop')}
-          disabled={busy || isRefreshing}
-          onPress={act(() => unshare(trip.id), t('diary.share.stopped'))}
+          disabled={busy}
+          onPress={act(() => unshare(tripId), t('diary.share.stopped'))}
         />
       )}
     </>
@@ -91,6 +99,8 @@ export function ShareTripScreen({ route: { params } }: ScreenProps<'ShareTrip'>)
   const query = tripsApi.useSharePreviewQuery(params.tripId);
   const preview = query.isError ? undefined : query.currentData;
   const entries = usePublicEntries(preview?.trip.entries);
+  const isListed = useOwnShares().some(({ id }) => id === params.tripId);
+  const isPublic = preview ? preview.state !== 'private' : isListed;
   if (!trip) return <DeletedTrip />;
 
   return (
@@ -101,7 +111,8 @@ export function ShareTripScreen({ route: { params } }: ScreenProps<'ShareTrip'>)
       actions={
         <SendSummary trip={trip} pitches={entries.flatMap(({ pitch }) => pitch?.name ?? [])} />
       }
-      footer={preview && <Decision preview={preview} isRefreshing={query.isFetching} />}
+      footer={
+ (preview ?? isPublic) && <Decision tripId={trip.id} preview={preview} isPublic={isPublic} isRefreshing={query.isFetching} />}
     >
       {preview ? (
         <Journal

@@ -15,6 +15,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { radius, space, usePalette } from '@/theme';
 import { useDecision } from '../hooks/useDecision';
+import { ReportLine } from './ReportLine';
 
 function Content({ authorName, updatedAt, stars, text, tip, photoKeys }: ReportedContent) {
   const { t } = useTranslation();
@@ -28,25 +29,6 @@ function Content({ authorName, updatedAt, stars, text, tip, photoKeys }: Reporte
       {text !== '' && <AppText>{text}</AppText>}
       {tip !== null && <AppText>{t('pitch.tipLine', { tip })}</AppText>}
       <PhotoGallery photoKeys={photoKeys} />
-    </View>
-  );
-}
-
-function Reason({ category, reason, status, createdAt }: ModerationCase['reports'][number]) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const name = t(`moderation.categories.${category}`);
-  const closed = status === 'closed' && t('moderation.closedReport');
-  return (
-    <View>
-      <AppText variant="captionStrong" tone={closed ? 'muted' : 'text'}>
-        {[name, format.date(createdAt), closed].filter(Boolean).join(' · ')}
-      </AppText>
-      {reason !== name && (
-        <AppText variant="caption" tone="muted">
-          {reason}
-        </AppText>
-      )}
     </View>
   );
 }
@@ -78,7 +60,7 @@ export function CaseCard({ item, onHide }: { item: ModerationCase; onHide: () =>
         </AppText>
       )}
       {item.reports.map((report) => (
-        <Reason key={report.id} {...report} />
+        <ReportLine key={report.id} {...report} />
       ))}
       {note !== '' && <AppText variant="strong">{t('moderation.note', { note })}</AppText>}
       {failure && <Banner tone="bad" message={failure.message} />}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import { useEffect } from 'react';
 import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -17,7 +18,7 @@ function NoticeCard({ notice }: { notice: Notice }) {
   const format = useFormat();
   const navigation = useNavigation();
   const [markSeen] = trustApi.useMarkNoticeSeenMutation();
-  const { id, seen, pitchId, categories, note } = notice;
+  const { id, seen, pitchId, categories, note, restoredAt } = notice;
   useEffect(() => {
     if (!seen) void markSeen(id);
   }, [id, seen, markSeen]);
@@ -28,7 +29,7 @@ function NoticeCard({ notice }: { notice: Notice }) {
         {`${t(`moderation.targets.${notice.targetType}`)} · ${format.date(notice.hiddenAt)}`}
       </AppText>
       <AppText variant="heading">{notice.title}</AppText>
-      <AppText>{t(`moderation.notices.by.${notice.hiddenBy}`)}</AppText>
+      {restoredAt ? <Banner tone="good" icon={Eye} message={t('moderation.notices.restored')} /> : <AppText>{t(`moderation.notices.by.${notice.hiddenBy}`)}</AppText>}
       {categories.length > 0 && (
         <AppText variant="strong">
           {t('moderation.notices.reasons', {

@@ -21,7 +21,7 @@ export function DataGroup() {
   const exporting = useRequest();
   const startExport = () =>
     void exporting.run(async () => {
-      if (!(await exportAccount(today))) dispatch(showNotice(t('settings.export.notWritten')));
+      if (!(await dispatch(exportAccount(today)))) dispatch(showNotice(t('settings.export.notWritten')));
     });
 
   return (

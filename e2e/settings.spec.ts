@@ -53,7 +53,9 @@ test('the export downloads an archive, and beside it what could not be sent', as
   page.on('download', (download) => downloads.push(download));
   await button(page, 'Export my data').click();
   await expect.poll(() => downloads.length).toBe(2);
-  const [archive, unsent] = await Promise.all(downloads.map(async (one) => readFileSync(await one.path())));
+  const [archive, unsent] = await Promise.all(
+    downloads.map(async (one) => readFileSync(await one.path())),
+  );
   expect(downloads[0].suggestedFilename()).toMatch(/^caravan-load-\d{4}-\d\d-\d\d\.zip$/);
   expect(JSON.parse((await unzip(archive))['caravan-load.json'])).toMatchObject({
     user: { email: account.user.email },

@@ -87,13 +87,20 @@ test('acceptance check 10: a third report hides a review and lists it in Moderat
   });
 });
 
-test('a moderator dismisses all of one person’s reports, and the author hears of it', async ({ page, server }) => {
+test('a moderator dismisses all of one person’s reports, and the author hears of it', async ({
+  page,
+  server,
+}) => {
   const [author, moderator] = [await newCamper(server, 'Author'), await newModerator(server)];
   const pitches = [await publishPitch(server, author), await publishPitch(server, author)];
   const vandal = await newCamper(server, 'Vandal');
   for (const { id: targetId } of pitches) {
     await reportedByTwo(server, 'pitch', targetId);
-    await callApi(server, vandal, 'POST', '/reports', { targetType: 'pitch', targetId, reason: 'Out of spite' });
+    await callApi(server, vandal, 'POST', '/reports', {
+      targetType: 'pitch',
+      targetId,
+      reason: 'Out of spite',
+    });
   }
   await openAs(page, server, moderator);
   await openFromSettings(page, 'Moderation');

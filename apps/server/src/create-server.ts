@@ -54,9 +54,11 @@ export async function createServer(
       status: reply.statusCode,
       ms: Math.round(reply.elapsedTime),
     });
-    if (method !== 'GET') void journal.writeNoted();
     done();
   });
+  fastify.addHook('onSend', ({ method }, _reply, _payload, done) =>
+    method === 'GET' ? done() : journal.beforeReply(done),
+  );
   honourBodyLimits(fastify);
   readJsonBodies(fastify);
   const collectors = config.CARAVAN_SENTRY_DSN ? [new URL(config.CARAVAN_SENTRY_DSN).origin] : [];

@@ -37,12 +37,12 @@ function usePhotoSource(photoKey: string, size: PhotoSize) {
 
   useEffect(() => {
     const fromServer = () =>
-      diaryOwner ? photoFiles.openPrivate(diaryOwner, photoKey, size) : photoFiles.openRemote(photoKey, size);
+      diaryOwner
+        ? photoFiles.openPrivate(diaryOwner, photoKey, size)
+        : photoFiles.openRemote(photoKey, size);
     // If the file on the device is damaged, the server may have the photo.
     const opening =
-      localOwner && attempt % 2 === 0
-        ? photoFiles.openLocal(localOwner, photoKey)
-        : fromServer();
+      localOwner && attempt % 2 === 0 ? photoFiles.openLocal(localOwner, photoKey) : fromServer();
     let isWanted = true;
     opening.then(
       (photo) => {

@@ -28,7 +28,11 @@ test('the archive is shared with what is unsent, and no file outlives the accoun
   await photoFiles.keep(userId, unsent, 'file:///picked.jpg');
   expect(mkdir).toHaveBeenCalledWith('/documents/photos', { NSURLIsExcludedFromBackupKey: true });
   store.dispatch(photosChanged([{ key: unsent, pitchId: null, isSent: false, refusal: null }]));
-  saveRecord('diaryEntry', { tripId: newId(), date: '2027-06-01', photoKeys: [unsent, fromTablet] });
+  saveRecord('diaryEntry', {
+    tripId: newId(),
+    date: '2027-06-01',
+    photoKeys: [unsent, fromTablet],
+  });
   serveDownload(200, 'image/jpeg', 'other pixels');
   const { source } = await photoFiles.openPrivate(userId, fromTablet, 'full');
   expect(await photoFiles.openPrivate(userId, fromTablet, 'full')).toEqual({ source });
@@ -50,10 +54,17 @@ test('the archive is shared with what is unsent, and no file outlives the accoun
 
 test.each([
   ['a refusal', () => serveDownload(429, 'application/json', '{"message":"Wait"}'), 'Wait'],
-  ['a Wi-Fi sign-in page', () => serveDownload(200, 'text/html', '<html>'), "Can't reach the server"],
+  [
+    'a Wi-Fi sign-in page',
+    () => serveDownload(200, 'text/html', '<html>'),
+    "Can't reach the server",
+  ],
   [
     'a break that iOS could resume',
-    () => downloadFile.mockImplementationOnce(({ resumable }) => (resumable(), { promise: new Promise(() => {}) })),
+    () =>
+      downloadFile.mockImplementationOnce(
+        ({ resumable }) => (resumable(), { promise: new Promise(() => {}) }),
+      ),
     "Can't reach the server",
   ],
 ])('%s is told, and nothing is shared', async (_, answer, message) => {
@@ -63,6 +74,8 @@ test.each([
 });
 
 test('a full phone is not blamed on the server', async () => {
-  downloadFile.mockImplementationOnce(() => ({ promise: Promise.reject(new Error('write failed: ENOSPC')) }));
+  downloadFile.mockImplementationOnce(() => ({
+    promise: Promise.reject(new Error('write failed: ENOSPC')),
+  }));
   expect(await startExport()).toBe(false);
 });

@@ -15,10 +15,12 @@ export const exportAccount =
     const userId = getState().session.user?.id ?? '';
     const { outbox } = accountStorage().records;
     await syncNow();
-    const changes = [...outbox.waiting(), ...outbox.refused].map(({ type, id, updatedAt, data }) => ({
-      ...{ type, id, updatedAt, data },
-      deleted: data === null,
-    }));
+    const changes = [...outbox.waiting(), ...outbox.refused].map(
+      ({ type, id, updatedAt, data }) => ({
+        ...{ type, id, updatedAt, data },
+        deleted: data === null,
+      }),
+    );
     const photoKeys = selectUnsentPhotos(getState()).map(({ key }) => key);
     try {
       await exportFile.share(`caravan-load-${today}`, { userId, changes, photoKeys });

@@ -14,7 +14,10 @@ export const exportFile: typeof onPhone = {
   async share(name, { userId, changes, photoKeys }) {
     await exportFile.removeOld();
     // A browser's time limit is for the whole download, which may take hours.
-    offer(`${name}.zip`, await fetchBlob({ url: '/me/export/archive', timeout: 0 }, 'application/zip'));
+    offer(
+      `${name}.zip`,
+      await fetchBlob({ url: '/me/export/archive', timeout: 0 }, 'application/zip'),
+    );
     if (changes.length > 0) {
       const json = JSON.stringify({ unsentChanges: changes }, null, 2);
       offer(`${name}-unsent.json`, new Blob([json], { type: 'application/json' }));

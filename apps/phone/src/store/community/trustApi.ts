@@ -64,7 +64,8 @@ export const trustApi = communityApi.injectEndpoints({
     }),
     moderationQueue: build.infiniteQuery<Page<ModerationCase>, QueueName, string>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg, pageParam }) => pageOf('/moderation/queue', pageParam, { status: queryArg }),
+      query: ({ queryArg, pageParam }) =>
+        pageOf('/moderation/queue', pageParam, { status: queryArg }),
       providesTags: ['Moderation'],
     }),
     dismissReporter: build.mutation<Dismissed, Dismissal>({

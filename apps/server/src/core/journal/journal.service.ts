@@ -1,3 +1,4 @@
+import { setTimeout as wait } from 'node:timers/promises';
 import { Inject, Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
 import { eq, isNotNull, lte, sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
@@ -23,8 +24,8 @@ export type Note<Details> = (tx: Orm, details: Details, subject?: string) => Pro
 @Injectable()
 export class Journal implements BeforeApplicationShutdown {
   private readonly replays: { kind: string; replay: Replay<never> }[] = [];
-  /** Noted by this process and not yet seen in the store. Some may have been rolled back. */
-  private readonly noted = new Set<string>();
+  /** When this process noted each entry that it has not yet written. */
+  private readonly noted = new Map<string, number>();
   private writing: Promise<unknown> = Promise.resolve();
   private needsReplay = false;
 
@@ -36,7 +37,8 @@ export class Journal implements BeforeApplicationShutdown {
   ) {
     housekeeping.add('journal', async () => {
       if (this.needsReplay) await this.catchUp();
-      this.noted.clear();
+      // These were rolled back, or written by another process.
+      for (const [name, at] of this.noted) if (at < Date.now() - 10_000) this.noted.delete(name);
       await this.write();
       await this.removeExpired();
     });
@@ -48,7 +50,7 @@ export class Journal implements BeforeApplicationShutdown {
     return async (tx, details, subject) => {
       const name = `${folder}/${timeOrderedId()}.json`;
       await this.enter(tx, name, subject, { kind, subject, details });
-      this.noted.add(name);
+      this.noted.set(name, Date.now());
     };
   }
 
@@ -57,18 +59,14 @@ export class Journal implements BeforeApplicationShutdown {
     this.keep('journalLost', takeBackAll);
   }
 
-  /** Called after each request, when its transactions have ended. */
-  writeNoted(): Promise<unknown> {
-    if (this.noted.size === 0) return this.writing;
-    return this.write().catch((error: unknown) => {
-      // Housekeeping tries again.
-      this.noted.clear();
-      this.log.error({ err: error }, 'journal not written');
-    });
+  /** Holds a reply until its entries are in the store, but not for long if that is away. */
+  beforeReply(send: () => void): void {
+    if (this.noted.size === 0) return send();
+    void Promise.race([this.writeNoted(), wait(2000, undefined, { ref: false })]).then(send);
   }
 
   async beforeApplicationShutdown(): Promise<void> {
-    await this.writeNoted();
+    if (this.noted.size > 0) await this.writeNoted();
   }
 
   /** Makes the lost changes again, in order. If the store is away, housekeeping keeps trying. */
@@ -114,6 +112,14 @@ export class Journal implements BeforeApplicationShutdown {
         .where(sql`${entries.subject} = ${subject} and ${entries.name} < ${name}`);
     }
     return added.length > 0;
+  }
+
+  private writeNoted(): Promise<void> {
+    return this.write().catch((error: unknown) => {
+      // Housekeeping tries again.
+      this.noted.clear();
+      this.log.error({ err: error }, 'journal not written');
+    });
   }
 
   private write(): Promise<void> {

@@ -49,7 +49,10 @@ function Decision({ tripId, preview, isPublic, isRefreshing }: DecisionProps) {
           icon={Globe}
           label={t(isPublic ? 'diary.share.update' : 'diary.share.publish')}
           busy={busy || isRefreshing}
-          onPress={act(() => share({ id: tripId, digest: preview.digest }), t('diary.share.published'))}
+          onPress={act(
+            () => share({ id: tripId, digest: preview.digest }),
+            t('diary.share.published'),
+          )}
         />
       )}
       {isPublic && (
@@ -112,7 +115,15 @@ export function ShareTripScreen({ route: { params } }: ScreenProps<'ShareTrip'>)
         <SendSummary trip={trip} pitches={entries.flatMap(({ pitch }) => pitch?.name ?? [])} />
       }
       footer={
- (preview ?? isPublic) && <Decision tripId={trip.id} preview={preview} isPublic={isPublic} isRefreshing={query.isFetching} />}
+        (preview ?? isPublic) && (
+          <Decision
+            tripId={trip.id}
+            preview={preview}
+            isPublic={isPublic}
+            isRefreshing={query.isFetching}
+          />
+        )
+      }
     >
       {preview ? (
         <Journal

@@ -29,7 +29,11 @@ function NoticeCard({ notice }: { notice: Notice }) {
         {`${t(`moderation.targets.${notice.targetType}`)} · ${format.date(notice.hiddenAt)}`}
       </AppText>
       <AppText variant="heading">{notice.title}</AppText>
-      {restoredAt ? <Banner tone="good" icon={Eye} message={t('moderation.notices.restored')} /> : <AppText>{t(`moderation.notices.by.${notice.hiddenBy}`)}</AppText>}
+      {restoredAt ? (
+        <Banner tone="good" icon={Eye} message={t('moderation.notices.restored')} />
+      ) : (
+        <AppText>{t(`moderation.notices.by.${notice.hiddenBy}`)}</AppText>
+      )}
       {categories.length > 0 && (
         <AppText variant="strong">
           {t('moderation.notices.reasons', {

@@ -21,7 +21,8 @@ export function DataGroup() {
   const exporting = useRequest();
   const startExport = () =>
     void exporting.run(async () => {
-      if (!(await dispatch(exportAccount(today)))) dispatch(showNotice(t('settings.export.notWritten')));
+      if (!(await dispatch(exportAccount(today))))
+        dispatch(showNotice(t('settings.export.notWritten')));
     });
 
   return (

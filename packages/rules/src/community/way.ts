@@ -69,3 +69,20 @@ export function placeOnWay(
   if (!leg) return null;
   return { alongKm: leg.startKm + distanceKm(leg.from, position), offKm: Math.min(...offKms) };
 }
+
+const drawnStepKm = 50;
+
+/** The way as a line for a flat map, on which a long leg is a curve. */
+export function lineOfWay(stops: readonly Position[]): Position[] {
+  const between = legsOf(stops).flatMap(({ from, km, axes }) => {
+    if (!axes) return [from];
+    const start = vectorOf(from);
+    return Array.from({ length: Math.ceil(km / drawnStepKm) }, (_, step) => {
+      const arc = (step * drawnStepKm) / earthRadiusKm;
+      const at = (axis: 0 | 1 | 2) => start[axis] * Math.cos(arc) + axes.ahead[axis] * Math.sin(arc);
+      const [lat, lon] = [Math.atan2(at(2), Math.hypot(at(0), at(1))), Math.atan2(at(1), at(0))];
+      return { lat: lat / radiansPerDegree, lon: lon / radiansPerDegree };
+    });
+  });
+  return [...between, ...stops.slice(-1)];
+}

@@ -1,4 +1,4 @@
-import { facilities, pitchTypes, type PitchFilters } from '@caravan/schema';
+import { facilities, nightlyPriceSchema, pitchTypes, type PitchFilters } from '@caravan/schema';
 import { z } from 'zod';
 
 /** What the user has switched on. It is remembered on the device. */
@@ -7,30 +7,34 @@ export const filterChoiceSchema = z.object({
   facilities: z.array(z.enum(facilities)),
   minRating: z.number().nullable(),
   fits: z.boolean(),
+  minStars: z.number().nullable().default(null),
+  maxPrice: nightlyPriceSchema.nullable().default(null),
+  /** Arrival and departure. */
+  dates: z.object({ from: z.string(), to: z.string() }).nullable().default(null),
 });
 export type FilterChoice = z.infer<typeof filterChoiceSchema>;
 
-export const noFilters: FilterChoice = { type: [], facilities: [], minRating: null, fits: false };
+export const noFilters = filterChoiceSchema.parse({ type: [], facilities: [], minRating: null, fits: false });
 
 /** With no caravan set up, "fits" can only ask whether caravans are allowed. */
 const shortestOutfitM = 1;
 
-export function filtersOf(
-  choice: FilterChoice,
-  q: string,
-  outfitM = shortestOutfitM,
-): PitchFilters {
+export function filtersOf(choice: FilterChoice, outfitM = shortestOutfitM): PitchFilters {
   return {
-    q: q || undefined,
     type: choice.type,
     facilities: choice.facilities,
     minRating: choice.minRating ?? undefined,
+    minStars: choice.minStars ?? undefined,
     outfitM: choice.fits ? outfitM : undefined,
+    maxPrice: choice.maxPrice?.amount,
+    currency: choice.maxPrice?.currency,
+    openOn: choice.dates?.from,
+    openUntil: choice.dates?.to,
   };
 }
 
-export function countOf({ type, facilities, minRating, fits }: FilterChoice): number {
-  return type.length + facilities.length + Number(minRating !== null) + Number(fits);
+export function countOf({ type, facilities, ...others }: FilterChoice): number {
+  return type.length + facilities.length + Object.values(others).filter(Boolean).length;
 }
 
 export function toggled<Value>(values: readonly Value[], value: Value): Value[] {

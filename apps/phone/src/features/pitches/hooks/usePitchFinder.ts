@@ -1,14 +1,14 @@
-import { type Bounds, boundsContain, boundsShowing } from '@caravan/rules';
+import { type Bounds, boundsContain, boundsShowing, lineOfWay } from '@caravan/rules';
 import type { Pitch } from '@caravan/schema';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
 import type { MapHandle, MapView } from '@/components/map/PlaceMap';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { usePitch } from '@/hooks/usePitchCache';
 import { usePosition } from '@/hooks/usePosition';
 import { usePreference } from '@/hooks/usePreference';
-import { placesToShow, scopeAround, scopeWithin } from '../scope';
-import { usePitchQuery } from './usePitchQuery';
+import { type Landmark, placesToShow } from '../scope';
+import { type PitchQuery, usePitchQuery } from './usePitchQuery';
 import { usePitchResults } from './usePitchResults';
 
 const edge = z.number();
@@ -20,82 +20,79 @@ const leastRadiusKm = 1.5;
 export function usePitchFinder() {
   const map = useRef<MapHandle>(null);
   const place = usePosition();
-  const user = place.position;
   const [lastArea, setLastArea] = usePreference('pitchArea', lastAreaSchema);
   const [view, setView] = useState<MapView>();
   const [hasStrayed, setStrayed] = useState(false);
   const [selection, select] = useState<{ id: string; onTop: boolean }>();
-  const query = usePitchQuery(user, view?.bounds);
+  const query = usePitchQuery(place.position, view?.bounds);
   const results = usePitchResults(query, view?.bounds);
-  const { scope, search, filters, savedOnly } = query;
+  const { scope, search, filters, savedOnly, way } = query;
 
   const searchWithin = (bounds: Bounds) => {
-    query.setScope(scopeWithin(bounds, user));
+    query.setTarget({ kind: 'area', bounds });
     setStrayed(false);
   };
 
-  const searchesOnSettle = useRef(scope === null);
-  const isSteered = useRef(false);
+  const searchesOnSettle = useRef(false);
   const onSettle = useLatestCallback((settled: MapView) => {
     setView(settled);
     setLastArea(settled.bounds);
-    if (settled.byUser) isSteered.current = true;
     if (searchesOnSettle.current) searchWithin(settled.bounds);
-    else if (settled.byUser) setStrayed(true);
+    else if (settled.byUser) {
+      setStrayed(true);
+      // Whoever moves the map stops it following them.
+      if (scope && query.target.kind === 'user')
+        query.setTarget(
+          scope.bounds ? { kind: 'area', bounds: scope.bounds } : { kind: 'around', position: scope.origin },
+        );
+    }
     searchesOnSettle.current = false;
   });
 
   /** Moves the map, and lists what it then shows. */
   const goTo = useLatestCallback((bounds: Bounds) => {
-    isSteered.current = true;
     searchesOnSettle.current = true;
     map.current?.show(bounds);
   });
 
-  const searchNear = useLatestCallback((position: NonNullable<typeof user>) => {
-    isSteered.current = true;
-    searchesOnSettle.current = false;
-    query.setScope(scopeAround(position, true));
-  });
-  // The first fix may take a while. It does not pull the map from under someone already using it.
-  const isTyping = query.text !== '';
-  useEffect(() => {
-    if (user && !isSteered.current && !isTyping) searchNear(user);
-  }, [user, isTyping, searchNear]);
-
-  const followResults = useLatestCallback(() => {
+  const showResults = useLatestCallback(() => {
     select(undefined);
     if (!scope || (scope.bounds && !savedOnly)) return;
     const places = savedOnly
       ? results.pitches
-      : placesToShow(results.pitches, scope, Boolean(filters.q));
+      : (way?.stops ?? placesToShow(results.pitches, scope, Boolean(filters.q)));
     const bounds = boundsShowing(places, leastRadiusKm);
     if (bounds) map.current?.show(bounds);
     setStrayed(false);
   });
-  // A quick answer can be there before the map is.
-  const answered = results.isCurrent && view ? search : null;
   // Once for each search: a signal that comes and goes must not move the map.
-  const followed = useRef<typeof search>(null);
+  const [looks, setLooks] = useState(0);
+  const searchKey = JSON.stringify([search, savedOnly, looks]);
+  // A quick answer can be there before the map is.
+  const answered = results.isCurrent && view ? searchKey : null;
+  const shown = useRef<string>(null);
   useEffect(() => {
-    if (!answered || answered === followed.current) return;
-    followed.current = answered;
-    followResults();
-  }, [answered, followResults]);
+    if (answered === null || answered === shown.current) return;
+    shown.current = answered;
+    showResults();
+  }, [answered, showResults]);
 
+  const lookAt = useLatestCallback((landmark: Landmark | null) => {
+    searchesOnSettle.current = false;
+    query.lookAt(landmark);
+    setLooks(looks + 1);
+    setStrayed(false);
+    if (landmark?.bounds) map.current?.show(landmark.bounds);
+  });
   // Whoever has moved the map and then filters means the area in view.
-  const setChoice: typeof query.setChoice = useLatestCallback((choice) => {
+  const setChoice: PitchQuery['setChoice'] = useLatestCallback((choice) => {
     query.setChoice(choice);
     if (hasStrayed && view && !savedOnly) searchWithin(view.bounds);
   });
   const setSavedOnly = useLatestCallback((isOn: boolean) => {
     query.setSavedOnly(isOn);
-    if (!isOn && scope?.bounds) goTo(scope.bounds);
+    if (!isOn && scope?.bounds) map.current?.show(scope.bounds);
   });
-  const steeredQuery = useMemo(
-    () => ({ ...query, setChoice, setSavedOnly }),
-    [query, setChoice, setSavedOnly],
-  );
 
   // A marker may stand for a pitch that the list has not reached.
   const isIt = ({ id }: Pitch) => id === selection?.id;
@@ -103,16 +100,12 @@ export function usePitchFinder() {
   const fetched = usePitch(selection?.onTop && !listed ? selection.id : undefined).pitch;
   const selected = listed ?? fetched ?? undefined;
   const onTop = selection?.onTop ? selected : undefined;
-  const rows = useMemo(
-    () =>
-      onTop ? [onTop, ...results.pitches.filter(({ id }) => id !== onTop.id)] : results.pitches,
-    [onTop, results.pitches],
-  );
 
   const searchThisArea = useLatestCallback(() => view && searchWithin(view.bounds));
   const selectMarker = useLatestCallback((id: string | undefined) =>
     select(id === undefined ? undefined : { id, onTop: true }),
   );
+  const route = way ? lineOfWay(way.stops) : undefined;
 
   return {
     /** Each of these keeps its identity while the list loads more, so the map is not drawn again. */
@@ -121,29 +114,32 @@ export function usePitchFinder() {
       view,
       start: lastArea,
       place,
+      route,
       found: results.markers,
       selected,
       offersAreaSearch: hasStrayed && !savedOnly,
       onSettle,
       goTo,
-      searchNear,
+      lookAt,
       searchThisArea,
       selectMarker,
     },
     view,
     place,
-    query: steeredQuery,
+    query: { ...query, lookAt, setChoice, setSavedOnly },
     results,
-    rows,
+    rows: onTop ? [onTop, ...results.pitches.filter(({ id }) => id !== onTop.id)] : results.pitches,
     selected,
     /** Changes when the list should go back to its top. */
-    listKey: JSON.stringify([search, savedOnly, onTop?.id]),
+    listKey: searchKey + (onTop?.id ?? ''),
     searchWider: () => {
       searchesOnSettle.current = true;
       map.current?.zoomBy(-2);
     },
     goTo,
     selectRow: (pitch: Pitch) => {
+      // A list of what the map shows must not change as the map moves to the pitch.
+      if (scope?.bounds && query.target.kind === 'user') searchWithin(scope.bounds);
       if (pitch.id !== selection?.id) select({ id: pitch.id, onTop: false });
       if (view && !boundsContain(view.bounds, pitch)) map.current?.centreOn(pitch);
     },

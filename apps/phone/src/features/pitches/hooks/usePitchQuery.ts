@@ -1,63 +1,103 @@
-import { type Bounds, boundsCentre } from '@caravan/rules';
-import type { PitchSort, Position } from '@caravan/schema';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { type Bounds, boundsCentre, distanceKm, readCoordinates } from '@caravan/rules';
+import { type PitchSort, type Position, searchLimits } from '@caravan/schema';
+import { useState } from 'react';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { usePreference } from '@/hooks/usePreference';
+import { useToday } from '@/hooks/useToday';
 import { filterChoiceSchema, filtersOf, noFilters } from '../filters';
-import { type Scope, scopeAround, scopeWithin, searchOf } from '../scope';
+import { type Landmark, rounded, samePlaceKm, scopeOf, searchOf, type Target, targetOf, type Way } from '../scope';
+import { useTypingPause } from './useLandmarks';
 
-const typingPauseMs = 250;
+/** A fix that has only wandered must not load the list anew under the user's thumb. */
+function useSteady(position: Position | null): Position | null {
+  const [steady, setSteady] = useState(position);
+  const hasMoved = position && steady ? distanceKm(position, steady) >= samePlaceKm : position !== steady;
+  if (hasMoved) setSteady(position);
+  return hasMoved ? position : steady;
+}
+
+/** Cut by characters, each of which may count twice towards the limit. */
+const nameIn = (text: string) =>
+  'position' in readCoordinates(text) ? '' : Array.from(text).slice(0, searchLimits.queryLength / 2).join('');
 
 /** What the user asks for: where, which name, which filters, in what order. */
-export function usePitchQuery(user: Position | null, mapBounds: Bounds | undefined) {
+export function usePitchQuery(fix: Position | null, mapBounds: Bounds | undefined) {
+  const user = useSteady(fix);
   const { outfitM } = usePitchWords();
-  const [choice = noFilters, setChoice] = usePreference('pitchFilters', filterChoiceSchema);
+  const today = useToday();
+  const [stored = noFilters, setChoice] = usePreference('pitchFilters', filterChoiceSchema);
   const [sort, setSort] = useState<PitchSort>('distance');
   const [savedOnly, setSavedOnly] = useState(false);
+  const [target, setTarget] = useState<Target>({ kind: 'user' });
+  const [way, setWay] = useState<Way | null>(null);
   const [text, setText] = useState('');
-  const [q, setQ] = useState('');
-  const [scope, setScope] = useState<Scope | null>(user && scopeAround(user, true));
+  // The text as it stood at the last pause. It is empty once it names the place that was chosen.
+  const [typed, setTyped] = useState('');
+  const [chosenText, setChosenText] = useState('');
 
   // A name is looked for everywhere. Once it is cleared, the list is about what the map shows.
-  const takeName = useLatestCallback((name: string) => {
-    if (name === q) return;
-    setQ(name);
-    if (!mapBounds) return;
-    if (name === '') setScope(scopeWithin(mapBounds, user));
-    else if (q === '' || scope?.bounds)
-      setScope(scopeAround(user ?? boundsCentre(mapBounds), user !== null));
+  useTypingPause(text.trim(), (now) => {
+    if (now === (chosenText || typed)) return;
+    setTyped(now);
+    setChosenText('');
+    if (!mapBounds || way) return;
+    if (now === '') setTarget({ kind: 'area', bounds: mapBounds });
+    else if (typed === '' || target.kind === 'area')
+      setTarget({ kind: 'around', position: user ?? boundsCentre(mapBounds) });
   });
-  useEffect(() => {
-    const timer = setTimeout(() => takeName(text.trim()), typingPauseMs);
-    return () => clearTimeout(timer);
-  }, [text, takeName]);
 
-  // A chip lights up first; list and markers follow.
-  const applied = useDeferredValue(choice);
-  const filters = useMemo(() => filtersOf(applied, q, outfitM), [applied, q, outfitM]);
-  const search = useMemo(() => {
-    if (!scope) return null;
-    return savedOnly ? { ...filters, ...scope.origin, sort } : searchOf(scope, filters, sort);
-  }, [scope, filters, sort, savedOnly]);
+  /** Starts afresh at a place, or with null wherever the user is. */
+  const lookAt = (landmark: Landmark | null) => {
+    setTarget(landmark ? targetOf(landmark) : { kind: 'user' });
+    setWay(null);
+    if (!landmark && chosenText === '') return;
+    setText(landmark?.name ?? '');
+    setChosenText(landmark?.name ?? '');
+    setTyped('');
+    setSavedOnly(false);
+  };
 
-  return useMemo(
-    () => ({
-      text,
-      setText,
-      choice,
-      setChoice,
-      sort,
-      setSort,
-      savedOnly,
-      setSavedOnly,
-      scope,
-      setScope,
-      filters,
-      search,
-    }),
-    [text, choice, setChoice, sort, savedOnly, scope, filters, search],
-  );
+  const travel = (next: Way | null) => {
+    const [start] = next?.stops ?? [];
+    setWay(next);
+    if (start) {
+      setTarget({ kind: 'around', position: start });
+      setSort('distance');
+      for (const clear of [setText, setTyped, setChosenText]) clear('');
+    } else if (mapBounds) setTarget({ kind: 'area', bounds: mapBounds });
+  };
+
+  // Last year's holiday must not go on hiding pitches.
+  const choice = stored.dates && stored.dates.to < today ? { ...stored, dates: null } : stored;
+  const filters = {
+    ...filtersOf(choice, outfitM),
+    q: nameIn(typed) || undefined,
+    via: way?.stops.map(rounded),
+    within: way?.withinKm,
+  };
+  const scope = scopeOf(target, user, mapBounds);
+  const search =
+    scope && (savedOnly ? { ...filters, ...scope.origin, sort } : searchOf(scope, filters, sort));
+
+  return {
+    text,
+    setText,
+    typed,
+    choice,
+    setChoice,
+    sort,
+    setSort,
+    savedOnly,
+    setSavedOnly,
+    target,
+    setTarget,
+    lookAt,
+    way,
+    travel,
+    scope,
+    filters,
+    search,
+  };
 }
 
 export type PitchQuery = Omit<ReturnType<typeof usePitchQuery>, 'setSavedOnly'> & {

@@ -11,6 +11,7 @@ import type { PitchQuery } from './usePitchQuery';
 import { type ListedPitch, useSavedPitches } from './useSavedPitches';
 
 const retryEveryMs = 15_000;
+const wholeWorld = { west: -180, south: -90, east: 180, north: 90 };
 const none: ListedPitch[] = [];
 
 /** The list and the markers: from the server, or by the same rules from what the device holds. */
@@ -58,7 +59,7 @@ export function usePitchResults(
 
   const hasMore = !isLocal && found.hasNextPage;
   const { currentData: counted } = searchApi.usePitchMarkersQuery(
-    markersIn(hasMore ? scope?.bounds : null),
+    markersIn(hasMore ? (scope?.bounds ?? (filters.via && wholeWorld)) : null),
   );
   const isCurrent = isLocal
     ? atHand !== undefined

@@ -1,12 +1,12 @@
-import { boundsCentre, boundsContain } from '@caravan/rules';
+import { boundsCentre, boundsContain, currencyIn, foldText } from '@caravan/rules';
 import type { Pitch } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
-import { startTransition, useCallback, useMemo, useState } from 'react';
-import { Keyboard, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Keyboard, type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
-import { space, usePalette } from '@/theme';
+import { size, space, usePalette } from '@/theme';
+import { DatesSheet } from '../components/finding/DatesSheet';
 import { FilterSheet } from '../components/finding/FilterSheet';
 import { ListHeading } from '../components/finding/ListHeading';
 import { ListPanel, type PanelStop } from '../components/finding/ListPanel';
@@ -14,7 +14,10 @@ import { MoreSheet } from '../components/finding/MoreSheet';
 import { PitchList } from '../components/finding/PitchList';
 import { PitchMap } from '../components/finding/PitchMap';
 import { SearchBar } from '../components/finding/SearchBar';
+import { Suggestions } from '../components/finding/Suggestions';
+import { WaySheet } from '../components/finding/WaySheet';
 import { useKeptAreas } from '../hooks/useKeptAreas';
+import { type Suggestion, useLandmarks } from '../hooks/useLandmarks';
 import { usePitchFinder } from '../hooks/usePitchFinder';
 
 /** The share of the room under the search bar that the panel takes at first. */
@@ -31,10 +34,16 @@ export function PitchesScreen() {
   const navigation = useNavigation();
   const { background, border } = usePalette();
   const safe = useSafeAreaInsets();
-  const isWide = useIsWide();
+  const { width, height, fontScale } = useWindowDimensions();
+  // Large text needs the whole width of an upright tablet. On its side there is no height to share.
+  const isWide = width >= size.wideFrom * (width > height ? 1 : fontScale);
   const finder = usePitchFinder();
   const kept = useKeptAreas();
-  const [sheet, setSheet] = useState<'filters' | 'more'>();
+  const [sheet, setSheet] = useState<'filters' | 'dates' | 'way' | 'more'>();
+  const [hasFocused, setFocused] = useState(false);
+  const { query } = finder;
+  const user = finder.place.position;
+  const landmarksFor = useLandmarks(user, hasFocused || finder.rows.length > 0);
   const [stop, setStop] = useState<PanelStop>('half');
   const [screenHeight, setScreenHeight] = useState(0);
   const [barHeight, setBarHeight] = useState(0);
@@ -47,30 +56,41 @@ export function PitchesScreen() {
     full: room,
   };
   const covered = isWide ? 0 : heights[stop === 'low' ? 'low' : 'half'];
-  const insets = useMemo(() => ({ top: barHeight, bottom: covered }), [barHeight, covered]);
+  const insets = { top: barHeight, bottom: covered };
 
   const open = useLatestCallback((pitch: Pitch) => {
     Keyboard.dismiss();
-    startTransition(() => finder.selectRow(pitch));
+    finder.selectRow(pitch);
     navigation.navigate('PitchDetail', { pitchId: pitch.id });
   });
   const add = () => {
-    const { view, place } = finder;
-    const user =
-      view && place.position && boundsContain(view.bounds, place.position) ? place.position : null;
+    const { view } = finder;
+    const inView = view && user && boundsContain(view.bounds, user) ? user : null;
     const middle = view && view.zoom >= placeZoom ? boundsCentre(view.bounds) : null;
-    navigation.navigate('AddPitch', { ...(user ?? middle) });
+    navigation.navigate('AddPitch', { ...(inView ?? middle) });
   };
   const type = useLatestCallback((text: string) => {
-    finder.query.setText(text);
+    query.setText(text);
     // The keyboard would hide a lower panel.
     setStop(text === '' ? 'half' : 'full');
   });
-  const showBoth = useCallback(() => setStop('half'), []);
-  const openFilters = useCallback(() => setSheet('filters'), []);
+  const showBoth = () => setStop('half');
+  const choose = (place: Suggestion) => {
+    Keyboard.dismiss();
+    query.lookAt(place);
+    showBoth();
+  };
+  const submit = () => {
+    const [first] = landmarksFor(query.text.trim(), 1);
+    const isMeant = first && (finder.rows.length === 0 || first.kind === 'position' || foldText(first.name) === foldText(query.text));
+    if (isMeant && query.text !== query.scope?.name) choose(first);
+    else showBoth();
+  };
 
+  const places = landmarksFor(query.typed, 3);
+  const suggestions = places.length > 0 && <Suggestions places={places} origin={user} onChoose={choose} />;
   const heading = <ListHeading finder={finder} onMore={() => setSheet('more')} />;
-  const list = <PitchList finder={finder} onOpen={open} onAdd={add} />;
+  const list = <PitchList finder={finder} suggestions={suggestions} onOpen={open} onAdd={add} />;
   const closeSheet = () => setSheet(undefined);
 
   return (
@@ -82,7 +102,7 @@ export function PitchesScreen() {
       ]}
     >
       {isWide && (
-        <View style={[styles.side, { paddingTop: safe.top + space.lg, borderColor: border }]}>
+        <View style={[styles.side, { paddingTop: safe.top + space.lg, borderColor: border, maxWidth: 420 * fontScale }]}>
           {heading}
           {list}
         </View>
@@ -93,10 +113,11 @@ export function PitchesScreen() {
           style={[styles.bar, { paddingTop: safe.top + space.md }]}
         >
           <SearchBar
-            query={finder.query}
-            onType={type}
-            onSubmit={showBoth}
-            onFilters={openFilters}
+            query={query}
+ onType={type}
+ onFocus={() => setFocused(true)}
+ onSubmit={submit}
+ onOpen={setSheet}
           />
         </View>
         {screenHeight > 0 && barHeight > 0 && (
@@ -108,7 +129,7 @@ export function PitchesScreen() {
                 stop={stop}
                 onStop={setStop}
                 heading={heading}
-                onGripHeight={(height) => height > 0 && setGripHeight(height)}
+                onGripHeight={(grip) => grip > 0 && setGripHeight(grip)}
               >
                 {list}
               </ListPanel>
@@ -116,7 +137,13 @@ export function PitchesScreen() {
           </>
         )}
       </View>
-      {sheet === 'filters' && <FilterSheet query={finder.query} onClose={closeSheet} />}
+      {sheet === 'filters' && (
+        <FilterSheet query={query} localCurrency={currencyIn(finder.rows[0]?.country ?? null)} onClose={closeSheet} />
+      )}
+      {sheet === 'dates' && (
+        <DatesSheet dates={query.choice.dates} onChange={(dates) => query.setChoice({ ...query.choice, dates })} onClose={closeSheet} />
+      )}
+      {sheet === 'way' && <WaySheet way={query.way} user={user} onChange={query.travel} onClose={closeSheet} />}
       {sheet === 'more' && (
         <MoreSheet finder={finder} kept={kept} onAdd={add} onClose={closeSheet} />
       )}
@@ -126,7 +153,7 @@ export function PitchesScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
-  side: { width: '45%', maxWidth: 420, borderRightWidth: 1 },
+  side: { width: '45%', borderRightWidth: 1 },
   main: { flex: 1, overflow: 'hidden' },
   bar: { zIndex: 1, gap: space.sm, paddingBottom: space.sm, pointerEvents: 'box-none' },
 });

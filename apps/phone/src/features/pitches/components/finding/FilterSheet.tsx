@@ -1,9 +1,11 @@
 import { facilities, pitchTypes } from '@caravan/schema';
+import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { Chip } from '@/components/Chip';
 import { Choice } from '@/components/Choice';
 import { Labelled } from '@/components/form/Labelled';
+import { NumberField } from '@/components/form/NumberField';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useFormat } from '@/hooks/useFormat';
@@ -14,16 +16,27 @@ import type { PitchQuery } from '../../hooks/usePitchQuery';
 
 const ratings = [3, 4, 4.5];
 
-export function FilterSheet({
-  query: { choice, setChoice },
-  onClose,
-}: {
+const officialStars = [2, 3, 4, 5];
+const priceRange = { min: 0, max: 100_000 };
+
+interface Props {
   query: PitchQuery;
+  /** That of the country which the list is about. */
+  localCurrency: string;
   onClose: () => void;
-}) {
+}
+
+export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePitchWords();
+  const [currency] = useState(choice.maxPrice?.currency ?? localCurrency);
+  // Text that is no price yet stays in its field, and filters nothing.
+  const [isMistyped, setMistyped] = useState(false);
+  const setPrice = (amount: number | null) => {
+    setMistyped(Number.isNaN(amount));
+    setChoice({ ...choice, maxPrice: amount === null || Number.isNaN(amount) ? null : { amount, currency } });
+  };
   const footer = (
     <>
       <Button label={t('pitches.filters.show')} onPress={onClose} />
@@ -73,6 +86,15 @@ export function FilterSheet({
         value={choice.minRating}
         onChange={(minRating) => setChoice({ ...choice, minRating })}
       />
+      <Choice
+        label={t('pitches.filters.officialStars')}
+        options={[
+          { value: null, label: t('pitches.filters.anyRating') },
+          ...officialStars.map((value) => ({ value, label: t('pitches.filters.stars', { rating: value }) })),
+        ]}
+        value={choice.minStars}
+        onChange={(minStars) => setChoice({ ...choice, minStars })}
+      />
       <Labelled label={t('pitches.filters.facilities')} hint={t('pitches.filters.facilitiesHelp')}>
         <Row wrap>
           {facilities.map((facility) => (
@@ -87,6 +109,14 @@ export function FilterSheet({
           ))}
         </Row>
       </Labelled>
+      <NumberField
+        label={t('pitches.filters.price')}
+        hint={t('pitches.filters.priceHelp')}
+        symbol={currency}
+        range={priceRange}
+        value={choice.maxPrice?.amount ?? (isMistyped ? NaN : null)}
+        onChange={setPrice}
+      />
     </Sheet>
   );
 }

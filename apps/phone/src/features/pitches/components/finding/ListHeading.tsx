@@ -16,23 +16,29 @@ function useTitle({ query, results }: PitchFinder): string {
   const { tally } = results;
   const counted = tally && { count: tally.total, shown: format.number(tally.total) };
 
+  const { scope, way } = query;
+  const name = scope?.name;
   if (query.savedOnly && counted) return t('pitches.heading.saved', counted);
-  if (query.scope && !query.scope.bounds) {
-    if (query.filters.q) return t('pitches.heading.named');
+  const sure = results.isCurrent && !results.refusal ? counted : undefined;
+  if (way) return sure ? t('pitches.heading.onWay', sure) : t('pitches.way.title');
+  if (scope && !scope.bounds) {
+    if (query.typed) return t('pitches.heading.named');
     const radiusKm = query.search?.radius;
-    return radiusKm
-      ? t('pitches.heading.best', { distance: format.quantity(radiusKm, 'distance', 0) })
-      : t('pitches.heading.near');
+    if (radiusKm) return t('pitches.heading.best', { distance: format.quantity(radiusKm, 'distance', 0) });
+    if (name) return t('pitches.heading.nearPlace', { name });
+    return t(scope.isFromUser ? 'pitches.heading.near' : 'pitches.heading.area');
   }
-  if (!counted || !results.isCurrent || results.refusal) return t('pitches.heading.area');
-  return t('pitches.heading.here', counted);
+  if (!sure) return name ?? t('pitches.heading.area');
+  return name ? t('pitches.heading.at', { ...sure, name }) : t('pitches.heading.here', sure);
 }
 
 export function ListHeading({ finder, onMore }: { finder: PitchFinder; onMore: () => void }) {
   const { t } = useTranslation();
   const title = useTitle(finder);
-  const { sort, setSort, scope } = finder.query;
-  const sortName = t(`pitches.sort.${sort}`);
+  const { sort, setSort, scope, way } = finder.query;
+  const sortName = t(`pitches.sort.${way && sort === 'distance' ? 'travel' : sort}`);
+  const isFromCentre = scope?.isFromUser === false && !scope.name && finder.rows.length > 0;
+  const note = way ? t('pitches.heading.straight') : isFromCentre && t('pitches.heading.fromCentre');
   const isWaiting = !finder.results.isCurrent && finder.rows.length > 0;
   return (
     <Row wrap style={styles.heading}>
@@ -40,9 +46,9 @@ export function ListHeading({ finder, onMore }: { finder: PitchFinder; onMore: (
         <AppText variant="heading" role="heading" aria-live="polite" maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
-        {scope?.isFromUser === false && finder.rows.length > 0 && (
+        {note && (
           <AppText variant="note" tone="muted" maxFontSizeMultiplier={1.2}>
-            {t('pitches.heading.fromCentre')}
+            {note}
           </AppText>
         )}
       </View>

@@ -1,4 +1,5 @@
 import { boundsShowing } from '@caravan/rules';
+import { skipToken } from '@reduxjs/toolkit/query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -7,6 +8,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { EmptyState } from '@/components/EmptyState';
 import { Loading } from '@/components/Loading';
 import { useTranslation } from '@/hooks/useTranslation';
+import { searchApi } from '@/store/community/searchApi';
 import { countOf, noFilters } from '../../filters';
 import type { PitchFinder } from '../../hooks/usePitchFinder';
 
@@ -15,6 +17,9 @@ export function NoPitches({ finder }: { finder: PitchFinder }) {
   const { t } = useTranslation();
   const { query, results } = finder;
   const offer = (label: string, onPress: (() => void) | undefined) => onPress && { label, onPress };
+
+  const isAsking = results.isCurrent && !results.isOffline && !query.savedOnly;
+  const anywhere = searchApi.useFoundPitchesInfiniteQuery(isAsking ? {} : skipToken).currentData;
 
   if (!results.isCurrent) return <Loading />;
   if (results.refusal)
@@ -36,6 +41,9 @@ export function NoPitches({ finder }: { finder: PitchFinder }) {
       />
     );
 
+  if (anywhere?.pages[0]?.items.length === 0)
+    return <EmptyState icon={MapPinOff} title={t('pitches.empty.noneTitle')} message={t('pitches.empty.none')} />;
+
   const hasNothingCached = results.cached?.length === 0;
   if (countOf(query.choice) > 0 && !hasNothingCached)
     return (
@@ -47,7 +55,7 @@ export function NoPitches({ finder }: { finder: PitchFinder }) {
       />
     );
   if (query.filters.q && !hasNothingCached) {
-    const isComplete = !results.isOffline && !query.savedOnly && !query.scope?.bounds;
+    const isComplete = !results.isOffline && !query.savedOnly && !query.scope?.bounds && !query.way;
     const message = t(isComplete ? 'pitches.empty.named' : 'pitches.empty.namedHere', {
       query: query.filters.q,
     });
@@ -74,13 +82,12 @@ export function NoPitches({ finder }: { finder: PitchFinder }) {
       />
     );
   }
-  const isLimited = Boolean(query.scope?.bounds ?? query.search?.radius);
   return (
     <EmptyState
       icon={MapPinOff}
       title={t('pitches.empty.title')}
-      message={t(isLimited ? 'pitches.empty.area' : 'pitches.empty.none')}
-      action={offer(t('pitches.empty.wider'), isLimited ? finder.searchWider : undefined)}
+      message={t(query.way ? 'pitches.empty.way' : 'pitches.empty.area')}
+      action={offer(t('pitches.empty.wider'), query.way ? undefined : finder.searchWider)}
     />
   );
 }

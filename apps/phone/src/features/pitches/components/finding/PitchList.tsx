@@ -1,7 +1,8 @@
+import { distancesFor } from '@caravan/rules';
 import type { Pitch } from '@caravan/schema';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import { useCallback, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
@@ -18,6 +19,8 @@ import { PitchRow } from './PitchRow';
 
 interface Props {
   finder: PitchFinder;
+  /** Places that the typed text may stand for. They come before the pitches. */
+  suggestions: ReactNode;
   onOpen: (pitch: Pitch) => void;
   onAdd: () => void;
 }
@@ -26,7 +29,7 @@ const idOf = ({ id }: Pitch) => id;
 /** A row is reused for one of the same build, so that only its words change. */
 const buildOf = ({ photoKeys, topTip }: Pitch) => `${photoKeys.length > 0}/${topTip !== null}`;
 
-export function PitchList({ finder, onOpen, onAdd }: Props) {
+export function PitchList({ finder, suggestions, onOpen, onAdd }: Props) {
   const { t } = useTranslation();
   const words = usePitchWords();
   const { rows, results, listKey } = finder;
@@ -36,19 +39,15 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
     [listKey, results.isOffline],
   );
 
-  const origin = finder.query.scope?.origin;
+  const distancesOf = distancesFor(finder.query.search ?? {});
+  const distanceTo = (pitch: Pitch) => {
+    const { way, distanceKm } = distancesOf(pitch);
+    if (!way) return distanceKm === null ? undefined : words.distance(distanceKm);
+    return t('pitches.row.onWay', { along: words.distance(way.alongKm), off: words.distance(way.offKm) });
+  };
   const selectedId = finder.selected?.id;
-  const renderItem = useCallback(
-    ({ item }: { item: ListedPitch }) => (
-      <PitchRow
-        pitch={item}
-        origin={origin}
-        selected={item.id === selectedId}
-        words={words}
-        onOpen={onOpen}
-      />
-    ),
-    [origin, selectedId, words, onOpen],
+  const renderItem = ({ item }: { item: ListedPitch }) => (
+    <PitchRow pitch={item} distance={distanceTo(item)} selected={item.id === selectedId} words={words} onOpen={onOpen} />
   );
 
   return (
@@ -64,13 +63,16 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
         onEndReached={results.loadMore}
         onEndReachedThreshold={3}
         ListHeaderComponent={
-          results.isOffline ? (
-            <View style={styles.banner}>
-              <Banner tone="warning" icon={CloudOff} message={t('pitches.offline')} />
-            </View>
-          ) : null
+          <View style={styles.header}>
+            {suggestions}
+            {results.isOffline && (
+              <View style={styles.banner}>
+                <Banner tone="warning" icon={CloudOff} message={t('pitches.offline')} />
+              </View>
+            )}
+          </View>
         }
-        ListEmptyComponent={<NoPitches finder={finder} />}
+        ListEmptyComponent={suggestions ? null : <NoPitches finder={finder} />}
         ListFooterComponent={
           results.hasMore ? (
             <View style={styles.more}>{results.isLoadingMore && <Loading />}</View>
@@ -100,7 +102,8 @@ export function PitchList({ finder, onOpen, onAdd }: Props) {
 
 const styles = StyleSheet.create({
   list: { flex: 1, overflow: 'hidden' },
-  banner: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  header: { paddingHorizontal: space.lg },
+  banner: { paddingBottom: space.sm },
   more: { height: 72 },
   footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
   credit: { paddingVertical: 1, textAlign: 'center' },

@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import Tent from 'lucide-react-native/icons/tent';
 import TreePine from 'lucide-react-native/icons/tree-pine';
-import { memo, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import type { Glyph } from '@/components/Icon';
@@ -28,7 +28,7 @@ type Props = PitchFinder['mapProps'] & {
 
 const typeIcons: Record<PitchType, Glyph> = { campsite: Tent, aire: Caravan, free: TreePine };
 
-export const PitchMap = memo(function PitchMap({
+export function PitchMap({
   map,
   insets,
   onSelect,
@@ -41,12 +41,9 @@ export const PitchMap = memo(function PitchMap({
   const { selected, place, found, view } = finder;
   const [isPicking, setPicking] = useState(false);
 
-  const spots = useMemo(() => {
-    const others = found && view ? spotsFor(found, view, selected?.id) : [];
-    return selected ? [...others, selected] : others;
-  }, [found, view, selected]);
+  const others = found && view ? spotsFor(found, view, selected?.id) : [];
+  const spots = selected ? [...others, selected] : others;
 
-  const markers = useMemo(() => {
     function markerOf(spot: Spot): MapMarker {
       const at = { id: spot.id, position: spot };
       if (isCluster(spot)) {
@@ -69,8 +66,6 @@ export const PitchMap = memo(function PitchMap({
         selected: spot === selected,
       };
     }
-    return spots.map(markerOf);
-  }, [spots, selected, t, format, words]);
 
   const pressMarker = (id: string) => {
     const spot = spots.find((candidate) => candidate.id === id);
@@ -85,7 +80,7 @@ export const PitchMap = memo(function PitchMap({
 
   const locate = async () => {
     const position = await place.locate();
-    if (position) finder.searchNear(position);
+    if (position) finder.lookAt(null);
     else setPicking(true);
   };
 
@@ -96,7 +91,8 @@ export const PitchMap = memo(function PitchMap({
         label={t('pitches.map')}
         start={finder.start}
         insets={insets}
-        markers={markers}
+        markers={spots.map(markerOf)}
+        route={finder.route}
         here={place.position}
         onPress={() => finder.selectMarker(undefined)}
         onMarkerPress={pressMarker}
@@ -128,13 +124,13 @@ export const PitchMap = memo(function PitchMap({
         initial={place.position}
         onPick={(position) => {
           place.choose(position);
-          finder.searchNear(position);
+          finder.lookAt(null);
         }}
         onClose={() => setPicking(false)}
       />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   offer: {

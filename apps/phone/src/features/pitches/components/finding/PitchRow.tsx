@@ -1,87 +1,93 @@
-import { distanceKm } from '@caravan/rules';
-import { facilities, type Pitch, type Position } from '@caravan/schema';
+import { facilities, type Pitch } from '@caravan/schema';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { Photo } from '@/components/photos/Photo';
 import type { PitchWords } from '@/hooks/usePitchWords';
 import { useSavedPitch } from '@/hooks/useSavedPitch';
 import { useTranslation } from '@/hooks/useTranslation';
-import { size, space } from '@/theme';
+import { radius, size, space, type Tone } from '@/theme';
 import type { ListedPitch } from '../../hooks/useSavedPitches';
-import { PitchPicture } from './PitchPicture';
+import { facilityIcons } from '../detail/facilityIcons';
 
 interface Props {
   pitch: ListedPitch;
-  origin: Position | undefined;
+  distance: string | undefined;
   selected: boolean;
   words: PitchWords;
   onOpen: (pitch: Pitch) => void;
 }
 
-function Facts({
-  pitch,
-  distance,
-  words,
-}: {
-  pitch: Pitch;
-  distance: string | undefined;
-  words: PitchWords;
-}) {
+/** Only what is known, since most facts of most pitches are not. */
+function Facts({ pitch, words }: Pick<Props, 'pitch' | 'words'>) {
+  const { t } = useTranslation();
+  const { capacity } = pitch.facts;
   const fit = words.fit(pitch);
-  const known = facilities.filter((facility) => pitch.facts[facility]).map(words.facility);
+  const season = words.season(pitch);
+  const said: [string | null | false, Tone][] = [
+    [fit.verdict === 'lengthUnknown' && t('pitches.row.takesCaravans'), 'text'],
+    [fit.verdict !== 'lengthUnknown' && fit.verdict !== 'unknown' && fit.text, fit.tone],
+    [words.price(pitch), 'text'],
+    [season && t('pitches.row.open', { season }), 'text'],
+  ];
+  const known = said.filter(([text]) => text);
+  const isRated = pitch.reviewCount > 0;
   return (
     <>
       <AppText variant="caption" tone="muted">
-        {pitch.reviewCount > 0 && (
-          <AppText variant="captionStrong" tone="warning">
-            {`★\u00a0${words.rating(pitch.avgRating)} · `}
-          </AppText>
-        )}
-        {[words.reviews(pitch.reviewCount), words.type(pitch.type), distance]
+        {[words.place(pitch), words.kind(pitch), capacity && t('pitches.row.places', { count: capacity })]
           .filter(Boolean)
           .join(' · ')}
       </AppText>
-      <AppText variant="caption" tone={fit.tone}>
-        {fit.text}
-      </AppText>
-      {known.length > 0 && (
-        <AppText variant="caption" tone="muted">
-          {known.join(' · ')}
+      {(isRated || known.length > 0) && (
+        <AppText variant="caption">
+          {isRated && (
+            <>
+              <AppText variant="captionStrong" tone="warning">{`★\u00a0${words.rating(pitch.avgRating)} `}</AppText>
+              {words.reviews(pitch.reviewCount)}
+            </>
+          )}
+          {known.map(([text, tone], index) => (
+            <Fragment key={index}>
+              {(isRated || index > 0) && ' · '}
+              {tone === 'text' ? text : <AppText variant="caption" tone={tone}>{text}</AppText>}
+            </Fragment>
+          ))}
         </AppText>
       )}
     </>
   );
 }
 
-export const PitchRow = memo(function PitchRow({ pitch, origin, selected, words, onOpen }: Props) {
+export const PitchRow = memo(function PitchRow({ pitch, distance, selected, words, onOpen }: Props) {
   const { t } = useTranslation();
   const { isSaved, toggle } = useSavedPitch(pitch);
-  const distance = origin && words.distance(distanceKm(origin, pitch));
+  const [photoKey] = pitch.photoKeys;
+  const offered = facilities.filter((facility) => pitch.facts[facility]);
   return (
     <View style={styles.row}>
       <Card
         testID="pitch-row"
         selected={selected}
         onPress={() => onOpen(pitch)}
-        style={selected ? styles.selected : styles.card}
+        style={[styles.card, selected && styles.selected]}
       >
         <View style={styles.top}>
-          <PitchPicture pitch={pitch} />
+          {photoKey && <Photo photoKey={photoKey} style={styles.photo} />}
           <View style={styles.words}>
             <AppText variant="strong" numberOfLines={3} style={styles.name}>
               {pitch.name}
             </AppText>
             {pitch.isOutline ? (
               <AppText variant="caption" tone="muted">
-                {[distance, t(pitch.isGone ? 'pitch.gone' : 'pitches.notLoaded')]
-                  .filter(Boolean)
-                  .join(' · ')}
+                {t(pitch.isGone ? 'pitch.gone' : 'pitches.notLoaded')}
               </AppText>
             ) : (
-              <Facts pitch={pitch} distance={distance} words={words} />
+              <Facts pitch={pitch} words={words} />
             )}
           </View>
         </View>
@@ -91,6 +97,18 @@ export const PitchRow = memo(function PitchRow({ pitch, origin, selected, words,
             {pitch.topTip}
           </AppText>
         )}
+        <View style={styles.last}>
+          {offered.length > 0 && (
+            <View accessible role="img" aria-label={offered.map(words.facility).join(', ')} style={styles.icons}>
+              {offered.map((facility) => (
+                <Icon key={facility} glyph={facilityIcons[facility]} tone="muted" size={16} />
+              ))}
+            </View>
+          )}
+          <AppText variant="caption" tone="muted">
+            {distance}
+          </AppText>
+        </View>
       </Card>
       <IconButton
         bare
@@ -107,10 +125,13 @@ export const PitchRow = memo(function PitchRow({ pitch, origin, selected, words,
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  card: { padding: space.md },
+  card: { padding: space.md, gap: 2 },
   selected: { padding: space.md - 1 },
   top: { flexDirection: 'row', gap: space.md },
+  photo: { width: 60, height: 60, borderRadius: radius.chip, overflow: 'hidden' },
   words: { flex: 1, gap: 1 },
-  name: { marginRight: size.target - space.lg, marginBottom: 2 },
+  name: { marginRight: size.target - space.lg },
+  last: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  icons: { flexDirection: 'row', gap: space.sm, flexGrow: 1 },
   bookmark: { position: 'absolute', top: 0, right: space.lg },
 });

@@ -2,7 +2,6 @@ import { pitchTypes } from '@caravan/schema';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Star from 'lucide-react-native/icons/star';
-import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
@@ -14,25 +13,29 @@ import { usePitchWords } from '@/hooks/usePitchWords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { size, space, usePalette } from '@/theme';
 import { countOf, toggled } from '../../filters';
+import { longestPaste } from '../../hooks/useLandmarks';
 import type { PitchQuery } from '../../hooks/usePitchQuery';
 
 interface Props {
   query: PitchQuery;
   onType: (text: string) => void;
+  onFocus: () => void;
   onSubmit: () => void;
-  onFilters: () => void;
+  onOpen: (sheet: 'filters' | 'dates' | 'way') => void;
 }
 
 const goodRating = 4;
 
-/** The name search and the filters in most use, floating over the map. */
-export const SearchBar = memo(function SearchBar({ query, onType, onSubmit, onFilters }: Props) {
+/** The search box and the filters in most use, floating over the map. */
+export function SearchBar({ query, onType, onFocus, onSubmit, onOpen }: Props) {
   const { t } = useTranslation();
   const { primary } = usePalette();
   const words = usePitchWords();
   const { choice, setChoice } = query;
   const count = countOf(choice);
-  const rating = useFormat().number(choice.minRating ?? goodRating, 1);
+  const format = useFormat();
+  const rating = format.number(choice.minRating ?? goodRating, 1);
+  const days = choice.dates && [...new Set([choice.dates.from, choice.dates.to])].map((day) => format.date(day, 'dayAndMonth'));
 
   return (
     <>
@@ -42,6 +45,8 @@ export const SearchBar = memo(function SearchBar({ query, onType, onSubmit, onFi
           placeholder={t('pitches.searchShort')}
           value={query.text}
           onChangeText={onType}
+          maxLength={longestPaste}
+          onFocus={onFocus}
           onSubmitEditing={onSubmit}
           style={styles.field}
         />
@@ -49,7 +54,7 @@ export const SearchBar = memo(function SearchBar({ query, onType, onSubmit, onFi
           <IconButton
             icon={SlidersHorizontal}
             label={t('pitches.filters.open', { count })}
-            onPress={onFilters}
+            onPress={() => onOpen('filters')}
             style={styles.filters}
           />
           {count > 0 && (
@@ -73,6 +78,12 @@ export const SearchBar = memo(function SearchBar({ query, onType, onSubmit, onFi
           selected={choice.fits}
           onPress={() => setChoice({ ...choice, fits: !choice.fits })}
         />
+        <Chip
+          label={days ? t('pitches.dates.chosen', { days: days.join('–') }) : t('pitches.dates.chip')}
+          selected={days !== null}
+          onPress={() => onOpen('dates')}
+        />
+        <Chip label={t('pitches.way.title')} selected={query.way !== null} onPress={() => onOpen('way')} />
         <Chip
           icon={Star}
           label={t('pitches.filters.stars', { rating })}
@@ -99,7 +110,7 @@ export const SearchBar = memo(function SearchBar({ query, onType, onSubmit, onFi
       </ScrollView>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, maxWidth: size.column },

@@ -116,12 +116,21 @@ test('finds what is near, fits and is good', async ({ page, server, account }) =
   await expect(heading(page, 'Bœuf Łąka')).toBeVisible();
 });
 
-test('an owner finds the lake, what is open then, and a stop on the way', async ({ page, server, account }) => {
+test('an owner finds the lake, what is open then, and a stop on the way', async ({
+  page,
+  server,
+  account,
+}) => {
   const names = ['Alb Rast', 'Brenner Halt', 'Olive Terrace', 'Winter Bay', 'Far Meadow'];
   await addPitches(server, account, [
     { name: names[0], lat: 48.4, lon: 9.38, type: 'aire' },
     { name: names[1], lat: 46.6, lon: 10.25, facts: { price: '30 EUR' } },
-    { name: names[2], lat: 45.55, lon: 10.72, facts: { season: 'April bis Oktober', stars: 4, price: '48 €' } },
+    {
+      name: names[2],
+      lat: 45.55,
+      lon: 10.72,
+      facts: { season: 'April bis Oktober', stars: 4, price: '48 €' },
+    },
     { name: names[3], lat: 45.5, lon: 10.72, facts: { season: 'Nov-Mar' } },
     { name: names[4], lat: 47.5, lon: 12 },
   ]);
@@ -130,7 +139,9 @@ test('an owner finds the lake, what is open then, and a stop on the way', async 
   await searchField(page).fill('gardasee');
   await button(page, /^Lake Garda.*Italy/).click();
   await expect(heading(page, '2 pitches at Lake Garda')).toBeVisible();
-  await expect(row(page, 'Olive')).toContainText(/Italy · 4-star campsite.*about €48 · open Apr–Oct/);
+  await expect(row(page, 'Olive')).toContainText(
+    /Italy · 4-star campsite.*about €48 · open Apr–Oct/,
+  );
 
   await chip(page, 'My dates').click();
   await page.getByLabel('Arrival').fill('2099-07-15');
@@ -161,8 +172,16 @@ test('an owner finds the lake, what is open then, and a stop on the way', async 
   await expect(heading(page, /^Near 46\.61/)).toBeVisible();
 });
 
-test('"Near you" follows a drive, until the map is moved', async ({ page, context, server, account }) => {
-  const [start, end] = [{ lat: 62, lon: -150 }, { lat: 64.7, lon: -150 }];
+test('"Near you" follows a drive, until the map is moved', async ({
+  page,
+  context,
+  server,
+  account,
+}) => {
+  const [start, end] = [
+    { lat: 62, lon: -150 },
+    { lat: 64.7, lon: -150 },
+  ];
   await addPitches(server, account, [
     { name: 'Morning Creek', ...kmNorth(start, 1) },
     { name: 'Evening Lake', ...kmNorth(end, 2) },

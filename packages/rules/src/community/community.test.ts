@@ -73,3 +73,56 @@ test('searches and clusters reach across 180°', () => {
   const street = { west: -179.96, east: -179.94, south: 0.095, north: 0.105 };
   expect(markersFor(pitches, street)).toMatchObject({ clusters: [], pitches: [{}, {}] });
 });
+
+test('a typing error is forgiven only when nothing else matches', () => {
+  const pitches = [
+    pitch('Rosental'),
+    pitch('Rosenthal', { town: 'München', otherNames: ['Rose Valley'] }),
+  ];
+  expect(found(pitches, { q: 'rosental' })).toEqual(['Rosental']);
+  expect(found(pitches, { q: 'rosental muenchen' })).toEqual(['Rosenthal']);
+  expect(found(pitches, { q: 'valley' })).toEqual(['Rosenthal']);
+});
+
+test.each([
+  ['2027-10-31', undefined, ['summer', 'unknown']],
+  ['2027-10-30', '2027-11-01', ['unknown']],
+  ['2027-12-28', '2028-01-03', ['unknown', 'winter']],
+  ['2027-07-01', '2028-07-02', ['unknown']],
+])('from %s to %s, %j may be open', (openOn, openUntil, ids) => {
+  const pitches = [
+    pitch('summer', { open: [{ from: '04-01', to: '10-31' }] }),
+    pitch('winter', { open: [{ from: '12-15', to: '03-31' }] }),
+    pitch('unknown'),
+  ];
+  expect(found(pitches, { openOn, openUntil })).toEqual(ids);
+});
+
+test('a price passes only if it is known, and what campers paid counts first', () => {
+  const price = (amount, currency = 'EUR') => ({ amount, currency });
+  const pitches = [
+    pitch('cheap', { listedPrice: price(20) }),
+    pitch('dearer now', { listedPrice: price(20), paidPrice: price(38) }),
+    pitch('francs', { listedPrice: price(10, 'CHF') }),
+    pitch('free', { type: 'free' }),
+    pitch('unknown'),
+  ];
+  expect(found(pitches, { maxPrice: 20 })).toEqual(['cheap', 'free']);
+});
+
+test('pitches on the way come in order of travel, each once', () => {
+  const at = (lat, lon) => ({ lat, lon });
+  const pitches = [
+    pitch('second leg', at(1, 2.05)),
+    pitch('first leg', at(0.05, 1)),
+    pitch('past the corner', at(-0.05, 2.05)),
+    pitch('between the legs', at(1, 1)),
+    pitch('behind the start', at(0, -0.2)),
+  ];
+  const search = { via: [at(0, 0), at(0, 2), at(2, 2), at(0, 2)], within: 10 };
+  expect(found(pitches, search)).toEqual(['first leg', 'past the corner', 'second leg']);
+  expect(searchPitches(pitches, search)[2].way).toEqual({
+    alongKm: expect.closeTo(333.7, 1),
+    offKm: expect.closeTo(5.56, 2),
+  });
+});

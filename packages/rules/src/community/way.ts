@@ -79,7 +79,8 @@ export function lineOfWay(stops: readonly Position[]): Position[] {
     const start = vectorOf(from);
     return Array.from({ length: Math.ceil(km / drawnStepKm) }, (_, step) => {
       const arc = (step * drawnStepKm) / earthRadiusKm;
-      const at = (axis: 0 | 1 | 2) => start[axis] * Math.cos(arc) + axes.ahead[axis] * Math.sin(arc);
+      const at = (axis: 0 | 1 | 2) =>
+        start[axis] * Math.cos(arc) + axes.ahead[axis] * Math.sin(arc);
       const [lat, lon] = [Math.atan2(at(2), Math.hypot(at(0), at(1))), Math.atan2(at(1), at(0))];
       return { lat: lat / radiansPerDegree, lon: lon / radiansPerDegree };
     });

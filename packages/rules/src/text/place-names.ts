@@ -1,5 +1,4 @@
-// How what people type is matched with names. The patterns are those of SQL's LIKE, so that the
-// database and the device match by one definition.
+// How what people type is matched with names. The database and the device use the same patterns.
 import { foldText } from './fold';
 
 /** "Grünbach" and "Gruenbach", or "Ålborg" and "Aalborg", come out the same. */
@@ -33,33 +32,39 @@ export function searchTextOf(names: readonly string[]): string {
 const leastRunTogether = 6;
 /** One letter off a shorter word is usually another word. */
 const leastForgiven = 5;
+/** The cost of a word's pattern grows with the square of its length. */
+const mostForgiven = 24;
 
 export interface TypedWord {
-  /** The pattern for the word as it was typed, anywhere within a name. */
+  /** For SQL's LIKE: the word as it was typed, anywhere within a name. */
   exact: string;
-  /** Whole words with one letter wrong, missing, extra or swapped with the next. */
-  slips: string[];
-  /** Its start and its end. Every slip leaves one of them whole, which an index can look up. */
-  halves: string[];
+  /** Null for a word that is not forgiven. */
+  slip: {
+    /** A regular expression: the whole word with a letter wrong, missing, extra or swapped. */
+    source: string;
+    /** For LIKE: its start and its end. A slip leaves one whole, which an index can look up. */
+    halves: string[];
+  } | null;
 }
 
 function typedWord(word: string): TypedWord {
   const letters = Array.from(word);
   const exact = letters.length < leastRunTogether ? `%${word}%|%` : `%${word}%`;
-  if (letters.length < leastForgiven) return { exact, slips: [], halves: [] };
+  if (letters.length < leastForgiven || letters.length > mostForgiven) return { exact, slip: null };
 
   const part = (from: number, to?: number) => letters.slice(from, to).join('');
   const slips = letters.flatMap((letter, at) => [
-    `${part(0, at)}_${part(at + 1)}`,
-    `${part(0, at)}_${part(at)}`,
-    part(0, at) + part(at + 1),
+    `${part(0, at)}.?${part(at + 1)}`,
+    `${part(0, at)}.${part(at)}`,
     part(0, at) + part(at + 1, at + 2) + letter + part(at + 2),
   ]);
   const middle = Math.floor(letters.length / 2);
   return {
     exact,
-    slips: [...new Set([...slips, `${word}_`])].map((slip) => `% ${slip} %`),
-    halves: [`% ${part(0, middle)}%`, `%${part(middle + 1)} %`],
+    slip: {
+      source: ` (?:${[...slips, `${word}.`].join('|')}) `,
+      halves: [`% ${part(0, middle)}%`, `%${part(middle + 1)} %`],
+    },
   };
 }
 
@@ -70,16 +75,14 @@ export function typedWords(query = ''): TypedWord[] | null {
 }
 
 export function canForgive(query?: string): boolean {
-  return typedWords(query)?.some(({ slips }) => slips.length > 0) ?? false;
+  return typedWords(query)?.some(({ slip }) => slip !== null) ?? false;
 }
-
-const sourceOf = (pattern: string) => pattern.slice(1, -1).replace('%|', '.*\\|').replace('_', '.');
 
 /** A test for the result of `searchTextOf`. */
 export function nameMatcher(query: string, forgiving: boolean): (searchText: string) => boolean {
-  const tests = typedWords(query)?.map(
-    ({ exact, slips }) =>
-      new RegExp([exact, ...(forgiving ? slips : [])].map(sourceOf).join('|'), 'u'),
-  );
+  const tests = typedWords(query)?.map(({ exact, slip }) => {
+    const typed = exact.slice(1, -1).replace('%|', '.*\\|');
+    return new RegExp(forgiving && slip ? `${typed}|${slip.source}` : typed, 'u');
+  });
   return (searchText) => tests?.every((test) => test.test(searchText)) ?? false;
 }

@@ -14,7 +14,12 @@ export const filterChoiceSchema = z.object({
 });
 export type FilterChoice = z.infer<typeof filterChoiceSchema>;
 
-export const noFilters = filterChoiceSchema.parse({ type: [], facilities: [], minRating: null, fits: false });
+export const noFilters = filterChoiceSchema.parse({
+  type: [],
+  facilities: [],
+  minRating: null,
+  fits: false,
+});
 
 /** With no caravan set up, "fits" can only ask whether caravans are allowed. */
 const shortestOutfitM = 1;

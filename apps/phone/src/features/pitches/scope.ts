@@ -44,7 +44,11 @@ export function targetOf({ name, bounds, lat, lon }: Landmark): Target {
 }
 
 /** Until the user's position is known, what the map shows stands in for it. */
-export function scopeOf(target: Target, user: Position | null, mapBounds: Bounds | undefined): Scope | null {
+export function scopeOf(
+  target: Target,
+  user: Position | null,
+  mapBounds: Bounds | undefined,
+): Scope | null {
   if (target.kind === 'user') {
     if (user) return scopeOf({ kind: 'around', position: user }, user, mapBounds);
     return mapBounds ? scopeOf({ kind: 'area', bounds: mapBounds }, user, mapBounds) : null;
@@ -60,9 +64,19 @@ export function scopeOf(target: Target, user: Position | null, mapBounds: Bounds
   return { origin: rounded(isFromUser ? user : boundsCentre(bounds)), isFromUser, bounds, name };
 }
 
-export function searchOf({ origin, bounds }: Scope, filters: PitchFilters, sort: PitchSort): PitchSearch {
+export function searchOf(
+  { origin, bounds }: Scope,
+  filters: PitchFilters,
+  sort: PitchSort,
+): PitchSearch {
   const isBestNearby = sort === 'rating' && !bounds && !filters.q && !filters.via;
-  return { ...filters, ...origin, ...bounds, sort, radius: isBestNearby ? bestNearbyKm : undefined };
+  return {
+    ...filters,
+    ...origin,
+    ...bounds,
+    sort,
+    radius: isBestNearby ? bestNearbyKm : undefined,
+  };
 }
 
 /** What the map moves to: the first results, but none so much farther off that the rest would merge. */

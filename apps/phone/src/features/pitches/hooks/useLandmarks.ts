@@ -42,8 +42,8 @@ export function useLandmarks(near: Position | null, isWanted: boolean) {
       const name = formatCoordinates(reading.position, language, 4);
       return [{ ...reading.position, kind: 'position', name, country: '' }];
     }
-    return (places?.findPlaces(text, { language, near, limit }) ?? []).map(({ bounds, ...place }) =>
-      place.kind === 'lake' ? { ...place, bounds } : place,
+    return (places?.findPlaces(text, { language, near, limit }) ?? []).map(
+      ({ bounds, ...place }) => (place.kind === 'lake' ? { ...place, bounds } : place),
     );
   };
 }

@@ -43,7 +43,9 @@ export function usePitchFinder() {
       // Whoever moves the map stops it following them.
       if (scope && query.target.kind === 'user')
         query.setTarget(
-          scope.bounds ? { kind: 'area', bounds: scope.bounds } : { kind: 'around', position: scope.origin },
+          scope.bounds
+            ? { kind: 'area', bounds: scope.bounds }
+            : { kind: 'around', position: scope.origin },
         );
     }
     searchesOnSettle.current = false;

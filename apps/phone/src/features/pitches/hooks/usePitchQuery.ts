@@ -5,20 +5,34 @@ import { usePitchWords } from '@/hooks/usePitchWords';
 import { usePreference } from '@/hooks/usePreference';
 import { useToday } from '@/hooks/useToday';
 import { filterChoiceSchema, filtersOf, noFilters } from '../filters';
-import { type Landmark, rounded, samePlaceKm, scopeOf, searchOf, type Target, targetOf, type Way } from '../scope';
+import {
+  type Landmark,
+  rounded,
+  samePlaceKm,
+  scopeOf,
+  searchOf,
+  type Target,
+  targetOf,
+  type Way,
+} from '../scope';
 import { useTypingPause } from './useLandmarks';
 
 /** A fix that has only wandered must not load the list anew under the user's thumb. */
 function useSteady(position: Position | null): Position | null {
   const [steady, setSteady] = useState(position);
-  const hasMoved = position && steady ? distanceKm(position, steady) >= samePlaceKm : position !== steady;
+  const hasMoved =
+    position && steady ? distanceKm(position, steady) >= samePlaceKm : position !== steady;
   if (hasMoved) setSteady(position);
   return hasMoved ? position : steady;
 }
 
 /** Cut by characters, each of which may count twice towards the limit. */
 const nameIn = (text: string) =>
-  'position' in readCoordinates(text) ? '' : Array.from(text).slice(0, searchLimits.queryLength / 2).join('');
+  'position' in readCoordinates(text)
+    ? ''
+    : Array.from(text)
+        .slice(0, searchLimits.queryLength / 2)
+        .join('');
 
 /** What the user asks for: where, which name, which filters, in what order. */
 export function usePitchQuery(fix: Position | null, mapBounds: Bounds | undefined) {

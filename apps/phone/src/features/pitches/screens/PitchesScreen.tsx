@@ -2,7 +2,13 @@ import { boundsCentre, boundsContain, currencyIn, foldText } from '@caravan/rule
 import type { Pitch } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard, type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  type LayoutChangeEvent,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { size, space, usePalette } from '@/theme';
@@ -82,13 +88,19 @@ export function PitchesScreen() {
   };
   const submit = () => {
     const [first] = landmarksFor(query.text.trim(), 1);
-    const isMeant = first && (finder.rows.length === 0 || first.kind === 'position' || foldText(first.name) === foldText(query.text));
+    const isMeant =
+      first &&
+      (finder.rows.length === 0 ||
+        first.kind === 'position' ||
+        foldText(first.name) === foldText(query.text));
     if (isMeant && query.text !== query.scope?.name) choose(first);
     else showBoth();
   };
 
   const places = landmarksFor(query.typed, 3);
-  const suggestions = places.length > 0 && <Suggestions places={places} origin={user} onChoose={choose} />;
+  const suggestions = places.length > 0 && (
+    <Suggestions places={places} origin={user} onChoose={choose} />
+  );
   const heading = <ListHeading finder={finder} onMore={() => setSheet('more')} />;
   const list = <PitchList finder={finder} suggestions={suggestions} onOpen={open} onAdd={add} />;
   const closeSheet = () => setSheet(undefined);
@@ -102,7 +114,12 @@ export function PitchesScreen() {
       ]}
     >
       {isWide && (
-        <View style={[styles.side, { paddingTop: safe.top + space.lg, borderColor: border, maxWidth: 420 * fontScale }]}>
+        <View
+          style={[
+            styles.side,
+            { paddingTop: safe.top + space.lg, borderColor: border, maxWidth: 420 * fontScale },
+          ]}
+        >
           {heading}
           {list}
         </View>
@@ -114,10 +131,10 @@ export function PitchesScreen() {
         >
           <SearchBar
             query={query}
- onType={type}
- onFocus={() => setFocused(true)}
- onSubmit={submit}
- onOpen={setSheet}
+            onType={type}
+            onFocus={() => setFocused(true)}
+            onSubmit={submit}
+            onOpen={setSheet}
           />
         </View>
         {screenHeight > 0 && barHeight > 0 && (
@@ -138,12 +155,22 @@ export function PitchesScreen() {
         )}
       </View>
       {sheet === 'filters' && (
-        <FilterSheet query={query} localCurrency={currencyIn(finder.rows[0]?.country ?? null)} onClose={closeSheet} />
+        <FilterSheet
+          query={query}
+          localCurrency={currencyIn(finder.rows[0]?.country ?? null)}
+          onClose={closeSheet}
+        />
       )}
       {sheet === 'dates' && (
-        <DatesSheet dates={query.choice.dates} onChange={(dates) => query.setChoice({ ...query.choice, dates })} onClose={closeSheet} />
+        <DatesSheet
+          dates={query.choice.dates}
+          onChange={(dates) => query.setChoice({ ...query.choice, dates })}
+          onClose={closeSheet}
+        />
       )}
-      {sheet === 'way' && <WaySheet way={query.way} user={user} onChange={query.travel} onClose={closeSheet} />}
+      {sheet === 'way' && (
+        <WaySheet way={query.way} user={user} onChange={query.travel} onClose={closeSheet} />
+      )}
       {sheet === 'more' && (
         <MoreSheet finder={finder} kept={kept} onAdd={add} onClose={closeSheet} />
       )}

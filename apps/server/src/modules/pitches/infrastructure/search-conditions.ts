@@ -10,7 +10,6 @@ import {
 import { facilities, type OpenSpan, type PitchFilters } from '@caravan/schema';
 import { sql, type SQL } from 'drizzle-orm';
 import { allOf } from '../../../core/database/conditions';
-import { isListed } from './pitches.table';
 import { anyOf } from './search-geometry';
 
 export interface Forgiving {
@@ -29,19 +28,23 @@ export function dayRangesOf(spans: readonly OpenSpan[]): string {
 
 const like = (pattern: string) => sql`folded_name like ${pattern}`;
 
-function hasWord({ exact, slips, halves }: TypedWord, forgiving: boolean): SQL {
-  if (!forgiving || slips.length === 0) return like(exact);
-  // `is true` keeps the planner from looking up each slip in the index.
-  const hasSlip = sql`(folded_name like any(${sql.param(slips)}::text[])) is true`;
-  return anyOf([like(exact), allOf(anyOf(halves.map(like)), hasSlip)]);
+function hasWord({ exact, slip }: TypedWord, forgiving: boolean): SQL {
+  if (!forgiving || !slip) return like(exact);
+  // As a number, the planner takes it to be rare, without trying it on its sample of names.
+  const hasSlip = sql`(folded_name ~ ${slip.source})::int = 1`;
+  return anyOf([like(exact), allOf(anyOf(slip.halves.map(like)), hasSlip)]);
 }
 
-/** All but those on the pitch's place. */
-export function passesFilters(filters: PitchFilters & Forgiving): SQL {
+export function hasName({ q, forgiving = false }: PitchFilters & Forgiving): SQL {
+  const words = typedWords(q);
+  return words ? allOf(...words.map((word) => hasWord(word, forgiving))) : sql`false`;
+}
+
+/** All filters but those on the pitch's name and place. */
+export function factConditions(filters: PitchFilters): SQL[] {
   const { type = [], minRating, minStars, outfitM, maxPrice, currency = usualCurrency } = filters;
   const stay = stayOf(filters);
-  return allOf(
-    isListed,
+  return [
     type.length > 0 && sql`type in ${type}`,
     minRating !== undefined && sql`avg_rating >= ${lowestMeanShownAs(minRating)}`,
     minStars !== undefined && sql`official_stars >= ${minStars}`,
@@ -52,8 +55,5 @@ export function passesFilters(filters: PitchFilters & Forgiving): SQL {
     maxPrice !== undefined &&
       sql`(price_amount = 0 or price_currency = ${currency} and price_amount <= ${maxPrice})`,
     stay && sql`(open_days is null or open_days @> ${dayRangesOf([stay])}::int4multirange)`,
-    ...(typedWords(filters.q)?.map((word) => hasWord(word, filters.forgiving ?? false)) ?? [
-      sql`false`,
-    ]),
-  );
+  ].filter((condition) => !!condition);
 }

@@ -1,6 +1,9 @@
 // Places as SQL conditions. `earth` is a point on the unit sphere, so `<->` gives a chord's length.
 import {
   boundsAround,
+  boundsCentre,
+  distanceKm,
+  longitudeSpan,
   earthRadiusKm,
   vectorOf,
   type Bounds,
@@ -25,7 +28,7 @@ function inBoxAround(points: Vector[], margin: number): SQL {
   const corner = (pick: (...values: number[]) => number, outward: number) =>
     ([0, 1, 2] as const).map((axis) => pick(...points.map((point) => point[axis])) + outward);
   const room = margin + 1e-12;
-  return sql`earth <@ ${cubeOf(corner(Math.min, -room), corner(Math.max, room))}`;
+  return sql`earth && ${cubeOf(corner(Math.min, -room), corner(Math.max, room))}`;
 }
 
 /** As `boundsContain` of the rules. */
@@ -46,18 +49,24 @@ export function inBounds({ west, south, east, north }: Bounds): SQL {
   );
 }
 
-/**
- * For a search that walks outwards from `centre`, a box on `earth` says where to stop. For any
- * other, bounds on the degrees are better, since the planner can tell how many pitches they hold.
- */
-export function withinKm(centre: Position, km: number, walksOutwards: boolean): SQL {
+/** With bounds on the degrees, from which the planner can tell how many pitches it holds. */
+export function inCircle(centre: Position, km: number): SQL {
   const chord = chordOf(km / earthRadiusKm);
-  return allOf(
-    walksOutwards
-      ? inBoxAround([vectorOf(centre)], chord)
-      : inBounds(boundsAround(centre, km + 0.001)),
-    sql`${chordTo(centre)} <= ${chord}`,
+  return allOf(inBounds(boundsAround(centre, km + 0.001)), sql`${chordTo(centre)} <= ${chord}`);
+}
+
+export function inBoxAroundCircle(centre: Position, km: number): SQL {
+  return inBoxAround([vectorOf(centre)], chordOf(km / earthRadiusKm));
+}
+
+/** Of a view of up to half the Earth's width, a corner lies farthest from the middle. */
+export function inBoxAroundView(view: Bounds): SQL | null {
+  if (longitudeSpan(view) > 180) return null;
+  const centre = boundsCentre(view);
+  const corners = [view.south, view.north].map((lat) =>
+    distanceKm(centre, { lat, lon: view.west }),
   );
+  return inBoxAroundCircle(centre, Math.max(...corners) + 0.001);
 }
 
 /** As `placeOnWay` of the rules. An angle to an axis is a chord to the axis's point on the sphere. */

@@ -22,9 +22,20 @@ import { Injectable } from '@nestjs/common';
 import { sql, type SQL } from 'drizzle-orm';
 import { allOf } from '../../../core/database/conditions';
 import { Database, rowsOf } from '../../../core/database/database';
+import { prepare } from '../../../core/database/statements';
 import { listColumns, type ListRow } from './list-columns';
-import { passesFilters, type Forgiving } from './search-conditions';
-import { anyOf, besideLeg, chordTo, inBounds, inBoxAroundLeg, withinKm } from './search-geometry';
+import { isListed } from './pitches.table';
+import { factConditions, hasName, type Forgiving } from './search-conditions';
+import {
+  anyOf,
+  besideLeg,
+  chordTo,
+  inBounds,
+  inBoxAroundCircle,
+  inBoxAroundLeg,
+  inBoxAroundView,
+  inCircle,
+} from './search-geometry';
 
 /** Lists run upwards by the leg of the way, then by a chord or the negated rank, then by id. */
 export interface ListPlace {
@@ -34,53 +45,74 @@ export interface ListPlace {
 }
 
 type FoundRow = ListRow & ListPlace;
-type Cell = GridCell & Position & { count: number; pin: PitchPin | null };
+type Cell = GridCell & Position & { count: number; first: number };
 
-const pinColumns = sql`id, name, lat, lon, type, avg_rating as "avgRating", review_count as "reviewCount"`;
+type Search = PitchSearch & Forgiving;
 
-const onLeg = (leg: Leg, km: number) => allOf(inBoxAroundLeg(leg, km), besideLeg(leg, km));
-
-function matches(search: PitchSearch & Forgiving, walksOutwards = false): SQL {
+function hasFactsAndPlace(search: Search): SQL {
   const bounds = boundsOfSearch(search);
   const position = positionOfSearch(search);
-  const way = wayOfSearch(search);
   return allOf(
-    passesFilters(search),
+    ...factConditions(search),
     bounds && inBounds(bounds),
-    position && search.radius !== undefined && withinKm(position, search.radius, walksOutwards),
-    way && anyOf(way.legs.map((leg) => onLeg(leg, way.withinKm))),
+    position && search.radius !== undefined && inCircle(position, search.radius),
   );
 }
 
+function matches(search: Search): SQL {
+  const way = wayOfSearch(search);
+  const onLegs = way?.legs.map((leg) =>
+    allOf(inBoxAroundLeg(leg, way.withinKm), besideLeg(leg, way.withinKm)),
+  );
+  return allOf(isListed, hasName(search), hasFactsAndPlace(search), onLegs && anyOf(onLegs));
+}
+
+/**
+ * For a walk outwards through the index of `earth`, which ends at the box. The planner takes any
+ * box to be nearly empty, and told of more filters would read and sort all of it. `coalesce` hides them.
+ */
+function matchesInBox(search: Search, box: SQL, ...more: SQL[]): SQL {
+  const filters = allOf(hasFactsAndPlace(search), ...more);
+  return allOf(isListed, hasName(search), box, sql`coalesce(${filters}, false)`);
+}
+
 /** The parts of a list, each nearest to its origin first or else best rated first. A way has several. */
-function stretchesOf(search: PitchSearch & Forgiving): { where: SQL; origin: Position | null }[] {
-  const position = positionOfSearch(search);
+function stretchesOf(search: Search): { where: SQL; origin: Position | null }[] {
   const way = wayOfSearch(search);
   if (way && search.sort !== 'rating') {
     const { legs, withinKm: km } = way;
-    return legs.map((leg, index) => ({
-      origin: leg.from,
-      where: allOf(
-        matches({ ...search, via: undefined }),
-        onLeg(leg, km),
-        ...legs.slice(0, index).map((earlier) => sql`not ${besideLeg(earlier, km)}`),
-      ),
-    }));
+    return legs.map((leg, index) => {
+      const notYetPassed = legs
+        .slice(0, index)
+        .map((earlier) => sql`not ${besideLeg(earlier, km)}`);
+      const box = inBoxAroundLeg(leg, km);
+      return {
+        origin: leg.from,
+        where: matchesInBox(search, box, besideLeg(leg, km), ...notYetPassed),
+      };
+    });
   }
-  const origin = search.sort === 'rating' ? null : position;
-  return [{ where: matches(search, origin !== null), origin }];
+  const origin = search.sort === 'rating' ? null : positionOfSearch(search);
+  const view = boundsOfSearch(search);
+  const box =
+    origin &&
+    (search.radius === undefined
+      ? view && inBoxAroundView(view)
+      : inBoxAroundCircle(origin, search.radius));
+  return [{ origin, where: box ? matchesInBox(search, box) : matches(search) }];
 }
+
+/** The commonest search has one best plan, whatever its values, so it is planned once. */
+const isUnfiltered = (search: Search) =>
+  !search.q && !search.via && !boundsOfSearch(search) && factConditions(search).length === 0;
 
 @Injectable()
 export class SearchRepository {
   constructor(private readonly database: Database) {}
 
   /** A page and, if there is more, one row past it. */
-  async find(
-    search: PitchSearch & Forgiving,
-    viewerId: string,
-    after?: ListPlace,
-  ): Promise<FoundRow[]> {
+  async find(search: Search, viewerId: string, after?: ListPlace): Promise<FoundRow[]> {
+    const { orm } = this.database;
     const found: FoundRow[] = [];
     for (const [leg, { where, origin }] of stretchesOf(search).entries()) {
       const wanted = searchLimits.pageSize + 1 - found.length;
@@ -89,14 +121,15 @@ export class SearchRepository {
       const isNew =
         leg === after?.leg && sql`(${key}, id) > (${after.key}::float8, ${after.id}::uuid)`;
       // Before PostgreSQL 17 an index cannot order by distance and then by id, so ties are sorted here.
+      const count = sql.raw(String(wanted));
       const order = origin
-        ? sql`key fetch first ${wanted} rows with ties`
-        : sql`key, id limit ${wanted}`;
-      const rows = await rowsOf<FoundRow>(
-        this.database.orm,
-        sql`select ${listColumns(viewerId)}, ${leg}::int as leg, ${key} as key from pitches
-          where ${allOf(where, isNew)} order by ${order}`,
-      );
+        ? sql`key fetch first ${count} rows with ties`
+        : sql`key, id limit ${count}`;
+      const query = sql`select ${listColumns(viewerId)}, ${leg}::int as leg, ${key} as key
+        from pitches where ${allOf(where, isNew)} order by ${order}`;
+      const rows = await (origin && isUnfiltered(search)
+        ? prepare<FoundRow>(orm, query)({})
+        : rowsOf<FoundRow>(orm, query));
       found.push(...rows.sort((a, b) => a.key - b.key || (a.id < b.id ? -1 : 1)).slice(0, wanted));
     }
     return found;
@@ -115,33 +148,34 @@ export class SearchRepository {
   }
 
   async markers(query: ClusterQuery & Forgiving): Promise<PitchMarkers> {
-    const { orm } = this.database;
     const level = clusterLevelFor(query);
     const where = matches(query);
     if (level >= streetLevel.level) {
-      const pitches = await rowsOf<PitchPin>(
-        orm,
-        sql`select ${pinColumns} from pitches where ${where} limit ${streetLevel.mostPins + 1}`,
-      );
+      const pitches = await this.pins(sql`${where} limit ${streetLevel.mostPins + 1}`);
       if (pitches.length <= streetLevel.mostPins)
         return { clusters: [], pitches, total: pitches.length };
     }
 
     const coarser = finestClusterLevel - level;
     const cells = await rowsOf<Cell>(
-      orm,
-      sql`select x, y, count, lat, lon, case when count = 1 then
-          (select to_json(pin) from (select ${pinColumns} from pitches where serial = first) as pin) end as pin
-        from (
-          select cell_x >> ${coarser} as x, cell_y >> ${coarser} as y, count(*)::int as count,
-            sum(lat) / count(*) as lat, sum(lon) / count(*) as lon, min(serial) as first
-          from pitches where ${where} group by 1, 2
-        ) as cells`,
+      this.database.orm,
+      sql`select cell_x >> ${coarser} as x, cell_y >> ${coarser} as y, count(*)::int as count,
+          sum(lat) / count(*) as lat, sum(lon) / count(*) as lon, min(serial) as first
+        from pitches where ${where} group by 1, 2`,
     );
+    const alone = cells.filter(({ count }) => count === 1).map(({ first }) => first);
     return {
-      clusters: cells.filter(({ pin }) => !pin).map((cell) => clusterInCell(cell, level)),
-      pitches: cells.flatMap(({ pin }) => pin ?? []),
+      clusters: cells.filter(({ count }) => count > 1).map((cell) => clusterInCell(cell, level)),
+      pitches: alone.length > 0 ? await this.pins(sql`${isListed} and serial in ${alone}`) : [],
       total: cells.reduce((total, { count }) => total + count, 0),
     };
+  }
+
+  private pins(where: SQL): Promise<PitchPin[]> {
+    return rowsOf(
+      this.database.orm,
+      sql`select id, name, lat, lon, type, avg_rating as "avgRating", review_count as "reviewCount"
+        from pitches where ${where}`,
+    );
   }
 }

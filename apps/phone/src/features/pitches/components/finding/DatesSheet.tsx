@@ -21,7 +21,8 @@ export function DatesSheet({ dates, onChange, onClose }: Props) {
   const [departure, setDeparture] = useState(dates?.to ?? null);
   const from = arrival ?? today;
   const to = departure ?? from;
-  const problem = to < from ? t('pitches.dates.beforeArrival') : to < today ? t('pitches.dates.past') : undefined;
+  const problem =
+    to < from ? t('pitches.dates.beforeArrival') : to < today ? t('pitches.dates.past') : undefined;
 
   const finish = (chosen: Dates) => {
     onChange(chosen);
@@ -29,15 +30,37 @@ export function DatesSheet({ dates, onChange, onClose }: Props) {
   };
   const footer = (
     <>
-      <Button label={t('pitches.filters.show')} disabled={problem !== undefined} onPress={() => finish({ from, to })} />
-      {dates && <Button compact kind="quiet" label={t('pitches.dates.clear')} onPress={() => finish(null)} />}
+      <Button
+        label={t('pitches.filters.show')}
+        disabled={problem !== undefined}
+        onPress={() => finish({ from, to })}
+      />
+      {dates && (
+        <Button
+          compact
+          kind="quiet"
+          label={t('pitches.dates.clear')}
+          onPress={() => finish(null)}
+        />
+      )}
     </>
   );
 
   return (
-    <Sheet title={t('pitches.dates.title')} subtitle={t('pitches.dates.help')} onClose={onClose} footer={footer}>
+    <Sheet
+      title={t('pitches.dates.title')}
+      subtitle={t('pitches.dates.help')}
+      onClose={onClose}
+      footer={footer}
+    >
       <DateField label={t('pitches.dates.arrival')} value={arrival} onChange={setArrival} />
-      <DateField clearable label={t('pitches.dates.departure')} value={departure} error={problem} onChange={setDeparture} />
+      <DateField
+        clearable
+        label={t('pitches.dates.departure')}
+        value={departure}
+        error={problem}
+        onChange={setDeparture}
+      />
     </Sheet>
   );
 }

@@ -35,7 +35,10 @@ export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClo
   const [isMistyped, setMistyped] = useState(false);
   const setPrice = (amount: number | null) => {
     setMistyped(Number.isNaN(amount));
-    setChoice({ ...choice, maxPrice: amount === null || Number.isNaN(amount) ? null : { amount, currency } });
+    setChoice({
+      ...choice,
+      maxPrice: amount === null || Number.isNaN(amount) ? null : { amount, currency },
+    });
   };
   const footer = (
     <>
@@ -90,7 +93,10 @@ export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClo
         label={t('pitches.filters.officialStars')}
         options={[
           { value: null, label: t('pitches.filters.anyRating') },
-          ...officialStars.map((value) => ({ value, label: t('pitches.filters.stars', { rating: value }) })),
+          ...officialStars.map((value) => ({
+            value,
+            label: t('pitches.filters.stars', { rating: value }),
+          })),
         ]}
         value={choice.minStars}
         onChange={(minStars) => setChoice({ ...choice, minStars })}

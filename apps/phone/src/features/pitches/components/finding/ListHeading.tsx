@@ -24,7 +24,8 @@ function useTitle({ query, results }: PitchFinder): string {
   if (scope && !scope.bounds) {
     if (query.typed) return t('pitches.heading.named');
     const radiusKm = query.search?.radius;
-    if (radiusKm) return t('pitches.heading.best', { distance: format.quantity(radiusKm, 'distance', 0) });
+    if (radiusKm)
+      return t('pitches.heading.best', { distance: format.quantity(radiusKm, 'distance', 0) });
     if (name) return t('pitches.heading.nearPlace', { name });
     return t(scope.isFromUser ? 'pitches.heading.near' : 'pitches.heading.area');
   }
@@ -38,7 +39,9 @@ export function ListHeading({ finder, onMore }: { finder: PitchFinder; onMore: (
   const { sort, setSort, scope, way } = finder.query;
   const sortName = t(`pitches.sort.${way && sort === 'distance' ? 'travel' : sort}`);
   const isFromCentre = scope?.isFromUser === false && !scope.name && finder.rows.length > 0;
-  const note = way ? t('pitches.heading.straight') : isFromCentre && t('pitches.heading.fromCentre');
+  const note = way
+    ? t('pitches.heading.straight')
+    : isFromCentre && t('pitches.heading.fromCentre');
   const isWaiting = !finder.results.isCurrent && finder.rows.length > 0;
   return (
     <Row wrap style={styles.heading}>

@@ -42,7 +42,13 @@ export function NoPitches({ finder }: { finder: PitchFinder }) {
     );
 
   if (anywhere?.pages[0]?.items.length === 0)
-    return <EmptyState icon={MapPinOff} title={t('pitches.empty.noneTitle')} message={t('pitches.empty.none')} />;
+    return (
+      <EmptyState
+        icon={MapPinOff}
+        title={t('pitches.empty.noneTitle')}
+        message={t('pitches.empty.none')}
+      />
+    );
 
   const hasNothingCached = results.cached?.length === 0;
   if (countOf(query.choice) > 0 && !hasNothingCached)

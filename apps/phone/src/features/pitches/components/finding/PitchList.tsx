@@ -43,11 +43,20 @@ export function PitchList({ finder, suggestions, onOpen, onAdd }: Props) {
   const distanceTo = (pitch: Pitch) => {
     const { way, distanceKm } = distancesOf(pitch);
     if (!way) return distanceKm === null ? undefined : words.distance(distanceKm);
-    return t('pitches.row.onWay', { along: words.distance(way.alongKm), off: words.distance(way.offKm) });
+    return t('pitches.row.onWay', {
+      along: words.distance(way.alongKm),
+      off: words.distance(way.offKm),
+    });
   };
   const selectedId = finder.selected?.id;
   const renderItem = ({ item }: { item: ListedPitch }) => (
-    <PitchRow pitch={item} distance={distanceTo(item)} selected={item.id === selectedId} words={words} onOpen={onOpen} />
+    <PitchRow
+      pitch={item}
+      distance={distanceTo(item)}
+      selected={item.id === selectedId}
+      words={words}
+      onOpen={onOpen}
+    />
   );
 
   return (

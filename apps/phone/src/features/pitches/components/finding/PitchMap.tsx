@@ -28,13 +28,7 @@ type Props = PitchFinder['mapProps'] & {
 
 const typeIcons: Record<PitchType, Glyph> = { campsite: Tent, aire: Caravan, free: TreePine };
 
-export function PitchMap({
-  map,
-  insets,
-  onSelect,
-  onOpen,
-  ...finder
-}: Props) {
+export function PitchMap({ map, insets, onSelect, onOpen, ...finder }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePitchWords();
@@ -44,28 +38,28 @@ export function PitchMap({
   const others = found && view ? spotsFor(found, view, selected?.id) : [];
   const spots = selected ? [...others, selected] : others;
 
-    function markerOf(spot: Spot): MapMarker {
-      const at = { id: spot.id, position: spot };
-      if (isCluster(spot)) {
-        const shown = format.number(spot.count);
-        const text =
-          spot.count < 1000
-            ? shown
-            : t('pitches.thousands', {
-                shown: format.number(spot.count / 1000, spot.count < 10_000 ? 1 : 0),
-              });
-        return { ...at, look: 'cluster', text, label: t('pitches.cluster', { shown }) };
-      }
-      const rating = spot.reviewCount > 0 ? words.rating(spot.avgRating) : undefined;
-      return {
-        ...at,
-        look: 'badge',
-        icon: rating ? Star : typeIcons[spot.type],
-        text: rating,
-        label: [spot.name, rating ? t('pitches.rated', { rating }) : words.reviews(0)].join(', '),
-        selected: spot === selected,
-      };
+  function markerOf(spot: Spot): MapMarker {
+    const at = { id: spot.id, position: spot };
+    if (isCluster(spot)) {
+      const shown = format.number(spot.count);
+      const text =
+        spot.count < 1000
+          ? shown
+          : t('pitches.thousands', {
+              shown: format.number(spot.count / 1000, spot.count < 10_000 ? 1 : 0),
+            });
+      return { ...at, look: 'cluster', text, label: t('pitches.cluster', { shown }) };
     }
+    const rating = spot.reviewCount > 0 ? words.rating(spot.avgRating) : undefined;
+    return {
+      ...at,
+      look: 'badge',
+      icon: rating ? Star : typeIcons[spot.type],
+      text: rating,
+      label: [spot.name, rating ? t('pitches.rated', { rating }) : words.reviews(0)].join(', '),
+      selected: spot === selected,
+    };
+  }
 
   const pressMarker = (id: string) => {
     const spot = spots.find((candidate) => candidate.id === id);

@@ -39,7 +39,11 @@ function Facts({ pitch, words }: Pick<Props, 'pitch' | 'words'>) {
   return (
     <>
       <AppText variant="caption" tone="muted">
-        {[words.place(pitch), words.kind(pitch), capacity && t('pitches.row.places', { count: capacity })]
+        {[
+          words.place(pitch),
+          words.kind(pitch),
+          capacity && t('pitches.row.places', { count: capacity }),
+        ]
           .filter(Boolean)
           .join(' · ')}
       </AppText>
@@ -47,14 +51,23 @@ function Facts({ pitch, words }: Pick<Props, 'pitch' | 'words'>) {
         <AppText variant="caption">
           {isRated && (
             <>
-              <AppText variant="captionStrong" tone="warning">{`★\u00a0${words.rating(pitch.avgRating)} `}</AppText>
+              <AppText
+                variant="captionStrong"
+                tone="warning"
+              >{`★\u00a0${words.rating(pitch.avgRating)} `}</AppText>
               {words.reviews(pitch.reviewCount)}
             </>
           )}
           {known.map(([text, tone], index) => (
             <Fragment key={index}>
               {(isRated || index > 0) && ' · '}
-              {tone === 'text' ? text : <AppText variant="caption" tone={tone}>{text}</AppText>}
+              {tone === 'text' ? (
+                text
+              ) : (
+                <AppText variant="caption" tone={tone}>
+                  {text}
+                </AppText>
+              )}
             </Fragment>
           ))}
         </AppText>
@@ -63,7 +76,13 @@ function Facts({ pitch, words }: Pick<Props, 'pitch' | 'words'>) {
   );
 }
 
-export const PitchRow = memo(function PitchRow({ pitch, distance, selected, words, onOpen }: Props) {
+export const PitchRow = memo(function PitchRow({
+  pitch,
+  distance,
+  selected,
+  words,
+  onOpen,
+}: Props) {
   const { t } = useTranslation();
   const { isSaved, toggle } = useSavedPitch(pitch);
   const [photoKey] = pitch.photoKeys;
@@ -99,7 +118,12 @@ export const PitchRow = memo(function PitchRow({ pitch, distance, selected, word
         )}
         <View style={styles.last}>
           {offered.length > 0 && (
-            <View accessible role="img" aria-label={offered.map(words.facility).join(', ')} style={styles.icons}>
+            <View
+              accessible
+              role="img"
+              aria-label={offered.map(words.facility).join(', ')}
+              style={styles.icons}
+            >
               {offered.map((facility) => (
                 <Icon key={facility} glyph={facilityIcons[facility]} tone="muted" size={16} />
               ))}

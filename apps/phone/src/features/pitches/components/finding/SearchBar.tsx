@@ -35,7 +35,11 @@ export function SearchBar({ query, onType, onFocus, onSubmit, onOpen }: Props) {
   const count = countOf(choice);
   const format = useFormat();
   const rating = format.number(choice.minRating ?? goodRating, 1);
-  const days = choice.dates && [...new Set([choice.dates.from, choice.dates.to])].map((day) => format.date(day, 'dayAndMonth'));
+  const days =
+    choice.dates &&
+    [...new Set([choice.dates.from, choice.dates.to])].map((day) =>
+      format.date(day, 'dayAndMonth'),
+    );
 
   return (
     <>
@@ -79,11 +83,17 @@ export function SearchBar({ query, onType, onFocus, onSubmit, onOpen }: Props) {
           onPress={() => setChoice({ ...choice, fits: !choice.fits })}
         />
         <Chip
-          label={days ? t('pitches.dates.chosen', { days: days.join('–') }) : t('pitches.dates.chip')}
+          label={
+            days ? t('pitches.dates.chosen', { days: days.join('–') }) : t('pitches.dates.chip')
+          }
           selected={days !== null}
           onPress={() => onOpen('dates')}
         />
-        <Chip label={t('pitches.way.title')} selected={query.way !== null} onPress={() => onOpen('way')} />
+        <Chip
+          label={t('pitches.way.title')}
+          selected={query.way !== null}
+          onPress={() => onOpen('way')}
+        />
         <Chip
           icon={Star}
           label={t('pitches.filters.stars', { rating })}

@@ -30,7 +30,11 @@ export function Suggestions({ places, origin, onChoose }: Props) {
           key={`${place.lat},${place.lon}`}
           icon={icons[place.kind]}
           title={place.name}
-          detail={[t(`pitches.landmarks.${place.kind}`), place.country && format.country(place.country), origin && words.distance(distanceKm(origin, place))]
+          detail={[
+            t(`pitches.landmarks.${place.kind}`),
+            place.country && format.country(place.country),
+            origin && words.distance(distanceKm(origin, place)),
+          ]
             .filter(Boolean)
             .join(' · ')}
           onPress={() => onChoose(place)}

@@ -49,17 +49,34 @@ export function WaySheet({ way, user, onChange, onClose }: Props) {
     onClose();
   };
   const roleAt = (index: number) =>
-    t(index === 0 ? 'pitches.way.from' : index === stops.length - 1 ? 'pitches.way.to' : 'pitches.way.via');
+    t(
+      index === 0
+        ? 'pitches.way.from'
+        : index === stops.length - 1
+          ? 'pitches.way.to'
+          : 'pitches.way.via',
+    );
 
   const footer = (
     <>
-      <Button label={t('pitches.filters.show')} disabled={stops.length < 2} onPress={() => finish({ stops, withinKm })} />
-      {way && <Button compact kind="quiet" label={t('pitches.way.clear')} onPress={() => finish(null)} />}
+      <Button
+        label={t('pitches.filters.show')}
+        disabled={stops.length < 2}
+        onPress={() => finish({ stops, withinKm })}
+      />
+      {way && (
+        <Button compact kind="quiet" label={t('pitches.way.clear')} onPress={() => finish(null)} />
+      )}
     </>
   );
 
   return (
-    <Sheet title={t('pitches.way.title')} subtitle={t('pitches.way.help')} onClose={onClose} footer={footer}>
+    <Sheet
+      title={t('pitches.way.title')}
+      subtitle={t('pitches.way.help')}
+      onClose={onClose}
+      footer={footer}
+    >
       {stops.map((stop, index) => (
         <ListRow
           key={index}
@@ -78,7 +95,13 @@ export function WaySheet({ way, user, onChange, onClose }: Props) {
       {stops.length < searchLimits.stops && (
         <SearchField
           hideLabel={false}
-          label={t(stops.length === 0 ? 'pitches.way.from' : stops.length === 1 ? 'pitches.way.to' : 'pitches.way.then')}
+          label={t(
+            stops.length === 0
+              ? 'pitches.way.from'
+              : stops.length === 1
+                ? 'pitches.way.to'
+                : 'pitches.way.then',
+          )}
           placeholder={t('pitches.way.placeholder')}
           maxLength={longestPaste}
           value={text}
@@ -93,11 +116,18 @@ export function WaySheet({ way, user, onChange, onClose }: Props) {
         </AppText>
       )}
       {user && text === '' && stops.length === 0 && (
-        <ListRow icon={LocateFixed} title={t('pitches.way.here')} onPress={() => add({ ...user, name: t('pitches.way.here') })} />
+        <ListRow
+          icon={LocateFixed}
+          title={t('pitches.way.here')}
+          onPress={() => add({ ...user, name: t('pitches.way.here') })}
+        />
       )}
       <Choice
         label={t('pitches.way.within')}
-        options={reachesKm.map((value) => ({ value, label: format.quantity(value, 'distance', 0) }))}
+        options={reachesKm.map((value) => ({
+          value,
+          label: format.quantity(value, 'distance', 0),
+        }))}
         value={withinKm}
         onChange={setWithinKm}
       />

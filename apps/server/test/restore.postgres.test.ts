@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { deletionReceiptName } from '@caravan/schema';
 import { scratchFolder } from '@caravan/testkit';
 import { v5 } from 'uuid';
-import { addPitch, decide, idsOf, read, readAll, signInMany } from './community';
+import { addPitch, decide, idsOf, read, readAll, review, signInMany } from './community';
 import { uploadPhoto } from './photos';
 import { databases, runBackup, runCommand, startBuiltServer } from './processes';
 import { edited, entry, liveRecords, pull, push, trip } from './sync-records';
@@ -35,7 +35,10 @@ test.each(databases)('a restore undoes nothing that was taken back (%s)', async 
     await shareTrip(author),
   ];
   await shareTrip(leaver);
-  const spam = await addPitch(author);
+  const photoKey = await uploadPhoto(author.api);
+  const [spam, driveway] = [await addPitch(author), await addPitch(author)];
+  const campsite = await addPitch(author, { photoKeys: [photoKey] });
+  await review(author, campsite, { stars: 1 });
   if (!server.env.DATABASE_URL)
     expect(() => runBackup(server.env, 'save', folder)).toThrow('Stop the server');
   await server.stop();
@@ -49,6 +52,9 @@ test.each(databases)('a restore undoes nothing that was taken back (%s)', async 
   await push(author.api, 'phone', edited(shortened.day, 1, { text: 'It rained.' }));
   await lostPhone.api.post('/auth/sign-out').expect(204);
   await decide(moderator, 'hide', 'pitch', spam);
+  await author.api.delete(`/pitches/${driveway.id}`).expect(204);
+  await author.api.delete(`/pitches/${campsite.id}/reviews/mine`).expect(204);
+  await author.api.delete(`/pitches/${campsite.id}/photos/${photoKey}`);
   const leaversTablet = await server.signIn(leaver.user.email);
   await leaver.api.delete('/me').expect(204);
   const [newcomer, passerBy] = await signInMany(server, 2);
@@ -68,7 +74,11 @@ test.each(databases)('a restore undoes nothing that was taken back (%s)', async 
   await moderator.api.get(`/media/${withdrawn.photoKey}`).expect(404);
   expect(await liveRecords(author.api, 'trip')).toHaveLength(3);
   await lostPhone.api.get('/me').expect(401);
-  await demoted.api.get(`/pitches/${spam.id}`).expect(404);
+  for (const { id } of [spam, driveway]) await demoted.api.get(`/pitches/${id}`).expect(404);
+  expect(await read(demoted, `/pitches/${campsite.id}`)).toMatchObject({
+    reviewCount: 0,
+    photoKeys: [],
+  });
   expect((await read(demoted, '/me')).isModerator).toBe(false);
   for (const { api } of [leaver, leaversTablet]) {
     const { body } = await api.get('/me').expect(401);

@@ -9,6 +9,7 @@ import {
 } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { Database, type Orm } from '../../../core/database/database';
+import { Journal, type Note } from '../../../core/journal/journal.service';
 import { AllowancesService } from '../../../core/limits/allowances.service';
 import { FactClaimsRepository } from '../infrastructure/fact-claims.repository';
 import { PitchesRepository, type PitchRow } from '../infrastructure/pitches.repository';
@@ -25,13 +26,18 @@ function differences(pitch: PitchRow, { facts, ...fields }: PitchChange): [strin
 
 @Injectable()
 export class PitchEditingService {
+  private readonly noteRemoved: Note<string>;
+
   constructor(
     private readonly allowances: AllowancesService,
     private readonly claims: FactClaimsRepository,
     private readonly database: Database,
     private readonly photos: PitchPhotosService,
     private readonly pitches: PitchesRepository,
-  ) {}
+    journal: Journal,
+  ) {
+    this.noteRemoved = journal.keep('pitchRemoved', (tx, id) => this.takeDown(tx, id));
+  }
 
   /** Returns the id. Sent again with the same id, it brings that pitch up to date. */
   async create(user: User, input: PitchInput, source: PitchSource = 'community'): Promise<string> {
@@ -60,8 +66,8 @@ export class PitchEditingService {
     return this.withPitch(user, id, async (tx, pitch) => {
       if (pitch.creatorId !== user.id) throw notYourPitch;
       if (await this.pitches.hasOthersWork(tx, id, user.id)) throw pitchInUse;
-      await this.pitches.remove(tx, id);
-      await this.photos.release(tx, id);
+      await this.takeDown(tx, id);
+      await this.noteRemoved(tx, id);
     });
   }
 
@@ -102,5 +108,10 @@ export class PitchEditingService {
     const facts = factNames.filter((fact) => changed.some(([name]) => name === fact));
     await this.claims.clear(tx, pitch.id, facts);
     return next;
+  }
+
+  private async takeDown(tx: Orm, id: string): Promise<void> {
+    await this.pitches.remove(tx, id);
+    await this.photos.release(tx, id);
   }
 }

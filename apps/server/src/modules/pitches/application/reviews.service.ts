@@ -1,6 +1,7 @@
 import type { Review, ReviewInput, User, VoteTally } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { Database, type Orm } from '../../../core/database/database';
+import { Journal, type Note } from '../../../core/journal/journal.service';
 import { AllowancesService } from '../../../core/limits/allowances.service';
 import { PitchesRepository } from '../infrastructure/pitches.repository';
 import { ReviewListsRepository } from '../infrastructure/review-lists.repository';
@@ -12,13 +13,21 @@ import { mailboxReviewed, mailboxVoted, noSuchReview, ownVote, stayInFuture } fr
 
 @Injectable()
 export class ReviewsService {
+  private readonly noteRemoved: Note<string>;
+
   constructor(
     private readonly allowances: AllowancesService,
     private readonly database: Database,
     private readonly lists: ReviewListsRepository,
     private readonly pitches: PitchesRepository,
     private readonly reviews: ReviewsRepository,
-  ) {}
+    journal: Journal,
+  ) {
+    this.noteRemoved = journal.keep('reviewRemoved', async (tx, id) => {
+      const { review } = await this.lock(tx, id);
+      if (review) await this.takeDown(tx, review);
+    });
+  }
 
   /** Replaces the author's earlier review, which stays hidden if it was. */
   async write(author: User, pitchId: string, input: ReviewInput): Promise<Review> {
@@ -43,9 +52,9 @@ export class ReviewsService {
     await this.database.orm.transaction(async (tx) => {
       await this.pitches.lock(tx, pitchId);
       const review = await this.reviews.findOwn(tx, pitchId, author.id);
-      if (review?.hidden)
-        await this.reviews.update(tx, review, { text: '', tip: null, stay: {}, withdrawn: true });
-      else if (review) await this.reviews.remove(tx, review);
+      if (!review) return;
+      await this.takeDown(tx, review);
+      await this.noteRemoved(tx, review.id);
     });
   }
 
@@ -71,6 +80,12 @@ export class ReviewsService {
   async setHidden(tx: Orm, reviewId: string, hidden: boolean): Promise<void> {
     const { review } = await this.lock(tx, reviewId);
     if (review && !review.withdrawn) await this.reviews.update(tx, review, { hidden });
+  }
+
+  private takeDown(tx: Orm, review: ReviewRow): Promise<void> {
+    return review.hidden
+      ? this.reviews.update(tx, review, { text: '', tip: null, stay: {}, withdrawn: true })
+      : this.reviews.remove(tx, review);
   }
 
   private async lock(

@@ -11,6 +11,20 @@ const shippedAsEsm = [
   'react-redux',
 ];
 
+// Libraries go through SWC, since Babel takes a minute over them.
+const library = (extension) => `node_modules/.*\\.${extension}$`;
+const swc = (parser) => [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      parser,
+      transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false },
+    },
+    module: { type: 'commonjs' },
+  },
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: './test/resolver.js',
@@ -18,6 +32,9 @@ module.exports = {
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
   transform: {
+    [library('m?js')]: swc({ syntax: 'flow', jsx: true, components: true, enums: true }),
+    [library('ts')]: swc({ syntax: 'typescript' }),
+    [library('tsx')]: swc({ syntax: 'typescript', tsx: true }),
     '\\.(m?js|tsx?)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
   },
   transformIgnorePatterns: [`node_modules/(?!(\\.pnpm|${shippedAsEsm.join('|')})/)`],

@@ -1,6 +1,6 @@
 import { pushRecords } from '@caravan/testkit';
 import { expectAccessible } from './support/accessibility';
-import { button, callApi, expect, newEmail, openAs, test } from './support/fixtures';
+import { button, callApi, expect, newEmail, openAs, openTab, test } from './support/fixtures';
 import { addToZone, item, openPlanner, seedCaravan } from './support/load';
 import { plainCaravan, recordsOnServer } from './support/records';
 import { addTask, signInWithCode, storedOnDevice } from './support/sync';
@@ -75,6 +75,47 @@ test('a second device waits for its data rather than opening the caravan editor'
   await expect(button(page, 'Back')).toBeHidden();
 });
 
+test('a failed first sync says so, and never that there is no caravan', async ({
+  page,
+  server,
+  account,
+}) => {
+  await pushRecords(server, account, [plainCaravan()]);
+  await page.route('**/sync/**', (route) => route.abort());
+  await openAs(page, server, account);
+  await expect(page.getByText('Your data has not arrived yet')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Continue without waiting').click();
+  await expect(button(page, 'Settings')).toBeVisible();
+  await expect(page.getByText('No caravan yet')).toHaveCount(0);
+  await page.unroute('**/sync/**');
+  // Unless a retry of the app's own has come first.
+  await button(page, 'Try again').or(page.getByText('Family van')).first().click();
+  await expect(page.getByText('Family van').first()).toBeAttached();
+});
+
+test('an entry written offline in a trip that was deleted elsewhere is restored', async ({
+  page,
+  context,
+  server,
+  account,
+}) => {
+  const trip = { type: 'trip', data: { title: 'Brittany', startDate: '2026-06-01', endDate: null } };
+  const [id] = await pushRecords(server, account, [trip, plainCaravan()]);
+  await openAs(page, server, account);
+  await openTab(page, 'Diary');
+  await context.setOffline(true);
+  await pushRecords(server, account, [{ type: 'trip', id, deleted: true }]);
+  await button(page, 'Write an entry').click();
+  await page.getByRole('textbox').first().fill('Oysters in Cancale');
+  await button(page, 'Save').click();
+  await context.setOffline(false);
+  await expect(page.getByText(/“Brittany” was deleted on one device/).last()).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Open trip').click();
+  await expect(page.getByText('Oysters in Cancale').last()).toBeVisible();
+});
+
 test('an ended sign-in keeps the queue until the user is back', async ({
   page,
   server,
@@ -147,6 +188,29 @@ test('signing out with unsent changes asks, hides them from the next account, an
   expect(await tasksOnServer(server, await server.signIn(account.user.email))).toHaveLength(1);
   expect(await storedOnDevice(page)).toContain('Gas test');
   await signOut(page);
+  expect(await storedOnDevice(page)).not.toContain('Gas test');
+});
+
+test('what a sign-out promised to keep stays, until the user removes it', async ({
+  page,
+  server,
+  account,
+}) => {
+  await openWithCaravan(page, server, account);
+  await page.route('**/sync/push', (route) => route.abort());
+  await addTask(page, 'Gas test');
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByText('1 change has not been sent')).toBeVisible();
+  await page.unroute('**/sync/push');
+  await expect(page.getByText('Everything is synced').last()).toBeAttached({ timeout: 30_000 });
+  await button(page, 'Sign out anyway').click();
+  await expect(page.getByText(/is still on this device/)).toBeVisible();
+  expect(await storedOnDevice(page)).toContain('Gas test');
+
+  await button(page, 'Remove').click();
+  await button(page.getByRole('dialog'), 'Remove').click();
+  await expect(page.getByText(/is still on this device/)).toHaveCount(0);
   expect(await storedOnDevice(page)).not.toContain('Gas test');
 });
 

@@ -1,5 +1,6 @@
 import { pushRecords } from '@caravan/testkit';
 import { expectAccessible } from './support/accessibility';
+import { textField } from './support/diary';
 import { button, callApi, expect, newEmail, openAs, openTab, test } from './support/fixtures';
 import { addToZone, item, openPlanner, seedCaravan } from './support/load';
 import { plainCaravan, recordsOnServer } from './support/records';
@@ -107,7 +108,7 @@ test('an entry written offline in a trip that was deleted elsewhere is restored'
   await context.setOffline(true);
   await pushRecords(server, account, [{ type: 'trip', id, deleted: true }]);
   await button(page, 'Write an entry').click();
-  await page.getByRole('textbox').first().fill('Oysters in Cancale');
+  await textField(page).fill('Oysters in Cancale');
   await button(page, 'Save').click();
   await context.setOffline(false);
   await expect(page.getByText(/“Brittany” was deleted on one device/).last()).toBeVisible();

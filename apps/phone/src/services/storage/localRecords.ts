@@ -10,7 +10,7 @@ import {
 import { v7 } from 'uuid';
 import { readBatches, type KeyValue } from './keyValue';
 import { Outbox } from './outbox';
-import { editAfter, newEdit, sourceOf, type Step } from './recordEdits';
+import { editAfter, isLowering, newEdit, sourceOf, type Step } from './recordEdits';
 import { decode, encode, keyOf, type LocalRecord } from './storedRecord';
 import type { WriteQueue } from './writeQueue';
 
@@ -91,7 +91,8 @@ export class LocalRecords {
     for (const change of changes) this.plan(planned, change);
     this.planDescendants(planned, [...planned.values()]);
     const steps = [...planned.values()];
-    this.store(steps.map((step) => this.versionAfter(step, steps)));
+    const lowered = steps.filter(isLowering);
+    this.store(steps.map((step) => this.versionAfter(step, lowered)));
     return steps
       .filter(({ type }) => type !== 'mergeNote')
       .map(
@@ -167,7 +168,7 @@ export class LocalRecords {
     this.planDescendants(steps, children);
   }
 
-  private versionAfter(step: Step, steps: readonly Step[]): LocalRecord {
+  private versionAfter(step: Step, lowered: readonly Step[]): LocalRecord {
     const { type, id, held, data } = step;
     // Later than the version it replaces, whatever the device's clock says.
     const { updatedAt: heldAt = oldestStamp, ownStamp = oldestStamp } = held ?? {};
@@ -177,7 +178,7 @@ export class LocalRecords {
       ...{ type, id, data, updatedAt, ownStamp: updatedAt, pending: true },
       base: held?.base ?? null,
       unknown: held?.unknown,
-      edit: edit && { partOf: sourceOf(step, steps), ...edit },
+      edit: edit && { partOf: sourceOf(step, lowered), ...edit },
       deletedData: data ? undefined : (held?.data ?? held?.deletedData),
     };
   }

@@ -33,16 +33,19 @@ export function editAfter({ type, held, data, given }: Step, nowMs: number): Edi
   return { ...edit, at: { ...edit.at, ...stampedFields([...fields, ...whole], stamp) } };
 }
 
+/** Whether a step takes things out of a counted record. */
+export function isLowering({ type, held, data }: Step): boolean {
+  const field = mergeRulesOf(type).counter?.field;
+  return field !== undefined && Number(data?.[field] ?? 0) < Number(held?.data?.[field] ?? 0);
+}
+
 /** A new record is a part of one that is like it and was lowered by the same action. */
-export function sourceOf({ type, held, data }: Step, steps: readonly Step[]): Edit['partOf'] {
-  const { counter, masses = [] } = mergeRulesOf(type);
-  if (!counter || held || !data) return undefined;
-  const countIn = (fields: Fields | null | undefined) => Number(fields?.[counter.field] ?? 0);
-  const source = steps.find(
+export function sourceOf({ type, held, data }: Step, lowered: readonly Step[]): Edit['partOf'] {
+  if (held || !data) return undefined;
+  const likeness = ['name', ...(mergeRulesOf(type).masses ?? [])];
+  const source = lowered.find(
     (other) =>
-      other.type === type &&
-      countIn(other.data) < countIn(other.held?.data) &&
-      ['name', ...masses].every((field) => other.held?.data?.[field] === data[field]),
+      other.type === type && likeness.every((field) => other.held?.data?.[field] === data[field]),
   )?.held;
   return source && { id: source.id, base: source.base };
 }

@@ -101,7 +101,10 @@ test('an entry written offline in a trip that was deleted elsewhere is restored'
   server,
   account,
 }) => {
-  const trip = { type: 'trip', data: { title: 'Brittany', startDate: '2026-06-01', endDate: null } };
+  const trip = {
+    type: 'trip',
+    data: { title: 'Brittany', startDate: '2026-06-01', endDate: null },
+  };
   const [id] = await pushRecords(server, account, [trip, plainCaravan()]);
   await openAs(page, server, account);
   await openTab(page, 'Diary');

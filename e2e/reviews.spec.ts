@@ -141,7 +141,11 @@ test('a review tells of the stay, and the pitch sums it up', async ({ page, serv
     .nth(1)
     .click();
   await textbox(page, 'Price paid for a night').fill('40,5');
-  await textbox(page, 'Length of the outfit you got in with').pressSequentially('13,4');
+  const outfit = textbox(page, 'Length of the outfit you got in with');
+  for (const typed of ['1', '13,4']) {
+    await outfit.fill(typed);
+    await expect(outfit).toHaveValue(typed);
+  }
   await button(page, 'Publish review').click();
 
   await expect(page.getByText('Campers got in with 13.4 m').last()).toBeInViewport();

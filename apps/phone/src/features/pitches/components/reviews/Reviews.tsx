@@ -1,9 +1,8 @@
 import { areaLimits, aspects, reviewSorts, type Review, type ReviewSort } from '@caravan/schema';
 import { useState } from 'react';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
-import { itemsOf, ListEnd, loadMore } from '@/components/QueryStates';
+import { itemsOf } from '@/components/QueryStates';
 import { Stars } from '@/components/Stars';
 import { useFormat } from '@/hooks/useFormat';
 import type { KnownPitch } from '@/hooks/usePitchCache';
@@ -14,6 +13,7 @@ import { HiddenBanner } from '../detail/PitchBanners';
 import { Section } from '../detail/Section';
 import { Contribution, type ReportRequest } from './Contribution';
 import { RatingSummary } from './RatingSummary';
+import { ShowMore } from './ShowMore';
 
 const SHOWN_AT_FIRST = 3;
 const SHOWN_MORE = 20;
@@ -67,11 +67,6 @@ export function Reviews({ pitch, onReport }: Props) {
   const listed = query.currentData ? itemsOf(query, ({ id }) => id) : atHand;
   const others = listed.filter(({ id }) => id !== myReview?.id);
 
-  function showMore() {
-    setShown(Math.min(shown, others.length) + SHOWN_MORE);
-    if (shown + SHOWN_MORE > others.length) loadMore(query);
-  }
-
   return (
     <Section title={t('pitch.reviews.title')}>
       {pitch.reviewCount > 0 ? (
@@ -93,10 +88,7 @@ export function Reviews({ pitch, onReport }: Props) {
       {others.slice(0, shown).map((review) => (
         <ReviewCard key={review.id} review={review} onReport={onReport} />
       ))}
-      {needsMore && shown > others.length && <ListEnd query={query} />}
-      {(shown < others.length || (query.hasNextPage && !query.error)) && (
-        <Button compact kind="quiet" label={t('pitch.reviews.more')} onPress={showMore} />
-      )}
+<ShowMore label={t('pitch.reviews.more')} wanted={shown} loaded={others.length} query={query} onPress={() => setShown(shown + SHOWN_MORE)} />
     </Section>
   );
 }

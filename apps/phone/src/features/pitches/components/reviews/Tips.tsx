@@ -3,15 +3,15 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { itemsOf, ListEnd, loadMore } from '@/components/QueryStates';
+import { itemsOf } from '@/components/QueryStates';
 import { Row } from '@/components/Row';
 import type { KnownPitch } from '@/hooks/usePitchCache';
 import { useTranslation } from '@/hooks/useTranslation';
 import { pitchApi } from '@/store/community/pitchApi';
 import { Section } from '../detail/Section';
 import { Contribution, type ReportRequest } from './Contribution';
+import { ShowMore } from './ShowMore';
 
 const SHOWN_AT_FIRST = 2;
 const SHOWN_MORE = 10;
@@ -33,11 +33,6 @@ export function Tips({ pitch, onReport }: Props) {
   });
   const tips = query.currentData ? itemsOf(query, ({ id }) => id) : first;
 
-  function showMore() {
-    setShown(shown + SHOWN_MORE);
-    if (shown + SHOWN_MORE > tips.length) loadMore(query);
-  }
-
   if (!pitch.tips && pitch.topTip === null) return null;
   return (
     <Section title={t('pitch.tips.title')}>
@@ -51,10 +46,7 @@ export function Tips({ pitch, onReport }: Props) {
       ))}
       {!pitch.tips && <AppText>{pitch.topTip}</AppText>}
       {pitch.tips?.length === 0 && <AppText tone="muted">{t('pitch.tips.none')}</AppText>}
-      {shown > tips.length && <ListEnd query={query} />}
-      {(shown < tips.length || (query.hasNextPage && !query.error)) && (
-        <Button compact kind="quiet" label={t('pitch.tips.more')} onPress={showMore} />
-      )}
+<ShowMore label={t('pitch.tips.more')} wanted={shown} loaded={tips.length} query={query} onPress={() => setShown(shown + SHOWN_MORE)} />
     </Section>
   );
 }

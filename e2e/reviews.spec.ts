@@ -151,7 +151,7 @@ test('a review tells of the stay, and the pitch sums it up', async ({ page, serv
   await expect(page.getByText('Campers got in with 13.4 m').last()).toBeInViewport();
   await expect(page.getByText(/^About CHF\s38 a night/)).toBeInViewport();
   await expect(section(page, 'Reviews')).toContainText(/Quiet\s*3\.5/);
-  await expect(cardWith(page, 'Your review')).toContainText(/Stayed in .*13\.4 m.*CHF 40\.50/);
+  await expect(cardWith(page, 'Your review')).toContainText(/Stayed in .*13\.4\sm.*CHF\s40\.50/);
 });
 
 test('facts are filled in, confirmed, and corrected by two people', async ({

@@ -29,11 +29,14 @@ test('the list of routes is complete', () => {
   );
 });
 
-// What other people rightly change by reviewing and voting.
-const tallies = /^(exportedAt|helpfulCount|avgRating|reviewCount|histogram|tipCount|topTip)$/;
+// What other people rightly change by reviewing, voting and suggesting.
+const tallies = new Set([
+  ...['exportedAt', 'helpfulCount', 'avgRating', 'reviewCount', 'histogram', 'tipCount', 'topTip'],
+  ...['topTipAuthorId', 'aspectRatings', 'paidPrice', 'confirmedLengthM', 'suggestions'],
+]);
 async function belongingsOf(owner) {
   const all = [await read(owner, '/me/export'), await read(owner, '/me/notices')];
-  return JSON.parse(JSON.stringify(all, (key, value) => (tallies.test(key) ? undefined : value)));
+  return JSON.parse(JSON.stringify(all, (key, value) => (tallies.has(key) ? undefined : value)));
 }
 
 test.each(Object.entries(routes))(

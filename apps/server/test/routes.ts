@@ -114,7 +114,7 @@ export const routes = {
   'DELETE /pitches/:id': { others: 403, sample: onPitch },
   'PATCH /pitches/:id/facts': {
     others: 200,
-    sample: (scene) => ({ ...onPitch(scene), body: facts }),
+    sample: (scene) => ({ ...onPitch(scene), body: { power: false } }),
   },
   'POST /pitches/:id/photos': {
     others: 422,

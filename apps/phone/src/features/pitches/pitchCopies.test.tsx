@@ -11,8 +11,9 @@ import { accountStorage } from '@/services/storage/accountStorage';
 import { cacheLimits, pitchCache } from '@/services/storage/pitchCache';
 import { newId, saveRecord } from '@/store/records';
 import { beginSession } from '@/store/session';
-import { deviceApi, keepArea, removeArea } from '@/store/community/deviceApi';
-import { copiesOf, noteBlocks, noteCopies, noteRows } from '@/store/community/pitchCopies';
+import { areasApi, setArea } from '@/store/community/keptAreas';
+import { noteBlocks, notePages, noteRows } from '@/store/community/pitchCopies';
+import { planStay } from '@/store/community/savedPitches';
 
 const at = '2027-01-06T10:00:00.000Z';
 const area = { name: 'Garda', keptAt: at, bounds: { south: 45, west: 10, north: 46, east: 11 } };
@@ -81,7 +82,7 @@ test('a row shows the rating that its page brought, and leaves once the pitch is
 
 test('Saved is brought up to date, and still knows what is gone after a restart', async () => {
   const rows = [newRow(), newRow()];
-  store.dispatch(noteCopies(copiesOf(rows.map((row) => inFull(row)))));
+  store.dispatch(notePages({ items: rows.map((row) => inFull(row)) }, []));
   rows.forEach(bookmark);
   const expected = [{ avgRating: 2.3 }, { name: 'Olive Terrace', isGone: true }];
   fakeServer(serve(inFull({ ...rows[0], avgRating: 2.3 })));
@@ -90,6 +91,19 @@ test('Saved is brought up to date, and still knows what is gone after a restart'
   fakeServer();
   await startApp();
   expect((await watch(() => useSavedPitches(true)))()).toMatchObject(expected);
+});
+
+test('a bookmark and a booking move to the pitch that theirs was merged into', async () => {
+  const [repeat, kept] = [newRow(), newRow()];
+  const { id: pitchId, name, lat, lon } = repeat;
+  store.dispatch(planStay({ pitchId, name, lat, lon, note: 'No. 4711' }, { name: 'Summer' }));
+  const pages = [inFull({ ...repeat, mergedInto: kept.id }), inFull(kept)];
+  const asked = ({ params }) => pages.filter(({ pitch }) => params.ids.includes(pitch.id));
+  fakeServer({ 'GET /pitches/pages': (request) => [200, { items: asked(request) }] });
+  expect((await watch(() => useSavedPitches(true)))()).toEqual([kept]);
+  expect(store.getState().records.tables.plannedStay).toMatchObject([
+    { pitchId: kept.id, note: 'No. 4711' },
+  ]);
 });
 
 test('a bookmark made during an outage is copied when it ends', async () => {
@@ -105,7 +119,7 @@ test('a bookmark made during an outage is copied when it ends', async () => {
 test('offline, a blocked author is left out, also of a pitch known only as a row', async () => {
   const [blocked, other] = [newId(), newId()];
   const [opened, listed] = [0, 1].map(() => newRow({ topTip: 'Go', topTipAuthorId: blocked }));
-  store.dispatch(noteCopies(copiesOf([inFull(opened, [blocked, other])])));
+  store.dispatch(notePages({ items: [inFull(opened, [blocked, other])] }, []));
   store.dispatch(noteRows({ items: [opened, listed] }));
   store.dispatch(noteBlocks([blocked]));
   await startApp();
@@ -139,15 +153,15 @@ test('a review begun on a bare row leaves the earlier text and tip alone', async
 
 test('what is kept or saved stays, and browsing pushes out only the oldest rows', async () => {
   const [alone, shared, saved, oldest] = [newRow(), newRow(), newRow(), newRow()];
-  await store.dispatch(keepArea('a', area, [inFull(alone), inFull(shared), inFull(saved)]));
-  await store.dispatch(keepArea('b', area, [inFull(shared)]));
+  await store.dispatch(setArea('a', area, [inFull(alone), inFull(shared), inFull(saved)]));
+  await store.dispatch(setArea('b', area, [inFull(shared)]));
   bookmark(saved);
   store.dispatch(noteRows({ items: [oldest] }));
   await pass(1);
   const browsed = Array.from({ length: cacheLimits.browsed }, () => newRow());
   store.dispatch(noteRows({ items: browsed }));
   await pass(1);
-  await store.dispatch(removeArea('a'));
+  await store.dispatch(setArea('a'));
   await startApp();
   expect((await heldIds()).sort()).toEqual([shared, saved, ...browsed].map(({ id }) => id));
 });
@@ -161,7 +175,7 @@ test('an area that does not fit leaves nothing behind', async () => {
     .spyOn(keyValue, 'setMany')
     .mockImplementation((texts) => (++calls > 2 ? Promise.reject(Error('Full')) : setMany(texts)));
   const pitches = Array.from({ length: 600 }, () => inFull(newRow()));
-  await expect(store.dispatch(keepArea('alps', area, pitches))).rejects.toThrow('Full');
+  await expect(store.dispatch(setArea('alps', area, pitches))).rejects.toThrow('Full');
   expect((await keyValue.getAllKeys()).filter((key) => key.startsWith('pitches/'))).toEqual([]);
 });
 
@@ -182,6 +196,6 @@ test('what 0.2.0 kept opens whole, and a damaged entry counts as missing', async
   const opened = await watch(() => usePitch(row.id));
   expect(opened().pitch).toMatchObject({ ...kept.pitch, reviews: kept.reviews, tips: kept.tips });
   expect(await heldIds()).toEqual([row.id]);
-  const areas = await watch(() => deviceApi.useKeptAreasQuery().data);
+  const areas = await watch(() => areasApi.useKeptAreasQuery().data);
   expect(areas()).toMatchObject([{ id: 'garda', count: 1, ...area }]);
 });

@@ -150,7 +150,7 @@ export const pitch: typeof en = {
     count_other: '{{count}} Plätze',
     add: 'Auf eine Liste',
     addNamed: '{{name}} auf eine Liste setzen',
-    inList: 'In deiner Liste {{name}}',
+    inList: 'In deiner Liste „{{name}}“',
     addDates: 'Daten und Buchungsnotiz ergänzen',
     stay: 'Daten und Buchung',
     editStay: 'Daten und Buchung für {{name}}',

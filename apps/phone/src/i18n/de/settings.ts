@@ -53,6 +53,7 @@ export const settings: typeof en = {
     },
     naturalEarth: { name: 'Natural Earth', terms: 'Umrisse auf der Karte, gemeinfrei' },
     geoNames: { name: 'GeoNames', terms: 'Ortsnamen auf der Karte, unter CC BY 4.0' },
+    cldr: { name: 'Unicode CLDR', terms: 'Ländernamen, unter der Unicode-Lizenz' },
     noaa: {
       name: 'NOAA und British Geological Survey',
       terms: 'World Magnetic Model 2025 und die Sonnenformeln der NOAA, gemeinfrei',

@@ -145,7 +145,7 @@ export const pitch = {
     count_other: '{{count}} pitches',
     add: 'Add to a list',
     addNamed: 'Add {{name}} to a list',
-    inList: 'In your list {{name}}',
+    inList: 'In your list “{{name}}”',
     addDates: 'Add dates and a booking note',
     stay: 'Dates and booking',
     editStay: 'Dates and booking at {{name}}',

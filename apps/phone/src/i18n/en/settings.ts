@@ -51,6 +51,7 @@ export const settings = {
     },
     naturalEarth: { name: 'Natural Earth', terms: 'Outlines on the map, in the public domain' },
     geoNames: { name: 'GeoNames', terms: 'Place names on the map, under CC BY 4.0' },
+    cldr: { name: 'Unicode CLDR', terms: 'Names of countries, under the Unicode License' },
     noaa: {
       name: 'NOAA and the British Geological Survey',
       terms: 'World Magnetic Model 2025 and NOAA’s solar equations, in the public domain',

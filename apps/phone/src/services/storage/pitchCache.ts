@@ -14,13 +14,12 @@ import { keysPerCall, readBatches } from './keyValue';
 
 export const cacheLimits = { browsed: 1000, areas: 20 } as const;
 
-function* batchesOf<Item>(items: readonly Item[]) {
-  for (let start = 0; start < items.length; start += keysPerCall)
-    yield items.slice(start, start + keysPerCall);
+export function* batchesOf<Item>(items: readonly Item[], size = keysPerCall) {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
 
 /** Values of one kind, by id. What cannot be read counts as not there: the server still has it. */
-function shelf<Value>(prefix: string, schema: z.ZodType<Value>) {
+export function shelf<Value>(prefix: string, schema: z.ZodType<Value>) {
   const ids = async () =>
     (await accountStorage().keyValue.getAllKeys())
       .filter((key) => key.startsWith(prefix))
@@ -55,7 +54,7 @@ function shelf<Value>(prefix: string, schema: z.ZodType<Value>) {
 }
 
 /** A fact that came after the copy was made is not known. */
-const storedPitchSchema = pitchSchema.extend({
+export const storedPitchSchema = pitchSchema.extend({
   facts: pitchFactsSchema
     .strip()
     .partial()
@@ -63,7 +62,7 @@ const storedPitchSchema = pitchSchema.extend({
 });
 
 const inRow = Object.fromEntries(pitchSchema.keyof().options.map((name) => [name, true]));
-const beyondRowSchema = pitchDetailSchema.omit(
+export const beyondRowSchema = pitchDetailSchema.omit(
   inRow as Record<keyof typeof pitchSchema.shape, true>,
 );
 /** What a pitch's page shows beyond its row. */
@@ -93,34 +92,6 @@ export const pitchCache = {
   areas: shelf('pitches/shelf/', areaSchema),
   blocks: shelf('pitches/blocks/', z.array(z.string())),
 };
-
-/** Release 0.2.0 held a row and its page under one key. */
-const joined = shelf(
-  'pitches/entry/',
-  z.object({
-    row: storedPitchSchema,
-    kept: keptPitchSchema.extend({ pitch: beyondRowSchema }).optional(),
-  }),
-);
-
-export async function upgradePitchCache(): Promise<void> {
-  for (const ids of batchesOf(await joined.ids())) {
-    const entries = await joined.read(ids);
-    await pitchCache.rows.write(
-      entries.map(([id, { row, kept }]) => {
-        const topTipAuthorId = kept?.tips.find(({ text }) => text === row.topTip)?.authorId ?? null;
-        return [id, { pitch: { ...row, topTipAuthorId }, browsedAt: 1 }];
-      }),
-    );
-    await pitchCache.pages.write(
-      entries.flatMap(([id, { kept }]) =>
-        kept ? [[id, { ...kept.pitch, reviews: kept.reviews, tips: kept.tips }] as const] : [],
-      ),
-    );
-    await joined.remove(ids);
-    await pitchCache.areas.remove(['listed', 'opened', 'saved']);
-  }
-}
 
 /** Leaves what is saved, kept or among the latest browsed. Returns the ids that went. */
 export async function trimPitchCache(savedIds: readonly string[]): Promise<string[]> {

@@ -2,9 +2,9 @@
 import { pitchSchema, type KeptPitch, type Pitch, type PitchDetail } from '@caravan/schema';
 import type { ZodObject, ZodType } from 'zod';
 import type { AppThunk } from '..';
-import { pitchCache, pitchPageSchema } from '@/services/storage/pitchCache';
-import { blocksKnown, copiesServed, type Copies } from './pitchesSlice';
-import { followMerges } from './savedPitches';
+import { pitchCache, pitchPageSchema, trimPitchCache } from '@/services/storage/pitchCache';
+import { blocksKnown, copiesDropped, copiesServed, type Copies } from './pitchesSlice';
+import { followMerges, selectSavedIds } from './savedPitches';
 
 /** Rejects if the device has no room. */
 export const storeCopies =
@@ -13,10 +13,8 @@ export const storeCopies =
     // While signing out, the account's store is being emptied.
     if (getState().session.phase !== 'signedIn') return;
     dispatch(copiesServed({ rows, pages }));
-    await pitchCache.rows.write(
-      Object.entries(rows).map(([id, pitch]) => [id, { pitch, browsedAt }]),
-    );
-    await pitchCache.pages.write(Object.entries(pages));
+    await pitchCache.rows.write(rows.map(([id, pitch]) => [id, { pitch, browsedAt }]));
+    await pitchCache.pages.write(pages);
   };
 
 /** Leaves out what belongs elsewhere, such as a row's distance in one search. */
@@ -27,28 +25,22 @@ function partOf<Part extends object>(
   return Object.fromEntries(Object.entries(whole).filter(([name]) => name in shape)) as Part;
 }
 
-const rowsOf = (pitches: readonly Pitch[]) =>
-  Object.fromEntries(pitches.map((pitch) => [pitch.id, partOf(pitch, pitchSchema)]));
+const rowOf = (pitch: Pitch) => [pitch.id, partOf(pitch, pitchSchema)] as const;
 
 /** Those that were asked for and did not come are gone. One that repeats another is not listed. */
 export function copiesOf(kept: readonly KeptPitch[], askedIds: readonly string[] = []): Copies {
-  const gone = Object.fromEntries(askedIds.map((id) => [id, null]));
+  const gone = askedIds.filter((id) => !kept.some(({ pitch }) => pitch.id === id));
+  const rows = kept.map(({ pitch }) =>
+    rowOf(pitch.mergedInto ? { ...pitch, hidden: true } : pitch),
+  );
   return {
-    rows: {
-      ...gone,
-      ...rowsOf(kept.map(({ pitch }) => (pitch.mergedInto ? { ...pitch, hidden: true } : pitch))),
-    },
-    pages: Object.fromEntries(
-      kept.map(({ pitch, ...lists }) => [
-        pitch.id,
-        partOf({ ...pitch, ...lists }, pitchPageSchema),
-      ]),
-    ),
+    rows: [...rows, ...gone.map((id) => [id, null] as const)],
+    pages: kept.map((one) => [one.pitch.id, partOf({ ...one.pitch, ...one }, pitchPageSchema)]),
   };
 }
 
 /** A copy that does not fit costs the user nothing while they are online. */
-export const noteCopies =
+const noteCopies =
   (copies: Copies): AppThunk =>
   (dispatch) =>
     void dispatch(storeCopies(copies, Date.now())).catch(() => undefined);
@@ -61,7 +53,7 @@ export const notePages =
   };
 
 export const noteRows = ({ items }: { items: readonly Pitch[] }): AppThunk =>
-  noteCopies({ rows: rowsOf(items), pages: {} });
+  noteCopies({ rows: items.map(rowOf), pages: [] });
 
 /** For the reply to an edit, which leaves reviews and tips as they were. */
 export const noteDetail =
@@ -69,11 +61,8 @@ export const noteDetail =
   (dispatch, getState) => {
     const none = pitch.reviewCount === 0 ? { reviews: [], tips: [] } : undefined;
     const lists = getState().pitches.pages[pitch.id] ?? none;
-    dispatch(
-      lists
-        ? noteCopies(copiesOf([{ pitch, reviews: lists.reviews, tips: lists.tips }]))
-        : noteRows({ items: [pitch] }),
-    );
+    if (!lists) return dispatch(noteRows({ items: [pitch] }));
+    dispatch(noteCopies(copiesOf([{ pitch, reviews: lists.reviews, tips: lists.tips }])));
   };
 
 export const noteBlocks =
@@ -82,3 +71,7 @@ export const noteBlocks =
     dispatch(blocksKnown(userIds));
     pitchCache.blocks.write([['authors', userIds]]).catch(() => undefined);
   };
+
+export const trimCopies = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  dispatch(copiesDropped(await trimPitchCache(selectSavedIds(getState()))));
+};

@@ -1,12 +1,12 @@
 import type { Pitch, PitchPin, VoteTally } from '@caravan/schema';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { copyWithStructuralSharing as shared } from '@reduxjs/toolkit/query';
 import type { PitchPage } from '@/services/storage/pitchCache';
 
-export interface Copies {
-  /** Null once the server no longer has the pitch. */
-  rows: Record<string, Pitch | null>;
-  pages: Record<string, PitchPage>;
+/** By pitch id. A row is null once the server no longer has the pitch. */
+export interface Copies<Row = Pitch | null> {
+  rows: (readonly [string, Row])[];
+  pages: (readonly [string, PitchPage])[];
 }
 
 export interface Vote {
@@ -23,36 +23,31 @@ export function castVote(items: (VoteTally & { id: string })[], { id, helpful }:
   voted.helpfulCount += helpful ? 1 : -1;
 }
 
-/** What has not changed keeps its identity, so that nothing is drawn again for it. */
-function renewed<Value>(known: Record<string, Value>, fresh: Record<string, Value>) {
-  const changed = Object.entries(fresh)
-    .map(([id, value]) => [id, copyWithStructuralSharing(known[id], value)] as const)
-    .filter(([id, value]) => value !== known[id]);
-  return changed.length > 0 ? { ...known, ...Object.fromEntries(changed) } : known;
-}
-
-const initialState: Copies & { blockedIds: string[] } = { rows: {}, pages: {}, blockedIds: [] };
+const initialState = {
+  rows: {} as Record<string, Pitch | null>,
+  pages: {} as Record<string, PitchPage>,
+  blockedIds: [] as string[],
+};
 
 /** The one copy of each pitch, which list, map, Saved and the pitch's page all read. */
 export const pitchesSlice = createSlice({
   name: 'pitches',
   initialState,
   reducers: {
+    /** What has not changed keeps its identity, so that nothing is drawn again for it. */
     copiesServed(state, { payload }: PayloadAction<Copies>) {
       const { rows, pages } = original(state) ?? initialState;
-      state.rows = renewed(rows, payload.rows);
-      state.pages = renewed(pages, payload.pages);
+      for (const [id, row] of payload.rows) state.rows[id] = shared(rows[id], row);
+      for (const [id, page] of payload.pages) state.pages[id] = shared(pages[id], page);
     },
     /** What is in memory is never older than what is on the device. */
-    copiesRead(state, { payload }: PayloadAction<Partial<Copies>>) {
-      const { rows, pages } = original(state) ?? initialState;
-      state.rows = renewed(rows, withoutKeys(payload.rows, Object.keys(rows)));
-      state.pages = renewed(pages, withoutKeys(payload.pages, Object.keys(pages)));
+    copiesRead({ rows, pages }, { payload }: PayloadAction<Copies<{ pitch: Pitch | null }>>) {
+      for (const [id, { pitch }] of payload.rows) if (!(id in rows)) rows[id] = pitch;
+      for (const [id, page] of payload.pages) pages[id] ??= page;
     },
-    copiesDropped(state, { payload }: PayloadAction<string[]>) {
-      const { rows, pages } = original(state) ?? initialState;
-      state.rows = withoutKeys(rows, payload);
-      state.pages = withoutKeys(pages, payload);
+    copiesDropped({ rows, pages }, { payload }: PayloadAction<string[]>) {
+      for (const id of payload)
+        for (const copies of [rows, pages]) Reflect.deleteProperty(copies, id);
     },
     pinsServed({ rows }, { payload }: PayloadAction<PitchPin[]>) {
       for (const pin of payload) Object.assign(rows[pin.id] ?? {}, pin);
@@ -61,15 +56,10 @@ export const pitchesSlice = createSlice({
       castVote(pages[payload.pitchId]?.[payload.on] ?? [], payload);
     },
     blocksKnown(state, { payload }: PayloadAction<string[]>) {
-      state.blockedIds = copyWithStructuralSharing(original(state)?.blockedIds, payload);
+      state.blockedIds = shared(original(state)?.blockedIds, payload);
     },
   },
 });
-
-function withoutKeys<Value>(values: Record<string, Value> = {}, ids: readonly string[]) {
-  const unwanted = new Set(ids);
-  return Object.fromEntries(Object.entries(values).filter(([id]) => !unwanted.has(id)));
-}
 
 export const { copiesServed, copiesRead, copiesDropped, pinsServed, voteCast, blocksKnown } =
   pitchesSlice.actions;

@@ -5,14 +5,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { cacheLimits } from '@/services/storage/pitchCache';
 import { useAppDispatch } from '@/store';
-import {
-  deviceApi,
-  downloadArea,
-  keepArea,
-  readOnce,
-  removeArea,
-  type KeptArea,
-} from '@/store/community/deviceApi';
+import { readOnce } from '@/store/community/deviceApi';
+import { areasApi, downloadArea, setArea, type KeptArea } from '@/store/community/keptAreas';
 import { newId } from '@/store/records';
 
 type Keeping = { share: number } | { problem: string } | { done: string };
@@ -24,15 +18,15 @@ export function useKeptAreas() {
   const { t } = useTranslation();
   const { language } = useFormat();
   const dispatch = useAppDispatch();
-  const { data: areas = [] } = deviceApi.useKeptAreasQuery(undefined, readOnce);
+  const { data: areas = [] } = areasApi.useKeptAreasQuery(undefined, readOnce);
   const [keeping, setKeeping] = useState<Keeping>();
   const download = useRef<AbortController>(null);
   useEffect(() => () => download.current?.abort(), []);
 
   async function fetchAndStore({ id, ...area }: Area, signal: AbortSignal): Promise<Keeping> {
-    const pitches = await downloadArea(area, (share) => setKeeping({ share }), signal);
+    const pitches = await downloadArea(area.bounds, (share) => setKeeping({ share }), signal);
     if (pitches.length === 0) return { problem: t('pitches.areas.noPitches') };
-    return dispatch(keepArea(id, { ...area, keptAt: new Date().toISOString() }, pitches)).then(
+    return dispatch(setArea(id, { ...area, keptAt: new Date().toISOString() }, pitches)).then(
       () => ({ done: t('pitches.areas.kept', { name: area.name }) }),
       () => ({ problem: t('pitches.areas.noRoom') }),
     );
@@ -65,7 +59,7 @@ export function useKeptAreas() {
   }
 
   const remove = (id: string) =>
-    dispatch(removeArea(id)).then(
+    dispatch(setArea(id)).then(
       () => setKeeping(undefined),
       () => setKeeping({ problem: t('common.storage.openFailed') }),
     );

@@ -1,8 +1,9 @@
 import { nothingWorkedOut, unknownFacts, type Entity, type Pitch } from '@caravan/schema';
-import { useHeldPitches } from '@/hooks/usePitchCache';
+import { useLatest } from '@/hooks/usePitchCache';
 import { useRecords } from '@/hooks/useRecords';
 import { useAppSelector } from '@/store';
-import { deviceApi } from '@/store/community/deviceApi';
+import { deviceApi, readOnce } from '@/store/community/deviceApi';
+import { selectSavedIds } from '@/store/community/savedPitches';
 
 /** Only the name and place are known of one that is not loaded yet, or that is gone. */
 export type ListedPitch = Pitch & { isOutline?: true; isGone?: boolean };
@@ -35,10 +36,13 @@ function outlineOf(
 /** The saved pitches, brought up to date each time that they are wanted. */
 export function useSavedPitches(isWanted: boolean): ListedPitch[] | undefined {
   const saved = useRecords('savedPitch');
-  const held = useHeldPitches(isWanted);
-  const rows = useAppSelector((state) => (isWanted ? state.pitches.rows : undefined));
-  deviceApi.useSavedPagesQuery(undefined, { skip: !isWanted });
-  if (!held) return undefined;
-  const byId = new Map(held.map((pitch) => [pitch.id, pitch]));
-  return saved.map((one) => byId.get(one.pitchId) ?? outlineOf(one, rows?.[one.pitchId] === null));
+  const skip = !isWanted;
+  const ids = useAppSelector(selectSavedIds);
+  const { data: isRead, isError } = deviceApi.useHeldPitchesQuery(ids, { ...readOnce, skip });
+  deviceApi.useSavedPagesQuery(undefined, { skip });
+  const rows = useAppSelector((state) => (skip ? undefined : state.pitches.rows));
+  const held = useLatest(saved.flatMap(({ pitchId }) => rows?.[pitchId] ?? []));
+  if (!rows || !(isRead ?? isError)) return undefined;
+  const unheld = saved.filter(({ pitchId }) => !rows[pitchId]);
+  return [...held, ...unheld.map((one) => outlineOf(one, rows[one.pitchId] === null))];
 }

@@ -61,7 +61,7 @@ export function SavedListsScreen() {
     return (
       <Row style={styles.heading}>
         <View style={styles.words}>
-          <AppText variant="title" role="heading" aria-level={2}>
+          <AppText variant="heading" role="heading" aria-level={2}>
             {line.title}
           </AppText>
           {line.detail !== undefined && (

@@ -14,6 +14,7 @@ const dataSources = [
   { key: 'osm', url: 'https://www.openstreetmap.org/copyright' },
   { key: 'naturalEarth', url: 'https://www.naturalearthdata.com/about/terms-of-use/' },
   { key: 'geoNames', url: 'https://www.geonames.org/about.html' },
+  { key: 'cldr', url: 'https://www.unicode.org/license.txt' },
   { key: 'noaa', url: 'https://www.ncei.noaa.gov/products/world-magnetic-model' },
 ] as const;
 

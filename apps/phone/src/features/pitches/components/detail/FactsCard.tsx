@@ -111,7 +111,8 @@ export function FactsCard({ pitch, onEdit }: { pitch: KnownPitch; onEdit: () => 
 
 const styles = StyleSheet.create({
   card: { gap: space.lg },
-  facts: { alignItems: 'flex-start', gap: space.md },
-  fact: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  facts: { alignItems: 'flex-start', rowGap: space.md, columnGap: 0 },
+  // Two to a line, unless one needs more than its half.
+  fact: { flexShrink: 1, minWidth: '50%', paddingRight: space.sm },
   shrinking: { flexShrink: 1 },
 });

@@ -88,7 +88,13 @@ export function Reviews({ pitch, onReport }: Props) {
       {others.slice(0, shown).map((review) => (
         <ReviewCard key={review.id} review={review} onReport={onReport} />
       ))}
-<ShowMore label={t('pitch.reviews.more')} wanted={shown} loaded={others.length} query={query} onPress={() => setShown(shown + SHOWN_MORE)} />
+      <ShowMore
+        label={t('pitch.reviews.more')}
+        wanted={shown}
+        loaded={others.length}
+        query={query}
+        onPress={() => setShown(shown + SHOWN_MORE)}
+      />
     </Section>
   );
 }

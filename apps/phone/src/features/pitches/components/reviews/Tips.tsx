@@ -46,7 +46,13 @@ export function Tips({ pitch, onReport }: Props) {
       ))}
       {!pitch.tips && <AppText>{pitch.topTip}</AppText>}
       {pitch.tips?.length === 0 && <AppText tone="muted">{t('pitch.tips.none')}</AppText>}
-<ShowMore label={t('pitch.tips.more')} wanted={shown} loaded={tips.length} query={query} onPress={() => setShown(shown + SHOWN_MORE)} />
+      <ShowMore
+        label={t('pitch.tips.more')}
+        wanted={shown}
+        loaded={tips.length}
+        query={query}
+        onPress={() => setShown(shown + SHOWN_MORE)}
+      />
     </Section>
   );
 }

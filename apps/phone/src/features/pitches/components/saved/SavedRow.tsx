@@ -40,7 +40,7 @@ export function SavedRow({ place, stay, onPlan }: Props) {
         onPress={() => navigation.navigate('PitchDetail', { pitchId })}
         style={styles.words}
       >
-        <AppText variant="heading">{name}</AppText>
+        <AppText variant="strong">{name}</AppText>
         {pitch && (
           <AppText variant="caption" tone="muted">
             {[

@@ -27,7 +27,11 @@ export function StayLines({ stay, pitch }: Props) {
   const days = stayOf({ openOn: arrival ?? undefined, openUntil: departure ?? undefined });
   return (
     <>
-      {dates && <AppText variant="strong">{dates}</AppText>}
+      {dates && (
+        <AppText variant="strong" tone="accent">
+          {dates}
+        </AppText>
+      )}
       {pitch && days && !mayBeOpen(pitch.open, days) && (
         <AppText variant="captionStrong" tone="bad">
           {t('pitch.lists.closedThen', { season: words.season(pitch) })}
@@ -44,7 +48,7 @@ export function StayCard({ onEdit, ...lines }: Props & { onEdit: () => void }) {
   const list = useRecord('pitchList', lines.stay.listId);
   return (
     <Card selected onPress={onEdit}>
-      <AppText variant="label" tone="accent">
+      <AppText variant="label" tone="muted">
         {t('pitch.lists.inList', { name: list?.name })}
       </AppText>
       <StayLines {...lines} />

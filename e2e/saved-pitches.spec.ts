@@ -1,5 +1,6 @@
 import { expectAccessible } from './support/accessibility';
 import { button, expect, openAs, openTab, test } from './support/fixtures';
+import { photoFile } from './support/photos';
 import { recordsOnServer } from './support/records';
 import {
   cardWith,
@@ -82,4 +83,51 @@ test('Navigate, Call and Website hand the pitch over', async ({ page, server, ac
     expect.stringContaining('45.500000,10.720000'),
     'https://example.com/olive',
   ]);
+});
+
+test('a kept area holds first photos until it is removed', async ({
+  page,
+  context,
+  server,
+  account,
+}) => {
+  const place = { lat: -45.87, lon: 170.5 };
+  const { photoKey } = await (
+    await page.request.post(`${server.url}/media`, {
+      headers: { authorization: `Bearer ${account.token}` },
+      multipart: { file: await photoFile(page) },
+    })
+  ).json();
+  const pitch = await publishPitch(server, account, { ...place, photoKeys: [photoKey] });
+  const camper = await newCamper(server, 'Keeper');
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: place.lat, longitude: place.lon });
+  const row = page.getByTestId('pitch-row').filter({ hasText: pitch.name });
+
+  await openAs(page, server, camper);
+  await openTab(page, 'Pitches');
+  await expect(page.getByTestId('map').getByRole('button', { name: pitch.name })).toBeVisible();
+  await button(page, 'More pitch actions').click();
+  await button(page, 'Keep this area').click();
+  await expect(page.getByText(/^Kept on this device/)).toBeVisible();
+
+  await context.route(/\/(pitches|media)\b/, (route) => route.abort());
+  await page.reload();
+  await openTab(page, 'Pitches');
+  await row.click();
+  await expect(button(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 480);
+
+  const storedPhotos = () =>
+    page.evaluate(async () => {
+      const done = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const database = await done(indexedDB.open('photo-files'));
+      return done(database.transaction('files').objectStore('files').count());
+    });
+  expect(await storedPhotos()).toBe(1);
+  await button(page, 'Back').click();
+  await button(page, 'More pitch actions').click();
+  await button(page, /^Remove Around/).click();
+  await button(page, 'Delete').click();
+  await expect.poll(storedPhotos).toBe(0);
 });

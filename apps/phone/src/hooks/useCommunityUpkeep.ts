@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { communityApi } from '@/store/community/communityApi';
-import { deviceApi } from '@/store/community/deviceApi';
+import { deviceApi, readOnce } from '@/store/community/deviceApi';
+import { areasApi } from '@/store/community/keptAreas';
 import { selectSavedIds } from '@/store/community/savedPitches';
 import { trustApi } from '@/store/community/trustApi';
 import { resumePhotos, uploadPhoto } from '@/store/photos/photoQueue';
@@ -13,7 +14,7 @@ const retryDelayMs = (failures: number) => Math.min(1000 * (2 ** failures - 1), 
 
 const copyRetryMs = 15_000;
 
-/** Keeps every saved pitch on the device, and knows whose words to leave out there. */
+/** Keeps every saved pitch on the device, and knows which photos are there and whose words to leave out. */
 function usePitchCacheUpkeep(recordsLoaded: boolean): void {
   const [open, { isUninitialized, isLoading }] = deviceApi.useOpenPitchCacheMutation();
   useEffect(() => {
@@ -27,6 +28,7 @@ function usePitchCacheUpkeep(recordsLoaded: boolean): void {
     skip: skip || ids.length === 0,
     pollingInterval: isError ? copyRetryMs : 0,
   });
+  areasApi.endpoints.keptAreas.useQuerySubscription(undefined, { ...readOnce, skip });
   trustApi.endpoints.blocks.useInfiniteQuerySubscription(undefined, { skip });
 }
 

@@ -6,6 +6,7 @@ import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-n
 import { useOnline } from '@/hooks/useOnline';
 import { photoFiles, type OpenPhoto } from '@/services/device/photoFiles.service';
 import { useAppSelector } from '@/store';
+import { keptFileOf, selectKeptPhotos } from '@/store/community/keptAreas';
 import { selectKeysInDiary } from '@/store/photos/photosSlice';
 import { usePalette } from '@/theme';
 import { Icon } from '../Icon';
@@ -25,24 +26,26 @@ interface Props {
 
 function usePhotoSource(photoKey: string, size: PhotoSize) {
   const online = useOnline();
-  const localOwner = useAppSelector(({ photos, session }) =>
-    photoKey in photos.local ? session.user?.id : undefined,
-  );
+  const userId = useAppSelector((state) => state.session.user?.id);
+  const isOwn = useAppSelector((state) => photoKey in state.photos.local);
+  const isKept = useAppSelector((state) => selectKeptPhotos(state).has(photoKey));
   const diaryOwner = useAppSelector((state) =>
-    selectKeysInDiary(state).has(photoKey) ? state.session.user?.id : undefined,
+    selectKeysInDiary(state).has(photoKey) ? userId : undefined,
   );
   const [source, setSource] = useState<OpenPhoto['source']>();
   const [hasFailed, setFailed] = useState(false);
   const [attempt, setAttempt] = useState(0);
+  // Device and server take turns, since either's file may be missing. A kept copy is only small.
+  const deviceTurn = isOwn || size === 'thumbnail' ? 0 : 1;
+  const held = isOwn ? photoKey : isKept && keptFileOf(photoKey);
+  const file = held && (!online || attempt % 2 === deviceTurn) && held;
 
   useEffect(() => {
     const fromServer = () =>
       diaryOwner
         ? photoFiles.openPrivate(diaryOwner, photoKey, size)
         : photoFiles.openRemote(photoKey, size);
-    // If the file on the device is damaged, the server may have the photo.
-    const opening =
-      localOwner && attempt % 2 === 0 ? photoFiles.openLocal(localOwner, photoKey) : fromServer();
+    const opening = file && userId ? photoFiles.openLocal(userId, file) : fromServer();
     let isWanted = true;
     opening.then(
       (photo) => {
@@ -56,14 +59,14 @@ function usePhotoSource(photoKey: string, size: PhotoSize) {
       isWanted = false;
       opening.then((photo) => photo.close?.()).catch(() => undefined);
     };
-  }, [photoKey, size, localOwner, diaryOwner, attempt]);
+  }, [photoKey, size, file, userId, diaryOwner, attempt]);
 
   useEffect(() => {
-    const delay = retryAfterMs[attempt];
+    const delay = isKept && attempt === 0 ? 0 : retryAfterMs[attempt];
     if (!hasFailed || !online || delay === undefined) return undefined;
     const timer = setTimeout(() => setAttempt(attempt + 1), delay);
     return () => clearTimeout(timer);
-  }, [hasFailed, online, attempt]);
+  }, [hasFailed, online, isKept, attempt]);
 
   return { source, hasFailed, onError: () => setFailed(true) };
 }

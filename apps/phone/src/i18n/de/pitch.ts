@@ -22,6 +22,8 @@ export const pitch: typeof en = {
   foundHelpful_one: '{{count}} Person fand das hilfreich',
   foundHelpful_other: '{{count}} Personen fanden das hilfreich',
   reportOrBlock: '{{name}} melden oder blockieren',
+  areaWithoutPhotos:
+    'Die Plätze sind gespeichert, aber einige Fotos fehlen. Aktualisiere das Gebiet, um sie zu laden.',
   words: {
     starred: {
       campsite: '{{stars}}-Sterne-Campingplatz',

@@ -150,7 +150,7 @@ export const pitches: typeof en = {
   areas: {
     title: 'Offline-Gebiete',
     intro:
-      'Speichert alle Plätze, die die Karte gerade zeigt, mit Angaben, neuesten Bewertungen und besten Tipps. Fotos brauchen Netz.',
+      'Speichert alle Plätze, die die Karte gerade zeigt, mit Angaben, neuesten Bewertungen, besten Tipps und einem kleinen ersten Foto.',
     keep: 'Dieses Gebiet speichern',
     progress: 'Das Gebiet wird geladen',
     around: 'Um {{place}}',

@@ -19,6 +19,8 @@ export const pitch = {
   foundHelpful_one: '{{count}} camper found this helpful',
   foundHelpful_other: '{{count}} campers found this helpful',
   reportOrBlock: 'Report or block {{name}}',
+  areaWithoutPhotos:
+    'The pitches are kept, but some photos are missing. Update the area to fetch them.',
   words: {
     starred: {
       campsite: '{{stars}}-star campsite',

@@ -146,7 +146,7 @@ export const pitches = {
   areas: {
     title: 'Offline areas',
     intro:
-      'Keeps every pitch that the map shows now, with its facts, latest reviews and best tips. Photos need a signal.',
+      'Keeps every pitch that the map shows now, with its facts, latest reviews, best tips and a small first photo.',
     keep: 'Keep this area',
     progress: 'Loading the area',
     around: 'Around {{place}}',

@@ -60,6 +60,14 @@ export const photoFiles = {
     return { source: { uri: `file://${path}` } };
   },
 
+  /** Stores a photo's thumbnail under `name`, where the system does not drop it. */
+  async keepThumbnail(userId: string, key: string, name: string): Promise<void> {
+    if (await exists(pathOf(userId, name))) return;
+    await mkdir(folderOf(userId));
+    const request = { url: `/media/${key}`, params: { size: 'thumbnail' } };
+    await download(request, 'image/jpeg', pathOf(userId, name));
+  },
+
   openRemote: (key: string, size: PhotoSize): Promise<OpenPhoto> =>
     Promise.resolve({
       // Android passes headers on only from a list of sources.

@@ -29,6 +29,10 @@ export const photoFiles: typeof onPhone = {
     await set([userId, key, size], jpeg, files);
     return opened(jpeg);
   },
+  async keepThumbnail(userId, key, name) {
+    if (await get([userId, name], files)) return;
+    await set([userId, name], await fetchPhoto(key, 'thumbnail'), files);
+  },
   openRemote: (key, size) => fetchPhoto(key, size).then(opened),
   remove: (userId, key) => del([userId, key], files),
   removeAll: (userId) =>

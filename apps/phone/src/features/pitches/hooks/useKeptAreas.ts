@@ -6,7 +6,13 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { cacheLimits } from '@/services/storage/pitchCache';
 import { useAppDispatch } from '@/store';
 import { readOnce } from '@/store/community/deviceApi';
-import { areasApi, downloadArea, setArea, type KeptArea } from '@/store/community/keptAreas';
+import {
+  areasApi,
+  downloadArea,
+  keepFirstPhotos,
+  setArea,
+  type KeptArea,
+} from '@/store/community/keptAreas';
 import { newId } from '@/store/records';
 
 type Keeping = { share: number } | { problem: string } | { done: string };
@@ -24,10 +30,21 @@ export function useKeptAreas() {
   useEffect(() => () => download.current?.abort(), []);
 
   async function fetchAndStore({ id, ...area }: Area, signal: AbortSignal): Promise<Keeping> {
-    const pitches = await downloadArea(area.bounds, (share) => setKeeping({ share }), signal);
+    const pitches = await downloadArea(
+      area.bounds,
+      (share) => setKeeping({ share: share / 2 }),
+      signal,
+    );
     if (pitches.length === 0) return { problem: t('pitches.areas.noPitches') };
+    const withPhotos = () =>
+      dispatch(
+        keepFirstPhotos(pitches, (share) => setKeeping({ share: (1 + share) / 2 }), signal),
+      ).then(
+        () => ({ done: t('pitches.areas.kept', { name: area.name }) }),
+        () => ({ problem: t('pitch.areaWithoutPhotos') }),
+      );
     return dispatch(setArea(id, { ...area, keptAt: new Date().toISOString() }, pitches)).then(
-      () => ({ done: t('pitches.areas.kept', { name: area.name }) }),
+      withPhotos,
       () => ({ problem: t('pitches.areas.noRoom') }),
     );
   }

@@ -15,6 +15,7 @@ const features = [
   'load',
   'sun',
   'satellite',
+  'skyline',
   'level',
   'maintenance',
   'checklists',
@@ -44,7 +45,7 @@ const above = (layer) =>
   );
 const nativeLibraries = {
   regex:
-    '^(@notifee/|@sentry/|@dr\\.pogodin/|@react-native-(community|async-storage|clipboard|documents)/|react-native-(compass-heading|sensors|image-picker|share|keychain|haptic-feedback|maps|modal-datetime-picker|raw-bottom-sheet)$)',
+    '^(@notifee/|@sayem314/|@sentry/|@dr\\.pogodin/|@react-native-(community|async-storage|clipboard|documents)/|react-native-(compass-heading|sensors|sound|image-picker|share|keychain|haptic-feedback|maps|modal-datetime-picker|raw-bottom-sheet)$)',
   message:
     'Reach native libraries through services/device, services/storage or the map, date and sheet components.',
 };

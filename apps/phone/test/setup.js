@@ -49,5 +49,6 @@ jest.mock('react-native-keychain', () => {
   };
 });
 require('./sensors');
+require('./sound');
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();

@@ -2,6 +2,8 @@ import type { Caravan } from '@caravan/schema';
 import type { Tilt } from './tilt';
 
 export const levelToleranceDeg = 0.3;
+/** Ramps that are sold for caravans end at about this height. */
+export const highestRampMm = 120;
 /** Wheels sit inside the body: their centres are about this much closer than its sides. */
 const wheelInsetMm = 250;
 
@@ -51,4 +53,19 @@ export function planLevelling(
         ? { direction: couplingMm > 0 ? 'raise' : 'lower', byMm: Math.abs(couplingMm) }
         : null,
   };
+}
+
+export const levelSteps = ['wheel', 'coupling'] as const;
+export type LevelStep = (typeof levelSteps)[number];
+
+const beepGapsMs = { level: 120, nearest: 300, furthest: 1500 };
+const furthestHeardDeg = 3;
+
+/** The time between two beeps for one step. Being level has a pace clearly its own. */
+export function beepGapMs({ pitchDeg, rollDeg }: Tilt, step: LevelStep): number {
+  const { level, nearest, furthest } = beepGapsMs;
+  const offDeg = Math.abs(step === 'wheel' ? rollDeg : pitchDeg);
+  if (offDeg <= levelToleranceDeg) return level;
+  const share = Math.min(1, (offDeg - levelToleranceDeg) / (furthestHeardDeg - levelToleranceDeg));
+  return nearest + (furthest - nearest) * share;
 }

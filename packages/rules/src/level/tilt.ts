@@ -1,3 +1,5 @@
+import { cosDeg, sinDeg } from '../sky/angles';
+
 /** The direction of "up" in the device's axes: x to the right, y to the top edge, z out of the screen. */
 interface Up {
   x: number;
@@ -25,6 +27,12 @@ export function tiltOf({ x, y, z }: Up, zero: Tilt = noTilt): Tilt {
     pitchDeg: Math.atan2(y, Math.hypot(x, z)) * degreesPerRadian - zero.pitchDeg,
     rollDeg: Math.atan2(-x, Math.hypot(y, z)) * degreesPerRadian - zero.rollDeg,
   };
+}
+
+/** The same tilt as seen on a screen that is turned anticlockwise from the device's own axes. */
+export function tiltOnScreen({ pitchDeg, rollDeg }: Tilt, rotationDeg: number): Tilt {
+  const [cos, sin] = [Math.round(cosDeg(rotationDeg)), Math.round(sinDeg(rotationDeg))];
+  return { pitchDeg: pitchDeg * cos - rollDeg * sin, rollDeg: pitchDeg * sin + rollDeg * cos };
 }
 
 function angleFromFlatDeg({ x, y, z }: Up): number {

@@ -14,6 +14,19 @@ export const level: typeof en = {
       'Das ist zu schräg. Leg das Gerät mit dem Bildschirm nach oben auf eine waagerechte Fläche.',
     noReading: 'Der Sensor hat nichts gemessen. Versuch es noch einmal.',
   },
+  replace: {
+    title: 'Kalibrierung ersetzen?',
+    message: 'Worauf das Gerät jetzt liegt, gilt dann als waagerecht. Mach nur weiter, wenn du das sicher weißt, und nicht im noch schiefen Wohnwagen.',
+    action: 'Ist waagerecht',
+  },
+  beep: {
+    label: 'Piept schneller, je gerader er steht',
+    hint: 'Schnelles Piepen heißt gerade. Der Bildschirm bleibt an.',
+    off: 'Aus',
+    wheel: 'Rad',
+    coupling: 'Deichsel',
+  },
+  tooHigh: 'Keile reichen bis etwa {{most}}. Stapel sie nicht, such dir ebeneren Boden.',
   raiseWheel: {
     left: 'Linkes Rad anheben',
     right: 'Rechtes Rad anheben',
@@ -43,7 +56,7 @@ export const level: typeof en = {
     rearRight: 'Hinten rechts',
   },
   layFlat: 'Das Gerät liegt nicht flach',
-  placement: 'Leg das Gerät auf den Boden: Bildschirm nach oben, Oberkante zur Deichsel.',
+  placement: 'Leg das Gerät mit dem Bildschirm nach oben auf den Boden, die gezeichnete Deichsel zur echten.',
   heightsNote:
     'Die Werte gelten ab der höchsten Ecke. Die Höhe am Rad ist aus der Breite geschätzt.',
   noCaravan: 'Leg deinen Wohnwagen an, um zu sehen, welches Rad wie weit hoch muss.',

@@ -11,6 +11,19 @@ export const level = {
     notFlat: 'This is too steep to be level. Lay the phone face up on a level surface.',
     noReading: 'The sensor gave no reading. Try again.',
   },
+  replace: {
+    title: 'Replace the calibration?',
+    message: 'What the phone lies on now will count as level. Go on only if you know that it is, and not in a caravan that still has to be levelled.',
+    action: 'It is level',
+  },
+  beep: {
+    label: 'Beep faster near level',
+    hint: 'A rapid beep means level. The screen stays on.',
+    off: 'Off',
+    wheel: 'Wheel',
+    coupling: 'Coupling',
+  },
+  tooHigh: 'Ramps end at about {{most}}. Do not stack them: find flatter ground.',
   raiseWheel: {
     left: 'Raise the left wheel',
     right: 'Raise the right wheel',
@@ -40,7 +53,7 @@ export const level = {
     rearRight: 'Rear right',
   },
   layFlat: 'The phone is not lying flat',
-  placement: 'Put the phone face up on the floor, with its top edge towards the drawbar.',
+  placement: 'Put the phone face up on the floor, with the drawn drawbar towards the real one.',
   heightsNote:
     "Corners are measured from the highest one. The wheel's height is an estimate from the caravan's width.",
   noCaravan: 'Set up your caravan to see which wheel to raise, and by how much.',

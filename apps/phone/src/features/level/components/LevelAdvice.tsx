@@ -1,4 +1,4 @@
-import type { Levelling } from '@caravan/rules';
+import { highestRampMm, type Levelling } from '@caravan/rules';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -16,6 +16,7 @@ export function LevelAdvice({ levelling: { wheel, coupling } }: { levelling: Lev
     found ? [{ action: found.action, height: format.quantity(found.mm, 'length') }] : [],
   );
   const action = step?.action ?? t('level.nothingToRaise');
+  const isTooHigh = wheel !== null && wheel.raiseMm > highestRampMm;
   useAnnouncement(action);
 
   return (
@@ -24,12 +25,18 @@ export function LevelAdvice({ levelling: { wheel, coupling } }: { levelling: Lev
       <AppText variant="heading" aria-live="polite" style={styles.words}>
         {action}
       </AppText>
-      <AppText variant="hero" tone={step ? 'text' : 'good'} style={styles.words}>
+      <AppText variant="hero" tone={isTooHigh ? 'warning' : step ? 'text' : 'good'} style={styles.words}>
         {step?.height ?? t('level.isLevel')}
       </AppText>
-      <AppText variant="caption" tone="muted" style={styles.words}>
-        {nextStep ? t('level.then', nextStep) : t('level.steadiesLast')}
-      </AppText>
+      {isTooHigh ? (
+        <AppText variant="captionStrong" tone="warning" style={styles.words}>
+          {t('level.tooHigh', { most: format.quantity(highestRampMm, 'length') })}
+        </AppText>
+      ) : (
+        <AppText variant="caption" tone="muted" style={styles.words}>
+          {nextStep ? t('level.then', nextStep) : t('level.steadiesLast')}
+        </AppText>
+      )}
     </View>
   );
 }

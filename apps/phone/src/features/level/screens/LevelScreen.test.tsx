@@ -1,8 +1,9 @@
 import { caravanFromTemplate, caravanTemplates } from '@caravan/rules';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Alert, AppState, Platform } from 'react-native';
 import { accelerometer } from 'react-native-sensors';
 import { renderScreen, signedInStore } from '../../../../test/render';
+import { speaker } from '../../../../test/sound';
 import { saveRecord } from '@/store/records';
 import { LevelScreen } from './LevelScreen';
 
@@ -10,6 +11,9 @@ jest.mock('react-native-sensors', () => ({
   accelerometer: new (require('rxjs').Subject)(),
   setUpdateIntervalForType: jest.fn(),
 }));
+
+let mockRotationDeg = 0;
+jest.mock('@/services/device/screenRotation', () => ({ useScreenRotation: () => mockRotationDeg }));
 
 const pass = (ms) => act(() => jest.advanceTimersByTime(ms));
 function hold([x, y, z], ms = 3000) {
@@ -20,6 +24,7 @@ const textOf = (id) => expect(screen.getByTestId(id));
 
 let store;
 beforeEach(async () => {
+  mockRotationDeg = 0;
   jest.useRealTimers();
   store = await signedInStore();
   saveRecord('caravan', {
@@ -81,5 +86,89 @@ describe.each([
     hold(readings.rightUp3);
     expect(screen.getByText(/The phone moved/)).toBeTruthy();
     textOf('roll').toHaveTextContent(/3\.0°/);
+  });
+});
+
+describe('on any phone', () => {
+  const lay = (topDeg, rightDeg = 0, ms?) => {
+    const [y, x] = [topDeg, rightDeg].map((deg) => Math.sin((deg * Math.PI) / 180));
+    hold([x, y, Math.sqrt(1 - x * x - y * y)], ms);
+  };
+  const tap = (words) => act(async () => fireEvent.press(screen.getByText(words)));
+  const answer = (index) =>
+    jest.spyOn(Alert, 'alert').mockImplementation((_, __, buttons) => buttons[index].onPress());
+  async function calibrateAt(topDeg) {
+    lay(topDeg);
+    await tap('Calibrate');
+    pass(3000);
+  }
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+
+  test.each([
+    [90, 2],
+    [270, -2],
+  ])('with the screen turned by %i°, a low right wheel is named', (rotationDeg, topDeg) => {
+    mockRotationDeg = rotationDeg;
+    lay(topDeg);
+    textOf('level-advice').toHaveTextContent(/^Raise the right wheel70\smm/);
+    textOf('pitch').toHaveTextContent('Pitch0.0°');
+  });
+
+  test('a calibration holds when the screen turns, and its message goes when the phone moves', async () => {
+    await calibrateAt(1.5);
+    expect(screen.getByText(/now counts as level/)).toBeTruthy();
+    mockRotationDeg = 90;
+    lay(3.5);
+    textOf('roll').toHaveTextContent('Roll2.0° left high');
+    expect(screen.queryByText(/now counts as level/)).toBeNull();
+  });
+
+  test('a good calibration is replaced only after a question, and that can be undone', async () => {
+    await calibrateAt(1);
+    answer(0);
+    await calibrateAt(5);
+    textOf('pitch').toHaveTextContent(/4\.0°/);
+    answer(1);
+    await calibrateAt(5);
+    textOf('pitch').toHaveTextContent(/0\.0°/);
+    await tap('Undo');
+    textOf('pitch').toHaveTextContent(/4\.0°/);
+  });
+
+  test('leaving in the middle of a calibration saves nothing', async () => {
+    const changeTo = (state) =>
+      act(() => {
+        AppState.currentState = state;
+        AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+      });
+    lay(3);
+    await tap('Calibrate');
+    pass(1200);
+    changeTo('background');
+    pass(3000);
+    changeTo('active');
+    lay(3);
+    textOf('pitch').toHaveTextContent(/3\.0°/);
+  });
+
+  test('a ramp of 530 mm comes with a caution', () => {
+    lay(0, 15.37);
+    textOf('level-advice').toHaveTextContent(/530\smmRamps end at about 120\smm/);
+  });
+
+  test('the beep quickens as the wheel nears level, and keeps the screen on until it is off', async () => {
+    lay(4, 3);
+    await tap('Wheel');
+    const counts = [];
+    for (const rightDeg of [3, 1, 0.4, 0.1]) {
+      lay(4, rightDeg);
+      speaker.beeps = 0;
+      pass(6000);
+      counts.push(speaker.beeps);
+    }
+    expect(counts).toEqual([4, 10, 17, 50].map((beeps) => expect.closeTo(beeps, -0.5)));
+    expect(speaker.isScreenKeptOn).toBe(true);
+    await tap('Off');
+    expect([speaker.isScreenKeptOn, speaker.players.size]).toEqual([false, 0]);
   });
 });

@@ -1,16 +1,19 @@
-import { liesFlat, tiltOf } from '@caravan/rules';
+import { liesFlat, tiltOf, tiltOnScreen } from '@caravan/rules';
 import { useNavigation } from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { confirm } from '@/components/confirm';
 import { EmptyState } from '@/components/EmptyState';
 import { Loading } from '@/components/Loading';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useScreenRotation } from '@/services/device/screenRotation';
+import { LevelBeep } from '../components/LevelBeep';
 import { LevelReadout } from '../components/LevelReadout';
 import { useLevel } from '../hooks/useLevel';
 
@@ -26,7 +29,8 @@ export function LevelScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { caravan } = useActiveCaravan();
-  const { up, zero, calibration, calibrate, forgetCalibration } = useLevel();
+  const { up, zero, isInView, calibration, calibrate, forget, undo } = useLevel();
+  const rotationDeg = useScreenRotation();
 
   if (typeof up === 'string') {
     return (
@@ -43,6 +47,16 @@ export function LevelScreen() {
       </Screen>
     );
   }
+
+  const tilt = liesFlat(up) ? tiltOnScreen(tiltOf(up, zero), rotationDeg) : null;
+  const askAndCalibrate = async () => {
+    const question = {
+      title: t('level.replace.title'),
+      message: t('level.replace.message'),
+      action: t('level.replace.action'),
+    };
+    if (!zero || (await confirm(question))) calibrate();
+  };
 
   return (
     <Screen
@@ -62,11 +76,14 @@ export function LevelScreen() {
               kind="outline"
               label={t('level.calibrate')}
               busy={calibration === 'measuring'}
-              onPress={calibrate}
+              onPress={() => void askAndCalibrate()}
               style={styles.calibrate}
             />
-            {zero && calibration !== 'measuring' && (
-              <Button kind="quiet" label={t('level.reset')} onPress={forgetCalibration} />
+            {calibration !== 'measuring' && (
+              <>
+                {undo && <Button kind="quiet" label={t('common.undo')} onPress={undo} />}
+                {zero && !undo && <Button kind="quiet" label={t('level.reset')} onPress={forget} />}
+              </>
             )}
           </Row>
         </>
@@ -81,8 +98,9 @@ export function LevelScreen() {
           }}
         />
       )}
-      {liesFlat(up) ? (
-        <LevelReadout tilt={tiltOf(up, zero)} caravan={caravan} />
+      <LevelBeep tilt={tilt} isInView={isInView} />
+      {tilt ? (
+        <LevelReadout tilt={tilt} caravan={caravan} />
       ) : (
         <EmptyState icon={Smartphone} title={t('level.layFlat')} message={t('level.placement')} />
       )}

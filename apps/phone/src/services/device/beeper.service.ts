@@ -1,0 +1,30 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { Image } from 'react-native';
+import Sound from 'react-native-sound';
+import beepFile from './beep.wav';
+
+export interface Beeper {
+  beep: () => void;
+  close: () => void;
+}
+
+/** Keeps the screen on until it is closed, because the sensors stop when the phone locks. */
+export function openBeeper(): Beeper {
+  // Heard with the silent switch on. With mixing, iOS would refuse the library's options.
+  Sound.setCategory('Playback', false);
+  let isClosed = false;
+  // The address is a raw resource's name on Android, and a file's URL on iOS.
+  const sound: Sound = new Sound(Image.resolveAssetSource(beepFile).uri, undefined, () => {
+    // The library ignores a release that comes before the sound has loaded.
+    if (isClosed) sound.release();
+  });
+  activateKeepAwake();
+  return {
+    beep: () => void sound.play(),
+    close: () => {
+      isClosed = true;
+      sound.release();
+      deactivateKeepAwake();
+    },
+  };
+}

@@ -1,4 +1,6 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 // Only the native halves are faked, so the libraries' own JavaScript runs, quirks included.
 const running = new Set();
@@ -21,15 +23,31 @@ for (const [name, moduleName] of Object.entries(moduleNames)) {
     stopUpdates: () => running.delete(name),
   };
 }
+// What an iPhone sends is read from the installed Swift source, so a lost patch fails the tests.
+const swift = readFileSync(
+  join(__dirname, '../node_modules/react-native-compass-heading/ios/CompassHeading.swift'),
+  'utf8',
+);
+const ios = {
+  startNeedsLocation: /func start\(_[^}]*locationServicesEnabled/.test(swift),
+  dropsUncalibrated: swift.includes('headingAccuracy >= 0'),
+};
+
 NativeModules.CompassHeading = {
   ...emitter,
-  start: async () => running.add('compass'),
+  start: async () => {
+    if (Platform.OS !== 'ios' || sensors.locationServices || !ios.startNeedsLocation)
+      running.add('compass');
+  },
   stop: async () => running.delete('compass'),
 };
 
 export const sensors = {
+  locationServices: true,
   running: () => [...running].sort(),
   send: (name, reading) => DeviceEventEmitter.emit(moduleNames[name], reading),
-  heading: (heading, accuracy = 1) =>
-    DeviceEventEmitter.emit('HeadingUpdated', { heading, accuracy }),
+  heading: (heading, accuracy = 1) => {
+    if (running.has('compass') && !(accuracy < 0 && ios.dropsUncalibrated))
+      DeviceEventEmitter.emit('HeadingUpdated', { heading, accuracy });
+  },
 };

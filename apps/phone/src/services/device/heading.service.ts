@@ -81,9 +81,11 @@ export function watchHeading({
     }),
     watchMagneticHeading({
       onReading: ({ deg, errorDeg }) => {
-        readingDeg = deg;
         if (errorDeg !== null) report('disturbed', isPoorAccuracy(errorDeg));
-        follow();
+        // An uncalibrated iPhone has a compass, but its bearing means nothing yet.
+        readingDeg = (errorDeg ?? 0) < 0 ? undefined : deg;
+        if (readingDeg === undefined) report('sensor', 'waiting');
+        else follow();
       },
       onMissing: () => report('sensor', 'missing'),
     }),

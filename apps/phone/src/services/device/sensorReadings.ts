@@ -11,6 +11,6 @@ export interface UpVector {
 export interface MagneticHeading {
   /** The bearing of the screen's top edge from magnetic north, in [0, 360). */
   deg: number;
-  /** The platform's own estimate of the error. Only iOS has one. */
+  /** The platform's own estimate of the error. Only iOS has one. Negative if `deg` is invalid. */
   errorDeg: number | null;
 }

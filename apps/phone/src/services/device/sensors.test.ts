@@ -54,6 +54,22 @@ test('iOS prompts for a figure 8 by its reported accuracy, and leaves the magnet
   expect(sensors.running()).toEqual(['accelerometer', 'compass']);
 });
 
+test('an uncalibrated iPhone asks for a figure 8, and its bearing is not used', async () => {
+  const seen = await watching('ios');
+  await point(-1, -1);
+  await wait(3000);
+  expect(seen).toMatchObject({ deg: undefined, condition: { sensor: 'waiting', disturbed: true } });
+  await point(90, 10);
+  expect(seen).toMatchObject({ deg: 90, condition: { sensor: 'live', disturbed: false } });
+});
+
+test('an iPhone with Location Services off still has its compass', async () => {
+  jest.replaceProperty(sensors, 'locationServices', false);
+  const seen = await watching('ios');
+  await point(90, 10);
+  expect(seen.deg).toBe(90);
+});
+
 test('Android prompts by field strength, whatever its accuracy says', async () => {
   const seen = await watching('android', 50);
   const prompts = [];

@@ -44,3 +44,17 @@ export async function expectDrawnAt(layer, bearingDeg) {
     }, bearingDeg);
   await expect.poll(offDeg).toBeLessThan(1.5);
 }
+
+/** Drags round the top dial from one bearing to another, at a share of its width from the centre. */
+export async function dragRound(page, fromDeg, toDeg, share = 0.25) {
+  const { x, y, width } = await page.getByTestId('dial').last().boundingBox();
+  const moveTo = (deg) =>
+    page.mouse.move(
+      x + width * (0.5 + share * Math.sin((deg * Math.PI) / 180)),
+      y + width * (0.5 - share * Math.cos((deg * Math.PI) / 180)),
+    );
+  await moveTo(fromDeg);
+  await page.mouse.down();
+  for (let step = 1; step <= 30; step++) await moveTo(fromDeg + ((toDeg - fromDeg) * step) / 30);
+  await page.mouse.up();
+}

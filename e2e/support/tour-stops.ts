@@ -32,7 +32,7 @@ export const stops = {
   Compass: {
     shows: 'sun.title',
     way: ['tab:Compass'],
-    sheets: [['dial.align.open'], ['map.change.device']],
+    sheets: [['dial.align.open'], ['sun.wishes.shade'], ['sun.dates.title'], ['map.change.device']],
   },
   Pitches: {
     shows: 'pitches.heading.near',
@@ -58,7 +58,12 @@ export const stops = {
   CarEditor: { shows: 'caravans.cars.add', way: ['#link-Cars', 'caravans.cars.add'] },
   MeasureLoad: { shows: 'caravans.measure.title', way: ['caravans.links.weigh'] },
   SunHere: { shows: 'sun.title', way: [...pitch, 'sun.here'] },
-  Satellite: { shows: 'satellite.title', way: tool('satellite') },
+  Skyline: {
+    shows: 'skyline.title',
+    way: ['tab:Compass', 'dial.addTrees'],
+    sheets: [['skyline.enter']],
+  },
+  Satellite: { shows: 'satellite.title', way: tool('satellite'), sheets: [['#satellite']] },
   Level: { shows: 'level.title', way: tool('level') },
   Maintenance: {
     shows: 'maintenance.title',

@@ -1,8 +1,8 @@
 // `npm run screenshots` makes the README's pictures from the demo.
 import { join } from 'node:path';
-import { emulateCompass } from '../support/compass';
+import { dragRound, emulateCompass } from '../support/compass';
 import { withDemo } from '../support/demo';
-import { expect, openAs, openTab, test } from '../support/fixtures';
+import { button, expect, openAs, openTab, test } from '../support/fixtures';
 
 test.use({
   colorScheme: 'dark',
@@ -27,9 +27,16 @@ test('screenshots', ({ page }) =>
     await save('load');
 
     await openTab(page, 'Compass');
-    await page.getByRole('radio', { name: 'Shade' }).click();
-    await pointAt(294);
-    await expect(page.getByText(/^Turn \d+°/).first()).toBeVisible();
+    await button(page, 'Hours and door').click();
+    await page.getByRole('radio', { name: '13–18' }).click();
+    await button(page, 'Done').click();
+    await pointAt(126);
+    await button(page, 'Add trees').click();
+    await dragRound(page, 60, 105, 0.25);
+    await dragRound(page, 265, 310, 0.27);
+    await button(page, 'Done').click();
+    await button(page, 'Hold heading').click();
+    await expect(page.getByText('Reverse in').first()).toBeVisible();
     await save('compass');
 
     await openTab(page, 'Pitches');

@@ -1,14 +1,17 @@
-import type { Position } from '@caravan/schema';
+import { positionSchema, type Position } from '@caravan/schema';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useLayoutEffect, useMemo } from 'react';
+import { useLayoutEffect } from 'react';
+import { z } from 'zod';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { freshenPosition, locateDevice } from '@/store/position';
 import { positionChosen } from '@/store/positionSlice';
 import { useInForeground } from './useInForeground';
+import { usePreference } from './usePreference';
 
 export type PositionStatus = 'idle' | 'locating' | 'ready' | 'failed';
 
 const checkEveryMs = 60_000;
+export const timedPositionSchema = z.object({ position: positionSchema, at: z.number() });
 
 function statusOf(isKnown: boolean, isLocating: boolean, hasFailed: boolean): PositionStatus {
   if (isKnown) return 'ready';
@@ -23,34 +26,35 @@ function statusOf(isKnown: boolean, isLocating: boolean, hasFailed: boolean): Po
 export function usePosition({ ask = true } = {}) {
   const dispatch = useAppDispatch();
   const { known, isLocating, problem } = useAppSelector((state) => state.position);
+  const [picked, keepPicked] = usePreference('pickedPosition', timedPositionSchema);
   const isFocused = useIsFocused();
   const isInView = useInForeground() && isFocused;
 
   // Before the first paint, so that an old position never shows.
   useLayoutEffect(() => {
     if (!isInView) return;
-    const freshen = () => dispatch(freshenPosition(ask));
+    const freshen = () => dispatch(freshenPosition(ask, picked));
     freshen();
     const timer = setInterval(freshen, checkEveryMs);
     return () => clearInterval(timer);
-  }, [ask, dispatch, isInView]);
+  }, [ask, dispatch, isInView, picked]);
 
-  const locate = useCallback(() => dispatch(locateDevice()), [dispatch]);
-  const choose = useCallback(
-    (position: Position) => void dispatch(positionChosen({ position, at: Date.now() })),
-    [dispatch],
-  );
-  return useMemo(
-    () => ({
-      position: known?.position ?? null,
-      source: known?.source ?? null,
-      status: statusOf(known !== null, isLocating, problem !== null),
-      isLocating,
-      problem,
-      /** Asks the device now. Its answer replaces a picked place. */
-      locate,
-      choose,
-    }),
-    [known, isLocating, problem, locate, choose],
-  );
+  return {
+    position: known?.position ?? null,
+    source: known?.source ?? null,
+    status: statusOf(known !== null, isLocating, problem !== null),
+    isLocating,
+    problem,
+    /** Asks the device now. Its answer replaces a picked place. */
+    locate: async () => {
+      const position = await dispatch(locateDevice());
+      if (position) keepPicked(undefined);
+      return position;
+    },
+    choose: (position: Position) => {
+      const chosen = { position, at: Date.now() };
+      keepPicked(chosen);
+      dispatch(positionChosen(chosen));
+    },
+  };
 }

@@ -26,6 +26,7 @@ import { SuggestionsScreen } from '@/features/pitches/screens/SuggestionsScreen'
 import { SatelliteScreen } from '@/features/satellite/screens/SatelliteScreen';
 import { CreditsScreen } from '@/features/settings/screens/CreditsScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+import { SkylineScreen } from '@/features/skyline/screens/SkylineScreen';
 import { SunHereScreen } from '@/features/sun/screens/SunHereScreen';
 import { useCommunityUpkeep } from '@/hooks/useCommunityUpkeep';
 import { useRecords } from '@/hooks/useRecords';
@@ -79,6 +80,7 @@ export function AppNavigator() {
         <Stack.Screen name="MeasureLoad" component={MeasureLoadScreen} />
 
         <Stack.Screen name="SunHere" component={SunHereScreen} />
+        <Stack.Screen name="Skyline" component={SkylineScreen} />
         <Stack.Screen name="Satellite" component={SatelliteScreen} />
 
         <Stack.Screen name="Level" component={LevelScreen} />

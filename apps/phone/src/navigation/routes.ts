@@ -21,6 +21,7 @@ export type StackRoutes = {
 
   /** The dates are YYYY-MM-DD. */
   SunHere: { name: string; position: Position; from?: string; to?: string };
+  Skyline: { position: Position };
   Satellite: undefined;
 
   Level: undefined;

@@ -34,6 +34,16 @@ test('falls back to GPS where the network has no position, and takes no old fix'
   ]);
 });
 
+test('a picked place outlives a restart, but not its twelve hours', async () => {
+  device.mockImplementation(fail(1));
+  const picked = { position: garda, at: Date.now() };
+  store.dispatch(freshenPosition(true, picked));
+  expect(state().known).toEqual({ ...picked, source: 'manual' });
+  await jest.advanceTimersByTimeAsync(13 * 60 * minute);
+  store.dispatch(freshenPosition(false, picked));
+  expect(state().known).toBeNull();
+});
+
 test('gives up on a device that never calls back', async () => {
   const answer = store.dispatch(locateDevice());
   await jest.advanceTimersByTimeAsync(21_000);

@@ -1,7 +1,13 @@
 import type { Position } from '@caravan/schema';
 import type { AppThunk } from '.';
 import { readDevicePosition } from '@/services/device/position.service';
-import { deviceAnswered, locatingBegan, positionExpired } from './positionSlice';
+import {
+  deviceAnswered,
+  locatingBegan,
+  positionChosen,
+  positionExpired,
+  type KnownPosition,
+} from './positionSlice';
 
 const minute = 60_000;
 const askAgainAfterMs = 2 * minute;
@@ -16,10 +22,15 @@ export const locateDevice = (): AppThunk<Promise<Position | null>> => async (dis
   return 'position' in reading ? reading.position : null;
 };
 
-/** Drops a position that has grown old and, if `mayAsk`, gets a newer one from the device. */
+/**
+ * Drops a position that has grown old and, if `mayAsk`, gets a newer one from the device.
+ * `picked` is the place that the user last chose, which a restart does not end.
+ */
 export const freshenPosition =
-  (mayAsk: boolean): AppThunk =>
+  (mayAsk: boolean, picked?: Omit<KnownPosition, 'source'>): AppThunk =>
   (dispatch, getState) => {
+    if (picked && !getState().position.known && Date.now() - picked.at <= lifetimeMs.manual)
+      dispatch(positionChosen(picked));
     const before = getState().position.known;
     if (before && Date.now() - before.at > lifetimeMs[before.source]) dispatch(positionExpired());
 

@@ -18,7 +18,7 @@ interface PositionState {
 
 const initialState: PositionState = { known: null, isLocating: false, problem: null };
 
-/** In memory only, so that a new start never begins at the last campsite. */
+/** A fix is kept in memory only, so that a new start never takes the last campsite for this one. */
 export const positionSlice = createSlice({
   name: 'position',
   initialState,

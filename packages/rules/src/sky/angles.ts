@@ -10,6 +10,9 @@ export const normalBearing = (deg: number): number => ((deg % 360) + 360) % 360;
 /** The same direction as a whole number from 0 to 359, so that 359.7° reads 0°. */
 export const wholeBearing = (deg: number): number => normalBearing(Math.round(deg));
 
+/** The same direction to a tenth of a degree, so that 359.97° reads 0.0°. */
+export const tenthsBearing = (deg: number): number => (Math.round(deg * 10) % 3600) / 10;
+
 /** The shorter turn between two bearings, in [-180, 180). Positive is to the right. */
 export const turnBetween = (fromDeg: number, toDeg: number): number =>
   normalBearing(toDeg - fromDeg + 180) - 180;

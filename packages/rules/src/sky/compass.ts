@@ -1,12 +1,17 @@
 import { cosDeg, turnBetween, type SkyDirection } from './angles';
 
-export const ON_TARGET_DEG = 10;
+/** How far each side of its target a heading may lie. Satellites stand as little as 4° apart. */
+export const bandsDeg = { sun: 10, dish: 2 };
 /** A heading stays on target this much longer, so that a hand's tremor cannot make it flicker. */
-const EDGE_MARGIN_DEG = 2;
+const EDGE_MARGIN = 1.2;
 
-export function isOnTarget(headingDeg: number, targetDeg: number, wasOnTarget: boolean): boolean {
-  const limit = ON_TARGET_DEG + (wasOnTarget ? EDGE_MARGIN_DEG : 0);
-  return Math.abs(turnBetween(headingDeg, targetDeg)) <= limit;
+export function isOnTarget(
+  headingDeg: number,
+  targetDeg: number,
+  wasOnTarget: boolean,
+  bandDeg = bandsDeg.sun,
+): boolean {
+  return Math.abs(turnBetween(headingDeg, targetDeg)) <= bandDeg * (wasOnTarget ? EDGE_MARGIN : 1);
 }
 
 /** `upZ` is 1 for a phone lying face up. Near upright, its top edge has no bearing to speak of. */
@@ -50,6 +55,9 @@ export function checkField(
 
 export const sightings = ['shadow', 'sun'] as const;
 export type Sighting = (typeof sightings)[number];
+
+/** Steel a few steps away bends a compass by less. A larger correction is more likely a slip. */
+export const LIKELY_CORRECTION_DEG = 25;
 
 /** Above this, shadows are too short to point along. */
 export const HIGH_SUN_DEG = 75;

@@ -1,10 +1,12 @@
-import type { PanelSide } from '@caravan/schema';
+import type { DoorSide } from '@caravan/schema';
 import { cosDeg, sinDeg, type SkyDirection } from './angles';
+import { daylight, lengthOf, type Spell, type Sunlight } from './daylight';
+import type { SkyObstacle } from './skyline';
 import { bearingOfSide } from './suggest-heading';
-import type { SunPathPoint } from './sun-day';
+import { DAY_MINUTES, type LocalDay } from './sun-day';
 
 /** Touring caravans are all close to this height, and the record holds none. */
-export const CARAVAN_HEIGHT_MM = 2600;
+const CARAVAN_HEIGHT_MM = 2600;
 /** A strip of shade narrower than a camping chair does not count. */
 export const USEFUL_SHADE_MM = 1000;
 /** Keeps shadows finite at sunrise and sunset. */
@@ -15,40 +17,45 @@ export function shadowLengthMm({ elevationDeg }: Pick<SkyDirection, 'elevationDe
   return (CARAVAN_HEIGHT_MM * cosDeg(elevation)) / sinDeg(elevation);
 }
 
-export interface ShadeSpell {
-  fromMinute: number;
-  toMinute: number;
-}
+/** How far the caravan's shadow reaches out from a wall that faces this bearing. */
+export const shadeDepthMm = (sun: SkyDirection, facingDeg: number): number =>
+  Math.max(0, -shadowLengthMm(sun) * cosDeg(sun.azimuthDeg - facingDeg));
 
-/** The times at which the caravan's own shadow reaches this far out from one side. */
-export function shadeSpells(
-  path: readonly SunPathPoint[],
-  headingDeg: number,
-  side: PanelSide,
+/**
+ * For a bearing that a wall faces, gives the steps with shade `reachMm` out from it. The shadows
+ * are cast once, which keeps a full circle of bearings cheap.
+ */
+export function shadeBeside(
+  steps: readonly Sunlight[],
   reachMm = USEFUL_SHADE_MM,
-): ShadeSpell[] {
-  const facing = bearingOfSide(headingDeg, side);
-  const spells: ShadeSpell[] = [];
-  let open: ShadeSpell | undefined;
-  let previous: { minute: number; spareMm: number } | undefined;
-
-  for (const sun of path) {
-    const spareMm = -shadowLengthMm(sun) * cosDeg(sun.azimuthDeg - facing) - reachMm;
-    const shaded = spareMm >= 0;
-    const edgeMinute =
-      previous && shaded !== (open !== undefined)
-        ? sun.minute - ((sun.minute - previous.minute) * spareMm) / (spareMm - previous.spareMm)
-        : sun.minute;
-    if (open) open.toMinute = edgeMinute;
-    else if (shaded) {
-      open = { fromMinute: edgeMinute, toMinute: sun.minute };
-      spells.push(open);
-    }
-    if (!shaded) open = undefined;
-    previous = { minute: sun.minute, spareMm };
-  }
-  return spells;
+): (facingDeg: number) => Sunlight[] {
+  const eastMm = steps.map((sun) => -shadowLengthMm(sun) * sinDeg(sun.azimuthDeg));
+  const northMm = steps.map((sun) => -shadowLengthMm(sun) * cosDeg(sun.azimuthDeg));
+  return (facingDeg) => {
+    const [east, north] = [sinDeg(facingDeg), cosDeg(facingDeg)];
+    return steps.filter(
+      ({ hidden }, at) =>
+        hidden || (eastMm[at] ?? 0) * east + (northMm[at] ?? 0) * north >= reachMm,
+    );
+  };
 }
 
-export const minutesOfShade = (spells: readonly ShadeSpell[]): number =>
-  spells.reduce((sum, spell) => sum + spell.toMinute - spell.fromMinute, 0);
+export const minutesIn = (spells: readonly Spell[]): number =>
+  spells.reduce((sum, spell) => sum + lengthOf(spell), 0);
+
+export interface ShadeRequest extends LocalDay, Spell {
+  headingDeg: number;
+  doorSide?: DoorSide;
+  skyline?: readonly SkyObstacle[];
+}
+
+/**
+ * Minutes of the span with the sun up and the door side shaded, by the caravan or the skyline.
+ * A span that ends before it begins runs through midnight.
+ */
+export function shadeMinutes(request: ShadeRequest): number {
+  const { fromMinute, toMinute, headingDeg, doorSide = 'right', skyline = [] } = request;
+  const span = { fromMinute, toMinute: toMinute < fromMinute ? toMinute + DAY_MINUTES : toMinute };
+  const steps = daylight(request, span, skyline, 1);
+  return minutesIn(shadeBeside(steps)(bearingOfSide(headingDeg, doorSide)));
+}

@@ -7,13 +7,15 @@ export type SunMode = (typeof sunModes)[number];
 
 export const DEFAULT_SHADE_MINUTE = 15 * 60;
 
-// A flat roof panel is as good at every heading, so any angle serves for it.
+// Any angle serves for a panel that does not turn with the caravan, or lies flat on it.
 const turnFromDrawbar: Record<PanelSide, number> = {
   front: 0,
   right: 90,
   rear: 180,
   left: 270,
   roof: 0,
+  portable: 0,
+  none: 0,
 };
 
 /** The bearing that a side faces while the drawbar points at `headingDeg`. */
@@ -37,15 +39,4 @@ export function suggestHeading(request: HeadingRequest): { headingDeg: number } 
       ? noon.azimuthDeg - turnFromDrawbar[panelSide]
       : sunAtMinute(request, shadeMinute).azimuthDeg + 180 - turnFromDrawbar[doorSide];
   return { headingDeg: normalBearing(headingDeg) };
-}
-
-/** Minutes of shade, and share of the yield: a smaller difference is lost in the estimate. */
-const NOTICEABLE: Record<SunMode, number> = { shade: 15, solar: 0.03 };
-
-export type WayIn = 'thisWay' | 'reversed' | 'equal';
-
-/** Which of a pitch's two ways in is worth more. */
-export function betterWayIn(mode: SunMode, worthThisWay: number, worthReversed: number): WayIn {
-  if (Math.abs(worthThisWay - worthReversed) < NOTICEABLE[mode]) return 'equal';
-  return worthThisWay > worthReversed ? 'thisWay' : 'reversed';
 }

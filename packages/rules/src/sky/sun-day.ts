@@ -1,14 +1,13 @@
 import type { Position } from '@caravan/schema';
-import { turnBetween, type SkyDirection } from './angles';
+import type { SkyDirection } from './angles';
 import { sunHourAngleDeg, sunPosition } from './sun-position';
 
-const MINUTE_MS = 60_000;
-const HALF_DAY_MINUTES = 720;
-const MINUTES_PER_DEGREE = 4;
+export const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 1440;
+const HALF_DAY_MINUTES = DAY_MINUTES / 2;
+export const MINUTES_PER_DEGREE = 4;
 /** Refraction and the sun's radius keep it in sight until its centre is this low. */
 const HORIZON_DEG = -0.833;
-/** No country's clocks are further than this from the sun's time. */
-const LARGEST_ZONE_SHIFT_MINUTES = 210;
 const PATH_STEP_MINUTES = 5;
 
 /** A calendar day at a place. Its times are minutes from midnight, and may pass 0 or 1440. */
@@ -80,15 +79,4 @@ export function sunPath(day: LocalDay): SunPathPoint[] {
     const minute = first + (span * step) / steps;
     return { minute, ...sunAtMinute(day, minute) };
   });
-}
-
-/** The device's UTC offset, unless it cannot be that of the place: then a guess from longitude. */
-export function likelyUtcOffset(
-  { lon }: Position,
-  deviceOffsetMinutes: number,
-): { minutes: number; guessed: boolean } {
-  const shift = turnBetween(lon, deviceOffsetMinutes / MINUTES_PER_DEGREE) * MINUTES_PER_DEGREE;
-  return Math.abs(shift) <= LARGEST_ZONE_SHIFT_MINUTES
-    ? { minutes: deviceOffsetMinutes, guessed: false }
-    : { minutes: Math.round(lon / 15) * 60, guessed: true };
 }

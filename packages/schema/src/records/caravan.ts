@@ -31,7 +31,7 @@ export type Country = (typeof countries)[number];
 export const doorSides = ['left', 'right'] as const;
 export type DoorSide = (typeof doorSides)[number];
 /** `roof` is a flat roof panel, which gains nothing from turning. */
-export const panelSides = ['left', 'right', 'front', 'rear', 'roof'] as const;
+export const panelSides = ['none', 'portable', 'roof', 'left', 'right', 'front', 'rear'] as const;
 export type PanelSide = (typeof panelSides)[number];
 
 /** The car as caravans held it before it was a record of its own. */

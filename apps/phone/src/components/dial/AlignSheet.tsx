@@ -1,5 +1,6 @@
 import {
   canSightSun,
+  LIKELY_CORRECTION_DEG,
   sightingCorrectionDeg,
   sightings,
   sunPosition,
@@ -13,6 +14,7 @@ import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Choice } from '../Choice';
+import { confirm } from '../confirm';
 import { Sheet } from '../sheet/Sheet';
 import type { Compass } from './compass';
 import { usePaced } from './paced';
@@ -32,14 +34,22 @@ export function AlignSheet({ compass, position, onClose }: Props) {
   const [isFarOff, setFarOff] = useState(false);
   const sun = sunPosition(position, new Date());
 
-  function align() {
-    const uncorrectedDeg = (compass.sensedDeg() ?? NaN) - (correctionDeg ?? 0);
+  async function align() {
+    const sensedDeg = compass.sensedDeg();
+    if (sensedDeg === undefined) return;
     const correction = sightingCorrectionDeg(
-      uncorrectedDeg,
+      sensedDeg - (correctionDeg ?? 0),
       sunPosition(position, new Date()),
       sighting,
     );
     if (correction === null) return setFarOff(true);
+    const deg = Math.round(Math.abs(correction));
+    const question = {
+      title: t('dial.align.large.title', { deg }),
+      message: t('dial.align.large.message'),
+      action: t('dial.align.large.action'),
+    };
+    if (deg > LIKELY_CORRECTION_DEG && !(await confirm(question))) return;
     setCorrection(correction);
     hapticTick();
     onClose();
@@ -63,7 +73,7 @@ export function AlignSheet({ compass, position, onClose }: Props) {
         <Button
           disabled={tilted}
           label={t(tilted ? 'dial.holdFlat' : 'dial.align.confirm')}
-          onPress={align}
+          onPress={() => void align()}
         />
       }
     >

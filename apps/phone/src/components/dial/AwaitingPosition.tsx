@@ -8,7 +8,7 @@ import { useCompass } from './useCompass';
 
 function MagneticHeading() {
   const { t } = useTranslation();
-  const { reading } = useCompass(null, null);
+  const { reading } = useCompass(null);
   const deg = usePaced(reading, ({ sensor, headingDeg }) =>
     sensor === 'live' ? headingDeg : null,
   );

@@ -1,77 +1,74 @@
-import { ON_TARGET_DEG } from '@caravan/rules';
-import { memo } from 'react';
-import { Circle, Path, Text } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import { useTranslation } from '@/hooks/useTranslation';
-import { fonts, usePalette } from '@/theme';
+import { usePalette } from '@/theme';
+import { AppText } from '../AppText';
 import { DialLayer } from './DialLayer';
+import { DialMark } from './DialMark';
 import { HORIZON, pairOf, pointAt, RIM } from './geometry';
 
 const cardinals = ['N', 'E', 'S', 'W'] as const;
-const BAND_WIDTH = 15;
+const BAND_WIDTH = 13;
 
 const ticks = (everyDeg: number, length: number) =>
   Array.from({ length: 360 / everyDeg }, (_, step) => step * everyDeg)
-    .map((deg) => `M${pairOf(pointAt(deg, RIM - 2))}L${pairOf(pointAt(deg, RIM - 2 - length))}`)
+    .filter((deg) => deg % 90 !== 0)
+    .map((deg) => `M${pairOf(pointAt(deg, RIM - 3))}L${pairOf(pointAt(deg, RIM - 3 - length))}`)
     .join('');
 const [fineTicks, boldTicks] = [ticks(5, 6), ticks(30, 11)];
 
-function band(targetDeg: number): string {
+function band(targetDeg: number, bandDeg: number): string {
   const radius = RIM - BAND_WIDTH / 2;
-  const [from, to] = [-ON_TARGET_DEG, ON_TARGET_DEG].map((side) =>
-    pairOf(pointAt(targetDeg + side, radius)),
-  );
-  return `M${String(from)}A${radius},${radius} 0 0 1 ${String(to)}`;
+  const edge = (side: number) => pairOf(pointAt(targetDeg + side * bandDeg, radius));
+  return `M${edge(-1)}A${radius},${radius} 0 0 1 ${edge(1)}`;
 }
 
 interface Props {
   targetDeg: number | null;
+  bandDeg: number;
   onTarget: boolean;
 }
 
-export const DialFace = memo(function DialFace({ targetDeg, onTarget }: Props) {
+export function DialFace({ targetDeg, bandDeg, onTarget }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
-    <DialLayer>
-      <Circle
-        testID="dial-rim"
-        r={RIM}
-        fill={palette.surface}
-        stroke={onTarget ? palette.goodFill : palette.border}
-        strokeWidth={onTarget ? 4 : 1}
-      />
-      <Circle
-        r={HORIZON}
-        fill={onTarget ? palette.goodFill : palette.raised}
-        fillOpacity={onTarget ? 0.2 : 0.45}
-      />
-      <Path d={fineTicks} stroke={palette.outline} />
-      <Path d={boldTicks} stroke={palette.muted} strokeWidth={1.5} />
-      {targetDeg !== null && (
-        <Path
-          testID="dial-band"
-          d={band(targetDeg)}
-          fill="none"
-          stroke={palette.goodFill}
-          strokeWidth={BAND_WIDTH}
+    <>
+      <DialLayer>
+        <Circle
+          testID="dial-rim"
+          r={RIM}
+          fill={palette.surface}
+          stroke={onTarget ? palette.goodFill : palette.border}
+          strokeWidth={onTarget ? 4 : 1}
         />
-      )}
-      {cardinals.map((point, quarter) => {
-        const { x, y } = pointAt(quarter * 90, 152);
-        return (
-          <Text
-            key={point}
-            x={x}
-            y={y + 5.5}
-            textAnchor="middle"
-            fontFamily={fonts.heavy}
-            fontSize={15}
-            fill={point === 'N' ? palette.bad : palette.text}
+        <Circle
+          r={HORIZON}
+          fill={onTarget ? palette.goodFill : palette.raised}
+          fillOpacity={onTarget ? 0.12 : 0.35}
+        />
+        <Path d={fineTicks} stroke={palette.outline} />
+        <Path d={boldTicks} stroke={palette.muted} strokeWidth={1.5} />
+        {targetDeg !== null && (
+          <Path
+            testID="dial-band"
+            d={band(targetDeg, bandDeg)}
+            fill="none"
+            stroke={palette.goodFill}
+            strokeWidth={BAND_WIDTH}
+          />
+        )}
+      </DialLayer>
+      {cardinals.map((point, quarter) => (
+        <DialMark key={point} at={pointAt(quarter * 90, 157)}>
+          <AppText
+            variant="captionStrong"
+            tone={point === 'N' ? 'bad' : 'text'}
+            maxFontSizeMultiplier={1}
           >
             {t(`dial.points.${point}`)}
-          </Text>
-        );
-      })}
-    </DialLayer>
+          </AppText>
+        </DialMark>
+      ))}
+    </>
   );
-});
+}

@@ -1,89 +1,72 @@
-import { formatCoordinates } from '@caravan/rules';
-import type { Position } from '@caravan/schema';
-import { useState, type ReactNode } from 'react';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
-import { PositionButton } from '../position/PositionButton';
+import { Row } from '../Row';
 import { Screen } from '../Screen';
-import { AlignSheet } from './AlignSheet';
-import type { Compass } from './compass';
-import { CompassActions } from './CompassActions';
-import { DisturbanceBanner, NorthNote } from './CompassNotes';
+import { DialCorners, type DialCornersProps } from './DialCorners';
+import { NorthNote } from './NorthNote';
 
-/** A screen lower than this is a phone on its side, with no room for words above the dial. */
-const LOW_BELOW = 560;
+/** What stands above and below the dial at the usual size of text, in points. */
+const heights = { header: 66, choice: 52, headline: 82, footer: 68, tabBar: 58 };
+/** Below this, the dial keeps its size and what follows it has to be scrolled to. */
+const SMALLEST_DIAL = 240;
 
-function useDialSize(isWide: boolean): number {
+function useDialSize(isWide: boolean, detailsHeight: number): number {
   const { width, height } = useWindowDimensions();
-  const { left, right } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const isTab = useContext(TabBarLayoutContext) !== undefined;
   const across = width - left - right - 2 * space.lg;
-  if (!isWide) return Math.min(across, Math.max(260, height * 0.39), 460);
-  return Math.min((across - space.xl) / 2, height - (height < LOW_BELOW ? 140 : 304), 620);
+  const down = height - top - bottom - heights.header - (isTab ? heights.tabBar : 0);
+  if (isWide) return Math.min((across - space.xl) / 2, down - space.sm, 620);
+  const room = down - heights.choice - heights.headline - heights.footer;
+  const wholeDial = Math.max(200, Math.min(room, SMALLEST_DIAL));
+  return Math.min(across, Math.max(wholeDial, room - detailsHeight), 460);
 }
 
-interface Props {
+interface Props extends DialCornersProps {
   title: string;
+  subtitle: string;
   actions?: ReactNode;
-  position: Position;
-  compass: Compass;
-  reversible?: boolean;
-  /** What to aim for. */
+  /** One row, above the headline. */
   choice: ReactNode;
   headline: ReactNode;
   dial: (size: number) => ReactNode;
+  /** How much of the children should show with no scrolling. The dial gives way to it. */
+  detailsHeight: number;
+  buttons: ReactNode;
   children: ReactNode;
 }
 
-/** The layout that the sun and the satellite screens share: one column, or the dial beside the rest. */
-export function DialScreen({
-  title,
-  actions,
-  position,
-  compass,
-  reversible,
-  choice,
-  headline,
-  dial,
-  children,
-}: Props) {
-  const { t } = useTranslation();
-  const { language } = useFormat();
+/** The layout of every screen with a dial: one column, or the dial beside the rest. */
+export function DialScreen(props: Props) {
+  const { title, subtitle, actions, choice, headline, dial, detailsHeight, children } = props;
+  const { compass, position, stepDeg, onTurned } = props;
   const isWide = useIsWide();
-  const isLow = useWindowDimensions().height < LOW_BELOW;
-  const size = useDialSize(isWide);
-  const [isAligning, setAligning] = useState(false);
-  const buttons = (
-    <CompassActions compass={compass} onAlign={() => setAligning(true)} reversible={reversible} />
+  const size = useDialSize(isWide, detailsHeight);
+  const stage = (
+    <View>
+      {dial(size)}
+      <DialCorners compass={compass} position={position} stepDeg={stepDeg} onTurned={onTurned} />
+    </View>
   );
-  const details = (
-    <>
-      <DisturbanceBanner compass={compass} />
-      {children}
-      <PositionButton />
-      <NorthNote position={position} />
-    </>
-  );
+  const buttons = <Row style={styles.buttons}>{props.buttons}</Row>;
 
   return (
     <Screen
       title={title}
-      subtitle={`${formatCoordinates(position, language)} · ${t('dial.trueNorth')}`}
+      subtitle={subtitle}
       actions={actions}
       wide={isWide}
       scroll={false}
       footer={!isWide && buttons}
     >
-      {/* Turning the phone keeps the details and sheets mounted, with what was typed there. */}
       <View style={styles.columns}>
         {isWide && (
-          <ScrollView tabIndex={0} style={styles.column} contentContainerStyle={styles.content}>
-            {!isLow && headline}
-            {dial(size)}
-            {!isLow && buttons}
+          <ScrollView tabIndex={0} style={styles.column}>
+            {stage}
           </ScrollView>
         )}
         <ScrollView
@@ -93,20 +76,22 @@ export function DialScreen({
           contentContainerStyle={styles.content}
         >
           {choice}
-          {(!isWide || isLow) && headline}
-          {isWide ? isLow && buttons : dial(size)}
-          {details}
+          {headline}
+          {isWide ? buttons : stage}
+          {children}
+          <NorthNote position={position} />
         </ScrollView>
       </View>
-      {isAligning && (
-        <AlignSheet compass={compass} position={position} onClose={() => setAligning(false)} />
-      )}
     </Screen>
   );
 }
 
+/** For each of the `buttons`, so that they share the width. */
+export const dialButton = { compact: true, style: { flex: 1 } };
+
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: space.xl },
   column: { flex: 1 },
-  content: { gap: space.md, paddingBottom: space.md },
+  content: { gap: space.sm, paddingBottom: space.md },
+  buttons: { alignItems: 'stretch' },
 });

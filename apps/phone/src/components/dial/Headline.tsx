@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Tone } from '@/theme';
 import { AppText } from '../AppText';
 
 const STEADY_MS = 700;
-const NARROW_BELOW = 380;
 
 /** The words once they have stopped changing, so that a screen reader does not chase every degree. */
 function useSpoken(words: string): string | undefined {
@@ -18,30 +17,42 @@ function useSpoken(words: string): string | undefined {
   return spoken;
 }
 
+interface Props {
+  words: string;
+  detail: string;
+  tone?: Tone;
+  /** A second small line. A warning takes its place. */
+  hint?: string;
+  warning?: string;
+}
+
 /** The large answer above a dial. */
-export function Headline({ words, detail, tone }: { words: string; detail: string; tone?: Tone }) {
-  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
+export function Headline({ words, detail, tone, hint, warning }: Props) {
   return (
-    <View>
+    <View style={styles.room}>
       <View role="status" aria-live="polite" aria-label={useSpoken(words)} style={styles.unseen} />
-      <AppText
-        testID="headline"
-        variant={isNarrow ? 'narrowHero' : 'hero'}
-        tone={tone}
-        style={styles.centred}
-      >
+      <AppText testID="headline" variant="narrowHero" tone={tone} style={styles.centred}>
         {words}
       </AppText>
-      <AppText variant="caption" tone="muted" style={[styles.centred, styles.detail]}>
+      <AppText testID="headline-detail" variant="caption" tone="muted" style={styles.centred}>
         {detail}
       </AppText>
+      {(warning ?? hint) !== undefined && (
+        <AppText
+          variant={warning ? 'captionStrong' : 'caption'}
+          tone={warning ? 'warning' : 'muted'}
+          style={styles.centred}
+        >
+          {warning ?? hint}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Three lines, so that the dial does not jump when the words change.
+  room: { minHeight: 74 },
   unseen: { position: 'absolute', width: 1, height: 1 },
   centred: { textAlign: 'center' },
-  // Two lines, so that the dial does not jump when the words change.
-  detail: { minHeight: 36 },
 });

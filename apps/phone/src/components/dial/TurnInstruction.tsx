@@ -11,13 +11,15 @@ interface Props {
   targetDeg: number;
   /** How to hold the phone. */
   hint: string;
-  /** What to say instead about a heading that is held. */
-  heldHint?: (headingDeg: number) => string;
+  /** In place of the two bearings. */
+  detail?: string;
+  /** Whether turning from this heading to the target is hardly worth it. */
+  gainsLittle?: (headingDeg: number) => boolean;
 }
 
-export function TurnInstruction({ compass, targetDeg, hint, heldHint }: Props) {
+export function TurnInstruction({ compass, targetDeg, hint, detail, gainsLittle }: Props) {
   const { t } = useTranslation();
-  const { headingDeg, onTarget, sensor, tilted, disturbed, held } = usePaced(
+  const { headingDeg, onTarget, sensor, tilted, disturbed } = usePaced(
     compass.reading,
     (reading) => reading,
   );
@@ -28,25 +30,32 @@ export function TurnInstruction({ compass, targetDeg, hint, heldHint }: Props) {
   const best = wholeBearing(targetDeg);
   if (sensor === 'waiting') {
     const point = t(`dial.points.${compassPointOf(best)}`);
-    return <Headline words={t('dial.aimFor', { deg: best, point })} detail={t('dial.waiting')} />;
+    return (
+      <Headline
+        words={t('dial.aimFor', { deg: best, point })}
+        detail={detail ?? t('dial.waiting')}
+        warning={disturbed ? t('dial.figureEight') : undefined}
+      />
+    );
   }
-  if (sensor === 'live' && tilted && !held) {
+  if (sensor === 'live' && tilted) {
     return <Headline tone="warning" words={t('dial.holdFlat')} detail={t('dial.holdFlatWhy')} />;
   }
 
   const turn = turnBetween(headingDeg, best);
-  const advice =
-    sensor === 'missing' ? t('dial.noCompass') : disturbed ? t('dial.disturbed') : hint;
-  const how = held && heldHint ? heldHint(headingDeg) : advice;
+  const instruction = t(turn < 0 ? 'dial.turnLeft' : 'dial.turnRight', { deg: Math.abs(turn) });
+  const isEnough = !onTarget && gainsLittle?.(headingDeg);
   return (
     <Headline
       tone={onTarget ? 'good' : 'text'}
-      words={
-        onTarget
-          ? t('dial.onTarget')
-          : t(turn < 0 ? 'dial.turnLeft' : 'dial.turnRight', { deg: Math.abs(turn) })
+      words={onTarget ? t('dial.onTarget') : isEnough ? t('dial.goodEnough') : instruction}
+      detail={
+        isEnough
+          ? t('dial.gainsLittle', { best })
+          : (detail ?? t('dial.nowAndBest', { now: headingDeg, best }))
       }
-      detail={`${t('dial.nowAndBest', { now: headingDeg, best })}\n${how}`}
+      hint={sensor === 'missing' ? t('dial.noCompass') : hint}
+      warning={disturbed ? t('dial.figureEight') : undefined}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { isOnTarget, wholeBearing } from '@caravan/rules';
+import { bandsDeg, isOnTarget, wholeBearing } from '@caravan/rules';
 import type { SharedValue } from 'react-native-reanimated';
 import { waitingForCompass, type CompassCondition } from '@/services/device/heading.service';
 import { paced } from './paced';
@@ -14,6 +14,10 @@ export interface CompassReading extends CompassCondition {
 export const isTurnedByHand = ({ sensor, held }: CompassReading): boolean =>
   held || sensor === 'missing';
 
+/** Whether the heading is one that the phone really points in. */
+export const isPointing = ({ sensor, tilted }: CompassCondition): boolean =>
+  sensor === 'live' && !tilted;
+
 /** One screen's heading: every frame of it in `drawnDeg` for the dial, and paced for the words. */
 export function createCompass(drawnDeg: SharedValue<number>) {
   let current: CompassReading = {
@@ -27,6 +31,7 @@ export function createCompass(drawnDeg: SharedValue<number>) {
   let byHandDeg = 0;
   let offsetDeg = 0;
   let targetDeg: number | null = null;
+  let bandDeg = bandsDeg.sun;
 
   const sensedDeg = () => (magneticDeg === undefined ? undefined : magneticDeg + offsetDeg);
 
@@ -39,7 +44,7 @@ export function createCompass(drawnDeg: SharedValue<number>) {
     next.onTarget =
       deg !== undefined &&
       targetDeg !== null &&
-      isOnTarget(next.headingDeg, wholeBearing(targetDeg), current.onTarget);
+      isOnTarget(next.headingDeg, wholeBearing(targetDeg), current.onTarget, bandDeg);
     const keys = Object.keys(next) as (keyof CompassReading)[];
     if (keys.every((key) => next[key] === current[key])) return;
     current = next;
@@ -49,21 +54,25 @@ export function createCompass(drawnDeg: SharedValue<number>) {
   return {
     drawnDeg,
     reading,
-    /** Where the phone points, held or not. */
-    sensedDeg,
+    /** Where the phone points, held or not. Undefined unless it lies flat and has a reading. */
+    sensedDeg: () => (isPointing(current) ? sensedDeg() : undefined),
+    /** The heading that is drawn, if it is the phone's or the user's own. */
+    shownDeg: () =>
+      isTurnedByHand(current) ? byHandDeg : isPointing(current) ? sensedDeg() : undefined,
     onHeading: (deg: number) => {
       magneticDeg = deg;
       update();
     },
     onCondition: (condition: CompassCondition) => update(condition),
     /** `toTrueDeg` is what turns a magnetic heading into a true one. */
-    aim: (toTrueDeg: number, target: number | null) => {
-      [offsetDeg, targetDeg] = [toTrueDeg, target];
+    aim: (toTrueDeg: number, target: number | null, band: number) => {
+      [offsetDeg, targetDeg, bandDeg] = [toTrueDeg, target, band];
       update();
     },
-    hold: (held: boolean) => {
-      byHandDeg = sensedDeg() ?? byHandDeg;
-      update({ held });
+    /** Null follows the phone again. */
+    holdAt: (deg: number | null) => {
+      byHandDeg = deg ?? byHandDeg;
+      update({ held: deg !== null });
     },
     turnBy: (deg: number) => {
       byHandDeg += deg;

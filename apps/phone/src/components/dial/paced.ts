@@ -6,11 +6,13 @@ const PACE_MS = 200;
 export interface Paced<Value> {
   set: (value: Value) => void;
   get: () => Value;
+  /** The value that may not have been shown yet. */
+  latest: () => Value;
   subscribe: (onChange: () => void) => () => void;
 }
 
-/** A value that may change every frame, yet reaches React at most five times a second. */
-export function paced<Value>(initial: Value): Paced<Value> {
+/** A value that may change every frame, yet reaches React at most five times a second, or at `paceMs`. */
+export function paced<Value>(initial: Value, paceMs = PACE_MS): Paced<Value> {
   const listeners = new Set<() => void>();
   let [latest, shown] = [initial, initial];
   let pause: ReturnType<typeof setTimeout> | undefined;
@@ -19,12 +21,13 @@ export function paced<Value>(initial: Value): Paced<Value> {
     pause = undefined;
     if (shown === latest) return;
     shown = latest;
-    pause = setTimeout(show, PACE_MS);
+    pause = setTimeout(show, paceMs);
     listeners.forEach((listener) => listener());
   }
 
   return {
     get: () => shown,
+    latest: () => latest,
     set(value) {
       latest = value;
       if (pause === undefined) show();

@@ -1,24 +1,36 @@
-import { earthFieldMicrotesla } from '@caravan/rules';
+import { bandsDeg, earthFieldMicrotesla } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { watchHeading } from '@/services/device/heading.service';
 import { createCompass, type Compass } from './compass';
 import { useTrueNorth } from './useTrueNorth';
 
+interface Aim {
+  targetDeg?: number | null;
+  bandDeg?: number;
+  /** Shown instead of the phone's heading. */
+  heldDeg?: number | null;
+}
+
 /** Follows the phone while the screen has focus: from true north with a position, else magnetic. */
-export function useCompass(position: Position | null, targetDeg: number | null): Compass {
-  const drawnDeg = useSharedValue(0);
+export function useCompass(
+  position: Position | null,
+  { targetDeg = null, bandDeg, heldDeg = null }: Aim = {},
+): Compass {
+  const drawnDeg = useSharedValue(heldDeg ?? 0);
   const [compass] = useState(() => createCompass(drawnDeg));
   const { declinationDeg, correctionDeg } = useTrueNorth(position);
-  const field = useMemo(() => position && earthFieldMicrotesla(position, new Date()), [position]);
-  const expectedField = useRef(field);
+  const expectedField = useRef<number>(null);
 
   useEffect(() => {
-    expectedField.current = field;
-    compass.aim(declinationDeg + (correctionDeg ?? 0), targetDeg);
-  }, [compass, field, declinationDeg, correctionDeg, targetDeg]);
+    expectedField.current = position && earthFieldMicrotesla(position, new Date());
+  }, [position]);
+  useEffect(() => {
+    compass.holdAt(heldDeg);
+    compass.aim(declinationDeg + (correctionDeg ?? 0), targetDeg, bandDeg ?? bandsDeg.sun);
+  }, [compass, heldDeg, declinationDeg, correctionDeg, targetDeg, bandDeg]);
 
   useFocusEffect(
     useCallback(

@@ -68,7 +68,15 @@ export const caravans: typeof en = {
   doorHint: 'In Fahrtrichtung gesehen.',
   doorOn: { left: 'Tür links', right: 'Tür rechts' },
   panelSide: 'Solarmodul',
-  sides: { left: 'Links', right: 'Rechts', front: 'Vorn', rear: 'Hinten', roof: 'Dach oder keins' },
+  sides: {
+    left: 'Links',
+    right: 'Rechts',
+    front: 'Vorn',
+    rear: 'Hinten',
+    roof: 'Flach auf dem Dach',
+    portable: 'Mobil',
+    none: 'Keins',
+  },
   market: {
     question: 'Wo bist du zu Hause?',
     hint: 'Dort tragen Wohnwagen mindestens {{least}} % ihrer Masse auf der Kupplung.',

@@ -16,7 +16,8 @@ export const level: typeof en = {
   },
   replace: {
     title: 'Kalibrierung ersetzen?',
-    message: 'Worauf das Gerät jetzt liegt, gilt dann als waagerecht. Mach nur weiter, wenn du das sicher weißt, und nicht im noch schiefen Wohnwagen.',
+    message:
+      'Worauf das Gerät jetzt liegt, gilt dann als waagerecht. Mach nur weiter, wenn du das sicher weißt, und nicht im noch schiefen Wohnwagen.',
     action: 'Ist waagerecht',
   },
   beep: {
@@ -56,7 +57,8 @@ export const level: typeof en = {
     rearRight: 'Hinten rechts',
   },
   layFlat: 'Das Gerät liegt nicht flach',
-  placement: 'Leg das Gerät mit dem Bildschirm nach oben auf den Boden, die gezeichnete Deichsel zur echten.',
+  placement:
+    'Leg das Gerät mit dem Bildschirm nach oben auf den Boden, die gezeichnete Deichsel zur echten.',
   heightsNote:
     'Die Werte gelten ab der höchsten Ecke. Die Höhe am Rad ist aus der Breite geschätzt.',
   noCaravan: 'Leg deinen Wohnwagen an, um zu sehen, welches Rad wie weit hoch muss.',

@@ -67,7 +67,15 @@ export const caravans = {
   doorHint: 'Looking in the direction of travel.',
   doorOn: { left: 'Door on the left', right: 'Door on the right' },
   panelSide: 'Solar panel',
-  sides: { left: 'Left', right: 'Right', front: 'Front', rear: 'Rear', roof: 'Roof or none' },
+  sides: {
+    left: 'Left',
+    right: 'Right',
+    front: 'Front',
+    rear: 'Rear',
+    roof: 'Flat on the roof',
+    portable: 'Portable',
+    none: 'None',
+  },
   market: {
     question: 'Where do you tow?',
     hint: 'Caravans there carry at least {{least}} % of their mass on the nose.',

@@ -5,6 +5,7 @@ export { caravans } from './caravans';
 export { load } from './load';
 export { dial } from './dial';
 export { sun } from './sun';
+export { skyline } from './skyline';
 export { satellite } from './satellite';
 export { level } from './level';
 export { maintenance } from './maintenance';

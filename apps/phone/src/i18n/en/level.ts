@@ -13,7 +13,8 @@ export const level = {
   },
   replace: {
     title: 'Replace the calibration?',
-    message: 'What the phone lies on now will count as level. Go on only if you know that it is, and not in a caravan that still has to be levelled.',
+    message:
+      'What the phone lies on now will count as level. Go on only if you know that it is, and not in a caravan that still has to be levelled.',
     action: 'It is level',
   },
   beep: {

@@ -1,8 +1,32 @@
 export const satellite = {
   title: 'Satellite finder',
   choose: 'Satellite',
-  slot: '{{deg}}°E',
-  hint: 'Point the phone the way the dish looks',
+  slot: { east: '{{deg}}°E', west: '{{deg}}°W' },
+  accuracy: 'A compass is good to {{deg}}° at best: finish by signal',
+  other: {
+    title: 'Other satellite',
+    longitude: 'Its longitude',
+    side: 'East or west',
+    east: 'East',
+    west: 'West',
+    needed: 'Enter the longitude, such as 0.8 for Thor.',
+    use: 'Aim at it',
+  },
+  sight: {
+    unknown: 'Add any trees to see if the view is clear.',
+    clear: 'Clear',
+    trees: 'Behind the trees by {{deg}}°',
+    hedge: 'Behind the hedge by {{deg}}°',
+    building: 'Behind the building by {{deg}}°',
+    hill: 'Behind the hill by {{deg}}°',
+  },
+  tilt: {
+    raise: 'Phone at {{tilt}}°: raise its top by {{deg}}°',
+    lower: 'Phone at {{tilt}}°: lower its top by {{deg}}°',
+    right: "Phone at {{tilt}}°: the satellite's elevation",
+  },
+  offsetDish:
+    'An offset dish looks about 20 to 25° higher than its face points, so set it by its own scale.',
   dial: 'Sky dial with {{name}} and the heading of the phone',
   notVisible: 'Not visible here',
   belowHorizon: '{{name}} is below the horizon. Check the position, or try another satellite.',
@@ -10,6 +34,5 @@ export const satellite = {
   clockwise: 'Stand in front of the dish, face it, and turn the LNB {{deg}}° clockwise.',
   anticlockwise: 'Stand in front of the dish, face it, and turn the LNB {{deg}}° anticlockwise.',
   straight: 'Leave the LNB straight.',
-  fineTune: 'The compass gets you close. Finish with the signal meter of your receiver.',
   astraTilt: 'Astra tilts its signal by about 7°, so the best skew can differ by that much.',
 };

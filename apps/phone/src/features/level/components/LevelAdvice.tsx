@@ -25,7 +25,11 @@ export function LevelAdvice({ levelling: { wheel, coupling } }: { levelling: Lev
       <AppText variant="heading" aria-live="polite" style={styles.words}>
         {action}
       </AppText>
-      <AppText variant="hero" tone={isTooHigh ? 'warning' : step ? 'text' : 'good'} style={styles.words}>
+      <AppText
+        variant="hero"
+        tone={isTooHigh ? 'warning' : step ? 'text' : 'good'}
+        style={styles.words}
+      >
         {step?.height ?? t('level.isLevel')}
       </AppText>
       {isTooHigh ? (

@@ -19,7 +19,9 @@ export function LevelBeep({ tilt, isInView }: Props) {
   const { t } = useTranslation();
   const [step, setStep] = useState<LevelStep | 'off'>('off');
   const isOn = step !== 'off' && isInView;
-  const gapMs = useLatestCallback(() => (tilt && step !== 'off' ? beepGapMs(tilt, step) : Infinity));
+  const gapMs = useLatestCallback(() =>
+    tilt && step !== 'off' ? beepGapMs(tilt, step) : Infinity,
+  );
 
   useEffect(() => {
     if (!isOn) return;

@@ -1,48 +1,65 @@
-import { dishAim, satellites } from '@caravan/rules';
-import type { Position } from '@caravan/schema';
-import { z } from 'zod';
-import { Choice } from '@/components/Choice';
+import { bandsDeg, dishAim, obstacleBefore, type SkyDirection } from '@caravan/rules';
+import { useState } from 'react';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Dial } from '@/components/dial/Dial';
-import { DialScreen } from '@/components/dial/DialScreen';
+import { dialButton, DialScreen } from '@/components/dial/DialScreen';
+import { Grip } from '@/components/dial/Grip';
 import { Headline } from '@/components/dial/Headline';
+import { SkylineButton } from '@/components/dial/SkylineButton';
+import { SkylineDrawing } from '@/components/dial/SkylineDrawing';
 import { TurnInstruction } from '@/components/dial/TurnInstruction';
 import { useCompass } from '@/components/dial/useCompass';
-import { useFormat } from '@/hooks/useFormat';
-import { usePreference } from '@/hooks/usePreference';
+import type { Place } from '@/components/dial/usePlace';
+import { useSkyline, type SkylinePart } from '@/components/dial/useSkyline';
+import { PositionButton } from '@/components/position/PositionButton';
 import { useTranslation } from '@/hooks/useTranslation';
-import { DishAngles } from './DishAngles';
+import { useSatellite } from '../hooks/useSatellite';
+import { DishAngles, DishNotes } from './DishAngles';
+import { SatelliteSheet } from './SatelliteSheet';
 import { SatelliteSky } from './SatelliteSky';
+import { TiltGauge } from './TiltGauge';
 
-const orbitalLonSchema = z.number();
+const CARD_HEIGHT = 116;
 
-export function SatelliteFinder({ position }: { position: Position }) {
+function LineOfSight({ aim, skyline }: { aim: SkyDirection; skyline: SkylinePart[] }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const [chosenLon, choose] = usePreference('satellite', orbitalLonSchema);
-  const { name, orbitalLonDeg } =
-    satellites.find((one) => one.orbitalLonDeg === chosenLon) ?? satellites[0];
+  const obstacle = obstacleBefore(skyline, aim);
+  if (skyline.length === 0) return <AppText tone="muted">{t('satellite.sight.unknown')}</AppText>;
+  return (
+    <AppText testID="line-of-sight" variant="heading" tone={obstacle ? 'bad' : 'good'}>
+      {obstacle
+        ? t(`satellite.sight.${obstacle.kind}`, {
+            deg: Math.max(1, Math.round(obstacle.heightDeg - aim.elevationDeg)),
+          })
+        : t('satellite.sight.clear')}
+    </AppText>
+  );
+}
+
+export function SatelliteFinder({ place }: { place: Place }) {
+  const { t } = useTranslation();
+  const { position } = place;
+  const { orbitalLonDeg, listed, nameAt } = useSatellite();
+  const [skyline] = useSkyline(position);
+  const [isChoosing, setChoosing] = useState(false);
+  const name = nameAt(orbitalLonDeg);
   const aim = dishAim(position, orbitalLonDeg);
   const targetDeg = aim.elevationDeg < 0 ? null : aim.azimuthDeg;
-  const compass = useCompass(position, targetDeg);
-  const slotOf = (lon: number) => t('satellite.slot', { deg: format.number(lon, 1) });
+  const bandDeg = bandsDeg.dish;
+  const compass = useCompass(position, { targetDeg, bandDeg });
 
   return (
     <DialScreen
       title={t('satellite.title')}
+      subtitle={place.name}
+      actions={<PositionButton iconOnly />}
       position={position}
       compass={compass}
-      choice={
-        <Choice
-          hideLabel
-          label={t('satellite.choose')}
-          options={satellites.map((one) => ({
-            value: one.orbitalLonDeg,
-            label: `${one.name} ${slotOf(one.orbitalLonDeg)}`,
-          }))}
-          value={orbitalLonDeg}
-          onChange={choose}
-        />
-      }
+      stepDeg={bandDeg}
+      choice={targetDeg !== null && <DishAngles aim={aim} />}
       headline={
         targetDeg === null ? (
           <Headline
@@ -51,21 +68,47 @@ export function SatelliteFinder({ position }: { position: Position }) {
             detail={t('satellite.belowHorizon', { name })}
           />
         ) : (
-          <TurnInstruction compass={compass} targetDeg={targetDeg} hint={t('satellite.hint')} />
+          <TurnInstruction
+            compass={compass}
+            targetDeg={targetDeg}
+            hint={t('satellite.accuracy', { deg: bandDeg })}
+          />
         )
       }
       dial={(size) => (
         <Dial
-          compass={compass}
-          targetDeg={targetDeg}
-          size={size}
+          {...{ compass, targetDeg, bandDeg, size }}
           label={t('satellite.dial', { name })}
+          overlay={<Grip compass={compass} size={size} />}
         >
+          <SkylineDrawing skyline={skyline} zenith={0} />
           <SatelliteSky compass={compass} aim={targetDeg === null ? null : aim} />
         </Dial>
       )}
+      detailsHeight={CARD_HEIGHT}
+      buttons={
+        <>
+          <SkylineButton position={position} />
+          <Button
+            {...dialButton}
+            testID="satellite"
+            label={name}
+            onPress={() => setChoosing(true)}
+          />
+        </>
+      }
     >
-      {targetDeg !== null && <DishAngles aim={aim} name={name} />}
+      {place.warning && <Banner tone="warning" message={place.warning} />}
+      {targetDeg !== null && (
+        <>
+          <Card>
+            <LineOfSight aim={aim} skyline={skyline} />
+            <TiltGauge elevationDeg={aim.elevationDeg} />
+          </Card>
+          <DishNotes skewDeg={aim.skewDeg} isAstra={listed?.name === 'Astra'} />
+        </>
+      )}
+      {isChoosing && <SatelliteSheet onClose={() => setChoosing(false)} />}
     </DialScreen>
   );
 }

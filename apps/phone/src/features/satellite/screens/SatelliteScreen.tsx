@@ -1,13 +1,13 @@
 import { AwaitingPosition } from '@/components/dial/AwaitingPosition';
-import { usePosition } from '@/hooks/usePosition';
+import { usePlace } from '@/components/dial/usePlace';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SatelliteFinder } from '../components/SatelliteFinder';
 
 export function SatelliteScreen() {
   const { t } = useTranslation();
-  const { position } = usePosition();
-  return position ? (
-    <SatelliteFinder position={position} />
+  const place = usePlace();
+  return place ? (
+    <SatelliteFinder place={place} />
   ) : (
     <AwaitingPosition title={t('satellite.title')} />
   );

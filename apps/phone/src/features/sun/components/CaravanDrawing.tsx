@@ -15,6 +15,8 @@ function panelBox({ halfWidth, halfLength }: CaravanShape, side: PanelSide) {
     height,
   });
   return {
+    none: null,
+    portable: null,
     roof: box(0, -halfLength * 0.45, long, long * 0.85),
     front: box(0, -halfLength + short / 2, long, short),
     rear: box(0, halfLength - short / 2, long, short),
@@ -44,7 +46,6 @@ export function CaravanDrawing({ compass, shape, doorSide, panelSide }: Props) {
     .map((seam) => `M${awning.x},${awning.y + (awning.height * seam) / 4}h${awningDepth}`)
     .join('');
   const panel = panelBox(shape, panelSide);
-  const cells = `M${panel.x + panel.width / 2},${panel.y}v${panel.height}M${panel.x},${panel.y + panel.height / 2}h${panel.width}`;
   const doorSideUp = doorSide === 'left' ? 'scale(-1 1)' : undefined;
   const edge = onTarget ? palette.goodFill : palette.outline;
 
@@ -95,8 +96,15 @@ export function CaravanDrawing({ compass, shape, doorSide, panelSide }: Props) {
           stroke={palette.caravanShell}
         />
       </G>
-      <Rect {...panel} rx={2} fill={palette.solarPanel} stroke={palette.caravanShell} />
-      <Path d={cells} stroke={palette.caravanShell} strokeOpacity={0.35} />
+      {panel && (
+        <G testID="solar-panel" stroke={palette.caravanShell}>
+          <Rect {...panel} rx={2} fill={palette.solarPanel} />
+          <Path
+            d={`M${panel.x + panel.width / 2},${panel.y}v${panel.height}M${panel.x},${panel.y + panel.height / 2}h${panel.width}`}
+            strokeOpacity={0.35}
+          />
+        </G>
+      )}
     </TurningLayer>
   );
 }

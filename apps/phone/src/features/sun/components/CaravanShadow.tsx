@@ -1,5 +1,4 @@
 import { shadowLengthMm, type SunPathPoint } from '@caravan/rules';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -28,24 +27,14 @@ export function CaravanShadow({ size, shape, path, headingDeg, minute }: Props) 
   const backgroundColor = usePalette().shadow;
   const scale = size / DIAL_UNITS;
   const { unitsPerMm, corner, halfWidth, halfLength } = shape;
-  const track = useMemo(
-    () =>
-      trackOf(path, (sun) =>
-        pointAt(
-          sun.azimuthDeg + 180,
-          Math.min(2 * HORIZON, shadowLengthMm(sun) * unitsPerMm) * scale,
-        ),
-      ),
-    [path, unitsPerMm, scale],
+  const track = trackOf(path, (sun) =>
+    pointAt(sun.azimuthDeg + 180, Math.min(2 * HORIZON, shadowLengthMm(sun) * unitsPerMm) * scale),
   );
-  const footprint = useMemo(
-    () => ({
-      across: (halfWidth - corner) * scale,
-      along: (halfLength - corner) * scale,
-      corner: corner * scale,
-    }),
-    [halfWidth, halfLength, corner, scale],
-  );
+  const footprint = {
+    across: (halfWidth - corner) * scale,
+    along: (halfLength - corner) * scale,
+    corner: corner * scale,
+  };
 
   const cast = useDerivedValue(() => pointOnTrack(track, minute.get()));
   const band = useDerivedValue(() => sweptBand(footprint, headingDeg.get(), cast.get()));

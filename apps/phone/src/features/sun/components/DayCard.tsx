@@ -1,19 +1,18 @@
-import { betterWayIn, type ShadeSpell, type WayIn } from '@caravan/rules';
-import { StyleSheet, View } from 'react-native';
+import { headingOfWay, joinedOverMidnight, ways, type Spell, type Verdict } from '@caravan/rules';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { isTurnedByHand, type Compass } from '@/components/dial/compass';
+import type { Compass } from '@/components/dial/compass';
 import { usePaced } from '@/components/dial/paced';
-import { Figure } from '@/components/Figure';
-import { Row } from '@/components/Row';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { space, usePalette } from '@/theme';
+import { space } from '@/theme';
 import type { ShownTime } from '../hooks/useShownTime';
-import type { SunPlan } from '../hooks/useSunPlan';
+import type { SunPlan } from '../sunPlan';
+import { DayBar } from './DayBar';
 import { TimeSlider } from './TimeSlider';
 
-interface Props {
+interface LiveProps {
   plan: SunPlan;
   compass: Compass;
   time: ShownTime;
@@ -21,114 +20,91 @@ interface Props {
 
 const useHeading = ({ reading }: Compass) => usePaced(reading, ({ headingDeg }) => headingDeg);
 
-function Worth({ plan, compass }: Omit<Props, 'time'>) {
+function LiveBar({ plan, compass, time }: LiveProps) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const headingDeg = useHeading(compass);
-  const isComparing = usePaced(compass.reading, isTurnedByHand);
-  // With a compass, the verdict on a held heading stands in the headline.
-  const hasNoCompass = usePaced(compass.reading, ({ sensor }) => sensor === 'missing');
-  const [here, reversed] = [plan.worthAt(headingDeg), plan.worthAt(headingDeg + 180)];
-  const words = (worth: number) =>
-    plan.solar
-      ? t('sun.percent', { value: format.number(worth * 100) })
-      : t('sun.hours', { value: format.fixed(worth / 60, 1) });
-  const verdict = betterWayIn(plan.mode, here, reversed);
-  const toneOf = (way: WayIn) => (isComparing && verdict === way ? 'good' : undefined);
-
   return (
-    <>
-      <Row wrap spread>
-        <Figure
-          testID="worth-here"
-          label={t('sun.thisWay')}
-          value={words(here)}
-          tone={toneOf('thisWay')}
-        />
-        <Figure
-          testID="worth-reversed"
-          label={t('sun.reversed')}
-          value={words(reversed)}
-          tone={toneOf('reversed')}
-        />
-        {plan.targetDeg !== null && (
-          <Figure
-            testID="worth-suggested"
-            label={t('sun.suggested')}
-            value={words(plan.worthAt(plan.targetDeg))}
-          />
-        )}
-      </Row>
-      {hasNoCompass && <AppText variant="captionStrong">{t(`sun.verdict.${verdict}`)}</AppText>}
-    </>
+    <DayBar
+      testID="worth-thisWay"
+      plan={plan}
+      time={time}
+      label={t(plan.isPortable ? 'sun.onThePitch' : 'sun.ways.thisWay')}
+      headingDeg={useHeading(compass)}
+      depthIn={plan.sunToAvoid}
+    />
   );
 }
 
-function ShadeTimes({ plan, compass, time }: Props) {
+function ShadeTimes({ plan, compass }: Omit<LiveProps, 'time'>) {
   const { t } = useTranslation();
   const format = useFormat();
-  const spells = plan.spellsAt(useHeading(compass));
-  const { sunriseMinute, sunsetMinute } = plan.events;
-  const wordsFor = ({ fromMinute, toMinute }: ShadeSpell) => {
+  const spells = joinedOverMidnight(plan.parking.spellsAt(useHeading(compass)));
+  const { steps } = plan.stay;
+  const sets = plan.events.kind === 'normal';
+  const wordsFor = ({ fromMinute, toMinute }: Spell) => {
     const [from, to] = [format.clock(fromMinute), format.clock(toMinute)];
-    const [fromStart, toEnd] = [fromMinute - time.first < 1, time.last - toMinute < 1];
+    const fromStart = fromMinute === steps[0]?.fromMinute;
+    const toEnd = toMinute === steps.at(-1)?.toMinute;
     if (fromStart && toEnd) return t('sun.spell.allDay');
-    if (fromStart && sunriseMinute !== null) return t('sun.spell.until', { to });
-    return t(toEnd && sunsetMinute !== null ? 'sun.spell.from' : 'sun.spell.between', { from, to });
+    if (fromStart && sets) return t('sun.spell.until', { to });
+    return t(toEnd && sets ? 'sun.spell.from' : 'sun.spell.between', { from, to });
   };
   return (
-    <AppText testID="shade-times" variant="captionStrong" style={styles.times}>
-      {spells.map(wordsFor).join(', ') || t('sun.spell.none')}
+    <AppText testID="shade-times" variant="caption" tone="muted">
+      {t(`sun.shadeOn.${plan.sunToAvoid ? 'depth' : plan.question.mode}`, {
+        time: format.clock(plan.question.hours.fromMinute),
+        spells: spells.map(wordsFor).join(', ') || t('sun.spell.none'),
+      })}
     </AppText>
   );
 }
 
-function ShadeOnTrack({ plan, compass, time: { first, last } }: Props) {
-  const { primary } = usePalette();
-  const share = (minutes: number) => `${(100 * minutes) / (last - first)}%` as const;
-  return plan.spellsAt(useHeading(compass)).map(({ fromMinute, toMinute }, index) => (
-    <View
-      key={index}
-      style={[
-        styles.spell,
-        {
-          left: share(fromMinute - first),
-          width: share(toMinute - fromMinute),
-          backgroundColor: primary,
-        },
-      ]}
-    />
-  ));
+interface Props extends LiveProps {
+  heldDeg: number | null;
+  verdict: Verdict | null;
 }
 
-/** What the heading is worth over the day. Each part follows the heading by itself. */
-export function DayCard(props: Props) {
+/** The day at the phone's heading and at the best one or, for a held heading, at a pitch's four ways. */
+export function DayCard({ plan, compass, time, heldDeg, verdict }: Props) {
   const { t } = useTranslation();
-  const { plan, compass, time } = props;
+  const { best } = plan.parking;
+  const bestFirst = verdict ? [verdict.way, ...ways.filter((way) => way !== verdict.way)] : ways;
   return (
     <Card style={styles.card}>
-      <Row wrap spread style={styles.title}>
-        <AppText variant="label" tone="muted">
-          {t(`sun.worth.${plan.isFlatPanel ? 'flatPanel' : plan.mode}`)}
-        </AppText>
-        {!plan.solar && <ShadeTimes {...props} />}
-      </Row>
-      <TimeSlider time={time} day={plan.day}>
-        <ShadeOnTrack {...props} />
+      <TimeSlider time={time} day={plan.stay.day}>
+        {heldDeg === null ? (
+          <>
+            <LiveBar plan={plan} compass={compass} time={time} />
+            {typeof best === 'number' && (
+              <DayBar
+                isBest
+                testID="worth-best"
+                plan={plan}
+                time={time}
+                label={t('sun.bestHeading')}
+                headingDeg={best}
+                depthIn={plan.sunToAvoid}
+              />
+            )}
+          </>
+        ) : (
+          bestFirst.map((way) => (
+            <DayBar
+              key={way}
+              testID={`worth-${way}`}
+              plan={plan}
+              time={time}
+              label={t(`sun.ways.${way}`)}
+              headingDeg={headingOfWay(heldDeg, way)}
+              isBest={way === verdict?.way}
+            />
+          ))
+        )}
       </TimeSlider>
-      {!plan.isFlatPanel && (
-        <View style={styles.worth}>
-          <Worth plan={plan} compass={compass} />
-        </View>
-      )}
+      {heldDeg === null && <ShadeTimes plan={plan} compass={compass} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: space.md },
-  title: { rowGap: 0 },
-  times: { flexShrink: 1 },
-  spell: { position: 'absolute', top: 0, bottom: 0 },
-  worth: { marginTop: space.sm, gap: space.sm },
+  card: { gap: 2, paddingVertical: space.sm, paddingHorizontal: space.md },
 });

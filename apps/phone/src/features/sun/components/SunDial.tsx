@@ -1,14 +1,16 @@
 import type { Caravan } from '@caravan/schema';
 import type { Compass } from '@/components/dial/compass';
 import { Dial } from '@/components/dial/Dial';
+import { Grip } from '@/components/dial/Grip';
+import { SkylineDrawing } from '@/components/dial/SkylineDrawing';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ShownTime } from '../hooks/useShownTime';
-import type { SunChoices } from '../hooks/useSunChoices';
-import type { SunPlan } from '../hooks/useSunPlan';
+import type { SunPlan } from '../sunPlan';
 import { CaravanDrawing, GhostCaravan } from './CaravanDrawing';
 import { CaravanShadow } from './CaravanShadow';
 import { caravanShape } from './caravanShape';
-import { MovingSun, SunPathDrawing } from './SunPathDrawing';
+import { PortablePanel } from './PortablePanel';
+import { MovingSun, SunPathDrawing, ZENITH } from './SunPathDrawing';
 
 interface Props {
   size: number;
@@ -16,33 +18,51 @@ interface Props {
   plan: SunPlan;
   time: ShownTime;
   caravan: Caravan | undefined;
-  choices: SunChoices;
+  targetDeg: number | null;
+  isToday: boolean;
+  onTurned?: () => void;
 }
 
-export function SunDial({ size, compass, plan, time, caravan, choices }: Props) {
+export function SunDial(props: Props) {
+  const { size, compass, plan, time, caravan, targetDeg, isToday, onTurned } = props;
   const { t } = useTranslation();
+  const { question, path, isPortable } = plan;
   const shape = caravanShape(caravan);
-  const hasSun = plan.path.length > 0;
+  const hasSun = path.length > 0;
   return (
-    <Dial compass={compass} targetDeg={plan.targetDeg} size={size} label={t('sun.dial')}>
-      {hasSun && (
+    <Dial
+      compass={compass}
+      targetDeg={targetDeg}
+      size={size}
+      label={t('sun.dial')}
+      overlay={<Grip compass={compass} size={size} onTurned={onTurned} />}
+    >
+      {hasSun && !isPortable && (
         <CaravanShadow
           size={size}
           shape={shape}
-          path={plan.path}
+          path={path}
           headingDeg={compass.drawnDeg}
           minute={time.drawn}
         />
       )}
-      {hasSun && <SunPathDrawing plan={plan} isToday={choices.isToday} />}
-      {plan.targetDeg !== null && <GhostCaravan shape={shape} headingDeg={plan.targetDeg} />}
-      <CaravanDrawing
-        compass={compass}
-        shape={shape}
-        doorSide={choices.doorSide}
-        panelSide={choices.panelSide}
-      />
-      {hasSun && <MovingSun plan={plan} minute={time.drawn} size={size} />}
+      <SkylineDrawing skyline={question.skyline} zenith={ZENITH} />
+      {hasSun && <SunPathDrawing plan={plan} isToday={isToday} />}
+      {isPortable ? (
+        <PortablePanel compass={compass} />
+      ) : (
+        <>
+          {targetDeg !== null && <GhostCaravan shape={shape} headingDeg={targetDeg} />}
+          <CaravanDrawing
+            compass={compass}
+            shape={shape}
+            doorSide={question.doorSide}
+            // Caravans from before "none" was a choice say "roof", so it is drawn only when asked about.
+            panelSide={question.mode === 'solar' ? question.panelSide : 'none'}
+          />
+        </>
+      )}
+      {hasSun && <MovingSun path={path} minute={time.drawn} size={size} />}
     </Dial>
   );
 }

@@ -1,74 +1,107 @@
-import { betterWayIn, sunModes } from '@caravan/rules';
-import type { Caravan, Position } from '@caravan/schema';
-import { memo, useDeferredValue } from 'react';
-import { Choice } from '@/components/Choice';
+import { headingOfWay, judgeWays } from '@caravan/rules';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { Banner } from '@/components/Banner';
 import { DialScreen } from '@/components/dial/DialScreen';
-import { Headline } from '@/components/dial/Headline';
-import { TurnInstruction } from '@/components/dial/TurnInstruction';
+import { SkylineButton } from '@/components/dial/SkylineButton';
 import { useCompass } from '@/components/dial/useCompass';
+import { byPitch, usePitchPreference } from '@/components/dial/usePitchPreference';
+import type { Place } from '@/components/dial/usePlace';
+import { useActiveCaravan } from '@/hooks/useActiveCaravan';
+import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useShownTime } from '../hooks/useShownTime';
 import { useSunChoices } from '../hooks/useSunChoices';
 import { useSunPlan } from '../hooks/useSunPlan';
-import { DayButton } from './DayButton';
+import type { Dates } from '../sunPlan';
+import { DatesButton } from './DatesButton';
 import { DayCard } from './DayCard';
-import { SkyNotes } from './SkyNotes';
+import { HoldButton } from './HoldButton';
+import { skyNoteOf } from './skyNote';
 import { SunDial } from './SunDial';
 import { SunFigures } from './SunFigures';
-import { SunOptions } from './SunOptions';
+import { SunHeadline } from './SunHeadline';
+import { WishRow } from './WishRow';
+
+const heldSchema = byPitch(z.number());
+const heights = { card: 128, note: 68 };
+const STEP_DEG = 5;
 
 interface Props {
-  position: Position;
-  caravan: Caravan | undefined;
+  place: Place;
+  dates: Dates | undefined;
+  onDates: (dates: Dates | undefined) => void;
+  action?: ReactNode;
 }
 
-export const SunOrientation = memo(function SunOrientation({ position, caravan }: Props) {
+export function SunOrientation({ place, dates, onDates, action }: Props) {
   const { t } = useTranslation();
-  const choices = useSunChoices(position, caravan);
-  // A control shows its new setting first; the drawing and the figures follow together.
-  const shown = useDeferredValue(choices);
-  const plan = useSunPlan(position, shown);
-  const compass = useCompass(position, plan.targetDeg);
+  const format = useFormat();
+  const { position } = place;
+  const { caravan } = useActiveCaravan();
+  const choices = useSunChoices(caravan);
+  const { plan, today } = useSunPlan(position, dates, choices);
   const time = useShownTime(plan);
-  const isDark = plan.events.kind === 'polarNight';
-  const whyNoTarget = isDark ? 'polarNight' : 'flatPanel';
-  const verdictAt = (deg: number) =>
-    t(`sun.verdict.${betterWayIn(plan.mode, plan.worthAt(deg), plan.worthAt(deg + 180))}`);
+
+  const [pitchDeg, setPitchDeg] = usePitchPreference('pitchHeadings', heldSchema, position);
+  const heldDeg = plan.isPortable ? null : (pitchDeg ?? null);
+  const verdict =
+    heldDeg === null || plan.targetDeg === null ? null : judgeWays(plan.parking, heldDeg);
+  const targetDeg =
+    verdict && heldDeg !== null ? headingOfWay(heldDeg, verdict.way) : plan.targetDeg;
+  const compass = useCompass(position, { targetDeg, heldDeg });
+  const hold = () => setPitchDeg(compass.shownDeg() ?? pitchDeg);
+  const onTurned = heldDeg === null ? undefined : hold;
+
+  const { from, to } = plan.question;
+  const day = (date: string) => format.date(date, 'dayAndMonth');
+  const when =
+    from !== to ? `${day(from)} – ${day(to)}` : from === today ? t('sun.today') : day(from);
+  const skyNote = skyNoteOf(plan);
+  const note = place.warning ?? (skyNote && t(`sun.notes.${skyNote}`));
 
   return (
     <DialScreen
-      reversible
       title={t('sun.title')}
-      actions={<DayButton date={choices.date} onChange={choices.setDate} />}
+      subtitle={`${place.name} · ${when}`}
+      actions={
+        <>
+          {action}
+          <DatesButton dates={dates} today={today} onChange={onDates} />
+        </>
+      }
       position={position}
       compass={compass}
-      choice={
-        <Choice
-          hideLabel
-          label={t('sun.mode')}
-          options={sunModes.map((value) => ({ value, label: t(`sun.modes.${value}`) }))}
-          value={choices.mode}
-          onChange={choices.setMode}
+      stepDeg={STEP_DEG}
+      onTurned={onTurned}
+      choice={<WishRow choices={choices} />}
+      headline={<SunHeadline plan={plan} compass={compass} heldDeg={heldDeg} verdict={verdict} />}
+      dial={(size) => (
+        <SunDial
+          {...{ size, compass, plan, time, caravan, targetDeg, onTurned }}
+          isToday={plan.stay.day.date === today}
         />
+      )}
+      detailsHeight={heights.card + (note ? heights.note : 0)}
+      buttons={
+        <>
+          <SkylineButton position={position} />
+          {!plan.isPortable && (
+            <HoldButton
+              compass={compass}
+              isHeld={heldDeg !== null}
+              onHold={hold}
+              onRelease={() => setPitchDeg(undefined)}
+            />
+          )}
+        </>
       }
-      headline={
-        plan.targetDeg === null ? (
-          <Headline words={t(`sun.${whyNoTarget}.title`)} detail={t(`sun.${whyNoTarget}.detail`)} />
-        ) : (
-          <TurnInstruction
-            compass={compass}
-            targetDeg={plan.targetDeg}
-            hint={t('sun.hint')}
-            heldHint={verdictAt}
-          />
-        )
-      }
-      dial={(size) => <SunDial {...{ size, compass, plan, time, caravan }} choices={shown} />}
     >
-      {!isDark && <DayCard plan={plan} compass={compass} time={time} />}
-      <SkyNotes plan={plan} choices={shown} />
+      {plan.path.length > 0 && (
+        <DayCard plan={plan} compass={compass} time={time} heldDeg={heldDeg} verdict={verdict} />
+      )}
+      {note && <Banner tone={place.warning ? 'warning' : 'accent'} message={note} />}
       <SunFigures plan={plan} />
-      <SunOptions choices={choices} />
     </DialScreen>
   );
-});
+}

@@ -1,9 +1,9 @@
 import type { Caravan } from '@caravan/schema';
 
 const DRAWBAR_MM = 1200;
-const AWNING_MM = 2400;
+const AWNING_MM = 2000;
 /** From the tail to the coupling, in the dial's units. */
-const DRAWN_LENGTH = 148;
+const DRAWN_LENGTH = 140;
 const MOST_UNITS_PER_MM = 0.024;
 
 /** A caravan's measures on the dial, pointing north with the middle of its body at the centre. */

@@ -1,51 +1,67 @@
-import { DEFAULT_SHADE_MINUTE, likelyUtcOffset, panelMounts, sunModes } from '@caravan/rules';
-import type { Caravan, DoorSide, PanelSide, Position } from '@caravan/schema';
-import { useState } from 'react';
+import { DEFAULT_SHADE_MINUTE, panelMounts, sunModes, type SunMode } from '@caravan/rules';
+import { doorSides, panelSides, type Caravan } from '@caravan/schema';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { usePreference } from '@/hooks/usePreference';
-import { useToday } from '@/hooks/useToday';
-import { utcOffsetMinutesOn } from '@/services/device/calendar';
 
 const modeSchema = z.enum(sunModes);
 const mountSchema = z.enum(panelMounts);
 const minuteSchema = z.int().min(0).max(1439);
+const flagSchema = z.boolean();
+const sidesSchema = z.object({
+  doorSide: z.enum(doorSides),
+  panelSide: z.enum(panelSides),
+  insteadOf: z.string(),
+});
 
-/** All that the user can set on the screen. Habits are remembered; the rest lasts until the app ends. */
-export function useSunChoices(position: Position, caravan: Caravan | undefined) {
-  const today = useToday();
-  const [mode = 'shade', setMode] = usePreference('sunMode', modeSchema);
-  const [mount = 'tilted', setMount] = usePreference('panelMount', mountSchema);
-  const [shadeMinute = DEFAULT_SHADE_MINUTE, setShadeMinute] = usePreference(
-    'shadeMinute',
-    minuteSchema,
-  );
-  const [pickedDate, pickDate] = useState<string>();
-  const [pickedDoorSide, setDoorSide] = useState<DoorSide>();
-  const [pickedPanelSide, setPanelSide] = useState<PanelSide>();
-  const [pickedOffset, pickOffset] = useState<{ minutes: number; insteadOf: number }>();
+/** The caravan's door and panel, or others tried here, which last until the caravan's own change. */
+function useSides(caravan: Caravan | undefined) {
+  const [tried, setTried] = usePreference('sunSides', sidesSchema);
+  const own = { doorSide: caravan?.doorSide ?? 'right', panelSide: caravan?.panelSide ?? 'none' };
+  const insteadOf = `${caravan?.id ?? ''} ${own.doorSide} ${own.panelSide}`;
+  const isOutdated = tried !== undefined && tried.insteadOf !== insteadOf;
+  useEffect(() => {
+    if (isOutdated) setTried(undefined);
+  }, [isOutdated, setTried]);
+  const { doorSide, panelSide } = tried && !isOutdated ? tried : own;
+  return {
+    doorSide,
+    panelSide,
+    setSides: (sides: Partial<typeof own>) =>
+      setTried({ doorSide, panelSide, ...sides, insteadOf }),
+  };
+}
 
-  const date = pickedDate ?? today;
-  const likely = likelyUtcOffset(position, utcOffsetMinutesOn(date));
-  // An offset that was picked for another zone no longer applies.
-  const ownOffset = pickedOffset?.insteadOf === likely.minutes ? pickedOffset.minutes : undefined;
+/** What the owner wishes for. It holds for every pitch, and is remembered. */
+export function useSunChoices(caravan: Caravan | undefined) {
+  const sides = useSides(caravan);
+  const [usualMode, rememberMode] = usePreference('sunMode', modeSchema);
+  const [tappedMode, setTappedMode] = useState<SunMode>();
+  const [mount, setMount] = usePreference('panelMount', mountSchema);
+  const [from, setFrom] = usePreference('shadeMinute', minuteSchema);
+  const [until, setUntil] = usePreference('shadeUntil', minuteSchema);
+  const [sunAtBreakfast, setSunAtBreakfast] = usePreference('sunAtBreakfast', flagSchema);
+  const fromMinute = from ?? DEFAULT_SHADE_MINUTE;
+  const toMinute = Math.max(fromMinute, until ?? fromMinute);
+  const hasPanelToAim = sides.panelSide !== 'none' && sides.panelSide !== 'roof';
 
   return {
-    mode,
-    setMode,
-    mount,
+    ...sides,
+    mode: tappedMode ?? (hasPanelToAim ? usualMode : undefined) ?? 'shade',
+    setMode: (mode: SunMode) => {
+      setTappedMode(mode);
+      rememberMode(mode);
+    },
+    mount: mount ?? 'tilted',
     setMount,
-    shadeMinute,
-    setShadeMinute,
-    doorSide: pickedDoorSide ?? caravan?.doorSide ?? 'right',
-    setDoorSide,
-    panelSide: pickedPanelSide ?? caravan?.panelSide ?? 'roof',
-    setPanelSide,
-    date,
-    isToday: date === today,
-    setDate: (day: string | undefined) => pickDate(day === today ? undefined : day),
-    utcOffsetMinutes: ownOffset ?? likely.minutes,
-    isOffsetGuessed: likely.guessed && ownOffset === undefined,
-    setUtcOffset: (minutes: number) => pickOffset({ minutes, insteadOf: likely.minutes }),
+    fromMinute,
+    toMinute,
+    setHours: (newFrom: number, newTo: number) => {
+      setFrom(newFrom);
+      setUntil(newTo);
+    },
+    sunAtBreakfast: sunAtBreakfast ?? false,
+    setSunAtBreakfast,
   };
 }
 

@@ -1,47 +1,39 @@
-import {
-  minutesOfShade,
-  panelShadeSpells,
-  shadeSpells,
-  solarYield,
-  suggestHeading,
-  sunDay,
-  sunPath,
-} from '@caravan/rules';
+import { localTimeAt } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
-import { useMemo } from 'react';
+import { useDeferredValue } from 'react';
+import { useNow } from '@/components/dial/useNow';
+import { useSkyline } from '@/components/dial/useSkyline';
+import { planSun, type Dates, type SunPlan } from '../sunPlan';
 import type { SunChoices } from './useSunChoices';
 
-/** The day's sun and what follows from it: worked out once for each choice, not for each turn. */
-export function useSunPlan(position: Position, choices: SunChoices) {
-  const { mode, date, utcOffsetMinutes, doorSide, panelSide, mount, shadeMinute } = choices;
-  return useMemo(() => {
-    const day = { position, date, utcOffsetMinutes };
-    const events = sunDay(day);
-    const path = sunPath(day);
-    const solar = mode === 'solar' ? solarYield(path, panelSide, mount) : null;
-    const isFlatPanel = mode === 'solar' && panelSide === 'roof';
-    const suggestion = suggestHeading({ ...day, mode, doorSide, panelSide, shadeMinute });
-    const spellsAt = (headingDeg: number) =>
-      solar
-        ? panelShadeSpells(path, headingDeg, panelSide, mount)
-        : shadeSpells(path, headingDeg, doorSide);
+/** A portable panel's advice is renewed this often. */
+const RENEW_MINUTES = 15;
 
-    return {
-      mode,
-      day,
-      events,
-      path,
-      solar,
-      isFlatPanel,
-      spellsAt,
-      targetDeg: suggestion && !isFlatPanel ? suggestion.headingDeg : null,
-      /** The moment that the suggestion is made for. */
-      targetMinute: solar ? events.noonMinute : shadeMinute,
-      /** Minutes of shade, or the share of the best yield. */
-      worthAt: (headingDeg: number) =>
-        solar ? solar.shareAt(headingDeg) : minutesOfShade(spellsAt(headingDeg)),
-    };
-  }, [position, mode, date, utcOffsetMinutes, doorSide, panelSide, mount, shadeMinute]);
+/** Without dates, the plan is for the day that it is at the place. */
+export function useSunPlan(
+  position: Position,
+  dates: Dates | undefined,
+  choices: SunChoices,
+): { plan: SunPlan; today: string } {
+  const { mode, doorSide, panelSide, mount, fromMinute, toMinute, sunAtBreakfast } = choices;
+  const [skyline] = useSkyline(position);
+  const { date: today, minute } = localTimeAt(position, useNow());
+  const from = dates?.from ?? today;
+  const to = dates?.to ?? today;
+  const isSetUpNow = mode === 'solar' && panelSide === 'portable' && from === today && to === today;
+  // A control shows its new setting first; the drawing and the figures follow together.
+  const question = useDeferredValue({
+    position,
+    from,
+    to,
+    skyline,
+    mode,
+    doorSide,
+    panelSide,
+    mount,
+    hours: { fromMinute, toMinute },
+    sunAtBreakfast,
+    nowMinute: isSetUpNow ? minute - (minute % RENEW_MINUTES) : null,
+  });
+  return { plan: planSun(question), today };
 }
-
-export type SunPlan = ReturnType<typeof useSunPlan>;

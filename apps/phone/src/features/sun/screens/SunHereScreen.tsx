@@ -1,8 +1,13 @@
+import { useState } from 'react';
 import type { ScreenProps } from '@/hooks/screenProps';
-import { useActiveCaravan } from '@/hooks/useActiveCaravan';
 import { SunOrientation } from '../components/SunOrientation';
+import type { Dates } from '../sunPlan';
 
+/** The sun at a pitch of the directory, wherever the phone is. */
 export function SunHereScreen({ route: { params } }: ScreenProps<'SunHere'>) {
-  const { caravan } = useActiveCaravan();
-  return <SunOrientation position={params.position} caravan={caravan} />;
+  const { from, to } = params;
+  const [dates, setDates] = useState<Dates | undefined>(
+    from === undefined ? undefined : { from, to: to ?? from },
+  );
+  return <SunOrientation place={params} dates={dates} onDates={setDates} />;
 }

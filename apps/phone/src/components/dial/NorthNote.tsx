@@ -4,15 +4,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
-import type { Compass } from './compass';
-import { usePaced } from './paced';
 import { useTrueNorth } from './useTrueNorth';
-
-export function DisturbanceBanner({ compass }: { compass: Compass }) {
-  const { t } = useTranslation();
-  const shows = usePaced(compass.reading, ({ disturbed, held }) => disturbed && !held);
-  return shows ? <Banner tone="warning" message={t('dial.figureEight')} /> : null;
-}
 
 /** How true north was found here. */
 export function NorthNote({ position }: { position: Position }) {

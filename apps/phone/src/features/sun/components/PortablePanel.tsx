@@ -1,0 +1,33 @@
+import { Path } from 'react-native-svg';
+import type { Compass } from '@/components/dial/compass';
+import { TurningLayer } from '@/components/dial/DialLayer';
+import { usePalette } from '@/theme';
+
+/** A folding panel from above, leaning back on its legs and facing where the phone points. */
+export function PortablePanel({ compass }: { compass: Compass }) {
+  const { solarPanel, caravanShell, outline } = usePalette();
+  return (
+    <TurningLayer deg={compass.drawnDeg} testID="portable-panel">
+      <Path
+        d="M-28,16v18M28,16v18M0,-30v-24M-8,-46l8,-9l8,9"
+        fill="none"
+        stroke={outline}
+        strokeWidth={3}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Path
+        d="M-40,-22h80l6,40h-92z"
+        fill={solarPanel}
+        stroke={outline}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      <Path
+        d="M-43,-2h86M0,-22v40M-20,-22l-3,40M20,-22l3,40"
+        stroke={caravanShell}
+        strokeOpacity={0.4}
+      />
+    </TurningLayer>
+  );
+}

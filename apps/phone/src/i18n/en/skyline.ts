@@ -1,0 +1,38 @@
+export const skyline = {
+  title: 'Skyline',
+  subtitle: 'Kept on this phone, for this pitch',
+  dial: 'Sky dial with what stands round the pitch',
+  kind: 'What it is',
+  kinds: { trees: 'Trees', hedge: 'Hedge', building: 'Building', hill: 'Hill' },
+  pointing: 'Look along the flat phone: {{deg}}°',
+  oneEnd: {
+    title: 'Aim at one end',
+    hint: 'Or draw along its top on the dial',
+    mark: 'Mark this end',
+  },
+  otherEnd: { title: 'Now the other end', hint: 'Stay on the same spot', mark: 'Mark other end' },
+  top: {
+    title: 'Aim at the top',
+    detail: 'Look along the phone: {{deg}}° high',
+    hint: 'Do not look into the sun',
+    mark: 'Mark the top',
+  },
+  draw: {
+    title: 'Draw on the dial',
+    detail: 'Draw along its top. The edge is the ground, and the middle is straight overhead.',
+  },
+  startOver: 'Start again',
+  empty:
+    'Stand where you will sit, or where the dish will. Mark each thing that hides the sky there.',
+  full: 'A pitch holds {{most}} of these. Remove one to add another.',
+  extent: '{{fromDeg}}° to {{toDeg}}°, {{heightDeg}}° high',
+  remove: 'Remove {{name}}, {{detail}}',
+  enter: 'Enter angles',
+  angles: 'Angles',
+  anglesHint: 'Clockwise from true north: 90° is east',
+  fromDeg: 'Left end',
+  toDeg: 'Right end',
+  heightDeg: 'Height above the horizon',
+  needsAngle: 'Enter an angle.',
+  needsWidth: 'The two ends must differ.',
+};

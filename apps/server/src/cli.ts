@@ -12,17 +12,21 @@ program
   .command('serve')
   .description("run the API and the app's browser preview")
   .option('--demo', 'use a data folder of its own, with samples in it')
-  .action(async ({ demo }: { demo?: true }) => {
+  .option('--import <file>', 'first add pitches, as import-pitches does')
+  .action(async ({ demo, import: pitchFile }: { demo?: true; import?: string }) => {
     const serve = demo
       ? (await import('./commands/demo/serve-demo.js')).serveDemo
       : (await import('./commands/serve.js')).serve;
-    await serve(readConfig(process.env));
+    await serve(readConfig(process.env), { pitchFile });
   });
 
 program
   .command('import-pitches')
   .description('add and update pitches from an OpenStreetMap export')
-  .argument('<file>', 'GeoJSON, plain or gzipped')
+  .argument(
+    '<file>',
+    'GeoJSON, a GeoJSON sequence, Overpass JSON or GPX waypoints, plain or gzipped',
+  )
   .action(async (file: string) => {
     const { importPitches } = await import('./commands/import-pitches.js');
     await importPitches(readConfig(process.env), file);

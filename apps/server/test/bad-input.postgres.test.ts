@@ -2,8 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
 import { pullReplySchema, recordSchemas, sharedTripSchema, syncLimits } from '@caravan/schema';
+import fc from 'fast-check';
 import request from 'supertest';
-import { badInAddress, extreme, nested, neverValid, placesIn, repeated } from './bad-input';
+import {
+  badInAddress,
+  extreme,
+  nested,
+  neverValid,
+  placesIn,
+  repeated,
+  withExtremeNumbers,
+} from './bad-input';
 import { read } from './community';
 import { sampleImage, samplePhoto, sendFile, uploadPhoto } from './photos';
 import { databases, runCommand, startBuiltServer } from './processes';
@@ -62,6 +71,31 @@ describe.each(databases)('with 256 MB of heap (%s)', (_, settings) => {
       expect(wrong).toEqual([]);
     },
   );
+
+  test('no mix of extreme numbers is a fault, then or in later reads', async () => {
+    const takingNumbers = Object.entries(routes).filter(([, { sample }]) =>
+      /":-?\d/.test(JSON.stringify({ ...sample?.(scene), file: null })),
+    );
+    expect(takingNumbers.map(([route]) => route)).toContain('POST /pitches');
+    for (const [route, { by = 'owner', sample }] of takingNumbers) {
+      const own = await makeScene(server, scene.moderator);
+      const { query, body, ...rest } = sample(own);
+      const call = (name, input) => send(server.url, name, own[by]?.token, input);
+      await fc.assert(
+        fc.asyncProperty(withExtremeNumbers({ query, body }), async (input) => {
+          const replies = [await call(route, { ...rest, ...input })];
+          for (const later of ['GET /pitches', 'GET /pitches/clusters', 'GET /pitches/area'])
+            replies.push(await call(later, routes[later].sample(own)));
+          replies.push(await call('GET /pitches'), await call('GET /sync/pull'));
+          replies.push(await call('GET /pitches/:id', { params: { id: own.pitch.id } }));
+          expect(replies.filter((reply) => !isAnswer(reply)).map(({ req }) => req.path)).toEqual(
+            [],
+          );
+        }),
+        { numRuns: 25 },
+      );
+    }
+  });
 
   test('whatever a push lets in, can be read back and shared', async () => {
     const { owner, records, journey } = await makeScene(server, scene.moderator);

@@ -61,3 +61,18 @@ export function placesIn(value) {
     fill: (text) => JSON.stringify(holed).replace(JSON.stringify(hole), () => text),
   }));
 }
+
+const extremeNumber = fc.oneof(
+  fc.constantFrom(0, 1, 90, -90, 180, -180, 5e-324, -1e-160, 2 ** 31, 1e308),
+  fc.double({ min: -90, max: 90, noNaN: true }),
+);
+
+/** The value with some of its numbers, at any depth, replaced. */
+export function withExtremeNumbers(value) {
+  if (typeof value === 'number')
+    return fc.oneof({ arbitrary: fc.constant(value), weight: 3 }, extremeNumber);
+  if (typeof value !== 'object' || value === null) return fc.constant(value);
+  if (Array.isArray(value)) return fc.tuple(...value.map(withExtremeNumbers));
+  const fields = Object.entries(value).map(([key, inner]) => [key, withExtremeNumbers(inner)]);
+  return fc.record(Object.fromEntries(fields), { noNullPrototype: true });
+}

@@ -40,10 +40,33 @@ export async function makeScene(server, moderator) {
   };
 }
 
-const facts = { power: false, maxLengthM: 9, price: '18 EUR', website: 'example.com' };
+const facts = {
+  power: false,
+  maxLengthM: 9,
+  price: '18 EUR',
+  season: 'Apr-Oct',
+  website: 'example.com',
+  stars: 3,
+  capacity: 80,
+  maxStayNights: 3,
+  amperes: 6,
+};
 const place = { name: 'Lakeside', lat: 47.1, lon: 9.2, type: 'aire', description: 'Flat', facts };
 const stay = { month: '2026-07', price: { amount: 38, currency: 'EUR' }, outfitM: 12, access: 4 };
-const filters = { q: 'meadow', type: 'campsite', minRating: 1, facilities: 'power', outfitM: 9 };
+const filters = {
+  q: 'meadow',
+  type: 'campsite',
+  minRating: 1,
+  facilities: 'power',
+  outfitM: 9,
+  minStars: 1,
+  maxPrice: 20,
+  currency: 'EUR',
+  openOn: '2027-07-15',
+  openUntil: '2027-07-29',
+  via: '-41,7;-40,8',
+  within: 20,
+};
 const view = ({ pitch }) => around(pitch, 1);
 const onPitch = ({ pitch }) => ({ params: { id: pitch.id } });
 const onReview = ({ ownReview }) => ({ params: { id: ownReview.id } });

@@ -12,7 +12,7 @@ export interface Suggestion extends Landmark {
 }
 
 /** Links to maps are long. */
-export const longestPaste = 2000;
+export const longestPaste = 4000;
 
 const typingPauseMs = 250;
 
@@ -22,6 +22,12 @@ export function useTypingPause(text: string, onPause: (text: string) => void): v
     const timer = setTimeout(take, typingPauseMs, text);
     return () => clearTimeout(timer);
   }, [text, take]);
+}
+
+/** Two where the text can be read either way. */
+export function positionsIn(text: string): Position[] {
+  const reading = readCoordinates(text);
+  return 'position' in reading ? [reading.position] : 'readings' in reading ? reading.readings : [];
 }
 
 // It is large, so it is read only once it is wanted.
@@ -37,11 +43,12 @@ export function useLandmarks(near: Position | null, isWanted: boolean) {
   }, [isWanted]);
 
   return (text: string, limit: number): Suggestion[] => {
-    const reading = readCoordinates(text);
-    if ('position' in reading) {
-      const name = formatCoordinates(reading.position, language, 4);
-      return [{ ...reading.position, kind: 'position', name, country: '' }];
-    }
+    const positions = positionsIn(text);
+    if (positions.length > 0)
+      return positions.map((position) => {
+        const name = formatCoordinates(position, language, 4);
+        return { ...position, kind: 'position', name, country: '' };
+      });
     return (places?.findPlaces(text, { language, near, limit }) ?? []).map(
       ({ bounds, ...place }) => (place.kind === 'lake' ? { ...place, bounds } : place),
     );

@@ -1,4 +1,4 @@
-import { type Bounds, boundsCentre, distanceKm, readCoordinates } from '@caravan/rules';
+import { type Bounds, boundsCentre, distanceKm } from '@caravan/rules';
 import { type PitchSort, type Position, searchLimits } from '@caravan/schema';
 import { useState } from 'react';
 import { usePitchWords } from '@/hooks/usePitchWords';
@@ -15,7 +15,7 @@ import {
   targetOf,
   type Way,
 } from '../scope';
-import { useTypingPause } from './useLandmarks';
+import { positionsIn, useTypingPause } from './useLandmarks';
 
 /** A fix that has only wandered must not load the list anew under the user's thumb. */
 function useSteady(position: Position | null): Position | null {
@@ -28,7 +28,7 @@ function useSteady(position: Position | null): Position | null {
 
 /** Cut by characters, each of which may count twice towards the limit. */
 const nameIn = (text: string) =>
-  'position' in readCoordinates(text)
+  positionsIn(text).length > 0
     ? ''
     : Array.from(text)
         .slice(0, searchLimits.queryLength / 2)

@@ -87,7 +87,8 @@ export function PitchesScreen() {
     showBoth();
   };
   const submit = () => {
-    const [first] = landmarksFor(query.text.trim(), 1);
+    const [first, otherReading] = landmarksFor(query.text.trim(), 1);
+    if (otherReading) return;
     const isMeant =
       first &&
       (finder.rows.length === 0 ||

@@ -1,4 +1,4 @@
-import { boundsShowing } from '@caravan/rules';
+import { boundsShowing, readCoordinates } from '@caravan/rules';
 import { skipToken } from '@reduxjs/toolkit/query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -62,9 +62,13 @@ export function NoPitches({ finder }: { finder: PitchFinder }) {
     );
   if (query.filters.q && !hasNothingCached) {
     const isComplete = !results.isOffline && !query.savedOnly && !query.scope?.bounds && !query.way;
-    const message = t(isComplete ? 'pitches.empty.named' : 'pitches.empty.namedHere', {
-      query: query.filters.q,
-    });
+    const reading = readCoordinates(query.typed);
+    const isBareLink = 'problem' in reading && reading.problem === 'linkWithoutPlace';
+    const message = isBareLink
+      ? t('map.coordinateProblems.linkWithoutPlace')
+      : t(isComplete ? 'pitches.empty.named' : 'pitches.empty.namedHere', {
+          query: query.filters.q,
+        });
     return (
       <EmptyState
         icon={SearchX}

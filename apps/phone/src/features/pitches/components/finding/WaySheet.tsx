@@ -38,11 +38,14 @@ export function WaySheet({ way, user, onChange, onClose }: Props) {
   const landmarksFor = useLandmarks(origin, true);
   const places = text === '' ? [] : landmarksFor(typed, 4);
 
-  const add = (stop: Landmark | undefined) => {
-    if (!stop) return;
+  const add = (stop: Landmark) => {
     setStops([...stops, stop]);
     setText('');
     setTyped('');
+  };
+  const submit = () => {
+    const [first, otherReading] = landmarksFor(text.trim(), 1);
+    if (first && !otherReading) add(first);
   };
   const finish = (chosen: Way | null) => {
     onChange(chosen);
@@ -106,7 +109,7 @@ export function WaySheet({ way, user, onChange, onClose }: Props) {
           maxLength={longestPaste}
           value={text}
           onChangeText={setText}
-          onSubmitEditing={() => add(landmarksFor(text, 1)[0])}
+          onSubmitEditing={submit}
         />
       )}
       {places.length > 0 && <Suggestions places={places} origin={origin} onChoose={add} />}

@@ -1,8 +1,8 @@
 // Plans once held gas, water and fitted equipment as items. These belong to the caravan.
-import type { FittingKind, LoadItem, RecordData } from '@caravan/schema';
+import type { FittingKind, LoadItem, WeighedLoad, ZoneCode } from '@caravan/schema';
 import { catalogueItemNamed } from '../catalogue';
-import { massOf } from '../load/cargo';
-import { fittingKindOf, usualRackLimitsKg } from './fittings';
+import { massOf, roundingKg } from '../load/cargo';
+import { fittingKg, fittingKindOf, usualRackLimitsKg } from './fittings';
 import type { FittingFacts, PlanSettings } from './outfit';
 
 type Item = Pick<LoadItem, 'id' | 'planId' | 'name' | 'zone' | 'massKg' | 'qty' | 'place'>;
@@ -16,77 +16,112 @@ export function isFittingItem({ name, place }: Pick<Item, 'name' | 'place'>): bo
 
 const hasLevel = (kind: FittingKind) => kind === 'gas' || kind === 'tank';
 
-export interface Adoption {
-  fittings: FittingFacts[];
-  /** The items that the fittings replace, in all of the caravan's plans. */
-  itemIds: string[];
-  levelsByPlan: Map<string, NonNullable<RecordData<'loadPlan'>['levels']>>;
+/** Litres or pieces, by fitting. */
+type Amounts = Map<FittingFacts, number>;
+
+/** The fitting that an item stands for: the same one, or else another version that is still free. */
+function findFitting(
+  item: Item,
+  candidates: FittingFacts[],
+  isFree: (fitting: FittingFacts) => boolean,
+) {
+  const isSame = ({ spot, kind, massKg }: FittingFacts) =>
+    spot === item.zone && (kind === 'tank' || massKg === item.massKg);
+  return candidates.find(isSame) ?? candidates.find(isFree);
+}
+
+/** A new fitting's size and usual amount, from what the plans list of it. */
+function settled(fitting: FittingFacts, lists: readonly Amounts[]): FittingFacts {
+  // Another kind of bottle in a later plan replaces the first plan's, and does not join it.
+  const leading = lists.find((amounts) =>
+    [...amounts.keys()].some((other) =>
+      hasLevel(fitting.kind) ? other.kind === fitting.kind : other === fitting,
+    ),
+  );
+  const most = Math.max(...lists.map((amounts) => amounts.get(fitting) ?? 0));
+  const massKg = fitting.kind === 'tank' ? most : fitting.massKg;
+  return { ...fitting, massKg, usual: leading?.get(fitting) ?? 0 };
+}
+
+function levelsOf(plan: Plan, amounts: Amounts, added: readonly FittingFacts[]) {
+  const levels = { ...plan.levels };
+  const listed = new Set([...amounts.keys()].map(({ kind }) => kind));
+  for (const { id, kind } of added) if (hasLevel(kind) && listed.has(kind)) levels[id] = 0;
+  for (const [{ id, kind }, amount] of amounts) if (hasLevel(kind)) levels[id] = amount;
+  return levels;
+}
+
+/** The same masses at the same points, but as fittings, so that correcting one keeps the reading. */
+function withAdopted(
+  load: WeighedLoad,
+  amounts: Amounts,
+  added: readonly FittingFacts[],
+): WeighedLoad {
+  const zoneKg = { ...load.zoneKg };
+  const fittings = [...load.fittings];
+  for (const fitting of added) {
+    const { id, kind, massKg, spot, xMm, yMm } = fitting;
+    const amount = amounts.get(fitting) ?? 0;
+    const leftKg = (zoneKg[spot as ZoneCode] ?? 0) - fittingKg(fitting, amount);
+    if (amount === 0 || leftKg < -roundingKg) continue;
+    zoneKg[spot as ZoneCode] = Math.max(leftKg, 0);
+    fittings.push({ id, kind, massKg, spot, xMm, yMm, amount, cargoKg: 0 });
+  }
+  return { ...load, zoneKg, fittings };
 }
 
 /**
  * Turns such items into fittings in the same zones, so that the plans that list them keep their
  * figures. Where plans disagree about a piece of equipment, the first one's version stands. A plan
- * that had forgotten it, or all gas or water, gains it. `idFor` makes a fitting's id from its first item's.
+ * that had forgotten it, or all gas or water, gains it. `idFor` makes an id from the first item's.
  */
-export function adoptFittings(
+export function adoptFittings<Listing extends Plan>(
   caravanId: string,
   existing: readonly FittingFacts[],
-  plans: readonly Plan[],
+  plans: readonly Listing[],
   items: readonly Item[],
   idFor: (itemId: string) => string,
-): Adoption {
+) {
   const added: FittingFacts[] = [];
   const itemIds: string[] = [];
-  const amountsByPlan = new Map<Plan, Map<FittingFacts, number>>();
 
-  for (const plan of plans) {
-    const amounts = new Map<FittingFacts, number>();
+  function amountsIn(plan: Plan): Amounts {
+    const amounts: Amounts = new Map();
     for (const item of items) {
       const entry = catalogueItemNamed(item.name);
       const kind = entry && fittingKindOf(entry);
       if (item.planId !== plan.id || item.place !== 'caravan' || !kind) continue;
 
-      const known = [...existing, ...added].filter((other) => other.catalogueId === entry.id);
-      const isSame = (other: FittingFacts) =>
-        other.spot === item.zone && (kind === 'tank' || other.massKg === item.massKg);
-      let fitting =
-        known.find(isSame) ??
-        known.find((other) => !amounts.has(other) && (!hasLevel(kind) || existing.includes(other)));
-      if (!fitting) {
-        fitting = {
-          ...{ id: idFor(item.id), caravanId, kind, name: item.name, catalogueId: entry.id },
-          ...{ massKg: item.massKg, usual: 0, spot: item.zone, xMm: null, yMm: null },
-          limitKg: usualRackLimitsKg[kind] ?? null,
-        };
-        added.push(fitting);
-      }
+      const fitting = findFitting(
+        item,
+        [...existing, ...added].filter(({ catalogueId }) => catalogueId === entry.id),
+        (other) => !amounts.has(other) && (!hasLevel(kind) || existing.includes(other)),
+      ) ?? {
+        ...{ id: idFor(item.id), caravanId, kind, name: item.name, catalogueId: entry.id },
+        ...{ massKg: item.massKg, usual: 0, spot: item.zone, xMm: null, yMm: null },
+        limitKg: usualRackLimitsKg[kind] ?? null,
+      };
+      if (![...existing, ...added].includes(fitting)) added.push(fitting);
       const amount = kind === 'tank' ? massOf(item) : item.qty;
       amounts.set(fitting, (amounts.get(fitting) ?? 0) + amount);
       itemIds.push(item.id);
     }
-    amountsByPlan.set(plan, amounts);
+    return amounts;
   }
 
-  const lists = [...amountsByPlan.values()];
-  const fittings = added.map((fitting) => {
-    // Another kind of bottle in a later plan takes the place of the first plan's, not a place beside it.
-    const leading = lists.find((amounts) =>
-      [...amounts.keys()].some((other) =>
-        hasLevel(fitting.kind) ? other.kind === fitting.kind : other === fitting,
-      ),
-    );
-    const most = Math.max(...lists.map((amounts) => amounts.get(fitting) ?? 0));
-    const massKg = fitting.kind === 'tank' ? most : fitting.massKg;
-    return { ...fitting, massKg, usual: leading?.get(fitting) ?? 0 };
-  });
-
-  const levelsByPlan: Adoption['levelsByPlan'] = new Map();
-  for (const [plan, amounts] of amountsByPlan) {
-    const levels = { ...plan.levels };
-    const listed = new Set([...amounts.keys()].map(({ kind }) => kind));
-    for (const { id, kind } of added) if (hasLevel(kind) && listed.has(kind)) levels[id] = 0;
-    for (const [{ id, kind }, amount] of amounts) if (hasLevel(kind)) levels[id] = amount;
-    if (Object.keys(levels).length > 0) levelsByPlan.set(plan.id, levels);
-  }
-  return { fittings, itemIds, levelsByPlan };
+  const listings = plans.map((plan) => ({ plan, amounts: amountsIn(plan) }));
+  const lists = listings.map(({ amounts }) => amounts);
+  return {
+    fittings: added.map((fitting) => settled(fitting, lists)),
+    /** The items that the fittings replace, in all of the caravan's plans. */
+    itemIds,
+    /** Each plan that listed any: its levels, and what becomes of a weighing of it. */
+    plans: listings
+      .filter(({ amounts }) => amounts.size > 0)
+      .map(({ plan, amounts }) => ({
+        plan,
+        levels: levelsOf(plan, amounts, added),
+        weighedLoad: (load: WeighedLoad) => withAdopted(load, amounts, added),
+      })),
+  };
 }

@@ -69,8 +69,11 @@ describe('gas, water and equipment in stored plans', () => {
     place: 'caravan',
   }));
   const plans = [{ id: 'summer' }, { id: 'winter' }, { id: 'bare' }];
-  const { fittings, itemIds, levelsByPlan } = adoptFittings('van', [], plans, items, (id) => id);
-  const outfitFor = (id) => outfitOf(recordsOf({ fittings }), { levels: levelsByPlan.get(id) });
+  const { fittings, itemIds, plans: changed } = adoptFittings('van', [], plans, items, (id) => id);
+  const outfitFor = (id) =>
+    outfitOf(recordsOf({ fittings }), {
+      levels: changed.find(({ plan }) => plan.id === id)?.levels,
+    });
 
   test.each(['summer', 'winter'])('move to the caravan with the same figures in %s', (id) => {
     const before = items.filter(({ planId }) => planId === id);

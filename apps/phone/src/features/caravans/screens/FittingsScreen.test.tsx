@@ -45,6 +45,17 @@ test('gas moves out of a stored plan with the same figures', async () => {
   expect(loadIn(store)).toMatchObject({ tongueKg: 77, totalKg: 1058 });
 });
 
+test('correcting a moved bottle’s mass asks about the weighing, and keeps its reading', async () => {
+  const store = await openStoredCaravan();
+  fireEvent.press(screen.getByText('Move them here'));
+  fireEvent.press(await screen.findByText('Gas, 11 kg steel bottle'));
+  fireEvent.changeText(screen.getByLabelText('Mass of one full bottle'), '22');
+  fireEvent.press(await screen.findByText(/^Already when weighed/));
+  fireEvent.press(screen.getByText('Save'));
+  expect(await screen.findByText(/2 × 22\skg/)).toBeTruthy();
+  expect(loadIn(store)).toMatchObject({ tongueKg: 77, totalKg: 1054 });
+});
+
 test('a stored weighing keeps its reading when the axle length is taped later', async () => {
   const store = await openStoredCaravan();
   expect(loadIn(store, { axleToCouplingMm: 4600 }).tongueKg).toBeCloseTo(77);

@@ -8,6 +8,10 @@ const zones = [
   ['Z7', -2000, -600],
 ].map(([code, xMm, yMm]) => ({ code, xMm, yMm }));
 
+/** The zones with an outside front locker, and more fields by code. */
+export const zonesWith = (fields = {}) =>
+  zones.map((zone) => ({ ...zone, outside: zone.code === 'Z1', ...fields[zone.code] }));
+
 export const caravanWith = (figures = {}) => ({
   zones,
   widthMm: 2400,

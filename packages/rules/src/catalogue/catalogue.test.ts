@@ -1,5 +1,6 @@
 import { loadItemSchema } from '@caravan/schema';
-import { catalogue, searchCatalogue } from './catalogue';
+import { catalogue, iconOf, searchCatalogue, withHabits } from './catalogue';
+import { essentialIds, iconById, placementById } from './habits';
 import { starterKitItems, starterKits } from './starter-kits';
 
 const ids = (query, language) => searchCatalogue(query, language).map(({ id }) => id);
@@ -34,4 +35,25 @@ test.each(starterKits)('the $id kit has all its items and nothing heavy in the t
   const items = starterKitItems(kit, 'en');
   expect(items).toHaveLength(Object.keys(kit.contents).length);
   expect(items.filter(({ zone, massKg }) => zone > 'Z5' && massKg > 10)).toEqual([]);
+});
+
+test('habits and icons name only items that exist', () => {
+  const known = new Set(catalogue.map(({ id }) => id));
+  const named = [...essentialIds, ...iconById.keys(), ...placementById.keys()];
+  expect(named.filter((id) => !known.has(id))).toEqual([]);
+});
+
+test.each([
+  [{ name: ' kühlschrankinhalt' }, { placement: 'fixed', pinned: true, essential: true }],
+  [{ name: 'Clothes, adult' }, { placement: 'inside', pinned: false, essential: true }],
+  [{ name: 'E-bike' }, { placement: 'rack', essential: false }],
+  [{ name: 'Trombone' }, { placement: 'inside', essential: false }],
+  [{ name: 'Awning', pinned: true }, { placement: 'fixed' }],
+  [{ name: 'Kettle', placement: 'anywhere', essential: false }, { placement: 'anywhere', essential: false }],
+])('%o has the habits %o', (item, habits) => {
+  expect(withHabits(item)).toMatchObject(habits);
+});
+
+test('an icon goes by name', () => {
+  expect(['Fahrrad', 'Awning', 'Trombone'].map(iconOf)).toEqual(['Bike', 'Tent', 'Package']);
 });

@@ -1,7 +1,8 @@
-import { caravanWith, item } from '../../test/load-fixtures';
+import { caravanWith, item, zonesWith } from '../../test/load-fixtures';
 import { assessLoad } from './assess';
-import { balanceLoad, planBalance } from './balance/balance';
-import { applyAdvice } from './rearrange';
+import { balanceLoad } from './balance/balance';
+import { planBalance } from './balance/plan';
+import { applyAdvice, decline } from './rearrange';
 import { recommend } from './recommend';
 import { suggestMoves } from './suggest-moves';
 
@@ -36,6 +37,37 @@ describe('single moves', () => {
     expect(suggestMoves(caravan, items)).toMatchObject([{ to: 'Z3' }]);
   });
 
+  test('a green load is only fine-tuned', () => {
+    expect(recommend(caravan, [item('Z4', 10)])[0]).toMatchObject({ fineTuning: true });
+  });
+
+  test('indoor things stay out of the gas locker, and a limit holds', () => {
+    const light = caravanWith({ emptyTongueKg: 45, zones: zonesWith({ Z2: { limitKg: 5 } }) });
+    const to = (placement) => suggestMoves(light, [item('Z4', 20, { placement })])[0]?.to;
+    expect(['anywhere', 'inside', 'fixed', 'rack'].map(to)).toEqual(['Z1', 'Z3', undefined, undefined]);
+  });
+
+  test('a bike leaves an overloaded rack for the floor over the axle', () => {
+    const racked = caravanWith({ racks: [{ code: 'drawbarRack', xMm: 3400, yMm: 0, limitKg: 40 }], emptyTongueKg: 45 });
+    const bikes = item('Z4', 25, { qty: 2, placement: 'rack', place: 'drawbarRack' });
+    const [{ moves, after }] = recommend(racked, [bikes]);
+    expect(moves).toMatchObject([{ qty: 1, from: 'drawbarRack', to: 'Z4' }]);
+    expect(after.verdict.key).toBe('green');
+  });
+
+  test('"Not that one" brings the next best', () => {
+    const items = [item('Z1', 30), item('Z1', 25)];
+    const [{ itemId }] = suggestMoves(caravan, items);
+    const refused = items.map((each) => (each.id === itemId ? { ...each, ...decline(each, 'move') } : each));
+    const named = [...suggestMoves(caravan, refused), ...balanceLoad(caravan, refused)];
+    expect(named.map((move) => move.itemId === itemId)).toEqual([false, false]);
+  });
+
+  test('where no single move is enough, the full plan comes first', () => {
+    const [first] = recommend(caravan, Array.from({ length: 8 }, () => item('Z1', 10)));
+    expect(first).toMatchObject({ kind: 'plan', after: { status: 'green' } });
+  });
+
   test('a balanced load at its aim gets no advice', () => {
     expect(recommend(caravan, [item('Z1', 16)])).toEqual([]);
   });
@@ -56,7 +88,48 @@ describe('when moving does not help', () => {
   test('an overload is not cured from the rear if that breaks the tongue limit', () => {
     const [rear, middle] = [item('Z6', 20), item('Z5', 25)];
     const full = caravanWith({ emptyTongueKg: 103, gvmKg: 1230 });
-    expect(recommend(full, [rear, middle])[0].removals).toEqual([{ itemId: middle.id, qty: 1 }]);
+    expect(recommend(full, [rear, middle])[0].removals).toEqual([{ itemId: middle.id, qty: 1, to: 'car' }]);
+  });
+
+  describe('an overload is met in order', () => {
+    const tank = { id: 'tank', massKg: 30, drainableKg: 30, xMm: 0, yMm: 0 };
+    // The car has 40 kg to spare beside its driver and the nose.
+    const towCar = { emptyMassKg: 1500, gvmKg: 1675 };
+    const clothes = item('Z4', 40, { essential: true });
+    const [awning, food] = [item('Z5', 30), item('Z5', 10, { placement: 'fixed' })];
+    const adviceAt = (overKg) =>
+      recommend(caravanWith({ fitted: [tank], towCar, gvmKg: 1310 - overKg }), [clothes, awning, food])[0];
+    const line = ({ id }, to) => ({ itemId: id, qty: 1, to });
+
+    test.each([
+      [25, []],
+      [55, [line(awning, 'car')]],
+      [95, [line(awning, 'home'), line(clothes, 'car')]],
+    ])('%d kg: water, then the car, then what is optional', (kg, removals) => {
+      expect(adviceAt(kg)).toMatchObject({ kind: 'reduce', kg, drains: [{ fittingId: 'tank', kg: 30 }], removals, after: { verdict: { key: 'green' } } });
+    });
+
+    test('and explained where that is not enough', () => {
+      expect(adviceAt(105)).toMatchObject({ kind: 'explain', obstacle: 'emptyOverloaded' });
+    });
+  });
+
+  test('an overloaded car hands things back to the caravan', () => {
+    const hitched = caravanWith({ towCar: { emptyMassKg: 1500, gvmKg: 1650 } });
+    const box = item('Z4', 30, { place: 'car' });
+    expect(recommend(hitched, [box])[0]).toMatchObject({
+      kind: 'reduce',
+      kg: 15,
+      removals: [{ itemId: box.id, to: 'caravan' }],
+      after: { verdict: { key: 'green' } },
+    });
+  });
+
+  test('a light nose is not cured with more than the car can carry', () => {
+    const full = caravanWith({ emptyTongueKg: 40, towCar: { emptyMassKg: 1500, gvmKg: 1620 } });
+    const items = [item('Z4', 40)];
+    expect(balanceLoad(full, items)).toEqual([]);
+    expect(recommend(full, items)).toMatchObject([{ kind: 'explain', obstacle: 'noseLight' }]);
   });
 
   test('more than the car may tow is met like an overload', () => {
@@ -68,9 +141,9 @@ describe('when moving does not help', () => {
     });
   });
 
-  test('a heavy nose of pinned items says how much must go', () => {
+  test('a nose that is over its limit with no luggage is explained', () => {
     expect(recommend(caravan, [item('Z1', 60, { pinned: true })])).toMatchObject([
-      { kind: 'reduce', kg: 5 / 0.75, removals: [] },
+      { kind: 'explain', obstacle: 'emptyNoseHeavy', kg: 5 },
     ]);
   });
 
@@ -89,16 +162,16 @@ describe('balancing', () => {
     expect(planBalance(caravan, items)).toMatchObject({ obstacle: null, proven: true });
   });
 
-  test('prefers the axle when the tail would do as well', () => {
+  test('keeps as much on the nose as is green, and never prefers the tail', () => {
     const moves = balanceLoad(caravanWith({ emptyTongueKg: 90 }), [item('Z1', 15)]);
-    expect(['Z4', 'Z5']).toContain(moves[0].to);
+    expect(['Z2', 'Z3']).toContain(moves[0].to);
   });
 
   test('of two equal zones, takes the one that evens the sides', () => {
     const packed = (zone) => [item('Z1', 15), item(zone, 10, { pinned: true })];
     const noseHeavy = caravanWith({ emptyTongueKg: 90 });
-    expect(balanceLoad(noseHeavy, packed('Z4'))).toMatchObject([{ to: 'Z5' }]);
-    expect(balanceLoad(noseHeavy, packed('Z5'))).toMatchObject([{ to: 'Z4' }]);
+    expect(balanceLoad(noseHeavy, packed('Z4'))).toMatchObject([{ to: 'Z3' }]);
+    expect(balanceLoad(noseHeavy, packed('Z5'))).toMatchObject([{ to: 'Z2' }]);
   });
 
   test('shares one item out between two zones when nothing else works', () => {
@@ -110,7 +183,7 @@ describe('balancing', () => {
   test('an overload is met with removals and moves together', () => {
     const items = [item('Z1', 40), item('Z1', 45), item('Z2', 110), item('Z3', 120)];
     const { obstacle, options } = planBalance(caravan, items);
-    expect(obstacle).toBe('overloaded');
+    expect(obstacle).toMatchObject({ obstacle: 'overloaded', kg: 15 });
     expect(options[0].removals).toHaveLength(1);
     expect(options[0].after.status).toBe('green');
   });
@@ -120,18 +193,18 @@ describe('balancing', () => {
     const items = [item('Z1', 60), item('Z4', 12), item('Z5', 10)];
     expect(balanceLoad(small, items)).toEqual([]);
     expect(planBalance(small, items)).toMatchObject({
-      obstacle: 'overTowingLimit',
+      obstacle: { obstacle: 'overTowingLimit' },
       options: [{ after: { status: 'green' } }],
     });
     expect(planBalance(small, items).options[0].after.totalKg).toBeLessThanOrEqual(1260);
-    expect(planBalance(small, [item('Z4', 35), item('Z5', 35)]).obstacle).toBe('overTowingLimit');
+    expect(planBalance(small, [item('Z4', 35), item('Z5', 35)]).obstacle).toEqual({ obstacle: 'overTowingLimit', kg: 10 });
   });
 
   test('without a green band it offers just under the limit, or green with less', () => {
     const heavy = caravanWith({ emptyMassKg: 1700, gvmKg: 2000, carMaxTongueKg: 75 });
     const items = [item('Z1', 2, { qty: 20 }), item('Z4', 30), item('Z5', 30)];
     const { obstacle, options } = planBalance(heavy, items);
-    expect(obstacle).toBe('noGreenBand');
+    expect(obstacle.obstacle).toBe('noGreenBand');
     expect(options.map(({ after }) => after.finding)).toEqual(['nearLimit', 'good']);
     expect(options[0].removals).toEqual([]);
   });
@@ -139,7 +212,7 @@ describe('balancing', () => {
   test('a way that needs more moves than the search tries is not called impossible', () => {
     const items = Array.from({ length: 600 }, () => item('Z1', 0.1));
     const plan = planBalance(caravanWith({ emptyTongueKg: 70 }), items);
-    expect(plan).toMatchObject({ obstacle: 'noseHeavy', proven: false });
+    expect(plan).toMatchObject({ obstacle: { obstacle: 'noseHeavy' }, proven: false });
   });
 
   test('2,000 light items are balanced too', () => {

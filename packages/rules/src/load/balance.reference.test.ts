@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { assessLoad } from './assess';
-import { balanceLoad, planBalance } from './balance/balance';
+import { balanceLoad } from './balance/balance';
+import { planBalance } from './balance/plan';
 import { applyAdvice } from './rearrange';
 
 const cases = readFileSync(join(process.env.REFERENCE_DIR, 'balance-cases.jsonl'), 'utf8')

@@ -15,7 +15,7 @@ export * from './steps';
 export * from './suggest-moves';
 export * from './sway/compare';
 export * from './sway/damping';
-export { dampingOf } from './sway/estimate';
+export { clearlyBetter, dampingOf } from './sway/estimate';
 export * from './tongue';
 export * from './usual-place';
 export type { LoadVerdict, VerdictKey } from './verdict';

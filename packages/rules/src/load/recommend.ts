@@ -10,6 +10,7 @@ import { rearrangement, type Move, type Rearrangement } from './rearrange';
 import { isRed, rankOf } from './standing';
 import { suggestMoves } from './suggest-moves';
 import { compareSway } from './sway/compare';
+import { clearlyBetter, dampingOf } from './sway/estimate';
 import { tongueShares } from './tongue';
 
 export type Recommendation =
@@ -43,10 +44,15 @@ export function addAtFront(caravan: LoadCaravan, now: LoadAssessment) {
   return null;
 }
 
+/** The card rests on a green load, unless it is poorly damped or has its mass at both ends. */
 function steadying(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment) {
-  if (compareSway(caravan, items, now).word === 'good') return [];
+  const { word, damping } = compareSway(caravan, items, now);
+  if (word === 'good') return [];
   const plan = steadiestPlan(caravan, items, searchGreen(caravan, items, now), thoroughness.live);
-  const helps = plan && isClearlySteadier(caravan, plan.after, now);
+  if (!plan) return [];
+  const gathered = { ...now, inertia: plan.after.inertia };
+  const atBothEnds = dampingOf(caravan, gathered) - damping >= 2 * clearlyBetter;
+  const helps = (word === 'poor' || atBothEnds) && isClearlySteadier(caravan, plan.after, now);
   return helps ? [{ kind: 'steady' as const, ...plan }] : [];
 }
 
@@ -59,6 +65,11 @@ const massObstacles: readonly Obstacle['obstacle'][] = [
   'placeOverloaded',
 ];
 
+/** These come back with every packing, so they are named even where this one can be put right. */
+const lasting: readonly Obstacle['obstacle'][] = ['emptyNoseHeavy', 'noGreenBand'];
+
+const reachesGreen = (advice: Recommendation) => 'after' in advice && rankOf(advice.after) === 0;
+
 function adviceFor(caravan: LoadCaravan, items: readonly Cargo[]): Recommendation[] {
   const now = assessLoad(caravan, items);
   const fineTuning = rankOf(now) === 0;
@@ -70,10 +81,10 @@ function adviceFor(caravan: LoadCaravan, items: readonly Cargo[]): Recommendatio
   });
   const singles = isTooHeavy(now) ? [] : suggestMoves(caravan, items).map(single);
   if (fineTuning) {
-    const green = singles.filter(({ after }) => rankOf(after) === 0);
+    const green = singles.filter(reachesGreen);
     return [...steadying(caravan, items, now), ...green];
   }
-  if (singles[0] && rankOf(singles[0].after) === 0) return singles;
+  if (singles[0] && reachesGreen(singles[0])) return singles;
 
   const { obstacle, options } = planFrom(caravan, items, now, searchGreen(caravan, items, now));
   const plans = options.map((option): Recommendation => {
@@ -97,6 +108,7 @@ function adviceFor(caravan: LoadCaravan, items: readonly Cargo[]): Recommendatio
   if (obstacle.obstacle === 'noGreenBand' && now.finding === 'nearLimit') {
     return [explanation, ...plans];
   }
+  if (plans.some(reachesGreen) && !lasting.includes(obstacle.obstacle)) return plans;
   return [...steps.slice(0, mostRecommendations - 1), ballast ?? explanation];
 }
 

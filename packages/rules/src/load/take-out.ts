@@ -2,7 +2,7 @@ import { assessLoad, assessShift, type LoadAssessment } from './assess';
 import { isAboard, leverOf, leversOf, massOf, placementOf, placeOf, roundingKg } from './cargo';
 import type { Lever } from './cargo';
 import { ballLeverage, onRearAxle } from './limits';
-import type { Cargo, LoadCaravan, Place } from './model';
+import type { Cargo, LoadCaravan } from './model';
 import { applyAdvice, drained, type Drain, type Removal } from './rearrange';
 import { leftOf, rankOf } from './standing';
 
@@ -31,7 +31,7 @@ export interface Manner {
 }
 
 /** The luggage that advice allows in a car whose limit is unknown. */
-export const uncheckedCarKg = 100;
+const uncheckedCarKg = 100;
 
 export function startUnloading(caravan: LoadCaravan, items: readonly Cargo[]): Unloading {
   return { caravan, items, load: assessLoad(caravan, items), drains: [], removals: [] };
@@ -64,7 +64,7 @@ interface Candidate {
 
 /**
  * Few items that relieve `needKg`, or as much of it as `roomKg` allows. The largest go first. The
- * last is the one that ends in the best colour with the least taken out.
+ * last is the one that ends in the best colour, then one that is optional, then the lightest.
  */
 function choose(
   { caravan, load }: Unloading,
@@ -94,17 +94,20 @@ function choose(
   }
   if (needKg <= 0) return removals;
 
-  const lightest = new Map<Place, Removal & { kg: number }>();
+  // Of things that are alike in place and need, only the lightest that suffices is tried.
+  const lightest = new Map<string, { item: Cargo; qty: number; kg: number }>();
   for (const each of queue.slice(taken)) {
+    const { item } = each;
     const qty = Math.ceil(needKg / each.reliefKg);
-    const [place, kg] = [placeOf(caravan, each.item), qty * each.item.massKg];
-    if (qty > fitting(each) || kg >= (lightest.get(place)?.kg ?? Infinity)) continue;
-    lightest.set(place, { itemId: each.item.id, qty, to, kg });
+    const [key, kg] = [`${placeOf(caravan, item)} ${item.essential}`, qty * item.massKg];
+    if (qty > fitting(each) || kg >= (lightest.get(key)?.kg ?? Infinity)) continue;
+    lightest.set(key, { item, qty, kg });
   }
-  const [last] = [...lightest]
-    .map(([place, { kg, ...removal }]) => {
-      const rank = rankOf(assessShift(caravan, { ...load, placeKg }, kg, place, to));
-      return { removal, kg, rank };
+  const [last] = [...lightest.values()]
+    .map(({ item, qty, kg }) => {
+      const after = assessShift(caravan, { ...load, placeKg }, kg, placeOf(caravan, item), to);
+      const rank = 2 * rankOf(after) + (item.essential ? 1 : 0);
+      return { removal: { itemId: item.id, qty, to }, kg, rank };
     })
     .sort((a, b) => a.rank - b.rank || a.kg - b.kg);
   return last ? [...removals, last.removal] : removals;

@@ -1,16 +1,20 @@
 import { caravanWith, item } from '../../../test/load-fixtures';
-import { leversOf } from '../cargo';
+import { assessLoad } from '../assess';
+import { problemOf } from './problem';
 import { fewestShifts } from './search';
 
-const levers = leversOf(caravanWith());
+const caravan = caravanWith({
+  zones: caravanWith().zones.filter(({ code }) => code === 'Z1' || code === 'Z4'),
+});
+const level = { damping: 0, perTongueKg: 0, perInertia: 0 };
 
-/** Looks for a drop in tongue load within this range, with the sides and the tail left out of it. */
-const search = (masses, [least, most], zones = ['Z1', 'Z4']) =>
-  fewestShifts(
-    masses.map((massKg) => ({ item: item('Z1', massKg), from: levers.Z1 })),
-    zones.map((code) => levers[code]),
-    { tongueFrom: -most, tongueTo: -least, sideFrom: -1e6, sideTo: 1e6, tailKg: 0 },
-  );
+/** Looks for a drop in tongue load within this range, with the sides left out of it. */
+function search(masses, [least, most]) {
+  const items = masses.map((massKg) => item('Z1', massKg));
+  const now = assessLoad(caravan, items);
+  const goal = { fromKg: now.tongueKg - most, toKg: now.tongueKg - least, sideKg: 1e6 };
+  return fewestShifts(problemOf(caravan, items, now, goal, level));
+}
 
 describe('past 200 items', () => {
   // Moving a kilogram takes 0.75 kg off the nose.

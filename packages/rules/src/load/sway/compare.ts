@@ -15,8 +15,8 @@ export interface SwayComparison {
   bestDamping: number;
 }
 
-/** From these shares of the best damping, a packing is good or fair. */
-const shareOfBest = { good: 0.85, fair: 0.7 };
+/** How far below the best damping ratio a packing may be. Nobody packs the very best. */
+const widestGap = { good: 0.02, fair: 0.06 };
 
 /** The packing against the best that the same cargo allows. */
 export function compareSway(
@@ -29,9 +29,8 @@ export function compareSway(
   const goal = { fromKg: -Infinity, toKg, sideKg: Infinity, lenient: true };
   const { damping } = slopes;
   const bestDamping = damping + Math.max(0, mostCalm(problemOf(caravan, items, now, goal, slopes)));
-  const near = (share: number) =>
-    bestDamping - damping < clearlyBetter || damping >= share * bestDamping;
-  const word = near(shareOfBest.good) ? 'good' : near(shareOfBest.fair) ? 'fair' : 'poor';
+  const gap = bestDamping - damping;
+  const word = gap < widestGap.good ? 'good' : gap < widestGap.fair ? 'fair' : 'poor';
   return { word, damping, bestDamping };
 }
 

@@ -4,7 +4,7 @@ import { rearrangement, type Move, type Rearrangement } from '../rearrange';
 import { noseWindow } from '../standing';
 import { clearlyBetter, dampingOf, swaySlopes } from '../sway/estimate';
 import { problemOf, type Goal, type Problem, type Shift } from './problem';
-import { calmestShifts, fewestShifts, type Thoroughness } from './search';
+import { calmestShifts, fewestShifts, someShifts, type Thoroughness } from './search';
 
 /** A goal narrowed to what the car and the caravan's axle bear. */
 function bearable(caravan: LoadCaravan, now: LoadAssessment, goal: Goal): Goal {
@@ -35,11 +35,20 @@ export interface Search {
   found?: { problem: Problem; shifts: Shift[] };
 }
 
-function search(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment, wanted: Goal) {
+/** Past this many items, the fewest moves take too long to find after every edit. */
+const mostLiveItems = 60;
+
+/** `live` is for the advice card, and `brief` for the many ways round an obstacle. */
+type Pace = 'full' | 'live' | 'brief';
+
+const swayAside = { damping: 0, perTongueKg: 0, perInertia: 0 };
+
+function search(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment, wanted: Goal, pace: Pace) {
   const goal = bearable(caravan, now, wanted);
   if (goal.fromKg > goal.toKg) return { moves: null, proven: true };
-  const problem = problemOf(caravan, items, now, goal, swaySlopes(caravan, now));
-  const { shifts, proven } = fewestShifts(problem);
+  const hurried = pace !== 'full' && items.length > mostLiveItems;
+  const problem = problemOf(caravan, items, now, goal, hurried ? swayAside : swaySlopes(caravan, now));
+  const { shifts, proven } = (hurried ? someShifts : fewestShifts)(problem, pace === 'brief' ? 0.1 : 1);
   return shifts
     ? { moves: movesOf(shifts), proven, found: { problem, shifts } }
     : { moves: null, proven };
@@ -53,9 +62,10 @@ export function searchGreen(
   caravan: LoadCaravan,
   items: readonly Cargo[],
   now: LoadAssessment,
+  pace: Pace = 'full',
 ): Search {
   if (isTooHeavy(now)) return { moves: null, proven: true };
-  return search(caravan, items, now, greenGoal(now));
+  return search(caravan, items, now, greenGoal(now), pace);
 }
 
 /** The fewest moves that reach green with the sides balanced; none if it is there or cannot be. */
@@ -77,7 +87,7 @@ export function nextBestMoves(caravan: LoadCaravan, items: readonly Cargo[], now
     })),
   ];
   for (const goal of goals) {
-    const { moves } = search(caravan, items, now, goal);
+    const { moves } = search(caravan, items, now, goal, 'brief');
     if (moves) return moves;
   }
   return [];
@@ -86,8 +96,8 @@ export function nextBestMoves(caravan: LoadCaravan, items: readonly Cargo[], now
 const extraMoves = 3;
 
 export const thoroughness = {
-  live: { pieces: 12, budget: 1_000, sides: [0] },
-  full: { pieces: 60, budget: 30_000, sides: [0, 0.1, -0.1] },
+  live: { pieces: 12, budget: 600 },
+  full: { pieces: 60, budget: 10_000 },
 } satisfies Record<string, Thoroughness>;
 
 /** The best damped green plan with up to three moves more than the fewest. */

@@ -1,10 +1,10 @@
-import { reachTable, type Bound } from './bounds';
+import { gainsOf, reachTable, type Bound } from './bounds';
 import { fits, hits, shiftsOf, type Piece, type Problem, type Shift, type Sums } from './problem';
 
 /** The damping that a move must bring to be worth the trouble, and again if it shares an item out. */
 const trouble = 1e-4;
 
-export const scoreOf = (shifts: readonly Shift[]): number =>
+const scoreOf = (shifts: readonly Shift[]): number =>
   shifts.reduce((sum, { calm, piece }, index) => {
     const shared = shifts.findIndex((shift) => shift.piece === piece) < index;
     return sum + calm - (shared ? 2 * trouble : trouble);
@@ -12,7 +12,7 @@ export const scoreOf = (shifts: readonly Shift[]): number =>
 
 /** The pieces and their shifts, the most helpful along `lead` first: the first dive is greedy. */
 export function treeOf(problem: Problem, lead: Bound, mostPieces: number) {
-  const gains = lead.gainsOf(problem.pieces);
+  const gains = gainsOf(problem, lead, problem.pieces);
   const pieces = problem.pieces
     .map((piece, index) => ({ piece, gain: gains[index] ?? 0 }))
     .sort((a, b) => b.gain - a.gain)
@@ -22,21 +22,22 @@ export function treeOf(problem: Problem, lead: Bound, mostPieces: number) {
   const help = ({ kg, to, piece, tailKg }: Shift) =>
     kg * ((worth[to.index] ?? 0) - (worth[piece.from.index] ?? 0)) - (tailPrice * tailKg) / 2;
   const known: Shift[][] = [];
-  const shiftsAt = (index: number) =>
-    (known[index] ??= shiftsOf(pieces[index] as Piece, problem).sort((a, b) => help(b) - help(a)));
+  const sorted = (piece: Piece) =>
+    shiftsOf(piece, problem.ranges[piece.range] ?? [], problem.target.tailKg).sort((a, b) => help(b) - help(a));
+  const shiftsAt = (index: number) => (known[index] ??= sorted(pieces[index] as Piece));
   return { problem, pieces, known, shiftsAt };
 }
 
-type Tree = ReturnType<typeof treeOf>;
+export type Tree = ReturnType<typeof treeOf>;
 
 /** Bounds with their tables, for up to `most` moves. */
-export function tablesOf({ pieces }: Tree, bounds: readonly Bound[], most: number) {
+export function tablesOf({ problem, pieces }: Tree, bounds: readonly Bound[], most: number) {
   const rows = bounds.map((bound) => ({
     worth: bound.worth,
     tailPrice: bound.tailPrice,
     need: bound.need,
     calms: bound.calms,
-    reach: reachTable(bound, pieces, most),
+    reach: reachTable(gainsOf(problem, bound, pieces), most),
     /** What the first k shifts of the path have gained. */
     gained: new Float64Array(most + 1),
   }));

@@ -85,7 +85,7 @@ function remedies(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssess
     if (known) return known;
     const untouched = drains.length + removals.length === 0;
     const moves =
-      (untouched ? null : searchGreen(state.caravan, state.items, state.load).moves) ??
+      (untouched ? null : searchGreen(state.caravan, state.items, state.load, 'brief').moves) ??
       nextBestMoves(state.caravan, state.items, state.load);
     const result = rearrangement(caravan, items, { drains, removals, moves });
     tried.set(key, result);

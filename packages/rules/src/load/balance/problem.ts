@@ -39,14 +39,23 @@ export interface Piece {
   range: number;
 }
 
+/** A condition: moves must gain `need`, where a kilogram has a `worth` in each bay. */
+export interface Row {
+  worth: readonly number[];
+  need: number;
+}
+
 export interface Problem {
   pieces: readonly Piece[];
   bays: readonly Bay[];
   ranges: readonly (readonly Bay[])[];
-  /** The bays whose limit could bind. */
+  /** The bays that have a limit. */
   limited: readonly Bay[];
   target: Target;
-  calmPerTongueKg: number;
+  /** The target and the limits again, in one form. */
+  rows: readonly Row[];
+  /** The damping that a kilogram on the nose is worth. */
+  calmPerKg: number;
 }
 
 /** One way to move a piece, and what it changes. */
@@ -84,29 +93,53 @@ export function problemOf(
     if (!used.includes(placement)) used.push(placement);
     return { item, from: leverOf(levers, item) as Bay, range: used.indexOf(placement) };
   });
+  const limited = bays.filter((bay) => bay.roomKg < Infinity);
+  const target = {
+    tongueFrom: goal.fromKg - now.tongueKg - edge,
+    tongueTo: goal.toKg - now.tongueKg + edge,
+    sideFrom: -goal.sideKg - now.sideKg - edge,
+    sideTo: goal.sideKg - now.sideKg + edge,
+    tailKg: tailRoomKg(levers, items),
+  };
+  const row = (need: number, worthOf: (bay: Bay) => number) => ({ need, worth: bays.map(worthOf) });
+  const rows = [
+    row(target.tongueFrom, ({ tongue }) => tongue),
+    row(-target.tongueTo, ({ tongue }) => -tongue),
+    row(target.sideFrom, ({ side }) => side),
+    row(-target.sideTo, ({ side }) => -side),
+    ...limited.map((full) => row(-full.roomKg, (bay) => (bay === full ? -1 : 0))),
+  ];
   return {
     pieces,
     bays,
     ranges: used.map((placement) => bays.filter((bay) => suits(placement, bay))),
-    limited: bays.filter((bay) => bay.roomKg < Infinity),
-    target: {
-      tongueFrom: goal.fromKg - now.tongueKg - edge,
-      tongueTo: goal.toKg - now.tongueKg + edge,
-      sideFrom: -goal.sideKg - now.sideKg - edge,
-      sideTo: goal.sideKg - now.sideKg + edge,
-      tailKg: tailRoomKg(levers, items),
-    },
-    calmPerTongueKg: slopes.perTongueKg,
+    limited,
+    target,
+    rows: rows.filter(({ need }) => need > -Infinity),
+    calmPerKg: Math.abs(slopes.perTongueKg),
   };
 }
 
-export function shiftsOf(piece: Piece, { ranges, target }: Problem): Shift[] {
+/** The problem with like pieces merged into heaps that can be cut anywhere. */
+export function inHeaps(problem: Problem): Problem {
+  const grainKg = 0.01;
+  const heaps = new Map<number, Piece>();
+  for (const piece of problem.pieces) {
+    const key = piece.range * problem.bays.length + piece.from.index;
+    let heap = heaps.get(key);
+    if (!heap) heaps.set(key, (heap = { ...piece, item: { ...piece.item, massKg: grainKg, qty: 0 } }));
+    heap.item.qty += (piece.item.massKg * piece.item.qty) / grainKg;
+  }
+  return { ...problem, pieces: [...heaps.values()] };
+}
+
+export function shiftsOf(piece: Piece, bays: readonly Bay[], tailRoomKg: number): Shift[] {
   const { item, from } = piece;
   const shifts: Shift[] = [];
-  for (const to of ranges[piece.range] ?? []) {
+  for (const to of bays) {
     if (to === from) continue;
     const intoTail = entersTail(from, to);
-    const mostKg = Math.min(to.limitKg + roundingKg, intoTail ? target.tailKg : Infinity);
+    const mostKg = Math.min(to.limitKg + roundingKg, intoTail ? tailRoomKg : Infinity);
     for (let qty = item.qty; qty > 0; qty--) {
       const kg = qty * item.massKg;
       if (kg > mostKg) continue;

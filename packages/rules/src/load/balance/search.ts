@@ -1,14 +1,19 @@
-import { boundsFor, calmBounds, guardsOf } from './bounds';
-import { branchAndBound, tablesOf, treeOf } from './branch';
-import { fits, hits, type Problem, type Shift } from './problem';
+import { guardsOf, plainBounds, tightBounds, type Ranked } from './bounds';
+import { branchAndBound, tablesOf, treeOf, type Tree } from './branch';
+import { greedyShifts } from './greedy';
+import { repairedShifts } from './repair';
+import { fits, hits, inHeaps, type Problem, type Shift } from './problem';
 
-const work = { firstDepth: 40_000, leastPerDepth: 4_000, inAll: 100_000, calming: 2_000 };
+/** In shifts tried. Most packings are solved at a `glance`, before tight bounds would pay. */
+const work = { glance: 600, leastPerDepth: 2_000, inAll: 16_000, calming: 1_500, lastTry: 100_000 };
+const rounds = { fewest: 30, calm: 12, heaps: 12 };
 const mostPieces = 200;
 const mostMoves = 99;
 /** Depths that one set of tables serves. */
 const spareDepths = 2;
 const polishRounds = 3;
-const tightestKept = 3;
+const tightestKept = 4;
+const slack = 1e-9;
 
 export interface SearchResult {
   shifts: Shift[] | null;
@@ -46,55 +51,91 @@ function polish(problem: Problem, plan: Shift[], others: readonly Shift[]): Shif
   return plan;
 }
 
-/** The fewest moves that hit the target and, of those, the best damped that a short search finds. */
-export function fewestShifts(problem: Problem): SearchResult {
-  const all = problem.pieces;
-  if (hits(problem.target, 0, 0, 0) && fits(problem, [])) return { shifts: [], proven: true };
-  const { bounds, fewest } = boundsFor(problem);
-  const [lead] = bounds;
-  if (!lead || fewest > all.length) return { shifts: null, proven: true };
+const tightest = (ranked: readonly Ranked[], count = tightestKept) =>
+  ranked.slice(0, count).map(({ bound }) => bound);
 
-  const tree = treeOf(problem, lead, mostPieces);
-  const possible = all.reduce(
+const isSolved = (problem: Problem) => hits(problem.target, 0, 0, 0) && fits(problem, []);
+
+/** Of the plans with as many moves as this one, the best damped that a short search finds. */
+function calmed(tree: Tree, tables: ReturnType<typeof tablesOf>, best: Shift[]): Shift[] {
+  const { problem } = tree;
+  const depth = best.length;
+  const bounds = depth > 1 ? tightest(tightBounds(problem, rounds.calm / 3, depth), 1) : [];
+  const rows = [...tablesOf(tree, bounds, tables.width - 1).rows, ...tables.rows];
+  const found = branchAndBound(tree, { ...tables, rows }, { depth, budget: work.calming, best });
+  return polish(problem, found.best ?? best, tree.known.flat());
+}
+
+/**
+ * Searches one depth after another, from `fewest` or what the bounds ask for, up to `deepest`.
+ * `fewest` comes back as the least number of moves that is not ruled out.
+ */
+function deepen(problem: Problem, ranked: Ranked[], fewest: number, deepest: number, left: number) {
+  const [lead] = ranked;
+  fewest = Math.max(fewest, Math.ceil((lead?.tightness ?? 0) - slack));
+  if (!lead || fewest > deepest) return { shifts: null, fewest };
+  const tree = treeOf(problem, lead.bound, mostPieces);
+  const bounds = tightest(ranked, Infinity);
+  let tables = tablesOf(tree, [], 0);
+  for (let depth = fewest; depth <= deepest && left > 0; depth++) {
+    if (depth >= tables.width) tables = tablesOf(tree, bounds, depth + spareDepths);
+    const budget = Math.min(left, Math.max(work.leastPerDepth, left / 3));
+    const found = branchAndBound(tree, tables, { depth, budget });
+    if (found.best) return { shifts: calmed(tree, tables, found.best), fewest };
+    const complete = found.left > 0 && tree.pieces.length === problem.pieces.length;
+    if (complete) fewest = depth + 1;
+    const repaired = complete || budget <= work.leastPerDepth ? null : repairedShifts(tree, depth, 2 * budget);
+    if (repaired) return { shifts: calmed(tree, tables, repaired), fewest };
+    left -= budget - found.left + tree.pieces.length;
+  }
+  return { shifts: null, fewest };
+}
+
+/** The fewest moves that hit the target. `care` is the share of the usual work to spend. */
+export function fewestShifts(problem: Problem, care = 1): SearchResult {
+  if (isSolved(problem)) return { shifts: [], proven: true };
+  const possible = problem.pieces.reduce(
     (sum, { item, range }) => sum + Math.min(item.qty, problem.ranges[range]?.length ?? 0),
     0,
   );
-  let tables = tablesOf(tree, [], 0);
-  let ruledOutFewer = true;
-  let left = work.inAll;
-  let depth = fewest;
-  for (; depth <= Math.min(possible, mostMoves) && left > 0; depth++) {
-    if (depth >= tables.width) {
-      tables = tablesOf(tree, bounds, depth + Math.max(spareDepths, 2 * (depth - fewest)));
-    }
-    const budget = Math.max(work.leastPerDepth, Math.min(work.firstDepth, left / 2));
-    const found = branchAndBound(tree, tables, { depth, budget });
-    if (found.best) {
-      const calm = calmBounds(problem, depth).slice(0, 1);
-      const { rows } = tablesOf(
-        tree,
-        calm.map(({ bound }) => bound),
-        tables.width - 1,
-      );
-      const calmest = branchAndBound(
-        tree,
-        { ...tables, rows: [...rows, ...tables.rows] },
-        { depth: found.best.length, budget: work.calming, best: found.best },
-      );
-      const shifts = polish(problem, calmest.best ?? found.best, tree.known.flat());
-      return { shifts, proven: ruledOutFewer };
-    }
-    ruledOutFewer &&= found.left > 0 && tree.pieces.length === all.length;
-    left -= budget - found.left;
-  }
-  return { shifts: null, proven: ruledOutFewer && depth > possible };
+  const plain = plainBounds(problem);
+  const glance = deepen(problem, plain, 1, Math.min(possible, 1 + spareDepths), work.glance);
+  if (glance.shifts?.length === glance.fewest) return { shifts: glance.shifts, proven: true };
+  if (glance.fewest > possible) return { shifts: null, proven: true };
+
+  const ranked = [...tightBounds(problem, rounds.fewest).slice(0, tightestKept), ...plain];
+  if (ranked[0]?.tightness === Infinity) return { shifts: null, proven: true };
+  const known = glance.shifts ?? greedyShifts(problem);
+  const deepest = Math.min(known?.length ?? possible, mostMoves);
+  const found = deepen(problem, ranked, glance.fewest, deepest, care * work.inAll);
+  const lastTry = () => {
+    const [lead] = tightest(ranked);
+    if (!lead || care < 1 || found.fewest > deepest) return null;
+    const size = Math.ceil(1.15 * found.fewest);
+    return repairedShifts(treeOf(problem, lead, mostPieces), size, work.lastTry);
+  };
+  const shifts = found.shifts ?? known ?? lastTry();
+  return { shifts, proven: found.fewest >= (shifts?.length ?? possible + 1) };
+}
+
+/** Any plan that hits the target, in time for a live screen however many the pieces. */
+export function someShifts(problem: Problem, care = 1): SearchResult {
+  if (isSolved(problem)) return { shifts: [], proven: true };
+  const shifts = greedyShifts(problem);
+  if (shifts) return { shifts, proven: false };
+  const hopeless = tightBounds(inHeaps(problem), rounds.heaps)[0]?.tightness === Infinity;
+  return hopeless ? { shifts: null, proven: true } : fewestShifts(problem, care);
+}
+
+/** The most damping that any number of moves could gain, if items could be cut to fit. */
+export function mostCalm(problem: Problem): number {
+  const heaps = inHeaps(problem);
+  return -(tightBounds(heaps, rounds.heaps / 2, heaps.pieces.length)[0]?.tightness ?? 0);
 }
 
 export interface Thoroughness {
   pieces: number;
   budget: number;
-  /** What the side limit is charged with, as in `calmBounds`. */
-  sides: readonly number[];
 }
 
 /** The best damped plan of up to `depth` moves, starting from one that hits the target. */
@@ -102,13 +143,13 @@ export function calmestShifts(
   problem: Problem,
   known: Shift[],
   depth: number,
-  { pieces, budget, sides }: Thoroughness,
+  { pieces, budget }: Thoroughness,
 ): Shift[] {
-  const calm = calmBounds(problem, depth, sides).map(({ bound }) => bound);
+  const calm = tightest(tightBounds(problem, rounds.calm, depth));
   const [lead] = calm;
   if (!lead) return known;
   const tree = treeOf(problem, lead, pieces);
-  const tables = tablesOf(tree, [...calm.slice(0, tightestKept), ...guardsOf(problem)], depth);
+  const tables = tablesOf(tree, [...calm, ...guardsOf(problem)], depth);
   const { best } = branchAndBound(tree, tables, { depth, budget, best: known });
   return polish(problem, [...(best ?? known)], tree.known.flat());
 }

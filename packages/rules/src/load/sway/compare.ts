@@ -1,6 +1,6 @@
 import { assessLoad, type LoadAssessment } from '../assess';
-import { mostCalm } from '../balance/bounds';
 import { problemOf } from '../balance/problem';
+import { mostCalm } from '../balance/search';
 import { isAboard, leverOf, leversOf, massOf, placementOf } from '../cargo';
 import type { Cargo, LoadCaravan } from '../model';
 import { noseWindow } from '../standing';

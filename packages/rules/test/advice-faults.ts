@@ -39,7 +39,10 @@ function* faultsOfChanges(caravan, items, { drains = [], removals = [], moves = 
   });
   const now = assessLoad(caravan, items);
   const real = assessLoad({ ...caravan, fitted }, applyAdvice(caravan, items, { removals, moves }));
-  if (after && (Math.abs(after.tongueKg - real.tongueKg) > noise || after.verdict.key !== real.verdict.key)) {
+  if (
+    after &&
+    (Math.abs(after.tongueKg - real.tongueKg) > noise || after.verdict.key !== real.verdict.key)
+  ) {
     yield 'promises another result';
   }
   if (moves.length > 0 && real.tongueStatus === 'red') yield 'ends with a red nose';
@@ -77,7 +80,9 @@ export function faultsOfAdvice(caravan, items) {
   if (balancing.length > 0 && !(['move', 'plan'].includes(first.kind) && settled(first.after))) {
     faults.push(`says ${first.kind} although moves reach green`);
   }
-  if (advice.some((step) => step.kind === 'reduce' && step.drains.length + step.removals.length === 0)) {
+  if (
+    advice.some((step) => step.kind === 'reduce' && step.drains.length + step.removals.length === 0)
+  ) {
     faults.push('says to reduce and names nothing');
   }
   if (advice.some((step) => step.kg <= 0)) faults.push('names a mass that is not positive');

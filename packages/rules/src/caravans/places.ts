@@ -8,6 +8,8 @@ export interface ZonePlace {
   where: Localized;
   name: Localized;
   outside: boolean;
+  /** The washroom, where luggage is in the way. */
+  awkward?: boolean;
 }
 
 type ZoneFacts = Pick<Zone, 'code' | 'xMm' | 'yMm'> & Partial<Pick<Zone, 'label' | 'outside'>>;
@@ -88,7 +90,7 @@ export function placesOf<Facts extends ZoneFacts>(
       ? titles[chosen]
       : localized((language) => `${titles[row][language]} ${zone.code}`);
     const name = side ? localized((language) => `${title[language]}, ${where[language]}`) : title;
-    return { title, where, name, outside };
+    return { title, where, name, outside, awkward: chosen === 'washroom' };
   }
 
   // The ends choose first: a bed that reaches the axle is still the rear zone's.

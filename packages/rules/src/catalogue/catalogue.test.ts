@@ -49,7 +49,10 @@ test.each([
   [{ name: 'E-bike' }, { placement: 'rack', essential: false }],
   [{ name: 'Trombone' }, { placement: 'inside', essential: false }],
   [{ name: 'Awning', pinned: true }, { placement: 'fixed' }],
-  [{ name: 'Kettle', placement: 'anywhere', essential: false }, { placement: 'anywhere', essential: false }],
+  [
+    { name: 'Kettle', placement: 'anywhere', essential: false },
+    { placement: 'anywhere', essential: false },
+  ],
 ])('%o has the habits %o', (item, habits) => {
   expect(withHabits(item)).toMatchObject(habits);
 });

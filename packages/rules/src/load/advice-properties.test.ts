@@ -9,7 +9,8 @@ import { placeFields, placeOf } from './cargo';
 const codes = caravanWith().zones.map((zone) => zone.code);
 const tail = ['Z6', 'Z7', 'rearRack'];
 
-const sometimes = (min, max) => fc.oneof(fc.constant(null), fc.constant(null), fc.integer({ min, max }));
+const sometimes = (min, max) =>
+  fc.oneof(fc.constant(null), fc.constant(null), fc.integer({ min, max }));
 
 const caravans = fc
   .record({
@@ -19,7 +20,9 @@ const caravans = fc
     axleToCouplingMm: fc.integer({ min: 3200, max: 5200 }),
     axleLimitKg: sometimes(1200, 1500),
     zones: fc
-      .record(Object.fromEntries(codes.map((code) => [code, fc.record({ limitKg: sometimes(10, 60) })])))
+      .record(
+        Object.fromEntries(codes.map((code) => [code, fc.record({ limitKg: sometimes(10, 60) })])),
+      )
       .map(zonesWith),
     racks: fc.subarray([
       { code: 'drawbarRack', xMm: 3100, yMm: 0, limitKg: 50 },
@@ -81,7 +84,9 @@ test('balancing never needs more moves than trying every arrangement does', () =
     if (!next) return isBalanced(assessLoad(caravan, placed)) ? 0 : Infinity;
     const from = placeOf(caravan, next);
     const free = from !== 'car' && !next.declined.includes('move');
-    const others = [...codes, ...rackCodes].filter((to) => free && to !== from && maySit(caravan, next, to));
+    const others = [...codes, ...rackCodes].filter(
+      (to) => free && to !== from && maySit(caravan, next, to),
+    );
     const tries = [from, ...others].map((to) => {
       const kg = tailKg + (tail.includes(to) && !tail.includes(from) ? next.massKg : 0);
       if (kg >= 20 - 1e-9) return Infinity;

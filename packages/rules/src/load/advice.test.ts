@@ -44,11 +44,28 @@ describe('single moves', () => {
   test('indoor things stay out of the gas locker, and a limit holds', () => {
     const light = caravanWith({ emptyTongueKg: 45, zones: zonesWith({ Z2: { limitKg: 5 } }) });
     const to = (placement) => suggestMoves(light, [item('Z4', 20, { placement })])[0]?.to;
-    expect(['anywhere', 'inside', 'fixed', 'rack'].map(to)).toEqual(['Z1', 'Z3', undefined, undefined]);
+    expect(['anywhere', 'inside', 'fixed', 'rack'].map(to)).toEqual([
+      'Z1',
+      'Z3',
+      undefined,
+      undefined,
+    ]);
+  });
+
+  test('the washroom is not used where the zone opposite does as well', () => {
+    const light = caravanWith({ emptyTongueKg: 45, zones: zonesWith({ Z3: { awkward: true } }) });
+    const items = [item('Z4', 20, { placement: 'inside' }), item('Z4', 10, { pinned: true })];
+    expect([suggestMoves(light, items)[0].to, balanceLoad(light, items)[0].to]).toEqual([
+      'Z2',
+      'Z2',
+    ]);
   });
 
   test('a bike leaves an overloaded rack for the floor over the axle', () => {
-    const racked = caravanWith({ racks: [{ code: 'drawbarRack', xMm: 3400, yMm: 0, limitKg: 40 }], emptyTongueKg: 45 });
+    const racked = caravanWith({
+      racks: [{ code: 'drawbarRack', xMm: 3400, yMm: 0, limitKg: 40 }],
+      emptyTongueKg: 45,
+    });
     const bikes = item('Z4', 25, { qty: 2, placement: 'rack', place: 'drawbarRack' });
     const [{ moves, after }] = recommend(racked, [bikes]);
     expect(moves).toMatchObject([{ qty: 1, from: 'drawbarRack', to: 'Z4' }]);
@@ -58,13 +75,18 @@ describe('single moves', () => {
   test('"Not that one" brings the next best', () => {
     const items = [item('Z1', 30), item('Z1', 25)];
     const [{ itemId }] = suggestMoves(caravan, items);
-    const refused = items.map((each) => (each.id === itemId ? { ...each, ...decline(each, 'move') } : each));
+    const refused = items.map((each) =>
+      each.id === itemId ? { ...each, ...decline(each, 'move') } : each,
+    );
     const named = [...suggestMoves(caravan, refused), ...balanceLoad(caravan, refused)];
     expect(named.map((move) => move.itemId === itemId)).toEqual([false, false]);
   });
 
   test('where no single move is enough, the full plan comes first', () => {
-    const [first] = recommend(caravan, Array.from({ length: 8 }, () => item('Z1', 10)));
+    const [first] = recommend(
+      caravan,
+      Array.from({ length: 8 }, () => item('Z1', 10)),
+    );
     expect(first).toMatchObject({ kind: 'plan', after: { status: 'green' } });
   });
 
@@ -88,7 +110,9 @@ describe('when moving does not help', () => {
   test('an overload is not cured from the rear if that breaks the tongue limit', () => {
     const [rear, middle] = [item('Z6', 20), item('Z5', 25)];
     const full = caravanWith({ emptyTongueKg: 103, gvmKg: 1230 });
-    expect(recommend(full, [rear, middle])[0].removals).toEqual([{ itemId: middle.id, qty: 1, to: 'car' }]);
+    expect(recommend(full, [rear, middle])[0].removals).toEqual([
+      { itemId: middle.id, qty: 1, to: 'car' },
+    ]);
   });
 
   describe('an overload is met in order', () => {
@@ -98,7 +122,11 @@ describe('when moving does not help', () => {
     const clothes = item('Z4', 40, { essential: true });
     const [awning, food] = [item('Z5', 30), item('Z5', 10, { placement: 'fixed' })];
     const adviceAt = (overKg) =>
-      recommend(caravanWith({ fitted: [tank], towCar, gvmKg: 1310 - overKg }), [clothes, awning, food])[0];
+      recommend(caravanWith({ fitted: [tank], towCar, gvmKg: 1310 - overKg }), [
+        clothes,
+        awning,
+        food,
+      ])[0];
     const line = ({ id }, to) => ({ itemId: id, qty: 1, to });
 
     test.each([
@@ -106,7 +134,13 @@ describe('when moving does not help', () => {
       [55, [line(awning, 'car')]],
       [95, [line(awning, 'home'), line(clothes, 'car')]],
     ])('%d kg: water, then the car, then what is optional', (kg, removals) => {
-      expect(adviceAt(kg)).toMatchObject({ kind: 'reduce', kg, drains: [{ fittingId: 'tank', kg: 30 }], removals, after: { verdict: { key: 'green' } } });
+      expect(adviceAt(kg)).toMatchObject({
+        kind: 'reduce',
+        kg,
+        drains: [{ fittingId: 'tank', kg: 30 }],
+        removals,
+        after: { verdict: { key: 'green' } },
+      });
     });
 
     test('and explained where that is not enough', () => {
@@ -197,7 +231,10 @@ describe('balancing', () => {
       options: [{ after: { status: 'green' } }],
     });
     expect(planBalance(small, items).options[0].after.totalKg).toBeLessThanOrEqual(1260);
-    expect(planBalance(small, [item('Z4', 35), item('Z5', 35)]).obstacle).toEqual({ obstacle: 'overTowingLimit', kg: 10 });
+    expect(planBalance(small, [item('Z4', 35), item('Z5', 35)]).obstacle).toEqual({
+      obstacle: 'overTowingLimit',
+      kg: 10,
+    });
   });
 
   test('without a green band it offers just under the limit, or green with less', () => {
@@ -209,10 +246,10 @@ describe('balancing', () => {
     expect(options[0].removals).toEqual([]);
   });
 
-  test('a way that needs more moves than the search tries is not called impossible', () => {
+  test('a way that needs more moves than branching tries is still found', () => {
     const items = Array.from({ length: 600 }, () => item('Z1', 0.1));
     const plan = planBalance(caravanWith({ emptyTongueKg: 70 }), items);
-    expect(plan).toMatchObject({ obstacle: { obstacle: 'noseHeavy' }, proven: false });
+    expect(plan).toMatchObject({ obstacle: null, options: [{ after: { status: 'green' } }] });
   });
 
   test('2,000 light items are balanced too', () => {

@@ -1,5 +1,5 @@
 import type { Placement, ZoneCode } from '@caravan/schema';
-import type { Cargo, LoadCaravan, Place, Spot } from './model';
+import type { Cargo, LoadCaravan, Place, Spot, ZonePosition } from './model';
 
 /** What one kilogram at a spot adds, and what the spot takes. */
 export interface Lever {
@@ -12,6 +12,7 @@ export interface Lever {
   inTail: boolean;
   kind: 'inside' | 'outside' | 'rack';
   limitKg: number;
+  awkward: boolean;
 }
 
 export type Levers = Record<ZoneCode, Lever> & Partial<Record<Spot, Lever>>;
@@ -32,10 +33,7 @@ export const inertiaAt = ({ xMm, yMm }: { xMm: number; yMm: number }): number =>
 
 export function leversOf(caravan: LoadCaravan): Levers {
   const levers = {} as Levers;
-  const add = (
-    spot: { code: Spot; xMm: number; yMm: number; limitKg?: number | null },
-    kind: Lever['kind'],
-  ) => {
+  const add = (spot: Omit<ZonePosition, 'code'> & { code: Spot }, kind: Lever['kind']) => {
     levers[spot.code] = {
       code: spot.code,
       xMm: spot.xMm,
@@ -45,6 +43,7 @@ export function leversOf(caravan: LoadCaravan): Levers {
       inTail: spot.xMm < -tailMm,
       kind,
       limitKg: spot.limitKg ?? Infinity,
+      awkward: spot.awkward ?? false,
     };
   };
   for (const zone of caravan.zones) add(zone, zone.outside ? 'outside' : 'inside');

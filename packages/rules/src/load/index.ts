@@ -16,6 +16,7 @@ export * from './suggest-moves';
 export * from './sway/compare';
 export * from './sway/damping';
 export { clearlyBetter, dampingOf } from './sway/estimate';
+export * from './sway/outlook';
 export * from './tongue';
 export * from './usual-place';
 export type { LoadVerdict, VerdictKey } from './verdict';

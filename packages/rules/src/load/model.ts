@@ -21,6 +21,8 @@ export interface ZonePosition {
   xMm: number;
   yMm: number;
   outside?: boolean;
+  /** Advice takes another zone where that does as well. */
+  awkward?: boolean;
   limitKg?: Figure;
 }
 

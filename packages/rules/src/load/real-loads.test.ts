@@ -7,7 +7,10 @@ import { applyAdvice, assessLoad, drained, recommend, tongueShares } from './ind
 const withIds = (items) => items.map((item, index) => ({ ...item, id: `${item.name} ${index}` }));
 const kitOf = (kit) => withIds(starterKitItems(kit, 'en'));
 const bikes = { ...catalogueItemNamed('E-bike'), id: 'bikes', qty: 2, place: 'drawbarRack' };
-const family = [75, 65, 30, 20].map((massKg) => ({ kind: massKg > 40 ? 'adult' : 'child', massKg }));
+const family = [75, 65, 30, 20].map((massKg) => ({
+  kind: massKg > 40 ? 'adult' : 'child',
+  massKg,
+}));
 
 /** With gas, a mover, water and a drawbar rack, behind a car with a family in it. */
 function equipped(caravan) {
@@ -29,7 +32,11 @@ function inRegion(caravan, region) {
   if (caravan.region === region) return caravan;
   const scale = tongueShares[region].least / tongueShares[caravan.region].least;
   const figures = ['emptyTongueKg', 'carMaxTongueKg', 'couplingMaxTongueKg'];
-  return { ...caravan, region, ...Object.fromEntries(figures.map((key) => [key, caravan[key] * scale])) };
+  return {
+    ...caravan,
+    region,
+    ...Object.fromEntries(figures.map((key) => [key, caravan[key] * scale])),
+  };
 }
 
 test.each(regions)('in %s, no advice for any template and kit breaks a rule', (region) => {
@@ -50,7 +57,8 @@ test('no template that has not been weighed is ever in the green', () => {
   for (const template of caravanTemplates) {
     const caravan = { ...caravanFromTemplate(template), id: 'caravan' };
     const outfit = outfitOf({ caravan, fittings: [], weighings: [], cars: [] });
-    for (const kit of starterKits) expect(assessLoad(outfit, kitOf(kit)).verdict.key).not.toBe('green');
+    for (const kit of starterKits)
+      expect(assessLoad(outfit, kitOf(kit)).verdict.key).not.toBe('green');
   }
 });
 

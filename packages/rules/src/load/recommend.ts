@@ -86,7 +86,12 @@ function adviceFor(caravan: LoadCaravan, items: readonly Cargo[]): Recommendatio
   }
   if (singles[0] && reachesGreen(singles[0])) return singles;
 
-  const { obstacle, options } = planFrom(caravan, items, now, searchGreen(caravan, items, now, 'live'));
+  const { obstacle, options } = planFrom(
+    caravan,
+    items,
+    now,
+    searchGreen(caravan, items, now, 'live'),
+  );
   const plans = options.map((option): Recommendation => {
     const [move, ...more] = option.moves;
     if (option.drains.length + option.removals.length === 0) {

@@ -14,6 +14,7 @@ interface Candidate extends Move {
   colour: number;
   offAimKg: number;
   inertia: number;
+  awkward: number;
   imbalanceKg: number;
 }
 
@@ -23,6 +24,7 @@ const byMerit = (a: Candidate, b: Candidate) =>
   a.colour - b.colour ||
   apart(a.offAimKg - b.offAimKg) ||
   apart(a.inertia - b.inertia) ||
+  a.awkward - b.awkward ||
   a.imbalanceKg - b.imbalanceKg;
 
 /** Rates the move of `qty` of an item, or gives null if it breaks a rule or does not help. */
@@ -68,6 +70,7 @@ function judgeFor(caravan: LoadCaravan, now: LoadAssessment) {
       colour: 4 * broken + 2 * rank + (lopsided ? 1 : 0),
       offAimKg,
       inertia: (kg * (to.xMm ** 2 - from.xMm ** 2)) / 1e6,
+      awkward: to.awkward ? 1 : 0,
       imbalanceKg,
     };
   };

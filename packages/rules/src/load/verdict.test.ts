@@ -61,8 +61,12 @@ describe('figures as shown', () => {
   });
 
   test('agree with each other and with the colours, in kilograms and pounds', () => {
-    const hundredths = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
-    const figures = fc.record({ emptyMassKg: hundredths(1498, 1502), emptyTongueKg: fc.oneof(hundredths(58, 62), hundredths(93, 102), hundredths(-2, 2)) });
+    const hundredths = (min, max) =>
+      fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
+    const figures = fc.record({
+      emptyMassKg: hundredths(1498, 1502),
+      emptyTongueKg: fc.oneof(hundredths(58, 62), hundredths(93, 102), hundredths(-2, 2)),
+    });
     fc.assert(
       fc.property(figures, fc.constantFrom(1, 0.45359237), (caravan, unitKg) => {
         const load = assessLoad(caravanWith(caravan), []);

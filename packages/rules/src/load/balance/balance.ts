@@ -43,12 +43,27 @@ type Pace = 'full' | 'live' | 'brief';
 
 const swayAside = { damping: 0, perTongueKg: 0, perInertia: 0 };
 
-function search(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment, wanted: Goal, pace: Pace) {
+function search(
+  caravan: LoadCaravan,
+  items: readonly Cargo[],
+  now: LoadAssessment,
+  wanted: Goal,
+  pace: Pace,
+) {
   const goal = bearable(caravan, now, wanted);
   if (goal.fromKg > goal.toKg) return { moves: null, proven: true };
   const hurried = pace !== 'full' && items.length > mostLiveItems;
-  const problem = problemOf(caravan, items, now, goal, hurried ? swayAside : swaySlopes(caravan, now));
-  const { shifts, proven } = (hurried ? someShifts : fewestShifts)(problem, pace === 'brief' ? 0.1 : 1);
+  const problem = problemOf(
+    caravan,
+    items,
+    now,
+    goal,
+    hurried ? swayAside : swaySlopes(caravan, now),
+  );
+  const { shifts, proven } = (hurried ? someShifts : fewestShifts)(
+    problem,
+    pace === 'brief' ? 0.1 : 1,
+  );
   return shifts
     ? { moves: movesOf(shifts), proven, found: { problem, shifts } }
     : { moves: null, proven };

@@ -60,7 +60,8 @@ export function gainsOf(problem: Problem, bound: Bound, pieces: readonly Piece[]
     gains[index] = (allKg - tailKg) * inBody + (tailKg && tailKg * inTail);
     if (!flow) continue;
     const bodyKg = inBody > 0 ? allKg - tailKg : 0;
-    const add = (bay: number, kg: number) => (flow.bayKg[bay] = (flow.bayKg[bay] ?? 0) + share * kg);
+    const add = (bay: number, kg: number) =>
+      (flow.bayKg[bay] = (flow.bayKg[bay] ?? 0) + share * kg);
     add(body.index, bodyKg);
     add(tail.index, tailKg);
     add(from.index, -bodyKg - tailKg);
@@ -145,12 +146,16 @@ export function tightBounds(problem: Problem, rounds: number, calmMoves?: number
     const flow: Flow = { shareOf, bayKg: [], tailKg: 0 };
     gainsOf(problem, bound, pieces, flow);
     const lacks = [
-      ...rows.map(({ worth, need }) => flow.bayKg.reduce((rest, kg, bay) => rest - kg * (worth[bay] ?? 0), need)),
+      ...rows.map(({ worth, need }) =>
+        flow.bayKg.reduce((rest, kg, bay) => rest - kg * (worth[bay] ?? 0), need),
+      ),
       flow.tailKg - target.tailKg,
     ].map((lack, index) => (lack < 0 && !weights[index] ? 0 : lack));
     const size = Math.hypot(...lacks);
     if (size < slack) break;
-    weights = weights.map((weight, index) => Math.max(0, weight + (step * (lacks[index] ?? 0)) / size));
+    weights = weights.map((weight, index) =>
+      Math.max(0, weight + (step * (lacks[index] ?? 0)) / size),
+    );
   }
   return ranked.sort(byTightness);
 }

@@ -23,7 +23,9 @@ export function treeOf(problem: Problem, lead: Bound, mostPieces: number) {
     kg * ((worth[to.index] ?? 0) - (worth[piece.from.index] ?? 0)) - (tailPrice * tailKg) / 2;
   const known: Shift[][] = [];
   const sorted = (piece: Piece) =>
-    shiftsOf(piece, problem.ranges[piece.range] ?? [], problem.target.tailKg).sort((a, b) => help(b) - help(a));
+    shiftsOf(piece, problem.ranges[piece.range] ?? [], problem.target.tailKg).sort(
+      (a, b) => help(b) - help(a),
+    );
   const shiftsAt = (index: number) => (known[index] ??= sorted(pieces[index] as Piece));
   return { problem, pieces, known, shiftsAt };
 }

@@ -31,7 +31,8 @@ export function greedyShifts(problem: Problem): Shift[] | null {
     const pull = bays.map(() => 0);
     rows.forEach(({ worth }, row) => {
       const weight = ((lacks[row] as number) + marginKg) / gap;
-      if (weight > 0) worth.forEach((each, bay) => (pull[bay] = (pull[bay] as number) + weight * each));
+      if (weight > 0)
+        worth.forEach((each, bay) => (pull[bay] = (pull[bay] as number) + weight * each));
     });
     const best = ranges.map((range) => {
       let most = -Infinity;
@@ -61,7 +62,8 @@ export function greedyShifts(problem: Problem): Shift[] | null {
       plan.push(chosen);
       waiting.delete(piece);
       tailRoomKg -= chosen.tailKg;
-      for (let row = 0; row < lacks.length; row++) lacks[row] = (lacks[row] as number) - gainOf(row, chosen);
+      for (let row = 0; row < lacks.length; row++)
+        lacks[row] = (lacks[row] as number) - gainOf(row, chosen);
       if (lacks.every((lack) => lack <= 0)) return plan;
       now = slopes();
     }

@@ -70,6 +70,9 @@ export interface Shift {
   calm: number;
 }
 
+/** The damping that a kilogram would have to bring to be worth a place in the washroom. */
+const awkwardness = 2e-5;
+
 export function problemOf(
   caravan: LoadCaravan,
   items: readonly Cargo[],
@@ -84,7 +87,7 @@ export function problemOf(
     return Object.assign(lever, {
       index,
       roomKg: (goal.lenient ? Math.max(0, roomKg) : roomKg) + edge,
-      calm: calmOf(slopes, lever),
+      calm: calmOf(slopes, lever) - (lever.awkward ? awkwardness : 0),
     });
   });
   const used: Placement[] = [];
@@ -127,7 +130,8 @@ export function inHeaps(problem: Problem): Problem {
   for (const piece of problem.pieces) {
     const key = piece.range * problem.bays.length + piece.from.index;
     let heap = heaps.get(key);
-    if (!heap) heaps.set(key, (heap = { ...piece, item: { ...piece.item, massKg: grainKg, qty: 0 } }));
+    if (!heap)
+      heaps.set(key, (heap = { ...piece, item: { ...piece.item, massKg: grainKg, qty: 0 } }));
     heap.item.qty += (piece.item.massKg * piece.item.qty) / grainKg;
   }
   return { ...problem, pieces: [...heaps.values()] };

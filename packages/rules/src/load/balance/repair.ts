@@ -15,7 +15,10 @@ export function repairedShifts({ problem, pieces, shiftsAt }: Tree, size: number
     shiftsAt(index).map((shift) => ({
       shift,
       gains: [
-        ...rows.map(({ worth }) => shift.kg * ((worth[shift.to.index] ?? 0) - (worth[shift.piece.from.index] ?? 0))),
+        ...rows.map(
+          ({ worth }) =>
+            shift.kg * ((worth[shift.to.index] ?? 0) - (worth[shift.piece.from.index] ?? 0)),
+        ),
         -shift.tailKg,
       ],
     })),
@@ -42,7 +45,8 @@ export function repairedShifts({ problem, pieces, shiftsAt }: Tree, size: number
       count(current.gains, -1);
       const others = new Map<Piece | undefined, Shift[]>();
       for (const { shift } of plan) {
-        if (shift !== current.shift) others.set(shift.piece, [...(others.get(shift.piece) ?? []), shift]);
+        if (shift !== current.shift)
+          others.set(shift.piece, [...(others.get(shift.piece) ?? []), shift]);
       }
       let [best, least] = [current, unmetWith(current.gains, Infinity)];
       for (const own of options) {

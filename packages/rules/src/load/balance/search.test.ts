@@ -18,8 +18,8 @@ function search(masses, [least, most]) {
 
 describe('past 200 items', () => {
   // Moving a kilogram takes 0.75 kg off the nose.
-  test('nothing is called impossible that an item left out would solve', () => {
-    expect(search([...Array(200).fill(8), 4], [2.9, 3.1])).toEqual({ shifts: null, proven: false });
+  test('an item that branching leaves out still solves it', () => {
+    expect(search([...Array(200).fill(8), 4], [2.9, 3.1]).shifts).toMatchObject([{ kg: 4 }]);
   });
 
   test('a plan is called the fewest only if all items together allow no fewer', () => {

@@ -84,7 +84,8 @@ function deepen(problem: Problem, ranked: Ranked[], fewest: number, deepest: num
     if (found.best) return { shifts: calmed(tree, tables, found.best), fewest };
     const complete = found.left > 0 && tree.pieces.length === problem.pieces.length;
     if (complete) fewest = depth + 1;
-    const repaired = complete || budget <= work.leastPerDepth ? null : repairedShifts(tree, depth, 2 * budget);
+    const repaired =
+      complete || budget <= work.leastPerDepth ? null : repairedShifts(tree, depth, 2 * budget);
     if (repaired) return { shifts: calmed(tree, tables, repaired), fewest };
     left -= budget - found.left + tree.pieces.length;
   }

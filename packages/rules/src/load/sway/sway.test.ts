@@ -3,9 +3,10 @@ import { assessLoad } from '../assess';
 import { balanceLoad } from '../balance/balance';
 import { planBalance } from '../balance/plan';
 import { recommend } from '../recommend';
-import { compareSway, settlesSooner, swayBlame } from './compare';
+import { compareSway } from './compare';
 import { swayDamping } from './damping';
 import { dampingOf } from './estimate';
+import { swayOutlook } from './outlook';
 
 const outfit = {
   ...{ carKg: 1685, carInertia: 3125, frontAxleM: 1.17, rearAxleM: 1.54, hitchM: 2.47 },
@@ -30,14 +31,17 @@ test('mass at both ends damps less than over the axle, with the same nose', () =
   expect(dampingOf(caravan, ends)).toBeLessThan(0.85 * dampingOf(caravan, axle));
   expect(compareSway(caravan, overTheAxle).word).toBe('good');
   expect(compareSway(caravan, atBothEnds).word).not.toBe('good');
-  expect(swayBlame(caravan, atBothEnds)[0]).toBe(rear);
+  expect(swayOutlook(caravan, atBothEnds).blamed[0]).toBe(rear);
 });
 
 test('a green load with its mass at both ends is advised to gather it', () => {
   const [advice] = recommend(caravan, atBothEnds);
   expect(advice).toMatchObject({ kind: 'steady', after: { verdict: { key: 'green' } } });
   expect(advice.after.placeKg).toMatchObject({ Z1: 0, Z6: 0 });
-  expect(planBalance(caravan, atBothEnds)).toMatchObject({ options: [], steadiest: { moves: advice.moves } });
+  expect(planBalance(caravan, atBothEnds)).toMatchObject({
+    options: [],
+    steadiest: { moves: advice.moves },
+  });
   expect(planBalance(caravan, overTheAxle).steadiest).toBeNull();
 });
 
@@ -52,7 +56,9 @@ test('of two single moves to green, balancing takes the better damped', () => {
   expect(balanceLoad(light, items)).toMatchObject([{ from: 'Z6', to: 'Z2' }]);
 });
 
-test('small differences are about the same', () => {
-  expect(settlesSooner(0.1, 0.104)).toBeNull();
-  expect(settlesSooner(0.09, 0.12)).toBeCloseTo(0.25);
+test('the outlook names the moves that help most, and calls small differences the same', () => {
+  expect(swayOutlook(caravan, overTheAxle).better).toBeNull();
+  const { damping, better } = swayOutlook(caravan, atBothEnds);
+  expect(better.moves[0].itemId).toBe(rear.id);
+  expect(better.sooner).toBeCloseTo(1 - damping / better.damping);
 });

@@ -1,4 +1,3 @@
-import { useCallback, useMemo } from 'react';
 import type { z } from 'zod';
 import { accountStorage } from '@/services/storage/accountStorage';
 import { decodeJson } from '@/services/storage/decodeJson';
@@ -12,13 +11,10 @@ export function usePreference<Value>(
 ): [Value | undefined, (value: Value | undefined) => void] {
   const dispatch = useAppDispatch();
   const text = useAppSelector((state) => state.preferences[name]);
-  const set = useCallback(
-    (value: Value | undefined) => {
-      const next = value === undefined ? '' : JSON.stringify(value);
-      accountStorage().preferences.write(name, next);
-      dispatch(preferencesChanged({ [name]: next }));
-    },
-    [dispatch, name],
-  );
-  return [useMemo(() => decodeJson(text, schema), [text, schema]), set];
+  const set = (value: Value | undefined) => {
+    const next = value === undefined ? '' : JSON.stringify(value);
+    accountStorage().preferences.write(name, next);
+    dispatch(preferencesChanged({ [name]: next }));
+  };
+  return [decodeJson(text, schema), set];
 }

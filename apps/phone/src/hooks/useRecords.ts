@@ -1,5 +1,4 @@
 import { parentIdOf, type Entity, type RecordType } from '@caravan/schema';
-import { useMemo } from 'react';
 import { useAppSelector } from '@/store';
 import { findIn } from '@/store/recordTable';
 
@@ -22,9 +21,5 @@ export function useChildRecords<Type extends RecordType>(
   type: Type,
   parentId: string | undefined,
 ): Entity<Type>[] {
-  const records = useRecords(type);
-  return useMemo(
-    () => records.filter((record) => parentIdOf(type, record) === parentId),
-    [records, type, parentId],
-  );
+  return useRecords(type).filter((record) => parentIdOf(type, record) === parentId);
 }

@@ -35,7 +35,6 @@ const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
     together: [
       ['emptyTongueKg', 'measurement'],
       ['templateId', 'layout'],
-      ['region', 'country'],
     ],
     byMember: ['zones', 'estimates', 'towCar', 'included'],
     fits: (caravan) => caravanEntrySchema.safeParse(caravan).success,

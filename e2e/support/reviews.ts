@@ -41,7 +41,7 @@ export const readPitch = (server, reader, pitch) =>
 
 export async function findPitch(page, { name }) {
   await openTab(page, 'Pitches');
-  await page.getByRole('textbox', { name: 'Search pitches by name' }).fill(name);
+  await page.getByRole('textbox', { name: 'Search towns, lakes and pitches' }).fill(name);
   await page.getByTestId('pitch-row').filter({ hasText: name }).click();
   await page.getByRole('heading', { name }).waitFor();
 }

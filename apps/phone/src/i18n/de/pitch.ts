@@ -87,7 +87,7 @@ export const pitch: typeof en = {
       anyYear: 'Die Daten gelten für jedes Jahr.',
       needsDate: 'Bitte wähle ein Datum.',
     },
-    units: { capacity: '', maxStayNights: 'Nächte', amperes: 'A' },
+    units: { capacity: 'Plätze', maxStayNights: 'Nächte', amperes: 'A' },
     examples: {
       price: 'Etwa 18 EUR pro Nacht',
       address: 'Straße, Nummer und Ort',
@@ -119,7 +119,7 @@ export const pitch: typeof en = {
       'Danke. {{count}} Änderungen warten auf eine zweite Person oder die Moderation.',
   },
   suggestion: {
-    title: 'Korrekturvorschläge',
+    title: 'Korrekturen',
     other: 'Das wurde am {{date}} vorgeschlagen. Antworte nur, wenn du es weißt.',
     own: 'Dein Vorschlag vom {{date}} wartet auf eine zweite Person oder die Moderation.',
     change: '{{fact}}: {{to}} statt {{from}}',

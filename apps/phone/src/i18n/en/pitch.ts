@@ -83,7 +83,7 @@ export const pitch = {
       anyYear: 'These dates count for every year.',
       needsDate: 'Choose a date.',
     },
-    units: { capacity: '', maxStayNights: 'nights', amperes: 'A' },
+    units: { capacity: 'places', maxStayNights: 'nights', amperes: 'A' },
     examples: {
       price: 'Such as 18 EUR a night',
       address: 'Street, number and town',

@@ -29,7 +29,7 @@ import { Reviews } from '../components/reviews/Reviews';
 import { Tips } from '../components/reviews/Tips';
 import { StaySheet, type StayTarget } from '../components/saved/StaySheet';
 
-const LONGEST_NAME_IN_HEADER = 40;
+const LONGEST_NAME_IN_HEADER = 28;
 
 function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
   const { t } = useTranslation();
@@ -39,7 +39,6 @@ function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
   const saved = useSavedPitch(pitch);
   const page = useRef<ScrollView>(null);
   const above = useRef<View>(null);
-  // The map is costly to draw, and starts far below the edge of the screen.
   const [hasScrolled, setScrolled] = useState(false);
   // Sheets are held here: turning the device rebuilds the columns, and must not lose typed text.
   const [editing, setEditing] = useState<'facts' | 'photos'>();
@@ -77,7 +76,7 @@ function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
   );
   const place = (
     <>
-      <LocationCard pitch={pitch} drawsMap={hasScrolled || isWide} />
+      <LocationCard pitch={pitch} hasScrolled={hasScrolled} />
       <PitchOrigin pitch={pitch} onReport={setReporting} />
     </>
   );

@@ -1,7 +1,8 @@
 import { distanceKm, formatCoordinates, plainCoordinates } from '@caravan/rules';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -15,15 +16,22 @@ import { copyText } from '@/services/device/clipboard.service';
 import { shareText } from '@/services/device/shareText.service';
 import { useAppDispatch } from '@/store';
 import { showNotice } from '@/store/noticeSlice';
+import { size } from '@/theme';
 import { PinMap, pinMapHeight } from './PinMap';
 import { Section } from './Section';
 
-export function LocationCard({ pitch, drawsMap }: { pitch: KnownPitch; drawsMap: boolean }) {
+export function LocationCard({ pitch, hasScrolled }: { pitch: KnownPitch; hasScrolled: boolean }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { language } = useFormat();
   const words = usePitchWords();
   const { position } = usePosition({ ask: false });
+  // The map is costly to draw, and mostly starts below the edge of the screen.
+  const [startsInView, setStartsInView] = useState(false);
+  const { height } = useWindowDimensions();
+  const frame = useRef<View>(null);
+  const checkFrame = () =>
+    frame.current?.measureInWindow((_x, y) => y < height - size.control && setStartsInView(true));
   const coordinates = plainCoordinates(pitch);
 
   const tell = (handing: Promise<'offered' | 'copied'>) =>
@@ -35,7 +43,9 @@ export function LocationCard({ pitch, drawsMap }: { pitch: KnownPitch; drawsMap:
   return (
     <Section title={t('pitch.location.title')}>
       <Card>
-        <View style={styles.map}>{drawsMap && <PinMap lat={pitch.lat} lon={pitch.lon} />}</View>
+        <View ref={frame} onLayout={checkFrame} style={styles.map}>
+          {(hasScrolled || startsInView) && <PinMap lat={pitch.lat} lon={pitch.lon} />}
+        </View>
         <View>
           {pitch.facts.address !== null && <AppText selectable>{pitch.facts.address}</AppText>}
           <AppText variant="strong" selectable>

@@ -1,25 +1,39 @@
-import { caravanFromTemplate, caravanTemplates } from '@caravan/rules';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { zoneCodes } from '@caravan/schema';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { renderScreen, signedInStore } from '../../../../test/render';
 import { deleteRecord, derivedId, saveRecord, updateRecord } from '@/store/records';
 import { LoadPlannerScreen } from './LoadPlannerScreen';
 
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const press = (name, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
+const expectIn = (testID, words) => expect(screen.getByTestId(testID)).toHaveTextContent(words, { exact: false });
+const item = (name, zone, massKg, rest = {}) => ({ name, zone, massKg, qty: 1, ...rest });
+const tank = { kind: 'tank', name: 'Fresh water', massKg: 40, usual: 40, spot: 'middle' };
 
-async function openPlanner(figures = {}) {
+async function openPlanner({ items = [], fittings = [], ...figures } = {}) {
   const store = await signedInStore();
   const caravanId = saveRecord('caravan', {
-    ...caravanFromTemplate(caravanTemplates[0]),
+    name: 'Van',
+    layout: 'open',
+    zones: [3000, 1000, 1000, 0, 0, -1500, -1500].map((xMm, index) => {
+      return { code: zoneCodes[index], label: '', xMm, yMm: index && (index % 2 ? 50 : -50), polygon: [] };
+    }),
+    lengthMm: 5500,
+    widthMm: 2300,
+    axleToCouplingMm: 4000,
     emptyMassKg: 1200,
     gvmKg: 1500,
     emptyTongueKg: 60,
     carMaxTongueKg: 75,
+    couplingMaxTongueKg: 100,
     ...figures,
   });
+  const planId = items.length > 0 && saveRecord('loadPlan', { caravanId, name: 'Summer' });
+  for (const data of items) saveRecord('loadItem', { ...data, planId });
+  for (const data of fittings) saveRecord('fitting', { ...data, caravanId });
   renderScreen(LoadPlannerScreen, { store });
   const table = (type) => store.getState().records.tables[type];
-  return { caravanId, firstPlanId: derivedId(caravanId, 'first-plan'), table };
+  return { caravanId, planId, table };
 }
 
 function packKit() {
@@ -27,71 +41,150 @@ function packKit() {
   press(/Just the essentials/);
 }
 
-test('a load just over the limit never reads as on it', async () => {
-  await openPlanner({ emptyTongueKg: 75.24 });
-  expect(screen.getByTestId('tongue-load')).toHaveTextContent('75.2 kg');
-  expect(screen.getByText('0.3 kg too heavy')).toBeOnTheScreen();
+describe('the figures', () => {
+  test('agree with each other and round to the safe side', async () => {
+    await openPlanner({ emptyTongueKg: 75.24, emptyMassKg: 1293.5 });
+    expectIn('load-panel', /limit 75\skg76\skgNose 1\skg too heavy/);
+    expectIn('total-mass', /1294\skg 206 left/);
+    await openPlanner({ items: [item('Food', 'Z4', 310.4)] });
+    expectIn('load-panel', /11\skg overloaded/);
+    expectIn('advice-bar', /Reduce load by 11\skg/);
+  });
+
+  test('announce a change of status, and not of kilograms', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const { caravanId } = await openPlanner();
+    announce.mockClear();
+    for (const emptyTongueKg of [62, 80, 82, 60]) {
+      act(() => updateRecord('caravan', caravanId, { emptyTongueKg }));
+    }
+    expect(announce.mock.calls.flat()).toEqual([
+      'Tongue load 80\u00a0kg · Nose 5\u00a0kg too heavy',
+      'Tongue load 60\u00a0kg · In the green',
+    ]);
+  });
+
+  test('leave what the car may still tow, if that is less, and never pass an unknown car', async () => {
+    await openPlanner({ towCar: { towingLimitKg: 1250 } });
+    expectIn('total-mass', '50 left');
+    expectIn('outfit-limit', /Towing50 left/);
+    await openPlanner();
+    expectIn('outfit-limit', 'Not checked');
+  });
+
+  test.each([
+    [['emptyTongueKg'], /about 60\skgLooks fine: weigh the nose/, 'Weigh it'],
+    [['carMaxTongueKg'], /assumed limit 75\skg60\skgLooks fine: check the limit/, 'Enter limit'],
+    [[], /limit 75\skg60\skgIn the green/, 'Pack'],
+  ])('with the guesses %p name the next step', async (estimates, panel, action) => {
+    await openPlanner({ estimates, items: [item('Food', 'Z4', 5)] });
+    expectIn('load-panel', panel);
+    expectIn('advice-bar', 'Nothing to move');
+    expect(screen.getByRole('button', { name: action })).toBeOnTheScreen();
+  });
+
+  test('give Plans the verdict of the planner', async () => {
+    const towCar = { gvmKg: 2500, licence: 'B' };
+    await openPlanner({ towCar, items: [item('Food', 'Z4', 5)] });
+    expectIn('load-panel', 'Not legal to tow');
+    press('Plans');
+    expect(screen.getByRole('radio', { name: /Summer/ })).toHaveTextContent(/Not legal to tow/);
+  });
 });
 
-test('a change of status is announced, and a change of kilograms is not', async () => {
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
-  const { caravanId } = await openPlanner();
-  announce.mockClear();
-  for (const emptyTongueKg of [62, 80, 82, 60]) {
-    act(() => updateRecord('caravan', caravanId, { emptyTongueKg }));
-  }
-  expect(announce.mock.calls.flat()).toEqual([
-    'Tongue load 80\u00a0kg · 5\u00a0kg too heavy',
-    'Tongue load 60\u00a0kg · In the green',
-  ]);
+describe('advice', () => {
+  const heavyNose = { emptyTongueKg: 70, items: [item('Crate', 'Z2', 18), item('Box', 'Z3', 17)] };
+
+  test('that is refused gives way to the next best, until it is allowed again', async () => {
+    const { table } = await openPlanner(heavyNose);
+    const refused = within(screen.getByTestId('advice-bar')).queryByText(/Crate/) ? 'Crate' : 'Box';
+    fireEvent.press(screen.getByTestId('advice-words'));
+    fireEvent.press(screen.getAllByRole('button', { name: 'Not that one' })[0]);
+    expect(screen.getByTestId('advice-bar')).not.toHaveTextContent(refused, { exact: false });
+    expect(table('loadItem').find(({ name }) => name === refused).declined).toEqual(['move']);
+
+    press('Close');
+    fireEvent.press(screen.getByTestId(`chip-${refused}`));
+    press('Allow again');
+    expectIn('advice-bar', refused);
+  });
+
+  test('leaves an item alone after one tap on Fixed', async () => {
+    await openPlanner(heavyNose);
+    fireEvent.press(screen.getByTestId('chip-Crate'));
+    press('Fixed', 'radio');
+    expectIn('advice-bar', 'Box →');
+  });
+
+  test('for an overload drains first, and each line has its own way out', async () => {
+    const items = [item('Kayak', 'Z4', 30), item('Anvil', 'Z5', 25), item('Safe', 'Z4', 295, { pinned: true })];
+    const { table } = await openPlanner({ items, fittings: [tank], emptyTongueKg: 65 });
+    press('See steps');
+    const [water, first] = screen.getAllByTestId('step');
+    expect(water).toHaveTextContent(/Drain 40\sl/);
+    fireEvent.press(within(first).getByRole('radio', { name: 'Home' }));
+    press('Apply all');
+    expect(table('loadItem').map(({ place }) => place).sort()).toEqual(['car', 'caravan', 'home']);
+    expectIn('total-mass', /1495\skg/);
+    press('Undo');
+    expectIn('total-mass', /1590\skg/);
+  });
+
+  test('as steps can be unticked, and lapses once the load has outgrown it', async () => {
+    const items = ['A', 'B', 'C'].map((name) => item(name, 'Z1', 15));
+    const { planId } = await openPlanner({ items, carMaxTongueKg: 78 });
+    press('See steps');
+    const tick = () => fireEvent.press(screen.getAllByRole('checkbox')[0]);
+    tick();
+    expectIn('advice-bar', 'Step 2 of 2');
+    tick();
+    expectIn('tongue-load', /94\skg/);
+    press('Close');
+    expectIn('advice-bar', 'Step 1 of 2');
+    act(() => void saveRecord('loadItem', { ...item('Anvil', 'Z1', 60), planId }));
+    expect(screen.getByTestId('advice-bar')).not.toHaveTextContent(/Step \d/);
+  });
 });
 
-test('the payload left is what the car may still tow, if that is less', async () => {
-  await openPlanner({ towCar: { towingLimitKg: 1250 } });
-  expect(screen.getByText('50 kg left')).toBeOnTheScreen();
-  await openPlanner({ towCar: { towingLimitKg: 1150 } });
-  expect(screen.getByText('car may tow 1150 kg')).toBeOnTheScreen();
-  press('Balance for me');
-  expect(await screen.findByText(/heavier than the car may tow/)).toBeOnTheScreen();
-});
+describe('plans', () => {
+  test('set their own tank level, and a new one keeps what is on board', async () => {
+    await openPlanner({ fittings: [tank] });
+    fireEvent.press(screen.getByTestId('on-board'));
+    press('¼', 'radio');
+    press('More: Fresh water');
+    expectIn('total-mass', /1211\skg/);
+    press('Close');
+    press('Plans');
+    press('New plan');
+    fireEvent.changeText(screen.getByLabelText('Plan name'), 'Autumn');
+    press('Save');
+    await screen.findByText('Autumn');
+    expectIn('total-mass', /1240\skg/);
+  });
 
-test('a nose under the legal minimum says so', async () => {
-  await openPlanner({ emptyTongueKg: 20 });
-  expect(screen.getByText('Below the German legal minimum of 25 kg.')).toBeOnTheScreen();
-});
+  test('offer to hand packed gas over to the caravan, with the same figures', async () => {
+    const { table } = await openPlanner({ items: [item('Gas, 11 kg steel bottle', 'Z1', 24)] });
+    press(/Move 1 item here/);
+    press('Move to the caravan');
+    expect([table('loadItem').length, table('fitting').length]).toEqual([0, 1]);
+    expectIn('tongue-load', /78\skg/);
+  });
 
-test('a figure built on guesses says so, and one that is weighed does not', async () => {
-  await openPlanner();
-  expect(screen.getByText('Tongue load · estimate')).toBeOnTheScreen();
-  await openPlanner({ estimates: ['carMaxTongueKg'] });
-  expect(screen.getByText('Tongue load')).toBeOnTheScreen();
-  expect(screen.getByText('assumed limit 75 kg')).toBeOnTheScreen();
-});
+  test('begin with the first edit, under an id that every device derives', async () => {
+    const { caravanId, table } = await openPlanner();
+    expect(table('loadPlan')).toEqual([]);
+    packKit();
+    expect(table('loadPlan')).toMatchObject([{ id: derivedId(caravanId, 'first-plan'), name: 'My load' }]);
+    press('Undo');
+    expect(table('loadItem')).toEqual([]);
+  });
 
-test.each([
-  [{ emptyTongueKg: 80 }, true],
-  [{ emptyMassKg: 1790, gvmKg: 2000 }, true],
-  [{}, false],
-  [{ emptyTongueKg: 80, estimates: [] }, false],
-])('with %p, asking for the real limit is %p', async (figures, asks) => {
-  await openPlanner(figures);
-  expect(screen.queryByText('Enter the limit on your towbar') !== null).toBe(asks);
-});
-
-test('the first plan is stored with the first edit, under an id that every device derives', async () => {
-  const { firstPlanId, table } = await openPlanner();
-  expect(table('loadPlan')).toEqual([]);
-  packKit();
-  expect(table('loadPlan')).toMatchObject([{ id: firstPlanId, name: 'My load' }]);
-  press('Undo');
-  expect(table('loadItem')).toEqual([]);
-});
-
-test('packing goes on after another device has deleted the last plan', async () => {
-  const { firstPlanId, table } = await openPlanner();
-  packKit();
-  act(() => deleteRecord('loadPlan', firstPlanId));
-  packKit();
-  expect(table('loadPlan')).toHaveLength(1);
-  expect(table('loadItem').length).toBeGreaterThan(5);
+  test('go on after another device has deleted the last one', async () => {
+    const { caravanId, table } = await openPlanner();
+    packKit();
+    act(() => deleteRecord('loadPlan', derivedId(caravanId, 'first-plan')));
+    packKit();
+    expect(table('loadPlan')).toHaveLength(1);
+    expect(table('loadItem').length).toBeGreaterThan(5);
+  });
 });

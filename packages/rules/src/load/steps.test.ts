@@ -2,7 +2,11 @@ import { applyAdvice, drained } from './rearrange';
 import { changesFor, isDone, leadingTo, stepsOf } from './steps';
 
 const caravan = {
-  zones: [3000, 1000, 1000, 0, 0, -1500, -1500].map((xMm, index) => ({ code: `Z${index + 1}`, xMm, yMm: 0 })),
+  zones: [3000, 1000, 1000, 0, 0, -1500, -1500].map((xMm, index) => ({
+    code: `Z${index + 1}`,
+    xMm,
+    yMm: 0,
+  })),
   widthMm: 2300,
   axleToCouplingMm: 4000,
   fitted: [{ id: 'tank', massKg: 40, drainableKg: 40, xMm: 0, yMm: 0 }],
@@ -24,15 +28,18 @@ function take(load, step) {
   };
 }
 
-test.each([[[0, 1, 2]], [[2, 1, 0]], [[1, 0, 2]]])('taken in the order %p, just those taken are done', (order) => {
-  let load = { caravan, items };
-  order.forEach((index, count) => {
-    load = take(load, steps[index]);
-    const done = steps.flatMap((step, at) => (isDone(load.caravan, load.items, step) ? at : []));
-    expect(done).toEqual(order.slice(0, count + 1).sort());
-  });
-  expect(load.caravan.fitted[0].massKg).toBe(10);
-});
+test.each([[[0, 1, 2]], [[2, 1, 0]], [[1, 0, 2]]])(
+  'taken in the order %p, just those taken are done',
+  (order) => {
+    let load = { caravan, items };
+    order.forEach((index, count) => {
+      load = take(load, steps[index]);
+      const done = steps.flatMap((step, at) => (isDone(load.caravan, load.items, step) ? at : []));
+      expect(done).toEqual(order.slice(0, count + 1).sort());
+    });
+    expect(load.caravan.fitted[0].massKg).toBe(10);
+  },
+);
 
 test('a step that leads home instead is not done by putting the item in the car', () => {
   const home = leadingTo(caravan, items, steps[1], 'home');

@@ -55,12 +55,14 @@ export function useItemPan(
   const { stage, board, places, finger, over, lift, drop } = drag;
   const handle = useAnimatedRef<View>();
   const touched = useSharedValue<Point>({ x: 0, y: 0 });
+  const wasDragged = useSharedValue(false);
   const held = useSharedValue<{ id: string; stage: Point; board: Point } | null>(null);
 
   const handlers: PanGestureConfig = {
     onBegin: ({ x, y }) => {
       'worklet';
       touched.set({ x, y });
+      wasDragged.set(false);
     },
     onActivate: ({ x, y, absoluteX, absoluteY }) => {
       'worklet';
@@ -73,6 +75,7 @@ export function useItemPan(
         y: absoluteY - y + pageY - grip.pageY,
       });
       held.set({ id, stage: originOf(onStage), board: originOf(onBoard) });
+      wasDragged.set(true);
       scheduleOnRN(lift, id);
     },
     onUpdate: ({ absoluteX: x, absoluteY: y }) => {
@@ -99,5 +102,5 @@ export function useItemPan(
     },
   };
   // The worklets plugin refuses a spread in this hook's argument.
-  return { pan: usePanGesture(Object.assign({}, starts[from], handlers)), handle };
+  return { pan: usePanGesture(Object.assign({}, starts[from], handlers)), handle, wasDragged };
 }

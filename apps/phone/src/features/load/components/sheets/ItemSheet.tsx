@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/sheet/Sheet';
@@ -32,9 +33,13 @@ export function ItemSheet({ planner, item, onClose }: Props) {
   );
   const edited = { ...item, ...edits };
 
+  // At once, or the error would vanish at the next tap and move what is tapped.
+  useEffect(() => {
+    if (typed.success) form.clearErrors();
+  }, [form, typed.success]);
+
   function keep() {
     if (!typed.success) return void form.trigger();
-    form.clearErrors();
     if (Object.keys(edits).length === 0) return;
     planner.changeItem(item, edits);
     form.reset(typed.data as ItemValues, { keepValues: true });

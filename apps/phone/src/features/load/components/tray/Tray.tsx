@@ -34,7 +34,7 @@ function TrayItem({
 }: Omit<Props, 'planner'> & { caravan: Outfit; item: LoadItem }) {
   const words = useLoadWords();
   const { id } = item;
-  const { pan, handle } = useItemPan(
+  const { pan, handle, wasDragged } = useItemPan(
     drag,
     () => {
       'worklet';
@@ -50,7 +50,8 @@ function TrayItem({
           glyph={itemGlyph(item)}
           title={words.item(item)}
           detail={`${words.mass(massOf(item))} · ${words.place(caravan, placeOf(caravan, item))}`}
-          onPress={() => show({ kind: 'item', itemId: id })}
+          // A mouse ends its drag with a click.
+          onPress={() => wasDragged.get() || show({ kind: 'item', itemId: id })}
         />
       </Animated.View>
     </GestureDetector>

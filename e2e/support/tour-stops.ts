@@ -24,6 +24,8 @@ export const stops = {
       ['#advice-words'],
       ['#advice-words', 'load.balance'],
       ['#on-board'],
+      ['#outfit-readings'],
+      ['#outfit-readings', 'outfit.crew.occupants'],
       ['load.list.title'],
       ['load.plans.title'],
       ['load.plans.title', 'load.plans.create'],

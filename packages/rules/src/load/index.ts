@@ -6,7 +6,7 @@ export { isAboard, massOf, mayGo, placeFields, placementOf, placeOf } from './ca
 export { sumMass, tailAllowanceKg } from './cargo';
 export * from './compare';
 export * from './figures';
-export { occupantsOf, usualOccupantKg, type Limit, type LimitRule } from './limits';
+export { driverKg, occupantsOf, usualOccupantKg, type Limit, type LimitRule } from './limits';
 export type * from './model';
 export type { Obstacle } from './obstacle';
 export * from './rearrange';

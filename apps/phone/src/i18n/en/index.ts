@@ -3,6 +3,7 @@ export { signIn } from './signIn';
 export { home } from './home';
 export { caravans } from './caravans';
 export { load } from './load';
+export { outfit } from './outfit';
 export { dial } from './dial';
 export { sun } from './sun';
 export { skyline } from './skyline';

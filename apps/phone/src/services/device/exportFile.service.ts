@@ -43,6 +43,15 @@ export const exportFile = {
     });
   },
 
+  /** Hands a web page to the share sheet. */
+  async sharePage(name: string, html: string): Promise<void> {
+    const path = `${folder}/${name}.html`;
+    await mkdir(folder);
+    await removeIfThere(path);
+    await writeFile(path, html, 'utf8');
+    await Share.open({ url: `file://${path}`, type: 'text/html', failOnCancel: false });
+  },
+
   /** Not straight after sharing, when the receiving app may still be reading. */
   removeOld: (): Promise<void> => removeIfThere(folder),
 };

@@ -27,6 +27,10 @@ export const exportFile: typeof onPhone = {
       if (jpeg) offer(`${key}.jpg`, jpeg);
     }
   },
+  sharePage(name, html) {
+    offer(`${name}.html`, new Blob([html], { type: 'text/html' }));
+    return Promise.resolve();
+  },
   removeOld() {
     for (const href of offered.splice(0)) URL.revokeObjectURL(href);
     return Promise.resolve();

@@ -1,5 +1,6 @@
 import type { Recommendation } from '@caravan/rules';
 import { SheetHost } from '@/components/sheet/SheetHost';
+import { OutfitSheet } from '../outfit/OutfitSheet';
 import { AdviceSheet } from './AdviceSheet';
 import { CompareSheet } from './CompareSheet';
 import { ItemSheet } from './ItemSheet';
@@ -34,8 +35,9 @@ function pageOf({ sheet, advised, advice, ...props }: Props) {
     case 'list':
       return <PackingListSheet {...props} />;
     case 'why':
-    case 'outfit':
       return <WhySheet {...props} />;
+    case 'outfit':
+      return <OutfitSheet {...props} />;
     case 'advice':
       return <AdviceSheet {...props} planner={advised} advice={advice} />;
     case 'steps':

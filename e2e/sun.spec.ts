@@ -1,4 +1,4 @@
-import { setSafeAreas } from '@caravan/testkit';
+import { phoneInsets, setSafeAreas } from '@caravan/testkit';
 import { expectAccessible } from './support/accessibility';
 import {
   dragRound,
@@ -134,6 +134,7 @@ test('a held pitch gets a verdict for a stay, in view, which outlives the fix an
     await expectDrawnAt(drawing(page), 130);
   }
   await expectThePlan();
+  expect((await page.getByRole('heading').first().boundingBox()).y).toBeGreaterThan(phoneInsets.top);
   await expect(page.getByTestId(/^worth-/)).toHaveText([/other way/, /This way/, /left/, /right/]);
   await expect(page.getByTestId('shown-time')).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);

@@ -8,6 +8,7 @@ export const speaker = { beeps: 0, isScreenKeptOn: false, players };
 NativeModules.RNSound = {
   addListener: () => undefined,
   removeListeners: () => undefined,
+  getDirectories: () => ({}),
   setCategory: () => undefined,
   prepare: (_file, key, _options, callback) => {
     players.add(key);

@@ -1,6 +1,6 @@
 import { caravanFromTemplate, caravanTemplates } from '@caravan/rules';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Alert, AppState, Platform } from 'react-native';
+import { Alert, AppState, Image, Platform } from 'react-native';
 import { accelerometer } from 'react-native-sensors';
 import { renderScreen, signedInStore } from '../../../../test/render';
 import { speaker } from '../../../../test/sound';
@@ -157,6 +157,7 @@ describe('on any phone', () => {
   });
 
   test('the beep quickens as the wheel nears level, and keeps the screen on until it is off', async () => {
+    jest.spyOn(Image, 'resolveAssetSource').mockReturnValue({ uri: 'src_services_device_beep' });
     lay(4, 3);
     await tap('Wheel');
     const counts = [];

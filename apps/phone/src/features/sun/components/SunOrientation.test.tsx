@@ -163,7 +163,7 @@ test('with no panel it opens on shade and draws none; a portable one gets direct
   expect(screen.queryByTestId('solar-panel')).toBeNull();
   await tap('Your panel');
   await tapWords('Portable');
-  expectText('headline-detail').toHaveTextContent(/rest of today: face 2[23]\d° SW, tilt [23]\d°/);
+  expectText('headline-detail').toHaveTextContent(/rest of today: face 240° SW, tilt 31°/);
 });
 
 test('another place has its own clocks, and the sun is drawn for the hour wanted', async () => {

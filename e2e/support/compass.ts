@@ -1,4 +1,4 @@
-import { pushRecords } from '@caravan/testkit';
+import { pushRecords, setSafeAreas } from '@caravan/testkit';
 import { button, expect, openAs } from './fixtures';
 import { plainCaravan } from './records';
 
@@ -8,6 +8,8 @@ const sensorTypes = ['absolute-orientation', 'relative-orientation'];
 export async function emulateCompass(page) {
   await page.context().grantPermissions(['accelerometer', 'gyroscope', 'magnetometer']);
   const devtools = await page.context().newCDPSession(page);
+  // At the next navigation, a new session's lack of safe areas would replace the fixture's.
+  await setSafeAreas(devtools);
   for (const type of sensorTypes)
     await devtools.send('Emulation.setSensorOverrideEnabled', { enabled: true, type });
 

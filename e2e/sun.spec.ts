@@ -130,11 +130,13 @@ test('a held pitch gets a verdict for a stay, in view, which outlives the fix an
   async function expectThePlan() {
     await expect(headline(page)).toHaveText('Reverse in');
     await expect(page.getByText(/^Door north-east · 4\.\d of your 5 hours in shade/)).toBeVisible();
-    await expect(page.getByText('15 Jul – 29 Jul')).toBeVisible();
+    await expect(page.getByText('15–29 Jul')).toBeVisible();
     await expectDrawnAt(drawing(page), 130);
   }
   await expectThePlan();
-  expect((await page.getByRole('heading').first().boundingBox()).y).toBeGreaterThan(phoneInsets.top);
+  expect((await page.getByRole('heading').first().boundingBox()).y).toBeGreaterThan(
+    phoneInsets.top,
+  );
   await expect(page.getByTestId(/^worth-/)).toHaveText([/other way/, /This way/, /left/, /right/]);
   await expect(page.getByTestId('shown-time')).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);

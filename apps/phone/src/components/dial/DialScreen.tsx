@@ -1,5 +1,5 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -10,11 +10,13 @@ import { DialCorners, type DialCornersProps } from './DialCorners';
 import { NorthNote } from './NorthNote';
 
 /** What stands above and below the dial at the usual size of text, in points. */
-const heights = { header: 66, choice: 52, headline: 82, footer: 68, tabBar: 58 };
+const heights = { header: 66, choice: 52, headline: 82, footer: 62, tabBar: 58 };
 /** Below this, the dial keeps its size and what follows it has to be scrolled to. */
-const SMALLEST_DIAL = 240;
+const SMALL_DIAL = 240;
+const SMALLEST_DIAL = 190;
 
-function useDialSize(isWide: boolean, detailsHeight: number): number {
+/** Right on the first frame, unless words have wrapped: then `measuredRoom` keeps the dial whole. */
+function useDialSize(isWide: boolean, detailsHeight: number, measuredRoom?: number): number {
   const { width, height } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isTab = useContext(TabBarLayoutContext) !== undefined;
@@ -22,8 +24,8 @@ function useDialSize(isWide: boolean, detailsHeight: number): number {
   const down = height - top - bottom - heights.header - (isTab ? heights.tabBar : 0);
   if (isWide) return Math.min((across - space.xl) / 2, down - space.sm, 620);
   const room = down - heights.choice - heights.headline - heights.footer;
-  const wholeDial = Math.max(200, Math.min(room, SMALLEST_DIAL));
-  return Math.min(across, Math.max(wholeDial, room - detailsHeight), 460);
+  const wanted = Math.min(across, Math.max(SMALL_DIAL, room - detailsHeight), 460);
+  return Math.min(wanted, Math.max(SMALLEST_DIAL, Math.floor(measuredRoom ?? room)));
 }
 
 interface Props extends DialCornersProps {
@@ -45,7 +47,10 @@ export function DialScreen(props: Props) {
   const { title, subtitle, actions, choice, headline, dial, detailsHeight, children } = props;
   const { compass, position, stepDeg, onTurned } = props;
   const isWide = useIsWide();
-  const size = useDialSize(isWide, detailsHeight);
+  const [viewHeight, setViewHeight] = useState(0);
+  const [wordsHeight, setWordsHeight] = useState(0);
+  const room = viewHeight && wordsHeight ? viewHeight - wordsHeight - space.sm : undefined;
+  const size = useDialSize(isWide, detailsHeight, room);
   const stage = (
     <View>
       {dial(size)}
@@ -74,9 +79,15 @@ export function DialScreen(props: Props) {
           keyboardShouldPersistTaps="handled"
           style={styles.column}
           contentContainerStyle={styles.content}
+          onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
         >
-          {choice}
-          {headline}
+          <View
+            style={styles.words}
+            onLayout={({ nativeEvent }) => setWordsHeight(nativeEvent.layout.height)}
+          >
+            {choice}
+            {headline}
+          </View>
           {isWide ? buttons : stage}
           {children}
           <NorthNote position={position} />
@@ -93,5 +104,6 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: space.xl },
   column: { flex: 1 },
   content: { gap: space.sm, paddingBottom: space.md },
+  words: { gap: space.sm },
   buttons: { alignItems: 'stretch' },
 });

@@ -1,7 +1,7 @@
 import type { satellite as en } from '../en/satellite';
 
 export const satellite: typeof en = {
-  title: 'Satellitenfinder',
+  title: 'Sat-Finder',
   choose: 'Satellit',
   slot: { east: '{{deg}}°O', west: '{{deg}}°W' },
   accuracy: 'Kompass bestenfalls auf {{deg}}° genau: Rest nach Signal',

@@ -2,7 +2,7 @@ import type { skyline as en } from '../en/skyline';
 
 export const skyline: typeof en = {
   title: 'Horizont',
-  subtitle: 'Bleibt auf dem Gerät, für diesen Platz',
+  subtitle: 'Für diesen Platz',
   dial: 'Himmelskompass mit allem, was um den Platz steht',
   kind: 'Was es ist',
   kinds: { trees: 'Bäume', hedge: 'Hecke', building: 'Haus', hill: 'Berg' },

@@ -7,7 +7,7 @@ export const sun: typeof en = {
   mode: 'Ausrichten für',
   modes: { solar: 'Solar', shade: 'Schatten {{hours}}' },
   at: 'um {{time}}',
-  hint: 'In den Platz zeigen und halten: Das vergleicht',
+  hint: 'In den Platz zeigen, dann „Richtung halten“',
   dial: 'Kompass mit dem Wohnwagen, seinem Schatten, der Sonnenbahn und dem Horizont',
   nowMark: 'jetzt',
   dates: {

@@ -1,6 +1,6 @@
 export const skyline = {
   title: 'Skyline',
-  subtitle: 'Kept on this phone, for this pitch',
+  subtitle: 'For this pitch',
   dial: 'Sky dial with what stands round the pitch',
   kind: 'What it is',
   kinds: { trees: 'Trees', hedge: 'Hedge', building: 'Building', hill: 'Hill' },

@@ -5,7 +5,7 @@ export const sun = {
   mode: 'Park for',
   modes: { solar: 'Solar', shade: 'Shade {{hours}}' },
   at: 'at {{time}}',
-  hint: 'Point into the pitch and hold, to compare its ways',
+  hint: 'Point into the pitch, then tap Hold heading',
   dial: "Compass with the caravan, its shadow, the sun's path and the skyline",
   nowMark: 'now',
   dates: {

@@ -1,11 +1,10 @@
-import { obstacleKinds } from '@caravan/rules';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
-import { Choice } from '@/components/Choice';
 import { obstacleSchema, type SkylinePart } from '@/components/dial/useSkyline';
 import { NumberField } from '@/components/form/NumberField';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useTranslation } from '@/hooks/useTranslation';
+import { KindChoice } from './KindChoice';
 
 const angles = ['fromDeg', 'toDeg', 'heightDeg'] as const;
 type Draft = Pick<SkylinePart, 'kind'> & Record<(typeof angles)[number], number | null>;
@@ -40,13 +39,7 @@ export function ObstacleSheet({ initial, onSave, onClose }: Props) {
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={save} />}
     >
-      <Choice
-        hideLabel
-        label={t('skyline.kind')}
-        options={obstacleKinds.map((value) => ({ value, label: t(`skyline.kinds.${value}`) }))}
-        value={draft.kind}
-        onChange={(kind) => setDraft({ ...draft, kind })}
-      />
+      <KindChoice value={draft.kind} onChange={(kind) => setDraft({ ...draft, kind })} />
       {angles.map((name) => (
         <NumberField
           key={name}

@@ -20,7 +20,7 @@ export function SightingHeadline({ compass, sighting }: { compass: Compass; sigh
       />
     );
   }
-  if (sensor !== 'live') {
+  if (sensor === 'missing') {
     return (
       <Headline
         words={t('skyline.draw.title')}
@@ -33,7 +33,7 @@ export function SightingHeadline({ compass, sighting }: { compass: Compass; sigh
     <Headline
       tone={tilted ? 'warning' : 'text'}
       words={t(tilted ? 'dial.holdFlat' : `skyline.${step}.title`)}
-      detail={t('skyline.pointing', { deg: headingDeg })}
+      detail={sensor === 'live' ? t('skyline.pointing', { deg: headingDeg }) : t('dial.waiting')}
       hint={t(`skyline.${step}.hint`)}
       warning={warning}
     />

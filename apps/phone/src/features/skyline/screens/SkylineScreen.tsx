@@ -1,11 +1,10 @@
-import { obstacleKinds, type SkyObstacle, type ObstacleKind } from '@caravan/rules';
+import { type SkyObstacle, type ObstacleKind } from '@caravan/rules';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Choice } from '@/components/Choice';
 import { dialButton, DialScreen } from '@/components/dial/DialScreen';
 import { usePaced } from '@/components/dial/paced';
 import { obstacleIcons } from '@/components/dial/SkylineDrawing';
@@ -15,6 +14,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import type { ScreenProps } from '@/hooks/screenProps';
 import { useTranslation } from '@/hooks/useTranslation';
+import { KindChoice } from '../components/KindChoice';
 import { ObstacleSheet } from '../components/ObstacleSheet';
 import { SightingHeadline } from '../components/SightingHeadline';
 import { SkylineDial } from '../components/SkylineDial';
@@ -54,15 +54,7 @@ export function SkylineScreen({ route: { params } }: ScreenProps<'Skyline'>) {
       }
       position={position}
       compass={compass}
-      choice={
-        <Choice
-          hideLabel
-          label={t('skyline.kind')}
-          options={obstacleKinds.map((value) => ({ value, label: t(`skyline.kinds.${value}`) }))}
-          value={kind}
-          onChange={setKind}
-        />
-      }
+      choice={<KindChoice value={kind} onChange={setKind} />}
       headline={<SightingHeadline compass={compass} sighting={sighting} />}
       dial={(size) => (
         <SkylineDial {...{ compass, size, skyline }} endsDeg={sighting.endsDeg} onDrawn={add} />

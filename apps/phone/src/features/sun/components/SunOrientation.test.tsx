@@ -7,6 +7,7 @@ import { renderScreen, signedInStore } from '../../../../test/render';
 import { sensors } from '../../../../test/sensors';
 import { preferencesChanged } from '@/store/preferencesSlice';
 import { saveRecord, updateRecord } from '@/store/records';
+import { SunHereScreen } from '../screens/SunHereScreen';
 import { SunOrientation } from './SunOrientation';
 
 const garda = { lat: 45.5, lon: 10.72 };
@@ -183,4 +184,17 @@ test('a correction of 80° from the sun is taken only after a question', async (
   await tapWords('It points that way now');
   expect(ask.mock.calls[0][0]).toBe('Correct the compass by 80°?');
   expect(screen.queryByText(/Aligned on the sun/)).toBeNull();
+});
+
+test('"Sun here" plans for that place and its dates', async () => {
+  const store = await signedInStore();
+  jest.useFakeTimers({ now: new Date('2027-07-15T09:00:00Z') });
+  const position = { lat: 37.1, lon: -8.25 };
+  const params = { name: 'Olive Terrace', position, from: '2027-12-10', to: '2027-12-14' };
+  const { unmount } = renderScreen(SunHereScreen, { store, params });
+  await wait(500);
+  expect(screen.getByText(/^Olive Terrace · .*10.*14/)).toBeTruthy();
+  expectText('timeZone').toHaveTextContent(/UTC\+0$/);
+  expectText('noon').toHaveTextContent(/12:27/);
+  unmount();
 });

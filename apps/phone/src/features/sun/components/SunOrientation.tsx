@@ -8,11 +8,11 @@ import { useCompass } from '@/components/dial/useCompass';
 import { byPitch, usePitchPreference } from '@/components/dial/usePitchPreference';
 import type { Place } from '@/components/dial/usePlace';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
-import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useShownTime } from '../hooks/useShownTime';
 import { useSunChoices } from '../hooks/useSunChoices';
 import { useSunPlan } from '../hooks/useSunPlan';
+import { useSunWords } from '../hooks/useSunWords';
 import type { Dates } from '../sunPlan';
 import { DatesButton } from './DatesButton';
 import { DayCard } from './DayCard';
@@ -36,7 +36,7 @@ interface Props {
 
 export function SunOrientation({ place, dates, onDates, action }: Props) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const words = useSunWords();
   const { position } = place;
   const { caravan } = useActiveCaravan();
   const choices = useSunChoices(caravan);
@@ -53,17 +53,13 @@ export function SunOrientation({ place, dates, onDates, action }: Props) {
   const hold = () => setPitchDeg(compass.shownDeg() ?? pitchDeg);
   const onTurned = heldDeg === null ? undefined : hold;
 
-  const { from, to } = plan.question;
-  const day = (date: string) => format.date(date, 'dayAndMonth');
-  const when =
-    from !== to ? `${day(from)} – ${day(to)}` : from === today ? t('sun.today') : day(from);
   const skyNote = skyNoteOf(plan);
   const note = place.warning ?? (skyNote && t(`sun.notes.${skyNote}`));
 
   return (
     <DialScreen
       title={t('sun.title')}
-      subtitle={`${place.name} · ${when}`}
+      subtitle={`${place.name} · ${words.dates(plan.question, today)}`}
       actions={
         <>
           {action}

@@ -7,7 +7,7 @@ import {
 } from '@caravan/rules';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { SunPlan } from '../sunPlan';
+import type { Dates, SunPlan } from '../sunPlan';
 
 const tenthsOfHours = (minutes: number) => Math.round(minutes / 6) / 10;
 
@@ -15,7 +15,15 @@ export function useSunWords() {
   const { t } = useTranslation();
   const format = useFormat();
   const hour = (minute: number) => format.clock(minute).replace(':00', '');
+  const day = (date: string) => format.date(date, 'dayAndMonth');
   return {
+    /** "today", "15 Jul" or "15–29 Jul". */
+    dates: ({ from, to }: Dates, today: string) => {
+      if (from === to) return from === today ? t('sun.today') : day(from);
+      const isOneMonth = from.slice(0, 7) === to.slice(0, 7);
+      const leadingDay = isOneMonth ? /^\d+\.?/.exec(day(from))?.[0] : undefined;
+      return `${leadingDay ?? day(from)}–${day(to)}`;
+    },
     /** "at 15:00" or "13–18". */
     hours: (hours: Spell) =>
       lengthOf(hours) === 0

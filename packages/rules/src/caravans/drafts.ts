@@ -28,6 +28,7 @@ export function caravanFromTemplate(template: CaravanTemplate): CaravanData {
     ...figures,
     name: templateName(template),
     templateId: id,
+    panelSide: 'none',
     carMaxTongueKg: estimateLimits(template.gvmKg, template.region).carMaxTongueKg,
     estimates: ['emptyMassKg', 'gvmKg', ...unweighed, ...doubtful],
   });
@@ -50,6 +51,7 @@ export function customCaravan(market: Market): Omit<CaravanData, 'emptyMassKg' |
     emptyMassKg: 1200,
     gvmKg: 1500,
     emptyTongueKg: estimateEmptyTongueKg(1200),
+    panelSide: 'none',
     estimates: [...unweighed, 'couplingMaxTongueKg', 'lengthMm', 'widthMm'],
   });
   const { emptyMassKg, gvmKg, ...caravan } = inMarket(usual, market);

@@ -4,7 +4,7 @@ import { saying } from '../problems';
 import { beyondTheCaravan, type CaravanExtent, fieldsBeyond, offsetMm, zoneCodes } from './caravan';
 import { rackCodes } from './load';
 
-export const fittingKinds = ['gas', 'tank', 'battery', 'equipment', ...rackCodes] as const;
+const fittingKinds = ['gas', 'tank', 'battery', 'equipment', ...rackCodes] as const;
 export type FittingKind = (typeof fittingKinds)[number];
 
 /** Usual places, which follow the caravan's dimensions. `wheels` is just ahead of the tyres. */

@@ -63,8 +63,15 @@ async function seasonedAccount() {
     id: randomUUID(),
     data: { runId: run.id, itemId: randomUUID() },
   };
+  const load = { zoneKg: {}, fittings: [], carId: null, carLoadKg: 75 };
+  const outfit = Object.entries({
+    fitting: { caravanId: van.id, kind: 'gas', name: secret, massKg: 24, spot: 'Z1' },
+    weighing: { caravanId: van.id, date: '2026-06-01', tongueKg: 77, load },
+    car: { name: secret },
+  }).map(([type, data]) => ({ ...run, type, id: randomUUID(), data }));
   const dropped = item(summer, 'Dropped');
   await push(api, secret, van, summer, item(summer, secret), dropped, journey, day, run, tick);
+  await push(api, secret, ...outfit);
   await push(
     api,
     'tablet',
@@ -152,6 +159,9 @@ test('the export holds everything, in the shapes of the data model', async () =>
   expect(body).toMatchObject({
     user: { id: ownerId, email: owner.user.email, displayName: secret },
     caravans: [{ ownerId, name: secret, gvmKg: 1500, deleted: false, updatedAt: at(0) }],
+    fittings: [{ name: secret, massKg: 24 }],
+    weighings: [{ tongueKg: 77 }],
+    cars: [{ name: secret }],
     loadPlans: [{ name: 'Summer', items: [{ name: secret, zone: 'Z4', massKg: 32, qty: 1 }] }],
     checklistRuns: [{ tickedIds: [tick.data.itemId] }],
     trips: [{ ownerId, title: secret, shared: false, hidden: false }],

@@ -120,7 +120,7 @@ test('reviews and tips load page by page', async ({ page, server }) => {
   await expect(section(page, 'Tips').getByRole('article')).toHaveCount(23);
   await expect(button(page, 'Show more tips')).toBeHidden();
 
-  for (const shown of [3, 23]) {
+  for (const shown of [2, 22, 23]) {
     await expect(section(page, 'Reviews').getByRole('article')).toHaveCount(shown);
     if (shown < 23) await button(page, 'Show more reviews').click();
   }

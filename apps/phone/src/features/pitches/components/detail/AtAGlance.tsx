@@ -58,7 +58,7 @@ export function AtAGlance({ pitch, onShowReviews }: { pitch: Pitch; onShowReview
         >
           <AppText variant="hero">{rating}</AppText>
           <View style={styles.words}>
-            <Stars value={avgRating} size={18} />
+            <Stars value={avgRating} size={20} />
             <AppText variant="caption" tone="muted">
               {reviews}
             </AppText>

@@ -32,19 +32,13 @@ export function RatingSummary({ pitch }: { pitch: KnownPitch }) {
     <Card style={styles.card}>
       <View style={styles.average}>
         <AppText variant="hero">{words.rating(avgRating)}</AppText>
-        <Stars value={avgRating} size={14} />
+        <Stars value={avgRating} size={16} />
         <AppText variant="caption" tone="muted">
           {words.reviews(reviewCount)}
         </AppText>
       </View>
       <Row accessible role="img" aria-label={spoken.join(', ')} style={styles.chart}>
-        <View>
-          {bars.map(({ stars }) => (
-            <AppText key={stars} variant="captionStrong" style={styles.number}>
-              {stars}
-            </AppText>
-          ))}
-        </View>
+<AppText variant="captionStrong" style={styles.number}>{bars.map(({ stars }) => stars).join('\n')}</AppText>
         <View style={styles.tracks}>
           {bars.map(({ stars, count }) => (
             <View key={stars} style={[styles.track, { backgroundColor: raised }]}>
@@ -52,13 +46,7 @@ export function RatingSummary({ pitch }: { pitch: KnownPitch }) {
             </View>
           ))}
         </View>
-        <View>
-          {bars.map(({ stars, count }) => (
-            <AppText key={stars} variant="caption" tone="muted" style={styles.number}>
-              {format.number(count)}
-            </AppText>
-          ))}
-        </View>
+<AppText variant="caption" tone="muted" style={styles.number}>{bars.map(({ count }) => format.number(count)).join('\n')}</AppText>
       </Row>
       {Object.keys(aspectRatings).length > 0 && (
         <Row wrap spread style={styles.aspects}>

@@ -15,7 +15,7 @@ import { Contribution, type ReportRequest } from './Contribution';
 import { RatingSummary } from './RatingSummary';
 import { ShowMore } from './ShowMore';
 
-const SHOWN_AT_FIRST = 3;
+const SHOWN_AT_FIRST = 2;
 const SHOWN_MORE = 20;
 
 interface Props {

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { StarShape, starValues } from '@/components/Stars';
+import { StarShapes, starValues } from '@/components/Stars';
 import { Tappable } from '@/components/Tappable';
 import { useTranslation } from '@/hooks/useTranslation';
 import { hapticTick } from '@/services/device/haptics.service';
@@ -36,7 +36,7 @@ export function StarRow({ of, value, onChange }: Props & { of?: string }) {
           }}
           style={[styles.star, !of && styles.largeStar]}
         >
-          <StarShape filled={value - stars + 1} size={of ? 26 : 40} />
+          <StarShapes count={1} filled={stars <= value ? 1 : 0} size={of ? 26 : 40} />
         </Tappable>
       ))}
     </Row>

@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { createStore } from '@/store';
 import { fakeServer, newSession, renderScreen } from '../../../test/render';
 import { useSavedPitches } from './hooks/useSavedPitches';
+import { PitchDetailScreen } from './screens/PitchDetailScreen';
 import { ReviewEditorScreen } from './screens/ReviewEditorScreen';
 import { useCommunityUpkeep } from '@/hooks/useCommunityUpkeep';
 import { useHeldPitches, useLatest, usePitch } from '@/hooks/usePitchCache';
@@ -128,6 +129,20 @@ test('offline, a blocked author is left out, also of a pitch known only as a row
   const open = async ({ id }) => (await watch(() => usePitch(id)))().pitch;
   expect(await open(opened)).toMatchObject({ topTip: null, tips: rest, reviews: rest });
   expect(await open(listed)).toEqual({ ...listed, topTip: null });
+});
+
+test('offline, a page that is older than its row does not contradict it', async () => {
+  const row = newRow({ reviewCount: 0 });
+  const page = inFull(row);
+  page.pitch.histogram = [0, 0, 0, 0, 0];
+  store.dispatch(notePages({ items: [page] }, []));
+  store.dispatch(noteRows({ items: [{ ...row, reviewCount: 4, topTip: 'Turn early.' }] }));
+  renderScreen(PitchDetailScreen, { store, params: { pitchId: row.id } });
+  await pass(100);
+  expect(screen.getByText('Turn early.')).toBeTruthy();
+  expect(screen.getByText(/load when you have a signal/)).toBeTruthy();
+  expect(screen.queryByText(/No tips yet/)).toBeNull();
+  expect(screen.queryByLabelText(/^5 stars: 0/)).toBeNull();
 });
 
 test('a review begun on a bare row leaves the earlier text and tip alone', async () => {

@@ -111,7 +111,7 @@ function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
             <Tips pitch={pitch} onReport={setReporting} />
           </View>
           <Reviews pitch={pitch} onReport={setReporting} />
-          {!pitch.reviews && isStale && (
+          {isStale && pitch.reviewCount > 0 && !pitch.reviews?.length && (
             <AppText tone="muted">{t('pitch.reviews.notLoaded')}</AppText>
           )}
           {!isWide && place}

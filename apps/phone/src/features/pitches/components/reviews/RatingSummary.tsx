@@ -17,12 +17,8 @@ export function RatingSummary({ pitch }: { pitch: KnownPitch }) {
   const words = usePitchWords();
   const { raised, warningFill } = usePalette();
   const { histogram, avgRating, reviewCount, aspectRatings = {} } = pitch;
-  if (!histogram) return null;
-  // The row may be newer than the bars.
-  const total = Math.max(
-    1,
-    histogram.reduce((sum, count) => sum + count),
-  );
+  // The row may be newer than the rest of an offline copy.
+  if (histogram?.reduce((sum, count) => sum + count) !== reviewCount) return null;
   const bars = starValues.map((stars) => ({ stars, count: histogram[stars - 1] ?? 0 })).reverse();
   const spoken = bars.map(
     ({ stars, count }) => `${t('pitch.stars', { count: stars })}: ${format.number(count)}`,
@@ -38,15 +34,21 @@ export function RatingSummary({ pitch }: { pitch: KnownPitch }) {
         </AppText>
       </View>
       <Row accessible role="img" aria-label={spoken.join(', ')} style={styles.chart}>
-<AppText variant="captionStrong" style={styles.number}>{bars.map(({ stars }) => stars).join('\n')}</AppText>
+        <AppText variant="captionStrong" style={styles.number}>
+          {bars.map(({ stars }) => stars).join('\n')}
+        </AppText>
         <View style={styles.tracks}>
           {bars.map(({ stars, count }) => (
             <View key={stars} style={[styles.track, { backgroundColor: raised }]}>
-              <View style={{ width: `${(100 * count) / total}%`, backgroundColor: warningFill }} />
+              <View
+                style={{ width: `${(100 * count) / reviewCount}%`, backgroundColor: warningFill }}
+              />
             </View>
           ))}
         </View>
-<AppText variant="caption" tone="muted" style={styles.number}>{bars.map(({ count }) => format.number(count)).join('\n')}</AppText>
+        <AppText variant="caption" tone="muted" style={styles.number}>
+          {bars.map(({ count }) => format.number(count)).join('\n')}
+        </AppText>
       </Row>
       {Object.keys(aspectRatings).length > 0 && (
         <Row wrap spread style={styles.aspects}>

@@ -44,8 +44,11 @@ export function Tips({ pitch, onReport }: Props) {
           </Row>
         </Contribution>
       ))}
-      {!pitch.tips && <AppText>{pitch.topTip}</AppText>}
-      {pitch.tips?.length === 0 && <AppText tone="muted">{t('pitch.tips.none')}</AppText>}
+      {tips.length === 0 && (
+        <AppText tone={pitch.topTip ? 'text' : 'muted'}>
+          {pitch.topTip ?? t('pitch.tips.none')}
+        </AppText>
+      )}
       <ShowMore
         label={t('pitch.tips.more')}
         wanted={shown}

@@ -121,6 +121,10 @@ test('words removed from an entry or the title leave the public copy with that p
     title: 'Brittany',
     excerpt: 'It rained.',
   });
+  const isOutdated = async () => (await read(author, '/me/shared-trips')).items[0].isOutdated;
+  expect(await isOutdated()).toBe(true);
+  await share(author, journey);
+  expect(await isOutdated()).toBe(false);
 });
 
 test('what is written after the preview is not published with it', async () => {
@@ -190,7 +194,7 @@ test('three reports hide a trip and its photos, and only a moderator brings them
   expect(await seenBy(moderator)).toEqual([200, 200]);
   expect(idsOf(await readAll(readers[0], '/trips'))).not.toContain(journey.id);
   expect((await read(author, '/me/shared-trips')).items).toEqual([
-    { id: journey.id, hidden: true },
+    { id: journey.id, hidden: true, isOutdated: false },
   ]);
   expect(await readAll(moderator, '/moderation/queue')).toMatchObject([
     { targetId: journey.id, content: { title: 'Brittany', text: 'Rain' } },

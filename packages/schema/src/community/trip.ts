@@ -58,5 +58,10 @@ export const shareInputSchema = z.strictObject({ digest: z.string().max(100).opt
 export type ShareInput = z.infer<typeof shareInputSchema>;
 
 /** `GET /me/shared-trips` → Page<OwnShare>, all on one page. */
-export const ownShareSchema = z.object({ id: idField, hidden: z.boolean() });
+export const ownShareSchema = z.object({
+  id: idField,
+  hidden: z.boolean(),
+  /** The trip has changed since it was shared. */
+  isOutdated: z.boolean().default(false),
+});
 export type OwnShare = z.infer<typeof ownShareSchema>;

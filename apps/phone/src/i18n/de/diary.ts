@@ -100,6 +100,7 @@ export const diary: typeof en = {
   share: {
     title: 'Reise teilen',
     badge: 'Geteilt',
+    outdatedBadge: 'Geteilt, nicht aktuell',
     hiddenBadge: 'Für andere ausgeblendet',
     hidden:
       'Diese Reise ist nach Meldungen oder durch die Moderation ausgeblendet. Erneutes Teilen ändert daran nichts.',

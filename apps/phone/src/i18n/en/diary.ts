@@ -95,6 +95,7 @@ export const diary = {
   share: {
     title: 'Share trip',
     badge: 'Shared',
+    outdatedBadge: 'Shared, not up to date',
     hiddenBadge: 'Hidden from readers',
     hidden:
       'This trip is hidden from readers after reports or a moderator’s decision. Sharing it again does not change that.',

@@ -10,6 +10,10 @@ export function ShareBadge({ share }: { share: OwnShare | undefined }) {
   return share.hidden ? (
     <Badge tone="warning" icon={EyeOff} label={t('diary.share.hiddenBadge')} />
   ) : (
-    <Badge tone="accent" icon={Globe} label={t('diary.share.badge')} />
+    <Badge
+      tone="accent"
+      icon={Globe}
+      label={t(share.isOutdated ? 'diary.share.outdatedBadge' : 'diary.share.badge')}
+    />
   );
 }

@@ -62,6 +62,8 @@ export class TripSharingService {
       const { content, ...details } = await this.previews.compose(tx, author.id, id);
       const [row] = await this.trips.lock(tx, author.id, [id]);
       const ifPublic = isDeepStrictEqual(row?.content, content) ? 'shared' : 'outdated';
+      // A push marks the trip for any change, also one that readers would not see.
+      if (row?.content) await this.trips.setOutdated(tx, row, ifPublic === 'outdated');
       return {
         ...details,
         state: row?.content ? ifPublic : 'private',
@@ -79,6 +81,7 @@ export class TripSharingService {
       const [row] = await this.trips.lock(tx, author.id, [id]);
       if (!row) throw tripIdTaken;
       await this.publish(tx, row, content);
+      await this.trips.setOutdated(tx, row, false);
       return { ...originOf(author, id, row.hidden), ...content };
     });
   }
@@ -103,7 +106,11 @@ export class TripSharingService {
         : [...tripIds];
     if (ids.length === 0) return;
     for (const row of await this.trips.lock(tx, ownerId, ids)) {
-      if (row.content) await this.publish(tx, row, withdrawals.applyTo(row.id, row.content));
+      if (!row.content) continue;
+      const left = withdrawals.applyTo(row.id, row.content);
+      await this.publish(tx, row, left);
+      if (tripIds.has(row.id) || !isDeepStrictEqual(left, row.content))
+        await this.trips.setOutdated(tx, row, true);
     }
   }
 

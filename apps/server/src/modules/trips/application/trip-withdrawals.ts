@@ -8,7 +8,7 @@ type Entry = RecordData<'diaryEntry'>;
 
 /** What one push takes away from the account's trips. */
 export class TripWithdrawals {
-  /** Those known from the changes alone. A route part names only its entry. */
+  /** The changed ones that are known from the changes alone. A route part names only its entry. */
   readonly tripIds = new Set<string>();
   readonly entriesWithLessRoute = new Set<string>();
   private readonly changedTrips = new Map<string, Trip | null>();
@@ -16,12 +16,14 @@ export class TripWithdrawals {
 
   constructor(changes: Parameters<ChangeListener>[2]) {
     for (const { type, id, before, data } of changes) {
+      if (isDeepStrictEqual(before, data)) continue;
+      if (type === 'diaryEntry' && data) this.tripIds.add((data as Entry).tripId);
       if (before === null) continue;
       if (type === 'trip') {
         this.changedTrips.set(id, data as Trip | null);
         this.tripIds.add(id);
       }
-      if (type === 'routePart' && !isDeepStrictEqual(before, data))
+      if (type === 'routePart')
         this.entriesWithLessRoute.add((before as RecordData<'routePart'>).entryId);
       if (type === 'diaryEntry') this.noteEntry(id, before as Entry, data as Entry | null);
     }

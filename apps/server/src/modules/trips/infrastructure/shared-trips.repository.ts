@@ -11,7 +11,7 @@ import { sharedTrips } from './trips.table';
 export type SharedTripRow = typeof sharedTrips.$inferSelect;
 export type TripKey = [sharedAt: string, id: string];
 
-const { id, ownerId, teaser, content, hidden, sharedAt, updatedAt } = sharedTrips;
+const { id, ownerId, teaser, content, hidden, isOutdated, sharedAt, updatedAt } = sharedTrips;
 const origin = { id, hidden, authorId: ownerId, authorName: users.displayName };
 const among = (ids: readonly string[]) => sql`${id} = any(${idArray(ids)})`;
 
@@ -42,6 +42,11 @@ export class SharedTripsRepository {
     await tx.update(sharedTrips).set({ hidden: isHidden }).where(eq(id, tripId));
   }
 
+  async setOutdated(tx: Orm, row: SharedTripRow, next: boolean): Promise<void> {
+    if (row.isOutdated !== next)
+      await tx.update(sharedTrips).set({ isOutdated: next }).where(eq(id, row.id));
+  }
+
   async publicIds(orm: Orm): Promise<string[]> {
     const rows = await orm.select({ id }).from(sharedTrips).where(isNotNull(teaser));
     return rows.map((row) => row.id);
@@ -49,7 +54,7 @@ export class SharedTripsRepository {
 
   sharedBy(orm: Orm, owner: string): Promise<OwnShare[]> {
     return orm
-      .select({ id, hidden })
+      .select({ id, hidden, isOutdated })
       .from(sharedTrips)
       .where(and(eq(ownerId, owner), isNotNull(teaser)));
   }

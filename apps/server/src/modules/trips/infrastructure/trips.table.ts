@@ -26,6 +26,8 @@ export const sharedTrips = pgTable(
     teaser: jsonb().$type<TripTeaser>(),
     content: jsonb().$type<TripContent>(),
     hidden: boolean().notNull().default(false),
+    /** The trip has changed since it was shared. */
+    isOutdated: boolean().notNull().default(false),
     sharedAt: instant(),
     updatedAt: instant(),
   },

@@ -1,0 +1,1 @@
+ALTER TABLE "shared_trips" ADD COLUMN "is_outdated" boolean DEFAULT false NOT NULL;

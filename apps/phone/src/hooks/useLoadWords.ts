@@ -75,8 +75,9 @@ function loadWords(t: TFunction, format: Formatter) {
     live: (caravan: Outfit, load: LoadAssessment) =>
       `${tongueTerm(caravan)} ${tongue(caravan, load)} · ${verdict(caravan, load).text}`,
     /** The outfit's limit with the least left, apart from the caravan's own. */
-    tightest({ tightest }: LoadAssessment): { label: string; text: string; status?: LoadStatus } {
-      const shown = tightest && shownLimit(tightest, unitKg);
+    tightest(load: LoadAssessment): { label: string; text: string; status?: LoadStatus } {
+      const { tightest } = load;
+      const shown = tightest && shownLimit(load, tightest.rule, unitKg);
       if (!shown) return { label: t('load.limits.car'), text: t('load.panel.notChecked') };
       const status = tightest.status === 'red' ? 'red' : 'green';
       return { label: t(`load.limits.${tightest.rule}`), text: spare(shown.left), status };

@@ -1,4 +1,5 @@
 import type { Language, Localized, Zone, ZoneCode } from '@caravan/schema';
+import type { Room } from '../load/model';
 import { type Area, type CaravanShape, furnitureOf } from './geometry';
 import type { FurnitureKind } from './layouts';
 
@@ -8,8 +9,7 @@ export interface ZonePlace {
   where: Localized;
   name: Localized;
   outside: boolean;
-  /** The washroom, where luggage is in the way. */
-  awkward?: boolean;
+  room?: Room;
 }
 
 type ZoneFacts = Pick<Zone, 'code' | 'xMm' | 'yMm'> & Partial<Pick<Zone, 'label' | 'outside'>>;
@@ -90,7 +90,8 @@ export function placesOf<Facts extends ZoneFacts>(
       ? titles[chosen]
       : localized((language) => `${titles[row][language]} ${zone.code}`);
     const name = side ? localized((language) => `${title[language]}, ${where[language]}`) : title;
-    return { title, where, name, outside, awkward: chosen === 'washroom' };
+    const room = chosen === 'kitchen' || chosen === 'washroom' ? chosen : undefined;
+    return { title, where, name, outside, room };
   }
 
   // The ends choose first: a bed that reaches the axle is still the rear zone's.

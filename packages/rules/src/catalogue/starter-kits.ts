@@ -1,4 +1,6 @@
 import type { Language, LoadItem, Localized } from '@caravan/schema';
+import type { LoadCaravan } from '../load/model';
+import { usualZone } from '../load/usual-place';
 import { catalogue } from './catalogue';
 
 export interface StarterKit {
@@ -95,13 +97,15 @@ export const starterKits: readonly StarterKit[] = [
   },
 ];
 
-/** The kit as load items, each in its usual zone. */
+/** The kit as load items, each in its usual zone or, given a caravan, where its layout has room. */
 export function starterKitItems(
   kit: StarterKit,
   language: Language,
+  caravan: Pick<LoadCaravan, 'zones'> = { zones: [] },
 ): Pick<LoadItem, 'name' | 'massKg' | 'qty' | 'zone' | 'pinned' | 'placement' | 'essential'>[] {
   return catalogue.flatMap(({ id, name, massKg, zone, pinned, placement, essential }) => {
     const qty = kit.contents[id];
-    return qty ? [{ name: name[language], massKg, qty, zone, pinned, placement, essential }] : [];
+    const item = { name: name[language], massKg, zone, pinned, placement, essential };
+    return qty ? [{ ...item, qty, zone: usualZone(caravan, item) }] : [];
   });
 }

@@ -53,7 +53,10 @@ describe('single moves', () => {
   });
 
   test('the washroom is not used where the zone opposite does as well', () => {
-    const light = caravanWith({ emptyTongueKg: 45, zones: zonesWith({ Z3: { awkward: true } }) });
+    const light = caravanWith({
+      emptyTongueKg: 45,
+      zones: zonesWith({ Z3: { room: 'washroom' } }),
+    });
     const items = [item('Z4', 20, { placement: 'inside' }), item('Z4', 10, { pinned: true })];
     expect([suggestMoves(light, items)[0].to, balanceLoad(light, items)[0].to]).toEqual([
       'Z2',
@@ -118,7 +121,7 @@ describe('when moving does not help', () => {
   describe('an overload is met in order', () => {
     const tank = { id: 'tank', massKg: 30, drainableKg: 30, xMm: 0, yMm: 0 };
     // The car has 40 kg to spare beside its driver and the nose.
-    const towCar = { emptyMassKg: 1500, gvmKg: 1675 };
+    const towCar = { emptyMassKg: 1500, gvmKg: 1675, occupants: [] };
     const clothes = item('Z4', 40, { essential: true });
     const [awning, food] = [item('Z5', 30), item('Z5', 10, { placement: 'fixed' })];
     const adviceAt = (overKg) =>

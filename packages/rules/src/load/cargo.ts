@@ -43,7 +43,7 @@ export function leversOf(caravan: LoadCaravan): Levers {
       inTail: spot.xMm < -tailMm,
       kind,
       limitKg: spot.limitKg ?? Infinity,
-      awkward: spot.awkward ?? false,
+      awkward: spot.room === 'washroom',
     };
   };
   for (const zone of caravan.zones) add(zone, zone.outside ? 'outside' : 'inside');

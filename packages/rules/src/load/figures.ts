@@ -1,5 +1,5 @@
 import type { LoadAssessment } from './assess';
-import type { Limit } from './limits';
+import type { LimitRule } from './limits';
 import { verdictLimits } from './verdict';
 
 /** A figure typed in pounds and stored in kilograms comes back off by less than this. */
@@ -16,9 +16,6 @@ function against(valueKg: number, limitKg: number, over: boolean, unitKg: number
   const value = over ? Math.max(rounded, limit + 1) : Math.min(rounded, limit);
   return { value, limit, left: limit - value };
 }
-
-export const shownLimit = ({ valueKg, limitKg, status }: Limit, unitKg = 1) =>
-  valueKg === null || limitKg === null ? null : against(valueKg, limitKg, status === 'red', unitKg);
 
 /** The tongue load rounds away from the green band and, inside it, stays inside. */
 function shownTongue({ tongueKg, band, finding }: LoadAssessment, unitKg: number) {
@@ -37,18 +34,40 @@ function shownTongue({ tongueKg, band, finding }: LoadAssessment, unitKg: number
   return { tongue, limit, least, shortBy: Math.min(least, near) - tongue };
 }
 
+const shownTotal = (load: LoadAssessment, unitKg: number) =>
+  against(load.totalKg, load.massLimitKg, load.massStatus === 'red', unitKg);
+
+/** The mass that a limit is about. The axle's and the train's are sums of the figures beside them. */
+export function shownMass(load: LoadAssessment, rule: LimitRule, unitKg = 1): number | null {
+  const { valueKg } = load.limit[rule];
+  if (valueKg === null) return null;
+  if (rule === 'car' || rule === 'rearAxle') return shownUp(valueKg, unitKg);
+  const total = shownTotal(load, unitKg).value;
+  const { tongue } = shownTongue(load, unitKg);
+  if (rule === 'train') return shownUp(load.carKg ?? 0, unitKg) + total - Math.max(0, tongue);
+  return rule === 'axle' ? total - tongue : total;
+}
+
+/** Null for a limit that is not checked. */
+export function shownLimit(load: LoadAssessment, rule: LimitRule, unitKg = 1) {
+  const { limitKg, status } = load.limit[rule];
+  const mass = shownMass(load, rule, unitKg);
+  if (mass === null || limitKg === null) return null;
+  return against(mass * unitKg, limitKg, status === 'red', unitKg);
+}
+
 /** A load's figures in whole display units, which agree with each other and err on the safe side. */
 export function shownFigures(load: LoadAssessment, unitKg = 1) {
   const { key, spot } = load.verdict;
   const { tongue, limit, least, shortBy } = shownTongue(load, unitKg);
-  const mass = against(load.totalKg, load.massLimitKg, load.massStatus === 'red', unitKg);
+  const mass = shownTotal(load, unitKg);
   const lopsided = load.sideStatus !== 'green';
   const side = against(load.imbalanceKg, lopsided ? 0 : Infinity, lopsided, unitKg).value;
 
   function amount() {
     if (key in verdictLimits) {
-      const broken = load.limit[verdictLimits[key as keyof typeof verdictLimits]];
-      return -(shownLimit(broken, unitKg)?.left ?? 0);
+      const rule = verdictLimits[key as keyof typeof verdictLimits];
+      return -(shownLimit(load, rule, unitKg)?.left ?? 0);
     }
     if (spot) return Math.max(1, shownUp(load.excessKg[spot] ?? 0, unitKg));
     if (key === 'noseOverLimit') return tongue - limit;

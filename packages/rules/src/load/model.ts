@@ -16,13 +16,15 @@ export type Place = Spot | 'car' | 'home';
 /** A figure that the owner may not know. */
 type Figure = number | null;
 
+/** Rooms with things of their own. Advice avoids the washroom where another zone does as well. */
+export type Room = 'kitchen' | 'washroom';
+
 export interface ZonePosition {
   code: ZoneCode;
   xMm: number;
   yMm: number;
   outside?: boolean;
-  /** Advice takes another zone where that does as well. */
-  awkward?: boolean;
+  room?: Room;
   limitKg?: Figure;
 }
 
@@ -58,6 +60,7 @@ export interface TowCar {
   /** From the rear axle to the tow ball. */
   overhangMm?: Figure;
   licence?: Licence | null;
+  /** Left out until the owner has said who rides along. */
   occupants?: readonly Occupant[];
 }
 

@@ -1,11 +1,11 @@
 import { regions } from '@caravan/schema';
 import { faultsOfAdvice } from '../../test/advice-faults';
-import { caravanFromTemplate, caravanTemplates, outfitOf } from '../caravans';
+import { caravanFromTemplate, caravanTemplates, outfitOf, placesOf } from '../caravans';
 import { catalogueItemNamed, starterKitItems, starterKits } from '../catalogue';
 import { applyAdvice, assessLoad, drained, recommend, tongueShares } from './index';
 
 const withIds = (items) => items.map((item, index) => ({ ...item, id: `${item.name} ${index}` }));
-const kitOf = (kit) => withIds(starterKitItems(kit, 'en'));
+const kitOf = (kit, caravan) => withIds(starterKitItems(kit, 'en', caravan));
 const bikes = { ...catalogueItemNamed('E-bike'), id: 'bikes', qty: 2, place: 'drawbarRack' };
 const family = [75, 65, 30, 20].map((massKg) => ({
   kind: massKg > 40 ? 'adult' : 'child',
@@ -17,6 +17,7 @@ function equipped(caravan) {
   const { xMm } = caravan.zones[0];
   return {
     ...caravan,
+    zones: placesOf(caravan),
     fitted: [
       { id: 'gas', massKg: 24, xMm, yMm: 0 },
       { id: 'mover', massKg: 34, xMm: -300, yMm: 0 },
@@ -45,7 +46,7 @@ test.each(regions)('in %s, no advice for any template and kit breaks a rule', (r
     return starterKits.flatMap((kit, kitIndex) => {
       const isEquipped = (index + kitIndex + regions.indexOf(region)) % 2 === 1;
       const found = isEquipped
-        ? faultsOfAdvice(equipped(caravan), [...kitOf(kit), bikes])
+        ? faultsOfAdvice(equipped(caravan), [...kitOf(kit, { zones: placesOf(caravan) }), bikes])
         : faultsOfAdvice(caravan, kitOf(kit));
       return found.map((fault) => `${template.id}, ${kit.id}: ${fault}`);
     });
@@ -60,6 +61,16 @@ test('no template that has not been weighed is ever in the green', () => {
     for (const kit of starterKits)
       expect(assessLoad(outfit, kitOf(kit)).verdict.key).not.toBe('green');
   }
+});
+
+test('a kit puts the fridge’s food in the kitchen, wherever that is', () => {
+  const kitchens = caravanTemplates.flatMap((template) => {
+    const zones = placesOf(caravanFromTemplate(template));
+    const food = kitOf(starterKits[1], { zones }).find(({ name }) => name === 'Food in the fridge');
+    const hasKitchen = zones.some(({ room }) => room === 'kitchen');
+    return hasKitchen ? [zones.find(({ code }) => code === food.zone).room] : [];
+  });
+  expect(new Set(kitchens)).toEqual(new Set(['kitchen']));
 });
 
 test('a family with gas, a mover and two e-bikes reaches green with the first advice', () => {

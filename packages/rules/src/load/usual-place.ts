@@ -1,4 +1,38 @@
-import type { Cargo, LoadCaravan, Spot } from './model';
+import type { ZoneCode } from '@caravan/schema';
+import { catalogueItemNamed, type CatalogueItem } from '../catalogue/catalogue';
+import type { Cargo, LoadCaravan, Room, Spot } from './model';
+
+type Known = Pick<Cargo, 'zone' | 'placement'> & { name: string };
+
+/** A kitchen further than this from the axle gets only what cannot be anywhere else. */
+const nearAxleMm = 1500;
+const sameRowMm = 500;
+
+function roomFor({ category, id }: CatalogueItem): Room | undefined {
+  if (category === 'kitchen' || category === 'food') return 'kitchen';
+  return category === 'care' || id === 'towels' ? 'washroom' : undefined;
+}
+
+/**
+ * The zone where this caravan's layout has room for an item of the catalogue: pans in the kitchen,
+ * and the awning not there or in the washroom if the zone opposite is free.
+ */
+export function usualZone({ zones }: Pick<LoadCaravan, 'zones'>, item: Known): ZoneCode {
+  const entry = catalogueItemNamed(item.name);
+  const usual = zones.find(({ code }) => code === item.zone);
+  if (!entry || !usual || entry.zone !== item.zone) return item.zone;
+  const room = roomFor(entry);
+  const own = room && zones.find((zone) => zone.room === room);
+  if (own && (room === 'washroom' || entry.pinned || Math.abs(own.xMm) <= nearAxleMm))
+    return own.code;
+  const isFree = (zone: typeof usual) => !zone.room && !zone.outside;
+  const opposite = zones.find(
+    (zone) => isFree(zone) && Math.abs(zone.xMm - usual.xMm) <= sameRowMm,
+  );
+  return usual.room === 'washroom' || (usual.room && entry.category === 'pitch')
+    ? (opposite ?? usual).code
+    : usual.code;
+}
 
 /**
  * Where to put a new item. One that the catalogue does not know goes over the axle, on the lighter
@@ -7,8 +41,8 @@ import type { Cargo, LoadCaravan, Spot } from './model';
 export function usualPlace(
   caravan: LoadCaravan,
   { sideKg }: { sideKg: number },
-  known?: Pick<Cargo, 'zone' | 'placement'>,
+  known?: Known,
 ): Spot {
   if (!known) return sideKg > 0 ? 'Z5' : 'Z4';
-  return (known.placement === 'rack' && caravan.racks?.[0]?.code) || known.zone;
+  return (known.placement === 'rack' && caravan.racks?.[0]?.code) || usualZone(caravan, known);
 }

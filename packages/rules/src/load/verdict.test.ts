@@ -48,7 +48,8 @@ test.each([
   ['checkLimit', 0, { doubts: { tongueKg: 0, limit: true } }, []],
   ['checkMass', 0, { doubts: { mass: true } }, []],
   ['checkCar', 0, {}, inCar(20)],
-  ['green', 0, { towCar: car }, inCar(20)],
+  ['checkCar', 0, { towCar: car }, inCar(20)],
+  ['green', 0, { towCar: { ...car, occupants: [] } }, inCar(20)],
 ])('the verdict is %s, by %d kg', (key, amount, figures, items) => {
   const load = assessLoad(caravanWith(figures), items);
   expect([load.verdict.key, shownFigures(load).amount]).toEqual([key, amount]);
@@ -69,10 +70,18 @@ describe('figures as shown', () => {
     });
     fc.assert(
       fc.property(figures, fc.constantFrom(1, 0.45359237), (caravan, unitKg) => {
-        const load = assessLoad(caravanWith(caravan), []);
+        const load = assessLoad(
+          caravanWith({ ...caravan, axleLimitKg: 1600, towCar: { ...car, trainLimitKg: 4000 } }),
+          [],
+        );
         const shown = shownFigures(load, unitKg);
         expect(shown.total + shown.left).toBe(shown.massLimit);
-        expect(shownLimit(load.limit.caravan, unitKg).left).toBe(shown.left);
+        const [caravans, cars, axle, train] = ['caravan', 'car', 'axle', 'train'].map((rule) =>
+          shownLimit(load, rule, unitKg),
+        );
+        expect(caravans.left).toBe(shown.left);
+        expect(axle.value + shown.tongue).toBe(shown.total);
+        if (shown.tongue >= 0) expect(cars.value + axle.value).toBe(train.value);
         expect(shown.left < 0).toBe(load.massStatus === 'red');
         expect(shown.tongue > shown.limit).toBe(load.finding === 'overLimit');
         expect(shown.tongue < shown.least).toBe(load.shareStatus !== 'green');

@@ -67,11 +67,12 @@ function faultOf(caravan: LoadCaravan, load: LoadFigures): VerdictKey | null {
   return load.sideStatus === 'green' ? null : 'lopsided';
 }
 
-function doubtOf({ doubts }: LoadCaravan, load: LoadFigures): VerdictKey | null {
+function doubtOf({ doubts, towCar }: LoadCaravan, load: LoadFigures): VerdictKey | null {
   if (doubts?.tongueKg) return 'weighNose';
   if (doubts?.limit) return 'checkLimit';
   if (doubts?.mass) return 'checkMass';
-  return load.placeKg.car > 0 && load.limit.car.status === 'unchecked' ? 'checkCar' : null;
+  const carKnown = load.limit.car.status !== 'unchecked' && towCar?.occupants;
+  return load.placeKg.car > 0 && !carKnown ? 'checkCar' : null;
 }
 
 export function verdictOf(caravan: LoadCaravan, load: LoadFigures): LoadVerdict {

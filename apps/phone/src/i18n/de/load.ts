@@ -86,9 +86,10 @@ export const load: typeof en = {
     weighNose: 'Die Stützlast ist geschätzt, bis du sie einmal wiegst',
     checkLimit: 'Das Limit ist angenommen. Es steht an der Anhängerkupplung',
     checkMass: 'Die Massen sind angenommen. Sie stehen auf dem Typenschild',
-    checkCar: 'Ohne seine Werte bleibt das Auto ungeprüft',
+    checkCar: 'Fürs Auto braucht es seine Werte und wer mitfährt',
     enterLimit: 'Limit eintragen',
     enterMass: 'Eintragen',
+    enterPeople: 'Personen',
     enterCar: 'Auto eintragen',
   },
   advice: {

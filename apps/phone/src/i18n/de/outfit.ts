@@ -81,6 +81,7 @@ export const outfit: typeof en = {
     whichCar: 'Das Zugfahrzeug',
     addCar: 'Auto hinzufügen',
     editCar: 'Massen, Grenzen und Führerschein',
+    whoRides: 'Wer fährt mit?',
     occupants: 'Personen und Tiere',
     driverCounted:
       'Trag auch ein, wer fährt. Die Leermasse des Autos enthält dafür {{mass}}, die nur einmal zählen.',

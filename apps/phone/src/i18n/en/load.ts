@@ -84,9 +84,10 @@ export const load = {
     weighNose: 'The figure is an estimate until you weigh the nose once',
     checkLimit: 'The limit is assumed. It is on the towbar’s plate',
     checkMass: 'The masses are assumed. They are on the caravan’s plate',
-    checkCar: 'The car’s load is not checked without its figures',
+    checkCar: 'The car’s check needs its figures and who rides in it',
     enterLimit: 'Enter limit',
     enterMass: 'Enter masses',
+    enterPeople: 'Add people',
     enterCar: 'Enter car',
   },
   advice: {

@@ -79,6 +79,7 @@ export const outfit = {
     whichCar: 'The car that tows',
     addCar: 'Add a car',
     editCar: 'Masses, limits and licence',
+    whoRides: 'Who rides in the car?',
     occupants: 'People and pets',
     driverCounted:
       'List the driver too. The car’s empty mass includes {{mass}} for them, which counts once.',

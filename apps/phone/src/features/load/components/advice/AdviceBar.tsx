@@ -59,7 +59,12 @@ function useContent({ planner, advice, steps: { begun, take }, show }: Props): C
     const { key, status } = load.verdict;
     if (key in nextSteps) {
       const guess = key as keyof typeof nextSteps;
-      const action = { ...nextSteps[guess], kind: 'outline' } as const;
+      const addPeople = {
+        label: t('load.next.enterPeople'),
+        onPress: () => show({ kind: 'outfit' }),
+      };
+      const step = guess === 'checkCar' && load.tightest ? addPeople : nextSteps[guess];
+      const action = { ...step, kind: 'outline' } as const;
       return { title: t('load.advice.rests'), detail: t(`load.next.${guess}`), action };
     }
     const [mood, sheet] =

@@ -11,7 +11,7 @@ import { StatusText } from '../StatusText';
 import { SideView } from './SideView';
 import type { OutfitWords, Reading } from './useOutfitWords';
 
-function ReadingRow({ label, text, status, note, used }: Reading & { used?: number }) {
+function ReadingRow({ label, text, status, used }: Reading & { used?: number }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.reading}>
@@ -33,11 +33,6 @@ function ReadingRow({ label, text, status, note, used }: Reading & { used?: numb
             style={[status === 'red' ? styles.over : styles.used, { flex: Math.min(1, used) }]}
           />
         </View>
-      )}
-      {note && (
-        <AppText variant="small" tone="muted">
-          {note}
-        </AppText>
       )}
     </View>
   );
@@ -81,11 +76,6 @@ export function LimitsCard({
       {law.map((reading) => (
         <ReadingRow key={reading.label} {...reading} />
       ))}
-      {law.length > 0 && (
-        <AppText variant="small" tone="muted">
-          {t('outfit.law.dated')}
-        </AppText>
-      )}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
 import { ListRow } from '@/components/ListRow';
@@ -17,6 +18,8 @@ import { OccupantsSheet } from './OccupantsSheet';
 import { SwayCard } from './SwayCard';
 import { useLoadSheet } from './useLoadSheet';
 import { useOutfitWords } from './useOutfitWords';
+
+const prompt = { compact: true, kind: 'outline', icon: Plus } as const;
 
 /** Car and caravan together: their limits, the law, sway, and who rides along. */
 export function OutfitSheet({ planner, show }: SheetProps) {
@@ -43,16 +46,16 @@ export function OutfitSheet({ planner, show }: SheetProps) {
       footer={<Button label={t('load.balance')} onPress={() => show({ kind: 'balance' })} />}
     >
       <LimitsCard planner={planner} outfitWords={outfitWords} />
-      {!car && (
-        <Button
-          compact
-          kind="outline"
-          icon={Plus}
-          label={t('outfit.crew.addCar')}
-          onPress={() => openCar()}
-        />
+      {!car && <Button {...prompt} label={t('outfit.crew.addCar')} onPress={() => openCar()} />}
+      {car && !plan.occupants && (
+        <Button {...prompt} label={t('outfit.crew.whoRides')} onPress={() => setSeating(true)} />
       )}
       <SwayCard caravan={caravan} items={items} />
+      {outfitWords.lawNotes !== '' && (
+        <AppText variant="small" tone="muted">
+          {outfitWords.lawNotes}
+        </AppText>
+      )}
       {cars.length > 1 && (
         <Choice
           label={t('outfit.crew.whichCar')}

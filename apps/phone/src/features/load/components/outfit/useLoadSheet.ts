@@ -12,7 +12,7 @@ import { loadSheetPage } from './loadSheetPage';
 import type { OutfitWords } from './useOutfitWords';
 
 /** Hands the plan's load sheet to the share sheet. */
-export function useLoadSheet(planner: Planner, { summary, limits, law }: OutfitWords) {
+export function useLoadSheet(planner: Planner, { summary, limits, law, lawNotes }: OutfitWords) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const format = useFormat();
@@ -74,7 +74,6 @@ export function useLoadSheet(planner: Planner, { summary, limits, law }: OutfitW
   }
 
   return async function share() {
-    const lawNotes = law.map(({ label, text, note }) => `${label}: ${text}. ${note ?? ''}`);
     const page = loadSheetPage({
       language: format.language,
       title: `${t('outfit.sheet.title')}: ${plan.name}`,
@@ -84,7 +83,7 @@ export function useLoadSheet(planner: Planner, { summary, limits, law }: OutfitW
         t(`outfit.sheet.columns.${column}`),
       ),
       figures: figures(),
-      notes: [...sources(), ...lawNotes, ...(law.length > 0 ? [t('outfit.law.dated')] : [])],
+      notes: [...sources(), ...law.map(({ label, text }) => `${label}: ${text}.`), lawNotes],
       lists: lists(),
       disclaimer: t('outfit.sheet.noCertificate'),
     });

@@ -1,4 +1,4 @@
-import { occupantsOf, shownLimit, sumMass, towingLaw } from '@caravan/rules';
+import { occupantsOf, shownLimit, shownMass, sumMass, towingLaw } from '@caravan/rules';
 import type { LawCheck, Limit, LoadAssessment, LoadStatus, Outfit } from '@caravan/rules';
 import { useFormat } from '@/hooks/useFormat';
 import { useLoadWords } from '@/hooks/useLoadWords';
@@ -24,15 +24,17 @@ export function useOutfitWords(caravan: Outfit, load: LoadAssessment) {
 
   function limitReading(limit: Limit) {
     const label = t(`outfit.limits.${caravan.region}.${limit.rule}`);
-    const shown = shownLimit(limit, unitKg);
+    const shown = shownLimit(load, limit.rule, unitKg);
+    const value = shown?.value ?? shownMass(load, limit.rule, unitKg);
+    const isOfCar = limit.rule === 'car' || limit.rule === 'rearAxle';
+    const about = caravan.doubts.mass && !isOfCar ? `${t('load.panel.about')} ` : '';
     const text = shown
       ? t(shown.left < 0 ? 'outfit.overBy' : 'outfit.leftOf', {
-          mass: words.whole(Math.abs(shown.left)),
+          mass: about + words.whole(Math.abs(shown.left)),
           limit: format.number(shown.limit),
         })
       : notChecked;
-    const mass = shown ? words.whole(shown.value) : limit.valueKg && words.roundedUp(limit.valueKg);
-    return { ...limit, label, text, shown, mass: mass || undefined };
+    return { ...limit, label, text, shown, mass: value === null ? undefined : words.whole(value) };
   }
 
   function lawReading(check: LawCheck): Reading {
@@ -73,11 +75,14 @@ export function useOutfitWords(caravan: Outfit, load: LoadAssessment) {
   const crewKg = sumMass(occupants.map(({ massKg }) => ({ massKg, qty: 1 })));
   const boot =
     load.placeKg.car > 0 ? [t('outfit.inBoot', { mass: words.roundedUp(load.placeKg.car) })] : [];
+  const law = towingLaw(caravan, year).map(lawReading);
+  const notes = law.flatMap(({ label, note }) => (note ? [`${label}: ${note}`] : []));
   return {
     summary: [caravan.car?.name ?? t('outfit.noCar'), ...crew, ...boot].join(' · '),
     crew: [...crew, words.roundedUp(crewKg)].join(' · '),
     limits: load.limits.map(limitReading),
-    law: towingLaw(caravan, year).map(lawReading),
+    law,
+    lawNotes: law.length > 0 ? [...notes, t('outfit.law.dated')].join(' ') : '',
   };
 }
 

@@ -24,7 +24,8 @@ export function PlanNameSheet({ planner, show, isNew }: SheetProps & { isNew: bo
   const [kit, setKit] = useState<StarterKit>();
   const submit = () =>
     void form.handleSubmit(({ name }) => {
-      if (isNew) planner.createPlan({ name }, kit ? starterKitItems(kit, language) : []);
+      if (isNew)
+        planner.createPlan({ name }, kit ? starterKitItems(kit, language, planner.caravan) : []);
       else planner.changePlan({ name });
       show();
     })();
@@ -69,7 +70,7 @@ export function KitsSheet({ planner, show }: SheetProps) {
   return (
     <Sheet title={t('load.advice.kits')} subtitle={t('load.plans.kitHint')} onClose={() => show()}>
       {starterKits.map((kit) => {
-        const items = starterKitItems(kit, language);
+        const items = starterKitItems(kit, language, planner.caravan);
         return (
           <Card
             key={kit.id}

@@ -140,7 +140,7 @@ test('an owner finds the lake, what is open then, and a stop on the way', async 
   await button(page, /^Lake Garda.*Italy/).click();
   await expect(heading(page, '2 pitches at Lake Garda')).toBeVisible();
   await expect(row(page, 'Olive')).toContainText(
-    /Italy · 4-star campsite.*about €48 · open Apr–Oct/,
+    /Italy · 4-star campsite.*about\s€48 · open Apr–Oct/,
   );
 
   await chip(page, 'My dates').click();
@@ -160,7 +160,7 @@ test('an owner finds the lake, what is open then, and a stop on the way', async 
   await expect(heading(page, '3 pitches on the way')).toBeVisible();
   await button(page, 'Show more of the list').click();
   await expectListed(page, names, names.slice(0, 3));
-  await expect(row(page, 'Alb Rast')).toContainText(/4\d\skm along, [\d.]+\skm off the line/);
+  await expect(row(page, 'Alb Rast')).toContainText(/4\d\skm from start, [\d.]+\skm off the line/);
 
   await button(page, /^Filters/).click();
   await page.getByLabel('Most for a night').fill('35,50');

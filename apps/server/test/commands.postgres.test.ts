@@ -53,6 +53,18 @@ test('grant-moderator takes effect at once, and only for an existing account', a
   await api.get('/moderation/queue').expect(403);
 });
 
+test('a server can fill its directory as it starts', async () => {
+  const folder = scratchFolder();
+  const file = join(folder.path, 'sites.gpx');
+  writeFileSync(file, '<gpx><wpt lat="45.5" lon="10.73"><name>Olive Terrace</name></wpt></gpx>');
+  server = await startBuiltServer(await onPostgres(), ['--import', file]).finally(() =>
+    folder.remove(),
+  );
+  expect(await readAll(await server.signIn(), '/pitches')).toMatchObject([
+    { name: 'Olive Terrace', country: 'IT' },
+  ]);
+});
+
 test('the demo has labelled samples and a packed caravan, apart from real data', async () => {
   server = await startBuiltServer(await onPostgres(), ['--demo']);
   await server.stop();

@@ -36,7 +36,7 @@ test.each([
 });
 
 test('any one slip is forgiven, and leaves a half that the index can look up', () => {
-  const name = 'wildspitz';
+  const name = 'mouettes';
   const letter = fc.constantFrom('b', 'k', '');
   fc.assert(
     fc.property(fc.nat(name.length - 1), letter, fc.nat(2), (at, other, kind) => {
@@ -48,5 +48,5 @@ test('any one slip is forgiven, and leaves a half that the index can look up', (
       expect(slip.halves.some((half) => ` ${name} `.includes(half.slice(1, -1)))).toBe(true);
     }),
   );
-  expect([finds('wildsptiz', name), canForgive('am see')]).toEqual([false, false]);
+  expect([finds('mouettse', name), canForgive('am see')]).toEqual([false, false]);
 });

@@ -23,7 +23,8 @@ export function searchTextOf(names: readonly string[]): string {
       return [...parts, parts.join(''), ...parts.flatMap(aliasesOf)];
     }),
   );
-  const apart = new Set(words.map(unspelled));
+  // A typing error is counted from the word as it is spelled.
+  const apart = new Set([...words.map(unspelled), ...words]);
   const together = new Set(names.map((name) => unspelled(wordsOf(name).join(''))));
   return ['', ...apart, '|', ...[...together].filter((name) => !apart.has(name)), ''].join(' ');
 }
@@ -49,7 +50,8 @@ export interface TypedWord {
 
 function typedWord(word: string): TypedWord {
   const letters = Array.from(word);
-  const exact = letters.length < leastRunTogether ? `%${word}%|%` : `%${word}%`;
+  const key = unspelled(word);
+  const exact = key.length < leastRunTogether ? `%${key}%|%` : `%${key}%`;
   if (letters.length < leastForgiven || letters.length > mostForgiven) return { exact, slip: null };
 
   const part = (from: number, to?: number) => letters.slice(from, to).join('');
@@ -70,7 +72,7 @@ function typedWord(word: string): TypedWord {
 
 /** A name must match each of these. Null if only signs were typed, which match nothing. */
 export function typedWords(query = ''): TypedWord[] | null {
-  const words = [...new Set(wordsOf(query).map(unspelled))];
+  const words = [...new Set(wordsOf(query))];
   return words.length === 0 && query.trim() !== '' ? null : words.map(typedWord);
 }
 

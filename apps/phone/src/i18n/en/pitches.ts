@@ -67,9 +67,9 @@ export const pitches = {
   row: {
     takesCaravans: 'Takes caravans',
     open: 'open {{season}}',
-    places_one: '{{count}} place',
-    places_other: '{{count}} places',
-    onWay: '{{along}} along, {{off}} off the line',
+    places_one: '{{count}}\u00a0place',
+    places_other: '{{count}}\u00a0places',
+    onWay: '{{along}} from start, {{off}} off the line',
   },
   dates: {
     chip: 'My dates',

@@ -112,7 +112,8 @@ export function factsOf(tags: Tags, country: string | null): FactsChange {
   return Object.fromEntries(
     Object.entries(read).flatMap(([name, value]) => {
       const checked =
-        value !== undefined && pitchFactsSchema.shape[name as FactName].safeParse(value);
+        (value === false || Boolean(value)) &&
+        pitchFactsSchema.shape[name as FactName].safeParse(value);
       return checked && checked.success ? [[name, checked.data]] : [];
     }),
   );

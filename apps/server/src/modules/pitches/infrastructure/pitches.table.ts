@@ -127,7 +127,8 @@ export const pitches = pgTable(
       .where(isListed),
     index('pitches_named')
       .using('gin', table.foldedName.op('gin_trgm_ops'))
-      .with({ fastupdate: 'off' })
+      // In kB. Every search reads the pending list, and without one an import takes far longer.
+      .with({ gin_pending_list_limit: 256 })
       .where(isListed),
     // It holds all that clusters count by, so that they are counted without reading the table.
     index('pitches_in_view')

@@ -15,28 +15,33 @@ const fromGerman: Partial<Record<string, string>> = {
 
 /** Rewrites what people type, such as "1. April bis 31. Oktober 2024", in the library's notation. */
 function inNotation(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/"[^"]*"|\b20\d\d\b|^(open|geöffnet)\b|\b(from|vom|von)\b/g, '')
-    .replace(/^\s*(all year( round)?|year[ -]round|ganzjährig( geöffnet)?|24\/7)\s*$/, 'jan-dec')
-    .replace(/\s*(?:[-–—]|\b(?:to|till|until|bis(?: zum)?)\b)\s*/g, '-')
-    .replace(monthWord, (_, name: string) => fromGerman[name.slice(0, 3)] ?? name.slice(0, 3))
-    .replace(
-      /\b(\d\d?)\.(\d\d?)\./g,
-      (_, day: string, nth: string) => `${monthNames[Number(nth) - 1] ?? '?'} ${day}`,
-    )
-    .replace(new RegExp(`(^|[-,;])\\s*(\\d\\d?)(?:\\.|st|nd|rd|th)? ?(${month})`, 'g'), '$1$3 $2')
-    .replace(/(apr|jun|sep|nov) 31/g, '$1 30')
-    .replace(/^24\/7,/, '24/7;')
-    .replace(new RegExp(`(${month}(?: \\d\\d?)?), (?=\\d\\d:|mo-)`, 'g'), '$1 ')
-    .trim();
+  return (
+    text
+      .toLowerCase()
+      .replace(/"[^"]*"|\b20\d\d\b|^(open|geöffnet)\b|\b(from|vom|von)\b/g, '')
+      .replace(/^\s*(all year( round)?|year[ -]round|ganzjährig( geöffnet)?|24\/7)\s*$/, 'jan-dec')
+      // A public holiday says nothing of the season.
+      .replace(/(^|[,;]) ?ph( [\d:-]+)?( open| off| closed)?(?=$|[,;])/g, '')
+      .replace(/(?<=[a-z]), ?ph\b|^[,; ]+|[,;: ]+$/g, '')
+      .replace(/\s*(?:[-–—]|\b(?:to|till|until|bis(?: zum)?)\b)\s*/g, '-')
+      .replace(monthWord, (_, name: string) => fromGerman[name.slice(0, 3)] ?? name.slice(0, 3))
+      .replace(
+        /\b(\d\d?)\.(\d\d?)\./g,
+        (_, day: string, nth: string) => `${monthNames[Number(nth) - 1] ?? '?'} ${day}`,
+      )
+      .replace(new RegExp(`(^|[-,;])\\s*(\\d\\d?)(?:\\.|st|nd|rd|th)? ?(${month})`, 'g'), '$1$3 $2')
+      .replace(/(apr|jun|sep|nov) 31/g, '$1 30')
+      .replace(/^24\/7,/, '24/7;')
+      .replace(new RegExp(`(${month}(?: \\d\\d?)?), (?=\\d\\d:|mo-)`, 'g'), '$1 ')
+      .trim()
+  );
 }
 
 const leapYear = 2028;
 const msPerDay = 86_400_000;
 /** A shorter closure is the reception's night, day off or holiday. */
 const leastClosedDays = 7;
-/** Holidays and sunrise need some place. They move no season. */
+/** Hours such as "sunrise-sunset" need some place. They move no season. */
 const anyPlace = { lat: 50, lon: 10, address: { country_code: 'de', state: '' } };
 
 const monthDayOf = (date: Date) =>
@@ -59,18 +64,30 @@ function openSpans(notation: string): OpenSpan[] {
     : spans;
 }
 
-/** The dates in a season's text, as they recur each year. Null unless they can be read for sure. */
-export function readSeason(text: string): OpenSpan[] | null {
+function spansIn(text: string): OpenSpan[] | null {
   const notation = inNotation(text);
   // Easter moves by five weeks.
   if (!new RegExp(`\\b${month}(?![a-z])`).test(notation) || /easter|ostern/.test(notation))
     return null;
   try {
-    const stated = openSpans(notation);
-    // "Nov-Mar off" names only the closure.
-    const spans = stated.length > 0 ? stated : openSpans(`24/7; ${notation}`);
-    return spans.length > 0 ? spans : null;
+    // "Nov-Mar off" names only the closure, and "May-Sep, Oct-Apr off" is two rules.
+    for (const reading of [notation, `24/7; ${notation}`, notation.replace(',', ';')]) {
+      const spans = openSpans(reading);
+      if (spans.length > 0) return spans;
+    }
+    return null;
   } catch {
     return null;
   }
+}
+
+/** An import meets the same few texts thousands of times. */
+const remembered = new Map<string, OpenSpan[] | null>();
+const mostRemembered = 2000;
+
+/** The dates in a season's text, as they recur each year. Null unless they can be read for sure. */
+export function readSeason(text: string): OpenSpan[] | null {
+  if (remembered.size >= mostRemembered) remembered.clear();
+  if (!remembered.has(text)) remembered.set(text, spansIn(text));
+  return remembered.get(text) ?? null;
 }

@@ -16,7 +16,7 @@ import type { PitchQuery } from '../../hooks/usePitchQuery';
 
 const ratings = [3, 4, 4.5];
 
-const officialStars = [2, 3, 4, 5];
+const officialStars = [2, 3, 4];
 const priceRange = { min: 0, max: 100_000 };
 
 interface Props {

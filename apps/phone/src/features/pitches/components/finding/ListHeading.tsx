@@ -38,7 +38,8 @@ export function ListHeading({ finder, onMore }: { finder: PitchFinder; onMore: (
   const title = useTitle(finder);
   const { sort, setSort, scope, way } = finder.query;
   const sortName = t(`pitches.sort.${way && sort === 'distance' ? 'travel' : sort}`);
-  const isFromCentre = scope?.isFromUser === false && !scope.name && finder.rows.length > 0;
+  const isFromCentre =
+    scope?.isFromUser === false && (!scope.name || scope.bounds !== null) && finder.rows.length > 0;
   const note = way
     ? t('pitches.heading.straight')
     : isFromCentre && t('pitches.heading.fromCentre');

@@ -28,10 +28,10 @@ function Facts({ pitch, words }: Pick<Props, 'pitch' | 'words'>) {
   const { capacity } = pitch.facts;
   const fit = words.fit(pitch);
   const season = words.season(pitch);
-  const said: [string | null | false, Tone][] = [
+  const said: [string | null | undefined | false, Tone][] = [
     [fit.verdict === 'lengthUnknown' && t('pitches.row.takesCaravans'), 'text'],
     [fit.verdict !== 'lengthUnknown' && fit.verdict !== 'unknown' && fit.text, fit.tone],
-    [words.price(pitch), 'text'],
+    [words.price(pitch)?.replace(' ', '\u00a0'), 'text'],
     [season && t('pitches.row.open', { season }), 'text'],
   ];
   const known = said.filter(([text]) => text);
@@ -129,7 +129,7 @@ export const PitchRow = memo(function PitchRow({
               ))}
             </View>
           )}
-          <AppText variant="caption" tone="muted">
+          <AppText variant="caption" tone="muted" style={styles.distance}>
             {distance}
           </AppText>
         </View>
@@ -156,6 +156,7 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 1 },
   name: { marginRight: size.target - space.lg },
   last: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  icons: { flexDirection: 'row', gap: space.sm, flexGrow: 1 },
+  icons: { flexDirection: 'row', gap: space.sm },
+  distance: { marginLeft: 'auto' },
   bookmark: { position: 'absolute', top: 0, right: space.lg },
 });

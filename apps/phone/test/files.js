@@ -11,7 +11,11 @@ export const copyFile = async (from, to) => void files.set(to, files.get(from));
 export const unlink = async (path) => under(path).forEach((file) => files.delete(file));
 export const writeFile = async (path, content) => void files.set(path, content);
 export const readFile = async (path) => files.get(path);
-export const stat = async (path) => ({ size: files.get(path).length });
+export const read = async (path, length, position, encoding) =>
+  Buffer.from(files.get(path))
+    .subarray(position, position + length)
+    .toString(encoding === 'ascii' ? 'latin1' : encoding);
+export const stat = async (path) => ({ size: Buffer.byteLength(files.get(path)) });
 export const readDir = async (folder) =>
   under(folder).map((path) => ({ path, name: path.slice(folder.length + 1) }));
 

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readGpx } from './gpx';
+import { routeLengthKm } from './route';
 
 test.each([
   ['etrex20x-car-drive', 104, 104],
@@ -13,4 +14,19 @@ test.each([
   const { points } = await readGpx(readFileSync(file, 'utf8'));
   expect(points).toHaveLength(count);
   expect(points.filter(({ seconds }) => seconds !== null)).toHaveLength(timed);
+});
+
+test.each([
+  ['inputs/two-tracks-ferry', 4, 20],
+  ['inputs/garmin-route-shape', 4, 52],
+  ['inputs/first-point-without-fix', 3, 2.2],
+  ['inputs/cut-off', 3, 2.2],
+  ['gpx/mapsource-multitrack', 117, 1.7],
+  ['gpx/gpsbabel-multitrack', 296, 4.6],
+])('%s has %d points over %d km', async (name, count, km) => {
+  const { points } = await readGpx(
+    readFileSync(join(process.env.REFERENCE_DIR, `${name}.gpx`), 'utf8'),
+  );
+  expect(points).toHaveLength(count);
+  expect(routeLengthKm(points)).toBeCloseTo(km, 1);
 });

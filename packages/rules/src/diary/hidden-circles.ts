@@ -2,7 +2,7 @@
 // what it must hide and its centre is off at random, so that the gap does not point at the home.
 import type { Position } from '@caravan/schema';
 import { destinationOf, distanceKm } from '../geo';
-import type { TrackPoint } from './route';
+import { stretchesOf, thinRoute, type TrackPoint } from './route';
 
 export const hiddenKm = { aroundEnds: 0.5, circle: 1, offset: 0.4 } as const;
 
@@ -16,6 +16,17 @@ function endsOf(route: readonly TrackPoint[]): Position[] {
     if (point.seconds >= (latest?.seconds ?? -Infinity)) latest = point;
   }
   return [route[0], route[route.length - 1], earliest, latest].filter((end) => !!end);
+}
+
+const mostUntimedEnds = 100;
+
+/** Without times, any stretch of a track may be the first or the last. */
+function untimedEndsOf(track: readonly TrackPoint[]): Position[] {
+  const ends = stretchesOf(track).flatMap((stretch) => thinRoute(stretch, 2));
+  return thinRoute(
+    ends.filter(({ seconds }) => seconds === null),
+    mostUntimedEnds,
+  );
 }
 
 /** Where one entry says that the trip was. */
@@ -42,6 +53,7 @@ export function endsOfTrip(entries: readonly Whereabouts[]): Position[] {
       .flatMap(({ pitch, track, picked }) => [
         pitch,
         ...endsOf(track),
+        ...untimedEndsOf(track),
         ...endsOf(picked.filter(({ seconds }) => seconds === null)),
         ...endsOf(picked.filter(({ seconds }) => seconds !== null)),
       ]),

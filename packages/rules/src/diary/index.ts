@@ -1,3 +1,4 @@
+export * from './days';
 export * from './entries';
 export * from './gpx';
 export * from './hidden-circles';

@@ -7,7 +7,7 @@ import {
   type TripTeaser,
 } from '@caravan/schema';
 import { isOutside } from './hidden-circles';
-import { thinRoute } from './route';
+import { keepPoints, thinRoute } from './route';
 
 /** Only the named fields pass, so that nothing added to an entry later is public by accident. */
 export function publicEntries(entries: readonly PublicEntry[], centres: readonly Position[]) {
@@ -17,7 +17,7 @@ export function publicEntries(entries: readonly PublicEntry[], centres: readonly
       pitch && isOutside(centres, pitch)
         ? { id: pitch.id, name: pitch.name, lat: pitch.lat, lon: pitch.lon }
         : null,
-    route: route.filter((point) => isOutside(centres, point)),
+    route: keepPoints(route, (point) => isOutside(centres, point)),
   }));
   const points = (list: readonly PublicEntry[]) => list.reduce((sum, e) => sum + e.route.length, 0);
   const pitches = (list: readonly PublicEntry[]) => list.filter(({ pitch }) => pitch).length;
@@ -25,10 +25,13 @@ export function publicEntries(entries: readonly PublicEntry[], centres: readonly
   return {
     entries: cleared.filter(showsAnything).map((entry) => ({
       ...entry,
-      route: thinRoute(entry.route, Math.floor(entry.route.length * share)).map(({ lat, lon }) => ({
-        lat,
-        lon,
-      })),
+      route: thinRoute(entry.route, Math.floor(entry.route.length * share)).map(
+        ({ lat, lon, afterBreak }) => ({
+          lat,
+          lon,
+          ...(afterBreak && { afterBreak }),
+        }),
+      ),
     })),
     hiddenPoints: points(entries) - points(cleared),
     hiddenPitches: pitches(entries) - pitches(cleared),

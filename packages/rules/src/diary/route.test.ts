@@ -1,9 +1,26 @@
 import { routePartSchema, syncLimits } from '@caravan/schema';
 import fc from 'fast-check';
-import { isOnEarth, packRoute, thinRoute, toRoutePoint, unpackPoints } from './route';
+import {
+  beginsAlike,
+  isOnEarth,
+  packRoute,
+  pickedPoints,
+  routeLengthKm,
+  thinRoute,
+  toRoutePoint,
+  unpackPoints,
+} from './route';
 
 const degrees = (most) => fc.integer({ min: -most * 1e6, max: most * 1e6 }).map((n) => n / 1e6);
-const point = fc.record({ lat: degrees(90), lon: degrees(180), seconds: fc.option(fc.nat()) });
+const point = fc.record(
+  {
+    lat: degrees(90),
+    lon: degrees(180),
+    seconds: fc.option(fc.nat()),
+    afterBreak: fc.constant(true),
+  },
+  { requiredKeys: ['lat', 'lon', 'seconds'] },
+);
 
 test('packed points come back unchanged', () =>
   fc.assert(
@@ -46,3 +63,41 @@ test('thinning keeps both ends and its limit', () =>
       },
     ),
   ));
+
+const along = (count, isBreak) =>
+  Array.from({ length: count }, (_, step) => ({
+    lat: 40 + step / 1000,
+    lon: 9,
+    seconds: null,
+    ...(isBreak(step) && { afterBreak: true }),
+  }));
+
+test('a break survives the end of a part, and thinning', () => {
+  const route = along(5002, (step) => step === 4999);
+  expect(
+    packRoute(route)
+      .flatMap(unpackPoints)
+      .findIndex(({ afterBreak }) => afterBreak),
+  ).toBe(4999);
+  expect(thinRoute(route, 3).map(({ afterBreak }) => afterBreak)).toEqual([
+    undefined,
+    undefined,
+    true,
+  ]);
+});
+
+test('a picked position adds no leg to a track', () => {
+  const track = along(10, () => false);
+  const picked = [
+    { lat: 40, lon: 9, t: null },
+    { lat: 41, lon: 9, t: null },
+  ];
+  expect(routeLengthKm([...track, ...pickedPoints(picked, true)])).toBe(routeLengthKm(track));
+  expect(routeLengthKm(pickedPoints(picked, false))).toBeCloseTo(111.2, 1);
+});
+
+test('an import is known again, also if it was stored without its breaks', () => {
+  const [stored] = packRoute(along(30, () => false));
+  expect(beginsAlike(stored, packRoute(along(30, (step) => step % 7 === 0))[0])).toBe(true);
+  expect(beginsAlike(stored, packRoute(along(30, () => false).slice(1))[0])).toBe(false);
+});

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateField, idField, instantField, positionSchema } from '../fields';
+import { linePointSchema } from '../records/diary';
 
 export const sharingLimits = {
   pageSize: 30,
@@ -16,7 +17,7 @@ export const publicEntrySchema = z.object({
   pitch: positionSchema.extend({ id: idField, name: z.string() }).nullable(),
   text: z.string(),
   photoKeys: z.array(idField),
-  route: z.array(positionSchema),
+  route: z.array(linePointSchema),
 });
 export type PublicEntry = z.infer<typeof publicEntrySchema>;
 

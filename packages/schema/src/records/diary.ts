@@ -21,6 +21,10 @@ export const tripFormSchema = tripSchema.refine(
   },
 );
 
+/** `afterBreak`: no leg leads here from the point before, as after a ferry. */
+export const linePointSchema = positionSchema.extend({ afterBreak: z.literal(true).optional() });
+export type LinePoint = z.infer<typeof linePointSchema>;
+
 export const routePointSchema = positionSchema.extend({ t: instantField.nullable().default(null) });
 export type RoutePoint = z.infer<typeof routePointSchema>;
 
@@ -44,7 +48,7 @@ const stepsField = z
 /**
  * A stretch of an imported route. Each column holds whole numbers between commas, each the step
  * from the one before: millionths of a degree, and seconds since 1970 (empty where unknown).
- * Parts follow each other in the order of their ids.
+ * A row with no position is a break. Parts follow each other in the order of their ids.
  */
 export const routePartSchema = z.strictObject({
   entryId: idField,

@@ -12,13 +12,17 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved input is left. Call the result before leaving after a save. */
-export function useDiscardGuard(isDirty: boolean): () => void {
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
   usePreventRemove(isDirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
-    if (mayLeave.current) leave();
-    else void confirmDiscard().then((agreed) => agreed && leave());
+    if (mayLeave.current) return leave();
+    void confirmDiscard().then((agreed) => {
+      if (!agreed) return;
+      onDiscard?.();
+      leave();
+    });
   });
   return () => {
     mayLeave.current = true;

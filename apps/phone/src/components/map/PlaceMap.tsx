@@ -1,5 +1,5 @@
 import { type Bounds, boundsShowing } from '@caravan/rules';
-import type { Position } from '@caravan/schema';
+import type { LinePoint, Position } from '@caravan/schema';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {
@@ -39,7 +39,7 @@ interface Props {
   /** What a screen reader calls the map. */
   label: string;
   markers?: readonly MapMarker[];
-  route?: readonly Position[];
+  route?: readonly LinePoint[];
   /** Where the user is. */
   here?: Position | null;
   /** The map shows all of these, and moves whenever their bounds change. */

@@ -3,10 +3,11 @@ import {
   boundsCentre,
   longitudeSpan,
   meridiansAround,
+  stretchesOf,
   worldWidthAt,
 } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
-import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type MapMarkerProps, Marker, Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -83,7 +84,7 @@ export function PlatformMap(props: MapSurfaceProps) {
     });
     movedByApp.current = true;
   };
-  const line = useMemo(() => route.map(coordinateOf), [route]);
+  const lines = stretchesOf(route).filter(({ length }) => length > 1);
 
   return (
     <MapView
@@ -107,7 +108,14 @@ export function PlatformMap(props: MapSurfaceProps) {
           props.onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
       }}
     >
-      {line.length > 1 && <Polyline coordinates={line} strokeColor={accent} strokeWidth={4} />}
+      {lines.map((line, index) => (
+        <Polyline
+          key={index}
+          coordinates={line.map(coordinateOf)}
+          strokeColor={accent}
+          strokeWidth={4}
+        />
+      ))}
       {here && (
         <PictureMarker coordinate={coordinateOf(here)} tappable={false}>
           <HereFace />

@@ -1,5 +1,5 @@
 import type { Bounds } from '@caravan/rules';
-import type { Position } from '@caravan/schema';
+import type { LinePoint, Position } from '@caravan/schema';
 import type { Ref } from 'react';
 import type { Glyph } from '../Icon';
 
@@ -45,7 +45,7 @@ export interface MapSurfaceProps {
   insets: MapInsets;
   start: Bounds;
   markers: readonly MapMarker[];
-  route: readonly Position[];
+  route: readonly LinePoint[];
   here: Position | null;
   still: boolean;
   onPress: ((position: Position) => void) | undefined;
@@ -55,5 +55,5 @@ export interface MapSurfaceProps {
 
 export const zoomRange = { min: 1, max: 16 } as const;
 
-/** Room that a fit leaves at each edge, so that markers there show whole. */
-export const fitPadding = 28;
+/** Room that a fit leaves at each edge, so that a pin there shows whole. */
+export const fitPadding = 42;

@@ -1,9 +1,15 @@
-import { routeLengthKm, thinRoute, unpackPoints, type PackedPoints } from '@caravan/rules';
-import type { Position } from '@caravan/schema';
+import {
+  pickedPoints,
+  routeLengthKm,
+  thinRoute,
+  unpackPoints,
+  type PackedPoints,
+} from '@caravan/rules';
+import type { LinePoint, RecordInput } from '@caravan/schema';
 
 /** Enough of a route to draw it, with the figures of the whole. */
 export interface RouteOutline {
-  line: Position[];
+  line: LinePoint[];
   count: number;
   km: number;
 }
@@ -11,7 +17,7 @@ export interface RouteOutline {
 const drawnPoints = { part: 1000, route: 3000 };
 const outlines = new WeakMap<PackedPoints, RouteOutline>();
 
-export function outlineOfPoints(points: readonly Position[]): RouteOutline {
+export function outlineOfPoints(points: readonly LinePoint[]): RouteOutline {
   const line = thinRoute(points, drawnPoints.part);
   return { line, count: points.length, km: routeLengthKm(points) };
 }
@@ -34,7 +40,10 @@ export function joinOutlines(stretches: readonly RouteOutline[]): RouteOutline {
 
 export function outlineOfEntry(
   parts: readonly PackedPoints[],
-  positions: readonly Position[] = [],
+  positions: RecordInput<'diaryEntry'>['route'],
 ): RouteOutline {
-  return joinOutlines([...parts.map(outlineOfPart), outlineOfPoints(positions)]);
+  return joinOutlines([
+    ...parts.map(outlineOfPart),
+    outlineOfPoints(pickedPoints(positions, parts.length > 0)),
+  ]);
 }

@@ -6,6 +6,7 @@ import {
   type SharedTrip,
   type SharePreview,
 } from '@caravan/schema';
+import { failureOf } from '@/api/http';
 import { syncNow } from '../sync';
 import { askServer, byCursor, communityApi } from './communityApi';
 
@@ -18,6 +19,17 @@ export const tripsApi = communityApi.injectEndpoints({
     }),
     sharedTrip: build.query<SharedTrip, string>({
       query: (id) => ({ url: `/trips/${id}` }),
+      async onQueryStarted(id, { dispatch, queryFulfilled, getCacheEntry }): Promise<void> {
+        await queryFulfilled.catch(() => undefined);
+        const { error } = getCacheEntry();
+        if (!error || failureOf(error).status !== 404) return;
+        // It was withdrawn, so it leaves the list from which it was opened.
+        dispatch(
+          tripsApi.util.updateQueryData('sharedTrips', undefined, ({ pages }) => {
+            for (const page of pages) page.items = page.items.filter((trip) => trip.id !== id);
+          }),
+        );
+      },
       providesTags: ['SharedTrips'],
     }),
     ownShares: build.query<Page<OwnShare>, undefined>({

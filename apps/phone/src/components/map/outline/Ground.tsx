@@ -7,14 +7,14 @@ import { fonts, themed, usePalette } from '@/theme';
 import { mapColoursOf } from '@/theme/mapColours';
 import { worldWidth } from './camera';
 import { labelsIn } from './labels';
-import { routePath } from './routePath';
+import { routePath, type RouteCorner } from './routePath';
 import { type Patch, type Tile, useTiles } from './tiles';
 
 interface Props extends Patch {
   zoom: number;
   /** The patch's corner on the layer. */
   at: PlanePoint;
-  route: readonly PlanePoint[];
+  route: readonly RouteCorner[];
 }
 
 /** Close in there is little to draw, and a faint grid shows that the map moves. */

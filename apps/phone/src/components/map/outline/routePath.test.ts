@@ -19,3 +19,14 @@ test('legs out of sight and steps too small to see are left out', () => {
     'M-20.0 50.0L10.0 50.0L30.0 50.0',
   );
 });
+
+test('no leg is drawn across a break', () => {
+  const route = [10, 20, 60, 70].map((lon) => ({
+    lat: 0,
+    lon,
+    afterBreak: lon === 60 || undefined,
+  }));
+  expect(
+    routePath(projectRoute(route), { left: 180, top: 130, width: 100, height: 100 }, world),
+  ).toBe('M10.0 50.0L20.0 50.0M60.0 50.0h0L70.0 50.0');
+});

@@ -1,5 +1,5 @@
 import type { PublicEntry } from '@caravan/schema';
-import { useCallback, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List } from '@/components/List';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -17,17 +17,12 @@ interface Props {
   Actions?: ComponentType<{ entry: ShownEntry }>;
 }
 
-export function usePublicEntries(entries: readonly PublicEntry[] | undefined): ShownEntry[] {
-  return useMemo(
-    () =>
-      (entries ?? []).map((entry) => ({
-        ...entry,
-        pitchId: entry.pitch?.id ?? null,
-        outline: outlineOfPoints(entry.route),
-      })),
-    [entries],
-  );
-}
+export const shownEntries = (entries: readonly PublicEntry[] = []): ShownEntry[] =>
+  entries.map((entry) => ({
+    ...entry,
+    pitchId: entry.pitch?.id ?? null,
+    outline: outlineOfPoints(entry.route),
+  }));
 
 const idOf = ({ id }: ShownEntry) => id;
 const kindOf = ({ photoKeys }: ShownEntry) => (photoKeys.length > 0 ? 'photos' : 'text');
@@ -35,23 +30,13 @@ const kindOf = ({ photoKeys }: ShownEntry) => (photoKeys.length > 0 ? 'photos' :
 /** A trip's map and entries: the same for its owner, in the preview and for readers. */
 export function Journal({ entries, newestFirst, header, empty, Actions }: Props) {
   const isWide = useIsWide();
-  const { line, stops, listed } = useMemo(
-    () => ({
-      line: joinOutlines(entries.map(({ outline }) => outline)).line,
-      stops: [
-        ...new Map(
-          entries.flatMap(({ pitchId, pitch }) => (pitch ? [[pitchId, pitch]] : [])),
-        ).values(),
-      ],
-      listed: newestFirst ? [...entries].reverse() : entries,
-    }),
-    [entries, newestFirst],
-  );
-  const renderItem = useCallback(
-    ({ item }: { item: ShownEntry }) => (
-      <EntryCard entry={item} actions={Actions && <Actions entry={item} />} />
-    ),
-    [Actions],
+  const { line } = joinOutlines(entries.map(({ outline }) => outline));
+  const stops = [
+    ...new Map(entries.flatMap(({ pitchId, pitch }) => (pitch ? [[pitchId, pitch]] : []))).values(),
+  ];
+  const listed = newestFirst ? [...entries].reverse() : entries;
+  const renderItem = ({ item }: { item: ShownEntry }) => (
+    <EntryCard entry={item} actions={Actions && <Actions entry={item} />} />
   );
   const map = line.length + stops.length > 0 && (
     <RouteMap line={line} stops={stops} fills={isWide} />

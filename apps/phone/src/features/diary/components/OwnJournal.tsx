@@ -18,7 +18,7 @@ import { ShareBadge } from './ShareBadge';
 import { useDiaryWords } from '../hooks/useDiaryWords';
 import { useEntryDraft } from '../hooks/useEntryDraft';
 import { useOwnShares } from '../hooks/useOwnShares';
-import { outlineOfEntry } from '../routeOutline';
+import { joinOutlines, outlineOfEntry } from '../routeOutline';
 
 function EditEntry({ entry: { id: entryId, date } }: { entry: ShownEntry }) {
   const { t } = useTranslation();
@@ -55,6 +55,7 @@ export function OwnJournal({ trip, versionCount, onCompare }: Props) {
     ...entry,
     outline: outlineOfEntry(partsOf.get(entry.id) ?? [], entry.route),
   }));
+  const { km } = joinOutlines(entries.map(({ outline }) => outline));
 
   return (
     <Journal
@@ -71,7 +72,7 @@ export function OwnJournal({ trip, versionCount, onCompare }: Props) {
       header={
         <>
           <Row wrap spread>
-            <AppText tone="muted">{`${words.dates(trip)} · ${words.entries(entries.length)}`}</AppText>
+            <AppText tone="muted">{words.summary(trip, entries.length, km)}</AppText>
             <ShareBadge share={share} />
           </Row>
           {versionCount > 0 && (

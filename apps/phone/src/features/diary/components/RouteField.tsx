@@ -1,8 +1,7 @@
-import { gpxLimits, packRoute, readGpx, type GpxReading } from '@caravan/rules';
 import { diaryLimits, type Position } from '@caravan/schema';
 import FileUp from 'lucide-react-native/icons/file-up';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -11,41 +10,26 @@ import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
 import { PositionPickerModal } from '@/components/position/PositionPickerModal';
 import { Row } from '@/components/Row';
-import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { readDevicePosition } from '@/services/device/position.service';
-import { pickTextFile } from '@/services/device/textFile.service';
 import { space } from '@/theme';
 import { useDiaryWords } from '../hooks/useDiaryWords';
 import type { EntryEditor } from '../hooks/useEntryEditor';
+import { useGpxImport } from '../hooks/useGpxImport';
 import { outlineOfEntry } from '../routeOutline';
 import { RouteMap } from './RouteMap';
-
-const longestBusyMs = 40;
-
-async function pickGpx(): Promise<GpxReading | undefined> {
-  const file = await pickTextFile(gpxLimits.megabytes * 2 ** 20);
-  if (file === 'cancelled') return undefined;
-  if (file === 'tooLarge') return { problem: 'tooLarge' };
-  let busySince = Date.now();
-  return readGpx(file.text, async () => {
-    if (Date.now() - busySince < longestBusyMs) return;
-    await new Promise<void>((resume) => setTimeout(resume, 0));
-    busySince = Date.now();
-  });
-}
 
 export function RouteField({
   form,
   parts,
-  addParts,
+  addTrack,
   clearRoute,
-}: Pick<EntryEditor, 'form' | 'parts' | 'addParts' | 'clearRoute'>) {
+}: Pick<EntryEditor, 'form' | 'parts' | 'addTrack' | 'clearRoute'>) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const importTrack = useGpxImport({ parts, addTrack });
   const words = useDiaryWords();
   const positions = useWatch({ control: form.control, name: 'route' });
-  const outline = useMemo(() => outlineOfEntry(parts, positions), [parts, positions]);
+  const outline = outlineOfEntry(parts, positions);
   const [busy, setBusy] = useState<'locating' | 'importing'>();
   const [problem, setProblem] = useState<{ message: string; offersPicker?: boolean }>();
   const [isPicking, setPicking] = useState(false);
@@ -70,12 +54,9 @@ export function RouteField({
   async function importGpx() {
     setProblem(undefined);
     setBusy('importing');
-    const reading = await pickGpx().catch(() => ({ problem: 'unreadable' as const }));
+    const message = await importTrack();
     setBusy(undefined);
-    if (!reading) return;
-    if ('points' in reading) return addParts(packRoute(reading.points));
-    const figures = { ...gpxLimits, points: format.number(gpxLimits.points), at: 0, ...reading };
-    setProblem({ message: t(`diary.gpx.${reading.problem}`, figures) });
+    if (message) setProblem({ message });
   }
 
   async function clear() {

@@ -1,6 +1,5 @@
 import { thinRoute } from '@caravan/rules';
-import type { Position } from '@caravan/schema';
-import { memo, useMemo } from 'react';
+import type { LinePoint, Position } from '@caravan/schema';
 import { StyleSheet } from 'react-native';
 import { PlaceMap, type MapMarker } from '@/components/map/PlaceMap';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -9,7 +8,7 @@ import { radius } from '@/theme';
 export type Stop = Position & { name: string };
 
 interface Props {
-  line: readonly Position[];
+  line: readonly LinePoint[];
   stops?: readonly Stop[];
   /** Fills a pane of its own, and so can take gestures. */
   fills?: boolean;
@@ -17,34 +16,31 @@ interface Props {
 
 const mostPins = 40;
 
-export const RouteMap = memo(function RouteMap({ line, stops, fills }: Props) {
+export function RouteMap({ line, stops, fills }: Props) {
   const { t } = useTranslation();
-  const { markers, fit } = useMemo(() => {
-    const ends = thinRoute(line, 2).map((position, index): MapMarker => ({
-      id: `end ${index}`,
-      position,
-      look: 'dot',
-      label: t(index === 0 ? 'diary.route.first' : 'diary.route.last'),
-    }));
-    const pins = thinRoute(stops ?? [], mostPins).map((stop, index): MapMarker => ({
-      id: `stop ${index}`,
-      position: stop,
-      look: 'pin',
-      label: stop.name,
-    }));
-    return { markers: [...ends, ...pins], fit: [...line, ...(stops ?? [])] };
-  }, [line, stops, t]);
+  const ends = thinRoute(line, 2).map((position, index): MapMarker => ({
+    id: `end ${index}`,
+    position,
+    look: 'dot',
+    label: t(index === 0 ? 'diary.route.first' : 'diary.route.last'),
+  }));
+  const pins = thinRoute(stops ?? [], mostPins).map((stop, index): MapMarker => ({
+    id: `stop ${index}`,
+    position: stop,
+    look: 'pin',
+    label: stop.name,
+  }));
   return (
     <PlaceMap
       label={t('diary.route.map')}
       route={line}
-      markers={markers}
-      fit={fit}
+      markers={[...ends, ...pins]}
+      fit={[...line, ...(stops ?? [])]}
       still={!fills}
       style={[styles.map, fills ? styles.filling : styles.inline]}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   map: { borderRadius: radius.card },

@@ -1,22 +1,17 @@
-import type { PackedPoints } from '@caravan/rules';
+import { nextEntryDay, type PackedPoints } from '@caravan/rules';
 import { diaryEntrySchema, type Trip } from '@caravan/schema';
 import { useEffect, useRef, useState } from 'react';
 import { confirmRevival } from '@/components/form/useSaveEdits';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useChildRecords, useRecord } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { dataOf, saveRecord } from '@/store/records';
 import { saveEntry, type EntryData } from '../entryEdits';
+import { useDraftRoute } from './useDraftRoute';
 import { useEntryDraft } from './useEntryDraft';
 
-interface PartEdits {
-  dropsStored: boolean;
-  added: PackedPoints[];
-}
-
-const unedited: PartEdits = { dropsStored: false, added: [] };
-
-/** An entry's form. All but an imported route is kept as a draft with each change. */
+/** An entry's form. It is kept as a draft with each change. */
 export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
   const today = useToday();
   const tripExists = useRecord('trip', openedTrip.id) !== undefined;
@@ -26,14 +21,17 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
   const [storedParts, setStoredParts] = useState(liveParts);
   if (stored && storedParts !== liveParts) setStoredParts(liveParts);
   const [draft, setDraft] = useEntryDraft(entryId ?? openedTrip.id);
+  const [added, setAdded] = useDraftRoute(entryId ?? openedTrip.id);
+  const [dropsStored, setDropsStored] = useState(draft?.dropsRoute ?? false);
+  const entryDays = useChildRecords('diaryEntry', openedTrip.id).map(({ date }) => date);
   const [start] = useState(() => {
-    const { id: tripId, startDate, endDate } = openedTrip;
-    const date = endDate !== null && endDate < today ? startDate : today;
+    const [tripId, date] = [openedTrip.id, nextEntryDay(openedTrip, entryDays, today)];
     const saved = stored && dataOf<'diaryEntry'>(stored);
     return {
       values: draft?.typed ?? saved ?? diaryEntrySchema.parse({ tripId, date }),
       openedWith: draft ? draft.openedWith : saved,
       isResumed: draft !== undefined,
+      proposedDate: saved ? undefined : date,
     };
   });
 
@@ -41,19 +39,15 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
   const { subscribe } = form;
   // A position or photo may still arrive while the screen slides away.
   const isClosed = useRef(false);
+  const keepDraft = useLatestCallback((dropsRoute: boolean = dropsStored) => {
+    if (!isClosed.current)
+      setDraft({ typed: form.getValues() as EntryData, openedWith: start.openedWith, dropsRoute });
+  });
   useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values, name }) => {
-          if (!name || isClosed.current) return;
-          setDraft({ typed: values as EntryData, openedWith: start.openedWith });
-        },
-      }),
-    [subscribe, setDraft, start],
+    () => subscribe({ formState: { values: true }, callback: ({ name }) => name && keepDraft() }),
+    [subscribe, keepDraft],
   );
 
-  const [{ dropsStored, added }, editParts] = useState(unedited);
   const parts = [...(dropsStored ? [] : storedParts), ...added];
 
   return {
@@ -62,14 +56,25 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
     parts,
     isResumed: start.isResumed,
     hasUnsavedRoute: dropsStored || added.length > 0,
-    addParts: (more: PackedPoints[]) =>
-      editParts((edits) => ({ ...edits, added: [...edits.added, ...more] })),
-    clearRoute: () => {
-      editParts({ dropsStored: true, added: [] });
-      form.setValue('route', undefined);
+    /** The first track dates a new entry, unless the user has chosen a day. */
+    addTrack: (more: PackedPoints[], day: string | undefined) => {
+      if (isClosed.current) return;
+      if (day && parts.length === 0 && form.getValues('date') === start.proposedDate)
+        form.setValue('date', day);
+      setAdded([...added, ...more]);
+      keepDraft();
     },
+    clearRoute: () => {
+      form.setValue('route', undefined);
+      setAdded([]);
+      setDropsStored(true);
+      keepDraft(true);
+    },
+    isEmpty: ({ text, photoKeys, pitchId, route = [] }: EntryData) =>
+      text === '' && pitchId === null && photoKeys.length + route.length + parts.length === 0,
     dropDraft: () => {
       isClosed.current = true;
+      setAdded([]);
       setDraft(undefined);
     },
     /** False if another device has deleted the entry or its trip, and the user leaves it so. */

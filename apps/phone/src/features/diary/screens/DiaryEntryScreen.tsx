@@ -23,7 +23,7 @@ function EntryForm({ trip, entryId }: { trip: Trip; entryId: string | undefined 
   const navigation = useNavigation();
   const editor = useEntryEditor(trip, entryId);
   const { form, stored } = editor;
-  const allowLeaving = useDiscardGuard(editor.hasUnsavedRoute);
+  const allowLeaving = useDiscardGuard(editor.hasUnsavedRoute, editor.dropDraft);
   // The screen stays in reach of a second tap while it slides away.
   const [isDone, setDone] = useState(false);
 
@@ -35,7 +35,8 @@ function EntryForm({ trip, entryId }: { trip: Trip; entryId: string | undefined 
   }
 
   const save = form.handleSubmit(async (data) => {
-    if (await editor.save(data)) leave();
+    if (editor.isEmpty(data)) form.setError('text', { message: t('diary.entry.empty') });
+    else if (await editor.save(data)) leave();
   });
 
   async function remove(id: string) {
@@ -86,7 +87,7 @@ function EntryForm({ trip, entryId }: { trip: Trip; entryId: string | undefined 
       <RouteField
         form={form}
         parts={editor.parts}
-        addParts={editor.addParts}
+        addTrack={editor.addTrack}
         clearRoute={editor.clearRoute}
       />
       {stored && (

@@ -16,7 +16,7 @@ import { tripsApi } from '@/store/community/tripsApi';
 import { showNotice } from '@/store/noticeSlice';
 import { Byline } from '../components/Byline';
 import { DeletedTrip } from '../components/DeletedTrip';
-import { Journal, usePublicEntries } from '../components/Journal';
+import { Journal, shownEntries } from '../components/Journal';
 import { SendSummary } from '../components/SendSummary';
 import { useDiaryWords } from '../hooks/useDiaryWords';
 import { useOwnShares } from '../hooks/useOwnShares';
@@ -101,7 +101,7 @@ export function ShareTripScreen({ route: { params } }: ScreenProps<'ShareTrip'>)
   const trip = useRecord('trip', params.tripId);
   const query = tripsApi.useSharePreviewQuery(params.tripId);
   const preview = query.isError ? undefined : query.currentData;
-  const entries = usePublicEntries(preview?.trip.entries);
+  const entries = shownEntries(preview?.trip.entries);
   const isListed = useOwnShares().some(({ id }) => id === params.tripId);
   const isPublic = preview ? preview.state !== 'private' : isListed;
   if (!trip) return <DeletedTrip />;

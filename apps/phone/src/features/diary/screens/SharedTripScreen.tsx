@@ -15,7 +15,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useUserId } from '@/hooks/useUserId';
 import { tripsApi } from '@/store/community/tripsApi';
 import { Byline } from '../components/Byline';
-import { Journal, usePublicEntries } from '../components/Journal';
+import { Journal, shownEntries } from '../components/Journal';
 
 export function SharedTripScreen({ route: { params } }: ScreenProps<'SharedTrip'>) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function SharedTripScreen({ route: { params } }: ScreenProps<'SharedTrip'
   const query = tripsApi.useSharedTripQuery(params.tripId);
   const isGone = query.isError && failureOf(query.error).status === 404;
   const trip = isGone ? undefined : query.currentData;
-  const entries = usePublicEntries(trip?.entries);
+  const entries = shownEntries(trip?.entries);
   const [isReporting, setReporting] = useState(false);
 
   if (!trip) {

@@ -1,6 +1,6 @@
 import {
   historyByTask,
-  routeOf,
+  pickedPoints,
   toRoutePoint,
   unpackPoints,
   withLastService,
@@ -9,6 +9,7 @@ import {
   recordTypes,
   type MaintenanceTask,
   type RecordType,
+  type DiaryEntry,
   type RoutePart,
   type ServiceRecord,
 } from '@caravan/schema';
@@ -48,7 +49,7 @@ async function* routePoints(entry: Exported, parts: Batches<Exported>) {
   for await (const batch of parts) {
     for (const part of batch) yield unpackPoints(part as RoutePart).map(toRoutePoint);
   }
-  yield routeOf(entry, []).map(toRoutePoint);
+  yield pickedPoints(entry.route as DiaryEntry['route'], false).map(toRoutePoint);
 }
 
 async function withNewestService(task: MaintenanceTask, services: Batches<Exported>) {

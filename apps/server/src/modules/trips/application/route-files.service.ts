@@ -1,4 +1,4 @@
-import { routeOf, unpackPoints, writeGpx } from '@caravan/rules';
+import { inPartOrder, pickedPoints, unpackPoints, writeGpx } from '@caravan/rules';
 import type { DiaryEntry, RoutePart } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { AccountData } from '../../../core/account-data.service';
@@ -6,10 +6,9 @@ import { Database } from '../../../core/database/database';
 import type { ArchiveFile } from '../../../core/http/zip-stream';
 import { RecordsService } from '../../sync/application/records.service';
 
-/** `routeOf`, one part at a time. */
-function* stretchesOf(entry: DiaryEntry, parts: RoutePart[]) {
-  for (const part of parts.toSorted((a, b) => (a.id < b.id ? -1 : 1))) yield unpackPoints(part);
-  yield routeOf(entry, []);
+function* pointsOf(entry: DiaryEntry, parts: RoutePart[]) {
+  for (const part of inPartOrder(parts)) yield unpackPoints(part);
+  yield pickedPoints(entry.route, parts.length > 0);
 }
 
 /** Puts the route of each diary entry into the account's archive. */
@@ -31,7 +30,7 @@ export class RouteFiles {
         if (parts.length === 0 && !entry.route?.length) continue;
         yield {
           name: `routes/${entry.date}-${entry.id}.gpx`,
-          content: writeGpx(`${trip.title}, ${entry.date}`, stretchesOf(entry, parts)),
+          content: writeGpx(`${trip.title}, ${entry.date}`, pointsOf(entry, parts)),
         };
       }
     }

@@ -3,9 +3,11 @@ import {
   circlesFor,
   endsOfTrip,
   inDiaryOrder,
+  inPartOrder,
   partsByEntry,
+  pickedPoints,
   publicEntries,
-  routeOf,
+  unpackPoints,
 } from '@caravan/rules';
 import { sharingLimits, type TripContent } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
@@ -72,8 +74,8 @@ export class TripPreviewService {
       const pitch = pitches.get(entry.pitchId ?? '') ?? null;
       // One that the directory no longer shows may still be the home.
       const place = pitch ?? entry.pitch;
-      const own = partsOf.get(entry.id) ?? [];
-      const [track, picked] = [routeOf({}, own), routeOf(entry, [])];
+      const track = inPartOrder(partsOf.get(entry.id) ?? []).flatMap(unpackPoints);
+      const picked = pickedPoints(entry.route, track.length > 0);
       const isOwn = pitch?.creatorId === ownerId;
       return {
         ...entry,

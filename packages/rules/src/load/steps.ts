@@ -60,7 +60,7 @@ export const leadingTo = (
   thereBefore: countAt(caravan, items, step, to),
 });
 
-/** In the order to take them: water out, things out, things moved. */
+/** In the order to take them: water out, things to the car, things left at home, things moved. */
 export function stepsOf(caravan: LoadCaravan, items: readonly Named[], changes: Changes): Step[] {
   const byId = new Map(items.map((item) => [item.id, item]));
   const drains = changes.drains.map(({ fittingId, kg }): Draining => ({
@@ -69,7 +69,8 @@ export function stepsOf(caravan: LoadCaravan, items: readonly Named[], changes: 
     kg,
     leftKg: tankKg(caravan, fittingId) - kg,
   }));
-  const carries = [...changes.removals, ...changes.moves].flatMap(({ itemId, qty, to }) => {
+  const removals = [...changes.removals].sort((a, b) => Number(a.to === 'home') - Number(b.to === 'home'));
+  const carries = [...removals, ...changes.moves].flatMap(({ itemId, qty, to }) => {
     const item = byId.get(itemId);
     if (!item) return [];
     const { name, massKg, zone } = item;

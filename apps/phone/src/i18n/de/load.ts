@@ -95,6 +95,7 @@ export const load: typeof en = {
   advice: {
     title: 'Empfehlungen',
     from: '{{mass}}, bisher: {{from}}',
+    leave: 'Zu Hause lassen: {{item}}',
     drain: '{{volume}} ablassen',
     reduce: '{{mass}} ausladen',
     addAtFront: 'Vorn {{mass}} zuladen',

@@ -93,6 +93,7 @@ export const load = {
   advice: {
     title: 'Recommendations',
     from: '{{mass}} from {{from}}',
+    leave: 'Leave at home: {{item}}',
     drain: 'Drain {{volume}}',
     reduce: 'Reduce load by {{mass}}',
     addAtFront: 'Add {{mass}} at the front',

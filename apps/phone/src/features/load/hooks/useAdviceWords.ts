@@ -15,9 +15,10 @@ export function useAdviceWords(caravan: Outfit) {
       const detail = caravan.fittings.find(({ id }) => id === one.fittingId)?.name ?? '';
       return { title: t('load.advice.drain', { volume }), detail };
     }
+    const item = words.item(one);
     const [from, to] = [one.from, one.to].map((place) => words.place(caravan, place));
     return {
-      title: `${words.item(one)} → ${to}`,
+      title: one.to === 'home' ? t('load.advice.leave', { item }) : `${item} → ${to}`,
       detail: t('load.advice.from', { mass: words.mass(one.massKg * one.qty), from }),
     };
   }

@@ -28,13 +28,12 @@ export function StepRow({ caravan, step, isDone, onTick, onRedirect, onRefuse }:
   );
   return (
     <View testID="step" style={styles.step}>
-      <CheckRow
-        {...words}
-        tone={isDone ? 'muted' : undefined}
-        checked={isDone}
-        onChange={onTick}
-        actions={!isDone && !leavesCaravan && refuse}
-      />
+      <Row wrap style={styles.line}>
+        <View style={styles.words}>
+          <CheckRow {...words} tone={isDone ? 'muted' : undefined} checked={isDone} onChange={onTick} />
+        </View>
+        {!isDone && !leavesCaravan && refuse}
+      </Row>
       {!isDone && leavesCaravan && (
         <Row wrap spread style={styles.choices}>
           <Choice
@@ -60,5 +59,7 @@ const useStyles = themed(({ border }) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: border,
   },
+  line: { gap: 0, justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
   choices: { paddingLeft: space.xl + space.md, paddingBottom: space.xs, gap: 0 },
 }));

@@ -41,7 +41,8 @@ export function ItemSheet({ planner, item, onClose }: Props) {
   function keep() {
     if (!typed.success) return void form.trigger();
     if (Object.keys(edits).length === 0) return;
-    planner.changeItem(item, edits);
+    // As it was shown, so that a typed quantity adds to what another device has added since.
+    planner.changeItem({ ...item, ...kept }, edits);
     form.reset(typed.data as ItemValues, { keepValues: true });
   }
 

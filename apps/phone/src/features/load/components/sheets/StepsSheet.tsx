@@ -112,7 +112,7 @@ export function StepsSheet({ planner, show, source }: SheetProps & { source: Sou
       onClose={() => show()}
       footer={footer}
     >
-      {hindrance && <Banner tone="warning" message={`${hindrance.title}. ${hindrance.detail}.`} />}
+      {hindrance && <Banner tone="warning" message={way ? hindrance.title : `${hindrance.title}. ${hindrance.detail}.`} />}
       {isUnproven && <AppText tone="muted">{t('load.steps.unproven')}</AppText>}
       {ways.length > 1 && (
         <Choice

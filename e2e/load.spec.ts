@@ -71,7 +71,8 @@ test('a new owner with gas, a mover, two e-bikes and the family kit reaches a lo
   await openAs(page, server, account);
   await field(page, 'Search maker or model').fill('bunk 6');
   await button(page, /bunk/i).first().tap();
-  await field(page, 'Car’s maximum tongue load').fill('95');
+  for (const figure of ['Empty mass', 'Permitted gross mass', 'Car’s maximum tongue load'])
+    await button(page, `Confirm: ${figure}`).tap();
   await button(page, 'Save and add gas, water and equipment').tap();
   for (const [group, name] of [
     [/^Gas/, /11 kg steel/],
@@ -115,7 +116,6 @@ test('a new owner with gas, a mover, two e-bikes and the family kit reaches a lo
   await page.getByTestId('advice-words').tap();
   await button(page, 'Balance for me').tap();
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/team/shots/planner/j2.png' });
   await button(page, 'Apply all').tap();
   await expect(panel(page)).toContainText('Looks fine: weigh the nose');
 
@@ -124,8 +124,7 @@ test('a new owner with gas, a mover, two e-bikes and the family kit reaches a lo
   await field(page, 'Measured tongue load').fill(shownKg);
   await button(page, 'Correct my figures').tap();
   await expect(tongue(page)).toHaveText(`${shownKg} kg`);
-  await expect(panel(page)).toContainText(/In the green|Looks fine: check the car/);
-  await page.waitForTimeout(500); await page.screenshot({ path: '/tmp/team/shots/planner/j3.png' });
+  await expect(panel(page)).toContainText('Looks fine: check the car');
 
   await expect.poll(() => recordsOnServer(server, account, 'weighing')).toHaveLength(1);
   const items = await recordsOnServer(server, account, 'loadItem');

@@ -69,7 +69,9 @@ export function stepsOf(caravan: LoadCaravan, items: readonly Named[], changes: 
     kg,
     leftKg: tankKg(caravan, fittingId) - kg,
   }));
-  const removals = [...changes.removals].sort((a, b) => Number(a.to === 'home') - Number(b.to === 'home'));
+  const removals = [...changes.removals].sort(
+    (a, b) => Number(a.to === 'home') - Number(b.to === 'home'),
+  );
   const carries = [...removals, ...changes.moves].flatMap(({ itemId, qty, to }) => {
     const item = byId.get(itemId);
     if (!item) return [];

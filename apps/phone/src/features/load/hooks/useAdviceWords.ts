@@ -1,6 +1,13 @@
-import type { Obstacle, Outfit, Recommendation, Step } from '@caravan/rules';
+import {
+  stepsOf,
+  type Obstacle,
+  type Outfit,
+  type Recommendation,
+  type Step,
+} from '@caravan/rules';
 import { useFormat } from '@/hooks/useFormat';
 import { useLoadWords } from '@/hooks/useLoadWords';
+import type { PlanItem } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** Advice in words. */
@@ -31,7 +38,8 @@ export function useAdviceWords(caravan: Outfit) {
     };
   };
 
-  function advice(one: Recommendation, steps: readonly Step[]) {
+  function advice(one: Recommendation, items: readonly PlanItem[]) {
+    const steps = 'moves' in one ? stepsOf(caravan, items, one) : [];
     const [first] = steps;
     const count = steps.length;
     switch (one.kind) {

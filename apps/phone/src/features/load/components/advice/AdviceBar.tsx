@@ -1,4 +1,4 @@
-import { stepsOf, type LoadAssessment, type Recommendation } from '@caravan/rules';
+import type { LoadAssessment, Recommendation } from '@caravan/rules';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -47,12 +47,11 @@ function useContent({ planner, advice, steps: { begun, take }, show }: Props): C
     };
   }
 
-  if (items.length === 0 && load.verdict.status !== 'red') {
-    return {
-      title: t('load.advice.empty'),
-      detail: t('load.advice.emptyDetail'),
-      action: { label: t('load.advice.kits'), onPress: () => show({ kind: 'kits' }) },
-    };
+  if (items.length === 0) {
+    const action = { label: t('load.advice.kits'), onPress: () => show({ kind: 'kits' }) };
+    const welcome = { title: t('load.advice.empty'), detail: t('load.advice.emptyDetail') };
+    const isPastLimit = advice && load.verdict.status === 'red';
+    return { ...(isPastLimit ? words.advice(advice, items) : welcome), action };
   }
 
   if (!advice) {
@@ -89,13 +88,17 @@ function useContent({ planner, advice, steps: { begun, take }, show }: Props): C
   const { after } = advice;
   if (advice.kind === 'addAtFront') {
     const onPress = () => show({ kind: 'place', place: advice.zone });
-    return { ...words.advice(advice, []), after, action: { label: t('load.advice.add'), onPress } };
+    return {
+      ...words.advice(advice, items),
+      after,
+      action: { label: t('load.advice.add'), onPress },
+    };
   }
   const action =
     advice.kind === 'move'
       ? { label: t('load.apply'), onPress: () => planner.follow(advice) }
       : { label: t('load.advice.see'), onPress: () => show({ kind: 'steps' }) };
-  return { ...words.advice(advice, stepsOf(caravan, items, advice)), after, action };
+  return { ...words.advice(advice, items), after, action };
 }
 
 /** The one thing to do next, with the way to the rest. */
@@ -105,7 +108,7 @@ export function AdviceBar(props: Props) {
   const words = useLoadWords();
   const { title, detail, after, action } = useContent(props);
   const figure = planner.load.massStatus === 'red' ? 'total' : 'tongue';
-  const isEmpty = planner.items.length === 0;
+  const isEmpty = planner.items.length === 0 && planner.load.verdict.status !== 'red';
   return (
     <Card testID="advice-bar" style={styles.bar}>
       <Tappable

@@ -19,9 +19,8 @@ export function AdviceCard({
 }: SheetProps & { advice: Recommendation; rank: number }) {
   const { t } = useTranslation();
   const { caravan, items } = planner;
-  const steps = 'moves' in advice ? stepsOf(caravan, items, advice) : [];
-  const { title, detail } = useAdviceWords(caravan).advice(advice, steps);
-  const [first] = steps;
+  const { title, detail } = useAdviceWords(caravan).advice(advice, items);
+  const [first] = 'moves' in advice ? stepsOf(caravan, items, advice) : [];
   const action = { compact: true, style: styles.action };
   return (
     <Card testID="advice" style={styles.card}>

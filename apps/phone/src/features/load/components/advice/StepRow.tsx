@@ -30,7 +30,12 @@ export function StepRow({ caravan, step, isDone, onTick, onRedirect, onRefuse }:
     <View testID="step" style={styles.step}>
       <Row wrap style={styles.line}>
         <View style={styles.words}>
-          <CheckRow {...words} tone={isDone ? 'muted' : undefined} checked={isDone} onChange={onTick} />
+          <CheckRow
+            {...words}
+            tone={isDone ? 'muted' : undefined}
+            checked={isDone}
+            onChange={onTick}
+          />
         </View>
         {!isDone && !leavesCaravan && refuse}
       </Row>

@@ -10,6 +10,7 @@ import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useLoadWords } from '@/hooks/useLoadWords';
 import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
 import { useAdviceWords } from '../../hooks/useAdviceWords';
 import type { Planner } from '../../hooks/usePlanner';
 import { progressOf, useSteps, type Progress } from '../../hooks/useSteps';
@@ -82,7 +83,9 @@ export function StepsSheet({ planner, show, source }: SheetProps & { source: Sou
   const action = { compact: true, style: styles.action };
   const footer = isOpen && (
     <>
-      <Outcome caravan={caravan} after={progress.rest.after} />
+      <View style={styles.outcome}>
+        <Outcome caravan={caravan} after={progress.rest.after} />
+      </View>
       <Row wrap>
         <Button
           {...action}
@@ -112,7 +115,12 @@ export function StepsSheet({ planner, show, source }: SheetProps & { source: Sou
       onClose={() => show()}
       footer={footer}
     >
-      {hindrance && <Banner tone="warning" message={way ? hindrance.title : `${hindrance.title}. ${hindrance.detail}.`} />}
+      {hindrance && (
+        <Banner
+          tone="warning"
+          message={way ? hindrance.title : `${hindrance.title}. ${hindrance.detail}.`}
+        />
+      )}
       {isUnproven && <AppText tone="muted">{t('load.steps.unproven')}</AppText>}
       {ways.length > 1 && (
         <Choice
@@ -156,4 +164,4 @@ export function StepsSheet({ planner, show, source }: SheetProps & { source: Sou
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1 }, outcome: { paddingTop: space.md } });

@@ -1,13 +1,13 @@
 import { bandsDeg } from '@caravan/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { usePalette } from '@/theme';
 import type { Compass } from './compass';
 import { DialFace } from './DialFace';
 import { movesOften, TurningLayer } from './DialLayer';
-import { UprightContext } from './DialMark';
+import { UprightMarks } from './DialMark';
 import { RIM } from './geometry';
 import { usePaced } from './paced';
 import { useHeadingUp } from './useHeadingUp';
@@ -33,10 +33,9 @@ export function Dial({ compass, targetDeg, bandDeg, size, label, overlay, childr
   const [isHeadingUp] = useHeadingUp();
   const onTarget = usePaced(compass.reading, (reading) => reading.onTarget);
   const { drawnDeg } = compass;
-  const topDeg = useDerivedValue(() => (isHeadingUp ? drawnDeg.get() : 0));
-  const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${-topDeg.get()}deg` }] }));
-  const upright = useAnimatedStyle(() => ({ transform: [{ rotate: `${topDeg.get()}deg` }] }));
-  const moves = (isHeadingUp && movesOften) || {};
+  const turned = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${isHeadingUp ? -drawnDeg.get() : 0}deg` }],
+  }));
   return (
     <View
       accessible
@@ -47,12 +46,12 @@ export function Dial({ compass, targetDeg, bandDeg, size, label, overlay, childr
     >
       <Animated.View
         testID="dial-world"
-        style={[StyleSheet.absoluteFill, styles.centred, moves, turned]}
+        style={[StyleSheet.absoluteFill, styles.centred, isHeadingUp && movesOften, turned]}
       >
-        <UprightContext value={[moves, upright]}>
+        <UprightMarks compass={compass} isHeadingUp={isHeadingUp}>
           <DialFace targetDeg={targetDeg} bandDeg={bandDeg ?? bandsDeg.sun} onTarget={onTarget} />
           {children}
-        </UprightContext>
+        </UprightMarks>
         <TurningLayer deg={drawnDeg} testID="dial-pointer">
           <Path d={pointer} fill={text} stroke={surface} strokeWidth={1.5} strokeLinejoin="round" />
         </TurningLayer>

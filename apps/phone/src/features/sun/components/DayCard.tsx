@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import type { Compass } from '@/components/dial/compass';
 import { usePaced } from '@/components/dial/paced';
+import { useRestingHeading } from '@/components/dial/useRestingHeading';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
@@ -18,17 +19,16 @@ interface LiveProps {
   time: ShownTime;
 }
 
-const useHeading = ({ reading }: Compass) => usePaced(reading, ({ headingDeg }) => headingDeg);
-
 function LiveBar({ plan, compass, time }: LiveProps) {
   const { t } = useTranslation();
+  const headingDeg = usePaced(compass.reading, (reading) => reading.headingDeg);
   return (
     <DayBar
       testID="worth-thisWay"
       plan={plan}
       time={time}
       label={t(plan.isPortable ? 'sun.onThePitch' : 'sun.ways.thisWay')}
-      headingDeg={useHeading(compass)}
+      headingDeg={headingDeg}
       depthIn={plan.sunToAvoid}
     />
   );
@@ -37,7 +37,7 @@ function LiveBar({ plan, compass, time }: LiveProps) {
 function ShadeTimes({ plan, compass }: Omit<LiveProps, 'time'>) {
   const { t } = useTranslation();
   const format = useFormat();
-  const spells = joinedOverMidnight(plan.parking.spellsAt(useHeading(compass)));
+  const spells = joinedOverMidnight(plan.parking.spellsAt(useRestingHeading(compass)));
   const { steps } = plan.stay;
   const sets = plan.events.kind === 'normal';
   const wordsFor = ({ fromMinute, toMinute }: Spell) => {

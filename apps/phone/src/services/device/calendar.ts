@@ -9,6 +9,3 @@ export function calendarDay(instant = new Date()): string {
 export function noonOf(day: string): Date {
   return new Date(`${day}T12:00:00`);
 }
-
-/** The device's UTC offset on a day, summer time included. */
-export const utcOffsetMinutesOn = (day: string): number => -noonOf(day).getTimezoneOffset();

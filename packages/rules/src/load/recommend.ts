@@ -1,6 +1,6 @@
 import type { ZoneCode } from '@caravan/schema';
 import { assessLoad, assessShift, type LoadAssessment } from './assess';
-import { isClearlySteadier, isTooHeavy, searchGreen } from './balance/balance';
+import { isTooHeavy, searchGreen } from './balance/balance';
 import { steadiestPlan, thoroughness } from './balance/balance';
 import { planFrom } from './balance/plan';
 import { leversOf } from './cargo';
@@ -10,7 +10,7 @@ import { rearrangement, type Move, type Rearrangement } from './rearrange';
 import { isRed, rankOf } from './standing';
 import { suggestMoves } from './suggest-moves';
 import { compareSway } from './sway/compare';
-import { clearlyBetter, dampingOf } from './sway/estimate';
+import { clearlyBetter, dampingOf, swaySlopes } from './sway/estimate';
 import { tongueShares } from './tongue';
 
 export type Recommendation =
@@ -46,13 +46,13 @@ export function addAtFront(caravan: LoadCaravan, now: LoadAssessment) {
 
 /** The card rests on a green load, unless it is poorly damped or has its mass at both ends. */
 function steadying(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment) {
-  const { word, damping } = compareSway(caravan, items, now);
+  const { word } = compareSway(caravan, items, now);
   if (word === 'good') return [];
   const plan = steadiestPlan(caravan, items, searchGreen(caravan, items, now), thoroughness.live);
   if (!plan) return [];
-  const gathered = { ...now, inertia: plan.after.inertia };
-  const atBothEnds = dampingOf(caravan, gathered) - damping >= 2 * clearlyBetter;
-  const helps = (word === 'poor' || atBothEnds) && isClearlySteadier(caravan, plan.after, now);
+  const { damping, perInertia } = swaySlopes(caravan, now);
+  const atBothEnds = perInertia * (plan.after.inertia - now.inertia) >= 2 * clearlyBetter;
+  const helps = (word === 'poor' || atBothEnds) && dampingOf(caravan, plan.after) - damping >= clearlyBetter;
   return helps ? [{ kind: 'steady' as const, ...plan }] : [];
 }
 
@@ -70,8 +70,7 @@ const lasting: readonly Obstacle['obstacle'][] = ['emptyNoseHeavy', 'noGreenBand
 
 const reachesGreen = (advice: Recommendation) => 'after' in advice && rankOf(advice.after) === 0;
 
-function adviceFor(caravan: LoadCaravan, items: readonly Cargo[]): Recommendation[] {
-  const now = assessLoad(caravan, items);
+function adviceFor(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment): Recommendation[] {
   const fineTuning = rankOf(now) === 0;
   const single = (move: Move) => ({
     kind: 'move' as const,
@@ -118,5 +117,5 @@ function adviceFor(caravan: LoadCaravan, items: readonly Cargo[]): Recommendatio
 }
 
 /** Up to three things to do, best first, each with its result. */
-export const recommend = (caravan: LoadCaravan, items: readonly Cargo[]): Recommendation[] =>
-  adviceFor(caravan, items).slice(0, mostRecommendations);
+export const recommend = (caravan: LoadCaravan, items: readonly Cargo[], now = assessLoad(caravan, items)): Recommendation[] =>
+  adviceFor(caravan, items, now).slice(0, mostRecommendations);

@@ -1,9 +1,10 @@
+import type { Placement } from '@caravan/schema';
 import { assessLoad, isLopsided, type LoadAssessment } from './assess';
 import { entersTail, isMovable, leverOf, leversOf, placementOf, roundingKg } from './cargo';
-import { suits, tailRoomKg, type Lever } from './cargo';
+import { suits, tailRoomKg, type Lever, type Levers } from './cargo';
 import type { Cargo, LoadCaravan } from './model';
 import type { Move } from './rearrange';
-import { noseWindow } from './standing';
+import { breaksLimit, noseWindow } from './standing';
 import { findingStatus, statusRank, tongueFinding } from './tongue';
 
 const mostSuggestions = 3;
@@ -16,6 +17,7 @@ interface Candidate extends Move {
   inertia: number;
   awkward: number;
   imbalanceKg: number;
+  tilts: boolean;
 }
 
 const apart = (difference: number) => (Math.abs(difference) > roundingKg ? difference : 0);
@@ -72,16 +74,33 @@ function judgeFor(caravan: LoadCaravan, now: LoadAssessment) {
       inertia: (kg * (to.xMm ** 2 - from.xMm ** 2)) / 1e6,
       awkward: to.awkward ? 1 : 0,
       imbalanceKg,
+      tilts,
     };
   };
+}
+
+/** The spots worth trying from one spot for one placement, each with the most that it may take. */
+function waysFor(now: LoadAssessment, levers: Levers, tailKg: number) {
+  const { tongueKg, band } = now;
+  const onlyNose = now.sideStatus === 'green' && !breaksLimit(now);
+  const mayRise = !onlyNose || tongueKg < band.aimKg;
+  const mayFall = !onlyNose || tongueKg >= Math.min(band.aimKg, band.nearKg) - roundingKg;
+  const known: Record<string, { to: Lever; mostKg: number }[]> = {};
+  return (from: Lever, placement: Placement) =>
+    (known[from.code + placement] ??= Object.values(levers)
+      .filter((to) => to !== from && suits(placement, to))
+      .filter((to) => (to.tongue > from.tongue ? mayRise : mayFall))
+      .map((to) => {
+        const roomKg = to.limitKg - now.placeKg[to.code] + roundingKg;
+        return { to, mostKg: entersTail(from, to) ? Math.min(roomKg, tailKg) : roomKg };
+      }));
 }
 
 /** Up to three single moves, best first. They are alternatives, each for a different item. */
 export function suggestMoves(caravan: LoadCaravan, items: readonly Cargo[]): Move[] {
   const now = assessLoad(caravan, items);
   const levers = leversOf(caravan);
-  const destinations = Object.values(levers);
-  const tailRoom = tailRoomKg(levers, items);
+  const waysFrom = waysFor(now, levers, tailRoomKg(levers, items));
   const judge = judgeFor(caravan, now);
 
   // Moves that push the sides out of balance are kept apart, as a last resort.
@@ -90,19 +109,14 @@ export function suggestMoves(caravan: LoadCaravan, items: readonly Cargo[]): Mov
   for (const item of items) {
     if (!isMovable(item)) continue;
     const from = leverOf(levers, item);
-    const placement = placementOf(item);
     let bestEven: Candidate | undefined;
     let bestTilting: Candidate | undefined;
 
-    for (const to of destinations) {
-      if (to === from || !suits(placement, to)) continue;
-      const roomKg = to.limitKg - now.placeKg[to.code] + roundingKg;
-      const mostKg = entersTail(from, to) ? Math.min(roomKg, tailRoom) : roomKg;
+    for (const { to, mostKg } of waysFrom(from, placementOf(item))) {
       for (let qty = 1; qty <= item.qty && qty * item.massKg <= mostKg; qty++) {
         const candidate = judge(item, qty, from, to);
         if (!candidate) continue;
-        const { imbalanceKg } = candidate;
-        const tilts = isLopsided(imbalanceKg) && imbalanceKg > now.imbalanceKg + roundingKg;
+        const { tilts } = candidate;
         const rival = tilts ? bestTilting : bestEven;
         if (rival && byMerit(candidate, rival) >= 0) continue;
         if (tilts) bestTilting = candidate;

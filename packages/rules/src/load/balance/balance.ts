@@ -2,7 +2,7 @@ import { assessLoad, sideLimitKg, type LoadAssessment } from '../assess';
 import type { Cargo, LoadCaravan } from '../model';
 import { rearrangement, type Move, type Rearrangement } from '../rearrange';
 import { noseWindow } from '../standing';
-import { clearlyBetter, dampingOf, swaySlopes } from '../sway/estimate';
+import { swaySlopes } from '../sway/estimate';
 import { problemOf, type Goal, type Problem, type Shift } from './problem';
 import { calmestShifts, fewestShifts, someShifts, type Thoroughness } from './search';
 
@@ -111,8 +111,8 @@ export function nextBestMoves(caravan: LoadCaravan, items: readonly Cargo[], now
 const extraMoves = 3;
 
 export const thoroughness = {
-  live: { pieces: 12, budget: 600 },
-  full: { pieces: 60, budget: 10_000 },
+  live: { pieces: 8, rounds: 4, budget: 250 },
+  full: { pieces: 60, rounds: 12, budget: 10_000 },
 } satisfies Record<string, Thoroughness>;
 
 /** The best damped green plan with up to three moves more than the fewest. */
@@ -128,8 +128,3 @@ export function steadiestPlan(
   return rearrangement(caravan, items, { moves: movesOf(calmest) });
 }
 
-export const isClearlySteadier = (
-  caravan: LoadCaravan,
-  load: LoadAssessment,
-  than: LoadAssessment,
-): boolean => dampingOf(caravan, load) - dampingOf(caravan, than) >= clearlyBetter;

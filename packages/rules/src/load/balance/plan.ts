@@ -5,10 +5,11 @@ import type { Cargo, LoadCaravan } from '../model';
 import { obstacleOf, usableBandKg, type Obstacle } from '../obstacle';
 import { rearrangement, type Rearrangement } from '../rearrange';
 import { breaksLimit, doesHarm, isRed, leftOf, rankOf } from '../standing';
+import { clearlyBetter, dampingOf } from '../sway/estimate';
 import { relieve, relieveCar, startUnloading } from '../take-out';
 import type { Excess, Manner, Unloading } from '../take-out';
 import { tongueShares } from '../tongue';
-import { isClearlySteadier, isTooHeavy, nextBestMoves, searchGreen } from './balance';
+import { isTooHeavy, nextBestMoves, searchGreen } from './balance';
 import { steadiestPlan, type Search } from './balance';
 
 export interface BalancePlan {
@@ -155,6 +156,6 @@ export function planBalance(caravan: LoadCaravan, items: readonly Cargo[]): Bala
   const plan = planFrom(caravan, items, now, search);
   const steadiest = steadiestPlan(caravan, items, search);
   const fewest = plan.options[0]?.after ?? now;
-  const offered = steadiest && isClearlySteadier(caravan, steadiest.after, fewest);
+  const offered = steadiest && dampingOf(caravan, steadiest.after) - dampingOf(caravan, fewest) >= clearlyBetter;
   return { ...plan, steadiest: offered ? steadiest : null };
 }

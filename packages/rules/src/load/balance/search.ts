@@ -1,12 +1,13 @@
+import { massOf } from '../cargo';
 import { guardsOf, plainBounds, tightBounds, type Ranked } from './bounds';
 import { branchAndBound, tablesOf, treeOf, type Tree } from './branch';
 import { greedyShifts } from './greedy';
 import { repairedShifts } from './repair';
-import { fits, hits, inHeaps, type Problem, type Shift } from './problem';
+import { fits, hits, inHeaps, type Piece, type Problem, type Shift } from './problem';
 
 /** In shifts tried. Most packings are solved at a `glance`, before tight bounds would pay. */
 const work = { glance: 600, leastPerDepth: 2_000, inAll: 16_000, calming: 1_500, lastTry: 100_000 };
-const rounds = { fewest: 30, calm: 12, heaps: 12 };
+const rounds = { fewest: 30, calming: 4, heaps: 12, calmHeaps: 6 };
 const mostPieces = 200;
 const mostMoves = 99;
 /** Depths that one set of tables serves. */
@@ -60,7 +61,7 @@ const isSolved = (problem: Problem) => hits(problem.target, 0, 0, 0) && fits(pro
 function calmed(tree: Tree, tables: ReturnType<typeof tablesOf>, best: Shift[]): Shift[] {
   const { problem } = tree;
   const depth = best.length;
-  const bounds = depth > 1 ? tightest(tightBounds(problem, rounds.calm / 3, depth), 1) : [];
+  const bounds = depth > 1 ? tightest(tightBounds(problem, rounds.calming, depth), 1) : [];
   const rows = [...tablesOf(tree, bounds, tables.width - 1).rows, ...tables.rows];
   const found = branchAndBound(tree, { ...tables, rows }, { depth, budget: work.calming, best });
   return polish(problem, found.best ?? best, tree.known.flat());
@@ -131,26 +132,31 @@ export function someShifts(problem: Problem, care = 1): SearchResult {
 /** The most damping that any number of moves could gain, if items could be cut to fit. */
 export function mostCalm(problem: Problem): number {
   const heaps = inHeaps(problem);
-  return -(tightBounds(heaps, rounds.heaps / 2, heaps.pieces.length)[0]?.tightness ?? 0);
+  return -(tightBounds(heaps, rounds.calmHeaps, heaps.pieces.length)[0]?.tightness ?? 0);
 }
 
 export interface Thoroughness {
   pieces: number;
+  rounds: number;
   budget: number;
 }
 
 /** The best damped plan of up to `depth` moves, starting from one that hits the target. */
 export function calmestShifts(
-  problem: Problem,
+  whole: Problem,
   known: Shift[],
   depth: number,
-  { pieces, budget }: Thoroughness,
+  effort: Thoroughness,
 ): Shift[] {
-  const calm = tightest(tightBounds(problem, rounds.calm, depth));
+  // Only what is heavy or far from the axle can matter.
+  const weightOf = ({ item, from }: Piece) => massOf(item) * (1 + from.inertia);
+  const weighty = whole.pieces.map((piece) => ({ piece, weight: weightOf(piece) })).sort((a, b) => b.weight - a.weight);
+  const problem = { ...whole, pieces: weighty.slice(0, 2 * effort.pieces).map(({ piece }) => piece) };
+  const calm = tightest(tightBounds(problem, effort.rounds, depth));
   const [lead] = calm;
   if (!lead) return known;
-  const tree = treeOf(problem, lead, pieces);
+  const tree = treeOf(problem, lead, effort.pieces);
   const tables = tablesOf(tree, [...calm, ...guardsOf(problem)], depth);
-  const { best } = branchAndBound(tree, tables, { depth, budget, best: known });
+  const { best } = branchAndBound(tree, tables, { depth, budget: effort.budget, best: known });
   return polish(problem, [...(best ?? known)], tree.known.flat());
 }

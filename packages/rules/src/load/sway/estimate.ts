@@ -52,7 +52,16 @@ export interface SwaySlopes {
   perInertia: number;
 }
 
+/** An assessment never changes, and comparing, searching and advising all ask for its slopes. */
+const known = new WeakMap<Packed, SwaySlopes>();
+
 export function swaySlopes(caravan: LoadCaravan, load: Packed): SwaySlopes {
+  const slopes = known.get(load) ?? slopesOf(caravan, load);
+  known.set(load, slopes);
+  return slopes;
+}
+
+function slopesOf(caravan: LoadCaravan, load: Packed): SwaySlopes {
   const { totalKg, tongueKg, inertia, carKg } = load;
   const damping = dampingOf(caravan, load);
   const hitched = { totalKg, tongueKg: tongueKg + 1, inertia, carKg: carKg && carKg + 1 };

@@ -14,7 +14,7 @@ export function useAdvice(planner: Planner) {
     if (items === planner.items && caravan === planner.caravan) planner.follow(...advice);
   });
   return {
-    advice: recommend(caravan, items),
+    advice: recommend(caravan, items, load),
     sway: compareSway(caravan, items, load).word,
     advised: { ...settled, follow },
   };

@@ -52,7 +52,8 @@ function steadying(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAsses
   if (!plan) return [];
   const { damping, perInertia } = swaySlopes(caravan, now);
   const atBothEnds = perInertia * (plan.after.inertia - now.inertia) >= 2 * clearlyBetter;
-  const helps = (word === 'poor' || atBothEnds) && dampingOf(caravan, plan.after) - damping >= clearlyBetter;
+  const helps =
+    (word === 'poor' || atBothEnds) && dampingOf(caravan, plan.after) - damping >= clearlyBetter;
   return helps ? [{ kind: 'steady' as const, ...plan }] : [];
 }
 
@@ -70,7 +71,11 @@ const lasting: readonly Obstacle['obstacle'][] = ['emptyNoseHeavy', 'noGreenBand
 
 const reachesGreen = (advice: Recommendation) => 'after' in advice && rankOf(advice.after) === 0;
 
-function adviceFor(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssessment): Recommendation[] {
+function adviceFor(
+  caravan: LoadCaravan,
+  items: readonly Cargo[],
+  now: LoadAssessment,
+): Recommendation[] {
   const fineTuning = rankOf(now) === 0;
   const single = (move: Move) => ({
     kind: 'move' as const,
@@ -117,5 +122,8 @@ function adviceFor(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAsses
 }
 
 /** Up to three things to do, best first, each with its result. */
-export const recommend = (caravan: LoadCaravan, items: readonly Cargo[], now = assessLoad(caravan, items)): Recommendation[] =>
-  adviceFor(caravan, items, now).slice(0, mostRecommendations);
+export const recommend = (
+  caravan: LoadCaravan,
+  items: readonly Cargo[],
+  now = assessLoad(caravan, items),
+): Recommendation[] => adviceFor(caravan, items, now).slice(0, mostRecommendations);

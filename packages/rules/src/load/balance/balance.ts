@@ -127,4 +127,3 @@ export function steadiestPlan(
   const calmest = calmestShifts(problem, shifts, shifts.length + extraMoves, effort);
   return rearrangement(caravan, items, { moves: movesOf(calmest) });
 }
-

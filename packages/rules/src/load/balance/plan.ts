@@ -156,6 +156,7 @@ export function planBalance(caravan: LoadCaravan, items: readonly Cargo[]): Bala
   const plan = planFrom(caravan, items, now, search);
   const steadiest = steadiestPlan(caravan, items, search);
   const fewest = plan.options[0]?.after ?? now;
-  const offered = steadiest && dampingOf(caravan, steadiest.after) - dampingOf(caravan, fewest) >= clearlyBetter;
+  const offered =
+    steadiest && dampingOf(caravan, steadiest.after) - dampingOf(caravan, fewest) >= clearlyBetter;
   return { ...plan, steadiest: offered ? steadiest : null };
 }

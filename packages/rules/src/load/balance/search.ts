@@ -150,8 +150,13 @@ export function calmestShifts(
 ): Shift[] {
   // Only what is heavy or far from the axle can matter.
   const weightOf = ({ item, from }: Piece) => massOf(item) * (1 + from.inertia);
-  const weighty = whole.pieces.map((piece) => ({ piece, weight: weightOf(piece) })).sort((a, b) => b.weight - a.weight);
-  const problem = { ...whole, pieces: weighty.slice(0, 2 * effort.pieces).map(({ piece }) => piece) };
+  const weighty = whole.pieces
+    .map((piece) => ({ piece, weight: weightOf(piece) }))
+    .sort((a, b) => b.weight - a.weight);
+  const problem = {
+    ...whole,
+    pieces: weighty.slice(0, 2 * effort.pieces).map(({ piece }) => piece),
+  };
   const calm = tightest(tightBounds(problem, effort.rounds, depth));
   const [lead] = calm;
   if (!lead) return known;

@@ -12,7 +12,6 @@ import {
   type PushResult,
   type RecordType,
 } from '@caravan/schema';
-import { z } from 'zod';
 import type { RecordState } from './field-writes';
 
 /** A pushed record whose data fits its type, and has only the fields that it mentioned. */
@@ -49,11 +48,7 @@ const misfitEdit = {
 function fitsItsType(type: RecordType, { at, from }: Edit): boolean {
   const { counter, byMember = [] } = mergeRulesOf(type);
   const isCount = (value: unknown) =>
-    z
-      .int()
-      .min(0)
-      .max(counter?.most ?? 0)
-      .safeParse(value).success;
+    Number.isInteger(value) && Number(value) >= 0 && Number(value) <= (counter?.most ?? 0);
   return (
     Object.keys(at).every(
       (field) => field === 'deleted' || Object.hasOwn(recordSchemas[type].shape, field),

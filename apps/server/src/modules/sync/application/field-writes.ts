@@ -33,10 +33,10 @@ export function writeOf(row: RecordState, field: string): FieldWrite {
 
 /** Another device changed this field, and this one had not seen it. */
 export function isUnseen(row: RecordState, field: string, { deviceId, base }: Viewpoint): boolean {
+  const { fields, defaults } = row.mergeState;
+  if (!fields?.[field] && defaults?.includes(field)) return false;
   const write = writeOf(row, field);
-  return (
-    write.deviceId !== deviceId && !write.isDefault && write.updatedAt > (base?.updatedAt ?? '')
-  );
+  return write.deviceId !== deviceId && write.updatedAt > (base?.updatedAt ?? '');
 }
 
 export function withWrites(row: RecordState, writes: Record<string, FieldWrite>): MergeState {

@@ -43,11 +43,8 @@ export function replacement(held: RecordState | undefined, change: FreshChange):
   // A winner from a slow clock still gets the later stamp.
   const updatedAt = stampAfter(held?.updatedAt, Date.parse(change.updatedAt));
   const origin = { updatedAt, deviceId, at: Object.values(edit.at).sort().at(-1) ?? updatedAt };
-  const defaults = Object.keys(data ?? {})
-    .filter((field) => !held && !(field in edit.at))
-    .map((field) => [field, { ...origin, isDefault: true }] as const);
-  const mergeState = { origin, fields: Object.fromEntries(defaults) };
-  return { type, id, data, updatedAt, deviceId, mergeState };
+  const defaults = Object.keys(data ?? {}).filter((field) => !held && !(field in edit.at));
+  return { type, id, data, updatedAt, deviceId, mergeState: { origin, defaults } };
 }
 
 /** A deletion beats what was done out of its sight, so a stale device brings nothing back. */

@@ -13,7 +13,7 @@ import { HistoryRepository, type Cursor } from '../infrastructure/history.reposi
 import { toSynced } from './account-draft';
 import { checkRecord, refuse, type CheckedRecord } from './check-record';
 import { fromTheTop, readCursor, writeCursor } from './cursor';
-import { withDefaults } from './field-writes';
+import { withDefaults, type RecordState } from './field-writes';
 import { RecordWriter, type Written } from './record-writer.service';
 
 const pushesPerAccount = { name: 'pushes per account', times: 1200, perMinutes: 1 };
@@ -24,13 +24,15 @@ const accountFull = {
   de: `Dein Konto ist voll (${mostMegabytes} MB). Lösche alte Reisen oder Routen, um Platz zu schaffen.`,
 };
 
+function holds({ type, data }: RecordState, pushed: CheckedRecord): boolean {
+  if (!data || !pushed.data || data === pushed.data) return data === pushed.data;
+  return isSame(pickFields(withDefaults(type, data), Object.keys(pushed.data)), pushed.data);
+}
+
 function resultFor(record: CheckedRecord, written: Written, language: Language): PushResult {
   const winner = written.draft.held(record);
   if (!winner || written.withoutRoom.has(record)) return refuse(record, accountFull[language]);
-  const held =
-    winner.data &&
-    pickFields(withDefaults(winner.type, winner.data), Object.keys(record.data ?? {}));
-  const status = isSame(held, record.data) ? 'accepted' : 'superseded';
+  const status = holds(winner, record) ? 'accepted' : 'superseded';
   return { type: record.type, id: record.id, status, record: toSynced(winner) };
 }
 

@@ -11,8 +11,6 @@ export interface FieldWrite {
   was?: string;
   /** The stamp of the last push without a base that vouched for this value. */
   asOf?: string;
-  /** Nobody chose this value, so it conflicts with nothing. */
-  isDefault?: boolean;
 }
 
 /** How much of an edit has been applied: its fields up to a stamp, and its counter and members. */
@@ -34,6 +32,8 @@ export interface MergeState {
   /** Stands for every field that `fields` lacks. */
   origin?: FieldWrite;
   fields?: Record<string, FieldWrite>;
+  /** Fields that the record's maker did not choose. Until changed they conflict with nothing. */
+  defaults?: string[];
   /** By device, like `lastSent`. */
   applied?: Record<string, AppliedEdit>;
   parts?: Part[];

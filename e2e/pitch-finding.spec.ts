@@ -143,13 +143,13 @@ test('an owner finds the lake, what is open then, and a stop on the way', async 
     /Italy · 4-star campsite.*about\s€48 · open Apr–Oct/,
   );
 
-  await chip(page, 'My dates').click();
+  await button(page, 'My dates').click();
   await page.getByLabel('Arrival').fill('2099-07-15');
   await page.getByLabel('Departure').fill('2099-07-29');
   await button(page, 'Show pitches').click();
   await expect(heading(page, '1 pitch at Lake Garda')).toBeVisible();
 
-  await chip(page, 'On the way').click();
+  await button(page, 'On the way').click();
   await page.getByLabel('From', { exact: true }).fill('stuttgart');
   await button(page, /^Stuttgart.*Germany/).click();
   await page.getByLabel('To', { exact: true }).fill('Lake Garda');

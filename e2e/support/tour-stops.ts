@@ -39,7 +39,12 @@ export const stops = {
   Pitches: {
     shows: 'pitches.heading.near',
     way: pitches,
-    sheets: [['pitches.filters.open'], ['pitches.more']],
+    sheets: [
+      ['pitches.filters.open'],
+      ['pitches.dates.chip'],
+      ['pitches.way.title'],
+      ['pitches.more'],
+    ],
   },
   Diary: { shows: 'diary.title', way: ['tab:Diary'] },
   CaravanEditor: {

@@ -42,8 +42,8 @@ test('the European campsites import, each site once, and can be searched', async
 });
 
 test('pitches have a town and country, and nearly every season that names months has dates', () => {
-  // The bundled map has no town on the Azores.
-  const placed = listed.filter(({ lat, lon }) => lon > -24 || lat > 41);
+  // The bundled map has no town on the Azores or Svalbard.
+  const placed = listed.filter(({ lat, lon }) => lat < 75 && (lon > -24 || lat > 41));
   expect(placed.filter(({ town, country }) => !town || !country)).toEqual([]);
   const seasons = listed.filter(({ facts }) => /[A-Z][a-z]{2}/.test(facts.season ?? ''));
   expect(seasons.filter(({ open }) => open).length / seasons.length).toBeGreaterThan(0.98);

@@ -122,6 +122,7 @@ test.each([
   ['24/7; Nov-Apr off', '05-01 10-31'],
   ['PH open, Jun 1-Sep 15', '06-01 09-15'],
   ['May-Sep, Oct-Apr Off', '05-01 09-30'],
+  ['Apr-Sep: Mo-Su,PH 07:00-13:00,15:00-22:00', '04-01 09-30'],
   ['Nov-Mar off', '04-01 10-31'],
   ['Dec 20-Apr 10,Jun-Sep', '06-01 09-30, 12-20 04-10'],
   ['April to October', '04-01 10-31'],

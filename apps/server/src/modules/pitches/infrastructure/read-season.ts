@@ -21,8 +21,8 @@ function inNotation(text: string): string {
       .replace(/"[^"]*"|\b20\d\d\b|^(open|geöffnet)\b|\b(from|vom|von)\b/g, '')
       .replace(/^\s*(all year( round)?|year[ -]round|ganzjährig( geöffnet)?|24\/7)\s*$/, 'jan-dec')
       // A public holiday says nothing of the season.
-      .replace(/(^|[,;]) ?ph( [\d:-]+)?( open| off| closed)?(?=$|[,;])/g, '')
-      .replace(/(?<=[a-z]), ?ph\b|^[,; ]+|[,;: ]+$/g, '')
+      .replace(/(?<=su|sa|fr),ph\b|(^|[,;]) ?ph( [\d:-]+)?( open| off| closed)?(?=$|[,;])/g, '')
+      .replace(/^[,; ]+|[,;: ]+$/g, '')
       .replace(/\s*(?:[-–—]|\b(?:to|till|until|bis(?: zum)?)\b)\s*/g, '-')
       .replace(monthWord, (_, name: string) => fromGerman[name.slice(0, 3)] ?? name.slice(0, 3))
       .replace(

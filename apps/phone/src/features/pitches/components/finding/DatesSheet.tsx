@@ -29,21 +29,11 @@ export function DatesSheet({ dates, onChange, onClose }: Props) {
     onClose();
   };
   const footer = (
-    <>
-      <Button
-        label={t('pitches.filters.show')}
-        disabled={problem !== undefined}
-        onPress={() => finish({ from, to })}
-      />
-      {dates && (
-        <Button
-          compact
-          kind="quiet"
-          label={t('pitches.dates.clear')}
-          onPress={() => finish(null)}
-        />
-      )}
-    </>
+    <Button
+      label={t('pitches.filters.show')}
+      disabled={problem !== undefined}
+      onPress={() => finish({ from, to })}
+    />
   );
 
   return (
@@ -61,6 +51,14 @@ export function DatesSheet({ dates, onChange, onClose }: Props) {
         error={problem}
         onChange={setDeparture}
       />
+      {dates && (
+        <Button
+          compact
+          kind="quiet"
+          label={t('pitches.dates.clear')}
+          onPress={() => finish(null)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -40,18 +40,7 @@ export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClo
       maxPrice: amount === null || Number.isNaN(amount) ? null : { amount, currency },
     });
   };
-  const footer = (
-    <>
-      <Button label={t('pitches.filters.show')} onPress={onClose} />
-      <Button
-        compact
-        kind="quiet"
-        label={t('pitches.filters.clear')}
-        disabled={countOf(choice) === 0}
-        onPress={() => setChoice(noFilters)}
-      />
-    </>
-  );
+  const footer = <Button label={t('pitches.filters.show')} onPress={onClose} />;
 
   return (
     <Sheet title={t('pitches.filters.title')} onClose={onClose} footer={footer}>
@@ -122,6 +111,13 @@ export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClo
         range={priceRange}
         value={choice.maxPrice?.amount ?? (isMistyped ? NaN : null)}
         onChange={setPrice}
+      />
+      <Button
+        compact
+        kind="quiet"
+        label={t('pitches.filters.clear')}
+        disabled={countOf(choice) === 0}
+        onPress={() => setChoice(noFilters)}
       />
     </Sheet>
   );

@@ -25,6 +25,8 @@ interface Props {
 }
 
 const goodRating = 4;
+/** Such a chip lights up, but a tap does not switch it. */
+const opensSheet = { role: 'button', 'aria-checked': undefined } as const;
 
 /** The search box and the filters in most use, floating over the map. */
 export function SearchBar({ query, onType, onFocus, onSubmit, onOpen }: Props) {
@@ -87,11 +89,13 @@ export function SearchBar({ query, onType, onFocus, onSubmit, onOpen }: Props) {
             days ? t('pitches.dates.chosen', { days: days.join('–') }) : t('pitches.dates.chip')
           }
           selected={days !== null}
+          {...opensSheet}
           onPress={() => onOpen('dates')}
         />
         <Chip
           label={t('pitches.way.title')}
           selected={query.way !== null}
+          {...opensSheet}
           onPress={() => onOpen('way')}
         />
         <Chip

@@ -61,16 +61,11 @@ export function WaySheet({ way, user, onChange, onClose }: Props) {
     );
 
   const footer = (
-    <>
-      <Button
-        label={t('pitches.filters.show')}
-        disabled={stops.length < 2}
-        onPress={() => finish({ stops, withinKm })}
-      />
-      {way && (
-        <Button compact kind="quiet" label={t('pitches.way.clear')} onPress={() => finish(null)} />
-      )}
-    </>
+    <Button
+      label={t('pitches.filters.show')}
+      disabled={stops.length < 2}
+      onPress={() => finish({ stops, withinKm })}
+    />
   );
 
   return (
@@ -134,6 +129,9 @@ export function WaySheet({ way, user, onChange, onClose }: Props) {
         value={withinKm}
         onChange={setWithinKm}
       />
+      {way && (
+        <Button compact kind="quiet" label={t('pitches.way.clear')} onPress={() => finish(null)} />
+      )}
     </Sheet>
   );
 }

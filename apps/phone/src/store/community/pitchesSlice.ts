@@ -36,7 +36,7 @@ export const pitchesSlice = createSlice({
   reducers: {
     /** What has not changed keeps its identity, so that nothing is drawn again for it. */
     copiesServed(state, { payload }: PayloadAction<Copies>) {
-      const { rows, pages } = original(state) ?? initialState;
+      const { rows, pages } = original(state);
       for (const [id, row] of payload.rows) state.rows[id] = shared(rows[id], row);
       for (const [id, page] of payload.pages) state.pages[id] = shared(pages[id], page);
     },
@@ -56,7 +56,7 @@ export const pitchesSlice = createSlice({
       castVote(pages[payload.pitchId]?.[payload.on] ?? [], payload);
     },
     blocksKnown(state, { payload }: PayloadAction<string[]>) {
-      state.blockedIds = shared(original(state)?.blockedIds, payload);
+      state.blockedIds = shared(original(state).blockedIds, payload);
     },
   },
 });

@@ -49,7 +49,6 @@ export const phoneField = textField(1, 40).refine(
 
 /** `no` is first come, first served. */
 export const reservations = ['required', 'recommended', 'possible', 'no'] as const;
-export type Reservation = (typeof reservations)[number];
 
 const yesOrNo = z.boolean().nullable();
 

@@ -13,6 +13,9 @@ export async function removeIfThere(path: string): Promise<void> {
   if (await exists(path)) await unlink(path);
 }
 
+const isDiskFull = (error: unknown): error is Error =>
+  error instanceof Error && /ENOSPC|No space/i.test(error.message);
+
 /** Lets the system write the reply, so that its bytes never pass through the app's memory. */
 const writingTo =
   (toFile: string, type: string): AxiosAdapter =>
@@ -26,13 +29,13 @@ const writingTo =
       downloadFile({
         toFile,
         fromUrl: http.getUri(config),
-        headers: config.headers.toJSON(true) as Record<string, string>,
+        headers: config.headers.toJSON(true),
         cacheable: false,
         readTimeout: config.timeout,
         // iOS neither finishes nor fails a download that it could resume.
         resumable: lost,
-      }).promise.then(resolve, (error: Error) =>
-        /ENOSPC|No space/i.test(error.message) ? reject(error) : lost(),
+      }).promise.then(resolve, (error: unknown) =>
+        isDiskFull(error) ? reject(error) : lost(),
       );
     });
     const response = { status, statusText: '', headers: new AxiosHeaders(headers), config };

@@ -8,7 +8,8 @@ export async function fetchBlob(request: AxiosRequestConfig, type: string): Prom
     .catch(async (error: unknown) => {
       // A refusal's message arrives as a blob too.
       const reply = error instanceof AxiosError ? error.response : undefined;
-      if (reply) reply.data = (await new Response(reply.data as Blob).json().catch(() => null)) as unknown;
+      if (reply)
+        reply.data = (await new Response(reply.data as Blob).json().catch(() => null)) as unknown;
       throw error;
     });
   if (data.type !== type) throw new AxiosError('Not our server');

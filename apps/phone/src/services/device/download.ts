@@ -34,9 +34,7 @@ const writingTo =
         readTimeout: config.timeout,
         // iOS neither finishes nor fails a download that it could resume.
         resumable: lost,
-      }).promise.then(resolve, (error: unknown) =>
-        isDiskFull(error) ? reject(error) : lost(),
-      );
+      }).promise.then(resolve, (error: unknown) => (isDiskFull(error) ? reject(error) : lost()));
     });
     const response = { status, statusText: '', headers: new AxiosHeaders(headers), config };
     if (status !== 200)

@@ -179,6 +179,16 @@ describe.each(['phone', 'tablet'])('edits made apart, and the %s syncs first', (
     expect([loadOn(phone), loadOn(tablet)]).toEqual([load, load]);
   });
 
+  test('removing the last crate on both takes none of those added afterwards', async () => {
+    const crates = await shareCrates(1);
+    const crate = dataOn(phone, crates);
+    for (const device of [phone, tablet]) await change(device, crates, null);
+    await phone.sync();
+    await phone.edit([{ ...crates, data: { ...crate, qty: 2 } }]);
+    await meet();
+    expect(loadOn(tablet)).toBe('2×32 Z5');
+  });
+
   test('Undo takes back only its own bike', async () => {
     const bike = item(summer, 'Bike');
     await share(van, summer);

@@ -84,12 +84,21 @@ function sidesOf(held: RecordState, change: FreshChange): [Side, Side] | null {
   ];
 }
 
+/** If a record was emptied and filled again unseen, a removal meant things that are already gone. */
+function startOf(held: RecordState, change: FreshChange, mine: Side): Fields {
+  const { from } = change.edit;
+  const field = mergeRulesOf(held.type).counter?.field ?? '';
+  if (!(field in from) || !held.data || !isUnseen(held, 'deleted', change)) return from;
+  return { ...from, [field]: Math.min(Number(from[field]), Number(mine.data[field])) };
+}
+
 export function mergeEdit(held: RecordState, change: FreshChange): Outcome {
   const { type, id, deviceId, edit } = change;
   const sides = sidesOf(held, change);
   if (!sides) return mergeExistence(held, change);
   const [theirs, mine] = sides;
-  const { data: merged, losers, ...effects } = mergeFields(type, theirs, mine, edit.from);
+  const from = startOf(held, change, mine);
+  const { data: merged, losers, ...effects } = mergeFields(type, theirs, mine, from);
   const loser = losers.has(mine) ? change : losers.has(theirs) ? held : undefined;
   const changed = changedFields(theirs.data, merged);
   const taken = Object.keys(change.data ? edit.at : {}).filter(

@@ -48,6 +48,15 @@ test('with no connection it says so, and a retry carries on', async ({ page, con
   await context.setOffline(false);
   await button(page, 'Try again').click();
   await expect(page.getByLabel('Six-digit code')).toBeVisible();
+
+  await page.getByLabel('Six-digit code').fill('000000');
+  await context.setOffline(true);
+  await button(page, 'Send a new code').click();
+  await expect(page.getByRole('alert')).toContainText("Can't reach the server");
+  await context.setOffline(false);
+  const retried = page.waitForRequest(/\/auth\//);
+  await button(page, 'Try again').click();
+  expect((await retried).url()).toMatch(/code$/);
 });
 
 test('without a mail server the screen points to the terminal', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { verifyRequestSchema, type CodeReply } from '@caravan/schema';
+import { useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormText } from '@/components/form/FormFields';
@@ -22,17 +23,21 @@ export function CodeStep({ email, delivery, onChangeEmail }: Props) {
   const dispatch = useAppDispatch();
   const form = useSchemaForm(verifyRequestSchema, { email, code: '' });
   const { busy, failure, run } = useRequest();
+  const [lastTried, setLastTried] = useState<'submit' | 'resend'>('submit');
 
   const submit = () =>
-    void form.handleSubmit((request) =>
-      run(async () => dispatch(beginSession(await redeemCode(request)))),
-    )();
+    void form.handleSubmit((request) => {
+      setLastTried('submit');
+      return run(async () => dispatch(beginSession(await redeemCode(request))));
+    })();
   const resend = () =>
     void run(async () => {
+      setLastTried('resend');
       await askForCode(email);
       form.resetField('code');
       dispatch(showNotice(t('signIn.resent')));
     });
+  const retry = { label: t('common.retry'), onPress: { submit, resend }[lastTried] };
 
   return (
     <Screen
@@ -55,7 +60,7 @@ export function CodeStep({ email, delivery, onChangeEmail }: Props) {
         <Banner
           tone="bad"
           message={failure.message}
-          action={failure.status ? undefined : { label: t('common.retry'), onPress: submit }}
+          action={failure.status ? undefined : retry}
         />
       )}
       <Button kind="quiet" label={t('signIn.resend')} disabled={busy} onPress={resend} />

@@ -30,6 +30,9 @@ test('acceptance check 7: an added item persists, and ticking it counts', async 
   await expect(item(page, 'Gas off')).toBeChecked();
   await page.getByRole('radio', { name: 'Arrival' }).click();
   await expect(progress(page)).toHaveText('0/52');
+  await button(page, 'Open the spirit level').first().click();
+  await expect(page.getByRole('heading', { name: 'Spirit level' })).toBeVisible();
+  await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'Departure' }).click();
   await button(page, 'New run').click();
   await button(page, 'Start new run').click();
@@ -49,6 +52,9 @@ test('items are moved, reworded and deleted, and a deleted one loses its tick', 
   await button(page, /^Move up: Sort out tolls/).click();
   await button(page, /^Edit: .*Close the gas cylinder/).click();
   await text(page).fill('Gas off');
+  await page.getByLabel('Position in the list').fill('99');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(/from 1 to 55\.$/);
   await page.getByLabel('Position in the list').fill('1');
   await button(page, 'Save').click();
   await button(page, /^Edit: .*Pack licence/).click();
@@ -65,7 +71,7 @@ test('items are moved, reworded and deleted, and a deleted one loses its tick', 
   ]);
 });
 
-test('two offline devices seed the defaults once and tick the same first run', async ({
+test('two offline devices seed the defaults once and share the first run and its kind', async ({
   page,
   browser,
   server,
@@ -80,6 +86,7 @@ test('two offline devices seed the defaults once and tick the same first run', a
     await button(device, /^Checklists/).click();
     await item(device, 'Pack licence').click();
   }
+  await page.getByRole('radio', { name: 'From home' }).click();
   await item(page, 'Check the route').click();
   await item(tablet, 'Sort out tolls').click();
   await button(page, 'Edit list').click();
@@ -92,7 +99,7 @@ test('two offline devices seed the defaults once and tick the same first run', a
   await expect.poll(() => recordsOnServer(server, account, 'checklistItem')).toHaveLength(54);
   await tablet.context().setOffline(false);
   for (const device of [tablet, page])
-    await expect(progress(device)).toHaveText('3/54', { timeout: 60_000 });
+    await expect(progress(device)).toHaveText('3/47', { timeout: 60_000 });
   expect(await recordsOnServer(server, account, 'checklistRun')).toHaveLength(1);
   await tablet.context().close();
 });

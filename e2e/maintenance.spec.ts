@@ -1,5 +1,6 @@
 import { expectAccessible } from './support/accessibility';
-import { button, callApi, expect, test } from './support/fixtures';
+import { button, callApi, expect, openAs, test } from './support/fixtures';
+import { recordsOnServer } from './support/records';
 import { openWithCaravan } from './support/upkeep';
 
 const field = (page, name) => page.getByLabel(name, { exact: true });
@@ -61,9 +62,91 @@ test('acceptance check 6: an overdue task is ok after "Mark done", with one reco
     .toMatchObject([{ lastDoneKm: 12_500 }]);
 
   await page.getByTestId('service-record').getByRole('button').click();
+  await button(page, 'Delete entry').click();
   await button(page, 'Delete').click();
   await button(page, 'Close').click();
   await expect(card(page, 'Gas test')).toContainText('Overdue');
+  await expect(button(page, /^Odometer/)).toContainText('Not entered yet');
+});
+
+test('a backdated service gets its own reading later, and a slip is questioned and undone', async ({
+  page,
+  server,
+  account,
+}) => {
+  await openWithCaravan(page, server, account, [
+    { name: 'Brakes', intervalMonths: 24, intervalKm: 5000 },
+    { name: 'Bearings', intervalKm: 20_000, lastDoneKm: 12_000, lastDoneAt: monthsAgo(1) },
+  ]);
+  const reading = field(page, 'Odometer reading');
+  await button(page, /^Maintenance Tasks/).click();
+  await button(page, 'Mark done: Brakes').click();
+  await expect(reading).toHaveValue('12000');
+  await field(page, 'Date').fill(monthsAgo(12));
+  await expect(reading).toHaveValue('');
+  await button(page, 'Save').click();
+  await expect(card(page, 'Brakes')).toContainText('Details needed');
+  await button(page, 'Add the reading: Brakes').click();
+  await reading.fill('2000');
+  await button(page, 'Save').click();
+  await expect(card(page, 'Brakes')).toContainText('Was due 5000 km ago');
+
+  await button(page, 'Mark done: Brakes').click();
+  await reading.fill('1250');
+  await button(page, 'Save').click();
+  await expect(page.getByText('already stood at 12,000 km')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await reading.fill('125000');
+  await button(page, 'Save').click();
+  await button(page, 'Save anyway').click();
+  await expect(card(page, 'Bearings')).toContainText('Overdue');
+  await button(page, /^Odometer/).click();
+  await reading.fill('12500');
+  await button(page, 'Save').click();
+  await expect(page.getByText('“Brakes” was done at 125,000 km')).toBeVisible();
+  await reading.fill('125000');
+  await button(page, 'Save').click();
+
+  await button(page, 'History: Brakes').click();
+  await button(page, /125,000/)
+    .last()
+    .click();
+  await reading.fill('12500');
+  await button(page, 'Save').click();
+  await button(page, 'Close').click();
+  await expect(button(page, /^Odometer/)).toContainText('12,500 km');
+  await expect(card(page, 'Bearings')).toContainText('OK');
+});
+
+test('two offline devices add the usual tasks once, and the higher reading stands', async ({
+  page,
+  browser,
+  server,
+  account,
+}) => {
+  await openWithCaravan(page, server, account);
+  const tablet = await (await browser.newContext()).newPage();
+  await openAs(tablet, server, account);
+  for (const [device, km] of [
+    [page, '9000'],
+    [tablet, '7000'],
+  ] as const) {
+    await expect(device.getByTestId('active-caravan')).toBeVisible();
+    await device.context().setOffline(true);
+    await button(device, /^Maintenance Tasks/).click();
+    await button(device, 'Choose usual tasks').click();
+    await device.getByRole('checkbox', { name: 'Roadworthiness test' }).click();
+    await field(device.getByRole('group', { name: 'Gas test' }), 'Interval in months').fill('12');
+    await button(device, 'Add 4 tasks').click();
+    await button(device, 'Mark done: Gas test').click();
+    await field(device, 'Odometer reading').fill(km);
+    await button(device, 'Save').click();
+  }
+  for (const device of [page, tablet]) await device.context().setOffline(false);
+  await expect(button(tablet, /^Odometer/)).toContainText('9000 km', { timeout: 60_000 });
+  await expect(card(tablet, 'Gas test')).toContainText('Every 12 months');
+  expect(await recordsOnServer(server, account, 'maintenanceTask')).toHaveLength(4);
+  await tablet.context().close();
 });
 
 test('a task is added, counted by distance, edited and deleted', async ({

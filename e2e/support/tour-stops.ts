@@ -80,6 +80,7 @@ export const stops = {
       ['maintenance.history.title'],
       ['common.edit'],
       ['maintenance.odometer.title'],
+      ['maintenance.usual.offer'],
     ],
   },
   Checklists: {

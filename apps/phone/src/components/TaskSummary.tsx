@@ -1,3 +1,4 @@
+import { isDue } from '@caravan/rules';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import type { RankedTask } from '@/hooks/useMaintenance';
@@ -28,16 +29,15 @@ export function TaskSummary({ task }: { task: RankedTask }) {
     if (daysLeft === 0) return t('maintenance.due.today');
     const date = format.date(dueAt);
     if (daysLeft < 0) return t('maintenance.due.since', { date });
-    return state === 'ok'
-      ? t('maintenance.due.on', { date })
-      : t('maintenance.due.inDays', { date, count: daysLeft });
+    return isDue(task)
+      ? t('maintenance.due.inDays', { date, count: daysLeft })
+      : t('maintenance.due.on', { date });
   }
 
   function byDistance() {
     if (task.intervalKm === null) return null;
-    if (dueKm === null) return t('maintenance.due.needsReading');
+    if (dueKm === null || kmLeft === null) return t('maintenance.due.needsReading');
     const at = distance(dueKm);
-    if (kmLeft === null) return t('maintenance.due.needsOdometer', { at });
     return t(kmLeft < 0 ? 'maintenance.due.distanceOver' : 'maintenance.due.distanceLeft', {
       at,
       distance: distance(kmLeft),
@@ -59,4 +59,7 @@ export function TaskSummary({ task }: { task: RankedTask }) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: space.xs }, name: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  summary: { gap: space.xs },
+  name: { flexShrink: 1, maxWidth: '100%' },
+});

@@ -1,29 +1,26 @@
-import { rankTasks, withLastService, type TaskStatus } from '@caravan/rules';
+import { highestReading, rankTasks, taskReadings, withLastService } from '@caravan/rules';
+import type { TaskStatus } from '@caravan/rules';
 import type { Caravan, MaintenanceTask } from '@caravan/schema';
-import { useMemo } from 'react';
-import { useRecords } from './useRecords';
+import { useChildRecords, useRecords } from './useRecords';
 import { useToday } from './useToday';
 
 export type RankedTask = MaintenanceTask & TaskStatus;
 
 /** The tasks of every caravan, each last done as its history says. */
 export function useServicedTasks(): MaintenanceTask[] {
-  const tasks = useRecords('maintenanceTask');
-  const services = useRecords('serviceRecord');
-  return useMemo(() => withLastService(tasks, services), [tasks, services]);
+  return withLastService(useRecords('maintenanceTask'), useRecords('serviceRecord'));
+}
+
+/** A caravan's odometer, and the readings behind it. The one typed by hand stands for today. */
+export function useOdometer({ id, odometerKm }: Caravan) {
+  const today = useToday();
+  const inTasks = taskReadings(useChildRecords('maintenanceTask', id), useRecords('serviceRecord'));
+  const readings = odometerKm === null ? inTasks : [{ id, km: odometerKm, on: today }, ...inTasks];
+  return { odometerKm: highestReading(readings), readings, highestInTasks: inTasks[0] };
 }
 
 /** One caravan's tasks, the most urgent first. */
-export function useRankedTasks({ id, odometerKm }: Caravan): RankedTask[] {
-  const tasks = useServicedTasks();
-  const today = useToday();
-  return useMemo(
-    () =>
-      rankTasks(
-        tasks.filter((task) => task.caravanId === id),
-        today,
-        odometerKm,
-      ),
-    [tasks, id, today, odometerKm],
-  );
+export function useRankedTasks(caravan: Caravan): RankedTask[] {
+  const tasks = useServicedTasks().filter((task) => task.caravanId === caravan.id);
+  return rankTasks(tasks, useToday(), useOdometer(caravan).odometerKm);
 }

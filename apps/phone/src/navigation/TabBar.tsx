@@ -37,7 +37,12 @@ const Tab = memo(function Tab({ name, isOpen, navigation }: TabProps) {
       style={[styles.tab, isWide && styles.inLine]}
     >
       <Icon glyph={icons[name]} tone={tone} size={22} />
-      <AppText variant="tab" tone={tone} maxFontSizeMultiplier={isWide ? 2 : 1.6} style={!isWide && styles.label}>
+      <AppText
+        variant="tab"
+        tone={tone}
+        maxFontSizeMultiplier={isWide ? 2 : 1.6}
+        style={!isWide && styles.label}
+      >
         {t(`common.tabs.${name}`)}
       </AppText>
     </Tappable>
@@ -67,7 +72,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = themed(({ surface, border }) => ({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: surface, borderTopWidth: 1, borderColor: border },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    backgroundColor: surface,
+    borderTopWidth: 1,
+    borderColor: border,
+  },
   // Equal at the usual text size. With large text each tab takes what its label needs.
   label: { minWidth: 58, paddingHorizontal: 2, textAlign: 'center' },
   tab: { flexGrow: 1, height: 57, alignItems: 'center', justifyContent: 'center', gap: 3 },

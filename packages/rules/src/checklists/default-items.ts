@@ -6,7 +6,7 @@ import { orderStep } from './ordering';
 /** Turns a name into an id that is the same on every device of one account. */
 export type DeriveId = (name: string) => string;
 
-export type DefaultChecklistItem = RecordData<'checklistItem'> & { id: string };
+export type DefaultChecklistItem = RecordData<'checklistItem'> & { id: string; defaultKey: string };
 
 const catalogue = { departure: departureItems, arrival: arrivalItems };
 

@@ -58,6 +58,7 @@ describe('the state on 10 June 2027', () => {
     ['date before km', yearly('2026-01-01', byKm), 10_000, 'overdue'],
     ['last done at 0 km', task({ intervalKm: 1000, lastDoneKm: 0 }), 0, 'ok'],
     ['never done', yearly(null), 5000, 'neverDone'],
+    ['a reading but no date', yearly(null, byKm), 11_000, 'unknown'],
     ['no odometer', task(byKm), null, 'unknown'],
     ['no reading when done', task({ intervalKm: 5000, lastDoneAt: '2027-01-01' }), 9000, 'unknown'],
   ])('%s', (_, subject, odometerKm, state) => {
@@ -100,9 +101,9 @@ describe('last done', () => {
     expect(withLastService([typed], [service('2025-01-01', 500)])).toEqual([typed]);
   });
 
-  test('a record without a reading does not leave the task overdue by distance', () => {
+  test('a record without a reading leaves the task neither overdue by distance nor OK', () => {
     const [done] = withLastService([typed], [service('2027-06-10', null)]);
-    expect(assessTask(done, '2027-06-10', 20_000).state).toBe('ok');
+    expect(assessTask(done, '2027-06-10', 20_000).state).toBe('unknown');
   });
 });
 

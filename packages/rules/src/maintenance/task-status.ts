@@ -6,7 +6,7 @@ import { dueDate } from './due-date';
 const dueSoonDays = 14;
 const dueSoonKm = 500;
 
-/** Most urgent first. `unknown` lacks the date or odometer reading that its interval counts from. */
+/** Most urgent first. `unknown` lacks the date or odometer reading that an interval counts from. */
 const taskStates = ['overdue', 'dueSoon', 'neverDone', 'unknown', 'ok'] as const;
 export type TaskState = (typeof taskStates)[number];
 
@@ -33,10 +33,12 @@ export function taskDueDate(task: Pick<Schedule, 'lastDoneAt' | 'intervalMonths'
 
 function stateOf(task: Schedule, daysLeft: number | null, kmLeft: number | null): TaskState {
   if (task.lastDoneAt === null && task.lastDoneKm === null) return 'neverDone';
-  if (daysLeft === null && kmLeft === null) return 'unknown';
   const [days, km] = [daysLeft ?? Infinity, kmLeft ?? Infinity];
   if (days < 0 || km < 0) return 'overdue';
-  return days <= dueSoonDays || km <= dueSoonKm ? 'dueSoon' : 'ok';
+  if (days <= dueSoonDays || km <= dueSoonKm) return 'dueSoon';
+  const lacksDate = task.intervalMonths !== null && daysLeft === null;
+  const lacksReading = task.intervalKm !== null && kmLeft === null;
+  return lacksDate || lacksReading ? 'unknown' : 'ok';
 }
 
 /** Whichever of date and distance comes first decides the state. */

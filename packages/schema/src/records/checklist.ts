@@ -4,6 +4,10 @@ import { idField, instantField, textField } from '../fields';
 export const checklistNames = ['departure', 'arrival'] as const;
 export type ChecklistName = (typeof checklistNames)[number];
 
+/** How much of its list a run asks for. */
+export const runKinds = ['whole', 'home', 'site', 'overnight'] as const;
+export type RunKind = (typeof runKinds)[number];
+
 export const checklistItemSchema = z.strictObject({
   list: z.enum(checklistNames),
   text: textField(1, 120),
@@ -17,6 +21,8 @@ export const checklistRunSchema = z.strictObject({
   list: z.enum(checklistNames),
   startedAt: instantField,
   completedAt: instantField.nullable().default(null),
+  /** Without one, the whole list. */
+  kind: z.enum(runKinds).optional(),
   /** The ticked items that the user had seen on leaving this run. Other ticks came too late. */
   closedWith: z.array(idField).max(2000).optional(),
 });

@@ -3,11 +3,12 @@ import { dateField, idField, odometerField, textField } from '../fields';
 import { saying } from '../problems';
 
 const mostCostCents = 100_000_000;
+const monthsField = z.int().min(1).max(240);
 
 export const maintenanceTaskSchema = z.strictObject({
   caravanId: idField,
   name: textField(1, 80),
-  intervalMonths: z.int().min(1).max(240).nullable().default(null),
+  intervalMonths: monthsField.nullable().default(null),
   intervalKm: z.int().min(1).max(500_000).nullable().default(null),
   /** As typed into the task. A newer service record takes its place. */
   lastDoneAt: dateField.nullable().default(null),
@@ -41,6 +42,25 @@ export function maintenanceTaskFormSchema(today: string) {
       path: ['lastDoneAt'],
       ...notInFuture,
     });
+}
+
+/** The suggested tasks as their owner confirms them. */
+export function usualTasksFormSchema(today: string) {
+  const task = z.object({
+    id: idField,
+    name: maintenanceTaskSchema.shape.name,
+    isChosen: z.boolean(),
+    intervalMonths: monthsField,
+    lastDoneAt: dateField.nullable(),
+  });
+  return z.object({
+    tasks: z.array(
+      task.refine(({ isChosen, lastDoneAt }) => !isChosen || (lastDoneAt ?? today) <= today, {
+        path: ['lastDoneAt'],
+        ...notInFuture,
+      }),
+    ),
+  });
 }
 
 /** A service as its owner enters it, with the cost in whole units of money. */

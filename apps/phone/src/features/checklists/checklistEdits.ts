@@ -1,7 +1,14 @@
-import { alteredDefaults, nextRun, placeInList, tickIdOf } from '@caravan/rules';
-import type { ChecklistItem, RecordData } from '@caravan/schema';
+import { alteredDefaults, itemsOfRun, nextRun, placeInList, tickIdOf } from '@caravan/rules';
+import type { DefaultChecklistItem } from '@caravan/rules';
+import type { ChecklistItem, RecordData, RunKind } from '@caravan/schema';
+import type { Checklist } from '@/hooks/useChecklist';
 import { changeRecords, dataOf, liveData, newId, type RecordChange } from '@/store/records';
-import { asItemChange, type Checklist } from './hooks/useChecklist';
+
+export const asItemChange = ({ id, ...data }: DefaultChecklistItem): RecordChange => ({
+  type: 'checklistItem',
+  id,
+  data,
+});
 
 function tickChange(
   { runId, deriveId }: Checklist,
@@ -19,14 +26,26 @@ function runChange(id: string, fieldsFor: (run: Run) => Partial<Run>): RecordCha
   return { type: 'checklistRun', id, from, data: { ...from, ...fieldsFor(from) } };
 }
 
-/** Stores the first run at its first tick, and notes when a run is completed or reopened. */
-function runChanges({ list, run, runId }: Checklist, done: number, total: number): RecordChange[] {
-  const isComplete = total > 0 && done === total;
-  if (run ? (run.completedAt !== null) === isComplete : done === 0) return [];
+interface After {
+  items?: readonly Pick<ChecklistItem, 'id' | 'order'>[];
+  ticked?: ReadonlySet<string>;
+  kind?: RunKind;
+}
+
+/** Stores the first run once it is used, and notes a run's kind and whether it is complete. */
+function runChanges(checklist: Checklist, after: After): RecordChange[] {
+  const { list, run, runId, defaults, items, ticked, kind } = { ...checklist, ...after };
+  const asked = itemsOfRun(items, defaults, kind);
+  const isComplete = asked.length > 0 && asked.every(({ id }) => ticked.has(id));
   const now = new Date().toISOString();
-  const completedAt = isComplete ? now : null;
-  if (run) return [runChange(runId, () => ({ completedAt }))];
-  return [{ type: 'checklistRun', id: runId, data: { list, startedAt: now, completedAt } }];
+  const fields: Partial<Run> = {
+    ...(kind !== checklist.kind && { kind }),
+    ...(isComplete !== Boolean(run?.completedAt) && { completedAt: isComplete ? now : null }),
+  };
+  const isChanged = Object.keys(fields).length > 0;
+  if (run) return isChanged ? [runChange(runId, () => fields)] : [];
+  if (!isChanged && ticked.size === 0) return [];
+  return [{ type: 'checklistRun', id: runId, data: { list, startedAt: now, ...fields } }];
 }
 
 /** Notes that the user has seen these ticks, in runs that are being left or have been. */
@@ -40,33 +59,42 @@ function closings(ticks: readonly RecordData<'checklistTick'>[]): RecordChange[]
 }
 
 export function setTicked(checklist: Checklist, itemId: string, isTicked: boolean): void {
-  const { ticked, late, items } = checklist;
-  const done = ticked.size - Number(ticked.has(itemId)) + Number(isTicked);
+  const { late } = checklist;
+  const ticked = new Set(checklist.ticked);
+  if (isTicked) ticked.add(itemId);
+  else ticked.delete(itemId);
   changeRecords([
     ...closings(late.filter((tick) => tick.itemId === itemId)),
-    ...runChanges(checklist, done, items.length),
+    ...runChanges(checklist, { ticked }),
     tickChange(checklist, itemId, isTicked),
   ]);
 }
 
-export function startNewRun(checklist: Checklist): void {
-  const { run, runId, deriveId, ticked, late, items } = checklist;
+/** A run under way keeps its ticks. Those of a finished one belong to an earlier journey. */
+export function setRunKind(checklist: Checklist, kind: RunKind): void {
+  const { done, asked } = checklist;
+  if (done > 0 && done === asked.length) startNewRun(checklist, kind);
+  else changeRecords(runChanges(checklist, { kind }));
+}
+
+export function startNewRun(checklist: Checklist, kind?: RunKind): void {
+  const { run, runId, deriveId, ticked, late } = checklist;
   if (!run) return;
   const { id, ...data } = nextRun(run, new Date(), deriveId);
   // Ticks from two devices can complete a run without either having seen it happen.
   changeRecords([
-    ...runChanges(checklist, ticked.size, items.length),
+    ...runChanges(checklist, {}),
     ...closings([...late, ...[...ticked].map((itemId) => ({ runId, itemId }))]),
-    { type: 'checklistRun', id, data },
+    { type: 'checklistRun', id, data: { ...data, ...(kind && { kind }) } },
   ]);
 }
 
 /** Ticks these items in the current run, and puts all late ticks to rest. */
 export function settleLateTicks(checklist: Checklist, taken: readonly ChecklistItem[]): void {
-  const { ticked, late, items } = checklist;
+  const { ticked, late } = checklist;
   changeRecords([
     ...closings(late),
-    ...runChanges(checklist, ticked.size + taken.length, items.length),
+    ...runChanges(checklist, { ticked: new Set([...ticked, ...taken.map(({ id }) => id)]) }),
     ...taken.map(({ id }) => tickChange(checklist, id, true)),
   ]);
 }
@@ -80,7 +108,7 @@ export function saveItem(
   { text, defaultKey }: Wording,
   index: number,
 ): void {
-  const { list, items, ticked } = checklist;
+  const { list, items } = checklist;
   const id = existing?.id ?? newId();
   const orders = existing && items[index] === existing ? [existing] : placeInList(items, id, index);
   const byId = new Map(items.map((item) => [item.id, item]));
@@ -92,10 +120,7 @@ export function saveItem(
         : { list, text, defaultKey, isDefault: held?.isDefault };
     return { type: 'checklistItem', id: itemId, data: { ...data, order } };
   });
-  changeRecords([
-    ...changes,
-    ...runChanges(checklist, ticked.size, items.length + (existing ? 0 : 1)),
-  ]);
+  changeRecords([...changes, ...runChanges(checklist, { items: [...items, ...orders] })]);
 }
 
 export function deleteItem(checklist: Checklist, id: string): void {
@@ -104,15 +129,14 @@ export function deleteItem(checklist: Checklist, id: string): void {
   changeRecords([
     { type: 'checklistItem', id, data: null },
     ...untick,
-    ...runChanges(checklist, ticked.size - untick.length, items.length - 1),
+    ...runChanges(checklist, { items: items.filter((item) => item.id !== id) }),
   ]);
 }
 
 export function restoreDefaults(checklist: Checklist): void {
-  const { defaults, items, ticked } = checklist;
-  const total = new Set([...items, ...defaults].map(({ id }) => id)).size;
+  const { defaults, items } = checklist;
   changeRecords([
     ...alteredDefaults(defaults, items).map(asItemChange),
-    ...runChanges(checklist, ticked.size, total),
+    ...runChanges(checklist, { items: [...items, ...defaults] }),
   ]);
 }

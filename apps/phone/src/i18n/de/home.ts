@@ -2,13 +2,25 @@ import type { home as en } from '../en/home';
 
 export const home: typeof en = {
   settings: 'Einstellungen',
-  activeCaravan: 'Dein Wohnwagen',
   editCaravan: 'Wohnwagen bearbeiten',
   switchCaravan: 'Wohnwagen wechseln oder anlegen',
   yourCaravans: 'Deine Wohnwagen',
   addCaravan: 'Wohnwagen anlegen',
-  emptyMass: 'Leer',
-  permittedMass: 'Zulässig',
+  masses: 'Leer {{empty}} · Zulässig {{permitted}}',
+  today: {
+    title: 'Heute',
+    nextStop: 'Nächster Halt · {{date}}',
+    navigate: 'Hinfahren',
+    tripSince: 'Unterwegs seit {{date}}',
+  },
+  next: {
+    pack: { title: 'Als Nächstes: packen', detail: 'Sieh, ob dein Gespann sicher fährt' },
+    tasks: {
+      title: 'Als Nächstes: Termine planen',
+      detail: 'Übliche Aufgaben bestätigen und erinnert werden',
+    },
+    leave: { title: 'Als Nächstes: startklar machen', detail: 'Punkt für Punkt bis zur Kupplung' },
+  },
   tools: {
     load: { title: 'Ladeplaner', detail: 'Sicher packen' },
     sun: { title: 'Sonnenstand', detail: 'Solar oder Schatten' },

@@ -3,6 +3,7 @@ import type { maintenance as en } from '../en/maintenance';
 export const maintenance: typeof en = {
   title: 'Wartung',
   markDone: 'Erledigt',
+  addReading: 'Stand nachtragen',
   everyMonths_one: 'Jeden Monat',
   everyMonths_other: 'Alle {{count}} Monate',
   everyDistance: 'Alle {{distance}}',
@@ -22,7 +23,6 @@ export const maintenance: typeof en = {
     inDays_other: 'In {{count}} Tagen fällig, am {{date}}',
     distanceLeft: 'In {{distance}} fällig, bei {{at}}',
     distanceOver: 'Um {{distance}} überzogen, fällig bei {{at}}',
-    needsOdometer: 'Fällig bei {{at}}. Trag den Kilometerstand ein, um die Reststrecke zu sehen.',
     needsDate: 'Ohne Datum der letzten Wartung gibt es keinen Termin.',
     needsReading: 'Ohne Kilometerstand der letzten Wartung zählt die Strecke nicht.',
     afterFirst: 'Das Intervall beginnt, sobald du sie zum ersten Mal erledigst.',
@@ -60,16 +60,35 @@ export const maintenance: typeof en = {
     date: 'Datum',
     cost: 'Kosten',
     note: 'Notiz',
+    readingThen: 'Der Stand an jenem Tag.',
     saved: 'Im Verlauf von „{{name}}“ eingetragen',
   },
   history: {
+    edit: 'Eintrag bearbeiten',
+    delete: 'Eintrag löschen',
     title: 'Verlauf',
     empty: 'Noch nichts. Jedes „Erledigt“ fügt hier einen Eintrag hinzu.',
     cost: 'Kosten {{cost}}',
     deleteTitle: 'Eintrag vom {{date}} löschen?',
     deleteMessage: 'Der Termin richtet sich dann nach dem neuesten verbliebenen Eintrag.',
   },
+  usual: {
+    offer: 'Übliche Aufgaben wählen',
+    title: 'Übliche Aufgaben',
+    explanation:
+      'Die Intervalle sind Vorschläge. Prüfe sie anhand deines Handbuchs und der Regeln deines Landes. Für Erinnerungen braucht jede Aufgabe den Tag, an dem sie zuletzt erledigt wurde.',
+    add_one: '{{count}} Aufgabe anlegen',
+    add_other: '{{count}} Aufgaben anlegen',
+  },
+  doubt: {
+    title: 'Stimmen {{reading}}?',
+    below: 'Bis zu diesem Tag waren es schon {{known}}.',
+    above: 'Der höchste Stand bisher ist {{known}}.',
+    action: 'Trotzdem speichern',
+  },
   odometer: {
+    belowTask:
+      '„{{name}}“ wurde bei {{known}} erledigt. Falls das nicht stimmt, ändere es zuerst dort.',
     title: 'Kilometerstand',
     reading: 'Kilometerstand',
     unknown: 'Noch nicht eingetragen',

@@ -1,12 +1,21 @@
 export const home = {
   settings: 'Settings',
-  activeCaravan: 'Your caravan',
   editCaravan: 'Edit caravan',
   switchCaravan: 'Switch or add caravan',
   yourCaravans: 'Your caravans',
   addCaravan: 'Add a caravan',
-  emptyMass: 'Empty',
-  permittedMass: 'Permitted',
+  masses: 'Empty {{empty}} · Permitted {{permitted}}',
+  today: {
+    title: 'Today',
+    nextStop: 'Next stop · {{date}}',
+    navigate: 'Navigate',
+    tripSince: 'On this trip since {{date}}',
+  },
+  next: {
+    pack: { title: 'Next: pack your caravan', detail: 'See whether it is safe to tow' },
+    tasks: { title: 'Next: plan its upkeep', detail: 'Confirm the usual jobs and get reminders' },
+    leave: { title: 'Next: get ready to leave', detail: 'Tick your way from door to hitch' },
+  },
   tools: {
     load: { title: 'Load planner', detail: 'Pack it safely' },
     sun: { title: 'Sun orientation', detail: 'Solar or shade' },

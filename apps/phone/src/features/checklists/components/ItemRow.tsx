@@ -1,15 +1,22 @@
+import type { ItemTool } from '@caravan/rules';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Ruler from 'lucide-react-native/icons/ruler';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import Scale from 'lucide-react-native/icons/scale';
 import { memo } from 'react';
 import { CheckRow } from '@/components/CheckRow';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { useTranslation } from '@/hooks/useTranslation';
 
-export type ItemAction = 'toggle' | 'edit' | 'up' | 'down';
+export type ItemAction = 'toggle' | 'edit' | 'up' | 'down' | ItemTool;
+
+const toolIcons = { weigh: Scale, level: Ruler, dish: SatelliteDish };
 
 interface Props {
   text: string;
+  tool: ItemTool | undefined;
   index: number;
   isLast: boolean;
   isTicked: boolean;
@@ -20,6 +27,7 @@ interface Props {
 /** Memoised, so that a tick draws one row and not the whole list. */
 export const ItemRow = memo(function ItemRow({
   text,
+  tool,
   index,
   isLast,
   isTicked,
@@ -34,6 +42,16 @@ export const ItemRow = memo(function ItemRow({
         tone={isTicked ? 'muted' : 'text'}
         checked={isTicked}
         onChange={() => onAction('toggle', index)}
+        actions={
+          tool && (
+            <IconButton
+              icon={toolIcons[tool]}
+              tone="accent"
+              label={t(`checklists.tools.${tool}`)}
+              onPress={() => onAction(tool, index)}
+            />
+          )
+        }
       />
     );
   }

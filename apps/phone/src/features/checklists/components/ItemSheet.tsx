@@ -8,10 +8,10 @@ import { FormNumber, FormText } from '@/components/form/FormFields';
 import { confirmRevival } from '@/components/form/useSaveEdits';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Sheet } from '@/components/sheet/Sheet';
+import type { Checklist } from '@/hooks/useChecklist';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { deleteItem, saveItem } from '../checklistEdits';
-import type { Checklist } from '../hooks/useChecklist';
 
 interface Props {
   checklist: Checklist;
@@ -74,7 +74,7 @@ export function ItemSheet({ checklist, item, onSaved, onClose }: Props) {
         form={form}
         name="position"
         label={t('checklists.item.position')}
-        symbol={t('checklists.item.of', { total: lastPosition })}
+        hint={t('checklists.item.positionHint', { last: lastPosition })}
       />
       {item && (
         <Button

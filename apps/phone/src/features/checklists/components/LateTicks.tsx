@@ -1,17 +1,17 @@
 import { checklistItemText } from '@caravan/rules';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import type { Checklist } from '@/hooks/useChecklist';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { settleLateTicks } from '../checklistEdits';
-import type { Checklist } from '../hooks/useChecklist';
 
 /** Ticks that another device made in a run that has been left. Only the user knows if they hold. */
 export function LateTicks({ checklist }: { checklist: Checklist }) {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const { items, ticked, late } = checklist;
-  const missing = items.filter(
+  const { asked, ticked, late } = checklist;
+  const missing = asked.filter(
     ({ id }) => !ticked.has(id) && late.some(({ itemId }) => itemId === id),
   );
   if (missing.length === 0) return null;

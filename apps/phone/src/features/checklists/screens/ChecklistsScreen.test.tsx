@@ -36,6 +36,22 @@ test('the last tick completes the run, and taking one back reopens it', () => {
   expect(all('checklistTick')).toMatchObject([{ itemId: second.id }]);
 });
 
+test('a shorter run keeps the ticks of one under way, but not those of a finished one', () => {
+  const kept = ['papers', 'bill', 'gas'];
+  const others = all('checklistItem').filter(({ defaultKey }) => !kept.includes(defaultKey));
+  act(() => others.forEach(({ id }) => deleteRecord('checklistItem', id)));
+
+  fireEvent.press(screen.getByText(/^Close the gas/));
+  fireEvent.press(screen.getByText('From home'));
+  expect(screen.getByText('1/2')).toBeTruthy();
+  expect(screen.queryByText(/^Pay the site/)).toBeNull();
+  fireEvent.press(screen.getByText(/^Pack licence/));
+  expect(all('checklistRun')).toMatchObject([{ kind: 'home', completedAt: expect.any(String) }]);
+  fireEvent.press(screen.getByText('From a site'));
+  expect(screen.getByText('0/2')).toBeTruthy();
+  expect(screen.getByText(/^Pay the site/)).toBeTruthy();
+});
+
 describe.each([
   ['goes on ticking the old run', (old) => old.id],
   [

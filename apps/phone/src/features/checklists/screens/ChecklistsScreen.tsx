@@ -1,11 +1,10 @@
-import { checklistItemText } from '@caravan/rules';
+import { runKindsOf } from '@caravan/rules';
 import { checklistNames } from '@caravan/schema';
 import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
 import { confirm } from '@/components/confirm';
@@ -13,48 +12,38 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { useOpenList } from '@/hooks/useChecklist';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
-import { usePreference } from '@/hooks/usePreference';
 import { useTranslation } from '@/hooks/useTranslation';
-import { hapticTick } from '@/services/device/haptics.service';
 import { space } from '@/theme';
-import { saveItem, setTicked, startNewRun } from '../checklistEdits';
-import { ItemRow, type ItemAction } from '../components/ItemRow';
+import { setRunKind, startNewRun } from '../checklistEdits';
+import { ItemList } from '../components/ItemList';
 import { ItemSheet } from '../components/ItemSheet';
 import { LateTicks } from '../components/LateTicks';
 import { RunProgress } from '../components/RunProgress';
-import { useChecklist } from '../hooks/useChecklist';
-
-const listSchema = z.enum(checklistNames);
+import { useSeededChecklist } from '../hooks/useSeededChecklist';
 
 export function ChecklistsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWide();
-  const [list = 'departure', setList] = usePreference('checklist', listSchema);
-  const checklist = useChecklist(list);
-  const { items, ticked, run, runId } = checklist;
+  const [list, setList] = useOpenList();
+  const checklist = useSeededChecklist(list);
+  const { items, asked, done, ticked, kind, run, runId } = checklist;
+  const isComplete = done === asked.length;
   const [isEditing, setEditing] = useState(false);
   const [sheet, setSheet] = useState<{ itemId?: string }>();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const showsEndNext = useRef(false);
 
-  const onAction = useLatestCallback((action: ItemAction, index: number) => {
-    const item = items[index];
-    if (!item) return;
-    if (action === 'edit') return setSheet({ itemId: item.id });
-    hapticTick();
-    if (action === 'toggle') setTicked(checklist, item.id, !ticked.has(item.id));
-    else saveItem(checklist, item, item, index + (action === 'up' ? -1 : 1));
-  });
   // A sync may change the run while the question is open.
   const startRun = useLatestCallback(() => startNewRun(checklist));
 
   async function startOver() {
     const agreed =
-      ticked.size === items.length ||
+      isComplete ||
       (await confirm({
         title: t('checklists.newRun.title'),
         message: t('checklists.newRun.message', { count: ticked.size }),
@@ -65,7 +54,7 @@ export function ChecklistsScreen() {
 
   const controls = (
     <>
-      <RunProgress done={ticked.size} total={items.length} />
+      <RunProgress done={done} total={asked.length} />
       <Row wrap>
         <Button
           compact
@@ -76,7 +65,7 @@ export function ChecklistsScreen() {
         />
         <Button
           compact
-          kind={ticked.size === items.length ? 'primary' : 'outline'}
+          kind={isComplete ? 'primary' : 'outline'}
           label={t('checklists.newRun.label')}
           disabled={ticked.size === 0}
           onPress={() => void startOver()}
@@ -124,6 +113,19 @@ export function ChecklistsScreen() {
           }}
           style={styles.list}
         >
+          {!isEditing && (
+            <Choice
+              hideLabel
+              label={t('checklists.kind')}
+              hint={kind === 'overnight' ? t('checklists.overnightHint') : undefined}
+              options={runKindsOf(list).map((value) => ({
+                value,
+                label: t(`checklists.kinds.${value}`),
+              }))}
+              value={kind}
+              onChange={(chosen) => setRunKind(checklist, chosen)}
+            />
+          )}
           <LateTicks checklist={checklist} />
           {items.length === 0 && (
             <EmptyState
@@ -132,17 +134,11 @@ export function ChecklistsScreen() {
               message={t('checklists.empty.message')}
             />
           )}
-          {items.map((item, index) => (
-            <ItemRow
-              key={item.id}
-              text={checklistItemText(item, format.language)}
-              index={index}
-              isLast={index === items.length - 1}
-              isTicked={ticked.has(item.id)}
-              isEditing={isEditing}
-              onAction={onAction}
-            />
-          ))}
+          <ItemList
+            checklist={checklist}
+            isEditing={isEditing}
+            onEdit={(itemId) => setSheet({ itemId })}
+          />
         </ScrollView>
         {isWide && (
           <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>

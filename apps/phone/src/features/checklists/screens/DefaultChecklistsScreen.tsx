@@ -8,7 +8,7 @@ import { confirm } from '@/components/confirm';
 import { Screen } from '@/components/Screen';
 import { useTranslation } from '@/hooks/useTranslation';
 import { restoreDefaults } from '../checklistEdits';
-import { useChecklist } from '../hooks/useChecklist';
+import { useSeededChecklist } from '../hooks/useSeededChecklist';
 
 export function DefaultChecklistsScreen() {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function DefaultChecklistsScreen() {
 
 function DefaultsCard({ list }: { list: ChecklistName }) {
   const { t } = useTranslation();
-  const checklist = useChecklist(list);
+  const checklist = useSeededChecklist(list);
   const name = t(`checklists.lists.${list}`);
   const total = checklist.defaults.length;
   const altered = alteredDefaults(checklist.defaults, checklist.items).length;

@@ -12,7 +12,6 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/Figure';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { distinctName, useActiveCaravan } from '@/hooks/useActiveCaravan';
@@ -40,10 +39,13 @@ export function CaravanCard({ caravan }: { caravan: Caravan }) {
     <Card testID="active-caravan">
       <Row>
         <View style={styles.name}>
-          <AppText variant="label" tone="muted">
-            {t('home.activeCaravan')}
+          <AppText variant="heading">{distinctName(caravan, caravans)}</AppText>
+          <AppText variant="caption" tone="muted">
+            {t('home.masses', {
+              empty: format.quantity(emptyMassKg, 'mass', 0),
+              permitted: format.quantity(caravan.gvmKg, 'mass', 0),
+            })}
           </AppText>
-          <AppText variant="title">{distinctName(caravan, caravans)}</AppText>
         </View>
         <IconButton icon={Pencil} label={t('home.editCaravan')} onPress={edit} />
         <IconButton
@@ -51,10 +53,6 @@ export function CaravanCard({ caravan }: { caravan: Caravan }) {
           label={t('home.switchCaravan')}
           onPress={() => setSwitching(true)}
         />
-      </Row>
-      <Row wrap spread>
-        <Figure label={t('home.emptyMass')} value={format.quantity(emptyMassKg, 'mass', 0)} />
-        <Figure label={t('home.permittedMass')} value={format.quantity(caravan.gvmKg, 'mass', 0)} />
       </Row>
       {isRegionInDoubt(caravan) && (
         <Banner

@@ -7,19 +7,18 @@ import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import Sun from 'lucide-react-native/icons/sun';
 import Weight from 'lucide-react-native/icons/weight';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
-import { space } from '@/theme';
+import { radius, space } from '@/theme';
 
 export function ToolTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
-  const tileSize = { flexBasis: useIsWide() ? '22%' : '40%', minWidth: 130 * fontScale } as const;
+  const minWidth = useIsWide() ? '22%' : '45%';
   const tools = [
     { name: 'load', icon: Weight, open: () => navigation.navigate('Tabs', { screen: 'Load' }) },
     { name: 'sun', icon: Sun, open: () => navigation.navigate('Tabs', { screen: 'Compass' }) },
@@ -40,17 +39,14 @@ export function ToolTiles() {
       {tools.map(({ name, icon, open }) => (
         <Card
           key={name}
-
+          aria-label={`${t(`home.tools.${name}.title`)} ${t(`home.tools.${name}.detail`)}`}
           onPress={open}
-          style={[styles.tile, tileSize]}
+          style={[styles.tile, { minWidth }]}
         >
-          <Icon glyph={icon} tone="accent" size={24} />
-          <View>
-            <AppText variant="strong">{t(`home.tools.${name}.title`)}</AppText>
-            <AppText variant="caption" tone="muted">
-              {t(`home.tools.${name}.detail`)}
-            </AppText>
-          </View>
+          <Icon glyph={icon} tone="accent" />
+          <AppText variant="captionStrong" style={styles.title}>
+            {t(`home.tools.${name}.title`)}
+          </AppText>
         </Card>
       ))}
     </View>
@@ -58,6 +54,15 @@ export function ToolTiles() {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  tile: { flexGrow: 1, padding: space.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // As wide as its title needs, so that large text takes a row of its own.
+  tile: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.md,
+    borderRadius: radius.control,
+  },
+  title: { flexShrink: 1, minWidth: 100 },
 });

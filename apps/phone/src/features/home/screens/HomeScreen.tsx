@@ -7,14 +7,17 @@ import { Screen } from '@/components/Screen';
 import { SyncLine, SyncProblems } from '@/components/SyncStatus';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useAppSelector } from '@/store';
 import { CaravanCard } from '../components/CaravanCard';
 import { DueCard } from '../components/DueCard';
+import { TodayCard } from '../components/TodayCard';
 import { ToolTiles } from '../components/ToolTiles';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { caravan } = useActiveCaravan();
+  const allLoaded = useAppSelector((state) => state.records.allLoaded);
   return (
     <Screen
       wide
@@ -30,6 +33,7 @@ export function HomeScreen() {
       <NoticesBanner />
       <SyncProblems />
       {caravan ? <CaravanCard caravan={caravan} /> : <NoCaravan />}
+      {caravan && allLoaded && <TodayCard caravan={caravan} />}
       {caravan && <DueCard caravan={caravan} />}
       <ToolTiles />
       <SyncLine />

@@ -1,11 +1,10 @@
 import { applyAdvice, assessLoad, changePart, decline, placeFields, placeOf } from '@caravan/rules';
 import type { Changes, Place, Step } from '@caravan/rules';
-import { idField, type Caravan, type LoadItem, type Entity } from '@caravan/schema';
+import { type Caravan, type LoadItem, type Entity } from '@caravan/schema';
 import type { RecordInput } from '@caravan/schema';
 import { useFittingsInPlans } from '@/hooks/useFittingsInPlans';
+import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { useOutfit } from '@/hooks/useOutfit';
-import { usePreference } from '@/hooks/usePreference';
-import { useChildRecords } from '@/hooks/useRecords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { dataOf, derivedId, editOf, liveData, newId } from '@/store/records';
 import { saveRecord, seedRecords, type RecordChange } from '@/store/records';
@@ -36,8 +35,7 @@ function differences(before: readonly LoadItem[], after: readonly LoadItem[]): R
 export function usePlanner(stored: Caravan) {
   const { t } = useTranslation();
   const caravanId = stored.id;
-  const plans = useChildRecords('loadPlan', caravanId);
-  const [openId, open] = usePreference(`openPlan/${caravanId}`, idField);
+  const { plans, openPlan, open } = useOpenPlan(caravanId);
   // Two devices that each start packing a new caravan offline must end up in the same plan.
   const first = {
     id: derivedId(caravanId, 'first-plan'),
@@ -45,7 +43,7 @@ export function usePlanner(stored: Caravan) {
     name: t('load.firstPlan'),
     updatedAt: '',
   };
-  const plan: Entity<'loadPlan'> = plans.find(({ id }) => id === openId) ?? plans[0] ?? first;
+  const plan: Entity<'loadPlan'> = openPlan ?? first;
   const { outfit: caravan, items } = useOutfit(stored, plan.id);
   const strays = useFittingsInPlans(stored);
   const { commit, undo, redo } = useEditHistory(open);

@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { RankedTask } from '@/hooks/useMaintenance';
 import { useTranslation } from '@/hooks/useTranslation';
 
-export type TaskAction = 'markDone' | 'history' | 'edit';
+export type TaskAction = 'markDone' | 'history' | 'edit' | 'addReading';
 
 interface Props extends Pick<ViewProps, 'style'> {
   task: RankedTask;
@@ -37,6 +37,15 @@ export function TaskCard({ task, onAction, style }: Props) {
       <AppText variant="caption" tone="muted" style={styles.fill}>
         {facts.filter(Boolean).join(' · ')}
       </AppText>
+      {intervalKm !== null && task.dueKm === null && lastDoneAt !== null && (
+        <Button
+          compact
+          kind="outline"
+          label={t('maintenance.addReading')}
+          aria-label={labelFor(t('maintenance.addReading'))}
+          onPress={() => onAction('addReading')}
+        />
+      )}
       <Row wrap>
         <Button
           compact

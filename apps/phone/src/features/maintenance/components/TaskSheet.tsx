@@ -12,7 +12,7 @@ import { useChildRecords, useRecord } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { dataOf, deleteRecord } from '@/store/records';
-import { raiseOdometer } from '../raiseOdometer';
+import { useReadingCheck } from '../hooks/useReadingCheck';
 import { askForReminders } from '../hooks/useReminderPermission';
 
 interface Props {
@@ -35,14 +35,16 @@ export function TaskSheet({ caravan, taskId, onClose }: Props) {
   const [task] = useState(useRecord('maintenanceTask', taskId));
   const saveEdits = useSaveEdits('maintenanceTask', task, caravan.id);
   const newest = historyByTask(useChildRecords('serviceRecord', taskId)).get(taskId ?? '')?.[0];
+  const followsHistory = task && newest && supersedesLastDone(task, newest);
+  const isPlausible = useReadingCheck(caravan);
   const form = useSchemaForm(
     maintenanceTaskFormSchema(useToday()),
     task ? dataOf<'maintenanceTask'>(task) : { ...blank, caravanId: caravan.id },
   );
 
   const save = form.handleSubmit(async (data) => {
+    if (!(await isPlausible(data.lastDoneKm, data.lastDoneAt, taskId))) return;
     if (!(await saveEdits(data))) return;
-    if (data.lastDoneKm !== task?.lastDoneKm) raiseOdometer(caravan, data.lastDoneKm);
     // Asked here, where it is plain what the notifications are for.
     if (!task && data.intervalMonths !== null) void askForReminders();
     onClose();
@@ -85,11 +87,13 @@ export function TaskSheet({ caravan, taskId, onClose }: Props) {
         hint={t('maintenance.task.intervalHint')}
         quantity="distance"
       />
-      {task && newest && supersedesLastDone(task, newest) ? (
+      {followsHistory && (
         <AppText variant="caption" tone="muted">
           {t('maintenance.task.lastDoneFromHistory')}
         </AppText>
-      ) : (
+      )}
+      {/* A reading typed here counts for the odometer, so it must stay open to correction. */}
+      {(!followsHistory || task.lastDoneKm !== null) && (
         <>
           <FormDate
             form={form}

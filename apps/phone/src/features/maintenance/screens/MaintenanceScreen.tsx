@@ -1,4 +1,5 @@
-import type { Caravan, MaintenanceTask } from '@caravan/schema';
+import { historyByTask, supersedesLastDone } from '@caravan/rules';
+import type { Caravan, MaintenanceTask, ServiceRecord } from '@caravan/schema';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -12,18 +13,28 @@ import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { NoCaravan } from '@/components/NoCaravan';
 import { Screen } from '@/components/Screen';
+import { SheetHost } from '@/components/sheet/SheetHost';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useRankedTasks } from '@/hooks/useMaintenance';
+import { useOdometer, useRankedTasks } from '@/hooks/useMaintenance';
+import { useRecords } from '@/hooks/useRecords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 import { HistorySheet } from '../components/HistorySheet';
-import { MarkDoneSheet } from '../components/MarkDoneSheet';
 import { OdometerSheet } from '../components/OdometerSheet';
 import { RemindersBanner } from '../components/RemindersBanner';
+import { ServiceSheet } from '../components/ServiceSheet';
 import { TaskCard, type TaskAction } from '../components/TaskCard';
 import { TaskSheet } from '../components/TaskSheet';
+import { UsualTasksSheet } from '../components/UsualTasksSheet';
+import { useUsualTasks } from '../hooks/useUsualTasks';
+
+type OpenSheet =
+  | { action: 'odometer' | 'usual' }
+  | { action: 'edit'; task?: MaintenanceTask }
+  | { action: 'history'; task: MaintenanceTask }
+  | { action: 'markDone'; task: MaintenanceTask; service?: ServiceRecord; back?: OpenSheet };
 
 export function MaintenanceScreen() {
   const { t } = useTranslation();
@@ -41,10 +52,23 @@ function TaskList({ caravan }: { caravan: Caravan }) {
   const format = useFormat();
   const isWide = useIsWide();
   const tasks = useRankedTasks(caravan);
-  const [sheet, setSheet] = useState<{ action: TaskAction | 'odometer'; task?: MaintenanceTask }>();
-  // A form outlives its task's deletion on another device.
-  const chosen = tasks.find(({ id }) => id === sheet?.task?.id);
+  const services = useRecords('serviceRecord');
+  const { odometerKm } = useOdometer(caravan);
+  const lacksUsual = useUsualTasks(caravan).length > 0;
+  // It holds the task itself, so that a form outlives the task's deletion on another device.
+  const [sheet, setSheet] = useState<OpenSheet>();
   const close = () => setSheet(undefined);
+  const offerUsual = {
+    label: t('maintenance.usual.offer'),
+    onPress: () => setSheet({ action: 'usual' }),
+  };
+
+  function act(action: TaskAction, task: MaintenanceTask) {
+    if (action !== 'addReading') return setSheet({ action, task });
+    const service = historyByTask(services).get(task.id)?.[0];
+    const isInHistory = service && supersedesLastDone(task, service);
+    setSheet(isInHistory ? { action: 'markDone', task, service } : { action: 'edit', task });
+  }
 
   return (
     <Screen
@@ -72,9 +96,9 @@ function TaskList({ caravan }: { caravan: Caravan }) {
               icon={Gauge}
               title={t('maintenance.odometer.title')}
               detail={
-                caravan.odometerKm === null
+                odometerKm === null
                   ? t('maintenance.odometer.unknown')
-                  : format.quantity(caravan.odometerKm, 'distance', 0)
+                  : format.quantity(odometerKm, 'distance', 0)
               }
               aside={<Icon glyph={Pencil} tone="muted" />}
               onPress={() => setSheet({ action: 'odometer' })}
@@ -86,27 +110,45 @@ function TaskList({ caravan }: { caravan: Caravan }) {
             icon={Wrench}
             title={t('maintenance.empty.title')}
             message={t('maintenance.empty.message')}
+            action={offerUsual}
           />
+        }
+        ListFooterComponent={
+          tasks.length > 0 && lacksUsual ? <Button kind="quiet" {...offerUsual} /> : null
         }
         renderItem={({ item }) => (
           <View style={styles.cell}>
-            <TaskCard
-              task={item}
-              onAction={(action) => setSheet({ action, task: item })}
-              style={styles.card}
-            />
+            <TaskCard task={item} onAction={(action) => act(action, item)} style={styles.card} />
           </View>
         )}
       />
 
-      {sheet?.action === 'odometer' && <OdometerSheet caravan={caravan} onClose={close} />}
-      {sheet?.action === 'edit' && (
-        <TaskSheet caravan={caravan} taskId={sheet.task?.id} onClose={close} />
+      {sheet && (
+        <SheetHost>
+          {sheet.action === 'odometer' && <OdometerSheet caravan={caravan} onClose={close} />}
+          {sheet.action === 'usual' && <UsualTasksSheet caravan={caravan} onClose={close} />}
+          {sheet.action === 'edit' && (
+            <TaskSheet caravan={caravan} taskId={sheet.task?.id} onClose={close} />
+          )}
+          {sheet.action === 'markDone' && (
+            <ServiceSheet
+              caravan={caravan}
+              task={sheet.task}
+              service={sheet.service}
+              onClose={() => setSheet(sheet.back)}
+            />
+          )}
+          {sheet.action === 'history' && (
+            <HistorySheet
+              task={sheet.task}
+              onEdit={(service) =>
+                setSheet({ action: 'markDone', task: sheet.task, service, back: sheet })
+              }
+              onClose={close}
+            />
+          )}
+        </SheetHost>
       )}
-      {sheet?.action === 'markDone' && sheet.task && (
-        <MarkDoneSheet caravan={caravan} task={sheet.task} onClose={close} />
-      )}
-      {sheet?.action === 'history' && chosen && <HistorySheet task={chosen} onClose={close} />}
     </Screen>
   );
 }

@@ -57,11 +57,7 @@ export function CodeStep({ email, delivery, onChangeEmail }: Props) {
         onSubmitEditing={submit}
       />
       {failure && (
-        <Banner
-          tone="bad"
-          message={failure.message}
-          action={failure.status ? undefined : retry}
-        />
+        <Banner tone="bad" message={failure.message} action={failure.status ? undefined : retry} />
       )}
       <Button kind="quiet" label={t('signIn.resend')} disabled={busy} onPress={resend} />
       <Button kind="quiet" label={t('signIn.changeEmail')} onPress={onChangeEmail} />

@@ -3,41 +3,50 @@ import {
   defaultChecklistItems,
   firstRunId,
   inListOrder,
+  itemsOfRun,
   lateTicks,
   tickedItemIds,
   type DefaultChecklistItem,
   type DeriveId,
   type RunDraft,
 } from '@caravan/rules';
-import type { ChecklistItem, ChecklistName, RecordData } from '@caravan/schema';
-import { useLayoutEffect } from 'react';
-import { useFormat } from '@/hooks/useFormat';
-import { useRecords } from '@/hooks/useRecords';
-import { useAppSelector } from '@/store';
-import { derivedId, seedRecords, type RecordChange } from '@/store/records';
+import { checklistNames } from '@caravan/schema';
+import type { ChecklistItem, ChecklistName, RecordData, RunKind } from '@caravan/schema';
+import { z } from 'zod';
+import { derivedId } from '@/store/records';
+import { useFormat } from './useFormat';
+import { usePreference } from './usePreference';
+import { useRecords } from './useRecords';
+import { useUserId } from './useUserId';
 
 export interface Checklist {
   list: ChecklistName;
   items: ChecklistItem[];
   defaults: DefaultChecklistItem[];
   runId: string;
-  /** Undefined until the first run has a tick. */
+  /** Undefined until the first run has a tick or a kind. */
   run: RunDraft | undefined;
+  kind: RunKind;
+  /** The items that this kind of run asks for, and how many of them are ticked. */
+  asked: ChecklistItem[];
+  done: number;
   ticked: ReadonlySet<string>;
   late: RecordData<'checklistTick'>[];
   deriveId: DeriveId;
 }
 
-export const asItemChange = ({ id, ...data }: DefaultChecklistItem): RecordChange => ({
-  type: 'checklistItem',
-  id,
-  data,
-});
+const listSchema = z.enum(checklistNames);
 
-/** One list and its current run. Seeds the default items that this device has never held. */
+/** The list that the Checklists screen shows. */
+export function useOpenList() {
+  const [list, open] = usePreference('checklist', listSchema);
+  return [list ?? 'departure', open] as const;
+}
+
+/** One list and its current run. */
 export function useChecklist(list: ChecklistName): Checklist {
   const { language } = useFormat();
-  const ownerId = useAppSelector((state) => state.session.user?.id);
+  const ownerId = useUserId();
   const [allItems, runs, ticks] = [
     useRecords('checklistItem'),
     useRecords('checklistRun'),
@@ -47,14 +56,13 @@ export function useChecklist(list: ChecklistName): Checklist {
   // The screen is drawn once more as the account signs out.
   const deriveId = (name: string) => (ownerId ? derivedId(ownerId, name) : name);
   const defaults = defaultChecklistItems(list, language, deriveId);
-  useLayoutEffect(() => {
-    if (ownerId) seedRecords(defaults.map(asItemChange));
-  }, [ownerId, defaults]);
-
   const items = inListOrder(allItems.filter((item) => item.list === list));
   const run = currentRun(runs, list, deriveId);
   const runId = run?.id ?? firstRunId(list, deriveId);
+  const kind = run?.kind ?? 'whole';
+  const asked = itemsOfRun(items, defaults, kind);
   const ticked = tickedItemIds(runId, items, ticks);
+  const done = asked.filter(({ id }) => ticked.has(id)).length;
   const late = lateTicks(runs, run, ticks, deriveId);
-  return { list, items, defaults, runId, run, ticked, late, deriveId };
+  return { list, items, defaults, runId, run, kind, asked, done, ticked, late, deriveId };
 }

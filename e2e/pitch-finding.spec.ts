@@ -415,7 +415,8 @@ test('the outline map keeps the place under a tap through wheel, pinch and keys'
   const coordinates = page.getByLabel('Coordinates', { exact: true });
   const pin = page.getByRole('img', { name: 'Chosen position' });
   const london = map.getByText('London', { exact: true });
-  await london.hover({ force: true });
+  // Hovering waits until the sheet has slid in and takes taps.
+  await map.hover();
   const label = await london.boundingBox();
   const [x, y] = [label.x + label.width / 2, label.y + label.height + 3].map(Math.round);
   await page.touchscreen.tap(x, y);

@@ -290,6 +290,7 @@ test.each([
   ],
   ['QuickOSM', 33, collection({ properties: { ...tags, full_id: 'n33' }, ...at(33, 61) })],
   ['a GeoJSON sequence', 34, `\u001e${featureLine(44)}\u001e${featureLine(34)}`],
+  ['a list of features', 38, `[${featureLine(38)}]`],
   ['GeoJSON lines', 35, featureLine(45) + featureLine(35)],
   ['GPX waypoints', 36, waypoint(36, '<name>Öd &amp; Leer</name>')],
   [

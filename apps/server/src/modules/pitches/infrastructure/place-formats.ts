@@ -18,7 +18,7 @@ const point = z
   .transform(({ lat, lon }) => [lon, lat]);
 const overpassElement = z.looseObject({
   type: z.string(),
-  id: z.number(),
+  id: z.union([z.number(), z.string()]),
   center: point.optional(),
   bounds: z
     .object({ minlat: z.number(), minlon: z.number(), maxlat: z.number(), maxlon: z.number() })
@@ -132,6 +132,7 @@ export function parserFor(firstBytes: Buffer, onFeature: OnFeature): FeaturePars
   if (/^[^{]*<(\w+:)?gpx\b/i.test(head)) return gpxParser(onFeature);
   const [, format] = otherFormats.find(([start]) => start.test(head)) ?? [];
   if (format) throw new Error(`It is ${format}`);
+  if (/^[^{]*\[/.test(head)) return jsonParser(['$.*'], onFeature);
   const isSequence = head.includes('"Feature"') && !/"(features|elements)"\s*:/.test(head);
   return jsonParser(isSequence ? ['$'] : ['$.features.*', '$.elements.*'], onFeature);
 }

@@ -8,7 +8,6 @@ import {
   wayOfSearch,
   type Bounds,
   type GridCell,
-  type Leg,
 } from '@caravan/rules';
 import {
   searchLimits,

@@ -31,16 +31,27 @@ export type Step = Draining | Carry;
 
 type Piece = Pick<Carry, 'name' | 'massKg'>;
 
-const stacksAt = <Item extends Named>(
+// A plan of many light items can have hundreds of steps, and each asks for its namesakes.
+const namesakesIn = new WeakMap<readonly Named[], Map<string, Named[]>>();
+
+function stacksAt<Item extends Named>(
   caravan: LoadCaravan,
   items: readonly Item[],
-  piece: Piece,
+  { name, massKg }: Piece,
   place: Place,
-) =>
-  items.filter(
-    (item) =>
-      item.name === piece.name && item.massKg === piece.massKg && placeOf(caravan, item) === place,
-  );
+) {
+  let byName = namesakesIn.get(items);
+  if (!byName) {
+    namesakesIn.set(items, (byName = new Map<string, Named[]>()));
+    for (const item of items) {
+      const known = byName.get(item.name);
+      if (known) known.push(item);
+      else byName.set(item.name, [item]);
+    }
+  }
+  const namesakes = (byName.get(name) ?? []) as Item[];
+  return namesakes.filter((item) => item.massKg === massKg && placeOf(caravan, item) === place);
+}
 
 const countAt = (...where: Parameters<typeof stacksAt>) =>
   stacksAt(...where).reduce((count, { qty }) => count + qty, 0);

@@ -39,6 +39,7 @@ export function Workbench({ planner, advised, advice: [best], sway, show }: Prop
     if (item && placeOf(planner.caravan, item) !== to) planner.moveItem(item, to);
   });
 
+  const { stage } = drag;
   const lifted = liftedFrom(advised, liftedId);
   useEffect(() => {
     const tongues = Object.entries(lifted?.previews ?? {}).map(([to, after]) => [
@@ -66,7 +67,7 @@ export function Workbench({ planner, advised, advice: [best], sway, show }: Prop
     />
   );
   return (
-    <Animated.View ref={drag.stage} style={styles.stage}>
+    <Animated.View ref={stage} style={styles.stage}>
       <WorkbenchLayout
         notes={<MergeNotes about="load" />}
         panel={panel}

@@ -51,6 +51,7 @@ export function useItemPan(
   drag: Drag,
   itemAt: (point: Point) => string | undefined,
   from: keyof typeof starts,
+  onTap?: (point: Point) => void,
 ) {
   const { stage, board, places, finger, over, lift, drop } = drag;
   const handle = useAnimatedRef<View>();
@@ -99,6 +100,10 @@ export function useItemPan(
       held.set(null);
       finger.set(null);
       over.set(null);
+    },
+    onFinalize: () => {
+      'worklet';
+      if (onTap && !wasDragged.get()) scheduleOnRN(onTap, touched.get());
     },
   };
   // The worklets plugin refuses a spread in this hook's argument.

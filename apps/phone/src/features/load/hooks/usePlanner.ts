@@ -48,13 +48,13 @@ export function usePlanner(stored: Caravan) {
   const strays = useFittingsInPlans(stored);
   const { commit, undo, redo } = useEditHistory(open);
 
-  function edit(changes: readonly RecordChange[], showing = plan.id) {
+  function edit(changes: readonly RecordChange[], showing?: string) {
     const isMissing = () => !liveData('loadPlan', plan.id);
     const data = dataOf<'loadPlan'>(plan);
     // As a seed, the default name never overwrites one given on another device.
     if (isMissing()) seedRecords([{ type: 'loadPlan', id: plan.id, data }]);
     if (isMissing()) saveRecord('loadPlan', data, plan.id);
-    commit(showing, changes);
+    commit(showing ?? plan.id, changes);
   }
 
   const changePlan = (fields: PlanFields) => edit([editOf('loadPlan', plan, fields)]);
@@ -103,8 +103,8 @@ export function usePlanner(stored: Caravan) {
     },
     changeItem: (item: LoadItem, fields: Partial<LoadItem>) => changeItems([item], fields),
     /** `item` may hold edits that are not saved yet. */
-    moveItem(item: LoadItem, to: Place, qty = item.qty) {
-      edit(differences(items, changePart(item, qty, placeFields(to), newId)));
+    moveItem(item: LoadItem, to: Place, qty?: number) {
+      edit(differences(items, changePart(item, qty ?? item.qty, placeFields(to), newId)));
     },
     deleteItems: (deleted: readonly LoadItem[]) =>
       edit(deleted.map((item) => editOf('loadItem', item, null))),

@@ -50,6 +50,7 @@ function Board({
   const words = useLoadWords();
   const previewOf = usePreviewWords();
   const { caravan, items, load } = planner;
+  const { board } = drag;
   const frame = planFrame(caravan, { width, height, maxBodyWidth: maxBodyWidthIn(width, caravan) });
   const places = planPlaces(frame, caravan.racks);
   useEffect(() => drag.places.set(places), [drag, places]);
@@ -88,7 +89,7 @@ function Board({
   const centre = centreOfGravity(caravan, load);
   const rearRoom = places.some(({ place }) => place === 'rearRack') ? rearRackRoom : 0;
   return (
-    <Animated.View ref={drag.board} style={[styles.board, { height: frame.height + rearRoom }]}>
+    <Animated.View ref={board} style={[styles.board, { height: frame.height + rearRoom }]}>
       <FloorPlan
         caravan={caravan}
         frame={frame}

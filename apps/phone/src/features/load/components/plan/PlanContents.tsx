@@ -1,9 +1,8 @@
 import { placeOf, type Changes, type Outfit, type Place } from '@caravan/rules';
 import type { LoadItem } from '@caravan/schema';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useCompetingGestures, useTapGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { contains, middleOf, toScreen } from '@/components/floor-plan/planFrame';
 import type { PlanFrame } from '@/components/floor-plan/planFrame';
 import { size } from '@/theme';
@@ -103,15 +102,11 @@ export function PlanContents({ caravan, items, drawn, frame, places, ...props }:
       return nearest;
     },
     'plan',
-  );
-  const tap = useTapGesture({
-    onActivate: ({ x, y }) => {
-      'worklet';
+    ({ x, y }) => {
       const tapped = places.find(({ area }) => contains(area, { x: x + left, y }));
-      if (tapped) scheduleOnRN(onOpen, tapped.place);
+      if (tapped) onOpen(tapped.place);
     },
-  });
-  const gesture = useCompetingGestures(pan, tap);
+  );
 
   const lookOf = ({ id, pinned }: LoadItem) =>
     id === liftedId ? 'lifted' : advised.has(id) ? 'advised' : pinned ? 'fixed' : 'loose';
@@ -140,7 +135,7 @@ export function PlanContents({ caravan, items, drawn, frame, places, ...props }:
         ))}
         {arrow && !liftedId && <AdvisedMoves areas={areas} arrow={arrow} />}
       </View>
-      <GestureDetector gesture={gesture}>
+      <GestureDetector gesture={pan}>
         <Animated.View ref={handle} style={[styles.handle, { left, width: frame.body.width }]} />
       </GestureDetector>
     </View>

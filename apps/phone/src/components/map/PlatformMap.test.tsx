@@ -64,3 +64,15 @@ test('a tap on a marker is not also a tap on the map', () => {
   native.onPress({ nativeEvent: { coordinate } });
   expect(onPress.mock.calls).toEqual([[{ lat: 1, lon: 2 }]]);
 });
+
+test("makes up for a move that Google's map dropped before it was ready", () => {
+  const { native, ref, onSettle } = renderMap();
+  act(() => ref.current.show({ south: 45, west: 10, north: 46, east: 11 }));
+  act(() => ref.current.centreOn({ lat: 47, lon: 12 }));
+  // MapView.java returns from `animateToRegion` while it has no map.
+  mockAnimate.mockClear();
+  native.onMapReady();
+  expect(mockAnimate.mock.calls).toMatchObject([[{ latitude: 47, longitude: 12 }, 0]]);
+  const [[{ bounds }]] = onSettle.mock.calls;
+  expect([bounds.south, bounds.north].map(Math.floor)).toEqual([46, 47]);
+});

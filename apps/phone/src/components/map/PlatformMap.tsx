@@ -56,10 +56,13 @@ export function PlatformMap(props: MapSurfaceProps) {
   const region = useRef(initialRegion);
   // Only Google's map says whether a move was a gesture, so the app notes its own moves.
   const movedByApp = useRef(true);
+  // Google's map drops a move that comes before it is ready.
+  const isReady = useRef(false);
 
   const reducedMotion = useReducedMotion();
   const glideTo = (target: Region, byApp: boolean) => {
     movedByApp.current = byApp;
+    if (!isReady.current) region.current = target;
     map.current?.animateToRegion(target, reducedMotion ? 0 : glideMs);
   };
   useImperativeHandle(ref, () => ({
@@ -84,6 +87,12 @@ export function PlatformMap(props: MapSurfaceProps) {
     });
     movedByApp.current = true;
   };
+  const catchUp = () => {
+    if (!isReady.current && region.current !== initialRegion)
+      map.current?.animateToRegion(region.current, 0);
+    isReady.current = true;
+    settle(region.current);
+  };
   const lines = stretchesOf(route).filter(({ length }) => length > 1);
 
   return (
@@ -100,7 +109,7 @@ export function PlatformMap(props: MapSurfaceProps) {
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => settle(region.current)}
+      onMapReady={catchUp}
       onTouchStart={() => (movedByApp.current = false)}
       onRegionChangeComplete={settle}
       onPress={({ nativeEvent: { action, coordinate } }) => {

@@ -6,7 +6,7 @@ const options: OptionsCommon = {
   mediaType: 'photo',
   maxWidth: photoLimits.maxSidePx,
   maxHeight: photoLimits.maxSidePx,
-  // Below 1 forces a re-encode, which turns HEIC into JPEG and drops the position.
+  // Below 1 forces a re-encode, which drops the position. Our patch makes it JPEG for PNG and GIF too.
   quality: 0.8,
   assetRepresentationMode: 'compatible',
 };
@@ -23,6 +23,9 @@ export async function pickPhotos(origin: PhotoOrigin, limit: number): Promise<Pi
     : launchImageLibrary({ ...options, selectionLimit: limit }));
   if (errorCode) return { photos: [], problem: problems[errorCode] };
 
-  const photos = assets.flatMap(({ uri, fileSize = 0 }) => (uri ? [{ uri, bytes: fileSize }] : []));
+  // What the system cannot decode comes back with no width, and not as an error.
+  const photos = assets.flatMap(({ uri, fileSize = 0, width = 1 }) =>
+    uri && width > 0 ? [{ uri, bytes: fileSize }] : [],
+  );
   return { photos, problem: photos.length < assets.length ? 'unreadable' : undefined };
 }

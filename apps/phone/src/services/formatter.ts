@@ -3,7 +3,7 @@ import type { Language, UnitSystem } from '@caravan/schema';
 import { localeFor } from '@/i18n';
 import de from '@/i18n/de/countries.json';
 import en from '@/i18n/en/countries.json';
-import { noonOf } from './device/calendar';
+import { calendarDay } from './device/calendar';
 
 /** Intl formatters are slow to make, above all on Hermes. */
 function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
@@ -23,7 +23,7 @@ const dateStyles = {
   dayAndMonth: { day: 'numeric', month: 'short' },
   month: { month: 'short' },
   monthAndYear: { month: 'short', year: 'numeric' },
-  clock: { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' },
+  clock: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 /** Rounded here, halves away from zero: on iOS, Hermes's Intl rounds them to even. Never -0. */
@@ -39,8 +39,9 @@ function createFormatter(language: Language, units: UnitSystem) {
         new Intl.NumberFormat(locale, { maximumFractionDigits: decimals, useGrouping }),
     );
   const [plain, grouped] = [digitsFormat(false), digitsFormat(true)];
+  // In UTC, because a formatter keeps the zone that the device had when it was made.
   const dates = remembered(
-    (style: keyof typeof dateStyles) => new Intl.DateTimeFormat(locale, dateStyles[style]),
+    (style: keyof typeof dateStyles) => new Intl.DateTimeFormat(locale, { ...dateStyles[style], timeZone: 'UTC' }),
   );
 
   const moneyWith = (digits: number) =>
@@ -92,7 +93,7 @@ function createFormatter(language: Language, units: UnitSystem) {
     clock: (minute: number) => dates('clock').format(Math.round(minute) * 60_000),
     /** A YYYY-MM-DD day or an ISO instant. */
     date: (iso: string, style: Exclude<keyof typeof dateStyles, 'clock'> = 'full') =>
-      dates(style).format(iso.includes('T') ? new Date(iso) : noonOf(iso)),
+      dates(style).format(Date.parse(iso.includes('T') ? calendarDay(new Date(iso)) : iso)),
   };
 }
 

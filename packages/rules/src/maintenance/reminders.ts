@@ -1,7 +1,5 @@
 import type { MaintenanceTask } from '@caravan/schema';
-import { parseISO } from 'date-fns/parseISO';
-import { setHours } from 'date-fns/setHours';
-import { subDays } from 'date-fns/subDays';
+import { deviceInstant } from '../sky/device-time';
 import { taskDueDate } from './task-status';
 
 /** iOS keeps 64 pending notifications and Android about 50; the rest would be dropped unseen. */
@@ -32,8 +30,7 @@ export function planReminders<
         kind,
         task,
         dueAt,
-        // Calendar days, not 168 hours, which would be an hour off across a clock change.
-        at: setHours(subDays(parseISO(dueAt), daysAhead[kind]), reminderHour),
+        at: deviceInstant(dueAt, reminderHour - 24 * daysAhead[kind]),
       }));
     })
     .filter(({ at }) => at > now)

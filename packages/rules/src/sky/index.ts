@@ -2,6 +2,7 @@ export * from './angles';
 export * from './compass';
 export * from './daylight';
 export * from './heading-filter';
+export * from './device-time';
 export * from './local-time';
 export * from './magnetic';
 export * from './parking';

@@ -1,6 +1,7 @@
 import timeZoneAt from '@photostructure/tz-lookup';
 import type { Position } from '@caravan/schema';
-import { DAY_MINUTES, MINUTE_MS, MINUTES_PER_DEGREE, type LocalDay } from './sun-day';
+import { MINUTE_MS, MINUTES_PER_DEGREE, type LocalDay } from './sun-day';
+import { offsetOnClock, zoneClock } from './zone-clock';
 
 /** Zones that an older phone does not know, and one that it does know with the same clocks. */
 const olderNames: Record<string, string | undefined> = {
@@ -12,7 +13,6 @@ const olderNames: Record<string, string | undefined> = {
   'Asia/Yangon': 'Asia/Rangoon',
   'Pacific/Kanton': 'Pacific/Enderbury',
 };
-const weekdays = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 const clocks = new Map<string, Intl.DateTimeFormat | null>();
 
@@ -20,9 +20,7 @@ const clocks = new Map<string, Intl.DateTimeFormat | null>();
 function clockOf(zone: string): Intl.DateTimeFormat | null {
   if (!clocks.has(zone)) {
     try {
-      const timeZone = olderNames[zone] ?? zone;
-      const parts = { weekday: 'short', hour: 'numeric', minute: '2-digit' } as const;
-      clocks.set(zone, new Intl.DateTimeFormat('en-US', { ...parts, timeZone }));
+      clocks.set(zone, zoneClock(olderNames[zone] ?? zone));
     } catch {
       clocks.set(zone, null);
     }
@@ -30,20 +28,9 @@ function clockOf(zone: string): Intl.DateTimeFormat | null {
   return clocks.get(zone) ?? null;
 }
 
-/**
- * Reads the zone's clock as text: Hermes's `formatToParts` is unreliable on iOS, and older
- * Androids cannot name an offset. iOS may show 12 or 24 hours, whichever was asked for.
- */
 function offsetAtInstant({ lat, lon }: Position, instantMs: number): number {
-  const shown = clockOf(timeZoneAt(lat, lon))?.format(instantMs);
-  if (shown === undefined) return Math.round(lon / 15) * 60;
-  const [, hour, minute, half] = /(\d+):(\d+)\s*([AP]M)?/.exec(shown) ?? [];
-  const localHour = half ? (Number(hour) % 12) + (half === 'PM' ? 12 : 0) : Number(hour) % 24;
-  const utc = new Date(instantMs);
-  const weekday = weekdays.findIndex((name) => shown.includes(name));
-  const daysAhead = ((weekday - utc.getUTCDay() + 8) % 7) - 1;
-  const hoursAhead = localHour - utc.getUTCHours();
-  return daysAhead * DAY_MINUTES + hoursAhead * 60 + Number(minute) - utc.getUTCMinutes();
+  const clock = clockOf(timeZoneAt(lat, lon));
+  return clock ? offsetOnClock(clock, instantMs) : Math.round(lon / 15) * 60;
 }
 
 /** The place's offset from UTC in minutes, at its noon on a YYYY-MM-DD day. */

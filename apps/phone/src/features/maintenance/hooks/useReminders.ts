@@ -42,6 +42,6 @@ export function useReminders(): void {
     reminders
       .replaceAll(wanted, t('maintenance.title'))
       .catch(() => dispatch(showNotice(t('maintenance.reminders.failed'))));
-    // `inForeground` refills the schedule as reminders are used up.
+    // `inForeground` refills the schedule as reminders are used up, and follows a new time zone.
   }, [phase, areAllowed, tasks, caravans, inForeground, t, format, dispatch]);
 }

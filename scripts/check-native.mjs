@@ -34,6 +34,41 @@ const hermesHost = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 assert.equal(project.android.packageName, 'app.caravanload');
 assert.match(project.ios.xcodeProject.name, /^CaravanLoad\./);
 
+/** iOS ends an app that makes such a call without its text, and the App Store looks for the calls. */
+const usageTexts = {
+  requestWhenInUseAuthorization: 'NSLocationWhenInUseUsageDescription',
+  requestAlwaysAuthorization: 'NSLocationAlwaysAndWhenInUseUsageDescription',
+  AVCaptureDevice: 'NSCameraUsageDescription',
+  PHPhotoLibrary: 'NSPhotoLibraryUsageDescription',
+  UIImageWriteToSavedPhotosAlbum: 'NSPhotoLibraryAddUsageDescription',
+  CMMotionManager: 'NSMotionUsageDescription',
+  requestRecordPermission: 'NSMicrophoneUsageDescription',
+  CBCentralManager: 'NSBluetoothAlwaysUsageDescription',
+  CNContactStore: 'NSContactsUsageDescription',
+  EKEventStore: 'NSCalendarsUsageDescription',
+};
+/** @param {string} file */
+const iosFile = (file) => readFileSync(join(phone, 'ios/CaravanLoad', file), 'utf8');
+const [plist, germanTexts] = [iosFile('Info.plist'), iosFile('de.lproj/InfoPlist.strings')];
+
+for (const name of libraries) {
+  const source = readdirSync(join(modules, name), { recursive: true, encoding: 'utf8' })
+    .filter((file) => /^(ios|apple)\/.*\.(mm?|swift)$/.test(file))
+    .map((file) => readFileSync(join(modules, name, file), 'utf8'))
+    .join('\n');
+  for (const [call, key] of Object.entries(usageTexts))
+    assert.ok(
+      !source.includes(call) || (plist.includes(`<key>${key}</key>`) && germanTexts.includes(key)),
+      `${name} uses ${call}, so Info.plist and its German strings need ${key}`,
+    );
+}
+
+const sceneDelegate = /UISceneDelegateClassName<\/key>\s*<string>.*\.(\w+)</.exec(plist)?.[1];
+assert.ok(
+  iosFile('AppDelegate.swift').includes(`class ${sceneDelegate}:`),
+  'Info.plist names no scene delegate that exists, so the app would stop at launch',
+);
+
 for (const platform of ['android', 'ios']) {
   assert.deepEqual(
     libraries.filter((name) => !linked[name]?.platforms[platform]),

@@ -23,6 +23,8 @@ jest.mock(
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn((_onFix, onError) => onError({ code: 1 })),
+  watchPosition: jest.fn(),
+  clearWatch: jest.fn(),
 }));
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));

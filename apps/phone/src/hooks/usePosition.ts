@@ -2,6 +2,7 @@ import { positionSchema, type Position } from '@caravan/schema';
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { z } from 'zod';
+import type { PositionNeed } from '@/services/device/position.types';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { freshenPosition, locateDevice } from '@/store/position';
 import { positionChosen } from '@/store/positionSlice';
@@ -42,12 +43,13 @@ export function usePosition({ ask = true } = {}) {
   return {
     position: known?.position ?? null,
     source: known?.source ?? null,
+    accuracyM: known?.accuracyM,
     status: statusOf(known !== null, isLocating, problem !== null),
     isLocating,
     problem,
     /** Asks the device now. Its answer replaces a picked place. */
-    locate: async () => {
-      const position = await dispatch(locateDevice());
+    locate: async (need?: PositionNeed) => {
+      const position = await dispatch(locateDevice(need));
       if (position) keepPicked(undefined);
       return position;
     },

@@ -1,6 +1,7 @@
 import type { Position } from '@caravan/schema';
 import type { AppThunk } from '.';
 import { readDevicePosition } from '@/services/device/position.service';
+import type { PositionNeed } from '@/services/device/position.types';
 import {
   deviceAnswered,
   locatingBegan,
@@ -14,13 +15,15 @@ const askAgainAfterMs = 2 * minute;
 /** Past this age the caravan may well stand somewhere else. */
 const lifetimeMs = { device: 10 * minute, manual: 12 * 60 * minute };
 
-export const locateDevice = (): AppThunk<Promise<Position | null>> => async (dispatch) => {
-  const askedAt = Date.now();
-  dispatch(locatingBegan());
-  const reading = await readDevicePosition();
-  dispatch(deviceAnswered({ reading, askedAt }));
-  return 'position' in reading ? reading.position : null;
-};
+export const locateDevice =
+  (need: PositionNeed = 'rough'): AppThunk<Promise<Position | null>> =>
+  async (dispatch) => {
+    const askedAt = Date.now();
+    dispatch(locatingBegan());
+    const reading = await readDevicePosition(need);
+    dispatch(deviceAnswered({ reading, askedAt }));
+    return 'position' in reading ? reading.position : null;
+  };
 
 /**
  * Drops a position that has grown old and, if `mayAsk`, gets a newer one from the device.

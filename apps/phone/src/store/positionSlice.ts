@@ -5,6 +5,8 @@ import type { PositionProblem, PositionReading } from '@/services/device/positio
 export interface KnownPosition {
   position: Position;
   source: 'device' | 'manual';
+  /** Of a device's fix. */
+  accuracyM?: number;
   /** Epoch milliseconds. */
   at: number;
 }
@@ -35,7 +37,7 @@ export const positionSlice = createSlice({
       state.problem = 'problem' in reading ? reading.problem : null;
       // A place that was picked while the device was still looking is the later word.
       if ('position' in reading && (state.known?.at ?? 0) <= askedAt)
-        state.known = { position: reading.position, source: 'device', at: askedAt };
+        state.known = { ...reading, source: 'device', at: askedAt };
     },
     positionChosen(state, { payload }: PayloadAction<Omit<KnownPosition, 'source'>>) {
       state.known = { ...payload, source: 'manual' };

@@ -6,11 +6,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { usePosition } from '@/hooks/usePosition';
 import { useTranslation } from '@/hooks/useTranslation';
+import type { PositionNeed } from '@/services/device/position.types';
 import { radius, space, usePalette } from '@/theme';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { TextField } from '../form/TextField';
 import { type MapHandle, type MapView, PlaceMap } from '../map/PlaceMap';
+import { useAccuracyWords } from './useAccuracyWords';
 
 export interface PositionPickerProps {
   initial?: Position | null;
@@ -20,6 +22,7 @@ export interface PositionPickerProps {
   onLocated?: () => void;
   /** Says at once why the device gave no position, not only after the user asks for it. */
   explainsProblem?: boolean;
+  need?: PositionNeed;
 }
 
 const decimals = 5;
@@ -31,11 +34,13 @@ export function PositionPicker({
   onPick,
   onLocated,
   explainsProblem = false,
+  need,
 }: PositionPickerProps) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const { border } = usePalette();
   const device = usePosition({ ask: false });
+  const accuracyWords = useAccuracyWords();
   const map = useRef<MapHandle>(null);
   const view = useRef<MapView>(null);
   const write = (position: Position) => formatCoordinates(position, language, decimals);
@@ -46,6 +51,9 @@ export function PositionPicker({
 
   const reading = readCoordinates(text);
   const pin = 'position' in reading ? reading.position : null;
+  const isPinAtDevice = device.position !== null && text === write(device.position);
+  const accuracy =
+    isPinAtDevice && device.accuracyM !== undefined ? accuracyWords(device.accuracyM) : undefined;
 
   const type = (typed: string) => {
     setText(typed);
@@ -55,7 +63,7 @@ export function PositionPicker({
       map.current?.centreOn(read.position);
   };
   const locate = async () => {
-    const position = await device.locate();
+    const position = await device.locate(need);
     setAsked(true);
     if (!position) return;
     setText(write(position));
@@ -68,6 +76,7 @@ export function PositionPicker({
   return (
     <View style={styles.picker}>
       {hasAsked && device.problem && <Banner message={t(`map.problems.${device.problem}`)} />}
+      {need === 'precise' && accuracy?.isVague && <Banner tone="warning" message={accuracy.text} />}
       <PlaceMap
         ref={map}
         label={t('map.pickerMap')}
@@ -80,7 +89,7 @@ export function PositionPicker({
       />
       <TextField
         label={t('map.coordinates')}
-        hint={t('map.coordinatesHint')}
+        hint={accuracy?.isVague === false ? accuracy.text : t('map.coordinatesHint')}
         error={
           'problem' in reading && (isChecked || 'readings' in reading)
             ? t(`map.coordinateProblems.${reading.problem}`)

@@ -17,6 +17,9 @@ export const map: typeof en = {
     'Tippe auf die Karte, gib sie wie 52,52N 13,40E ein oder füge einen Kartenlink ein.',
   usePosition: 'Diese Position verwenden',
   useDevice: 'Meinen Standort verwenden',
+  accuracy: 'Von diesem Gerät, auf etwa {{distance}} genau.',
+  vague:
+    'Der Standort kann um {{distance}} abweichen. Wähle den Ort auf der Karte, oder erlaube den genauen Standort und versuche es unter freiem Himmel erneut.',
   change: {
     device: 'Position ändern: {{position}}, von diesem Gerät',
     manual: 'Position ändern: {{position}}, von dir gewählt',

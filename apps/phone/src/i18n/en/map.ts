@@ -13,6 +13,9 @@ export const map = {
   coordinatesHint: 'Tap the map, type them as 52.52N 13.40E, or paste a map link.',
   usePosition: 'Use this position',
   useDevice: 'Use my location',
+  accuracy: 'From this device, accurate to about {{distance}}.',
+  vague:
+    'This position may be {{distance}} off. Choose the place on the map, or try again under open sky with precise location allowed.',
   change: {
     device: 'Change position: {{position}}, from this device',
     manual: 'Change position: {{position}}, chosen by you',

@@ -1,6 +1,6 @@
 import { requestPosition } from './positionRequest';
-import type { PositionReading } from './position.types';
+import type { PositionNeed, PositionReading } from './position.types';
 
-export function readDevicePosition(): Promise<PositionReading> {
-  return requestPosition(navigator.geolocation).catch(() => ({ problem: 'unavailable' }));
+export function readDevicePosition(need: PositionNeed): Promise<PositionReading> {
+  return requestPosition(navigator.geolocation, need).catch(() => ({ problem: 'unavailable' }));
 }

@@ -9,6 +9,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
 import { PositionPickerModal } from '@/components/position/PositionPickerModal';
+import { useAccuracyWords } from '@/components/position/useAccuracyWords';
 import { Row } from '@/components/Row';
 import { useTranslation } from '@/hooks/useTranslation';
 import { readDevicePosition } from '@/services/device/position.service';
@@ -28,6 +29,7 @@ export function RouteField({
   const { t } = useTranslation();
   const importTrack = useGpxImport({ parts, addTrack });
   const words = useDiaryWords();
+  const accuracyWords = useAccuracyWords();
   const positions = useWatch({ control: form.control, name: 'route' });
   const outline = outlineOfEntry(parts, positions);
   const [busy, setBusy] = useState<'locating' | 'importing'>();
@@ -45,10 +47,15 @@ export function RouteField({
 
   async function locate() {
     setBusy('locating');
-    const reading = await readDevicePosition();
+    const reading = await readDevicePosition('precise');
     setBusy(undefined);
-    if ('position' in reading) add(reading.position, new Date().toISOString());
-    else setProblem({ message: t(`map.problems.${reading.problem}`), offersPicker: true });
+    if ('problem' in reading) {
+      setProblem({ message: t(`map.problems.${reading.problem}`), offersPicker: true });
+      return;
+    }
+    const { isVague, text } = accuracyWords(reading.accuracyM);
+    if (isVague) setProblem({ message: text, offersPicker: true });
+    else add(reading.position, new Date().toISOString());
   }
 
   async function importGpx() {
@@ -114,6 +121,7 @@ export function RouteField({
         <Button compact kind="quiet" label={t('diary.route.clear')} onPress={() => void clear()} />
       )}
       <PositionPickerModal
+        need="precise"
         visible={isPicking}
         onPick={(position) => add(position, null)}
         onClose={() => setPicking(false)}

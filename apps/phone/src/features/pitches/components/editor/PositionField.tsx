@@ -75,7 +75,12 @@ export function PositionField({ pitchId, value, onChange, warnsOfOthers, error }
         <Button kind="outline" icon={MapPin} label={t('pitch.editor.setPosition')} onPress={pick} />
       )}
       {isPicking && (
-        <PositionPickerModal initial={value} onPick={onChange} onClose={() => setPicking(false)} />
+        <PositionPickerModal
+          need="precise"
+          initial={value}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
       )}
     </Labelled>
   );

@@ -39,8 +39,9 @@ export async function openPostgres(config: Config, log: Logger): Promise<Databas
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${message || String(code)}`);
   });
   try {
-    // Several servers may start at once. The lock ends with this connection.
-    await migrating.query("select pg_advisory_lock(hashtext('migrations'))");
+    // Several servers may start at once. Drizzle's commit ends this transaction, and the lock with
+    // it. A session's lock would stay behind on a connection of a pooler such as PgBouncer.
+    await migrating.query("begin; select pg_advisory_xact_lock(hashtext('migrations'))");
     await migrate(drizzle(migrating), { migrationsFolder });
   } finally {
     await migrating.end();

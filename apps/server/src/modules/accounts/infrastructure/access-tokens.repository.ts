@@ -28,7 +28,8 @@ export class AccessTokensRepository {
           gt(accessTokens.expiresAt, sql`now()`),
         ),
       )
-      .prepare('token_holder');
+      // Unnamed, because a pooler may send the next query over another connection.
+      .prepare('');
   }
 
   async grant(token: string, userId: string): Promise<void> {

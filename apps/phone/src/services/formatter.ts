@@ -41,7 +41,8 @@ function createFormatter(language: Language, units: UnitSystem) {
   const [plain, grouped] = [digitsFormat(false), digitsFormat(true)];
   // In UTC, because a formatter keeps the zone that the device had when it was made.
   const dates = remembered(
-    (style: keyof typeof dateStyles) => new Intl.DateTimeFormat(locale, { ...dateStyles[style], timeZone: 'UTC' }),
+    (style: keyof typeof dateStyles) =>
+      new Intl.DateTimeFormat(locale, { ...dateStyles[style], timeZone: 'UTC' }),
   );
 
   const moneyWith = (digits: number) =>

@@ -11,7 +11,9 @@ export function maySit(caravan, { pinned, placement = 'anywhere' }, code) {
   if (!spot || pinned) return false;
   if (code.endsWith('Rack')) return placement === 'rack';
   if (spot.outside) return placement === 'outside' || placement === 'anywhere';
-  return placement === 'rack' ? Math.abs(spot.xMm) <= 750 : /inside|anywhere/.test(placement);
+  return placement === 'rack'
+    ? Math.abs(spot.xMm) <= 750 && spot.room !== 'washroom'
+    : /inside|anywhere/.test(placement);
 }
 
 function* faultsOfChanges(caravan, items, { drains = [], removals = [], moves = [], after }) {

@@ -77,9 +77,9 @@ export const placeFields = (to: Place) => ({
 export const placementOf = (item: Pick<Cargo, 'pinned' | 'placement'>): Placement =>
   item.pinned ? 'fixed' : (item.placement ?? 'anywhere');
 
-export function suits(placement: Placement, { kind, xMm }: Lever): boolean {
+export function suits(placement: Placement, { kind, xMm, awkward }: Lever): boolean {
   if (placement === 'anywhere') return kind !== 'rack';
-  if (placement === 'rack' && kind === 'inside') return Math.abs(xMm) <= overAxleMm;
+  if (placement === 'rack' && kind === 'inside') return !awkward && Math.abs(xMm) <= overAxleMm;
   return placement === kind;
 }
 

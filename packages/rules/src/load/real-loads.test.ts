@@ -73,6 +73,15 @@ test('a kit puts the fridge’s food in the kitchen, wherever that is', () => {
   expect(new Set(kitchens)).toEqual(new Set(['kitchen']));
 });
 
+test('a bike stays at home before the kettle goes to the car', () => {
+  const caravan = equipped(
+    caravanFromTemplate(caravanTemplates.find(({ id }) => id === 'eriba-novaline-442')),
+  );
+  const [{ removals }] = recommend(caravan, [...kitOf(starterKits[1], caravan), bikes]);
+  expect(removals.filter(({ to }) => to === 'home')).toMatchObject([{ itemId: 'bikes' }]);
+  expect(removals.length).toBeLessThanOrEqual(11);
+});
+
 test('a family with gas, a mover and two e-bikes reaches green with the first advice', () => {
   const template = caravanTemplates.find(({ id }) => id === 'tabbert-senara-490-td');
   const caravan = equipped(caravanFromTemplate(template));

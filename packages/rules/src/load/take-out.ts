@@ -143,15 +143,16 @@ function drainFor(state: Unloading, { kgOf, reliefOf }: Excess): Unloading {
   return extended(state, drains, []);
 }
 
-function takeOff(state: Unloading, excess: Excess, manner: Manner, to: 'car' | 'home', kg: number) {
-  if (kg <= roundingKg) return state;
+/** Bikes do not fit in a boot. */
+const isBulky = (item: Cargo) => item.placement === 'rack';
+
+function candidatesFor(state: Unloading, excess: Excess, manner: Manner, to: 'car' | 'home') {
   const levers = leversOf(state.caravan);
   const leverage = ballLeverage(state.caravan.towCar ?? {}) ?? 1;
-  const candidates = state.items
-    .filter((item) => isAboard(item) && isLoose(item) && (to === 'car' || !item.essential))
-    // Bikes do not fit in a boot.
-    .filter((item) => to === 'home' || item.placement !== 'rack')
-    .map((item) => {
+  return state.items
+    .filter((item) => isAboard(item) && isLoose(item))
+    .filter((item) => (to === 'car' ? !isBulky(item) : !item.essential))
+    .map((item): Candidate => {
       const lever = leverOf(levers, item);
       return {
         item,
@@ -161,21 +162,39 @@ function takeOff(state: Unloading, excess: Excess, manner: Manner, to: 'car' | '
         order: -manner.firstFrom * lever.tongue,
       };
     });
-  const roomKg = to === 'car' ? carRoomKg(state, manner) : Infinity;
-  return extended(state, [], choose(state, candidates, to, kg, roomKg));
 }
+
+/** Nobody would carry more things than this to the car, down to the kettle, to keep a bike aboard. */
+const mostToCarry = 10;
 
 /** Relieves an excess as far as it can: water first, then the car, then what may stay at home. */
 export function relieve(start: Unloading, excess: Excess, manner: Manner): Unloading {
   if (excess.kgOf(start.load) <= roundingKg) return start;
+  function step(
+    state: Unloading,
+    to: 'car' | 'home',
+    kg = excess.kgOf(state.load),
+    only?: typeof isBulky,
+  ) {
+    if (kg <= roundingKg) return state;
+    const candidates = candidatesFor(state, excess, manner, to).filter(
+      ({ item }) => only?.(item) ?? true,
+    );
+    const roomKg = to === 'car' ? carRoomKg(state, manner) : Infinity;
+    return extended(state, [], choose(state, candidates, to, kg, roomKg));
+  }
   const dry = drainFor(start, excess);
-  const step = (state: Unloading, to: 'car' | 'home', kg = excess.kgOf(state.load)) =>
-    takeOff(state, excess, manner, to, kg);
   if (!excess.carHelps) return step(dry, 'home');
 
-  const shortKg = excess.kgOf(step(dry, 'car').load);
+  const carriedKg = candidatesFor(dry, excess, manner, 'car')
+    .map(({ item, reliefKg }) => Math.max(0, item.qty * reliefKg))
+    .sort((a, b) => b - a)
+    .slice(0, mostToCarry)
+    .reduce((sum, kg) => sum + kg, 0);
+  const state = step(dry, 'home', excess.kgOf(dry.load) - carriedKg, isBulky);
+  const shortKg = excess.kgOf(step(state, 'car').load);
   // What stays at home is chosen first, which keeps the car for what must come along.
-  return step(step(step(dry, 'home', shortKg), 'car'), 'home');
+  return step(step(step(state, 'home', shortKg), 'car'), 'home');
 }
 
 /** Takes `needKg` out of the car: back into the caravan as far as `caravanRoomKg`, else home. */

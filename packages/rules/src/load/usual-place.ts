@@ -15,7 +15,7 @@ function roomFor({ category, id }: CatalogueItem): Room | undefined {
 
 /**
  * The zone where this caravan's layout has room for an item of the catalogue: pans in the kitchen,
- * and the awning not there or in the washroom if the zone opposite is free.
+ * and the awning not there or in the washroom, but opposite or further forward.
  */
 export function usualZone({ zones }: Pick<LoadCaravan, 'zones'>, item: Known): ZoneCode {
   const entry = catalogueItemNamed(item.name);
@@ -25,13 +25,11 @@ export function usualZone({ zones }: Pick<LoadCaravan, 'zones'>, item: Known): Z
   const own = room && zones.find((zone) => zone.room === room);
   if (own && (room === 'washroom' || entry.pinned || Math.abs(own.xMm) <= nearAxleMm))
     return own.code;
-  const isFree = (zone: typeof usual) => !zone.room && !zone.outside;
-  const opposite = zones.find(
-    (zone) => isFree(zone) && Math.abs(zone.xMm - usual.xMm) <= sameRowMm,
-  );
-  return usual.room === 'washroom' || (usual.room && entry.category === 'pitch')
-    ? (opposite ?? usual).code
-    : usual.code;
+  if (!usual.room || usual.room === room || entry.pinned) return usual.code;
+  const [nearest = usual] = zones
+    .filter((zone) => !zone.room && !zone.outside && zone.xMm >= usual.xMm - sameRowMm)
+    .sort((a, b) => a.xMm - b.xMm);
+  return nearest.code;
 }
 
 /**

@@ -73,6 +73,10 @@ const manners: Manner[] = [
   { firstFrom: 0, cautious: true },
 ];
 
+const stepsIn = ({ drains, removals, moves }: Rearrangement) =>
+  drains.length + removals.length + moves.length;
+const fewSteps = 4;
+
 type Step = (state: Unloading, manner: Manner) => Unloading;
 
 /** The ways to the best that can be had where moves alone do not reach green. */
@@ -98,8 +102,12 @@ function remedies(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssess
     for (const manner of manners) {
       const result = finish(steps.reduce((state, step) => step(state, manner), start));
       if (doesHarm(now, result.after)) continue;
-      if (!best || rankOf(result.after) < rankOf(best.after)) best = result;
-      if (rankOf(best.after) === 0) break;
+      if (
+        !best ||
+        (rankOf(result.after) - rankOf(best.after) || stepsIn(result) - stepsIn(best)) < 0
+      )
+        best = result;
+      if (rankOf(best.after) === 0 && stepsIn(best) <= fewSteps) break;
     }
     return best;
   }
@@ -127,8 +135,7 @@ function remedies(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssess
   // If something has to come off the nose anyway, it may as well be enough.
   const first = greener && steps.includes(underLimit) ? null : least;
   const options = [first, greener].filter(
-    (option): option is Rearrangement =>
-      !!option && option.drains.length + option.removals.length + option.moves.length > 0,
+    (option): option is Rearrangement => !!option && stepsIn(option) > 0,
   );
   return { options, byMoves };
 }

@@ -7,11 +7,11 @@ import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { FormDate, FormNumber } from '@/components/form/FormFields';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { changeRecords, liveData } from '@/store/records';
-import { space } from '@/theme';
 import { askForReminders } from '../hooks/useReminderPermission';
 import { useUsualTasks } from '../hooks/useUsualTasks';
 
@@ -53,7 +53,7 @@ export function UsualTasksSheet({ caravan, onClose }: { caravan: Caravan; onClos
     >
       <AppText tone="muted">{t('maintenance.usual.explanation')}</AppText>
       {offered.map((task, index) => (
-        <View key={task.id} role="group" aria-label={task.name} style={styles.task}>
+        <View key={task.id} role="group" aria-label={task.name}>
           <CheckRow
             title={task.name}
             checked={rows[index]?.isChosen === true}
@@ -61,20 +61,21 @@ export function UsualTasksSheet({ caravan, onClose }: { caravan: Caravan; onClos
             onChange={(isChosen) => form.setValue(`tasks.${index}`, { ...task, isChosen })}
           />
           {rows[index]?.isChosen && (
-            <>
+            <Row wrap style={styles.fields}>
               <FormNumber
                 form={form}
                 name={`tasks.${index}.intervalMonths`}
                 label={t('maintenance.task.intervalMonths')}
-                symbol={t('maintenance.task.months')}
+                style={styles.months}
               />
               <FormDate
                 form={form}
                 name={`tasks.${index}.lastDoneAt`}
                 clearable
                 label={t('maintenance.task.lastDoneAt')}
+                style={styles.date}
               />
-            </>
+            </Row>
           )}
         </View>
       ))}
@@ -82,4 +83,8 @@ export function UsualTasksSheet({ caravan, onClose }: { caravan: Caravan; onClos
   );
 }
 
-const styles = StyleSheet.create({ task: { gap: space.sm } });
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+  months: { flexGrow: 1, flexBasis: 130 },
+  date: { flexGrow: 2, flexBasis: 200 },
+});

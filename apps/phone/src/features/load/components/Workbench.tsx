@@ -1,5 +1,5 @@
 import { placeOf, previewPlaces } from '@caravan/rules';
-import type { Place, Rearrangement, Recommendation, SwayWord } from '@caravan/rules';
+import type { Place, Recommendation, SwayWord } from '@caravan/rules';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -52,8 +52,7 @@ export function Workbench({ planner, advised, advice: [best], sway, show }: Prop
   }, [drag, lifted]);
 
   const advice = best && !isFineTuning(best) ? best : undefined;
-  const drawn: Rearrangement | undefined =
-    steps.begun?.rest ?? (advice && 'moves' in advice ? advice : undefined);
+  const drawn = steps.begun?.rest ?? (advice && 'moves' in advice ? advice : undefined);
 
   const { caravan, load, undo, redo } = planner;
   const panel = (

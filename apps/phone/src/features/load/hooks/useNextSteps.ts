@@ -5,10 +5,10 @@ import type { Planner } from './usePlanner';
 /** The buttons that turn each guess behind a load into a fact. */
 export function useNextSteps({ caravan, plan }: Planner, beforeLeaving?: () => void) {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const [caravanId, planId, carId] = [caravan.id, plan.id, caravan.car?.id];
-  const editCaravan = () => navigate('CaravanEditor', { caravanId });
-  const editCar = () => navigate('CarEditor', { caravanId, carId });
+  const editCaravan = () => navigation.navigate('CaravanEditor', { caravanId });
+  const editCar = () => navigation.navigate('CarEditor', { caravanId, carId });
   const button = (label: string, go: () => void) => ({
     label,
     onPress() {
@@ -18,7 +18,9 @@ export function useNextSteps({ caravan, plan }: Planner, beforeLeaving?: () => v
   });
   const isCarsLimit = carId !== undefined && caravan.estimates.includes('carMaxTongueKg');
   return {
-    weighNose: button(t('load.measure'), () => navigate('MeasureLoad', { caravanId, planId })),
+    weighNose: button(t('load.measure'), () =>
+      navigation.navigate('MeasureLoad', { caravanId, planId }),
+    ),
     checkLimit: button(t('load.next.enterLimit'), isCarsLimit ? editCar : editCaravan),
     checkMass: button(t('load.next.enterMass'), editCaravan),
     checkCar: button(t('load.next.enterCar'), editCar),

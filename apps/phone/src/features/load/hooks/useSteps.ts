@@ -59,7 +59,7 @@ export function useSteps(planner: Planner) {
     begun: holds ? progress : undefined,
     keep,
     /** Makes some of the open steps in the plan, and keeps the list while others remain. */
-    take(of: Progress, taken: readonly Step[]) {
+    take: (of: Progress, taken: readonly Step[]) => {
       const changes = changesFor(planner.caravan, planner.items, taken);
       if (changes) planner.follow(changes);
       keep(taken.length < of.open.length ? of : undefined);

@@ -113,8 +113,8 @@ export function LoadPanel({ caravan, load, sway, advisedKg, drag, show }: Props)
         </Row>
         <TongueGauge
           {...{ load, drag, advisedKg }}
-          doubtKg={caravan.doubts.tongueKg ?? 0}
-          isLimitGuessed={caravan.doubts.limit ?? false}
+          doubtKg={caravan.doubts.tongueKg}
+          isLimitGuessed={caravan.doubts.limit}
         />
       </Tappable>
       <Row wrap style={styles.tight}>

@@ -42,6 +42,13 @@ function curve({ from, to }: Arrow) {
   return { line: `M${start}Q${bend.x} ${bend.y} ${to.x} ${to.y}`, head: barb(0.5) + barb(-0.5) };
 }
 
+const inset = ({ x, y, width, height }: Rect) => ({
+  x: x + 1,
+  y: y + 1,
+  width: width - 2,
+  height: height - 2,
+});
+
 /** The places that advice fills, and an arrow for its next move. */
 export function AdvisedMoves({ areas, arrow }: { areas: readonly Rect[]; arrow: Arrow }) {
   const { goodFill, surface } = usePalette();
@@ -49,10 +56,10 @@ export function AdvisedMoves({ areas, arrow }: { areas: readonly Rect[]; arrow: 
   return (
     <View testID="advised-move" style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" fill="none" strokeLinecap="round">
-        {areas.map(({ x, y, width, height }, index) => (
+        {areas.map(inset).map((area, index) => (
           <Box
             key={index}
-            {...{ x: x + 1, y: y + 1, width: width - 2, height: height - 2 }}
+            {...area}
             rx={radius.chip}
             fill={tint(goodFill)}
             stroke={goodFill}

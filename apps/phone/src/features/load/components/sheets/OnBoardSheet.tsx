@@ -89,7 +89,7 @@ function FittingRow({
 /** What belongs to the caravan, with this plan's bottles and tank levels. */
 export function OnBoardSheet({ planner, show }: SheetProps) {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { caravan, load } = planner;
   const isSetByPlan = ({ kind }: FittingAboard) => Number(kind === 'gas' || kind === 'tank');
   const fittings = [...caravan.fittings].sort((a, b) => isSetByPlan(b) - isSetByPlan(a));
@@ -105,7 +105,7 @@ export function OnBoardSheet({ planner, show }: SheetProps) {
           label={t(`load.onBoard.${isBare ? 'add' : 'edit'}`)}
           onPress={() => {
             show();
-            navigate('Fittings', { caravanId: caravan.id });
+            navigation.navigate('Fittings', { caravanId: caravan.id });
           }}
         />
       }

@@ -23,7 +23,7 @@ const blank = { name: '', massKg: null as unknown as number, qty: 1 };
 /** Adds items, by hand or from the catalogue, and lists what the place holds. */
 export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Place }) {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const words = useLoadWords();
   const { caravan, items, load } = planner;
   const list = useRef<ListRef<PlaceEntry>>(null);
@@ -50,7 +50,7 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
   function onPick(offer: Offer) {
     if (offer.isFitting) {
       show();
-      return navigate('Fittings', { caravanId: caravan.id, add: offer.typical?.id });
+      return navigation.navigate('Fittings', { caravanId: caravan.id, add: offer.typical?.id });
     }
     setPicked(offer);
     form.reset({ name: offer.name, massKg: offer.massKg, qty: 1 });

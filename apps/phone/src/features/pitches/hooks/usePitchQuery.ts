@@ -1,10 +1,10 @@
 import { type Bounds, boundsCentre, distanceKm } from '@caravan/rules';
 import { type PitchSort, type Position, searchLimits } from '@caravan/schema';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { usePreference } from '@/hooks/usePreference';
 import { useToday } from '@/hooks/useToday';
-import { filterChoiceSchema, filtersOf, noFilters } from '../filters';
+import { type FilterChoice, filterChoiceSchema, filtersOf, noFilters } from '../filters';
 import {
   type Landmark,
   rounded,
@@ -25,6 +25,22 @@ function useSteady(position: Position | null): Position | null {
   if (hasMoved) setSteady(position);
   return hasMoved ? position : steady;
 }
+
+const frameMs = 16;
+
+/** A chip lights up first; list and markers follow. A List cannot take a deferred render. */
+function useAFrameLater<Value>(value: Value): Value {
+  const [later, setLater] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(setLater, frameMs, value);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return later;
+}
+
+/** Last year's holiday must not go on hiding pitches. */
+const withoutPastDates = (choice: FilterChoice, today: string): FilterChoice =>
+  choice.dates && choice.dates.to < today ? { ...choice, dates: null } : choice;
 
 /** Cut by characters, each of which may count twice towards the limit. */
 const nameIn = (text: string) =>
@@ -81,10 +97,9 @@ export function usePitchQuery(fix: Position | null, mapBounds: Bounds | undefine
     } else if (mapBounds) setTarget({ kind: 'area', bounds: mapBounds });
   };
 
-  // Last year's holiday must not go on hiding pitches.
-  const choice = stored.dates && stored.dates.to < today ? { ...stored, dates: null } : stored;
+  const applied = withoutPastDates(useAFrameLater(stored), today);
   const filters = {
-    ...filtersOf(choice, outfitM),
+    ...filtersOf(applied, outfitM),
     q: nameIn(typed) || undefined,
     via: way?.stops.map(rounded),
     within: way?.withinKm,
@@ -97,7 +112,7 @@ export function usePitchQuery(fix: Position | null, mapBounds: Bounds | undefine
     text,
     setText,
     typed,
-    choice,
+    choice: withoutPastDates(stored, today),
     setChoice,
     sort,
     setSort,

@@ -49,10 +49,12 @@ export function inBounds({ west, south, east, north }: Bounds): SQL {
   );
 }
 
+export const isWithin = (centre: Position, km: number): SQL =>
+  sql`${chordTo(centre)} <= ${chordOf(km / earthRadiusKm)}`;
+
 /** With bounds on the degrees, from which the planner can tell how many pitches it holds. */
 export function inCircle(centre: Position, km: number): SQL {
-  const chord = chordOf(km / earthRadiusKm);
-  return allOf(inBounds(boundsAround(centre, km + 0.001)), sql`${chordTo(centre)} <= ${chord}`);
+  return allOf(inBounds(boundsAround(centre, km + 0.001)), isWithin(centre, km));
 }
 
 export function inBoxAroundCircle(centre: Position, km: number): SQL {
@@ -73,7 +75,7 @@ export function inBoxAroundView(view: Bounds): SQL | null {
 export function besideLeg({ from, to, axes }: Leg, km: number): SQL {
   const reach = km / earthRadiusKm;
   const square = Math.PI / 2;
-  const zones = [from, to].map((stop) => sql`${chordTo(stop)} <= ${chordOf(reach)}`);
+  const zones = [from, to].map((stop) => isWithin(stop, km));
   if (axes)
     zones.unshift(
       allOf(

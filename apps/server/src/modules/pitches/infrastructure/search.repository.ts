@@ -34,6 +34,7 @@ import {
   inBoxAroundLeg,
   inBoxAroundView,
   inCircle,
+  isWithin,
 } from './search-geometry';
 
 /** Lists run upwards by the leg of the way, then by a chord or the negated rank, then by id. */
@@ -92,12 +93,13 @@ function stretchesOf(search: Search): { where: SQL; origin: Position | null }[] 
     });
   }
   const origin = search.sort === 'rating' ? null : positionOfSearch(search);
+  const { radius, ...rest } = search;
+  if (origin && radius !== undefined) {
+    const box = inBoxAroundCircle(origin, radius);
+    return [{ origin, where: matchesInBox(rest, box, isWithin(origin, radius)) }];
+  }
   const view = boundsOfSearch(search);
-  const box =
-    origin &&
-    (search.radius === undefined
-      ? view && inBoxAroundView(view)
-      : inBoxAroundCircle(origin, search.radius));
+  const box = origin && view && inBoxAroundView(view);
   return [{ origin, where: box ? matchesInBox(search, box) : matches(search) }];
 }
 
@@ -119,8 +121,9 @@ export class SearchRepository {
       const key = origin ? chordTo(origin) : sql`(-rank)`;
       const isNew =
         leg === after?.leg && sql`(${key}, id) > (${after.key}::float8, ${after.id}::uuid)`;
-      // Before PostgreSQL 17 an index cannot order by distance and then by id, so ties are sorted here.
+      // Written out, so that a prepared plan knows how few rows are wanted.
       const count = sql.raw(String(wanted));
+      // Before PostgreSQL 17 an index cannot order by distance and then by id, so ties are sorted here.
       const order = origin
         ? sql`key fetch first ${count} rows with ties`
         : sql`key, id limit ${count}`;

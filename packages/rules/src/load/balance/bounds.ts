@@ -1,4 +1,4 @@
-import type { Bay, Piece, Problem, Row } from './problem';
+import type { Piece, Problem, Row } from './problem';
 
 /**
  * A weighted sum of the problem's rows. A plan must gain at least `need` in it, and no piece can gain
@@ -103,7 +103,7 @@ export const plainBounds = (problem: Problem): Ranked[] =>
 /** `weights` has one for each row, and then the tail's. */
 function blend({ rows, bays, target }: Problem, weights: readonly number[], calms: boolean): Bound {
   const tailPrice = weights[rows.length] ?? 0;
-  const worth = bays.map((bay: Bay) => (calms ? bay.calm : 0));
+  const worth = bays.map((bay) => (calms ? bay.calm : 0));
   let need = -tailPrice * target.tailKg - slack;
   rows.forEach((row, index) => {
     const weight = weights[index];

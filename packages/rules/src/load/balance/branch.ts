@@ -10,8 +10,11 @@ const scoreOf = (shifts: readonly Shift[]): number =>
     return sum + calm - (shared ? 2 * trouble : trouble);
   }, 0);
 
-/** The pieces and their shifts, the most helpful along `lead` first: the first dive is greedy. */
-export function treeOf(problem: Problem, lead: Bound, mostPieces: number) {
+/**
+ * The pieces and their shifts, the most helpful along `lead` first: the first dive is greedy. The
+ * shifts are ranked with `tailShare` of the tail's price, so a lower share fills the tail sooner.
+ */
+export function treeOf(problem: Problem, lead: Bound, mostPieces: number, tailShare = 0.5) {
   const gains = gainsOf(problem, lead, problem.pieces);
   const pieces = problem.pieces
     .map((piece, index) => ({ piece, gain: gains[index] ?? 0 }))
@@ -20,7 +23,7 @@ export function treeOf(problem: Problem, lead: Bound, mostPieces: number) {
     .map(({ piece }) => piece);
   const { worth, tailPrice } = lead;
   const help = ({ kg, to, piece, tailKg }: Shift) =>
-    kg * ((worth[to.index] ?? 0) - (worth[piece.from.index] ?? 0)) - (tailPrice * tailKg) / 2;
+    kg * ((worth[to.index] ?? 0) - (worth[piece.from.index] ?? 0)) - tailShare * tailPrice * tailKg;
   const known: Shift[][] = [];
   const sorted = (piece: Piece) =>
     shiftsOf(piece, problem.ranges[piece.range] ?? [], problem.target.tailKg).sort(

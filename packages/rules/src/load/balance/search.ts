@@ -85,9 +85,13 @@ function deepen(problem: Problem, ranked: Ranked[], fewest: number, deepest: num
     if (found.best) return { shifts: calmed(tree, tables, found.best), fewest };
     const complete = found.left > 0 && tree.pieces.length === problem.pieces.length;
     if (complete) fewest = depth + 1;
-    const repaired =
-      complete || budget <= work.leastPerDepth ? null : repairedShifts(tree, depth, 2 * budget);
-    if (repaired) return { shifts: calmed(tree, tables, repaired), fewest };
+    if (!complete && budget > work.leastPerDepth) {
+      const sparing = treeOf(problem, lead.bound, mostPieces, 1);
+      const other =
+        branchAndBound(sparing, tables, { depth, budget: work.leastPerDepth }).best ??
+        repairedShifts(tree, depth, 2 * budget);
+      if (other) return { shifts: calmed(tree, tables, other), fewest };
+    }
     left -= budget - found.left + tree.pieces.length;
   }
   return { shifts: null, fewest };

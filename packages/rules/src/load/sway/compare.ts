@@ -1,4 +1,4 @@
-import { assessLoad, type LoadAssessment } from '../assess';
+import { assessLoad } from '../assess';
 import { problemOf } from '../balance/problem';
 import { mostCalm } from '../balance/search';
 import type { Cargo, LoadCaravan } from '../model';
@@ -21,7 +21,7 @@ const widestGap = { good: 0.02, fair: 0.06 };
 export function compareSway(
   caravan: LoadCaravan,
   items: readonly Cargo[],
-  now: LoadAssessment = assessLoad(caravan, items),
+  now = assessLoad(caravan, items),
 ): SwayComparison {
   const slopes = swaySlopes(caravan, now);
   const toKg = Math.max(now.tongueKg, Math.min(now.band.nearKg, noseWindow(caravan, now).toKg));

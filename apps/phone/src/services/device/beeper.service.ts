@@ -1,5 +1,5 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Image } from 'react-native';
+import { Image, Platform } from 'react-native';
 import Sound from 'react-native-sound';
 import beepFile from './beep.wav';
 
@@ -10,8 +10,9 @@ export interface Beeper {
 
 /** Keeps the screen on until it is closed, because the sensors stop when the phone locks. */
 export function openBeeper(): Beeper {
-  // Heard with the silent switch on. With mixing, iOS would refuse the library's options.
-  Sound.setCategory('Playback', false);
+  // Heard with the silent switch on. Without mixing, Android would stop the user's music for good;
+  // with it, iOS would refuse the library's options.
+  Sound.setCategory('Playback', Platform.OS === 'android');
   let isClosed = false;
   // The address is a raw resource's name on Android, and a file's URL on iOS.
   const sound: Sound = new Sound(Image.resolveAssetSource(beepFile).uri, undefined, () => {

@@ -62,7 +62,8 @@ function watchGps(locator: Locator, need: PositionNeed, best: Fix | undefined) {
         if (!best || fix.accuracyM <= best.accuracyM) best = fix;
         if (best.accuracyM <= accuracyM) finish(best);
       },
-      (error) => finish(failureOf(error)),
+      // A gap in reception does not end a watch that has something to improve on.
+      (error) => best ?? finish(failureOf(error)),
       { enableHighAccuracy: true, timeout: gpsMs, maximumAge },
     );
     const timer = setTimeout(() => finish({ problem: 'timeout' }), gpsMs);

@@ -1,5 +1,5 @@
 import type { MaintenanceTask } from '@caravan/schema';
-import { deviceInstant } from '../sky/device-time';
+import { instantOnClock, zoneClock } from '../sky/zone-clock';
 import { taskDueDate } from './task-status';
 
 /** iOS keeps 64 pending notifications and Android about 50; the rest would be dropped unseen. */
@@ -21,6 +21,7 @@ export interface PlannedReminder<Task> {
 export function planReminders<
   Task extends Pick<MaintenanceTask, 'id' | 'lastDoneAt' | 'intervalMonths'>,
 >(tasks: readonly Task[], now: Date): PlannedReminder<Task>[] {
+  const clock = zoneClock();
   return tasks
     .flatMap((task) => {
       const dueAt = taskDueDate(task);
@@ -30,7 +31,7 @@ export function planReminders<
         kind,
         task,
         dueAt,
-        at: deviceInstant(dueAt, reminderHour - 24 * daysAhead[kind]),
+        at: instantOnClock(clock, dueAt, reminderHour - 24 * daysAhead[kind]),
       }));
     })
     .filter(({ at }) => at > now)

@@ -1,8 +1,11 @@
-import { DAY_MINUTES } from './sun-day';
+import { DAY_MINUTES, MINUTE_MS } from './sun-day';
 
 const weekdays = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
-/** Without a zone, the one that the device has now. Throws for a zone that the system lacks. */
+/**
+ * Throws for a zone that the system lacks. Without a zone it takes the device's as it is now,
+ * whereas Hermes's `Date` keeps the one in which the app started.
+ */
 export const zoneClock = (timeZone?: string) =>
   new Intl.DateTimeFormat('en-US', {
     weekday: 'short',
@@ -24,4 +27,18 @@ export function offsetOnClock(clock: Intl.DateTimeFormat, instantMs: number): nu
   const daysAhead = ((weekday - utc.getUTCDay() + 8) % 7) - 1;
   const hoursAhead = localHour - utc.getUTCHours();
   return daysAhead * DAY_MINUTES + hoursAhead * 60 + Number(minute) - utc.getUTCMinutes();
+}
+
+/** The YYYY-MM-DD day that a clock shows at an instant. */
+export function dayOnClock(clock: Intl.DateTimeFormat, instant: Date): string {
+  const ms = instant.getTime();
+  return new Date(ms + offsetOnClock(clock, ms) * MINUTE_MS).toISOString().slice(0, 10);
+}
+
+/** When a clock shows this hour of a YYYY-MM-DD day. Negative hours reach earlier days. */
+export function instantOnClock(clock: Intl.DateTimeFormat, day: string, hour: number): Date {
+  const shownMs = Date.parse(day) + hour * 60 * MINUTE_MS;
+  const withOffsetAt = (ms: number) => shownMs - offsetOnClock(clock, ms) * MINUTE_MS;
+  // The second look corrects for a clock change between the first guess and the answer.
+  return new Date(withOffsetAt(withOffsetAt(shownMs)));
 }

@@ -1,5 +1,5 @@
-import { planReminders } from '../maintenance/reminders';
-import { deviceDay } from './device-time';
+import { planReminders } from '@caravan/rules';
+import { calendarDay } from './calendar';
 
 const Real = Intl.DateTimeFormat;
 
@@ -20,9 +20,9 @@ afterAll(() => {
 test('the day follows the device across a border', () => {
   const instant = new Date('2027-06-30T22:30:00Z');
   travelTo('Europe/Lisbon');
-  expect(deviceDay(instant)).toBe('2027-06-30');
+  expect(calendarDay(instant)).toBe('2027-06-30');
   travelTo('Europe/Madrid');
-  expect(deviceDay(instant)).toBe('2027-07-01');
+  expect(calendarDay(instant)).toBe('2027-07-01');
 });
 
 // Clocks change on the first of these days in Europe, and on the second in New Zealand.

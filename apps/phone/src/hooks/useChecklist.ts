@@ -43,19 +43,24 @@ export function useOpenList() {
   return [list ?? 'departure', open] as const;
 }
 
-/** One list and its current run. */
-export function useChecklist(list: ChecklistName): Checklist {
+/** A hook of its own, so that a tick does not derive every item's id again. */
+function useDefaults(list: ChecklistName) {
   const { language } = useFormat();
   const ownerId = useUserId();
+  // The screen is drawn once more as the account signs out.
+  const deriveId = (name: string) => (ownerId ? derivedId(ownerId, name) : name);
+  return { deriveId, defaults: defaultChecklistItems(list, language, deriveId) };
+}
+
+/** One list and its current run. */
+export function useChecklist(list: ChecklistName): Checklist {
+  const { deriveId, defaults } = useDefaults(list);
   const [allItems, runs, ticks] = [
     useRecords('checklistItem'),
     useRecords('checklistRun'),
     useRecords('checklistTick'),
   ];
 
-  // The screen is drawn once more as the account signs out.
-  const deriveId = (name: string) => (ownerId ? derivedId(ownerId, name) : name);
-  const defaults = defaultChecklistItems(list, language, deriveId);
   const items = inListOrder(allItems.filter((item) => item.list === list));
   const run = currentRun(runs, list, deriveId);
   const runId = run?.id ?? firstRunId(list, deriveId);

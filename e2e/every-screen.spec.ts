@@ -8,7 +8,7 @@ import { emulateCompass } from './support/compass';
 import { button, expect, openAs, openTab, test as base } from './support/fixtures';
 import { layoutFaults } from './support/layout';
 import { ownWords, seedTour } from './support/tour-data';
-import { stops } from './support/tour-stops';
+import { forms, stops } from './support/tour-stops';
 
 const test = base.extend<object, { camper: object }>({
   camper: [
@@ -33,7 +33,9 @@ const topmost = (page) => page.locator('body, [aria-modal=true]').last();
 async function expectRoomForEverything(page, name) {
   const devtools = await page.context().newCDPSession(page);
   const count = (role) => topmost(page).getByRole(role).count();
-  const isForm = (await count('textbox')) > 0 && (await count('tab')) === 0;
+  const isForm = forms.includes(name);
+  const hasFields = async () => (await count('textbox')) > 0 && (await count('tab')) === 0;
+  expect.soft(await hasFields(), `${name} has fields`).toBe(isForm);
   for (const [kind, { width, height, textScale, wholeWords }] of Object.entries(windows)) {
     if (kind.startsWith('keyboard') && !isForm) continue;
     await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
@@ -93,7 +95,9 @@ for (const { title, locale, texts, units, check } of tours) {
     await button(topmost(page), name).first().click();
   }
 
-  async function look(page, name) {
+  async function look(page, name, holds = 'content') {
+    const inFront = topmost(page).locator(`[data-testid=${holds}]:not([aria-hidden=true] *)`);
+    await expect(inFront.last()).toContainText(/\S/);
     await expect(page.getByRole('progressbar', { name: texts.common.loading })).toHaveCount(0);
     await check(page, name);
   }
@@ -107,7 +111,7 @@ for (const { title, locale, texts, units, check } of tours) {
       await look(page, 'SignIn');
     });
 
-    for (const [route, { way, shows, sheets = [] }] of Object.entries(stops)) {
+    for (const [route, { way, shows, holds, sheets = [] }] of Object.entries(stops)) {
       test(route, async ({ page, server, camper }) => {
         await pushRecords(server, camper, [{ type: 'settings', id: settingsId, data: { units } }]);
         const point = await emulateCompass(page);
@@ -116,7 +120,7 @@ for (const { title, locale, texts, units, check } of tours) {
         for (const target of way) await tap(page, target);
         await expect(page.getByRole('heading', { name: wordsOf(shows) }).first()).toBeVisible();
         await point(120, 1.5);
-        await look(page, route);
+        await look(page, route, holds);
 
         for (const taps of sheets) {
           for (const target of taps) await tap(page, target);

@@ -10,6 +10,7 @@ const tool = (name) => [`home.tools.${name}.title`];
 
 /**
  * For each route: its heading, what to tap from Home, and the taps that open each of its sheets.
+ * `holds` is the test id of its content, where that is no Screen's.
  * A tap is a text's key or a button's own words, `tab:` and a tab, or `#` and a test id.
  */
 export const stops = {
@@ -37,6 +38,7 @@ export const stops = {
     sheets: [['dial.align.open'], ['sun.wishes.shade'], ['sun.dates.title'], ['map.change.device']],
   },
   Pitches: {
+ holds: 'pitch-row',
     shows: 'pitches.heading.near',
     way: pitches,
     sheets: [
@@ -130,3 +132,6 @@ export const stops = {
   },
   Credits: { shows: 'settings.credits.title', way: [...settings, 'settings.credits.title'] },
 };
+
+/** The views with fields, which are also checked in the room above a keyboard. */
+export const forms = [];

@@ -38,7 +38,7 @@ export const stops = {
     sheets: [['dial.align.open'], ['sun.wishes.shade'], ['sun.dates.title'], ['map.change.device']],
   },
   Pitches: {
- holds: 'pitch-row',
+    holds: 'pitch-row',
     shows: 'pitches.heading.near',
     way: pitches,
     sheets: [

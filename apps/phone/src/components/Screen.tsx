@@ -65,7 +65,7 @@ export function Screen({ title, subtitle, actions, footer, scroll = true, wide, 
         </Row>
         {scroll ? (
           <ScrollView
-testID="content"
+            testID="content"
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content, styles.scrolling]}
@@ -73,7 +73,9 @@ testID="content"
             {children}
           </ScrollView>
         ) : (
-          <View testID="content" style={[column, styles.content, styles.fill]}>{children}</View>
+          <View testID="content" style={[column, styles.content, styles.fill]}>
+            {children}
+          </View>
         )}
         {footer ? (
           <View style={[styles.column, styles.readable, styles.footer]}>{footer}</View>

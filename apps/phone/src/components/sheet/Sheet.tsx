@@ -67,10 +67,12 @@ function SheetPage({
         <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
       </Row>
       {tall ? (
-        <View testID="content" style={[styles.content, styles.fill]}>{children}</View>
+        <View testID="content" style={[styles.content, styles.fill]}>
+          {children}
+        </View>
       ) : (
         <ScrollView
-testID="content"
+          testID="content"
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -1,11 +1,22 @@
 // Two devices with the phone's own storage and sync code, against the server.
 import { randomUUID } from 'node:crypto';
-import { changePart } from '@caravan/rules';
+import { adoptFittings, assessLoad, changePart, outfitOf, placeFields } from '@caravan/rules';
 import { recordSchemas, settingsId, tripFormSchema } from '@caravan/schema';
 import { z } from 'zod';
 import { useTestServer } from './harness';
 import { Device } from './simulation/device';
-import { caravan, entry, item, liveRecords, plan, pull, push, trip } from './sync-records';
+import {
+  caravan,
+  entry,
+  fitting,
+  item,
+  liveRecords,
+  plan,
+  pull,
+  push,
+  trip,
+  weighing,
+} from './sync-records';
 
 const server = useTestServer();
 let api, phone, tablet, failsPushes, losesReplies, onServer;
@@ -177,6 +188,83 @@ describe.each(['phone', 'tablet'])('edits made apart, and the %s syncs first', (
     await onTablet(tablet, crates);
     await meet();
     expect([loadOn(phone), loadOn(tablet)]).toEqual([load, load]);
+  });
+
+  test.each([
+    ['is lost if the other moves the item', placeFields('Z2'), false],
+    ['is lost if the other puts it in the car', placeFields('car'), false],
+    ['stays if the other renames it', { name: 'Box' }, true],
+  ])('a tick %s', async (_, fields, packed) => {
+    const crates = await shareCrates(1);
+    await change(phone, crates, fields);
+    await change(tablet, crates, { packed: true });
+    await meet();
+    expect(dataOn(phone, crates)).toMatchObject({ ...fields, packed });
+  });
+
+  test('a child whom both take out of the car leaves once', async () => {
+    const [adult, child] = [
+      { kind: 'adult', massKg: 75 },
+      { kind: 'child', massKg: 30 },
+    ];
+    summer.data.occupants = [adult, child, child];
+    await share(van, summer);
+    for (const device of [phone, tablet])
+      await change(device, summer, { occupants: [adult, child] });
+    await meet();
+    expect(dataOn(phone, summer).occupants).toEqual([adult, child]);
+  });
+
+  test('of two answers to what the empty mass includes, the one that takes off less stands', async () => {
+    await share(van);
+    await change(phone, van, { included: { gas: 10, tank: null, battery: null } });
+    await change(tablet, van, { included: { gas: 24, tank: null, battery: null } });
+    await meet();
+    expect(dataOn(phone, van).included.gas).toBe(10);
+  });
+
+  const entitiesOn = (device, wanted) =>
+    device.records
+      .all()
+      .flatMap(({ type, id, data }) => (type === wanted && data ? { ...data, id } : []));
+  function assessOn(device) {
+    const all = (type) => entitiesOn(device, type);
+    const records = { fittings: all('fitting'), weighings: all('weighing'), cars: [] };
+    const outfit = outfitOf({ ...records, caravan: all('caravan')[0] }, dataOn(device, summer));
+    return assessLoad(outfit, all('loadItem'));
+  }
+
+  test('gas that both hand over to the caravan counts once', async () => {
+    const [gas, fittingId] = [item(summer, 'Gas, 11 kg steel bottle'), randomUUID()];
+    Object.assign(gas.data, { zone: 'Z1', massKg: 24, qty: 2 });
+    await share(van, summer, gas);
+    for (const device of [phone, tablet]) {
+      const items = entitiesOn(device, 'loadItem');
+      const { fittings, plans } = adoptFittings(van.id, [], [summer], items, () => fittingId);
+      await device.edit(fittings.map(({ id, ...data }) => ({ type: 'fitting', id, data })));
+      await change(device, summer, { levels: plans[0].levels });
+      await change(device, gas, null);
+    }
+    await meet();
+    expect([assessOn(phone).totalKg, assessOn(tablet).totalKg]).toEqual([1248, 1248]);
+    expect(told()).toEqual([]);
+  });
+
+  test('a fitting that the weighing device had not seen adds to its reading', async () => {
+    await share(van, summer);
+    await phone.edit([weighing(van, 77)]);
+    await tablet.edit([fitting(van, 'equipment', 40, 'wheels')]);
+    await meet();
+    for (const device of [phone, tablet]) expect(assessOn(device).tongueKg).toBeCloseTo(81.5);
+  });
+
+  test('bikes put on a rack that the other removed keep their mass', async () => {
+    const [rack, bikes] = [fitting(van, 'drawbarRack', 8, 'drawbar'), item(summer, 'Bikes')];
+    await share(van, summer, rack, bikes);
+    await change(phone, rack, null);
+    await change(tablet, bikes, placeFields('drawbarRack'));
+    await meet();
+    for (const device of [phone, tablet]) expect(assessOn(device).placeKg.Z4).toBe(32);
   });
 
   test('removing the last crate on both takes none of those added afterwards', async () => {

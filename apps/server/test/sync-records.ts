@@ -22,6 +22,13 @@ export const caravan = (name = 'Hobby') =>
 export const plan = (parent) => record('loadPlan', { caravanId: parent.id, name: 'Summer' });
 export const item = (parent, name = 'Awning') =>
   record('loadItem', { planId: parent.id, zone: 'Z4', name, massKg: 32, qty: 1 });
+export const fitting = (parent, kind, massKg, spot) =>
+  record('fitting', { caravanId: parent.id, kind, name: kind, massKg, spot });
+export const weighing = (parent, tongueKg) =>
+  record('weighing', {
+    ...{ caravanId: parent.id, date: '2026-06-01', tongueKg },
+    load: { zoneKg: {}, fittings: [], carId: null, carLoadKg: 75 },
+  });
 export const trip = (title = 'Brittany') =>
   record('trip', { title, startDate: '2026-06-01', endDate: null });
 export const entry = (parent, text = 'Rain', photoKeys = []) =>

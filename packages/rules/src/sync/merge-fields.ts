@@ -26,6 +26,8 @@ export interface Merged extends Omit<Counted, 'count'> {
   losers: Set<Side>;
 }
 
+type Counter = NonNullable<MergeRules['counter']>;
+
 interface Verdict {
   mineWins: boolean;
   finding?: Finding;
@@ -66,6 +68,14 @@ function newerSide(fields: string[], mine: Side, held: Side): Verdict {
       .sort()
       .at(-1) ?? '';
   return { mineWins: latest(mine) >= latest(held) };
+}
+
+/** Whether one side has moved the things away from where the other ticked them. */
+function isTickStale({ tick, where }: Counter, merged: Fields, mine: Side, held: Side): boolean {
+  const [ticker, mover] = mine.data[tick] ? [mine, held] : [held, mine];
+  const isMoved = (field: string) =>
+    field in mover.at && field in ticker.data && !isSame(merged[field], ticker.data[field]);
+  return Boolean(merged[tick]) && !mover.data[tick] && where.some(isMoved);
 }
 
 /** Starts from the heavier side, which is valid, and takes all of the merge that keeps it so. */
@@ -124,6 +134,8 @@ export function mergeFields(type: RecordType, held: Side, mine: Side, from: Fiel
       Object.assign(merged, own);
     }
   }
+
+  if (counter && isTickStale(counter, merged, mine, held)) merged[counter.tick] = false;
 
   const data = validPart(type, merged, mine, held);
   for (const field of changedFields(data, merged)) {

@@ -25,7 +25,7 @@ function without(members: unknown[], others: unknown[]): unknown[] {
   }, members);
 }
 
-/** Members without a name, such as the people in a car, are added and removed as they were. */
+/** Members without a name, such as the people in a car, are added as they were, and leave once. */
 function mergeList(from: unknown[], mine: unknown[], held: unknown[], choose: Choose): unknown {
   const members = [...from, ...mine, ...held];
   if (members.every((member) => memberKeyOf(member) !== undefined)) {
@@ -34,7 +34,8 @@ function mergeList(from: unknown[], mine: unknown[], held: unknown[], choose: Ch
     return Object.values(mergeMap(byKey(from), byKey(mine), byKey(held), choose));
   }
   if (!members.every(isFields)) return choose(mine, held);
-  return [...without(held, without(from, mine)), ...without(mine, from)];
+  const removed = without(without(from, mine), without(from, held));
+  return [...without(held, removed), ...without(mine, from)];
 }
 
 /** Both sides' changes to a map or a list. `choose` settles a value that both have changed. */

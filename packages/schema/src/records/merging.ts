@@ -13,6 +13,8 @@ export interface MergeRules<Data = Record<string, unknown>> {
     most: number;
     /** The fields that say where the things are. They merge together. */
     where: Field<Data>[];
+    /** A tick that holds only for the place where it was made. */
+    tick: Field<Data>;
     /** Of two places, one that loads the caravan stands. */
     isAboard: (data: Data) => boolean;
   };
@@ -31,7 +33,7 @@ export interface MergeRules<Data = Record<string, unknown>> {
 const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
   caravan: {
     masses: ['emptyTongueKg', 'emptyMassKg'],
-    limits: ['gvmKg', 'carMaxTongueKg', 'couplingMaxTongueKg', 'axleLimitKg'],
+    limits: ['gvmKg', 'carMaxTongueKg', 'couplingMaxTongueKg', 'axleLimitKg', 'included'],
     together: [
       ['emptyTongueKg', 'measurement'],
       ['templateId', 'layout'],
@@ -58,6 +60,7 @@ const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
       field: 'qty',
       most: 99,
       where: ['zone', 'place', 'advisedToTail'],
+      tick: 'packed',
       isAboard: ({ place }) => place !== 'car' && place !== 'home',
     },
     masses: ['massKg'],

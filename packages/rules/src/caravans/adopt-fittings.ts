@@ -1,8 +1,8 @@
 // Plans once held gas, water and fitted equipment as items. These belong to the caravan.
-import type { FittingKind, LoadItem, WeighedLoad, ZoneCode } from '@caravan/schema';
+import type { FittingKind, LoadItem, WeighedLoad } from '@caravan/schema';
 import { catalogueItemNamed } from '../catalogue';
 import { massOf, roundingKg } from '../load/cargo';
-import { fittingKg, fittingKindOf, usualRackLimitsKg } from './fittings';
+import { fittingKindOf, usualRackLimitsKg } from './fittings';
 import type { FittingFacts, PlanSettings } from './outfit';
 
 type Item = Pick<LoadItem, 'id' | 'planId' | 'name' | 'zone' | 'massKg' | 'qty' | 'place'>;
@@ -51,23 +51,26 @@ function levelsOf(plan: Plan, amounts: Amounts, added: readonly FittingFacts[]) 
   return levels;
 }
 
-/** The same masses at the same points, but as fittings, so that correcting one keeps the reading. */
-function withAdopted(
-  load: WeighedLoad,
-  amounts: Amounts,
-  added: readonly FittingFacts[],
-): WeighedLoad {
+/** An item, and the fitting that takes its place. */
+interface Handover {
+  item: Item;
+  fitting: FittingFacts;
+}
+
+/** The weighed load with fittings in place of its items, so that it still gives its reading. */
+function withAdopted(load: WeighedLoad, handovers: readonly Handover[], amounts: Amounts) {
   const zoneKg = { ...load.zoneKg };
-  const fittings = [...load.fittings];
-  for (const fitting of added) {
-    const { id, kind, massKg, spot, xMm, yMm } = fitting;
-    const amount = amounts.get(fitting) ?? 0;
-    const leftKg = (zoneKg[spot as ZoneCode] ?? 0) - fittingKg(fitting, amount);
-    if (amount === 0 || leftKg < -roundingKg) continue;
-    zoneKg[spot as ZoneCode] = Math.max(leftKg, 0);
-    fittings.push({ id, kind, massKg, spot, xMm, yMm, amount, cargoKg: 0 });
+  const fittings = new Map(load.fittings.map((weighed) => [weighed.id, weighed]));
+  for (const { item, fitting } of handovers) {
+    const leftKg = (zoneKg[item.zone] ?? 0) - massOf(item);
+    if (leftKg < -roundingKg) continue;
+    zoneKg[item.zone] = Math.max(leftKg, 0);
+    const { id, kind, massKg, spot, xMm, yMm, usual } = fitting;
+    // The caravan's own equipment keeps its number, whatever a plan lists.
+    const amount = (hasLevel(kind) || usual === 0 ? amounts.get(fitting) : usual) ?? 0;
+    fittings.set(id, { id, kind, massKg, spot, xMm, yMm, cargoKg: 0, ...fittings.get(id), amount });
   }
-  return { ...load, zoneKg, fittings };
+  return { ...load, zoneKg, fittings: [...fittings.values()] };
 }
 
 /**
@@ -83,7 +86,7 @@ export function adoptFittings<Listing extends Plan>(
   idFor: (itemId: string) => string,
 ) {
   const added: FittingFacts[] = [];
-  const itemIds: string[] = [];
+  const handovers: Handover[] = [];
 
   function amountsIn(plan: Plan): Amounts {
     const amounts: Amounts = new Map();
@@ -104,7 +107,7 @@ export function adoptFittings<Listing extends Plan>(
       if (![...existing, ...added].includes(fitting)) added.push(fitting);
       const amount = kind === 'tank' ? massOf(item) : item.qty;
       amounts.set(fitting, (amounts.get(fitting) ?? 0) + amount);
-      itemIds.push(item.id);
+      handovers.push({ item, fitting });
     }
     return amounts;
   }
@@ -114,14 +117,19 @@ export function adoptFittings<Listing extends Plan>(
   return {
     fittings: added.map((fitting) => settled(fitting, lists)),
     /** The items that the fittings replace, in all of the caravan's plans. */
-    itemIds,
+    itemIds: handovers.map(({ item }) => item.id),
     /** Each plan that listed any: its levels, and what becomes of a weighing of it. */
     plans: listings
       .filter(({ amounts }) => amounts.size > 0)
       .map(({ plan, amounts }) => ({
         plan,
         levels: levelsOf(plan, amounts, added),
-        weighedLoad: (load: WeighedLoad) => withAdopted(load, amounts, added),
+        weighedLoad: (load: WeighedLoad) =>
+          withAdopted(
+            load,
+            handovers.filter(({ item }) => item.planId === plan.id),
+            amounts,
+          ),
       })),
   };
 }

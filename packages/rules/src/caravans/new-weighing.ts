@@ -118,8 +118,9 @@ export function recoverWeighing<Named extends Packing>(
   records: CaravanRecords,
   packings: readonly Named[],
 ): { weighing: WeighingFacts; packing: Named } | undefined {
-  const { measurement, emptyTongueKg, emptyMassKg } = records.caravan;
+  const { measurement } = records.caravan;
   if (!measurement) return undefined;
+  const { emptyTongueKg, emptyMassKg } = outfitOf({ ...records, weighings: [] });
   const readings = { ...measurement, axleKg: null, carKg: null, trainKg: null };
   return packings
     .map((packing) => ({

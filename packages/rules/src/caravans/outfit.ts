@@ -57,13 +57,25 @@ function racksOf({ caravan, fittings }: CaravanRecords): Outfit['racks'] {
   });
 }
 
+/** The empty figures that the caravan holds. What the maker includes is not taken off a weighing. */
+function heldFigures(caravan: Caravan, included: readonly FittedMass[]) {
+  const { measurement, emptyTongueKg, emptyMassKg, axleToCouplingMm } = caravan;
+  const moment = included.reduce((sum, { massKg, xMm }) => sum + massKg * xMm, 0);
+  const kg = included.reduce((sum, { massKg }) => sum + massKg, 0);
+  return {
+    emptyTongueKg: emptyTongueKg - (measurement ? moment / axleToCouplingMm : 0),
+    emptyMassKg: emptyMassKg - (measurement?.totalKg ? kg : 0),
+  };
+}
+
 export function outfitOf(records: CaravanRecords, plan: PlanSettings = {}) {
   const { caravan, cars } = records;
   const usualCar = cars.find(({ id }) => id === caravan.carId);
   const car = cars.find(({ id }) => id === plan.carId) ?? usualCar;
   const fittings = fittingsAboard(records, plan);
   const included = includedMasses(caravan, records.fittings);
-  const weighed = weighedFigures(caravan, included, records.weighings, car?.id);
+  const held = { ...caravan, ...heldFigures(caravan, included) };
+  const weighed = weighedFigures(held, included, records.weighings, car?.id);
   const { nose, mass } = weighed;
 
   const estimates = new Set<EstimableFigure>(caravan.estimates);
@@ -75,8 +87,8 @@ export function outfitOf(records: CaravanRecords, plan: PlanSettings = {}) {
 
   const figures = {
     ...caravan,
-    emptyTongueKg: nose?.emptyKg ?? caravan.emptyTongueKg,
-    emptyMassKg: mass?.emptyKg ?? caravan.emptyMassKg,
+    emptyTongueKg: nose?.emptyKg ?? held.emptyTongueKg,
+    emptyMassKg: mass?.emptyKg ?? held.emptyMassKg,
     carMaxTongueKg: car?.maxTongueKg ?? caravan.carMaxTongueKg,
     estimates: [...estimates],
     weighedOn: nose?.weighing.date ?? caravan.measurement?.date ?? null,

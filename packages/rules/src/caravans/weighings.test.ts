@@ -3,9 +3,11 @@ import fc from 'fast-check';
 import { car, fitting, knaus, recordsOf } from '../../test/outfit-fixtures';
 import { starterKitItems, starterKits } from '../catalogue';
 import { assessLoad } from '../load/assess';
-import { followEntry } from './drafts';
+import { adoptFittings } from './adopt-fittings';
+import { followEntry, withTemplate } from './drafts';
 import { recoverWeighing, tryWeighing } from './new-weighing';
 import { outfitOf } from './outfit';
+import { caravanTemplates } from './templates';
 import { withFittingWeighed } from './weighings';
 
 const unread = { tongueKg: null, totalKg: null, axleKg: null, carKg: null, trainKg: null };
@@ -151,4 +153,48 @@ test('a weighing stored by 0.2.0 finds its load again while a plan still gives i
   };
   expect(recoverWeighing(recordsOf({ caravan }), [nothing, family]).packing).toBe(family);
   expect(recoverWeighing(recordsOf({ caravan }), [nothing])).toBeUndefined();
+});
+
+test('what the maker includes is not taken off a weighing stored by 0.2.0', () => {
+  const measurement = { date: '2026-07-02', tongueKg: 77, totalKg: 1550 };
+  const fittings = [fitting('gas-steel-11')];
+  const asWeighed = loadOf(recordsOf({ caravan: { ...knaus, measurement }, fittings }), family);
+  const caravan = {
+    ...knaus,
+    measurement: { ...measurement, tongueKg: asWeighed.tongueKg, totalKg: asWeighed.totalKg },
+    included: { gas: 24, tank: null, battery: null },
+  };
+  expect(loadOf(recordsOf({ caravan, fittings }), family)).toMatchObject({
+    tongueKg: expect.closeTo(asWeighed.tongueKg),
+    totalKg: expect.closeTo(asWeighed.totalKg),
+  });
+  expect(recoverWeighing(recordsOf({ caravan, fittings }), [family]).packing).toBe(family);
+});
+
+test.each([
+  ['no fittings', []],
+  ['the same gas and mover', [fitting('gas-steel-11'), fitting('mover')]],
+])('handing items over to a caravan with %s keeps the reading', (_, existing) => {
+  const items = [
+    { id: 'gas', name: 'Gas, 11 kg steel bottle', zone: 'Z1', massKg: 24, qty: 2 },
+    { id: 'mover', name: 'Motor mover', zone: 'Z5', massKg: 34, qty: 1 },
+  ].map((item) => ({ ...item, planId: 'summer', place: 'caravan' }));
+  const readings = { tongueKg: 97, totalKg: 1550 };
+  const records = weighed(recordsOf({ fittings: existing }), { plan: {}, items }, readings);
+  const { fittings, plans } = adoptFittings('van', existing, [{ id: 'summer' }], items, (id) => id);
+  const [{ levels, weighedLoad }] = plans;
+  const after = recordsOf({
+    fittings: [...existing, ...fittings],
+    weighings: records.weighings.map((old) => ({ ...old, load: weighedLoad(old.load) })),
+  });
+  expect(loadOf(after, { plan: { levels }, items: [] })).toMatchObject({
+    tongueKg: expect.closeTo(97),
+    totalKg: expect.closeTo(1550),
+  });
+});
+
+test('the weighed load keeps its reading as another model', () => {
+  const records = weighed(recordsOf({ fittings: [fitting('mover')] }), family, { tongueKg: 77 });
+  const caravan = withTemplate(knaus, caravanTemplates[0]);
+  expect(loadOf({ ...records, caravan }, family).tongueKg).toBeCloseTo(77);
 });

@@ -99,14 +99,14 @@ describe('single moves', () => {
 });
 
 describe('when moving does not help', () => {
-  test('an overload names the least to leave behind and shows the result', () => {
+  test('an overload names what to take out, with 3 kg to spare, and shows the result', () => {
     const water = item('Z4', 1.5, { qty: 12 });
     const items = [item('Z4', 145, { pinned: true }), item('Z5', 145), water];
     expect(recommend(caravan, items)[0]).toMatchObject({
       kind: 'reduce',
       kg: 8,
-      removals: [{ itemId: water.id, qty: 6 }],
-      after: { totalKg: 1499, status: 'green' },
+      removals: [{ itemId: water.id, qty: 8 }],
+      after: { totalKg: 1496, status: 'green' },
     });
   });
 

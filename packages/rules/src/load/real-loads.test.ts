@@ -92,3 +92,10 @@ test('a family with gas, a mover and two e-bikes reaches green with the first ad
   expect(assessLoad(drained(caravan, advice.drains), packed).verdict.key).toBe('green');
   expect(packed.filter(({ place }) => place === 'home')).toEqual([]);
 });
+
+test('an overloaded caravan is not left right at its limit while the car has room', () => {
+  const caravan = caravanFromTemplate(caravanTemplates.find(({ id }) => id === 'silver-442'));
+  const [{ after, removals }] = recommend(caravan, kitOf(starterKits[2]));
+  expect(after.payloadLeftKg).toBeGreaterThanOrEqual(3);
+  expect(removals.filter(({ to }) => to !== 'car')).toEqual([]);
+});

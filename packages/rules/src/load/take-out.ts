@@ -21,6 +21,8 @@ export interface Excess {
   /** What a kilogram off the caravan relieves. Only a tank has no code. */
   reliefOf: (at: Pick<Lever, 'tongue'> & Partial<Lever>) => number;
   carHelps: boolean;
+  /** The margin that is worth carrying one more thing to the car. */
+  spareKg?: number;
 }
 
 export interface Manner {
@@ -192,7 +194,16 @@ export function relieve(start: Unloading, excess: Excess, manner: Manner): Unloa
     .slice(0, mostToCarry)
     .reduce((sum, kg) => sum + kg, 0);
   const state = step(dry, 'home', excess.kgOf(dry.load) - carriedKg, isBulky);
-  const shortKg = excess.kgOf(step(state, 'car').load);
+  const carried = step(state, 'car');
+  const shortKg = excess.kgOf(carried.load);
+  if (shortKg <= roundingKg) {
+    const { spareKg = 0 } = excess;
+    if (carried === state || -shortKg >= spareKg) return carried;
+    const roomier = step(state, 'car', excess.kgOf(state.load) + spareKg);
+    const isWorthIt =
+      excess.kgOf(roomier.load) < shortKg && roomier.removals.length <= carried.removals.length + 1;
+    return isWorthIt ? roomier : carried;
+  }
   // What stays at home is chosen first, which keeps the car for what must come along.
   return step(step(step(state, 'home', shortKg), 'car'), 'home');
 }

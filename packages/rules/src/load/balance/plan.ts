@@ -35,6 +35,9 @@ const ofNose = (mostKgOf: Excess['kgOf']): Excess => ({
   carHelps: true,
 });
 
+/** Nobody knows their luggage to the kilogram, so a caravan is not left right at its limit. */
+const spareKg = 3;
+
 /** Takes out what it must for every mass to be within its limit. */
 function withinLimits(start: Unloading, manner: Manner): Unloading {
   const { limit, payloadLeftKg } = start.load;
@@ -45,7 +48,7 @@ function withinLimits(start: Unloading, manner: Manner): Unloading {
   state = relieveCar(state, train.kgOf(state.load), 0);
 
   const excesses = [
-    ofMass((load) => -load.payloadLeftKg),
+    { ...ofMass((load) => -load.payloadLeftKg), spareKg },
     { ...ofMass((load) => -leftOf(load.limit.axle)), reliefOf: ({ tongue }) => 1 - tongue },
   ] satisfies Excess[];
   return excesses.reduce((sofar, excess) => relieve(sofar, excess, manner), state);

@@ -32,13 +32,12 @@ function findFitting(
 
 /** A new fitting's size and usual amount, from what the plans list of it. */
 function settled(fitting: FittingFacts, lists: readonly Amounts[]): FittingFacts {
+  const most = Math.max(...lists.map((amounts) => amounts.get(fitting) ?? 0));
+  if (!hasLevel(fitting.kind)) return { ...fitting, usual: most };
   // Another kind of bottle in a later plan replaces the first plan's, and does not join it.
   const leading = lists.find((amounts) =>
-    [...amounts.keys()].some((other) =>
-      hasLevel(fitting.kind) ? other.kind === fitting.kind : other === fitting,
-    ),
+    [...amounts.keys()].some(({ kind }) => kind === fitting.kind),
   );
-  const most = Math.max(...lists.map((amounts) => amounts.get(fitting) ?? 0));
   const massKg = fitting.kind === 'tank' ? most : fitting.massKg;
   return { ...fitting, massKg, usual: leading?.get(fitting) ?? 0 };
 }
@@ -75,8 +74,9 @@ function withAdopted(load: WeighedLoad, handovers: readonly Handover[], amounts:
 
 /**
  * Turns such items into fittings in the same zones, so that the plans that list them keep their
- * figures. Where plans disagree about a piece of equipment, the first one's version stands. A plan
- * that had forgotten it, or all gas or water, gains it. `idFor` makes an id from the first item's.
+ * figures. Where plans disagree about a piece of equipment, the first one's version and the
+ * greatest number stand. A plan that had forgotten it, or all gas or water, gains it. `idFor` makes
+ * an id from the first item's.
  */
 export function adoptFittings<Listing extends Plan>(
   caravanId: string,

@@ -92,6 +92,14 @@ describe('gas, water and equipment in stored plans', () => {
     expect(outfitFor('bare').fittings.map(({ kg }) => kg)).toEqual([48, 25, 34, 8, 0]);
   });
 
+  test('keep the greater number where plans disagree', () => {
+    const mover = items.find(({ name }) => name === 'Motor mover');
+    const listed = [mover, { ...mover, id: 'two', planId: 'winter', qty: 2 }];
+    expect(adoptFittings('van', [], plans, listed, (id) => id).fittings).toMatchObject([
+      { usual: 2 },
+    ]);
+  });
+
   test('are not added a second time', () => {
     expect(adoptFittings('van', fittings, plans, items, (id) => id).fittings).toEqual([]);
   });

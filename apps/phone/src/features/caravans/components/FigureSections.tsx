@@ -7,11 +7,11 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { FormNumber } from '@/components/form/FormFields';
 import { useFormat } from '@/hooks/useFormat';
+import { useKeptWeighing } from '@/hooks/useKeptWeighing';
 import { useCaravanRecords } from '@/hooks/useOutfit';
 import { useRecord } from '@/hooks/useRecords';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { CaravanForm } from '../hooks/useCaravanForm';
-import { useKeptWeighing } from '../hooks/useKeptWeighing';
 import { FigureField } from './FigureField';
 import { Section } from './Section';
 

@@ -183,6 +183,16 @@ describe('plans', () => {
     expectIn('tongue-load', /78\skg/);
   });
 
+  test('keep the load of a weighing from 0.2.0 before packing changes it', async () => {
+    const { caravanId, table } = await openPlanner({
+      measurement: { date: '2026-07-02', tongueKg: 66 },
+      items: [item('Crate', 'Z2', 24)],
+    });
+    expect(table('weighing')).toMatchObject([{ tongueKg: 66, planName: 'Summer' }]);
+    act(() => updateRecord('caravan', caravanId, { axleToCouplingMm: 6000 }));
+    expectIn('tongue-load', /66\skg/);
+  });
+
   test('begin with the first edit, under an id that every device derives', async () => {
     const { caravanId, table } = await openPlanner();
     expect(table('loadPlan')).toEqual([]);

@@ -7,6 +7,7 @@ import { NoCaravan } from '@/components/NoCaravan';
 import { Screen } from '@/components/Screen';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
 import { useFormat } from '@/hooks/useFormat';
+import { useKeptWeighing } from '@/hooks/useKeptWeighing';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { OpenSheet } from '../components/sheets/openSheet';
 import { PlannerSheet } from '../components/sheets/PlannerSheet';
@@ -23,6 +24,12 @@ export function LoadPlannerScreen() {
       <NoCaravan />
     </Screen>
   );
+}
+
+/** A component of its own, because it reads every plan's items and few caravans need it. */
+function KeptWeighing({ caravan }: { caravan: Caravan }) {
+  useKeptWeighing(caravan);
+  return null;
 }
 
 function LoadPlanner({ caravan }: { caravan: Caravan }) {
@@ -58,6 +65,7 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
       }
     >
       <Workbench {...{ planner, advised, advice, sway, show }} />
+      {caravan.measurement && <KeptWeighing caravan={caravan} />}
       {sheet && <PlannerSheet {...{ sheet, show, planner, advised, advice }} />}
     </Screen>
   );

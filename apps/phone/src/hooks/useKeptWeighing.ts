@@ -1,9 +1,9 @@
 import { recoverWeighing } from '@caravan/rules';
 import type { Caravan } from '@caravan/schema';
 import { useEffect } from 'react';
-import { useCaravanRecords } from '@/hooks/useOutfit';
-import { useChildRecords, useRecords } from '@/hooks/useRecords';
 import { derivedId, seedRecords, updateRecord } from '@/store/records';
+import { useCaravanRecords } from './useOutfit';
+import { useChildRecords, useRecords } from './useRecords';
 
 /** The caravan with nothing packed, and each of its plans with its items. */
 export function usePackings(caravanId: string) {

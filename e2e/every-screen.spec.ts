@@ -34,8 +34,8 @@ async function expectRoomForEverything(page, name) {
   const devtools = await page.context().newCDPSession(page);
   const count = (role) => topmost(page).getByRole(role).count();
   const isForm = forms.includes(name);
-  const hasFields = async () => (await count('textbox')) > 0 && (await count('tab')) === 0;
-  expect.soft(await hasFields(), `${name} has fields`).toBe(isForm);
+  const hasFields = (await count('textbox')) > 0 && (await count('tab')) === 0;
+  expect(hasFields, `${name} has fields`).toBe(isForm);
   for (const [kind, { width, height, textScale, wholeWords }] of Object.entries(windows)) {
     if (kind.startsWith('keyboard') && !isForm) continue;
     await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });

@@ -5,7 +5,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: '75%',
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -134,4 +134,36 @@ export const stops = {
 };
 
 /** The views with fields, which are also checked in the room above a keyboard. */
-export const forms = [];
+export const forms = [
+  'AddPitch',
+  'CarEditor',
+  'CaravanEditor',
+  'CaravanEditor-caravans.templates.change',
+  'Checklists-checklists.item.add',
+  'Compass-map.change.device',
+  'Compass-sun.dates.title',
+  'DiaryEntry',
+  'DiaryEntry-diary.pitch.choose',
+  'Fittings-caravans.fittings.other',
+  'Fittings-caravans.included.title',
+  'Load-chip-Vorzelt',
+  'Load-load.addItems',
+  'Load-load.plans.create',
+  'Load-outfit.crew.occupants',
+  'Maintenance-common.edit',
+  'Maintenance-maintenance.markDone',
+  'Maintenance-maintenance.odometer.title',
+  'Maintenance-maintenance.usual.offer',
+  'MeasureLoad',
+  'Moderation-moderation.hide',
+  'PitchDetail-pitch.facts.fillIn',
+  'PitchDetail-pitch.lists.add',
+  'Pitches-pitches.dates.chip',
+  'Pitches-pitches.filters.open',
+  'Pitches-pitches.way.title',
+  'ReviewEditor',
+  'Settings-settings.displayName',
+  'SignIn',
+  'Skyline-skyline.enter',
+  'Trip-diary.trip.edit',
+];

@@ -49,9 +49,10 @@ export const settings: typeof en = {
     noText: 'Dieses Paket nennt seine Lizenz, enthält aber keinen Lizenztext.',
     osm: {
       name: '© OpenStreetMap-Mitwirkende',
-      terms: 'Importierte Plätze, unter der Open Database License (ODbL)',
+      terms:
+        'Importierte Plätze, Umrisse der Seen und Zeitzonen, unter der Open Database License (ODbL)',
     },
-    naturalEarth: { name: 'Natural Earth', terms: 'Umrisse auf der Karte, gemeinfrei' },
+    naturalEarth: { name: 'Natural Earth', terms: 'Umrisse und Straßen auf der Karte, gemeinfrei' },
     geoNames: { name: 'GeoNames', terms: 'Ortsnamen auf der Karte, unter CC BY 4.0' },
     cldr: { name: 'Unicode CLDR', terms: 'Ländernamen, unter der Unicode-Lizenz' },
     noaa: {

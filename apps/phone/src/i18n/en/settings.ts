@@ -47,9 +47,13 @@ export const settings = {
     noText: 'This package names its licence and includes no text of it.',
     osm: {
       name: '© OpenStreetMap contributors',
-      terms: 'Imported pitches, under the Open Database License (ODbL)',
+      terms:
+        'Imported pitches, lake outlines and time zones, under the Open Database License (ODbL)',
     },
-    naturalEarth: { name: 'Natural Earth', terms: 'Outlines on the map, in the public domain' },
+    naturalEarth: {
+      name: 'Natural Earth',
+      terms: 'Outlines and roads on the map, in the public domain',
+    },
     geoNames: { name: 'GeoNames', terms: 'Place names on the map, under CC BY 4.0' },
     cldr: { name: 'Unicode CLDR', terms: 'Names of countries, under the Unicode License' },
     noaa: {

@@ -19,12 +19,12 @@ export const tripsApi = communityApi.injectEndpoints({
     }),
     sharedTrip: build.query<SharedTrip, string>({
       query: (id) => ({ url: `/trips/${id}` }),
-      async onQueryStarted(id, { dispatch, queryFulfilled, getCacheEntry }): Promise<void> {
-        await queryFulfilled.catch(() => undefined);
-        const { error } = getCacheEntry();
+      async onQueryStarted(id, request): Promise<void> {
+        await request.queryFulfilled.catch(() => undefined);
+        const { error } = request.getCacheEntry();
         if (!error || failureOf(error).status !== 404) return;
         // It was withdrawn, so it leaves the list from which it was opened.
-        dispatch(
+        request.dispatch(
           tripsApi.util.updateQueryData('sharedTrips', undefined, ({ pages }) => {
             for (const page of pages) page.items = page.items.filter((trip) => trip.id !== id);
           }),

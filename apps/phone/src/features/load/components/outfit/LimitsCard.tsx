@@ -9,7 +9,7 @@ import type { Planner } from '../../hooks/usePlanner';
 import { statusLooks } from '../../status';
 import { StatusText } from '../StatusText';
 import { SideView } from './SideView';
-import type { OutfitWords, Reading } from './useOutfitWords';
+import type { OutfitWords, Reading } from '../../hooks/useOutfitWords';
 
 function ReadingRow({ label, text, status, used }: Reading & { used?: number }) {
   const styles = useStyles();

@@ -16,15 +16,15 @@ import type { SheetProps } from '../sheets/openSheet';
 import { LimitsCard } from './LimitsCard';
 import { OccupantsSheet } from './OccupantsSheet';
 import { SwayCard } from './SwayCard';
-import { useLoadSheet } from './useLoadSheet';
-import { useOutfitWords } from './useOutfitWords';
+import { useLoadSheet } from '../../hooks/useLoadSheet';
+import { useOutfitWords } from '../../hooks/useOutfitWords';
 
 const prompt = { compact: true, kind: 'outline', icon: Plus } as const;
 
 /** Car and caravan together: their limits, the law, sway, and who rides along. */
 export function OutfitSheet({ planner, show }: SheetProps) {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { caravan, plan, items, load } = planner;
   const { car } = caravan;
   const cars = useCars();
@@ -34,7 +34,7 @@ export function OutfitSheet({ planner, show }: SheetProps) {
 
   function openCar(carId?: string) {
     show();
-    navigate('CarEditor', { caravanId: caravan.id, carId, planId: plan.id });
+    navigation.navigate('CarEditor', { caravanId: caravan.id, carId, planId: plan.id });
   }
 
   if (isSeating) return <OccupantsSheet planner={planner} onClose={() => setSeating(false)} />;

@@ -6,9 +6,9 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { exportFile } from '@/services/device/exportFile.service';
 import { useAppDispatch } from '@/store';
 import { showNotice } from '@/store/noticeSlice';
-import { usePackingList } from '../../hooks/usePackingList';
-import type { Planner } from '../../hooks/usePlanner';
-import { loadSheetPage } from './loadSheetPage';
+import { usePackingList } from './usePackingList';
+import type { Planner } from './usePlanner';
+import { loadSheetPage } from '../components/outfit/loadSheetPage';
 import type { OutfitWords } from './useOutfitWords';
 
 /** Hands the plan's load sheet to the share sheet. */

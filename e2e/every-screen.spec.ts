@@ -6,7 +6,7 @@ import * as en from '../apps/phone/src/i18n/en';
 import { expectAccessible } from './support/accessibility';
 import { emulateCompass } from './support/compass';
 import { button, expect, openAs, openTab, test as base } from './support/fixtures';
-import { layoutFaults } from './support/layout';
+import { layoutFaults, nextFrames } from './support/layout';
 import { ownWords, seedTour } from './support/tour-data';
 import { forms, stops } from './support/tour-stops';
 
@@ -23,12 +23,27 @@ const windows = {
   narrow: { width: 320, height: 568, textScale: 1, wholeWords: 20 },
   large: { width: 375, height: 812, textScale: 2, wholeWords: 12 },
   landscape: { width: 844, height: 390, textScale: 1, wholeWords: 20 },
+  tablet: { width: 1024, height: 768, textScale: 1, wholeWords: 20 },
   keyboard: { width: 360, height: 340, textScale: 1, wholeWords: 20 },
   keyboardInLandscape: { width: 844, height: 200, textScale: 1, wholeWords: 20 },
   usual: { width: 390, height: 844, textScale: 1, wholeWords: 20 },
 };
 
 const topmost = (page) => page.locator('body, [aria-modal=true]').last();
+
+const saveScreenshot = (page, kind, name) =>
+  page.screenshot({ path: `${process.env.SCREENSHOTS}/${kind}/${name}.png` });
+
+async function saveLightAndDark(page, name) {
+  for (const kind of ['tablet', 'usual']) {
+    await page.setViewportSize({ width: windows[kind].width, height: windows[kind].height });
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await nextFrames(page);
+      await saveScreenshot(page, `${kind}-${colorScheme}`, name);
+    }
+  }
+}
 
 async function expectRoomForEverything(page, name) {
   const devtools = await page.context().newCDPSession(page);
@@ -43,18 +58,16 @@ async function expectRoomForEverything(page, name) {
     await page.setViewportSize({ width, height });
     await expect(page.locator('html')).toHaveCSS('font-size', `${16 * textScale}px`);
     const faults = async () => {
-      await page.evaluate(
-        () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
-      );
+      await nextFrames(page);
       return page.evaluate(layoutFaults, { excerpts: ownWords, wholeWords });
     };
     await expect.poll(faults, { message: `${name}, ${kind}` }).toEqual([]);
-    if (process.env.SCREENSHOTS && kind !== 'usual')
-      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${kind}/${name}.png` });
+    if (process.env.SCREENSHOTS) await saveScreenshot(page, kind, name);
   }
 }
 
-async function expectAccessibleAndImperial(page) {
+async function expectAccessibleAndImperial(page, name) {
+  if (process.env.SCREENSHOTS) await saveLightAndDark(page, name);
   await expectAccessible(page);
   // The catalogue names gas bottles and cables by the size under which they are sold.
   const shown = (await topmost(page).innerText()).replaceAll(/^(Gas|Mains cable), .*/gm, '');
@@ -64,7 +77,8 @@ async function expectAccessibleAndImperial(page) {
 
 const tours = [
   {
-    title: 'in German has room at 320 px, 200 % text, in landscape and above a keyboard',
+    title:
+      'in German has room at 320 px, 200 % text, in landscape, on a tablet and above a keyboard',
     locale: 'de-DE',
     texts: de,
     units: 'metric',

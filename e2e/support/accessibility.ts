@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
+import { nextFrames } from './layout';
 
 /** No serious axe finding on what is shown now, in light and in dark. */
 export async function expectAccessible(page) {
@@ -7,9 +8,7 @@ export async function expectAccessible(page) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     const seriousFindings = async () => {
-      await page.evaluate(
-        () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
-      );
+      await nextFrames(page);
       const { violations } = await page.evaluate(() =>
         globalThis.axe.run({ resultTypes: ['violations'] }),
       );

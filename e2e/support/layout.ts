@@ -63,3 +63,9 @@ export function layoutFaults({ excerpts, wholeWords }) {
   }
   return [...faults].slice(0, 8);
 }
+
+/** Waits until a change of size or colours has been drawn. */
+export const nextFrames = (page) =>
+  page.evaluate(
+    () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+  );

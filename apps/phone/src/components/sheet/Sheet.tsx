@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useContext, useLayoutEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -40,14 +40,15 @@ function SheetPage({
 }: Props) {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
+  const { height } = useWindowDimensions();
   const showPage = useContext(ShowPageContext);
   const requestClose = useLatestCallback(() => {
     if (dirty) void confirmDiscard().then((agreed) => agreed && onClose());
     else onClose();
   });
   useLayoutEffect(
-    () => showPage?.({ title, tall, dirty, requestClose }),
-    [showPage, title, tall, dirty, requestClose],
+    () => showPage?.({ title, dirty, requestClose }),
+    [showPage, title, dirty, requestClose],
   );
 
   return (
@@ -67,7 +68,7 @@ function SheetPage({
         <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
       </Row>
       {tall ? (
-        <View testID="content" style={[styles.content, styles.fill]}>
+        <View testID="content" style={[styles.content, { height, flexShrink: 1 }]}>
           {children}
         </View>
       ) : (

@@ -18,7 +18,6 @@ import { TapShield, useShieldedSpot } from '../TapShield';
 /** What the sheet on show tells its host. */
 interface Page {
   title: string;
-  tall: boolean;
   dirty: boolean;
   requestClose: () => void;
 }
@@ -64,7 +63,7 @@ export function SheetHost({ children }: PropsWithChildren) {
       customAvoidingViewProps={{ behavior: 'padding' }}
       customStyles={{
         wrapper: { backgroundColor: palette.scrim, paddingTop: insets.top },
-        container: [styles.frame, { height: page?.tall ? '92%' : 'auto' }],
+        container: styles.frame,
         draggableIcon: styles.grip,
       }}
     >
@@ -96,6 +95,7 @@ const gripHeight = 25;
 
 const styles = StyleSheet.create({
   frame: {
+    height: 'auto',
     maxHeight: '92%',
     maxWidth: size.column,
     alignSelf: 'center',

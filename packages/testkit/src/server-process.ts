@@ -29,6 +29,7 @@ export interface ServerProcess {
 export async function startServerProcess(
   settings: Record<string, string> = {},
   args: string[] = [],
+  cli = cliPath,
 ): Promise<ServerProcess> {
   const folder = scratchFolder();
   const mailbox = await startMailbox();
@@ -44,7 +45,7 @@ export async function startServerProcess(
 
   const start = () =>
     new Promise<void>((resolve, reject) => {
-      const started = spawn(process.execPath, [cliPath, 'serve', ...args], {
+      const started = spawn(process.execPath, [cli, 'serve', ...args], {
         env,
         stdio: ['ignore', 'pipe', 'inherit'],
       });

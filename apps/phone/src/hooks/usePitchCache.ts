@@ -2,6 +2,7 @@
 import type { Pitch, PitchPin } from '@caravan/schema';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { shallowEqual } from 'react-redux';
 import type { PitchPage } from '@/services/storage/pitchCache';
 import { useAppSelector, type RootState } from '@/store';
 import { deviceApi, readOnce } from '@/store/community/deviceApi';
@@ -17,26 +18,24 @@ const isBlocked = (authorId: string | null, blockedIds: readonly string[]) =>
   authorId !== null && blockedIds.includes(authorId);
 
 /** The same object for as long as nothing changes, so that a row is not drawn again. */
-const shown = weakMapMemoize(
-  <Item extends PitchPin>(item: Item, row: Pitch, blockedIds: readonly string[]): Item => ({
-    ...item,
-    ...row,
-    ...(isBlocked(row.topTipAuthorId, blockedIds) && { topTip: null }),
-  }),
-) as <Item extends PitchPin>(item: Item, row: Pitch, blockedIds: readonly string[]) => Item;
+const withoutTip = weakMapMemoize((row: Pitch): Pitch => ({ ...row, topTip: null }));
+
+const shown = (row: Pitch, blockedIds: readonly string[]) =>
+  isBlocked(row.topTipAuthorId, blockedIds) ? withoutTip(row) : row;
 
 /** These rows or pins as last heard of from anywhere, without those that are gone. */
-export function useLatest<Item extends PitchPin>(items: readonly Item[]): Item[] {
-  const rows = useAppSelector(selectRows);
-  const blockedIds = useAppSelector(selectBlocked);
-  return items.flatMap((item) => {
-    const row = rows[item.id];
-    return row === null ? [] : row ? shown(item, row, blockedIds) : item;
-  });
+export function useLatest<Item extends PitchPin>(items: readonly Item[]): (Item | Pitch)[] {
+  const selectLatest = createSelector([selectRows, selectBlocked], (rows, blockedIds) =>
+    items.flatMap<Item | Pitch>((item) => {
+      const row = rows[item.id];
+      return row === null ? [] : row ? shown(row, blockedIds) : item;
+    }),
+  );
+  return useAppSelector(selectLatest, shallowEqual);
 }
 
 const selectHeld = createSelector([selectRows, selectBlocked], (rows, blockedIds) =>
-  Object.values(rows).flatMap((row) => (row ? shown(row, row, blockedIds) : [])),
+  Object.values(rows).flatMap((row) => (row ? shown(row, blockedIds) : [])),
 );
 
 /** Every pitch on the device. Undefined until they are read, and while they are not wanted. */
@@ -63,7 +62,7 @@ const selectKnown = createSelector(
       reviews: page.reviews.filter(byOthers),
       tips: page.tips.filter(byOthers),
     };
-    return row && { ...shown(row, row, blockedIds), ...rest };
+    return row && { ...shown(row, blockedIds), ...rest };
   },
 );
 

@@ -58,12 +58,13 @@ export function markersFor(pitches: readonly Pitch[], query: ClusterQuery): Pitc
   if (level >= streetLevel.level && shown.length <= streetLevel.mostPins)
     return { clusters: [], pitches: shown.map(pinOf), ...counted };
 
-  const cells = new Map<string, GridCell & { members: Pitch[] }>();
+  const cells = new Map<number, GridCell & { members: Pitch[] }>();
   for (const pitch of shown) {
     const { x, y } = gridCellOf(pitch, level);
-    const cell = cells.get(`${x}/${y}`) ?? { x, y, members: [] };
+    const key = x * 2 ** level + y;
+    const cell = cells.get(key) ?? { x, y, members: [] };
     cell.members.push(pitch);
-    cells.set(`${x}/${y}`, cell);
+    cells.set(key, cell);
   }
 
   const markers: PitchMarkers = { clusters: [], pitches: [], ...counted };

@@ -91,13 +91,26 @@ export function distancesFor(search: PitchSearch) {
   });
 }
 
-/** All pages at once, in order. */
+/** All pages at once, in order. The pitches are not copied, so a list can tell which rows stay. */
+export function orderedPitches<Item extends Pitch>(
+  pitches: readonly Item[],
+  search: PitchSearch,
+): Item[] {
+  const distancesOf = distancesFor(search.sort === 'rating' ? {} : search);
+  return matchingPitches(pitches, search)
+    .map((pitch) => {
+      const distances = distancesOf(pitch);
+      return {
+        pitch,
+        key: distances.way?.alongKm ?? distances.distanceKm ?? -rankingRating(pitch),
+      };
+    })
+    .sort((a, b) => a.key - b.key || (a.pitch.id < b.pitch.id ? -1 : 1))
+    .map(({ pitch }) => pitch);
+}
+
+/** As `orderedPitches`, with the distances. */
 export function searchPitches(pitches: readonly Pitch[], search: PitchSearch): FoundPitch[] {
   const distancesOf = distancesFor(search);
-  const keyOf = (pitch: FoundPitch) =>
-    (search.sort === 'rating' ? null : (pitch.way?.alongKm ?? pitch.distanceKm)) ??
-    -rankingRating(pitch);
-  return matchingPitches(pitches, search)
-    .map((pitch) => ({ ...pitch, ...distancesOf(pitch) }))
-    .sort((a, b) => keyOf(a) - keyOf(b) || (a.id < b.id ? -1 : 1));
+  return orderedPitches(pitches, search).map((pitch) => ({ ...pitch, ...distancesOf(pitch) }));
 }

@@ -44,8 +44,8 @@ interface Props {
   here?: Position | null;
   /** The map shows all of these, and moves whenever their bounds change. */
   fit?: readonly Position[];
-  /** What to show first, without `fit`. */
-  start?: Bounds;
+  /** What to show first, without `fit`. With null, the map waits to be told. */
+  start?: Bounds | null;
   insets?: MapInsets;
   /** Takes no gestures, so that a page scrolls past it. The zoom buttons still work. */
   still?: boolean;
@@ -117,7 +117,7 @@ export function PlaceMap({
               setSize({ width: layout.width, height: layout.height });
           }}
         >
-          {size && (
+          {size && start && (
             <Suspense>
               <Surface
                 ref={surface}

@@ -1,3 +1,4 @@
+import { nightsOf as nightsOfTrip } from '@caravan/rules';
 import type { Entity } from '@caravan/schema';
 
 export type PlannedStay = Entity<'plannedStay'>;
@@ -11,7 +12,5 @@ export const inTravelOrder = (stays: readonly PlannedStay[]) =>
       (a.arrival ?? undated).localeCompare(b.arrival ?? undated) || a.name.localeCompare(b.name),
   );
 
-const dayMs = 86_400_000;
-
 export const nightsOf = ({ arrival, departure }: PlannedStay) =>
-  arrival && departure ? (Date.parse(departure) - Date.parse(arrival)) / dayMs : 0;
+  arrival ? nightsOfTrip({ startDate: arrival, endDate: departure }, arrival) : 0;

@@ -32,7 +32,7 @@ function gridPath({ left, top, width, height }: Patch): string {
   ].join('');
 }
 
-function Shapes({ tile, scale }: { tile: Tile; scale: number }) {
+const Shapes = memo(function Shapes({ tile, scale }: { tile: Tile; scale: number }) {
   const colours = mapColoursOf(usePalette());
   const area = (path: string | undefined, fill: string) =>
     path && <Path d={path} fill={fill} fillRule="evenodd" />;
@@ -49,7 +49,7 @@ function Shapes({ tile, scale }: { tile: Tile; scale: number }) {
       {line(tile.motorways, colours.motorway, 1.8)}
     </>
   );
-}
+});
 
 const nameWidth = 200;
 

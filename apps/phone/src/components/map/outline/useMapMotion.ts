@@ -94,7 +94,8 @@ export function useMapMotion(start: () => Camera, { width, height }: ViewSize, e
   const moveTo = useCallback(
     (camera: Camera, byUser: boolean) => {
       const from = live.get();
-      if (Math.abs(camera.zoom - from.zoom) <= 2 && drift(from, camera) < 2 * width) {
+      const [steps, points] = [Math.abs(camera.zoom - from.zoom), drift(from, camera)];
+      if (steps + points > 0 && steps <= 2 && points < 2 * width) {
         animateTo(camera, byUser, glide);
       } else {
         live.set(camera);

@@ -14,6 +14,7 @@ import {
   type KeptArea,
 } from '@/store/community/keptAreas';
 import { newId } from '@/store/records';
+import { loadPlaces } from './useLandmarks';
 
 type Keeping = { share: number } | { problem: string } | { done: string };
 
@@ -67,7 +68,7 @@ export function useKeptAreas() {
     if (areas.length >= cacheLimits.areas)
       return setKeeping({ problem: t('pitches.areas.tooMany', { limit: cacheLimits.areas }) });
     setKeeping({ share: 0 });
-    const town = await import('@caravan/rules/places').then(
+    const town = await loadPlaces().then(
       ({ mainTownIn }) => mainTownIn(bounds)?.name,
       () => undefined,
     );

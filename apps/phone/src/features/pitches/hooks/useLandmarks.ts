@@ -31,7 +31,7 @@ export function positionsIn(text: string): Position[] {
 }
 
 // It is large, so it is read only once it is wanted.
-const loadPlaces = () => import('@caravan/rules/places');
+export const loadPlaces = () => import('@caravan/rules/places');
 
 /** Gives what a text may stand for: a position, or towns and lakes of the bundled map. */
 export function useLandmarks(near: Position | null, isWanted: boolean) {

@@ -1,6 +1,6 @@
 import { type Bounds, boundsContain, boundsShowing, lineOfWay } from '@caravan/rules';
 import type { Pitch } from '@caravan/schema';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { z } from 'zod';
 import type { MapHandle, MapView } from '@/components/map/PlaceMap';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
@@ -8,6 +8,8 @@ import { usePitch } from '@/hooks/usePitchCache';
 import { usePosition } from '@/hooks/usePosition';
 import { usePreference } from '@/hooks/usePreference';
 import { type Landmark, placesToShow } from '../scope';
+import { useByValue } from './useByValue';
+import { useHasWaited } from './useHasWaited';
 import { type PitchQuery, usePitchQuery } from './usePitchQuery';
 import { usePitchResults } from './usePitchResults';
 
@@ -15,13 +17,16 @@ const edge = z.number();
 const lastAreaSchema = z.object({ south: edge, west: edge, north: edge, east: edge });
 
 const leastRadiusKm = 1.5;
+/** A quick first answer saves drawing and searching an area that the map would leave at once. */
+const firstAnswerMs = 500;
 
 /** Keeps the map and the list in step. */
 export function usePitchFinder() {
   const map = useRef<MapHandle>(null);
   const place = usePosition();
   const [lastArea, setLastArea] = usePreference('pitchArea', lastAreaSchema);
-  const [view, setView] = useState<MapView>();
+  const [lastView, setView] = useState<MapView | null>(null);
+  const view = useByValue(lastView);
   const [hasStrayed, setStrayed] = useState(false);
   const [selection, select] = useState<{ id: string; onTop: boolean }>();
   const query = usePitchQuery(place.position, view?.bounds);
@@ -57,14 +62,21 @@ export function usePitchFinder() {
     map.current?.show(bounds);
   });
 
+  const followsResults = scope !== null && (!scope.bounds || savedOnly);
+  const around = followsResults
+    ? savedOnly
+      ? results.pitches
+      : (way?.stops ?? placesToShow(results.pitches, scope, Boolean(filters.q)))
+    : [];
+  const resultBounds = useByValue(boundsShowing(around, leastRadiusKm));
+  const isOpening = !view && !results.isCurrent && place.problem === null;
+  const isOverdue = useHasWaited(firstAnswerMs, isOpening);
+  const firstArea = isOpening && !isOverdue ? null : (resultBounds ?? lastArea);
+
   const showResults = useLatestCallback(() => {
     select(undefined);
-    if (!scope || (scope.bounds && !savedOnly)) return;
-    const places = savedOnly
-      ? results.pitches
-      : (way?.stops ?? placesToShow(results.pitches, scope, Boolean(filters.q)));
-    const bounds = boundsShowing(places, leastRadiusKm);
-    if (bounds) map.current?.show(bounds);
+    if (!followsResults) return;
+    if (resultBounds) map.current?.show(resultBounds);
     setStrayed(false);
   });
   // Once for each search: a signal that comes and goes must not move the map.
@@ -87,8 +99,8 @@ export function usePitchFinder() {
     if (landmark?.bounds) map.current?.show(landmark.bounds);
   });
   // Whoever has moved the map and then filters means the area in view.
-  const setChoice: PitchQuery['setChoice'] = useLatestCallback((choice) => {
-    query.setChoice(choice);
+  const changeChoice: PitchQuery['changeChoice'] = useLatestCallback((change) => {
+    query.setChoice({ ...query.choice, ...change });
     if (hasStrayed && view && !savedOnly) searchWithin(view.bounds);
   });
   const setSavedOnly = useLatestCallback((isOn: boolean) => {
@@ -98,7 +110,7 @@ export function usePitchFinder() {
 
   // A marker may stand for a pitch that the list has not reached.
   const isIt = ({ id }: Pitch) => id === selection?.id;
-  const listed = results.pitches.find(isIt) ?? results.cached?.find(isIt);
+  const listed = selection && (results.pitches.find(isIt) ?? results.cached?.find(isIt));
   const fetched = usePitch(selection?.onTop && !listed ? selection.id : undefined).pitch;
   const selected = listed ?? fetched ?? undefined;
   const onTop = selection?.onTop ? selected : undefined;
@@ -107,14 +119,19 @@ export function usePitchFinder() {
   const selectMarker = useLatestCallback((id: string | undefined) =>
     select(id === undefined ? undefined : { id, onTop: true }),
   );
-  const route = way ? lineOfWay(way.stops) : undefined;
+  const route = useMemo(() => (way ? lineOfWay(way.stops) : undefined), [way]);
+  const { pitches } = results;
+  const rows = useMemo(
+    () => (onTop ? [onTop, ...pitches.filter(({ id }) => id !== onTop.id)] : pitches),
+    [onTop, pitches],
+  );
 
   return {
     /** Each of these keeps its identity while the list loads more, so the map is not drawn again. */
     mapProps: {
       map,
       view,
-      start: lastArea,
+      start: view?.bounds ?? firstArea,
       place,
       route,
       found: results.markers,
@@ -128,9 +145,9 @@ export function usePitchFinder() {
     },
     view,
     place,
-    query: { ...query, lookAt, setChoice, setSavedOnly },
+    query: { ...query, lookAt, changeChoice, setSavedOnly },
     results,
-    rows: onTop ? [onTop, ...results.pitches.filter(({ id }) => id !== onTop.id)] : results.pitches,
+    rows,
     selected,
     /** Changes when the list should go back to its top. */
     listKey: searchKey + (onTop?.id ?? ''),

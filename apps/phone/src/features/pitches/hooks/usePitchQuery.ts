@@ -1,6 +1,6 @@
 import { type Bounds, boundsCentre, distanceKm } from '@caravan/rules';
-import { type PitchSort, type Position, searchLimits } from '@caravan/schema';
-import { useEffect, useState } from 'react';
+import { type PitchSearch, type PitchSort, type Position, searchLimits } from '@caravan/schema';
+import { useState } from 'react';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { usePreference } from '@/hooks/usePreference';
 import { useToday } from '@/hooks/useToday';
@@ -15,6 +15,7 @@ import {
   targetOf,
   type Way,
 } from '../scope';
+import { useByValue } from './useByValue';
 import { positionsIn, useTypingPause } from './useLandmarks';
 
 /** A fix that has only wandered must not load the list anew under the user's thumb. */
@@ -24,18 +25,6 @@ function useSteady(position: Position | null): Position | null {
     position && steady ? distanceKm(position, steady) >= samePlaceKm : position !== steady;
   if (hasMoved) setSteady(position);
   return hasMoved ? position : steady;
-}
-
-const frameMs = 16;
-
-/** A chip lights up first; list and markers follow. A List cannot take a deferred render. */
-function useAFrameLater<Value>(value: Value): Value {
-  const [later, setLater] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(setLater, frameMs, value);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return later;
 }
 
 /** Last year's holiday must not go on hiding pitches. */
@@ -97,22 +86,23 @@ export function usePitchQuery(fix: Position | null, mapBounds: Bounds | undefine
     } else if (mapBounds) setTarget({ kind: 'area', bounds: mapBounds });
   };
 
-  const applied = withoutPastDates(useAFrameLater(stored), today);
-  const filters = {
-    ...filtersOf(applied, outfitM),
+  const choice = useByValue(withoutPastDates(stored, today));
+  const filters = useByValue({
+    ...filtersOf(choice, outfitM),
     q: nameIn(typed) || undefined,
     via: way?.stops.map(rounded),
     within: way?.withinKm,
-  };
-  const scope = scopeOf(target, user, mapBounds);
-  const search =
-    scope && (savedOnly ? { ...filters, ...scope.origin, sort } : searchOf(scope, filters, sort));
+  });
+  const scope = useByValue(scopeOf(target, user, mapBounds));
+  const search = useByValue<PitchSearch | null>(
+    scope && (savedOnly ? { ...filters, ...scope.origin, sort } : searchOf(scope, filters, sort)),
+  );
 
   return {
     text,
     setText,
     typed,
-    choice: withoutPastDates(stored, today),
+    choice,
     setChoice,
     sort,
     setSort,
@@ -129,6 +119,7 @@ export function usePitchQuery(fix: Position | null, mapBounds: Bounds | undefine
   };
 }
 
-export type PitchQuery = Omit<ReturnType<typeof usePitchQuery>, 'setSavedOnly'> & {
+export type PitchQuery = Omit<ReturnType<typeof usePitchQuery>, 'setSavedOnly' | 'setChoice'> & {
+  changeChoice: (change: Partial<FilterChoice>) => void;
   setSavedOnly: (isOn: boolean) => void;
 };

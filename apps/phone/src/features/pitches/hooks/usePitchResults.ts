@@ -1,9 +1,10 @@
-import { type Bounds, markersFor, searchPitches } from '@caravan/rules';
-import type { PitchMarkers } from '@caravan/schema';
+import { type Bounds, markersFor, orderedPitches } from '@caravan/rules';
+import type { Page, Pitch, PitchMarkers } from '@caravan/schema';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { failureOf } from '@/api/http';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useOnline } from '@/hooks/useOnline';
 import { useHeldPitches, useLatest } from '@/hooks/usePitchCache';
 import { searchApi } from '@/store/community/searchApi';
@@ -14,9 +15,15 @@ const retryEveryMs = 15_000;
 const wholeWorld = { west: -180, south: -90, east: 180, north: 90 };
 const none: ListedPitch[] = [];
 
+/** A rating that changes between two pages can bring a pitch twice. */
+function useListed(pages: Page<Pitch>[] | undefined) {
+  const items = pages?.flatMap((page) => page.items) ?? none;
+  return useLatest([...new Map(items.map((pitch) => [pitch.id, pitch])).values()]);
+}
+
 /** The list and the markers: from the server, or by the same rules from what the device holds. */
 export function usePitchResults(
-  { search, scope, filters, savedOnly }: PitchQuery,
+  { search, scope, filters, savedOnly }: Omit<PitchQuery, 'changeChoice'>,
   mapBounds: Bounds | undefined,
 ) {
   const online = useOnline();
@@ -39,23 +46,27 @@ export function usePitchResults(
   const cached = useHeldPitches(isOffline && !savedOnly);
   const atHand = savedOnly ? saved : cached;
 
-  const pages = found.data?.pages;
   const refusal = failure && !isLocal ? failure.message : undefined;
-  // The previous answer stays up until the next is there. A rating that changes between two
-  // pages can bring a pitch twice.
-  const items =
-    refusal !== undefined || savedOnly ? none : (pages?.flatMap((page) => page.items) ?? none);
-  const listed = useLatest([...new Map(items.map((pitch) => [pitch.id, pitch])).values()]);
-  const pitches: ListedPitch[] = atHand && search ? searchPitches(atHand, search) : listed;
+  // The previous answer stays up until the next is there.
+  const listed = useListed(refusal !== undefined || savedOnly ? undefined : found.data?.pages);
+  const pitches: ListedPitch[] = useMemo(
+    () => (atHand && search ? orderedPitches(atHand, search) : listed),
+    [atHand, search, listed],
+  );
 
   const markersIn = (bounds: Bounds | null | undefined) =>
     bounds && !isLocal ? { ...filters, ...bounds } : skipToken;
-  const { data: served } = searchApi.usePitchMarkersQuery(markersIn(mapBounds));
+  const { data: served } = searchApi.usePitchMarkersQuery(markersIn(mapBounds), {
+    selectFromResult: ({ data }) => ({ data }),
+  });
   const pins = useLatest(served?.pitches ?? none);
-  const markers: PitchMarkers | undefined =
-    atHand && mapBounds
-      ? markersFor(atHand, { ...filters, ...mapBounds })
-      : served && { ...served, pitches: pins };
+  const markers: PitchMarkers | undefined = useMemo(
+    () =>
+      atHand && mapBounds
+        ? markersFor(atHand, { ...filters, ...mapBounds })
+        : served && { ...served, pitches: pins },
+    [atHand, filters, mapBounds, served, pins],
+  );
 
   const hasMore = !isLocal && found.hasNextPage;
   const { currentData: counted } = searchApi.usePitchMarkersQuery(
@@ -64,6 +75,9 @@ export function usePitchResults(
   const isCurrent = isLocal
     ? atHand !== undefined
     : found.currentData !== undefined || refusal !== undefined;
+  const loadMore = useLatestCallback(
+    () => void (hasMore && !found.isFetching && found.fetchNextPage()),
+  );
 
   return {
     pitches,
@@ -79,7 +93,7 @@ export function usePitchResults(
     hasSaved: (saved?.length ?? 0) > 0,
     hasMore,
     isLoadingMore: found.isFetchingNextPage,
-    loadMore: () => void (hasMore && !found.isFetching && found.fetchNextPage()),
+    loadMore,
     retry: online && !found.isUninitialized ? () => void found.refetch() : undefined,
   };
 }

@@ -1,7 +1,7 @@
 import { boundsCentre, boundsContain, currencyIn, foldText } from '@caravan/rules';
 import type { Pitch } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import {
   Keyboard,
   type LayoutChangeEvent,
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { size, space, usePalette } from '@/theme';
 import { DatesSheet } from '../components/finding/DatesSheet';
+import { FilterChips } from '../components/finding/FilterChips';
 import { FilterSheet } from '../components/finding/FilterSheet';
 import { ListHeading } from '../components/finding/ListHeading';
 import { ListPanel, type PanelStop } from '../components/finding/ListPanel';
@@ -22,6 +23,8 @@ import { PitchMap } from '../components/finding/PitchMap';
 import { SearchBar } from '../components/finding/SearchBar';
 import { Suggestions } from '../components/finding/Suggestions';
 import { WaySheet } from '../components/finding/WaySheet';
+import { countOf } from '../filters';
+import { useHasWaited } from '../hooks/useHasWaited';
 import { useKeptAreas } from '../hooks/useKeptAreas';
 import { type Suggestion, useLandmarks } from '../hooks/useLandmarks';
 import { usePitchFinder } from '../hooks/usePitchFinder';
@@ -30,6 +33,8 @@ import { usePitchFinder } from '../hooks/usePitchFinder';
 const halfShare = 0.52;
 /** From this zoom on, the middle of the map is a fair guess at where a new pitch lies. */
 const placeZoom = 10;
+/** The towns are read ahead, but only once map and list are up. */
+const settlingMs = 1000;
 
 const measured = (take: (height: number) => void) => (event: LayoutChangeEvent) => {
   // A tab that is out of sight reports no size.
@@ -49,7 +54,8 @@ export function PitchesScreen() {
   const [hasFocused, setFocused] = useState(false);
   const { query } = finder;
   const user = finder.place.position;
-  const landmarksFor = useLandmarks(user, hasFocused || finder.rows.length > 0);
+  const hasSettled = useHasWaited(settlingMs, finder.view !== null);
+  const landmarksFor = useLandmarks(user, hasFocused || hasSettled);
   const [stop, setStop] = useState<PanelStop>('half');
   const [screenHeight, setScreenHeight] = useState(0);
   const [barHeight, setBarHeight] = useState(0);
@@ -69,24 +75,24 @@ export function PitchesScreen() {
     finder.selectRow(pitch);
     navigation.navigate('PitchDetail', { pitchId: pitch.id });
   });
-  const add = () => {
+  const add = useLatestCallback(() => {
     const { view } = finder;
     const inView = view && user && boundsContain(view.bounds, user) ? user : null;
     const middle = view && view.zoom >= placeZoom ? boundsCentre(view.bounds) : null;
     navigation.navigate('AddPitch', { ...(inView ?? middle) });
-  };
+  });
   const type = useLatestCallback((text: string) => {
     query.setText(text);
     // The keyboard would hide a lower panel.
     setStop(text === '' ? 'half' : 'full');
   });
   const showBoth = () => setStop('half');
-  const choose = (place: Suggestion) => {
+  const choose = useLatestCallback((place: Suggestion) => {
     Keyboard.dismiss();
     query.lookAt(place);
     showBoth();
-  };
-  const submit = () => {
+  });
+  const submit = useLatestCallback(() => {
     const [first, otherReading] = landmarksFor(query.text.trim(), 1);
     if (otherReading) return;
     const isMeant =
@@ -96,9 +102,10 @@ export function PitchesScreen() {
         foldText(first.name) === foldText(query.text));
     if (isMeant && query.text !== query.scope?.name) choose(first);
     else showBoth();
-  };
+  });
 
-  const places = landmarksFor(query.typed, 3);
+  const { typed } = query;
+  const places = useMemo(() => landmarksFor(typed, 3), [landmarksFor, typed]);
   const suggestions = places.length > 0 && (
     <Suggestions places={places} origin={user} onChoose={choose} />
   );
@@ -131,10 +138,19 @@ export function PitchesScreen() {
           style={[styles.bar, { paddingTop: safe.top + space.md }]}
         >
           <SearchBar
-            query={query}
+            text={query.text}
+            count={countOf(query.choice)}
             onType={type}
             onFocus={() => setFocused(true)}
             onSubmit={submit}
+            onFilters={() => setSheet('filters')}
+          />
+          <FilterChips
+            choice={query.choice}
+            hasWay={query.way !== null}
+            savedOnly={query.savedOnly}
+            onChange={query.changeChoice}
+            onSavedOnly={query.setSavedOnly}
             onOpen={setSheet}
           />
         </View>
@@ -165,7 +181,7 @@ export function PitchesScreen() {
       {sheet === 'dates' && (
         <DatesSheet
           dates={query.choice.dates}
-          onChange={(dates) => query.setChoice({ ...query.choice, dates })}
+          onChange={(dates) => query.changeChoice({ dates })}
           onClose={closeSheet}
         />
       )}

@@ -31,7 +31,10 @@ export function LocationCard({ pitch, hasScrolled }: { pitch: KnownPitch; hasScr
   const { height } = useWindowDimensions();
   const frame = useRef<View>(null);
   const checkFrame = () =>
-    frame.current?.measureInWindow((_x, y) => y < height - size.control && setStartsInView(true));
+    frame.current?.measureInWindow((_x, y, width) => {
+      // A screen that is out of sight reports no size.
+      if (width > 0 && y < height - size.control) setStartsInView(true);
+    });
   const coordinates = plainCoordinates(pitch);
 
   const tell = (handing: Promise<'offered' | 'copied'>) =>

@@ -26,7 +26,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClose }: Props) {
+export function FilterSheet({ query: { choice, changeChoice }, localCurrency, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePitchWords();
@@ -35,8 +35,7 @@ export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClo
   const [isMistyped, setMistyped] = useState(false);
   const setPrice = (amount: number | null) => {
     setMistyped(Number.isNaN(amount));
-    setChoice({
-      ...choice,
+    changeChoice({
       maxPrice: amount === null || Number.isNaN(amount) ? null : { amount, currency },
     });
   };
@@ -52,7 +51,7 @@ export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClo
             : t('pitches.filters.fitsHelp', { length: words.length(words.outfitM) })
         }
         checked={choice.fits}
-        onChange={(fits) => setChoice({ ...choice, fits })}
+        onChange={(fits) => changeChoice({ fits })}
       />
       <Labelled label={t('pitches.filters.type')}>
         <Row wrap>
@@ -61,7 +60,7 @@ export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClo
               key={type}
               label={words.type(type)}
               selected={choice.type.includes(type)}
-              onPress={() => setChoice({ ...choice, type: toggled(choice.type, type) })}
+              onPress={() => changeChoice({ type: toggled(choice.type, type) })}
             />
           ))}
         </Row>
@@ -76,7 +75,7 @@ export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClo
           })),
         ]}
         value={choice.minRating}
-        onChange={(minRating) => setChoice({ ...choice, minRating })}
+        onChange={(minRating) => changeChoice({ minRating })}
       />
       <Choice
         label={t('pitches.filters.officialStars')}
@@ -88,7 +87,7 @@ export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClo
           })),
         ]}
         value={choice.minStars}
-        onChange={(minStars) => setChoice({ ...choice, minStars })}
+        onChange={(minStars) => changeChoice({ minStars })}
       />
       <Labelled label={t('pitches.filters.facilities')} hint={t('pitches.filters.facilitiesHelp')}>
         <Row wrap>
@@ -97,9 +96,7 @@ export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClo
               key={facility}
               label={words.facility(facility)}
               selected={choice.facilities.includes(facility)}
-              onPress={() =>
-                setChoice({ ...choice, facilities: toggled(choice.facilities, facility) })
-              }
+              onPress={() => changeChoice({ facilities: toggled(choice.facilities, facility) })}
             />
           ))}
         </Row>
@@ -117,7 +114,7 @@ export function FilterSheet({ query: { choice, setChoice }, localCurrency, onClo
         kind="quiet"
         label={t('pitches.filters.clear')}
         disabled={countOf(choice) === 0}
-        onPress={() => setChoice(noFilters)}
+        onPress={() => changeChoice(noFilters)}
       />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -30,16 +30,34 @@ export function ListPanel({ heights, stop, onStop, heading, onGripHeight, childr
   const { t } = useTranslation();
   const { background, border, outline } = usePalette();
   const resting = heights[stop];
+  const { full } = heights;
   const height = useSharedValue(resting);
   const lastDragAt = useSharedValue(0);
-  useEffect(() => height.set(withTiming(resting, slide)), [height, resting]);
+  // It slides as a whole, laid out for the most that can show until it next comes to rest.
+  const [reach, setReach] = useState(resting);
+  const slideTo = useCallback(
+    (target: number) => {
+      'worklet';
+      height.set(
+        withTiming(target, slide, (finished) => {
+          if (finished) scheduleOnRN(setReach, target);
+        }),
+      );
+    },
+    [height],
+  );
+  useEffect(() => slideTo(resting), [slideTo, resting]);
 
   const drag = usePanGesture({
     activeOffsetY: [-8, 8],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setReach, full);
+    },
     onUpdate: ({ changeY }) => {
       'worklet';
       lastDragAt.set(Date.now());
-      height.set(Math.min(heights.full, Math.max(heights.low, height.get() - changeY)));
+      height.set(Math.min(full, Math.max(heights.low, height.get() - changeY)));
     },
     onDeactivate: ({ velocityY }) => {
       'worklet';
@@ -48,11 +66,15 @@ export function ListPanel({ heights, stop, onStop, heading, onGripHeight, childr
       const nearest = panelStops.reduce((best, next) =>
         Math.abs(heights[next] - aim) < Math.abs(heights[best] - aim) ? next : best,
       );
-      height.set(withTiming(heights[nearest], slide));
+      slideTo(heights[nearest]);
       scheduleOnRN(onStop, nearest);
     },
   });
-  const sized = useAnimatedStyle(() => ({ height: height.get() }), [height]);
+  const lowered = useAnimatedStyle(
+    () => ({ transform: [{ translateY: full - height.get() }] }),
+    [full, height],
+  );
+  const sized = { height: full, paddingBottom: Math.max(0, full - Math.max(reach, resting)) };
 
   // Taps go round all three stops, for those who cannot drag. A browser ends a drag with a click.
   const step = () => {
@@ -62,7 +84,7 @@ export function ListPanel({ heights, stop, onStop, heading, onGripHeight, childr
 
   return (
     <Animated.View
-      style={[styles.panel, { backgroundColor: background, borderColor: border }, sized]}
+      style={[styles.panel, { backgroundColor: background, borderColor: border }, sized, lowered]}
     >
       <GestureDetector gesture={drag}>
         <View

@@ -57,7 +57,7 @@ export function NoPitches({ finder }: { finder: PitchFinder }) {
         icon={SearchX}
         title={t('pitches.empty.filteredTitle')}
         message={t('pitches.empty.filtered')}
-        action={offer(t('pitches.filters.clear'), () => query.setChoice(noFilters))}
+        action={offer(t('pitches.filters.clear'), () => query.changeChoice(noFilters))}
       />
     );
   if (query.filters.q && !hasNothingCached) {

@@ -1,5 +1,5 @@
 import { distancesFor } from '@caravan/rules';
-import type { Pitch } from '@caravan/schema';
+import type { Pitch, PitchSearch } from '@caravan/schema';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { type ReactNode, useEffect, useRef } from 'react';
@@ -29,18 +29,11 @@ const idOf = ({ id }: Pitch) => id;
 /** A row is reused for one of the same build, so that only its words change. */
 const buildOf = ({ photoKeys, topTip }: Pitch) => `${photoKeys.length > 0}/${topTip !== null}`;
 
-export function PitchList({ finder, suggestions, onOpen, onAdd }: Props) {
+function useDistanceWords(search: PitchSearch | null) {
   const { t } = useTranslation();
   const words = usePitchWords();
-  const { rows, results, listKey } = finder;
-  const list = useRef<ListRef<ListedPitch>>(null);
-  useEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [listKey, results.isOffline],
-  );
-
-  const distancesOf = distancesFor(finder.query.search ?? {});
-  const distanceTo = (pitch: Pitch) => {
+  const distancesOf = distancesFor(search ?? {});
+  return (pitch: Pitch) => {
     const { way, distanceKm } = distancesOf(pitch);
     if (!way) return distanceKm === null ? undefined : words.distance(distanceKm);
     return t('pitches.row.onWay', {
@@ -48,6 +41,21 @@ export function PitchList({ finder, suggestions, onOpen, onAdd }: Props) {
       off: words.distance(way.offKm),
     });
   };
+}
+
+export function PitchList({ finder, suggestions, onOpen, onAdd }: Props) {
+  const { t } = useTranslation();
+  const words = usePitchWords();
+  const { rows, listKey } = finder;
+  const { search } = finder.query;
+  const { isCurrent, isOffline, hasMore, isLoadingMore, loadMore } = finder.results;
+  const list = useRef<ListRef<ListedPitch>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [listKey, isOffline],
+  );
+
+  const distanceTo = useDistanceWords(search);
   const selectedId = finder.selected?.id;
   const renderItem = ({ item }: { item: ListedPitch }) => (
     <PitchRow
@@ -60,7 +68,7 @@ export function PitchList({ finder, suggestions, onOpen, onAdd }: Props) {
   );
 
   return (
-    <View aria-busy={!results.isCurrent} style={styles.list}>
+    <View aria-busy={!isCurrent} style={styles.list}>
       <List
         ref={list}
         testID="pitch-list"
@@ -69,25 +77,25 @@ export function PitchList({ finder, suggestions, onOpen, onAdd }: Props) {
         keyExtractor={idOf}
         getItemType={buildOf}
         keyboardDismissMode="on-drag"
-        onEndReached={results.loadMore}
+        onEndReached={loadMore}
         onEndReachedThreshold={3}
         ListHeaderComponent={
           <View style={styles.header}>
             {suggestions}
-            {results.isOffline && (
+            {isOffline && (
               <View style={styles.banner}>
                 <Banner tone="warning" icon={CloudOff} message={t('pitches.offline')} />
               </View>
             )}
           </View>
         }
-        ListEmptyComponent={suggestions ? null : <NoPitches finder={finder} />}
+        ListEmptyComponent={suggestions || rows.length > 0 ? null : <NoPitches finder={finder} />}
         ListFooterComponent={
-          results.hasMore ? (
-            <View style={styles.more}>{results.isLoadingMore && <Loading />}</View>
+          hasMore ? (
+            <View style={styles.more}>{isLoadingMore && <Loading />}</View>
           ) : (
             <View style={styles.footer}>
-              {results.isCurrent && (
+              {isCurrent && (
                 <Button
                   compact
                   kind="quiet"

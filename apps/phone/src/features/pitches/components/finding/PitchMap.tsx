@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import Tent from 'lucide-react-native/icons/tent';
 import TreePine from 'lucide-react-native/icons/tree-pine';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import type { Glyph } from '@/components/Icon';
@@ -28,7 +28,13 @@ type Props = PitchFinder['mapProps'] & {
 
 const typeIcons: Record<PitchType, Glyph> = { campsite: Tent, aire: Caravan, free: TreePine };
 
-export function PitchMap({ map, insets, onSelect, onOpen, ...finder }: Props) {
+export const PitchMap = memo(function PitchMap({
+  map,
+  insets,
+  onSelect,
+  onOpen,
+  ...finder
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePitchWords();
@@ -124,7 +130,7 @@ export function PitchMap({ map, insets, onSelect, onOpen, ...finder }: Props) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   offer: {

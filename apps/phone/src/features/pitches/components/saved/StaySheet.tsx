@@ -58,7 +58,8 @@ export function StaySheet({ stay, place, onClose }: StayTarget & { onClose: () =
       .filter(({ id }) => !stays.some((one) => one.listId === id && one.pitchId === pitchId))
       .reverse(),
   );
-  const { listId = lists[0]?.id ?? null, arrival = null, departure = null, note = '' } = stay ?? {};
+  const listId = stay?.listId ?? lists[0]?.id ?? null;
+  const { arrival = null, departure = null, note = '' } = stay ?? {};
   const form = useSchemaForm(formSchema, { listId, listName: '', arrival, departure, note });
   const isNewList = useWatch({ control: form.control, name: 'listId' }) === null;
 

@@ -35,25 +35,27 @@ export function ListRow({ title, detail, icon, iconTone, tone, aside, actions, .
       {aside}
     </>
   );
+  const style = [styles.main, Boolean(actions) && styles.besideActions];
+  const main = props.onPress ? (
+    <Tappable style={style} {...props}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  if (!actions) return main;
   return (
-    <Row wrap={Boolean(actions)}>
-      {props.onPress ? (
-        <Tappable style={styles.main} {...props}>
-          {content}
-        </Tappable>
-      ) : (
-        <View style={styles.main}>{content}</View>
-      )}
+    <Row wrap>
+      {main}
       {actions}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  // A button that large text has made wide moves below the words.
+  besideActions: { flex: 1, minWidth: '45%' },
   main: {
-    flex: 1,
-    // A button that large text has made wide moves below the words.
-    minWidth: '45%',
     minHeight: size.target + space.sm,
     flexDirection: 'row',
     alignItems: 'center',

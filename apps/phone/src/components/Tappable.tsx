@@ -19,7 +19,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 /** Whatever can be tapped: a button by default, large enough for a thumb, dimmed while pressed. */
 export function Tappable({
   role = 'button',
-  repeatable = role !== 'button',
+  repeatable,
   style,
   disabled,
   onPress,
@@ -35,7 +35,8 @@ export function Tappable({
         finger.current = pageX ? { x: pageX, y: pageY } : undefined;
       }}
       onPress={(event) => {
-        if (finger.current && !repeatable) raiseShield(finger.current);
+        const actsOnce = !(repeatable ?? role !== 'button');
+        if (finger.current && actsOnce) raiseShield(finger.current);
         onPress?.(event);
       }}
       style={({ pressed }) => [

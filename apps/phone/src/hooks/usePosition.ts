@@ -1,6 +1,6 @@
 import { positionSchema, type Position } from '@caravan/schema';
-import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { z } from 'zod';
 import type { PositionNeed } from '@/services/device/position.types';
 import { useAppDispatch, useAppSelector } from '@/store';
@@ -28,17 +28,18 @@ export function usePosition({ ask = true } = {}) {
   const dispatch = useAppDispatch();
   const { known, isLocating, problem } = useAppSelector((state) => state.position);
   const [picked, keepPicked] = usePreference('pickedPosition', timedPositionSchema);
-  const isFocused = useIsFocused();
-  const isInView = useInForeground() && isFocused;
+  const inForeground = useInForeground();
 
-  // Before the first paint, so that an old position never shows.
-  useLayoutEffect(() => {
-    if (!isInView) return;
-    const freshen = () => dispatch(freshenPosition(ask, picked));
-    freshen();
-    const timer = setInterval(freshen, checkEveryMs);
-    return () => clearInterval(timer);
-  }, [ask, dispatch, isInView, picked]);
+  // React runs a navigation's effects before it paints, so an old position never shows.
+  useFocusEffect(
+    useCallback(() => {
+      if (!inForeground) return;
+      const freshen = () => dispatch(freshenPosition(ask, picked));
+      freshen();
+      const timer = setInterval(freshen, checkEveryMs);
+      return () => clearInterval(timer);
+    }, [ask, dispatch, inForeground, picked]),
+  );
 
   return {
     position: known?.position ?? null,

@@ -241,5 +241,5 @@ test('leaving with changes and deleting both ask first', async ({ page, server, 
   await button(page, 'Cancel').click();
   await button(page, 'Delete caravan').click();
   await button(page, 'Delete').click();
-  await expect(page.getByText('No caravan yet')).toBeVisible();
+  await expect(page.getByText('No caravan yet').filter({ visible: true })).toBeVisible();
 });

@@ -25,7 +25,7 @@ test('a wrong code is refused in place, and the right one signs in for good', as
   await page.getByLabel('Six-digit code').fill(code);
   await button(page, 'Sign in').click();
   await button(page, 'Back').click();
-  await expect(page.getByText('No caravan yet')).toBeVisible();
+  await expect(page.getByText('No caravan yet').filter({ visible: true })).toBeVisible();
   await expectAccessible(page);
 
   // With the app on the device and no server in reach.

@@ -88,7 +88,7 @@ test('a failed first sync says so, and never that there is no caravan', async ({
   await expectAccessible(page);
   await button(page, 'Continue without waiting').click();
   await expect(button(page, 'Settings')).toBeVisible();
-  await expect(page.getByText('No caravan yet')).toHaveCount(0);
+  await expect(page.getByText('No caravan yet').filter({ visible: true })).toHaveCount(0);
   await page.unroute('**/sync/**');
   // Unless a retry of the app's own has come first.
   await button(page, 'Try again').or(page.getByText('Family van')).first().click();
@@ -181,7 +181,7 @@ test('signing out with unsent changes asks, hides them from the next account, an
   const otherEmail = newEmail();
   await signInWithCode(page, server, otherEmail);
   await button(page, 'Back').click();
-  await expect(page.getByText('No caravan yet')).toBeVisible();
+  await expect(page.getByText('No caravan yet').filter({ visible: true })).toBeVisible();
   await synced(page);
   expect(await tasksOnServer(server, await server.signIn(otherEmail))).toEqual([]);
   await signOut(page);

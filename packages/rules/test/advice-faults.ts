@@ -1,19 +1,22 @@
 // The rules for advice, written out again from their wording and not from the code that gives it.
 import { applyAdvice, assessLoad, balanceLoad, placeOf, planBalance, recommend } from '../src';
-import { suggestMoves } from '../src';
+import { placesOf, suggestMoves } from '../src';
 
 const noise = 1e-6;
 const spotOf = (caravan, code) =>
   [...caravan.zones, ...(caravan.racks ?? [])].find((spot) => spot.code === code);
 
+const isWashroom = (caravan, code) =>
+  (caravan.layout ? placesOf(caravan) : caravan.zones).some(
+    (zone) => zone.code === code && zone.room === 'washroom',
+  );
+
 export function maySit(caravan, { pinned, placement = 'anywhere' }, code) {
   const spot = spotOf(caravan, code);
-  if (!spot || pinned) return false;
+  if (!spot || pinned || isWashroom(caravan, code)) return false;
   if (code.endsWith('Rack')) return placement === 'rack';
   if (spot.outside) return placement === 'outside' || placement === 'anywhere';
-  return placement === 'rack'
-    ? Math.abs(spot.xMm) <= 750 && spot.room !== 'washroom'
-    : /inside|anywhere/.test(placement);
+  return placement === 'rack' ? Math.abs(spot.xMm) <= 750 : /inside|anywhere/.test(placement);
 }
 
 function* faultsOfChanges(caravan, items, { drains = [], removals = [], moves = [], after }) {
@@ -28,6 +31,8 @@ function* faultsOfChanges(caravan, items, { drains = [], removals = [], moves = 
     else if (item.declined?.includes(line.from ? 'move' : 'remove')) yield 'was declined';
     else if (line.to === 'home' && item.essential) yield `leaves ${item.id} at home`;
     else if (line.from && !maySit(caravan, item, line.to)) yield `puts ${item.id} in ${line.to}`;
+    else if (line.to === 'caravan' && !maySit(caravan, item, item.zone))
+      yield `puts ${item.id} back in ${item.zone}`;
   }
   const inTail = (code) => spotOf(caravan, code).xMm < -1500;
   const tailKg = moves

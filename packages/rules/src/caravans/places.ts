@@ -1,5 +1,6 @@
 import type { Language, Localized, Zone, ZoneCode } from '@caravan/schema';
 import type { Room } from '../load/model';
+import { foldText } from '../text/fold';
 import { type Area, type CaravanShape, furnitureOf } from './geometry';
 import type { FurnitureKind } from './layouts';
 
@@ -36,6 +37,18 @@ const sides = {
   outside: { en: 'outside', de: 'außen' },
   inside: { en: 'inside', de: 'innen' },
 } satisfies Record<string, Localized>;
+
+/** An owner's name for a zone overrules the layout, which is only the nearest family. */
+function roomCalled(label: string): Room | undefined {
+  const words = foldText(label);
+  if (
+    /\b(washroom|bathroom|shower|toilet|en ?suite|dusch|badezimmer|waschraum|nasszelle)|\b(wc|loo|klo|(heck)?bad)\b/.test(
+      words,
+    )
+  )
+    return 'washroom';
+  return /kitchen|galley|kuche/.test(words) ? 'kitchen' : undefined;
+}
 
 /** Further than this from any furniture, a zone is named for its part of the floor. */
 const reachMm = 500;
@@ -75,8 +88,10 @@ export function placesOf<Facts extends ZoneFacts>(
     const side = zone.yMm === 0 ? undefined : zone.yMm > 0 ? 'left' : 'right';
     const where = sides[side ?? (outside ? 'outside' : 'inside')];
     const { label } = zone;
-    if (label)
-      return { title: localized(() => label), name: localized(() => label), where, outside };
+    if (label) {
+      const name = localized(() => label);
+      return { title: name, name, where, outside, room: roomCalled(label) };
+    }
 
     const nearby = furniture
       .filter((piece) => piece.kind !== 'locker' && distanceTo(piece, zone) <= reachMm)

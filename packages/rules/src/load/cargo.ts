@@ -1,5 +1,6 @@
 import type { Placement, ZoneCode } from '@caravan/schema';
 import type { Cargo, LoadCaravan, Place, Spot, ZonePosition } from './model';
+import { zonesWithRooms } from './rooms';
 
 /** What one kilogram at a spot adds, and what the spot takes. */
 export interface Lever {
@@ -12,7 +13,7 @@ export interface Lever {
   inTail: boolean;
   kind: 'inside' | 'outside' | 'rack';
   limitKg: number;
-  awkward: boolean;
+  isWashroom: boolean;
 }
 
 export type Levers = Record<ZoneCode, Lever> & Partial<Record<Spot, Lever>>;
@@ -43,10 +44,10 @@ export function leversOf(caravan: LoadCaravan): Levers {
       inTail: spot.xMm < -tailMm,
       kind,
       limitKg: spot.limitKg ?? Infinity,
-      awkward: spot.room === 'washroom',
+      isWashroom: spot.room === 'washroom',
     };
   };
-  for (const zone of caravan.zones) add(zone, zone.outside ? 'outside' : 'inside');
+  for (const zone of zonesWithRooms(caravan)) add(zone, zone.outside ? 'outside' : 'inside');
   for (const rack of caravan.racks ?? []) add(rack, 'rack');
   return levers;
 }
@@ -77,13 +78,17 @@ export const placeFields = (to: Place) => ({
 export const placementOf = (item: Pick<Cargo, 'pinned' | 'placement'>): Placement =>
   item.pinned ? 'fixed' : (item.placement ?? 'anywhere');
 
-export function suits(placement: Placement, { kind, xMm, awkward }: Lever): boolean {
+function suits(placement: Placement, { kind, xMm, isWashroom }: Lever): boolean {
   if (placement === 'anywhere') return kind !== 'rack';
-  if (placement === 'rack' && kind === 'inside') return !awkward && Math.abs(xMm) <= overAxleMm;
+  if (placement === 'rack' && kind === 'inside') return !isWashroom && Math.abs(xMm) <= overAxleMm;
   return placement === kind;
 }
 
-/** Whether advice could put the item at this spot. */
+/** The washroom must stay usable on the way, and a shower tray is not made to carry luggage. */
+export const isAdvisable = (placement: Placement, lever: Lever): boolean =>
+  !lever.isWashroom && suits(placement, lever);
+
+/** Whether the item's placement allows this spot. */
 export function mayGo(
   caravan: LoadCaravan,
   item: Pick<Cargo, 'pinned' | 'placement'>,

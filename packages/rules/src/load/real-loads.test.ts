@@ -99,3 +99,31 @@ test('an overloaded caravan is not left right at its limit while the car has roo
   expect(after.payloadLeftKg).toBeGreaterThanOrEqual(3);
   expect(removals.filter(({ to }) => to !== 'car')).toEqual([]);
 });
+
+test('a kit leaves only washing things in the washroom, however the caravan is passed', () => {
+  const found = caravanTemplates.flatMap((template) => {
+    const stored = caravanFromTemplate(template);
+    const zones = placesOf(stored);
+    const items = starterKits.flatMap((kit) => kitOf(kit, stored));
+    expect(items).toEqual(starterKits.flatMap((kit) => kitOf(kit, { zones })));
+    return items.filter(({ zone }) => zones.find(({ code }) => code === zone).room === 'washroom');
+  });
+  expect(new Set(found.map(({ name }) => name))).toEqual(
+    new Set(['Set of towels', 'Wash bag', 'Toilet fluid', 'Cleaning things']),
+  );
+});
+
+test.each([
+  ['', false],
+  ['Shower', false],
+  ['Bad, links', false],
+  ['Garage', true],
+  ['Badminton things', true],
+])('advice may use an end washroom that the owner calls "%s": %s', (label, isUsed) => {
+  const stored = caravanFromTemplate(caravanTemplates.find(({ id }) => id === 'coachman-vip-460'));
+  const zones = stored.zones.map((zone) => (zone.xMm < 0 ? { ...zone, label } : zone));
+  const caravan = { ...stored, zones, emptyTongueKg: 97, carMaxTongueKg: 100 };
+  const awning = { id: 'awning', zone: 'Z4', massKg: 16, qty: 1, placement: 'inside' };
+  const moves = recommend(caravan, [awning]).flatMap((advice) => advice.moves ?? []);
+  expect(moves.some(({ to }) => to === 'Z6' || to === 'Z7')).toBe(isUsed);
+});

@@ -1,7 +1,7 @@
 import type { Placement } from '@caravan/schema';
 import { assessLoad, isLopsided, type LoadAssessment } from './assess';
 import { entersTail, isMovable, leverOf, leversOf, placementOf, roundingKg } from './cargo';
-import { suits, tailRoomKg, type Lever, type Levers } from './cargo';
+import { isAdvisable, tailRoomKg, type Lever, type Levers } from './cargo';
 import type { Cargo, LoadCaravan } from './model';
 import type { Move } from './rearrange';
 import { breaksLimit, noseWindow } from './standing';
@@ -15,7 +15,6 @@ interface Candidate extends Move {
   colour: number;
   offAimKg: number;
   inertia: number;
-  awkward: number;
   imbalanceKg: number;
   tilts: boolean;
 }
@@ -26,7 +25,6 @@ const byMerit = (a: Candidate, b: Candidate) =>
   a.colour - b.colour ||
   apart(a.offAimKg - b.offAimKg) ||
   apart(a.inertia - b.inertia) ||
-  a.awkward - b.awkward ||
   a.imbalanceKg - b.imbalanceKg;
 
 /** Rates the move of `qty` of an item, or gives null if it breaks a rule or does not help. */
@@ -72,7 +70,6 @@ function judgeFor(caravan: LoadCaravan, now: LoadAssessment) {
       colour: 4 * broken + 2 * rank + (lopsided ? 1 : 0),
       offAimKg,
       inertia: (kg * (to.xMm ** 2 - from.xMm ** 2)) / 1e6,
-      awkward: to.awkward ? 1 : 0,
       imbalanceKg,
       tilts,
     };
@@ -88,7 +85,7 @@ function waysFor(now: LoadAssessment, levers: Levers, tailKg: number) {
   const known: Record<string, { to: Lever; mostKg: number }[]> = {};
   return (from: Lever, placement: Placement) =>
     (known[from.code + placement] ??= Object.values(levers)
-      .filter((to) => to !== from && suits(placement, to))
+      .filter((to) => to !== from && isAdvisable(placement, to))
       .filter((to) => (to.tongue > from.tongue ? mayRise : mayFall))
       .map((to) => {
         const roomKg = to.limitKg - now.placeKg[to.code] + roundingKg;

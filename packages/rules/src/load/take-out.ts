@@ -1,6 +1,6 @@
 import { assessLoad, assessShift, type LoadAssessment } from './assess';
 import { isAboard, leverOf, leversOf, massOf, placementOf, placeOf, roundingKg } from './cargo';
-import type { Lever } from './cargo';
+import { isAdvisable, type Lever } from './cargo';
 import { ballLeverage, onRearAxle } from './limits';
 import type { Cargo, LoadCaravan } from './model';
 import { applyAdvice, drained, type Drain, type Removal } from './rearrange';
@@ -148,12 +148,14 @@ function drainFor(state: Unloading, { kgOf, reliefOf }: Excess): Unloading {
 /** Bikes do not fit in a boot. */
 const isBulky = (item: Cargo) => item.placement === 'rack';
 
+const mayLeaveFor = (item: Cargo, to: 'car' | 'home'): boolean =>
+  isLoose(item) && (to === 'car' ? !isBulky(item) : !item.essential);
+
 function candidatesFor(state: Unloading, excess: Excess, manner: Manner, to: 'car' | 'home') {
   const levers = leversOf(state.caravan);
   const leverage = ballLeverage(state.caravan.towCar ?? {}) ?? 1;
   return state.items
-    .filter((item) => isAboard(item) && isLoose(item))
-    .filter((item) => (to === 'car' ? !isBulky(item) : !item.essential))
+    .filter((item) => isAboard(item) && mayLeaveFor(item, to))
     .map((item): Candidate => {
       const lever = leverOf(levers, item);
       return {
@@ -167,7 +169,15 @@ function candidatesFor(state: Unloading, excess: Excess, manner: Manner, to: 'ca
 }
 
 /** Nobody would carry more things than this to the car, down to the kettle, to keep a bike aboard. */
-const mostToCarry = 10;
+export const mostToCarry = 10;
+
+/** The load with this water let out and the bikes left at home. */
+export function withoutBulky(start: Unloading, drains: readonly Drain[]): Unloading {
+  const removals = start.items
+    .filter((item) => isAboard(item) && isBulky(item) && mayLeaveFor(item, 'home'))
+    .map(({ id, qty }): Removal => ({ itemId: id, qty, to: 'home' }));
+  return extended(start, [...drains], removals);
+}
 
 /** Relieves an excess as far as it can: water first, then the car, then what may stay at home. */
 export function relieve(start: Unloading, excess: Excess, manner: Manner): Unloading {
@@ -219,7 +229,7 @@ export function relieveCar(start: Unloading, needKg: number, caravanRoomKg: numb
   for (const item of inCar(start).sort((a, b) => massOf(b) - massOf(a))) {
     const [kg, zone] = [massOf(item), levers[item.zone]];
     const fits = kg <= caravanRoomKg && placeKg[item.zone] + kg <= zone.limitKg;
-    const belongs = !zone.inTail && (zone.kind === 'inside' || item.placement !== 'inside');
+    const belongs = !zone.inTail && isAdvisable(placementOf(item), zone);
     if (needKg <= roundingKg || !fits || !belongs) continue;
     back.push({ itemId: item.id, qty: item.qty, to: 'caravan' });
     placeKg[item.zone] += kg;

@@ -1,6 +1,7 @@
 import type { ZoneCode } from '@caravan/schema';
 import { catalogueItemNamed, type CatalogueItem } from '../catalogue/catalogue';
 import type { Cargo, LoadCaravan, Room, Spot } from './model';
+import { zonesWithRooms } from './rooms';
 
 type Known = Pick<Cargo, 'zone' | 'placement'> & { name: string };
 
@@ -17,7 +18,8 @@ function roomFor({ category, id }: CatalogueItem): Room | undefined {
  * The zone where this caravan's layout has room for an item of the catalogue: pans in the kitchen,
  * and the awning not there or in the washroom, but opposite or further forward.
  */
-export function usualZone({ zones }: Pick<LoadCaravan, 'zones'>, item: Known): ZoneCode {
+export function usualZone(caravan: Pick<LoadCaravan, 'zones'>, item: Known): ZoneCode {
+  const zones = zonesWithRooms(caravan);
   const entry = catalogueItemNamed(item.name);
   const usual = zones.find(({ code }) => code === item.zone);
   if (!entry || !usual || entry.zone !== item.zone) return item.zone;
@@ -25,7 +27,8 @@ export function usualZone({ zones }: Pick<LoadCaravan, 'zones'>, item: Known): Z
   const own = room && zones.find((zone) => zone.room === room);
   if (own && (room === 'washroom' || entry.pinned || Math.abs(own.xMm) <= nearAxleMm))
     return own.code;
-  if (!usual.room || usual.room === room || entry.pinned) return usual.code;
+  if (!usual.room || usual.room === room || (entry.pinned && usual.room === 'kitchen'))
+    return usual.code;
   const [nearest = usual] = zones
     .filter((zone) => !zone.room && !zone.outside && zone.xMm >= usual.xMm - sameRowMm)
     .sort((a, b) => a.xMm - b.xMm);

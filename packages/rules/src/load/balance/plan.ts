@@ -6,7 +6,7 @@ import { obstacleOf, usableBandKg, type Obstacle } from '../obstacle';
 import { rearrangement, type Rearrangement } from '../rearrange';
 import { breaksLimit, doesHarm, isRed, leftOf, rankOf } from '../standing';
 import { clearlyBetter, dampingOf } from '../sway/estimate';
-import { relieve, relieveCar, startUnloading } from '../take-out';
+import { mostToCarry, relieve, relieveCar, startUnloading, withoutBulky } from '../take-out';
 import type { Excess, Manner, Unloading } from '../take-out';
 import { tongueShares } from '../tongue';
 import { isTooHeavy, nextBestMoves, searchGreen } from './balance';
@@ -115,6 +115,16 @@ function remedies(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssess
     return best;
   }
 
+  /** A long plan gives way to one that leaves the bikes and is at most half as long. */
+  function easiestOf(...steps: Step[]): Rearrangement | null {
+    const best = bestOf(...steps);
+    if (!best || stepsIn(best) <= mostToCarry || withoutBulky(start, []) === start) return best;
+    const other = bestOf((state) => withoutBulky(state, best.drains), ...steps);
+    const isEasier =
+      other && rankOf(other.after) <= rankOf(best.after) && 2 * stepsIn(other) <= stepsIn(best);
+    return isEasier ? other : best;
+  }
+
   const underLimit: Step = (state, manner) =>
     relieve(
       state,
@@ -127,12 +137,12 @@ function remedies(caravan: LoadCaravan, items: readonly Cargo[], now: LoadAssess
   for (const step of [withinLimits, emptyOverfull, underLimit]) {
     if (least && !isRed(least.after)) break;
     steps.push(step);
-    least = bestOf(...steps);
+    least = easiestOf(...steps);
   }
   if (least && isRed(least.after) && (breaksLimit(least.after) || !breaksLimit(now))) least = null;
 
   const needed = steps.filter((step) => step !== underLimit);
-  const lighter = least?.after.status === 'green' ? null : bestOf(...needed, towardsGreen);
+  const lighter = least?.after.status === 'green' ? null : easiestOf(...needed, towardsGreen);
   const greener =
     lighter && !isRed(lighter.after) && lighter.after.status === 'green' ? lighter : null;
   // If something has to come off the nose anyway, it may as well be enough.

@@ -1,7 +1,7 @@
 import type { Placement } from '@caravan/schema';
 import type { LoadFigures } from '../assess';
 import { entersTail, isMovable, leverOf, leversOf, placementOf, roundingKg } from '../cargo';
-import { suits, tailRoomKg, type Lever } from '../cargo';
+import { isAdvisable, tailRoomKg, type Lever } from '../cargo';
 import type { Cargo, LoadCaravan } from '../model';
 import { calmOf, type SwaySlopes } from '../sway/estimate';
 
@@ -70,9 +70,6 @@ export interface Shift {
   calm: number;
 }
 
-/** The damping that a kilogram would have to bring to be worth a place in the washroom. */
-const awkwardness = 2e-5;
-
 export function problemOf(
   caravan: LoadCaravan,
   items: readonly Cargo[],
@@ -87,7 +84,7 @@ export function problemOf(
     return Object.assign(lever, {
       index,
       roomKg: (goal.lenient ? Math.max(0, roomKg) : roomKg) + edge,
-      calm: calmOf(slopes, lever) - (lever.awkward ? awkwardness : 0),
+      calm: calmOf(slopes, lever),
     });
   });
   const used: Placement[] = [];
@@ -115,7 +112,7 @@ export function problemOf(
   return {
     pieces,
     bays,
-    ranges: used.map((placement) => bays.filter((bay) => suits(placement, bay))),
+    ranges: used.map((placement) => bays.filter((bay) => isAdvisable(placement, bay))),
     limited,
     target,
     rows: rows.filter(({ need }) => need > -Infinity),

@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
+import os from 'node:os';
 import { join } from 'node:path';
 import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
@@ -24,6 +25,21 @@ async function sweepAWeekLater() {
   await server.orm.execute(sql`update discarded_files set remove_at = now()`);
   await server.runJobs();
 }
+
+function stallUploads({ token }, count) {
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'multipart/form-data; boundary=cut',
+  };
+  const opening = '--cut\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nsome';
+  return Array.from({ length: count }, (_, nth) => {
+    const upload = request(`${server.url}/media`, { method: 'POST', headers });
+    upload.on('error', () => undefined).write(nth % 2 ? opening : '--');
+    return upload;
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('uploading', () => {
   test('a small geotagged photo is served upright and without any metadata', async () => {
@@ -77,17 +93,7 @@ describe('uploading', () => {
 
   test('uploads that stall hold up no other account, and leave the line when they break off', async () => {
     const [flooder, other] = [await server.signIn(), await server.signIn()];
-    const headers = {
-      authorization: `Bearer ${flooder.token}`,
-      'content-type': 'multipart/form-data; boundary=cut',
-    };
-    const opening =
-      '--cut\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nsome';
-    const stalled = Array.from({ length: 251 }, (_, nth) => {
-      const upload = request(`${server.url}/media`, { method: 'POST', headers });
-      upload.on('error', () => undefined).write(nth % 2 ? opening : '--');
-      return upload;
-    });
+    const stalled = stallUploads(flooder, 251);
     const [refusal] = await Promise.any(stalled.map((upload) => once(upload, 'response')));
     expect([refusal.statusCode, refusal.headers['retry-after']]).toEqual([429, '10']);
     await uploadPhoto(other.api);
@@ -95,6 +101,37 @@ describe('uploading', () => {
     for (const upload of stalled) upload.destroy();
     await other.api.get('/me').expect(200);
     await uploadPhoto(flooder.api);
+  });
+
+  test('an upload whose turn does not come is told to try again, and those under way go on', async () => {
+    const user = await server.signIn();
+    const waits = Array.from({ length: 5 }, () => new AbortController());
+    const unused = [...waits];
+    const allInLine = new Promise((resolve) =>
+      jest.spyOn(AbortSignal, 'timeout').mockImplementation(() => {
+        if (unused.length === 1) setImmediate(resolve);
+        return unused.pop().signal;
+      }),
+    );
+    const uploads = stallUploads(user, waits.length);
+    const replies = uploads.map(async (upload) => (await once(upload, 'response'))[0].resume());
+    await allInLine;
+    jest.restoreAllMocks();
+    for (const wait of waits) wait.abort();
+    const refusal = await Promise.any(replies);
+    expect([refusal.statusCode, refusal.headers['retry-after']]).toEqual([503, '10']);
+
+    for (const upload of uploads) upload.end('\r\n--cut--');
+    const statuses = (await Promise.all(replies)).map(({ statusCode }) => statusCode);
+    expect(statuses.sort()).toEqual([422, 422, 422, 422, 503]);
+    await uploadPhoto(user.api);
+  });
+
+  test('without a folder for temporary files, uploads and exports name that cause', async () => {
+    const { api } = await server.signIn();
+    jest.spyOn(os, 'tmpdir').mockReturnValue(join(server.config.DATA_DIR, 'missing'));
+    await sendFile(api, await samplePhoto()).expect(503, /temporary files/);
+    await api.get('/me/export/archive').expect(503, /temporary files/);
   });
 
   test('a request without the file, or with one over 5 MB, is told so', async () => {

@@ -1,5 +1,5 @@
 import { StreamableFile } from '@nestjs/common';
-import { openScratchFile } from '../files/scratch-file';
+import { addToScratchFile, openScratchFile } from '../files/scratch-file';
 
 /** An array that arrives a few items at a time. It can be read once. */
 export type Batches<Item = unknown> = AsyncIterable<readonly Item[]>;
@@ -58,11 +58,11 @@ export async function spoolJson(
       writeJson(value, async (text) => {
         unwritten += text;
         if (unwritten.length < charactersPerWrite) return;
-        await file.appendFile(unwritten);
+        await addToScratchFile(file, unwritten);
         unwritten = '';
       }),
     );
-    await file.appendFile(unwritten);
+    await addToScratchFile(file, unwritten);
     const { size: length } = await file.stat();
     const type = 'application/json; charset=utf-8';
     return new StreamableFile(file.createReadStream({ start: 0 }), { type, length });

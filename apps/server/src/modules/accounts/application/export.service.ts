@@ -6,14 +6,16 @@ import { Database } from '../../../core/database/database';
 import { spoolJson } from '../../../core/http/json-stream';
 import { zipOf, type ArchiveFile } from '../../../core/http/zip-stream';
 import { AllowancesService } from '../../../core/limits/allowances.service';
+import { Turns } from '../../../core/limits/turns';
 import { AccessTokensRepository } from '../infrastructure/access-tokens.repository';
 
 const exportsPerAccount = { name: 'exports per account', times: 30, perMinutes: 60 };
 
 @Injectable()
 export class ExportService {
-  /** An export holds a connection while it reads the account. */
-  private readonly inTurn = pLimit(2);
+  /** An export holds a connection while it reads the account. No account takes both. */
+  private readonly reading = pLimit(2);
+  private readonly readingFor = new Turns(1);
 
   constructor(
     private readonly database: Database,
@@ -35,7 +37,7 @@ export class ExportService {
   /** Everything held about the user, as of one moment. */
   async export(user: User): Promise<StreamableFile> {
     await this.allowances.spend(exportsPerAccount, user.id);
-    return this.inTurn(() =>
+    const read = () =>
       spoolJson((write) =>
         this.database.orm.transaction(
           async (snapshot) =>
@@ -47,8 +49,8 @@ export class ExportService {
             }),
           { isolationLevel: 'repeatable read', accessMode: 'read only' },
         ),
-      ),
-    );
+      );
+    return this.readingFor.run(user.id, () => this.reading(read));
   }
 
   private async *filesOf({ id }: User, json: ArchiveFile['content']): AsyncIterable<ArchiveFile> {

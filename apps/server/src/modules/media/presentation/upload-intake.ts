@@ -4,12 +4,18 @@ import { photoLimits } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
-import { openScratchFile } from '../../../core/files/scratch-file';
+import {
+  addToScratchFile,
+  noScratchSpace,
+  openScratchFile,
+} from '../../../core/files/scratch-file';
 import { Turns } from '../../../core/limits/turns';
-import { noFile, serverBusy, storeAway, tooLarge, tooManyAtOnce } from '../application/refusals';
+import { noFile, serverBusy, tooLarge, tooManyAtOnce } from '../application/refusals';
 
 const limits = { fileSize: photoLimits.maxBytes, files: 1, fields: 10, fieldSize: 1024 };
 const mostInLine = { ofAccount: 250, inAll: 1000 };
+// Node hangs up on a request that is unread after two minutes, and its sender learns no reason.
+const longestWaitMs = 90_000;
 
 async function receive(request: FastifyRequest, spool: FileHandle, senderGone: AbortSignal) {
   const part = await Promise.race([
@@ -20,11 +26,11 @@ async function receive(request: FastifyRequest, spool: FileHandle, senderGone: A
   let length = 0;
   try {
     for await (const chunk of addAbortSignal(senderGone, part.file) as AsyncIterable<Buffer>) {
-      await spool.appendFile(chunk).catch(() => Promise.reject(storeAway));
+      await addToScratchFile(spool, chunk);
       length += chunk.length;
     }
   } catch (error) {
-    throw error === storeAway ? storeAway : noFile;
+    throw error === noScratchSpace ? noScratchSpace : noFile;
   }
   if (part.file.truncated) throw tooLarge;
   return length;
@@ -68,9 +74,19 @@ export class UploadIntake {
         await spool.close();
       }
     };
+    return this.inTurn(accountId, spoolAndWork);
+  }
+
+  private inTurn<Result>(accountId: string, read: () => Promise<Result>): Promise<Result> {
+    const patience = AbortSignal.timeout(longestWaitMs);
+    const start = () => {
+      patience.onabort = null;
+      return patience.aborted ? Promise.reject(serverBusy) : read();
+    };
     this.inLine++;
-    return this.arrivingFor
-      .run(accountId, () => this.arriving(spoolAndWork))
-      .finally(() => this.inLine--);
+    return Promise.race([
+      this.arrivingFor.run(accountId, () => this.arriving(start)).finally(() => this.inLine--),
+      new Promise<never>((_, reject) => (patience.onabort = () => reject(serverBusy))),
+    ]);
   }
 }

@@ -43,7 +43,7 @@ const offerOf = (typical: CatalogueItem, language: Language): Offer => {
     ...offer,
     key: offerKey(offer),
     typical,
-    isFitting: fittingKindOf(typical) !== undefined,
+    isFitting: isFitting(typical),
   };
 };
 
@@ -62,34 +62,37 @@ export function ownOffers(items: readonly LoadItem[], language: Language): OwnOf
 interface Search {
   query: string;
   own: readonly OwnOffer[];
-  ownHeading: string;
+  headings: { own: string; fittings: string };
   planId: string;
   language: Language;
 }
 
-/** Offers under their headings, the user's own first. */
-export function offerRows({
-  query,
-  own,
-  ownHeading,
-  planId,
-  language,
-}: Search): (Offer | string)[] {
+const isFitting = (entry: CatalogueItem) => fittingKindOf(entry) !== undefined;
+const luggageFirst = [
+  ...catalogue.filter((entry) => !isFitting(entry)),
+  ...catalogue.filter(isFitting),
+];
+
+/** Offers under their headings: the user's own, then luggage, then what belongs to the caravan. */
+export function offerRows({ query, own, headings, planId, language }: Search): (Offer | string)[] {
   const isSearch = query.trim() !== '';
   const matches = matcherFor(query);
   const mine = own
     .filter((offer) => (isSearch ? matches(offer.folded) : offer.planId !== planId))
     .slice(0, mostOwnShown);
   const shown = new Set(mine.map(({ key }) => key));
-  const rows: (Offer | string)[] = mine.length > 0 && !isSearch ? [ownHeading, ...mine] : [...mine];
+  const rows: (Offer | string)[] =
+    mine.length > 0 && !isSearch ? [headings.own, ...mine] : [...mine];
 
-  let category: string | undefined;
-  for (const entry of isSearch ? searchCatalogue(query, language) : catalogue) {
+  let lastHeading: string | undefined;
+  for (const entry of isSearch ? searchCatalogue(query, language) : luggageFirst) {
     const offer = offerOf(entry, language);
     if (shown.has(offer.key)) continue;
-    if (!isSearch && entry.category !== category)
-      rows.push(catalogueCategories[entry.category][language]);
-    category = entry.category;
+    const heading = offer.isFitting
+      ? headings.fittings
+      : catalogueCategories[entry.category][language];
+    if (!isSearch && heading !== lastHeading) rows.push(heading);
+    lastHeading = heading;
     rows.push(offer);
   }
   return rows;

@@ -52,7 +52,7 @@ export function PlaceList(props: Props) {
   const offers = offerRows({
     query,
     own,
-    ownHeading: t('load.item.own'),
+    headings: { own: t('load.item.own'), fittings: t('load.onBoard.title') },
     planId: plan.id,
     language,
   });

@@ -19,6 +19,13 @@ test('nights are counted to the end, or else until today', () => {
   expect(nightsOf({ ...july, endDate: null }, '2026-07-01')).toBe(0);
 });
 
+test('a change of the clocks neither adds a day nor drops one', () => {
+  const spring = { startDate: '2026-03-01', endDate: '2026-04-30' };
+  expect(nightsOf(spring, '2026-05-01')).toBe(60);
+  const autumn = { startDate: '2026-10-01', endDate: '2026-11-30' };
+  expect(nextEntryDay(autumn, ['2026-10-25'], '2026-12-01')).toBe('2026-10-26');
+});
+
 test.each([
   ['2022-03-27T22:32:00+02:00', 52, 13, '2022-03-27'],
   ['2022-03-28T00:32+02', 52, 13, '2022-03-28'],

@@ -1,5 +1,6 @@
 import { expectAccessible } from './support/accessibility';
 import { button, expect, openAs, openTab, test } from './support/fixtures';
+import { watchHandOvers } from './support/hand-over';
 import { photoFile } from './support/photos';
 import { recordsOnServer } from './support/records';
 import {
@@ -67,10 +68,7 @@ test('a stay is planned on two devices, and opens with no signal', async ({
 
 test('Navigate, Call and Website hand the pitch over', async ({ page, server, account }) => {
   const facts = { phone: '+39 045 758 0035', website: 'example.com/olive' };
-  await page.addInitScript(() => {
-    window['handedOver'] = [];
-    window.open = (link) => void window['handedOver'].push(link);
-  });
+  const handedOver = await watchHandOvers(page);
   await openPitchAs(
     page,
     server,
@@ -79,7 +77,7 @@ test('Navigate, Call and Website hand the pitch over', async ({ page, server, ac
   );
   await expect(button(page, 'Call')).toBeInViewport();
   for (const action of ['Navigate', 'Website']) await button(page, action).click();
-  expect(await page.evaluate(() => window['handedOver'])).toEqual([
+  expect(await handedOver()).toEqual([
     expect.stringContaining('45.500000,10.720000'),
     'https://example.com/olive',
   ]);

@@ -14,13 +14,18 @@ export function useServicedTasks(): MaintenanceTask[] {
 /** A caravan's odometer, and the readings behind it. The one typed by hand stands for today. */
 export function useOdometer({ id, odometerKm }: Caravan) {
   const today = useToday();
-  const inTasks = taskReadings(useChildRecords('maintenanceTask', id), useRecords('serviceRecord'));
+  const tasks = useChildRecords('maintenanceTask', id);
+  const services = useRecords('serviceRecord');
+  const inTasks = taskReadings(tasks, services);
   const readings = odometerKm === null ? inTasks : [{ id, km: odometerKm, on: today }, ...inTasks];
   return { odometerKm: highestReading(readings), readings, highestInTasks: inTasks[0] };
 }
 
 /** One caravan's tasks, the most urgent first. */
 export function useRankedTasks(caravan: Caravan): RankedTask[] {
-  const tasks = useServicedTasks().filter((task) => task.caravanId === caravan.id);
-  return rankTasks(tasks, useToday(), useOdometer(caravan).odometerKm);
+  const today = useToday();
+  const { odometerKm } = useOdometer(caravan);
+  const tasks = useChildRecords('maintenanceTask', caravan.id);
+  const services = useRecords('serviceRecord');
+  return rankTasks(withLastService(tasks, services), today, odometerKm);
 }

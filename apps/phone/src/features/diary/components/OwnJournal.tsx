@@ -11,6 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { useFormat } from '@/hooks/useFormat';
 import { useChildRecords, useRecord, useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ShownEntry } from './EntryCard';
 import { Journal } from './Journal';
@@ -49,6 +50,7 @@ interface Props {
 export function OwnJournal({ trip, versionCount, onCompare }: Props) {
   const { t } = useTranslation();
   const words = useDiaryWords();
+  const today = useToday();
   const share = useOwnShares().find(({ id }) => id === trip.id);
   const partsOf = partsByEntry(useRecords('routePart'));
   const entries = inDiaryOrder(useChildRecords('diaryEntry', trip.id)).map((entry) => ({
@@ -72,7 +74,7 @@ export function OwnJournal({ trip, versionCount, onCompare }: Props) {
       header={
         <>
           <Row wrap spread>
-            <AppText tone="muted">{words.summary(trip, entries.length, km)}</AppText>
+            <AppText tone="muted">{words.summary(trip, entries.length, km, today)}</AppText>
             <ShareBadge share={share} />
           </Row>
           {versionCount > 0 && (

@@ -3,8 +3,20 @@ import { randomUUID } from 'node:crypto';
 import { adoptFittings, assessLoad, changePart, outfitOf, placeFields } from '@caravan/rules';
 import { recordSchemas, settingsId, tripFormSchema } from '@caravan/schema';
 import { z } from 'zod';
-import { useTestServer } from './harness';
-import { Device } from './simulation/device';
+import {
+  allOn,
+  api,
+  change,
+  dataOn,
+  entitiesOn,
+  line,
+  phone,
+  share,
+  syncInTurn,
+  tablet,
+  told,
+  useTwoDevices,
+} from './simulation/pair';
 import {
   caravan,
   entry,
@@ -12,50 +24,12 @@ import {
   item,
   liveRecords,
   plan,
-  pull,
   push,
   trip,
   weighing,
 } from './sync-records';
 
-const server = useTestServer();
-let api, phone, tablet, failsPushes, losesReplies, onServer;
-
-beforeEach(async () => {
-  ({ api } = await server.signIn());
-  failsPushes = losesReplies = false;
-  onServer = (work) => work();
-  const network = {
-    idle: () => undefined,
-    async carry(_device, kind, request) {
-      if (kind === 'pull') return onServer(() => pull(api, request));
-      if (failsPushes) throw new Error('No signal');
-      const reply = await onServer(() => api.post('/sync/push').send(request).expect(200));
-      if (losesReplies) throw new Error('No signal');
-      return reply.body;
-    },
-  };
-  // The tablet's edits are the later ones.
-  [phone, tablet] = [new Device('phone', -60_000, network), new Device('tablet', 0, network)];
-  await phone.start();
-  await tablet.start();
-});
-
-const dataOn = (device, { type, id }) => device.records.get(type, id).data;
-const allOn = (device, wanted) =>
-  device.records.all().flatMap(({ type, data }) => (type === wanted && data) || []);
-const change = (device, record, fields) =>
-  device.edit([{ ...record, data: fields && { ...dataOn(device, record), ...fields } }]);
-const told = () => allOn(phone, 'mergeNote');
-
-async function syncInTurn(first = phone) {
-  const second = first === phone ? tablet : phone;
-  for (const device of [first, second, first]) await device.sync();
-}
-async function share(...records) {
-  await phone.edit(records);
-  await syncInTurn();
-}
+useTwoDevices();
 
 describe.each(['phone', 'tablet'])('edits made apart, and the %s syncs first', (firstName) => {
   let van, summer;
@@ -223,10 +197,6 @@ describe.each(['phone', 'tablet'])('edits made apart, and the %s syncs first', (
     expect(dataOn(phone, van).included.gas).toBe(10);
   });
 
-  const entitiesOn = (device, wanted) =>
-    device.records
-      .all()
-      .flatMap(({ type, id, data }) => (type === wanted && data ? { ...data, id } : []));
   function assessOn(device) {
     const all = (type) => entitiesOn(device, type);
     const records = { fittings: all('fitting'), weighings: all('weighing'), cars: [] };
@@ -292,9 +262,9 @@ describe.each(['phone', 'tablet'])('edits made apart, and the %s syncs first', (
   test('an addition whose reply was lost counts once, also after a new sign-in', async () => {
     const crates = await shareCrates(1);
     await add(2)(phone, crates);
-    losesReplies = true;
+    line.losesReplies = true;
     await expect(phone.sync()).rejects.toThrow('No signal');
-    losesReplies = false;
+    line.losesReplies = false;
     await add(1)(phone, crates);
     await add(5)(tablet, crates);
     phone.name = 'phone, signed in again';
@@ -366,7 +336,7 @@ describe('beside a release that is one field ahead', () => {
   }
   let journey;
   beforeEach(async () => {
-    onServer = ahead;
+    line.onServer = ahead;
     await phone.edit([(journey = trip())]);
     await phone.sync();
     await ahead(() => tablet.sync());
@@ -460,10 +430,10 @@ describe('the route of an entry that is deleted while another device writes in i
     await deleteOnPhone(day);
     await phone.sync();
     await writeOnTablet();
-    failsPushes = true;
+    line.failsPushes = true;
     await expect(tablet.sync()).rejects.toThrow('No signal');
     await tablet.start();
-    failsPushes = false;
+    line.failsPushes = false;
     await expectKept(['1', '2']);
   });
 

@@ -4,7 +4,13 @@ import { zoneCodes } from '@caravan/schema';
 /** A stamp on a fixed day in the past. */
 export const at = (minute) => new Date(Date.UTC(2026, 5, 1, 0, minute)).toISOString();
 
-const record = (type, data) => ({ type, id: randomUUID(), updatedAt: at(0), deleted: false, data });
+export const record = (type, data) => ({
+  type,
+  id: randomUUID(),
+  updatedAt: at(0),
+  deleted: false,
+  data,
+});
 
 export const caravan = (name = 'Hobby') =>
   record('caravan', {
@@ -28,6 +34,14 @@ export const weighing = (parent, tongueKg) =>
   record('weighing', {
     ...{ caravanId: parent.id, date: '2026-06-01', tongueKg },
     load: { zoneKg: {}, fittings: [], carId: null, carLoadKg: 75 },
+  });
+export const stay = (list) =>
+  record('plannedStay', {
+    listId: list.id,
+    pitchId: randomUUID(),
+    name: 'Ty Nadan',
+    lat: 47.9,
+    lon: -3.5,
   });
 export const trip = (title = 'Brittany') =>
   record('trip', { title, startDate: '2026-06-01', endDate: null });

@@ -1,4 +1,4 @@
-import type { MergeNote } from '@caravan/schema';
+import { dateField, type MergeNote } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
@@ -7,7 +7,8 @@ import { sync } from '@/i18n/en/sync';
 import { deleteRecord } from '@/store/records';
 import { Banner } from './Banner';
 
-const isNamed = (field: string): field is keyof typeof sync.figures => field in sync.figures;
+const isKeyOf = <Words extends object>(words: Words, key: PropertyKey): key is keyof Words =>
+  key in words;
 
 /** What merging two devices' edits had to decide, one note at a time. */
 export function MergeNotes({ about }: { about?: 'diary' | 'load' }) {
@@ -20,11 +21,16 @@ export function MergeNotes({ about }: { about?: 'diary' | 'load' }) {
   if (!note) return null;
 
   const wordsOf = ({ reason, name, field = '', kept = 0, dropped = 0 }: MergeNote) => {
+    if (reason === 'removed') {
+      const isDated = dateField.safeParse(name).success;
+      const kind = isKeyOf(sync.merged.removed, field) ? field : 'fitting';
+      return t(`sync.merged.removed.${kind}`, { name: isDated ? format.date(name) : name });
+    }
     const figure = (value: number) =>
       field.endsWith('Kg') ? format.quantity(value, 'mass') : format.number(value);
     return t(`sync.merged.${reason}`, {
       name,
-      figure: t(`sync.figures.${isNamed(field) ? field : 'other'}`),
+      figure: t(`sync.figures.${isKeyOf(sync.figures, field) ? field : 'other'}`),
       kept: figure(kept),
       dropped: figure(dropped),
     });

@@ -1,3 +1,4 @@
+export type { Side } from './conflicts';
 export * from './merge-fields';
 export { memberKeyOf } from './merge-members';
 export * from './values';

@@ -14,7 +14,7 @@ export interface Counted {
  * moves only the things that it saw, so the other side's additions stay where they were put.
  */
 export function mergeCount(
-  { field, most, where }: NonNullable<MergeRules['counter']>,
+  { field, most, where, tick }: NonNullable<MergeRules['counter']>,
   from: number,
   sides: readonly Fields[],
   merged: Fields,
@@ -25,9 +25,9 @@ export function mergeCount(
     const added = Number(side[field]) - from;
     const place = pickFields(side, where);
     if (added > 0 && !isSame(place, pickFields(merged, where)))
-      parts.push({ ...merged, ...place, [field]: added });
+      parts.push({ ...merged, ...place, [field]: added, [tick]: side[tick] });
     else count += added;
   }
-  if (count > most) parts.push({ ...merged, [field]: count - most });
+  if (count > most) parts.push({ ...merged, [field]: count - most, [tick]: false });
   return { count: Math.max(0, Math.min(count, most)), parts, shortfall: Math.max(0, -count) };
 }

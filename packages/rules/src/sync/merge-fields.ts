@@ -3,19 +3,15 @@ import {
   recordSchemas,
   type MergeNote,
   type MergeRules,
+  type Occupant,
   type RecordType,
 } from '@caravan/schema';
+import { joinTexts, laterEntry, newerSide, saferFigure, saferSide } from './conflicts';
+import type { Finding, Side, Verdict } from './conflicts';
 import { mergeCount, type Counted } from './merge-count';
 import { mergeMembers } from './merge-members';
+import { mergePeople } from './merge-people';
 import { changedFields, isSame, pickFields, startingValues, type Fields } from './values';
-
-/** A state of a record, and when it changed each field out of the other side's sight. */
-export interface Side {
-  data: Fields;
-  at: Record<string, string>;
-}
-
-export type Finding = Omit<MergeNote, 'recordId' | 'name'>;
 
 export interface Merged extends Omit<Counted, 'count'> {
   /** A counter may be zero here. */
@@ -28,11 +24,6 @@ export interface Merged extends Omit<Counted, 'count'> {
 
 type Counter = NonNullable<MergeRules['counter']>;
 
-interface Verdict {
-  mineWins: boolean;
-  finding?: Finding;
-}
-
 function groupsOf({ together = [], counter }: MergeRules, fields: readonly string[]): string[][] {
   const declared = counter ? [...together, counter.where] : together;
   return [
@@ -40,42 +31,13 @@ function groupsOf({ together = [], counter }: MergeRules, fields: readonly strin
   ];
 }
 
-/** Of two figures, the one that errs on the safe side. An empty one gives way. */
-function saferFigure(rules: MergeRules, field: string, mine: unknown, held: unknown) {
-  const isMass = rules.masses?.includes(field);
-  if ((!isMass && !rules.limits?.includes(field)) || mine === held) return undefined;
-  if (typeof mine !== 'number') return typeof held === 'number' ? { mineWins: false } : undefined;
-  if (typeof held !== 'number') return { mineWins: true };
-  const mineWins = isMass ? mine > held : mine < held;
-  const [kept, dropped] = mineWins ? [mine, held] : [held, mine];
-  const finding: Finding = { reason: isMass ? 'heavier' : 'lower', field, kept, dropped };
-  return { mineWins, finding };
-}
-
-function saferSide(rules: MergeRules, fields: string[], mine: Side, held: Side) {
-  const { counter } = rules;
-  if (fields === counter?.where && counter.isAboard(mine.data) !== counter.isAboard(held.data))
-    return { mineWins: counter.isAboard(mine.data), finding: { reason: 'aboard' } } as Verdict;
-  return fields
-    .map((field) => saferFigure(rules, field, mine.data[field], held.data[field]))
-    .find((verdict) => verdict !== undefined);
-}
-
-function newerSide(fields: string[], mine: Side, held: Side): Verdict {
-  const latest = ({ at }: Side) =>
-    fields
-      .map((field) => at[field] ?? '')
-      .sort()
-      .at(-1) ?? '';
-  return { mineWins: latest(mine) >= latest(held) };
-}
-
-/** Whether one side has moved the things away from where the other ticked them. */
-function isTickStale({ tick, where }: Counter, merged: Fields, mine: Side, held: Side): boolean {
-  const [ticker, mover] = mine.data[tick] ? [mine, held] : [held, mine];
-  const isMoved = (field: string) =>
-    field in mover.at && field in ticker.data && !isSame(merged[field], ticker.data[field]);
-  return Boolean(merged[tick]) && !mover.data[tick] && where.some(isMoved);
+/** A tick stands only if a side has it for this place, and for at least this many. */
+function withHonestTick({ field, tick, where }: Counter, data: Fields, sides: Side[]): Fields {
+  const vouches = ({ data: seen }: Side) =>
+    seen[tick] &&
+    Number(seen[field]) >= Number(data[field]) &&
+    where.every((name) => seen[name] === undefined || seen[name] === data[name]);
+  return !data[tick] || sides.some(vouches) ? data : { ...data, [tick]: false };
 }
 
 /** Starts from the heavier side, which is valid, and takes all of the merge that keeps it so. */
@@ -114,9 +76,28 @@ export function mergeFields(type: RecordType, held: Side, mine: Side, from: Fiel
   for (const group of groupsOf(rules, Object.keys(mine.at))) {
     const [field = ''] = group;
     const own = pickFields(mine.data, group);
-    if (field in from && field !== counter?.field) {
-      merged[field] = mergeMembers(from[field], own[field], merged[field], (one, other) =>
-        decide(saferFigure(rules, field, one, other) ?? newerSide(group, mine, held)) ? one : other,
+    const newer = newerSide(group, mine, held);
+    if (field in from && field === rules.people) {
+      const [before = [], one = [], other = []] = [from, own, merged].map(
+        (data) => (data[field] ?? []) as Occupant[],
+      );
+      if (isSame(before, other)) merged[field] = own[field];
+      else if (!isSame(before, one) && !isSame(one, other)) {
+        merged[field] = mergePeople(before, one, other);
+        findings.push({ reason: 'people' });
+      }
+    } else if (field in from && field !== counter?.field) {
+      merged[field] = mergeMembers(
+        from[field],
+        own[field],
+        merged[field],
+        (one, other, key = field) => {
+          const verdict =
+            saferFigure(rules, key, one, other) ??
+            saferFigure(rules, field, one, other) ??
+            laterEntry(rules, [key], [[one], [other]], newer);
+          return decide(verdict) ? one : other;
+        },
       );
     } else if (field in from || isSame(own, pickFields(merged, group))) {
       continue;
@@ -128,25 +109,32 @@ export function mergeFields(type: RecordType, held: Side, mine: Side, from: Fiel
           group.filter((member) => member in mine.at),
         ),
       );
-    } else if (field === counter?.field) {
+    } else if (field === counter?.field || rules.readings?.includes(field)) {
       merged[field] = Math.max(Number(own[field]), Number(merged[field]));
-    } else if (decide(saferSide(rules, group, mine, held) ?? newerSide(group, mine, held))) {
-      Object.assign(merged, own);
+    } else if (rules.texts?.includes(field)) {
+      merged[field] = joinTexts(String(merged[field]), String(own[field]));
+    } else {
+      const valuesOf = ({ data }: Side) => group.map((member) => data[member]);
+      const verdict =
+        saferSide(rules, group, mine, held) ??
+        laterEntry(rules, group, [valuesOf(mine), valuesOf(held)], newer);
+      if (decide(verdict)) Object.assign(merged, own);
     }
   }
-
-  if (counter && isTickStale(counter, merged, mine, held)) merged[counter.tick] = false;
 
   const data = validPart(type, merged, mine, held);
   for (const field of changedFields(data, merged)) {
     findings.push({ reason: 'misfit', field });
     losers.add(isSame(data[field], mine.data[field]) ? held : mine);
   }
-  if (!counter || !(counter.field in from))
-    return { data, findings, losers, parts: [], shortfall: 0 };
-  const start = Number(from[counter.field]);
-  const { count, ...rest } = mergeCount(counter, start, [held.data, mine.data], data);
-  return { data: { ...data, [counter.field]: count }, findings, losers, ...rest };
+  const uncounted = { parts: [], shortfall: 0 };
+  if (!counter) return { data, findings, losers, ...uncounted };
+  const { count, ...rest } =
+    counter.field in from
+      ? mergeCount(counter, Number(from[counter.field]), [held.data, mine.data], data)
+      : { count: data[counter.field], ...uncounted };
+  const counted = withHonestTick(counter, { ...data, [counter.field]: count }, [mine, held]);
+  return { data: counted, findings, losers, ...rest };
 }
 
 /** For a counted type, a deleted record is one of which none is left. */

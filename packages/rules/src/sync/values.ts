@@ -6,6 +6,8 @@ export type Fields = Record<string, unknown>;
 export const isFields = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
+export const isBlank = (value: unknown): boolean => (value ?? '') === '';
+
 export const keysOfBoth = (one: object, other: object) => Object.keys({ ...one, ...other });
 
 /** Equal as JSON, in which an undefined field is a missing one. */

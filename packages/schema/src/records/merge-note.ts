@@ -1,12 +1,19 @@
 import { z } from 'zod';
 import { idField, textField } from '../fields';
 
-/**
- * `heavier` and `lower`: of two figures, that one stands. `aboard`: of two places, the one on the
- * caravan stands. `overdrawn`: both took the same things. `misfit`: an edit would have made the
- * record invalid. `rescued`: what was written in a deleted trip is in this new one.
- */
-const reasons = ['heavier', 'lower', 'aboard', 'overdrawn', 'misfit', 'rescued'] as const;
+const reasons = [
+  'heavier', // Of two masses, that one stands.
+  'lower', // Of two limits, that one stands.
+  'later', // Of two values of which neither is the safer, that one stands.
+  'aboard', // Of two places, the one on the caravan stands.
+  'overdrawn', // Both took the same things.
+  'people', // Both changed who is in the car.
+  'misfit', // An edit would have made the record invalid.
+  'rescued', // What was written in a deleted trip is in this new one.
+  'salvaged', // What was added to a deleted plan, list or task is in this new one.
+  'orphaned', // It was added to something deleted, and went with it.
+  'removed', // Another device deleted something that the figures rested on.
+] as const;
 
 /** Tells the user what a merge had to decide. Reading it deletes it, on all devices. */
 export const mergeNoteSchema = z.strictObject({

@@ -4,6 +4,14 @@ import { tripFormSchema } from './diary';
 import type { RecordData, RecordType } from './registry';
 
 type Field<Data> = keyof Data & string;
+type Member<Value> = Value extends readonly (infer One)[] ? One : Value;
+type FieldsOf<Value> = Value extends object
+  ? string extends keyof Value
+    ? never
+    : Field<Value>
+  : never;
+/** A field of the record, or of a member of one that merges by member. */
+type Figure<Data> = Field<Data> | FieldsOf<Member<Data[keyof Data]>>;
 
 /** How two edits that were made apart merge. Where nothing is said, each field's newest wins. */
 export interface MergeRules<Data = Record<string, unknown>> {
@@ -13,15 +21,25 @@ export interface MergeRules<Data = Record<string, unknown>> {
     most: number;
     /** The fields that say where the things are. They merge together. */
     where: Field<Data>[];
-    /** A tick that holds only for the place where it was made. */
+    /** A tick that holds only for the place and the number that it was made for. */
     tick: Field<Data>;
     /** Of two places, one that loads the caravan stands. */
     isAboard: (data: Data) => boolean;
   };
   /** Of two values the greater stands, and the user is told. */
-  masses?: Field<Data>[];
+  masses?: Figure<Data>[];
   /** Of two values the lower stands, and the user is told. */
-  limits?: Field<Data>[];
+  limits?: Figure<Data>[];
+  /** These only rise, so of two values the greater stands. */
+  readings?: Field<Data>[];
+  /** Neither of two values is the safe one, so the later stands, and the user is told. */
+  watched?: Figure<Data>[];
+  /** Of two texts both are kept, one below the other. */
+  texts?: Field<Data>[];
+  /** Filling one of these in beats a deletion that had not seen it. */
+  precious?: Field<Data>[];
+  /** The list, among `byMember`, in which both sides may have entered the same people. */
+  people?: Field<Data>;
   /** Each group comes whole from one edit. Its first mass or limit that differs decides which. */
   together?: Field<Data>[][];
   /** Maps and lists that merge member by member. A member's `id` or `code` says which it is. */
@@ -33,7 +51,17 @@ export interface MergeRules<Data = Record<string, unknown>> {
 const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
   caravan: {
     masses: ['emptyTongueKg', 'emptyMassKg'],
-    limits: ['gvmKg', 'carMaxTongueKg', 'couplingMaxTongueKg', 'axleLimitKg', 'included'],
+    limits: [
+      'gvmKg',
+      'carMaxTongueKg',
+      'couplingMaxTongueKg',
+      'axleLimitKg',
+      'included',
+      'limitKg',
+      'towingLimitKg',
+    ],
+    readings: ['odometerKm'],
+    watched: ['axleToCouplingMm', 'lengthMm', 'xMm', 'yMm', 'carId', 'region', 'tyreYear'],
     together: [
       ['emptyTongueKg', 'measurement'],
       ['templateId', 'layout'],
@@ -44,6 +72,7 @@ const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
   fitting: {
     masses: ['massKg', 'usual'],
     limits: ['limitKg'],
+    watched: ['spot'],
     together: [['spot', 'xMm', 'yMm']],
     fits: ({ kind, usual, massKg }) => kind !== 'tank' || usual <= massKg,
   },
@@ -51,10 +80,16 @@ const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
   car: {
     masses: ['emptyMassKg', 'emptyRearAxleKg'],
     limits: ['gvmKg', 'trainLimitKg', 'towingLimitKg', 'maxTongueKg', 'rearAxleLimitKg'],
+    watched: ['includesDriver', 'wheelbaseMm', 'overhangMm', 'licence'],
     together: [['emptyMassKg', 'includesDriver']],
     fits: (car) => carEntrySchema.safeParse(car).success,
   },
-  loadPlan: { masses: ['levels'], byMember: ['levels', 'keptTanks', 'occupants'] },
+  loadPlan: {
+    masses: ['levels'],
+    watched: ['carId'],
+    people: 'occupants',
+    byMember: ['levels', 'keptTanks', 'occupants'],
+  },
   loadItem: {
     counter: {
       field: 'qty',
@@ -74,7 +109,12 @@ const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
   checklistItem: { together: [['text', 'defaultKey']] },
   checklistRun: { byMember: ['closedWith'] },
   diaryEntry: { together: [['pitchId', 'pitch']], byMember: ['photoKeys'] },
-  plannedStay: { together: [['arrival', 'departure']] },
+  plannedStay: {
+    watched: ['arrival'],
+    texts: ['note'],
+    precious: ['arrival', 'departure', 'note'],
+    together: [['arrival', 'departure']],
+  },
   trip: { fits: (trip) => tripFormSchema.safeParse(trip).success },
 };
 

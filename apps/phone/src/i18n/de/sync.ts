@@ -35,6 +35,20 @@ export const sync: typeof en = {
       '„{{name}}“: Die Änderungen zweier Geräte passen nicht zusammen, deshalb fehlt eine. Bitte prüfe die Angaben.',
     rescued:
       '„{{name}}“ wurde auf einem Gerät gelöscht, während ein anderes darin schrieb. Der Text und seine Fotos sind in einer Reise gleichen Namens wiederhergestellt.',
+    later:
+      '„{{name}}“: Zwei Geräte haben {{figure}} geändert. Es gilt die spätere Änderung. Bitte prüfe sie.',
+    people:
+      '„{{name}}“: Zwei Geräte haben geändert, wer im Auto sitzt. Wen beide eingetragen haben, zählt einmal, mit dem höheren Gewicht. Bitte prüfe die Liste.',
+    salvaged:
+      '„{{name}}“ wurde auf einem Gerät gelöscht, während ein anderes etwas hinzufügte. Nur das Hinzugefügte bleibt, unter demselben Namen.',
+    orphaned: '„{{name}}“ ist weg, weil ein anderes Gerät gelöscht hat, wozu es gehörte.',
+    removed: {
+      car: 'Das Auto „{{name}}“ wurde auf einem anderen Gerät gelöscht. Bitte prüfe, welches Auto zieht.',
+      fitting: '„{{name}}“ wurde auf einem anderen Gerät entfernt und zählt in keinem Plan mehr.',
+      rack: '„{{name}}“ wurde auf einem anderen Gerät entfernt. Was darauf war, zählt jetzt in seiner Zone. Bitte prüfe, wo es liegt.',
+      weighing:
+        'Die Wägung vom {{name}} wurde auf einem anderen Gerät gelöscht. Die Werte beruhen nicht mehr auf ihr.',
+    },
     understood: 'Verstanden',
     openTrip: 'Reise öffnen',
   },
@@ -54,6 +68,12 @@ export const sync: typeof en = {
     limitKg: 'die Traglast',
     usual: 'die übliche Menge',
     levels: 'die Menge an Wasser oder Gas',
+    axleToCouplingMm: 'den Abstand von der Achse zur Kupplung',
+    xMm: 'die Lage einer Zone',
+    yMm: 'die Lage einer Zone',
+    spot: 'die Position',
+    carId: 'das Auto',
+    arrival: 'die Reisedaten',
     other: 'eine Angabe',
   },
   kept: {

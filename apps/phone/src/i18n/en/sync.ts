@@ -33,6 +33,19 @@ export const sync = {
       '“{{name}}”: two devices made changes that do not fit together, so one was left out. Please check it.',
     rescued:
       '“{{name}}” was deleted on one device while another wrote in it. That writing and its photos have been restored in a trip of the same name.',
+    later: '“{{name}}”: two devices changed {{figure}}. The later change stands. Please check it.',
+    people:
+      '“{{name}}”: two devices changed who is in the car. Whoever both entered counts once, at the greater mass. Please check the list.',
+    salvaged:
+      '“{{name}}” was deleted on one device while another added to it. Only those additions are kept, under the same name.',
+    orphaned: '“{{name}}” is gone, because another device deleted what it belonged to.',
+    removed: {
+      car: 'The car “{{name}}” was deleted on another device. Please check which car tows.',
+      fitting: '“{{name}}” was removed on another device, and no longer counts in any plan.',
+      rack: '“{{name}}” was removed on another device. What was on it now counts in its zone. Please check where it is.',
+      weighing:
+        'The weighing of {{name}} was deleted on another device. The figures no longer rest on it.',
+    },
     understood: 'Got it',
     openTrip: 'Open trip',
   },
@@ -52,6 +65,12 @@ export const sync = {
     limitKg: 'the load limit',
     usual: 'the usual amount',
     levels: 'the amount of water or gas',
+    axleToCouplingMm: 'the distance from axle to coupling',
+    xMm: 'a zone’s position',
+    yMm: 'a zone’s position',
+    spot: 'the position',
+    carId: 'the car',
+    arrival: 'the dates',
     other: 'a figure',
   },
   kept: {

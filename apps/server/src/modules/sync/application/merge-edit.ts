@@ -1,5 +1,6 @@
 import {
   changedFields,
+  isBlank,
   isSame,
   mergeFields,
   pickFields,
@@ -47,9 +48,14 @@ export function replacement(held: RecordState | undefined, change: FreshChange):
   return { type, id, data, updatedAt, deviceId, mergeState: { origin, defaults } };
 }
 
-/** A deletion beats what was done out of its sight, so a stale device brings nothing back. */
+/** A deletion beats all but precious entries made out of its sight, so stale devices revive nothing. */
 function mergeExistence(held: RecordState, change: FreshChange): Outcome {
   const { at } = change.edit;
+  const { precious = [] } = mergeRulesOf(held.type);
+  const filledIn = ({ data }: Pick<Change, 'data'>) =>
+    precious.filter((field) => !isBlank(data?.[field]));
+  if (filledIn(held).some((field) => isUnseen(held, field, change))) return {};
+  if (filledIn(change).some((field) => field in at)) return { next: replacement(held, change) };
   const isOverruled =
     isUnseen(held, 'deleted', change) &&
     (switchTypes.includes(held.type)

@@ -52,20 +52,22 @@ export const pushedRecordSchema = z.object({
   /** The revision that the change started from; null for a record that the device created. */
   base: revisionSchema.nullable().optional(),
   edit: editSchema.optional(),
-  /** A diary entry's trip, for the case that another device has deleted it. */
+  /** The data of the record's parent, for the case that another device has deleted it. */
+  parent: z.unknown().optional(),
+  /** A diary entry may give its parent here instead. */
   trip: tripSchema.strip().optional(),
 });
 export type PushedRecord = z.infer<typeof pushedRecordSchema>;
 
 const syncedRecordSchema = pushedRecordSchema
-  .omit({ base: true, edit: true, trip: true })
+  .omit({ base: true, edit: true, parent: true, trip: true })
   .extend(revisionSchema.shape);
 
 /** Records are checked one by one, so that a bad one does not hold up the rest. */
 export const pushRequestSchema = z.object({
   deviceId: deviceIdField,
   records: z
-    .array(z.unknown().describe('{ type, id, updatedAt, deleted, data, base?, edit?, trip? }'))
+    .array(z.unknown().describe('{ type, id, updatedAt, deleted, data, base?, edit?, parent? }'))
     .max(syncLimits.recordsPerPush),
   since: cursorField.optional(),
 });

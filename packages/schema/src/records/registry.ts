@@ -64,6 +64,8 @@ export const recordParents: {
   plannedStay: { type: 'pitchList', field: 'listId' },
 };
 
+export const parentTypes = new Set(Object.values(recordParents).map(({ type }) => type));
+
 /** The id of the record's parent, if its type has one. */
 export function parentIdOf(type: RecordType, data: object): string | undefined {
   const parent = recordParents[type];
@@ -75,6 +77,17 @@ export function depthOf(type: RecordType): number {
   const parent = recordParents[type];
   return parent ? depthOf(parent.type) + 1 : 0;
 }
+
+/**
+ * What is added to one of these out of sight of its deletion moves to a copy of it. A caravan is not
+ * among them: a copy without its fittings and weighings would read light.
+ */
+export const rescuingTypes: readonly RecordType[] = [
+  'trip',
+  'loadPlan',
+  'pitchList',
+  'maintenanceTask',
+];
 
 /** Types that are switched on and off under a derived id, where deleting only means "off". */
 export const switchTypes: readonly RecordType[] = ['checklistTick', 'savedPitch', 'plannedStay'];

@@ -2,6 +2,7 @@ import { noteOn, reapply, stampAfter, type Fields } from '@caravan/rules';
 import {
   oldestStamp,
   parentIdOf,
+  parentTypes,
   recordParents,
   recordSchemas,
   type RecordInput,
@@ -31,8 +32,6 @@ type Steps = Map<string, Step>;
 
 const parsed = (type: RecordType, data: object | null): Fields | null =>
   data && recordSchemas[type].parse(data);
-
-const parentTypes = new Set(Object.values(recordParents).map(({ type }) => type));
 
 /** One account's personal records: in memory for reading, and one key each on the device. */
 export class LocalRecords {

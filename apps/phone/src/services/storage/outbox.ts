@@ -1,9 +1,11 @@
-import { depthOf } from '@caravan/schema';
+import { depthOf, parentTypes, recordTypes } from '@caravan/schema';
 import { keyOf, type LocalRecord } from './storedRecord';
 
-/** A trip's deletion goes after its entries', as the server rescues those that are left. */
+const deepest = Math.max(...recordTypes.map(depthOf));
+
+/** A parent's deletion goes after its children's, as the server rescues those that are left. */
 const turnOf = ({ type, data }: LocalRecord) =>
-  type === 'trip' && !data ? depthOf('routePart') + 1 : depthOf(type);
+  parentTypes.has(type) && !data ? 2 * deepest - depthOf(type) : depthOf(type);
 
 /** An index of the pending records, so that finding them does not walk the store. */
 export class Outbox {

@@ -25,7 +25,7 @@ export interface LocalRecord {
   base: Revision | null;
   /** What was changed since `base`. Release 0.2.0 did not note it. */
   edit?: Edit | undefined;
-  /** The data before a deletion that is still pending, so that undoing it changes no field. */
+  /** The data before a deletion: for undoing a pending one, or for rescuing pending children. */
   deletedData?: Fields | undefined;
   /** This device's last stamp, which the server may have moved back. The next one is later. */
   ownStamp?: string | undefined;

@@ -9,12 +9,12 @@ import {
   type PushReply,
   type PushRequest,
   type PushResult,
-  type RecordData,
   type SyncedRecord,
 } from '@caravan/schema';
 import type { LocalRecord, LocalRecords } from '../storage/localRecords';
 import type { SyncState } from '../storage/syncState';
 import type { WriteQueue } from '../storage/writeQueue';
+import { dataForOrphans, noteOnRemoval, parentToRescue } from './deletions';
 import { keepRouteIfOverruled } from './keptRoute';
 
 export interface SyncServer {
@@ -36,8 +36,7 @@ function toPushed(record: LocalRecord, records: LocalRecords): PushedRecord {
   const whole = { type, id, updatedAt, deleted: !data, data: withUnknownFields(data, unknown) };
   // A resent record is no new edit. Without a base it wins only where it is the newest.
   if (record.isResent) return whole;
-  const trip = type === 'diaryEntry' && data && records.get('trip', String(data.tripId))?.data;
-  return { ...whole, base, edit, ...(trip && { trip: trip as RecordData<'trip'> }) };
+  return { ...whole, base, edit, parent: parentToRescue(records, record) };
 }
 
 const revisionOf = ({ updatedAt, deviceId }: SyncedRecord) => ({ updatedAt, deviceId });
@@ -96,7 +95,11 @@ export class SyncEngine {
     const batch: LocalRecord[] = [];
     let characters = 0;
     for (const record of this.records.outbox.waiting()) {
-      characters += JSON.stringify([record.data, record.edit]).length;
+      characters += JSON.stringify([
+        record.data,
+        record.edit,
+        parentToRescue(this.records, record),
+      ]).length;
       if (batch.length > 0 && characters > charactersPerPush) break;
       if (batch.push(record) === syncLimits.recordsPerPush) break;
     }
@@ -167,6 +170,7 @@ export class SyncEngine {
       pending: false,
       base: revisionOf(record),
       ownStamp: local?.ownStamp,
+      deletedData: local && !data ? dataForOrphans(this.records, local) : undefined,
     };
     const content = recordTypes.includes(type) && (data ? readRecordData(type, data) : { data });
     if (!content) {
@@ -174,6 +178,11 @@ export class SyncEngine {
       return false;
     }
     const readable = { ...version, ...content };
+    const note = local && !data && noteOnRemoval(this.records, local);
+    if (note) {
+      this.records.keep(note);
+      this.unannounced.push(note);
+    }
     this.records.keep(readable);
     if (
       local?.updatedAt !== updatedAt ||

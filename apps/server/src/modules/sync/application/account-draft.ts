@@ -1,6 +1,7 @@
 import { stampAfter, type Fields } from '@caravan/rules';
 import {
   parentIdOf,
+  recordParents,
   syncLimits,
   type MergeNote,
   type RecordType,
@@ -57,6 +58,11 @@ export class AccountDraft {
 
   held(record: RecordKey): RecordRow | undefined {
     return this.rows.get(keyOf(record));
+  }
+
+  parentOf(type: RecordType, data: Fields): RecordRow | undefined {
+    const parent = recordParents[type];
+    return parent && this.held({ type: parent.type, id: String(data[parent.field]) });
   }
 
   takeUnstored(): RecordRow[] {

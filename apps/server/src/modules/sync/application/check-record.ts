@@ -3,6 +3,7 @@ import {
   inLanguage,
   mergeRulesOf,
   pushedRecordSchema,
+  recordParents,
   recordSchemas,
   summarizeProblems,
   syncLimits,
@@ -15,8 +16,9 @@ import {
 import type { RecordState } from './field-writes';
 
 /** A pushed record whose data fits its type, and has only the fields that it mentioned. */
-export interface CheckedRecord extends Omit<PushedRecord, 'data'> {
+export interface CheckedRecord extends Omit<PushedRecord, 'data' | 'trip'> {
   data: Fields | null;
+  parent?: Fields | undefined;
 }
 export type Change = CheckedRecord & { deviceId: string };
 
@@ -68,7 +70,7 @@ export function refuse(pushed: unknown, message: string): RefusedRecord {
 export function checkRecord(pushed: unknown, language: Language): CheckedRecord | RefusedRecord {
   const envelope = pushedRecordSchema.safeParse(pushed, inLanguage(language));
   if (!envelope.success) return refuse(pushed, summarizeProblems(envelope.error));
-  const record = envelope.data;
+  const { trip, parent: givenParent = trip, ...record } = envelope.data;
   if (record.edit && !fitsItsType(record.type, record.edit))
     return refuse(pushed, misfitEdit[language]);
   if (record.deleted) return { ...record, data: null };
@@ -76,5 +78,11 @@ export function checkRecord(pushed: unknown, language: Language): CheckedRecord 
   const content = recordSchemas[record.type].safeParse(record.data, inLanguage(language));
   if (!content.success) return refuse(pushed, summarizeProblems(content.error));
   if (bytesOf(content.data) > syncLimits.bytesPerRecord) return refuse(pushed, tooLarge[language]);
-  return { ...record, data: pickFields(content.data, Object.keys(record.data as object)) };
+  const data = pickFields(content.data, Object.keys(record.data as object));
+
+  const parentType = recordParents[record.type]?.type;
+  if (!parentType || givenParent === undefined) return { ...record, data };
+  const parent = recordSchemas[parentType].safeParse(givenParent, inLanguage(language));
+  if (!parent.success) return refuse(pushed, `parent: ${summarizeProblems(parent.error)}`);
+  return { ...record, data, parent: parent.data };
 }

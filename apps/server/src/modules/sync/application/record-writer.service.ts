@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { depthOf, parentIdOf, recordParents, type RecordType } from '@caravan/schema';
+import { depthOf, parentIdOf, parentTypes, recordParents } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { Database, type Orm } from '../../../core/database/database';
 import { Refusal } from '../../../core/errors/refusal';
@@ -28,7 +28,6 @@ const accountGone = new Refusal(401, {
   en: 'This account has been deleted.',
   de: 'Dieses Konto wurde gelöscht.',
 });
-const parentTypes = new Set<RecordType>(Object.values(recordParents).map(({ type }) => type));
 
 /** Parents before children, and new records, in the order of their making, before edits. */
 function inSettlingOrder(one: CheckedRecord, other: CheckedRecord): number {
@@ -41,13 +40,15 @@ function inSettlingOrder(one: CheckedRecord, other: CheckedRecord): number {
 
 /** The records that settling these may read, besides parts. */
 function idsAround(records: readonly CheckedRecord[]): string[] {
-  const tripIds = new Set<string>();
-  const ids = records.flatMap(({ type, id, data, edit }) => {
+  const parentIds = new Set<string>();
+  const ids = records.flatMap(({ type, id, data, edit, parent }) => {
+    const parentType = recordParents[type]?.type;
     const parentId = (data && parentIdOf(type, data)) ?? id;
-    if (data ? recordParents[type]?.type === 'trip' : type === 'trip') tripIds.add(parentId);
-    return [id, parentId, edit?.partOf?.id ?? id];
+    const grandparentId = parent && parentType && parentIdOf(parentType, parent);
+    if (data ? parentType : parentTypes.has(type)) parentIds.add(parentId);
+    return [id, parentId, grandparentId ?? id, edit?.partOf?.id ?? id];
   });
-  return [...ids, ...[...tripIds].map(rescueIdOf)];
+  return [...ids, ...[...parentIds].map(rescueIdOf)];
 }
 
 function forListeners({ type, data, before, ...rest }: RecordChange): RecordChange {

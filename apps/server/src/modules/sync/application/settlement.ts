@@ -1,5 +1,5 @@
 import { boundStamp, isSame, noteOn, stampAfter, type Fields } from '@caravan/rules';
-import { recordParents } from '@caravan/schema';
+import { parentTypes } from '@caravan/schema';
 import { v7 as newId } from 'uuid';
 import type { RecordRow } from '../infrastructure/records.repository';
 import type { AccountDraft, RecordKey } from './account-draft';
@@ -14,8 +14,8 @@ import { mergeByStamp, withInferredEdit } from './merge-whole';
 export class Settlement {
   /** The trip of each entry whose deletion overruled another device's writing. */
   private readonly overruledEntries = new Map<string, string>();
-  /** Trips deleted by a device that has also deleted all that it knew of in them. */
-  private readonly emptiedTrips = new Map<string, Fields>();
+  /** Parents deleted by a device that has also deleted all that it knew of in them. */
+  private readonly emptied = new Map<string, Fields>();
 
   constructor(
     private readonly draft: AccountDraft,
@@ -40,17 +40,12 @@ export class Settlement {
   /** Deletes or rescues the record if its parent, as far as the draft knows it, is deleted. */
   followDeletedParent(record: RecordKey, arrival?: Change): void {
     const row = this.draft.held(record);
-    const parentType = recordParents[record.type]?.type;
-    if (!row?.parentId || !parentType) return;
-    const parent = this.draft.held({ type: parentType, id: row.parentId });
-    if (parent?.data !== null) return;
+    const parent = row?.data && this.draft.parentOf(row.type, row.data);
+    if (!row || parent?.data !== null) return;
 
-    const trip = this.emptiedTrips.get(parent.id);
+    const emptied = this.emptied.get(parent.id);
     const isLate = arrival?.base !== undefined && parent.deviceId !== this.deviceId;
-    if (parentType === 'trip' && (trip ?? isLate)) {
-      rescue(this.draft, row, trip ?? arrival?.trip);
-      return;
-    }
+    if ((emptied ?? isLate) && rescue(this.draft, row, emptied ?? arrival?.parent)) return;
     const updatedAt = stampAfter(row.updatedAt, Date.parse(parent.updatedAt));
     this.put({ ...row, data: null, updatedAt, deviceId: parent.deviceId, mergeState: {} });
   }
@@ -65,8 +60,8 @@ export class Settlement {
       return;
     }
     const { fresh, applied } = freshPart(held, { ...change, edit }, draft.nowMs);
-    if (held?.data && held.type === 'trip' && !change.data)
-      this.emptiedTrips.set(held.id, held.data);
+    if (held?.data && parentTypes.has(held.type) && !change.data)
+      this.emptied.set(held.id, held.data);
     if (held) {
       this.merge(held, fresh);
     } else {
@@ -90,7 +85,7 @@ export class Settlement {
       const part = { type: held.type, id: newId(), data };
       draft.add(part);
       notePart(draft, held, { id: part.id, deviceId: 'server' });
-      this.followDeletedParent(part);
+      this.followDeletedParent(part, change);
     }
     for (const finding of outcome.findings ?? [])
       draft.tell(noteOn(held.id, change.data ?? {}, finding));

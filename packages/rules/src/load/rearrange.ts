@@ -47,6 +47,13 @@ export function changePart<Item extends Cargo>(
   ];
 }
 
+/** Where the items that these changes name are, in one pass however many the changes. */
+export function indexOfNamed(items: readonly Cargo[], changes: readonly { itemId: string }[]) {
+  const indexOf = new Map(changes.map(({ itemId }) => [itemId, -1]));
+  items.forEach(({ id }, index) => indexOf.get(id) === -1 && indexOf.set(id, index));
+  return indexOf;
+}
+
 /** The items after following advice. Those that it leaves alone stay the same objects. */
 export function applyAdvice<Item extends Cargo>(
   caravan: LoadCaravan,
@@ -56,8 +63,9 @@ export function applyAdvice<Item extends Cargo>(
 ): Item[] {
   const levers = leversOf(caravan);
   const after = [...items];
+  const indexOf = indexOfNamed(items, [...removals, ...moves]);
   const apply = ({ itemId, qty }: Removal | Move, changeOf: (item: Item) => Partial<Cargo>) => {
-    const index = after.findIndex(({ id }) => id === itemId);
+    const index = indexOf.get(itemId) ?? -1;
     const item = after[index];
     if (!item) return;
     const [kept = item, ...split] = changePart(item, qty, changeOf(item), newId);

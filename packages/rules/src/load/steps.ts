@@ -2,7 +2,7 @@
 // so undoing it, making it by hand or making it on another device all keep the list true.
 import { placeOf, roundingKg } from './cargo';
 import type { Cargo, LoadCaravan, Place } from './model';
-import type { Changes, Drain, Move, Removal } from './rearrange';
+import { indexOfNamed, type Changes, type Drain, type Move, type Removal } from './rearrange';
 
 type Named = Cargo & { name: string };
 
@@ -73,7 +73,6 @@ export const leadingTo = (
 
 /** In the order to take them: water out, things to the car, things left at home, things moved. */
 export function stepsOf(caravan: LoadCaravan, items: readonly Named[], changes: Changes): Step[] {
-  const byId = new Map(items.map((item) => [item.id, item]));
   const drains = changes.drains.map(({ fittingId, kg }): Draining => ({
     kind: 'drain',
     fittingId,
@@ -83,8 +82,10 @@ export function stepsOf(caravan: LoadCaravan, items: readonly Named[], changes: 
   const removals = [...changes.removals].sort(
     (a, b) => Number(a.to === 'home') - Number(b.to === 'home'),
   );
-  const carries = [...removals, ...changes.moves].flatMap(({ itemId, qty, to }) => {
-    const item = byId.get(itemId);
+  const carried = [...removals, ...changes.moves];
+  const indexOf = indexOfNamed(items, carried);
+  const carries = carried.flatMap(({ itemId, qty, to }) => {
+    const item = items[indexOf.get(itemId) ?? -1];
     if (!item) return [];
     const { name, massKg, zone } = item;
     const from = placeOf(caravan, item);

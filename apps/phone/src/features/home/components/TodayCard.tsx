@@ -1,4 +1,4 @@
-import { assessLoad, nextStay, openTrip } from '@caravan/rules';
+import { nextStay, openTrip } from '@caravan/rules';
 import { checklistNames, type Caravan, type ChecklistName } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -17,7 +17,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHandOver } from '@/hooks/useHandOver';
 import { useLoadWords } from '@/hooks/useLoadWords';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
-import { useOutfit } from '@/hooks/useOutfit';
+import { usePlanLoads } from '@/hooks/useOutfit';
 import { useChildRecords, useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -54,10 +54,10 @@ function LoadLines({ caravan }: { caravan: Caravan }) {
   const navigation = useNavigation();
   const words = useLoadWords();
   const { openPlan } = useOpenPlan(caravan.id);
-  const { outfit, items } = useOutfit(caravan, openPlan?.id);
+  const loadOf = usePlanLoads(caravan);
   const hasTasks = useChildRecords('maintenanceTask', caravan.id).length > 0;
   const hasSetOff = useRecords('checklistRun').length + useRecords('trip').length > 0;
-  const load = assessLoad(outfit, items);
+  const { caravan: outfit, items, load } = loadOf(openPlan);
   const { status, guessed, text } = words.verdict(outfit, load);
   const openLoad = () => navigation.navigate('Tabs', { screen: 'Load' });
 

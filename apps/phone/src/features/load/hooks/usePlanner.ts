@@ -1,10 +1,10 @@
-import { applyAdvice, assessLoad, changePart, decline, placeFields, placeOf } from '@caravan/rules';
+import { applyAdvice, changePart, decline, placeFields, placeOf } from '@caravan/rules';
 import type { Changes, Place, Step } from '@caravan/rules';
 import { type Caravan, type LoadItem, type Entity } from '@caravan/schema';
 import type { RecordInput } from '@caravan/schema';
 import { useFittingsInPlans } from '@/hooks/useFittingsInPlans';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
-import { useOutfit } from '@/hooks/useOutfit';
+import { usePlanLoads } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
 import { dataOf, derivedId, editOf, liveData, newId } from '@/store/records';
 import { saveRecord, seedRecords, type RecordChange } from '@/store/records';
@@ -36,6 +36,9 @@ export function usePlanner(stored: Caravan) {
   const { t } = useTranslation();
   const caravanId = stored.id;
   const { plans, openPlan, open } = useOpenPlan(caravanId);
+  const loadOf = usePlanLoads(stored);
+  const strays = useFittingsInPlans(stored);
+  const { commit, undo, redo } = useEditHistory(open);
   // Two devices that each start packing a new caravan offline must end up in the same plan.
   const first = {
     id: derivedId(caravanId, 'first-plan'),
@@ -44,9 +47,7 @@ export function usePlanner(stored: Caravan) {
     updatedAt: '',
   };
   const plan: Entity<'loadPlan'> = openPlan ?? first;
-  const { outfit: caravan, items } = useOutfit(stored, plan.id);
-  const strays = useFittingsInPlans(stored);
-  const { commit, undo, redo } = useEditHistory(open);
+  const { caravan, items, load } = loadOf(plan);
 
   function edit(changes: readonly RecordChange[], showing?: string) {
     const isMissing = () => !liveData('loadPlan', plan.id);
@@ -76,7 +77,7 @@ export function usePlanner(stored: Caravan) {
     plan,
     plans: plans.length > 0 ? plans : [plan],
     items,
-    load: assessLoad(caravan, items),
+    load,
     undo,
     redo,
     open,

@@ -8,15 +8,21 @@ import { Figure } from '@/components/Figure';
 import { List } from '@/components/List';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet/Sheet';
+import { useLoadWords } from '@/hooks/useLoadWords';
+import { usePlanLoads } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 import { StatusText } from '../StatusText';
-import { useLoadWords } from '@/hooks/useLoadWords';
-import { usePlanLoads, type PlanLoad } from '../../hooks/usePlanLoads';
+import type { Planner } from '../../hooks/usePlanner';
 import { statusLooks, swayTones } from '../../status';
 import type { SheetProps } from './openSheet';
 
-function PlanFigures({ plan, caravan, items, load }: PlanLoad) {
+function PlanFigures({
+  plan,
+  caravan,
+  items,
+  load,
+}: Pick<Planner, 'plan' | 'caravan' | 'items' | 'load'>) {
   const { t } = useTranslation();
   const words = useLoadWords();
   const { total, share, side } = words.figures(caravan, load);
@@ -48,10 +54,11 @@ export function CompareSheet({ planner, show }: SheetProps) {
   const { caravan, plan, plans, items } = planner;
   const { t } = useTranslation();
   const words = useLoadWords();
-  const others = plans.filter(({ id }) => id !== plan.id);
+  const loadOf = usePlanLoads(planner.stored);
   const [otherId, setOtherId] = useState<string>();
+  const others = plans.filter(({ id }) => id !== plan.id);
   const other = others.find(({ id }) => id === otherId) ?? others[0] ?? plan;
-  const compared = usePlanLoads(planner)(other);
+  const compared = loadOf(other);
   const differences = packingDifferences(items, compared.items);
   const stowage = ({ kg, zones }: Stowage) => (
     <AppText tone="muted" style={styles.half}>

@@ -12,12 +12,12 @@ import { confirm } from '@/components/confirm';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet/Sheet';
+import { useLoadWords } from '@/hooks/useLoadWords';
+import { usePlanLoads } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
 import { dataOf } from '@/store/records';
-import { usePlanLoads } from '../../hooks/usePlanLoads';
 import { ListHeading } from '../items/ItemRow';
 import { StatusText } from '../StatusText';
-import { useLoadWords } from '@/hooks/useLoadWords';
 import type { SheetProps } from './openSheet';
 
 /** Leaves room for the words that mark a copy. */
@@ -27,7 +27,7 @@ export function PlansSheet({ planner, show }: SheetProps) {
   const { t } = useTranslation();
   const words = useLoadWords();
   const { caravan, plan, plans, items } = planner;
-  const loadOf = usePlanLoads(planner);
+  const loadOf = usePlanLoads(planner.stored);
   const isOnlyPlan = plans.length === 1;
 
   function duplicate() {

@@ -6,12 +6,26 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { sync } from '@/i18n/en/sync';
 import { deleteRecord } from '@/store/records';
 import { Banner } from './Banner';
+import { WeighingQuestion } from './WeighingQuestion';
+
+interface Props {
+  about?: 'diary' | 'load';
+}
 
 const isKeyOf = <Words extends object>(words: Words, key: PropertyKey): key is keyof Words =>
   key in words;
 
-/** What merging two devices' edits had to decide, one note at a time. */
-export function MergeNotes({ about }: { about?: 'diary' | 'load' }) {
+/** What merging two devices' edits has to ask, and what it had to decide, one note at a time. */
+export function MergeNotes({ about }: Props) {
+  return (
+    <>
+      {about !== 'diary' && <WeighingQuestion />}
+      <FirstNote about={about} />
+    </>
+  );
+}
+
+function FirstNote({ about }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();

@@ -9,5 +9,12 @@ export * from './places';
 export * from './regions';
 export * from './templates';
 export * from './towing';
-export { newestFirst, type WeighingFacts, withFittingWeighed } from './weighings';
+export {
+  seenAfter,
+  unseenChanges,
+  weighedFields,
+  withAnswer,
+  withFittingWeighed,
+} from './weighed-fittings';
+export { newestFirst, type WeighingFacts } from './weighings';
 export * from './zones';

@@ -18,6 +18,7 @@ import {
   outfitOf,
   type PlanSettings,
 } from './outfit';
+import { asSeen } from './weighed-fittings';
 import type { WeighingFacts } from './weighings';
 
 type Item = Omit<Cargo, 'id'>;
@@ -101,7 +102,8 @@ export function tryWeighing(
     return { problem: 'zoneBeyondCoupling' };
 
   const caravan: Caravan = { ...records.caravan, ...(taped || {}) };
-  const weighing = { ...readings, load: weighedLoadOf(records, packing) };
+  const fittingsSeen = records.fittings.map(asSeen);
+  const weighing = { ...readings, load: weighedLoadOf(records, packing), fittingsSeen };
   const weighings = [...records.weighings, weighing];
   const after = outfitOf({ ...records, caravan, weighings }, packing.plan);
   const problem = problemWith(outfitOf(records, packing.plan), after, readings);

@@ -75,7 +75,7 @@ export function outfitOf(records: CaravanRecords, plan: PlanSettings = {}) {
   const fittings = fittingsAboard(records, plan);
   const included = includedMasses(caravan, records.fittings);
   const held = { ...caravan, ...heldFigures(caravan, included) };
-  const weighed = weighedFigures(held, included, records.weighings, car?.id);
+  const weighed = weighedFigures(held, included, records, car?.id);
   const { nose, mass } = weighed;
 
   const estimates = new Set<EstimableFigure>(caravan.estimates);

@@ -8,7 +8,7 @@ import { followEntry, withTemplate } from './drafts';
 import { recoverWeighing, tryWeighing } from './new-weighing';
 import { outfitOf } from './outfit';
 import { caravanTemplates } from './templates';
-import { withFittingWeighed } from './weighings';
+import { unseenChanges, withAnswer, withFittingWeighed } from './weighed-fittings';
 
 const unread = { tongueKg: null, totalKg: null, axleKg: null, carKg: null, trainKg: null };
 const family = { plan: {}, items: starterKitItems(starterKits[3], 'en') };
@@ -197,4 +197,50 @@ test('the weighed load keeps its reading as another model', () => {
   const records = weighed(recordsOf({ fittings: [fitting('mover')] }), family, { tongueKg: 77 });
   const caravan = withTemplate(knaus, caravanTemplates[0]);
   expect(loadOf({ ...records, caravan }, family).tongueKg).toBeCloseTo(77);
+});
+
+test('fittings that changed unseen leave the load no lighter than any answers would', () => {
+  const names = ['gas-steel-5', 'mover', 'bike-rack-rear'];
+  const state = fc.record({
+    massKg: fc.constantFrom(10, 25),
+    usual: fc.constantFrom(0, 1, 2),
+    spot: fc.constantFrom('Z1', 'wheels', 'rearWall'),
+  });
+  const fitted = fc
+    .tuple(...names.map((name) => fc.option(state.map((fields) => fitting(name, fields)))))
+    .map((all) => all.filter(Boolean));
+  fc.assert(
+    fc.property(fitted, fitted, fc.subarray(names), (before, fittings, alreadySo) => {
+      const records = {
+        ...weighed(recordsOf({ fittings: before }), nothing, { tongueKg: 150, totalKg: 1500 }),
+        fittings,
+      };
+      let [weighing] = records.weighings;
+      for (const name of names) {
+        const open = unseenChanges(weighing, fittings).find(({ id }) => id === name);
+        if (open)
+          weighing = { ...weighing, ...withAnswer(weighing, open, alreadySo.includes(name)) };
+      }
+      expect(unseenChanges(weighing, fittings)).toEqual([]);
+      const answered = loadOf({ ...records, weighings: [weighing] }, nothing);
+      for (const figure of ['tongueKg', 'totalKg']) {
+        expect(loadOf(records, nothing)[figure]).toBeGreaterThan(answered[figure] - 1e-6);
+        expect(loadOf(records, nothing)[figure]).toBeGreaterThan(weighing[figure] - 1e-6);
+      }
+    }),
+  );
+});
+
+test('a converted weighing gives way to one entered on its day, however their ids sort', () => {
+  fc.assert(
+    fc.property(fc.uuid({ version: 5 }), fc.uuid({ version: 7 }), (convertedId, enteredId) => {
+      const weighings = [
+        [convertedId, 60],
+        [enteredId, 90],
+      ]
+        .sort()
+        .map(([id, tongueKg]) => ({ ...attempt(recordsOf(), nothing, { tongueKg }).weighing, id }));
+      expect(loadOf(recordsOf({ weighings }), nothing).tongueKg).toBeCloseTo(90);
+    }),
+  );
 });

@@ -1,9 +1,10 @@
 // A weighing is kept as it was read, and the empty figures are worked back from it each time.
-import type { Caravan, Fitting, Readings, Weighing, WeighedLoad, ZoneCode } from '@caravan/schema';
+import type { Caravan, Readings, Weighing, WeighedLoad, ZoneCode } from '@caravan/schema';
 import type { FittedMass } from '../load/model';
 import { cargoPointOf, type Chassis, fittingKg, pointOf, pointOfSpot } from './fittings';
+import { type ListedFitting, unseenChanges, type Weighed } from './weighed-fittings';
 
-export type WeighingFacts = Readings & Pick<Weighing, 'date' | 'load'>;
+export type WeighingFacts = Readings & Weighed & Pick<Weighing, 'date'>;
 type Weighable = Chassis & Pick<Caravan, 'emptyMassKg' | 'emptyTongueKg'>;
 type Mass = Pick<FittedMass, 'massKg' | 'xMm'>;
 
@@ -23,9 +24,16 @@ function massesOf(caravan: Chassis, { zoneKg, fittings }: WeighedLoad): Mass[] {
   ];
 }
 
-/** The day's order decides, and within a day the order of entry. */
-export const newestFirst = <Dated extends { date: string }>(weighings: readonly Dated[]): Dated[] =>
-  [...weighings].reverse().sort((a, b) => b.date.localeCompare(a.date));
+/** A weighing that the caravan once held itself has a derived id, of UUID version 5. */
+const isConverted = ({ id }: { id?: string }) => Number(id?.[14] === '5');
+
+/** The day's order decides, and within a day the order of entry, which a derived id does not show. */
+export const newestFirst = <Dated extends { date: string; id?: string }>(
+  weighings: readonly Dated[],
+): Dated[] =>
+  [...weighings]
+    .reverse()
+    .sort((a, b) => b.date.localeCompare(a.date) || isConverted(a) - isConverted(b));
 
 const axleReading = ({ axleKg, trainKg, carKg }: Readings) =>
   axleKg ?? (trainKg !== null && carKg !== null ? trainKg - carKg : null);
@@ -37,21 +45,30 @@ function ticketTongue(readings: Readings): number | null {
 
 /**
  * The empty figures with which each reading's load gives that reading, from the newest weighing
- * that has one. `included` is what the empty mass holds of the fittings.
+ * that has one. `included` is what the empty mass holds of the fittings. Where the owner has yet to
+ * say which load was weighed, each figure takes the one that leaves it heavier.
  */
 export function weighedFigures<Facts extends WeighingFacts>(
   caravan: Weighable,
   included: readonly Mass[],
-  weighings: readonly Facts[],
+  { weighings, fittings }: { weighings: readonly Facts[]; fittings: readonly ListedFitting[] },
   carId: string | undefined,
 ) {
   const history = newestFirst(weighings).map((weighing) => {
     const masses = [...massesOf(caravan, weighing.load), ...included];
-    const moment = masses.reduce((sum, { massKg, xMm }) => sum + massKg * xMm, 0);
+    const others = unseenChanges(weighing, fittings).map(({ load }) => [
+      ...massesOf(caravan, load),
+      ...included,
+    ]);
+    const least = (share: (mass: Mass) => number) => {
+      const sumOf = (all: Mass[]) => all.reduce((sum, mass) => sum + share(mass), 0);
+      const listed = sumOf(masses);
+      return others.reduce((sum, other) => sum + Math.min(0, sumOf(other) - listed), listed);
+    };
     return {
       weighing,
-      loadKg: masses.reduce((sum, { massKg }) => sum + massKg, 0),
-      loadTongueKg: moment / caravan.axleToCouplingMm,
+      loadKg: least(({ massKg }) => massKg),
+      loadTongueKg: least(({ massKg, xMm }) => massKg * xMm) / caravan.axleToCouplingMm,
     };
   });
   type Entry = (typeof history)[number];
@@ -92,21 +109,4 @@ export function weighedFigures<Facts extends WeighingFacts>(
     return less(carKg ?? less(trainKg, axleAt(entry)), tongueAt(entry) + load.carLoadKg);
   });
   return { nose, mass, car };
-}
-
-/** The load as it really was, had this fitting been like this at the time, or (null) not there. */
-export function withFittingWeighed(
-  load: WeighedLoad,
-  id: string,
-  fitting: Pick<Fitting, 'kind' | 'massKg' | 'usual' | 'spot' | 'xMm' | 'yMm'> | null,
-  usualBefore?: number,
-): WeighedLoad {
-  const before = load.fittings.find((other) => other.id === id);
-  const others = load.fittings.filter((other) => other !== before);
-  if (!fitting) return { ...load, fittings: others };
-  const { kind, massKg, spot, xMm, yMm, usual } = fitting;
-  // A level that the weighed plan had set for itself stands.
-  const amount = before && before.amount !== usualBefore ? before.amount : usual;
-  const cargoKg = before?.cargoKg ?? 0;
-  return { ...load, fittings: [...others, { id, kind, massKg, spot, xMm, yMm, amount, cargoKg }] };
 }

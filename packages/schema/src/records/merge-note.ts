@@ -8,6 +8,7 @@ const reasons = [
   'aboard', // Of two places, the one on the caravan stands.
   'overdrawn', // Both took the same things.
   'people', // Both changed who is in the car.
+  'repacked', // A plan had been changed elsewhere when it was weighed.
   'misfit', // An edit would have made the record invalid.
   'rescued', // What was written in a deleted trip is in this new one.
   'salvaged', // What was added to a deleted plan, list or task is in this new one.

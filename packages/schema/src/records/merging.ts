@@ -76,7 +76,7 @@ const declared: { [Type in RecordType]?: MergeRules<RecordData<Type>> } = {
     together: [['spot', 'xMm', 'yMm']],
     fits: ({ kind, usual, massKg }) => kind !== 'tank' || usual <= massKg,
   },
-  weighing: { byMember: ['load'] },
+  weighing: { byMember: ['load', 'fittingsSeen'] },
   car: {
     masses: ['emptyMassKg', 'emptyRearAxleKg'],
     limits: ['gvmKg', 'trainLimitKg', 'towingLimitKg', 'maxTongueKg', 'rearAxleLimitKg'],

@@ -22,6 +22,10 @@ const weighedLoadSchema = z.strictObject({
 });
 export type WeighedLoad = z.infer<typeof weighedLoadSchema>;
 
+const seenFittingSchema = fittingSchema
+  .pick({ name: true, massKg: true, usual: true, spot: true, xMm: true, yMm: true })
+  .extend({ id: idField });
+
 const readingsSchema = z.strictObject({
   tongueKg: z.number().min(1).max(1_500).nullable().default(null),
   /** The whole caravan, unhitched. */
@@ -42,6 +46,8 @@ export const weighingSchema = readingsSchema.extend({
   /** Null for the caravan with nothing packed. */
   planName: textField(1, 60).nullable().default(null),
   load: weighedLoadSchema,
+  /** The fittings as last changed in sight of this weighing. The owner is asked about any other change. */
+  fittingsSeen: z.array(seenFittingSchema).optional(),
 });
 
 /** A weighing as it is entered: which plan was on board, and perhaps a tape measurement too. */

@@ -39,6 +39,8 @@ export const sync: typeof en = {
       '„{{name}}“: Zwei Geräte haben {{figure}} geändert. Es gilt die spätere Änderung. Bitte prüfe sie.',
     people:
       '„{{name}}“: Zwei Geräte haben geändert, wer im Auto sitzt. Wen beide eingetragen haben, zählt einmal, mit dem höheren Gewicht. Bitte prüfe die Liste.',
+    repacked:
+      '„{{name}}“ war beim Wiegen auf einem anderen Gerät schon geändert, die Werte können also zu niedrig sein. Prüfe die Liste und trage die Wägung neu ein.',
     salvaged:
       '„{{name}}“ wurde auf einem Gerät gelöscht, während ein anderes etwas hinzufügte. Nur das Hinzugefügte bleibt, unter demselben Namen.',
     orphaned: '„{{name}}“ ist weg, weil ein anderes Gerät gelöscht hat, wozu es gehörte.',
@@ -51,6 +53,16 @@ export const sync: typeof en = {
     },
     understood: 'Verstanden',
     openTrip: 'Reise öffnen',
+  },
+  weighed: {
+    message:
+      '„{{name}}“ wurde auf einem Gerät geändert, während ein anderes wog. Bis du sagst, was zuerst war, zählt der schwerere Fall.',
+    action: 'Antworten',
+    changed:
+      'Jetzt sind {{mass}} eingetragen. War es bei der Wägung vom {{date}} schon so und an dieser Stelle?',
+    removed: 'War es bei der Wägung vom {{date}} schon nicht mehr am Wohnwagen?',
+    before: 'Ja, schon damals',
+    after: 'Nein, erst danach',
   },
   figures: {
     massKg: 'das Gewicht',

@@ -36,6 +36,8 @@ export const sync = {
     later: '“{{name}}”: two devices changed {{figure}}. The later change stands. Please check it.',
     people:
       '“{{name}}”: two devices changed who is in the car. Whoever both entered counts once, at the greater mass. Please check the list.',
+    repacked:
+      '“{{name}}” had been changed on another device when it was weighed, so the figures may be too low. Check the list, and enter the weighing again.',
     salvaged:
       '“{{name}}” was deleted on one device while another added to it. Only those additions are kept, under the same name.',
     orphaned: '“{{name}}” is gone, because another device deleted what it belonged to.',
@@ -48,6 +50,16 @@ export const sync = {
     },
     understood: 'Got it',
     openTrip: 'Open trip',
+  },
+  weighed: {
+    message:
+      '“{{name}}” changed on one device while another weighed. Until you say which came first, the heavier case counts.',
+    action: 'Answer',
+    changed:
+      'It is now listed with {{mass}}. Was it already like this, and in this position, when you weighed on {{date}}?',
+    removed: 'Was it already off the caravan when you weighed on {{date}}?',
+    before: 'Yes, already then',
+    after: 'No, only afterwards',
   },
   figures: {
     massKg: 'the mass',

@@ -12,6 +12,7 @@ import { v7 } from 'uuid';
 import { readBatches, type KeyValue } from './keyValue';
 import { Outbox } from './outbox';
 import { editAfter, isLowering, newEdit, sourceOf, type Step } from './recordEdits';
+import { planSeenFitting } from './seenFittings';
 import { decode, encode, keyOf, type LocalRecord } from './storedRecord';
 import type { WriteQueue } from './writeQueue';
 
@@ -37,6 +38,7 @@ const parsed = (type: RecordType, data: object | null): Fields | null =>
 export class LocalRecords {
   readonly outbox = new Outbox();
   private readonly records = new Map<string, LocalRecord>();
+  private readonly liveWeighings = new Map<string, LocalRecord>();
   private readonly listeners = new Set<(changed: LocalRecord[]) => void>();
 
   constructor(
@@ -56,6 +58,10 @@ export class LocalRecords {
 
   all(): LocalRecord[] {
     return [...this.records.values()];
+  }
+
+  weighings(): LocalRecord[] {
+    return [...this.liveWeighings.values()];
   }
 
   /** Reads these types from the device, and returns how many records were unreadable. */
@@ -89,6 +95,8 @@ export class LocalRecords {
     const planned: Steps = new Map();
     for (const change of changes) this.plan(planned, change);
     this.planDescendants(planned, [...planned.values()]);
+    for (const step of planned.values())
+      if (step.type === 'fitting') planSeenFitting(planned, step, this.weighings());
     const steps = [...planned.values()];
     const lowered = steps.filter(isLowering);
     this.store(steps.map((step) => this.versionAfter(step, lowered)));
@@ -190,5 +198,8 @@ export class LocalRecords {
   private hold(version: LocalRecord): void {
     this.records.set(keyOf(version.type, version.id), version);
     this.outbox.note(version);
+    if (version.type !== 'weighing') return;
+    if (version.data) this.liveWeighings.set(version.id, version);
+    else this.liveWeighings.delete(version.id);
   }
 }

@@ -16,6 +16,7 @@ import type { SyncState } from '../storage/syncState';
 import type { WriteQueue } from '../storage/writeQueue';
 import { dataForOrphans, noteOnRemoval, parentToRescue } from './deletions';
 import { keepRouteIfOverruled } from './keptRoute';
+import { noteIfRepacked } from './repacked';
 
 export interface SyncServer {
   push(request: PushRequest): Promise<PushReply>;
@@ -178,6 +179,7 @@ export class SyncEngine {
       return false;
     }
     const readable = { ...version, ...content };
+    noteIfRepacked(this.records, readable);
     const note = local && !data && noteOnRemoval(this.records, local);
     if (note) {
       this.records.keep(note);

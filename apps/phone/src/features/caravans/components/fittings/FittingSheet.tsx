@@ -1,4 +1,10 @@
-import { isRack, newestFirst, type Outfit, withFittingWeighed } from '@caravan/rules';
+import {
+  isRack,
+  newestFirst,
+  type Outfit,
+  weighedFields,
+  withFittingWeighed,
+} from '@caravan/rules';
 import { type Fitting, fittingEntrySchema, type RecordData } from '@caravan/schema';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -26,7 +32,6 @@ interface Props {
   onClose: () => void;
 }
 
-const weighedFields = ['massKg', 'usual', 'spot', 'xMm', 'yMm'] as const;
 /** Later than any day, so that no weighing is corrected. */
 const afterAll = 'later';
 

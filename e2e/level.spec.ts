@@ -68,6 +68,12 @@ test('a tilted caravan is told which wheel to raise, and by how much', async ({
   );
   await expect(page.getByTestId('corner-frontLeft')).toHaveText('Front left0 mm');
   await expect(page.getByTestId('corner-rearRight')).toHaveText('Rear right-183 mm');
+  const [bubble, ring] = await Promise.all(
+    ['bubble', 'level-ring'].map((id) => page.getByTestId(id).boundingBox()),
+  );
+  // It runs to the high corner, at the front left.
+  expect(bubble.x + bubble.width / 2).toBeLessThan(ring.x);
+  expect(bubble.y + bubble.height / 2).toBeLessThan(ring.y + ring.height / 3);
   await expectAccessible(page);
 
   await tilt(60, 0);

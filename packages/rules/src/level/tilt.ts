@@ -43,6 +43,23 @@ export function liesFlat(up: Up): boolean {
   return angleFromFlatDeg(up) <= steepestFloorDeg;
 }
 
+const smoothing = 0.2;
+/** About 0.005°: smaller changes are not worth drawing. */
+const stillBelow = 1e-4;
+/** About 0.5°. */
+const movedAbove = 0.01;
+
+const apart = (a: Up, b: Up) => Math.hypot(a.x - b.x, a.y - b.y, a.z - b.z);
+
+export const hasMoved = (from: Up, to: Up): boolean => apart(from, to) > movedAbove;
+
+/** One step of a low-pass filter, for 20 readings a second. */
+export function smoothUp(from: Up, to: Up): Up {
+  if (apart(from, to) < stillBelow) return from;
+  const step = (axis: keyof Up) => from[axis] + (to[axis] - from[axis]) * smoothing;
+  return { x: step('x'), y: step('y'), z: step('z') };
+}
+
 export type Calibration = { zero: Tilt } | { problem: 'noReading' | 'moved' | 'notFlat' };
 
 /** The phone's own tilt, from readings taken while it rests on a level surface. */
@@ -57,3 +74,9 @@ export function calibrateLevel(samples: readonly Up[]): Calibration {
   if (moved) return { problem: 'moved' };
   return angleFromFlatDeg(sum) > largestOffsetDeg ? { problem: 'notFlat' } : { zero };
 }
+
+/** Half a turn on the spot reverses the surface's slope, and leaves the phone's own tilt. */
+export const zeroOfBothWays = (one: Tilt, other: Tilt): Tilt => ({
+  pitchDeg: (one.pitchDeg + other.pitchDeg) / 2,
+  rollDeg: (one.rollDeg + other.rollDeg) / 2,
+});

@@ -3,12 +3,16 @@ import type { level as en } from '../en/level';
 export const level: typeof en = {
   title: 'Wasserwaage',
   calibrated: 'Auf diesem Gerät kalibriert',
-  notCalibrated: 'Einmal auf waagerechter Fläche kalibrieren',
+  notCalibrated: 'Einmal waagerecht kalibrieren',
   calibrate: 'Kalibrieren',
+  notSure: 'Vielleicht schief',
+  measureAgain: 'Erneut messen',
   reset: 'Zurücksetzen',
   calibration: {
     measuring: 'Messung läuft. Lass das Gerät ruhig liegen.',
     done: 'Kalibriert. Diese Fläche gilt jetzt als waagerecht.',
+    turnRound: 'Dreh das Gerät auf der Stelle halb herum und miss erneut.',
+    doneBothWays: 'Kalibriert. Richte die gezeichnete Deichsel wieder zur echten.',
     moved: 'Das Gerät hat sich bewegt. Leg es hin und kalibriere noch einmal.',
     notFlat:
       'Das ist zu schräg. Leg das Gerät mit dem Bildschirm nach oben auf eine waagerechte Fläche.',
@@ -17,12 +21,12 @@ export const level: typeof en = {
   replace: {
     title: 'Kalibrierung ersetzen?',
     message:
-      'Worauf das Gerät jetzt liegt, gilt dann als waagerecht. Mach nur weiter, wenn du das sicher weißt, und nicht im noch schiefen Wohnwagen.',
-    action: 'Ist waagerecht',
+      'Worauf das Gerät jetzt liegt, gilt dann als waagerecht. Ist es vielleicht schief, misst du danach noch einmal andersherum.',
+    action: 'Ersetzen',
   },
   beep: {
     label: 'Piept schneller, je gerader er steht',
-    hint: 'Schnelles Piepen heißt gerade. Der Bildschirm bleibt an.',
+    hint: 'Schnelles Piepen heißt gerade.',
     off: 'Aus',
     wheel: 'Rad',
     coupling: 'Deichsel',
@@ -50,11 +54,12 @@ export const level: typeof en = {
     positive: 'links höher',
     negative: 'rechts höher',
   },
+  // In two lines each, since a small phone would break only some of them.
   corners: {
-    frontLeft: 'Vorn links',
-    frontRight: 'Vorn rechts',
-    rearLeft: 'Hinten links',
-    rearRight: 'Hinten rechts',
+    frontLeft: 'Vorn\nlinks',
+    frontRight: 'Vorn\nrechts',
+    rearLeft: 'Hinten\nlinks',
+    rearRight: 'Hinten\nrechts',
   },
   layFlat: 'Das Gerät liegt nicht flach',
   placement:

@@ -1,12 +1,16 @@
 export const level = {
   title: 'Spirit level',
   calibrated: 'Calibrated on this device',
-  notCalibrated: 'Calibrate once, on a surface you know is level',
+  notCalibrated: 'Calibrate once, best on a level surface',
   calibrate: 'Calibrate',
+  notSure: 'It may slope',
+  measureAgain: 'Measure again',
   reset: 'Reset',
   calibration: {
     measuring: 'Measuring. Leave the phone lying still.',
     done: 'Calibrated. This surface now counts as level.',
+    turnRound: 'Turn the phone half round on the same spot, then measure again.',
+    doneBothWays: 'Calibrated. Point the drawn drawbar towards the real one again.',
     moved: 'The phone moved. Lay it down and calibrate again.',
     notFlat: 'This is too steep to be level. Lay the phone face up on a level surface.',
     noReading: 'The sensor gave no reading. Try again.',
@@ -14,12 +18,12 @@ export const level = {
   replace: {
     title: 'Replace the calibration?',
     message:
-      'What the phone lies on now will count as level. Go on only if you know that it is, and not in a caravan that still has to be levelled.',
-    action: 'It is level',
+      'What the phone lies on now will count as level. If it may slope, you can then measure again with the phone turned round.',
+    action: 'Replace',
   },
   beep: {
     label: 'Beep faster near level',
-    hint: 'A rapid beep means level. The screen stays on.',
+    hint: 'A rapid beep means level.',
     off: 'Off',
     wheel: 'Wheel',
     coupling: 'Coupling',

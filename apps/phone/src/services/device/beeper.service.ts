@@ -1,4 +1,3 @@
-import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Image, Platform } from 'react-native';
 import Sound from 'react-native-sound';
 import beepFile from './beep.wav';
@@ -8,7 +7,6 @@ export interface Beeper {
   close: () => void;
 }
 
-/** Keeps the screen on until it is closed, because the sensors stop when the phone locks. */
 export function openBeeper(): Beeper {
   // Heard with the silent switch on. Without mixing, Android would stop the user's music for good;
   // with it, iOS would refuse the library's options.
@@ -19,13 +17,11 @@ export function openBeeper(): Beeper {
     // The library ignores a release that comes before the sound has loaded.
     if (isClosed) sound.release();
   });
-  activateKeepAwake();
   return {
     beep: () => void sound.play(),
     close: () => {
       isClosed = true;
       sound.release();
-      deactivateKeepAwake();
     },
   };
 }

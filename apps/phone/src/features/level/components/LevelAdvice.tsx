@@ -1,14 +1,18 @@
-import { highestRampMm, type Levelling } from '@caravan/rules';
+import { highestRampMm, planLevelling, type Tilt } from '@caravan/rules';
+import type { Caravan } from '@caravan/schema';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { usePaced, type Paced } from '@/components/dial/paced';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** The next thing to do, large, and what follows it. */
-export function LevelAdvice({ levelling: { wheel, coupling } }: { levelling: Levelling }) {
+export function LevelAdvice({ written, caravan }: { written: Paced<Tilt>; caravan: Caravan }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const tilt = usePaced(written, (shown) => shown);
+  const { wheel, coupling } = planLevelling(caravan, tilt);
   const [step, nextStep] = [
     wheel && { action: t(`level.raiseWheel.${wheel.side}`), mm: wheel.raiseMm },
     coupling && { action: t(`level.coupling.${coupling.direction}`), mm: coupling.byMm },

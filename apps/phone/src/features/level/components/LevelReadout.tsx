@@ -1,47 +1,52 @@
-import { planLevelling, type Tilt } from '@caravan/rules';
+import { levelSteps } from '@caravan/rules';
 import type { Caravan } from '@caravan/schema';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/Figure';
+import { Choice } from '@/components/Choice';
+import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
-import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
+import { useBeep } from '../hooks/useBeep';
+import type { Level } from '../hooks/useLevel';
 import { LevelAdvice } from './LevelAdvice';
+import { LevelAngles } from './LevelAngles';
 import { LevelDrawing } from './LevelDrawing';
 
-export function LevelReadout({ tilt, caravan }: { tilt: Tilt; caravan: Caravan | undefined }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const isWide = useIsWide();
-  const levelling = caravan && planLevelling(caravan, tilt);
+const beepSteps = ['off', ...levelSteps] as const;
 
-  const angle = (axis: 'pitch' | 'roll', degrees: number) => (
-    <View style={styles.angle}>
-      <Figure
-        testID={axis}
-        label={t(`level.${axis}.label`)}
-        value={`${format.fixed(Math.abs(degrees), 1)}°`}
-        note={
-          Math.abs(degrees) < 0.05
-            ? undefined
-            : t(`level.${axis}.${degrees > 0 ? 'positive' : 'negative'}`)
-        }
-      />
-    </View>
+export function LevelReadout({ level, caravan }: { level: Level; caravan: Caravan | undefined }) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const [beepStep, setBeepStep] = useBeep(level);
+  const beep = (
+    <Choice
+      label={t('level.beep.label')}
+      hint={beepStep === 'off' ? undefined : t('level.beep.hint')}
+      options={beepSteps.map((value) => ({ value, label: t(`level.beep.${value}`) }))}
+      value={beepStep}
+      onChange={setBeepStep}
+    />
   );
-  const advice = levelling && <LevelAdvice levelling={levelling} />;
-  const drawing = <LevelDrawing tilt={tilt} levelling={levelling} />;
+  if (level.phone !== 'flat') {
+    return (
+      <>
+        <EmptyState icon={Smartphone} title={t('level.layFlat')} message={t('level.placement')} />
+        {beep}
+      </>
+    );
+  }
+
+  const advice = caravan && <LevelAdvice written={level.written} caravan={caravan} />;
+  const drawing = <LevelDrawing level={level} caravan={caravan} />;
   const figures = (
     <Card>
-      <Row wrap style={styles.angles}>
-        {angle('pitch', tilt.pitchDeg)}
-        {angle('roll', tilt.rollDeg)}
-      </Row>
+      <LevelAngles written={level.written} />
       <AppText variant="caption" tone="muted">
-        {t('level.placement')} {levelling && t('level.heightsNote')}
+        {t('level.placement')} {caravan && t('level.heightsNote')}
       </AppText>
     </Card>
   );
@@ -51,6 +56,7 @@ export function LevelReadout({ tilt, caravan }: { tilt: Tilt; caravan: Caravan |
       <View style={styles.column}>{drawing}</View>
       <View style={styles.column}>
         {advice}
+        {beep}
         {figures}
       </View>
     </Row>
@@ -58,14 +64,13 @@ export function LevelReadout({ tilt, caravan }: { tilt: Tilt; caravan: Caravan |
     <>
       {advice}
       {drawing}
+      {beep}
       {figures}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  angles: { alignItems: 'flex-start' },
-  angle: { flexGrow: 1, flexBasis: 120 },
   columns: { gap: space.xl, alignItems: 'flex-start' },
   column: { flex: 1, gap: space.lg },
 });

@@ -1,100 +1,67 @@
-import { calibrateLevel, type Calibration, type Tilt } from '@caravan/rules';
+import { liesFlat, noTilt, smoothUp, tiltOf, tiltOnScreen } from '@caravan/rules';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { z } from 'zod';
+import { useEffect, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
+import { paced } from '@/components/dial/paced';
 import { useInForeground } from '@/hooks/useInForeground';
-import { usePreference } from '@/hooks/usePreference';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { watchUp } from '@/services/device/motion.service';
+import { keepScreenOn } from '@/services/device/screenOn.service';
+import { useScreenRotation } from '@/services/device/screenRotation';
 import type { UpVector } from '@/services/device/sensorReadings';
+import { SAMPLE_MS, type Calibrating } from './useCalibration';
 
-const tickMs = 50;
-const smoothing = 0.2;
-/** About 0.005°: smaller changes are not worth drawing. */
-const stillBelow = 1e-4;
-/** About 0.5°: the phone has left the surface that it was calibrated on. */
-const movedAbove = 0.01;
-/** The tap that starts a calibration rocks the phone, so the first second is left out. */
-const settleTicks = 1000 / tickMs;
-const calibrationTicks = settleTicks + 1500 / tickMs;
-
-const zeroSchema = z.object({ pitchDeg: z.number(), rollDeg: z.number() });
-
-const apart = (a: UpVector, b: UpVector) => Math.hypot(a.x - b.x, a.y - b.y, a.z - b.z);
-
-function towards(from: UpVector, to: UpVector): UpVector {
-  if (apart(from, to) < stillBelow) return from;
-  const step = (axis: keyof UpVector) => from[axis] + (to[axis] - from[axis]) * smoothing;
-  return { x: step('x'), y: step('y'), z: step('z') };
-}
-
-export type CalibrationState =
-  'idle' | 'measuring' | 'done' | Extract<Calibration, { problem: string }>['problem'];
-
-/** The smoothed direction of "up" while the screen is in view, and this device's calibration. */
-export function useLevel() {
-  const [up, setUp] = useState<UpVector | 'waiting' | 'missing'>('waiting');
-  const [zero, setZero] = usePreference('levelZero', zeroSchema);
-  const [replaced, setReplaced] = useState<{ zero: Tilt | undefined }>();
-  const [calibration, setCalibration] = useState<CalibrationState>('idle');
-  const measuring = useRef<{ samples: UpVector[]; replaces: Tilt | undefined }>(null);
+/** The floor's tilt while the screen is in view: each sample in `drawn`, and paced for the words. */
+export function useLevel(calibration: Calibrating) {
+  const [phone, setPhone] = useState<'waiting' | 'noSensor' | 'notFlat' | 'flat'>('waiting');
+  const drawn = useSharedValue(noTilt);
+  const [written] = useState(() => paced(noTilt));
+  const rotationDeg = useScreenRotation();
   const isFocused = useIsFocused();
   const isInView = useInForeground() && isFocused;
+
+  const interrupt = useLatestCallback(calibration.interrupt);
+  const show = useLatestCallback((up: UpVector) => {
+    calibration.onSample(up);
+    setPhone(liesFlat(up) ? 'flat' : 'notFlat');
+    const tilt = tiltOnScreen(tiltOf(up, calibration.zero), rotationDeg);
+    if (shallowEqual(tilt, written.latest())) return;
+    drawn.set(tilt);
+    written.set(tilt);
+  });
 
   useEffect(() => {
     if (!isInView) return;
     let latest: UpVector | undefined;
     let smoothed: UpVector | undefined;
-    let calibratedOn: UpVector | undefined;
+    const sample = () => {
+      if (!latest) return;
+      smoothed = smoothUp(smoothed ?? latest, latest);
+      show(smoothed);
+    };
     const stopWatching = watchUp({
-      onReading: (reading) => (latest = reading),
+      onReading: (reading) => {
+        latest = reading;
+        if (!smoothed) sample();
+      },
       onMissing: () => {
         latest = smoothed = undefined;
-        setUp('missing');
+        setPhone('noSensor');
       },
     });
     // Driven by a timer, because a browser sends nothing while the device lies still.
-    const timer = setInterval(() => {
-      if (!latest) return;
-      smoothed = towards(smoothed ?? latest, latest);
-      setUp(smoothed);
-      if (calibratedOn && apart(calibratedOn, smoothed) > movedAbove) {
-        calibratedOn = undefined;
-        setCalibration((state) => (state === 'done' ? 'idle' : state));
-      }
-      const run = measuring.current;
-      if (!run || run.samples.push(smoothed) < calibrationTicks) return;
-      measuring.current = null;
-      const result = calibrateLevel(run.samples.slice(settleTicks));
-      setCalibration('zero' in result ? 'done' : result.problem);
-      if (!('zero' in result)) return;
-      calibratedOn = smoothed;
-      setReplaced({ zero: run.replaces });
-      setZero(result.zero);
-    }, tickMs);
+    const timer = setInterval(sample, SAMPLE_MS);
+    const letScreenOff = keepScreenOn();
     return () => {
       clearInterval(timer);
       stopWatching();
-      measuring.current = null;
-      setCalibration('idle');
+      letScreenOff();
+      interrupt();
     };
-  }, [isInView, setZero]);
+  }, [isInView, show, interrupt]);
 
-  const change = (to: Tilt | undefined, undoesTo: typeof replaced) => {
-    setZero(to);
-    setReplaced(undoesTo);
-    setCalibration('idle');
-  };
-  return {
-    up,
-    zero,
-    isInView,
-    calibration,
-    calibrate: () => {
-      measuring.current = { samples: [], replaces: zero };
-      setCalibration('measuring');
-    },
-    forget: () => change(undefined, { zero }),
-    /** Takes back this visit's last calibration or reset. */
-    undo: replaced && (() => change(replaced.zero, undefined)),
-  };
+  return { phone, drawn, written, isInView };
 }
+
+export type Level = ReturnType<typeof useLevel>;

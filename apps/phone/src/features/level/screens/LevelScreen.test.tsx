@@ -12,8 +12,14 @@ jest.mock('react-native-sensors', () => ({
   setUpdateIntervalForType: jest.fn(),
 }));
 
-let mockRotationDeg = 0;
-jest.mock('@/services/device/screenRotation', () => ({ useScreenRotation: () => mockRotationDeg }));
+let mockTurnScreen;
+jest.mock('@/services/device/screenRotation', () => ({
+  useScreenRotation() {
+    const [deg, setDeg] = require('react').useState(0);
+    mockTurnScreen = setDeg;
+    return deg;
+  },
+}));
 
 const pass = (ms) => act(() => jest.advanceTimersByTime(ms));
 function hold([x, y, z], ms = 3000) {
@@ -24,7 +30,6 @@ const textOf = (id) => expect(screen.getByTestId(id));
 
 let store;
 beforeEach(async () => {
-  mockRotationDeg = 0;
   jest.useRealTimers();
   store = await signedInStore();
   saveRecord('caravan', {
@@ -94,13 +99,18 @@ describe('on any phone', () => {
     const [y, x] = [topDeg, rightDeg].map((deg) => Math.sin((deg * Math.PI) / 180));
     hold([x, y, Math.sqrt(1 - x * x - y * y)], ms);
   };
-  const tap = (words) => act(async () => fireEvent.press(screen.getByText(words)));
+  async function tap(words) {
+    await act(async () => fireEvent.press(screen.getByText(words)));
+    pass(300);
+  }
   const answer = (index) =>
     jest.spyOn(Alert, 'alert').mockImplementation((_, __, buttons) => buttons[index].onPress());
   async function calibrateAt(topDeg) {
     lay(topDeg);
     await tap('Calibrate');
     pass(3000);
+    // The next samples show it.
+    pass(300);
   }
   beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
 
@@ -108,7 +118,7 @@ describe('on any phone', () => {
     [90, 2],
     [270, -2],
   ])('with the screen turned by %i°, a low right wheel is named', (rotationDeg, topDeg) => {
-    mockRotationDeg = rotationDeg;
+    act(() => mockTurnScreen(rotationDeg));
     lay(topDeg);
     textOf('level-advice').toHaveTextContent(/^Raise the right wheel70\smm/);
     textOf('pitch').toHaveTextContent('Pitch0.0°');
@@ -117,7 +127,7 @@ describe('on any phone', () => {
   test('a calibration holds when the screen turns, and its message goes when the phone moves', async () => {
     await calibrateAt(1.5);
     expect(screen.getByText(/now counts as level/)).toBeTruthy();
-    mockRotationDeg = 90;
+    act(() => mockTurnScreen(90));
     lay(3.5);
     textOf('roll').toHaveTextContent('Roll2.0° left high');
     expect(screen.queryByText(/now counts as level/)).toBeNull();
@@ -133,6 +143,18 @@ describe('on any phone', () => {
     textOf('pitch').toHaveTextContent(/0\.0°/);
     await tap('Undo');
     textOf('pitch').toHaveTextContent(/4\.0°/);
+  });
+
+  test('on a floor that slopes by 3°, measuring both ways round finds a camera bump of 1°', async () => {
+    await calibrateAt(3 + 1);
+    await tap('It may slope');
+    lay(-3 + 1);
+    await tap('Measure again');
+    pass(3000);
+    lay(3 + 1);
+    textOf('pitch').toHaveTextContent('Pitch3.0° front high');
+    await tap('Undo');
+    textOf('pitch').toHaveTextContent('Pitch4.0° front high');
   });
 
   test('leaving in the middle of a calibration saves nothing', async () => {
@@ -156,7 +178,7 @@ describe('on any phone', () => {
     textOf('level-advice').toHaveTextContent(/530\smmRamps end at about 120\smm/);
   });
 
-  test('the beep quickens as the wheel nears level, and keeps the screen on until it is off', async () => {
+  test('the beep quickens as the wheel nears level, until it is off', async () => {
     jest.spyOn(Image, 'resolveAssetSource').mockReturnValue({ uri: 'src_services_device_beep' });
     lay(4, 3);
     await tap('Wheel');
@@ -168,8 +190,13 @@ describe('on any phone', () => {
       counts.push(speaker.beeps);
     }
     expect(counts).toEqual([4, 10, 17, 50].map((beeps) => expect.closeTo(beeps, -0.5)));
-    expect(speaker.isScreenKeptOn).toBe(true);
     await tap('Off');
-    expect([speaker.isScreenKeptOn, speaker.players.size]).toEqual([false, 0]);
+    expect(speaker.players.size).toBe(0);
+  });
+
+  test('the screen stays on for as long as the level is open', () => {
+    expect(speaker.isScreenKeptOn).toBe(true);
+    screen.unmount();
+    expect(speaker.isScreenKeptOn).toBe(false);
   });
 });

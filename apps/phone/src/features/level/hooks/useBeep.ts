@@ -1,26 +1,18 @@
-import { beepGapMs, levelSteps, type LevelStep, type Tilt } from '@caravan/rules';
+import { beepGapMs, type LevelStep } from '@caravan/rules';
 import { useEffect, useState } from 'react';
-import { Choice } from '@/components/Choice';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
-import { useTranslation } from '@/hooks/useTranslation';
 import { openBeeper } from '@/services/device/beeper.service';
+import type { Level } from './useLevel';
 
 /** Short against the quickest beep, so that a change of pace is heard at once. */
 const CHECK_MS = 30;
 
-interface Props {
-  /** Null while the phone is not lying flat. */
-  tilt: Tilt | null;
-  isInView: boolean;
-}
-
 /** Beeps faster as one step nears level, for an owner who is outside while the phone lies inside. */
-export function LevelBeep({ tilt, isInView }: Props) {
-  const { t } = useTranslation();
+export function useBeep({ phone, written, isInView }: Level) {
   const [step, setStep] = useState<LevelStep | 'off'>('off');
   const isOn = step !== 'off' && isInView;
   const gapMs = useLatestCallback(() =>
-    tilt && step !== 'off' ? beepGapMs(tilt, step) : Infinity,
+    phone === 'flat' && step !== 'off' ? beepGapMs(written.latest(), step) : Infinity,
   );
 
   useEffect(() => {
@@ -38,16 +30,5 @@ export function LevelBeep({ tilt, isInView }: Props) {
     };
   }, [isOn, gapMs]);
 
-  return (
-    <Choice
-      label={t('level.beep.label')}
-      hint={step === 'off' ? undefined : t('level.beep.hint')}
-      options={(['off', ...levelSteps] as const).map((value) => ({
-        value,
-        label: t(`level.beep.${value}`),
-      }))}
-      value={step}
-      onChange={setStep}
-    />
-  );
+  return [step, setStep] as const;
 }

@@ -4,7 +4,9 @@ import type { DiaryEntry, RoutePart } from '@caravan/schema';
 export function inDiaryOrder<Entry extends Pick<DiaryEntry, 'id' | 'date'>>(
   entries: readonly Entry[],
 ): Entry[] {
-  return [...entries].sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
+  return [...entries].sort((a, b) =>
+    (a.date === b.date ? a.id < b.id : a.date < b.date) ? -1 : 1,
+  );
 }
 
 export function partsByEntry(parts: readonly RoutePart[]): Map<string, RoutePart[]> {

@@ -66,14 +66,15 @@ export function keepPoints<Point extends LinePoint>(
   route: readonly Point[],
   stays: (point: Point, index: number) => boolean,
 ): Point[] {
+  const kept: Point[] = [];
   let isBroken = false;
-  return route.flatMap((point, index) => {
+  route.forEach((point, index) => {
     isBroken ||= point.afterBreak === true;
-    if (!stays(point, index)) return [];
-    const kept = isBroken ? { ...point, afterBreak: true } : point;
+    if (!stays(point, index)) return;
+    kept.push(isBroken ? { ...point, afterBreak: true } : point);
     isBroken = false;
-    return [kept];
   });
+  return kept;
 }
 
 export const isOnEarth = ({ lat, lon }: Position) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180;

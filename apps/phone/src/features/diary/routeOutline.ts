@@ -42,8 +42,6 @@ export function outlineOfEntry(
   parts: readonly PackedPoints[],
   positions: RecordInput<'diaryEntry'>['route'],
 ): RouteOutline {
-  return joinOutlines([
-    ...parts.map(outlineOfPart),
-    outlineOfPoints(pickedPoints(positions, parts.length > 0)),
-  ]);
+  const picked = outlineOfPoints(pickedPoints(positions, parts.length > 0));
+  return parts.length > 0 ? joinOutlines([...parts.map(outlineOfPart), picked]) : picked;
 }

@@ -1,4 +1,3 @@
-import type { Position } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
@@ -13,18 +12,7 @@ import { Tappable } from '@/components/Tappable';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
 import { useDiaryWords } from '../hooks/useDiaryWords';
-import type { RouteOutline } from '../routeOutline';
-
-/** A private or a public entry, as it is read. */
-export interface ShownEntry {
-  id: string;
-  date: string;
-  text: string;
-  photoKeys: readonly string[];
-  pitchId: string | null;
-  pitch?: (Position & { name: string }) | null;
-  outline: RouteOutline;
-}
+import type { ShownEntry } from '../journey';
 
 export function EntryCard({ entry, actions }: { entry: ShownEntry; actions?: ReactNode }) {
   const format = useFormat();
@@ -33,12 +21,14 @@ export function EntryCard({ entry, actions }: { entry: ShownEntry; actions?: Rea
   const { date, text, photoKeys, pitchId, pitch, outline } = entry;
   return (
     <Card testID="entry" style={styles.card}>
-      <Row spread wrap>
-        <AppText variant="heading">{format.date(date)}</AppText>
+      <Row wrap>
+        <AppText variant="heading" style={styles.date}>
+          {format.date(date)}
+        </AppText>
         {actions}
       </Row>
       {text !== '' && <AppText>{text}</AppText>}
-      <PhotoGallery photoKeys={photoKeys} />
+      {photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
       {pitch && pitchId !== null && (
         <Tappable
           style={styles.link}
@@ -63,7 +53,8 @@ export function EntryCard({ entry, actions }: { entry: ShownEntry; actions?: Rea
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, marginBottom: space.md },
+  card: { marginBottom: space.md },
+  date: { flexGrow: 1 },
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
   words: { flex: 1 },
 });

@@ -1,40 +1,25 @@
-import type { PublicEntry } from '@caravan/schema';
 import { type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List } from '@/components/List';
 import { useIsWide } from '@/hooks/useIsWide';
 import { size, space } from '@/theme';
-import { joinOutlines, outlineOfPoints } from '../routeOutline';
-import { EntryCard, type ShownEntry } from './EntryCard';
+import type { Journey, ShownEntry } from '../journey';
+import { EntryCard } from './EntryCard';
 import { RouteMap } from './RouteMap';
 
 interface Props {
-  /** In the order of the journey. */
-  entries: readonly ShownEntry[];
-  newestFirst?: boolean;
+  journey: Journey;
   header?: ReactNode;
   empty: ReactElement;
   Actions?: ComponentType<{ entry: ShownEntry }>;
 }
 
-export const shownEntries = (entries: readonly PublicEntry[] = []): ShownEntry[] =>
-  entries.map((entry) => ({
-    ...entry,
-    pitchId: entry.pitch?.id ?? null,
-    outline: outlineOfPoints(entry.route),
-  }));
-
 const idOf = ({ id }: ShownEntry) => id;
 const kindOf = ({ photoKeys }: ShownEntry) => (photoKeys.length > 0 ? 'photos' : 'text');
 
 /** A trip's map and entries: the same for its owner, in the preview and for readers. */
-export function Journal({ entries, newestFirst, header, empty, Actions }: Props) {
+export function Journal({ journey: { entries, line, stops }, header, empty, Actions }: Props) {
   const isWide = useIsWide();
-  const { line } = joinOutlines(entries.map(({ outline }) => outline));
-  const stops = [
-    ...new Map(entries.flatMap(({ pitchId, pitch }) => (pitch ? [[pitchId, pitch]] : []))).values(),
-  ];
-  const listed = newestFirst ? [...entries].reverse() : entries;
   const renderItem = ({ item }: { item: ShownEntry }) => (
     <EntryCard entry={item} actions={Actions && <Actions entry={item} />} />
   );
@@ -47,7 +32,7 @@ export function Journal({ entries, newestFirst, header, empty, Actions }: Props)
       <View style={styles.list}>
         <List
           tabIndex={0}
-          data={listed}
+          data={entries}
           keyExtractor={idOf}
           getItemType={kindOf}
           renderItem={renderItem}

@@ -1,4 +1,3 @@
-import { inDiaryOrder, partsByEntry } from '@caravan/rules';
 import type { Trip } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -13,30 +12,33 @@ import { useFormat } from '@/hooks/useFormat';
 import { useChildRecords, useRecord, useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ShownEntry } from './EntryCard';
 import { Journal } from './Journal';
 import { ShareBadge } from './ShareBadge';
 import { useDiaryWords } from '../hooks/useDiaryWords';
-import { useEntryDraft } from '../hooks/useEntryDraft';
+import { useHasDraft } from '../hooks/useEntryDraft';
 import { useOwnShares } from '../hooks/useOwnShares';
-import { joinOutlines, outlineOfEntry } from '../routeOutline';
+import { ownJourney, type ShownEntry } from '../journey';
 
 function EditEntry({ entry: { id: entryId, date } }: { entry: ShownEntry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const tripId = useRecord('diaryEntry', entryId)?.tripId;
-  const [draft] = useEntryDraft(entryId);
+  const hasDraft = useHasDraft(entryId);
   return (
-    <Row>
-      {draft && <Badge tone="warning" label={t('diary.entry.unsaved')} />}
+    <>
+      {hasDraft && (
+        <Row>
+          <Badge tone="warning" label={t('diary.entry.unsaved')} />
+        </Row>
+      )}
       <IconButton
         bare
         icon={Pencil}
         label={t('diary.entry.editOf', { date: format.date(date) })}
         onPress={() => tripId && navigation.navigate('DiaryEntry', { tripId, entryId })}
       />
-    </Row>
+    </>
   );
 }
 
@@ -51,18 +53,14 @@ export function OwnJournal({ trip, versionCount, onCompare }: Props) {
   const { t } = useTranslation();
   const words = useDiaryWords();
   const today = useToday();
-  const share = useOwnShares().find(({ id }) => id === trip.id);
-  const partsOf = partsByEntry(useRecords('routePart'));
-  const entries = inDiaryOrder(useChildRecords('diaryEntry', trip.id)).map((entry) => ({
-    ...entry,
-    outline: outlineOfEntry(partsOf.get(entry.id) ?? [], entry.route),
-  }));
-  const { km } = joinOutlines(entries.map(({ outline }) => outline));
+  const shares = useOwnShares();
+  const parts = useRecords('routePart');
+  const stored = useChildRecords('diaryEntry', trip.id);
+  const journey = ownJourney(stored, parts);
 
   return (
     <Journal
-      newestFirst
-      entries={entries}
+      journey={journey}
       Actions={EditEntry}
       empty={
         <EmptyState
@@ -74,8 +72,8 @@ export function OwnJournal({ trip, versionCount, onCompare }: Props) {
       header={
         <>
           <Row wrap spread>
-            <AppText tone="muted">{words.summary(trip, entries.length, km, today)}</AppText>
-            <ShareBadge share={share} />
+            <AppText tone="muted">{words.summary(trip, stored.length, journey.km, today)}</AppText>
+            <ShareBadge share={shares.find(({ id }) => id === trip.id)} />
           </Row>
           {versionCount > 0 && (
             <Banner

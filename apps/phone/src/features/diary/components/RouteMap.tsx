@@ -1,11 +1,10 @@
 import { thinRoute } from '@caravan/rules';
-import type { LinePoint, Position } from '@caravan/schema';
+import type { LinePoint } from '@caravan/schema';
 import { StyleSheet } from 'react-native';
 import { PlaceMap, type MapMarker } from '@/components/map/PlaceMap';
 import { useTranslation } from '@/hooks/useTranslation';
 import { radius } from '@/theme';
-
-export type Stop = Position & { name: string };
+import type { Stop } from '../journey';
 
 interface Props {
   line: readonly LinePoint[];

@@ -5,9 +5,10 @@ import { useStore } from 'react-redux';
 import { decodeJson } from '@/services/storage/decodeJson';
 import { useAppDispatch, type RootState } from '@/store';
 import { setPreference } from '@/store/preferences';
+import { draftName } from './useEntryDraft';
 
 const packedSchema = routePartSchema.omit({ entryId: true });
-const nameOf = (id: string, index: number) => `diaryDraft/${id}/part/${index}`;
+const nameOf = (id: string, index: number) => `${draftName(id)}/part/${index}`;
 
 function keptParts({ preferences }: RootState, id: string): PackedPoints[] {
   const kept: PackedPoints[] = [];

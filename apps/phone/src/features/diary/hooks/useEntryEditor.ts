@@ -23,8 +23,9 @@ export function useEntryEditor(openedTrip: Trip, entryId: string | undefined) {
   const [draft, setDraft] = useEntryDraft(entryId ?? openedTrip.id);
   const [added, setAdded] = useDraftRoute(entryId ?? openedTrip.id);
   const [dropsStored, setDropsStored] = useState(draft?.dropsRoute ?? false);
-  const entryDays = useChildRecords('diaryEntry', openedTrip.id).map(({ date }) => date);
+  const entries = useChildRecords('diaryEntry', openedTrip.id);
   const [start] = useState(() => {
+    const entryDays = entries.map((entry) => entry.date);
     const [tripId, date] = [openedTrip.id, nextEntryDay(openedTrip, entryDays, today)];
     const saved = stored && dataOf<'diaryEntry'>(stored);
     return {

@@ -11,7 +11,10 @@ export function useOwnShares(): OwnShare[] {
   const [remembered, remember] = usePreference('sharedTrips', sharesSchema);
   // Asks again once edits have arrived, since they can outdate a shared trip.
   const skip = useAppSelector(({ sync }) => sync.waiting > 0 && !!remembered?.length);
-  const fresh = tripsApi.useOwnSharesQuery(undefined, { skip }).data?.items;
+  const { fresh } = tripsApi.useOwnSharesQuery(undefined, {
+    skip,
+    selectFromResult: ({ data }) => ({ fresh: data?.items }),
+  });
   useEffect(() => fresh && remember(fresh), [fresh, remember]);
   return fresh ?? remembered ?? [];
 }

@@ -1,4 +1,4 @@
-import { inDiaryOrder } from '@caravan/rules';
+import { inDiaryOrder, openTrip } from '@caravan/rules';
 import type { DiaryEntry, Trip, TripTeaser } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -44,12 +44,10 @@ export function DiaryScreen() {
   const columns = useIsWide() ? 2 : 1;
   const trips = useRecords('trip');
   const entries = useRecords('diaryEntry');
-  const teasers = teasersOf(trips, entries);
   const shares = useOwnShares();
   const [isAdding, setAdding] = useState(false);
-  const underWay = teasers.find(
-    ({ startDate, endDate }) => startDate <= today && today <= (endDate ?? today),
-  );
+  const teasers = teasersOf(trips, entries);
+  const underWay = openTrip(trips, today);
 
   return (
     <Screen

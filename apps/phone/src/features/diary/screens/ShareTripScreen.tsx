@@ -16,10 +16,11 @@ import { tripsApi } from '@/store/community/tripsApi';
 import { showNotice } from '@/store/noticeSlice';
 import { Byline } from '../components/Byline';
 import { DeletedTrip } from '../components/DeletedTrip';
-import { Journal, shownEntries } from '../components/Journal';
+import { Journal } from '../components/Journal';
 import { SendSummary } from '../components/SendSummary';
 import { useDiaryWords } from '../hooks/useDiaryWords';
 import { useOwnShares } from '../hooks/useOwnShares';
+import { publicJourney } from '../journey';
 
 interface DecisionProps {
   tripId: string;
@@ -101,8 +102,8 @@ export function ShareTripScreen({ route: { params } }: ScreenProps<'ShareTrip'>)
   const trip = useRecord('trip', params.tripId);
   const query = tripsApi.useSharePreviewQuery(params.tripId);
   const preview = query.isError ? undefined : query.currentData;
-  const entries = shownEntries(preview?.trip.entries);
   const isListed = useOwnShares().some(({ id }) => id === params.tripId);
+  const journey = publicJourney(preview?.trip.entries);
   const isPublic = preview ? preview.state !== 'private' : isListed;
   if (!trip) return <DeletedTrip />;
 
@@ -111,9 +112,7 @@ export function ShareTripScreen({ route: { params } }: ScreenProps<'ShareTrip'>)
       wide
       scroll={!preview}
       title={t('diary.share.title')}
-      actions={
-        <SendSummary trip={trip} pitches={entries.flatMap(({ pitch }) => pitch?.name ?? [])} />
-      }
+      actions={<SendSummary trip={trip} pitches={journey.stops.map(({ name }) => name)} />}
       footer={
         (preview ?? isPublic) && (
           <Decision
@@ -127,7 +126,7 @@ export function ShareTripScreen({ route: { params } }: ScreenProps<'ShareTrip'>)
     >
       {preview ? (
         <Journal
-          entries={entries}
+          journey={journey}
           header={<Notes preview={preview} />}
           empty={
             <EmptyState

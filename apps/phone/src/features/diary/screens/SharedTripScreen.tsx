@@ -15,7 +15,8 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useUserId } from '@/hooks/useUserId';
 import { tripsApi } from '@/store/community/tripsApi';
 import { Byline } from '../components/Byline';
-import { Journal, shownEntries } from '../components/Journal';
+import { Journal } from '../components/Journal';
+import { publicJourney } from '../journey';
 
 export function SharedTripScreen({ route: { params } }: ScreenProps<'SharedTrip'>) {
   const { t } = useTranslation();
@@ -24,7 +25,6 @@ export function SharedTripScreen({ route: { params } }: ScreenProps<'SharedTrip'
   const query = tripsApi.useSharedTripQuery(params.tripId);
   const isGone = query.isError && failureOf(query.error).status === 404;
   const trip = isGone ? undefined : query.currentData;
-  const entries = shownEntries(trip?.entries);
   const [isReporting, setReporting] = useState(false);
 
   if (!trip) {
@@ -60,7 +60,7 @@ export function SharedTripScreen({ route: { params } }: ScreenProps<'SharedTrip'
       }
     >
       <Journal
-        entries={entries}
+        journey={publicJourney(trip.entries)}
         empty={
           <EmptyState
             icon={BookOpen}

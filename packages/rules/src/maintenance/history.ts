@@ -7,9 +7,10 @@ type Service = Pick<ServiceRecord, 'taskId' | 'doneAt' | 'km'>;
 export function historyByTask<Entry extends Service>(
   records: readonly Entry[],
 ): Map<string, Entry[]> {
-  const newestFirst = [...records].sort(
-    (a, b) => Date.parse(b.doneAt) - Date.parse(a.doneAt) || (b.km ?? -1) - (a.km ?? -1),
-  );
+  const newestFirst = [...records].sort((a, b) => {
+    if (a.doneAt === b.doneAt) return (b.km ?? -1) - (a.km ?? -1);
+    return a.doneAt < b.doneAt ? 1 : -1;
+  });
   const histories = new Map<string, Entry[]>();
   for (const record of newestFirst) {
     const history = histories.get(record.taskId);

@@ -16,13 +16,13 @@ export type TaskAction = 'markDone' | 'history' | 'edit' | 'addReading';
 
 interface Props extends Pick<ViewProps, 'style'> {
   task: RankedTask;
-  onAction: (action: TaskAction) => void;
+  onAction: (action: TaskAction, taskId: string) => void;
 }
 
 export function TaskCard({ task, onAction, style }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, intervalMonths, intervalKm, lastDoneAt } = task;
+  const { id, name, intervalMonths, intervalKm, lastDoneAt } = task;
   const facts = [
     intervalMonths !== null && t('maintenance.everyMonths', { count: intervalMonths }),
     intervalKm !== null &&
@@ -43,7 +43,7 @@ export function TaskCard({ task, onAction, style }: Props) {
           kind="outline"
           label={t('maintenance.addReading')}
           aria-label={labelFor(t('maintenance.addReading'))}
-          onPress={() => onAction('addReading')}
+          onPress={() => onAction('addReading', id)}
         />
       )}
       <Row wrap>
@@ -53,18 +53,18 @@ export function TaskCard({ task, onAction, style }: Props) {
           icon={Check}
           label={t('maintenance.markDone')}
           aria-label={labelFor(t('maintenance.markDone'))}
-          onPress={() => onAction('markDone')}
+          onPress={() => onAction('markDone', id)}
           style={styles.fill}
         />
         <IconButton
           icon={History}
           label={labelFor(t('maintenance.history.title'))}
-          onPress={() => onAction('history')}
+          onPress={() => onAction('history', id)}
         />
         <IconButton
           icon={Pencil}
           label={labelFor(t('common.edit'))}
-          onPress={() => onAction('edit')}
+          onPress={() => onAction('edit', id)}
         />
       </Row>
     </Card>

@@ -17,6 +17,7 @@ import { SheetHost } from '@/components/sheet/SheetHost';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useOdometer, useRankedTasks } from '@/hooks/useMaintenance';
 import { useRecords } from '@/hooks/useRecords';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -63,12 +64,14 @@ function TaskList({ caravan }: { caravan: Caravan }) {
     onPress: () => setSheet({ action: 'usual' }),
   };
 
-  function act(action: TaskAction, task: MaintenanceTask) {
+  const act = useLatestCallback((action: TaskAction, taskId: string) => {
+    const task = tasks.find(({ id }) => id === taskId);
+    if (!task) return;
     if (action !== 'addReading') return setSheet({ action, task });
     const service = historyByTask(services).get(task.id)?.[0];
     const isInHistory = service && supersedesLastDone(task, service);
     setSheet(isInHistory ? { action: 'markDone', task, service } : { action: 'edit', task });
-  }
+  });
 
   return (
     <Screen
@@ -118,7 +121,7 @@ function TaskList({ caravan }: { caravan: Caravan }) {
         }
         renderItem={({ item }) => (
           <View style={styles.cell}>
-            <TaskCard task={item} onAction={(action) => act(action, item)} style={styles.card} />
+            <TaskCard task={item} onAction={act} style={styles.card} />
           </View>
         )}
       />

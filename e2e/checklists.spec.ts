@@ -1,7 +1,7 @@
 import { expectAccessible } from './support/accessibility';
 import { button, expect, openAs, test } from './support/fixtures';
 import { recordsOnServer } from './support/records';
-import { openWithCaravan } from './support/upkeep';
+import { openWithCaravan, scrolledTo } from './support/upkeep';
 
 const item = (page, name) => page.getByRole('checkbox', { name });
 const progress = (page) => page.getByRole('progressbar', { name: 'Progress' });
@@ -27,7 +27,8 @@ test('acceptance check 7: an added item persists, and ticking it counts', async 
 
   await page.reload();
   await button(page, /^Checklists/).click();
-  await expect(item(page, 'Gas off')).toBeChecked();
+  await expect(await scrolledTo(item(page, 'Gas off'))).toBeChecked();
+  await expect(page.getByRole('checkbox')).toHaveCount(56);
   await page.getByRole('radio', { name: 'Arrival' }).click();
   await expect(progress(page)).toHaveText('0/52');
   await button(page, 'Open the spirit level').first().click();
@@ -50,7 +51,7 @@ test('items are moved, reworded and deleted, and a deleted one loses its tick', 
   await button(page, 'Edit list').click();
   await expectAccessible(page);
   await button(page, /^Move up: Sort out tolls/).click();
-  await button(page, /^Edit: .*Close the gas cylinder/).click();
+  await (await scrolledTo(button(page, /^Edit: .*Close the gas cylinder/))).click();
   await text(page).fill('Gas off');
   await page.getByLabel('Position in the list').fill('99');
   await button(page, 'Save').click();

@@ -1,6 +1,6 @@
 import { button, expect, test } from './support/fixtures';
 import { recordsOnServer } from './support/records';
-import { openWithCaravan } from './support/upkeep';
+import { openWithCaravan, scrolledTo } from './support/upkeep';
 
 const roomBytes = 2_000_000;
 
@@ -46,5 +46,5 @@ test('on a full device the app says what is unsaved, and saves it once there is 
   await context.route('**/sync/**', (route) => route.abort());
   await page.reload();
   await button(page, /^Checklists/).click();
-  await expect(added).toBeVisible();
+  await expect(await scrolledTo(added)).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { expectAccessible } from './support/accessibility';
 import { button, callApi, expect, test } from './support/fixtures';
 import { recordsOnServer } from './support/records';
 import { storedOnDevice } from './support/sync';
-import { openWithCaravan } from './support/upkeep';
+import { openWithCaravan, scrolledTo } from './support/upkeep';
 
 test.beforeEach(async ({ page, server, account }) => {
   await openWithCaravan(page, server, account, [{ name: 'Gas test', intervalMonths: 24 }]);
@@ -113,6 +113,6 @@ test('the credits name the data sources and show each licence', async ({ page })
   await button(page, 'Licences and data credits').click();
   await expect(page.getByRole('link', { name: /OpenStreetMap contributors/ })).toBeVisible();
   await expectAccessible(page);
-  await button(page, /^Inter/).click();
+  await (await scrolledTo(button(page, /^Inter/))).click();
   await expect(page.getByText(/SIL OPEN FONT LICENSE Version 1.1/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { pushRecords } from '@caravan/testkit';
-import { openAs } from './fixtures';
+import { expect, openAs } from './fixtures';
 import { plainCaravan } from './records';
 
 /** Opens Home for an account with one caravan, which has these maintenance tasks. */
@@ -11,4 +11,16 @@ export async function openWithCaravan(page, server, account, tasks = []) {
     ...tasks.map((task) => ({ type: 'maintenanceTask', data: { caravanId, ...task } })),
   ]);
   await openAs(page, server, account);
+}
+
+/** Wheels down the list in the middle of the screen until it has drawn this row. */
+export async function scrolledTo(row) {
+  const page = row.page();
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(row).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  return row;
 }

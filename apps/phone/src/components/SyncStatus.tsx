@@ -2,6 +2,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { LocalRecord } from '@/services/storage/localRecords';
 import { useAppDispatch, useAppSelector } from '@/store';
@@ -78,7 +79,7 @@ export function SignInLapsed() {
 /** What needs the user: an ended sign-in, merged edits, refused records, and photos on their way. */
 export function SyncProblems() {
   const { t } = useTranslation();
-  const refused = useAppSelector((state) => state.sync.refused);
+  const refused = useAppSelector((state) => state.sync.refused, shallowEqual);
   return (
     <>
       <SignInLapsed />

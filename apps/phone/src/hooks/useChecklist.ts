@@ -43,25 +43,23 @@ export function useOpenList() {
   return [list ?? 'departure', open] as const;
 }
 
-/** A hook of its own, so that a tick does not derive every item's id again. */
-function useDefaults(list: ChecklistName) {
+/** A hook of its own, so that a tick neither derives the items' ids nor sorts them again. */
+function useItems(list: ChecklistName) {
   const { language } = useFormat();
   const ownerId = useUserId();
+  const allItems = useRecords('checklistItem');
   // The screen is drawn once more as the account signs out.
   const deriveId = (name: string) => (ownerId ? derivedId(ownerId, name) : name);
-  return { deriveId, defaults: defaultChecklistItems(list, language, deriveId) };
+  const defaults = defaultChecklistItems(list, language, deriveId);
+  return { deriveId, defaults, items: inListOrder(allItems.filter((item) => item.list === list)) };
 }
 
 /** One list and its current run. */
 export function useChecklist(list: ChecklistName): Checklist {
-  const { deriveId, defaults } = useDefaults(list);
-  const [allItems, runs, ticks] = [
-    useRecords('checklistItem'),
-    useRecords('checklistRun'),
-    useRecords('checklistTick'),
-  ];
+  const { deriveId, defaults, items } = useItems(list);
+  const runs = useRecords('checklistRun');
+  const ticks = useRecords('checklistTick');
 
-  const items = inListOrder(allItems.filter((item) => item.list === list));
   const run = currentRun(runs, list, deriveId);
   const runId = run?.id ?? firstRunId(list, deriveId);
   const kind = run?.kind ?? 'whole';

@@ -1,8 +1,9 @@
 import { checklistItemText, sectionsOf, toolOf } from '@caravan/rules';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
+import { Fragment, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { GrowingList, type GrowingListRef } from '@/components/GrowingList';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
 import type { Checklist } from '@/hooks/useChecklist';
 import { useFormat } from '@/hooks/useFormat';
@@ -14,20 +15,21 @@ import { saveItem, setTicked } from '../checklistEdits';
 import { ItemRow, type ItemAction } from './ItemRow';
 
 interface Props {
+  ref: Ref<GrowingListRef>;
+  header: ReactNode;
   checklist: Checklist;
   isEditing: boolean;
   onEdit: (itemId: string) => void;
 }
 
 /** The run's items under their sections. Editing shows the whole list. */
-export function ItemList({ checklist, isEditing, onEdit }: Props) {
+export function ItemList({ ref, header, checklist, isEditing, onEdit }: Props) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const navigation = useNavigation();
   const { caravan } = useActiveCaravan();
   const { items, asked, defaults, ticked } = checklist;
   const shown = isEditing ? items : asked;
-  const sections = sectionsOf(items, defaults);
 
   const onAction = useLatestCallback((action: ItemAction, index: number) => {
     const item = shown[index];
@@ -44,7 +46,8 @@ export function ItemList({ checklist, isEditing, onEdit }: Props) {
     else saveItem(checklist, item, item, index + (action === 'up' ? -1 : 1));
   });
 
-  return shown.map((item, index) => {
+  const sections = sectionsOf(items, defaults);
+  const rows = shown.map((item, index) => {
     const section = sections.get(item.id);
     return (
       <Fragment key={item.id}>
@@ -65,6 +68,7 @@ export function ItemList({ checklist, isEditing, onEdit }: Props) {
       </Fragment>
     );
   });
+  return <GrowingList ref={ref} header={header} rows={rows} />;
 }
 
 const styles = StyleSheet.create({ section: { marginTop: space.md } });

@@ -1,3 +1,4 @@
+import { inListOrder } from '@caravan/rules';
 import { oldestStamp } from '@caravan/schema';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
@@ -61,7 +62,7 @@ describe.each([
 ])('when another device %s', (_, runOf) => {
   let late;
   beforeEach(() => {
-    const [first, second, ...rest] = all('checklistItem');
+    const [first, second, ...rest] = inListOrder(all('checklistItem'));
     late = second;
     fireEvent.press(screen.getByText(first.text));
     const [old] = all('checklistRun');

@@ -1,14 +1,14 @@
-import { runKindsOf } from '@caravan/rules';
 import { checklistNames } from '@caravan/schema';
 import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState, type ComponentRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
 import { confirm } from '@/components/confirm';
 import { EmptyState } from '@/components/EmptyState';
+import type { GrowingListRef } from '@/components/GrowingList';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -18,10 +18,11 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
-import { setRunKind, startNewRun } from '../checklistEdits';
+import { startNewRun } from '../checklistEdits';
 import { ItemList } from '../components/ItemList';
 import { ItemSheet } from '../components/ItemSheet';
 import { LateTicks } from '../components/LateTicks';
+import { RunKindChoice } from '../components/RunKindChoice';
 import { RunProgress } from '../components/RunProgress';
 import { useSeededChecklist } from '../hooks/useSeededChecklist';
 
@@ -35,13 +36,12 @@ export function ChecklistsScreen() {
   const isComplete = done === asked.length;
   const [isEditing, setEditing] = useState(false);
   const [sheet, setSheet] = useState<{ itemId?: string }>();
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const showsEndNext = useRef(false);
+  const itemList = useRef<GrowingListRef>(null);
 
   // A sync may change the run while the question is open.
   const startRun = useLatestCallback(() => startNewRun(checklist));
 
-  async function startOver() {
+  const startOver = useLatestCallback(async () => {
     const agreed =
       isComplete ||
       (await confirm({
@@ -50,7 +50,7 @@ export function ChecklistsScreen() {
         action: t('checklists.newRun.action'),
       }));
     if (agreed) startRun();
-  }
+  });
 
   const controls = (
     <>
@@ -102,44 +102,29 @@ export function ChecklistsScreen() {
     >
       {!isWide && lists}
       <Row style={styles.columns}>
-        <ScrollView
-          key={runId}
-          ref={scroller}
-          tabIndex={0}
-          contentContainerStyle={styles.items}
-          onContentSizeChange={() => {
-            if (showsEndNext.current) scroller.current?.scrollToEnd({ animated: false });
-            showsEndNext.current = false;
-          }}
-          style={styles.list}
-        >
-          {!isEditing && (
-            <Choice
-              hideLabel
-              label={t('checklists.kind')}
-              hint={kind === 'overnight' ? t('checklists.overnightHint') : undefined}
-              options={runKindsOf(list).map((value) => ({
-                value,
-                label: t(`checklists.kinds.${value}`),
-              }))}
-              value={kind}
-              onChange={(chosen) => setRunKind(checklist, chosen)}
-            />
-          )}
-          <LateTicks checklist={checklist} />
-          {items.length === 0 && (
-            <EmptyState
-              icon={ListChecks}
-              title={t('checklists.empty.title')}
-              message={t('checklists.empty.message')}
-            />
-          )}
+        <View style={styles.list}>
           <ItemList
+            key={runId}
+            ref={itemList}
             checklist={checklist}
             isEditing={isEditing}
             onEdit={(itemId) => setSheet({ itemId })}
+            header={
+              <>
+                {' '}
+                {!isEditing && <RunKindChoice checklist={checklist} />}
+                <LateTicks checklist={checklist} />
+                {items.length === 0 && (
+                  <EmptyState
+                    icon={ListChecks}
+                    title={t('checklists.empty.title')}
+                    message={t('checklists.empty.message')}
+                  />
+                )}
+              </>
+            }
           />
-        </ScrollView>
+        </View>
         {isWide && (
           <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
             {lists}
@@ -151,7 +136,7 @@ export function ChecklistsScreen() {
         <ItemSheet
           checklist={checklist}
           item={items.find(({ id }) => id === sheet.itemId)}
-          onSaved={(index) => (showsEndNext.current = index === items.length)}
+          onSaved={(index) => index === items.length && itemList.current?.showEnd()}
           onClose={() => setSheet(undefined)}
         />
       )}
@@ -162,7 +147,6 @@ export function ChecklistsScreen() {
 const styles = StyleSheet.create({
   columns: { flex: 1, alignItems: 'stretch', gap: space.xl },
   list: { flexGrow: 3, flexBasis: 0 },
-  items: { flexGrow: 1, gap: space.xs, paddingBottom: space.sm },
   side: { flexGrow: 2, flexBasis: 0 },
   sideContent: { gap: space.lg },
   button: { flexGrow: 1, flexShrink: 1 },

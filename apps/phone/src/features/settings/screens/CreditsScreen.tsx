@@ -1,12 +1,14 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { GrowingList } from '@/components/GrowingList';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
 import { Group, LinkRow } from '../components/Group';
 import licences from '../licences.json';
 
@@ -22,21 +24,29 @@ export function CreditsScreen() {
   const { t } = useTranslation();
   const [open, setOpen] = useState<(typeof licences.libraries)[number]>();
   return (
-    <Screen title={t('settings.credits.title')}>
-      <Group title={t('settings.credits.data')}>
-        {dataSources.map(({ key, url }) => (
-          <ListRow
-            key={key}
-            role="link"
-            title={t(`settings.credits.${key}.name`)}
-            detail={t(`settings.credits.${key}.terms`)}
-            aside={<Icon glyph={ExternalLink} tone="muted" />}
-            onPress={() => void Linking.openURL(url)}
-          />
-        ))}
-      </Group>
-      <Group title={t('settings.credits.software')}>
-        {licences.libraries.map((library) => (
+    <Screen scroll={false} title={t('settings.credits.title')}>
+      <GrowingList
+        header={
+          <>
+            {' '}
+            <Group title={t('settings.credits.data')}>
+              {dataSources.map(({ key, url }) => (
+                <ListRow
+                  key={key}
+                  role="link"
+                  title={t(`settings.credits.${key}.name`)}
+                  detail={t(`settings.credits.${key}.terms`)}
+                  aside={<Icon glyph={ExternalLink} tone="muted" />}
+                  onPress={() => void Linking.openURL(url)}
+                />
+              ))}
+            </Group>
+            <AppText variant="heading" role="heading" aria-level={2} style={styles.software}>
+              {t('settings.credits.software')}
+            </AppText>
+          </>
+        }
+        rows={licences.libraries.map((library) => (
           <LinkRow
             key={library.name}
             title={library.name}
@@ -44,7 +54,7 @@ export function CreditsScreen() {
             onPress={() => setOpen(library)}
           />
         ))}
-      </Group>
+      />
       {open && (
         <Sheet title={open.name} subtitle={open.licence} onClose={() => setOpen(undefined)}>
           <AppText variant="caption">
@@ -56,3 +66,5 @@ export function CreditsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ software: { marginTop: space.lg } });

@@ -2,6 +2,7 @@ import { expectAccessible } from './support/accessibility';
 import { button, callApi, expect, openAs, openTab, test } from './support/fixtures';
 import { addPhotos, chooseFiles, photoFile } from './support/photos';
 import {
+  emptyDirectory,
   findPitch,
   newCamper,
   openPitchAs,
@@ -12,6 +13,8 @@ import {
   textbox,
   uniqueName,
 } from './support/reviews';
+
+test.beforeEach(emptyDirectory);
 
 let camper;
 test.beforeEach(async ({ server }) => {

@@ -2,8 +2,10 @@ import { pushRecords } from '@caravan/testkit';
 import { expectAccessible } from './support/accessibility';
 import { button, callApi, expect, newEmail, openAs, openTab, test } from './support/fixtures';
 import { plainCaravan, recordsOnServer } from './support/records';
+import { emptyDirectory } from './support/reviews';
 
-// The tests share a server, so each has a part of the world and names of its own.
+test.beforeEach(emptyDirectory);
+
 const kmNorth = (from, km) => ({ lat: from.lat + km / 111.195, lon: from.lon });
 const offlineBanner = 'Offline – showing last loaded pitches';
 
@@ -92,6 +94,7 @@ test('finds what is near, fits and is good', async ({ page, server, account }) =
   await button(page, 'Show more of the list').click();
   await expectListed(page, names, names);
   await expect(row(page, 'Creek Bend')).toContainText('Too short: up to 9 m');
+  await expect(row(page, 'Ridge Rest')).toContainText('4.8 (4 reviews)');
   await expect(row(page, 'Ridge Rest')).toContainText('Come in from the north.');
 
   await chip(page, 'Fits my caravan').click();
@@ -170,6 +173,46 @@ test('an owner finds the lake, what is open then, and a stop on the way', async 
   await searchField(page).fill('46.61, 10.25');
   await searchField(page).press('Enter');
   await expect(heading(page, /^Near 46\.61/)).toBeVisible();
+});
+
+test('an empty directory says how to fill it', async ({ page, server, account }) => {
+  await openPitches(page, server, account, { lat: 47, lon: 8 });
+  await expect(page.getByText('This server has no pitches yet')).toBeVisible();
+  await expect(page.getByText('npm start -- --import FILE')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Add a pitch').click();
+  await expect(heading(page, 'Add a pitch')).toBeVisible();
+});
+
+test('a price limit names its currency, and is not compared with another', async ({
+  page,
+  server,
+  account,
+}) => {
+  const names = ['Isar Bank', 'Aare Bend', 'Aare Palace'];
+  await addPitches(server, account, [
+    { name: names[0], lat: 48.1, lon: 11.55, facts: { price: '30 EUR' } },
+    { name: names[1], lat: 46.95, lon: 7.45, facts: { price: '34 CHF' } },
+    { name: names[2], lat: 46.96, lon: 7.45, facts: { price: '60 CHF' } },
+  ]);
+  const limit = page.getByLabel('Most for a night');
+  await openPitches(page, server, account, { lat: 48.1, lon: 11.5 });
+  await expect(row(page, 'Isar Bank')).toBeVisible();
+  await button(page, /^Filters/).click();
+  await limit.fill('35');
+  await button(page, 'Show pitches').click();
+
+  await searchField(page).fill('46.94, 7.45');
+  await searchField(page).press('Enter');
+  await expect(heading(page, /^Near 46\.94/)).toBeVisible();
+  await expect(page.getByText('Only prices in EUR')).toBeVisible();
+  await expectListed(page, names, ['Isar Bank']);
+
+  await button(page, /^Filters/).click();
+  await page.getByRole('radio', { name: 'CHF' }).click();
+  await button(page, 'Show pitches').click();
+  await expect(page.getByText('Only prices in CHF')).toBeVisible();
+  await expectListed(page, names, ['Aare Bend']);
 });
 
 test('"Near you" follows a drive, until the map is moved', async ({

@@ -5,12 +5,15 @@ import { photoFile } from './support/photos';
 import { recordsOnServer } from './support/records';
 import {
   cardWith,
+  emptyDirectory,
   newCamper,
   openPitchAs,
   publishPitch,
   publishReview,
   textbox,
 } from './support/reviews';
+
+test.beforeEach(emptyDirectory);
 
 async function openLists(page) {
   await openTab(page, 'Pitches');

@@ -2,6 +2,7 @@ import { expectAccessible } from './support/accessibility';
 import { button, callApi, expect, openAs, test } from './support/fixtures';
 import {
   cardWith,
+  emptyDirectory,
   newCamper,
   newModerator,
   openFromSettings,
@@ -13,6 +14,8 @@ import {
   showReviews,
   textbox,
 } from './support/reviews';
+
+test.beforeEach(emptyDirectory);
 
 async function reportedByTwo(server, targetType, targetId) {
   for (const name of ['First reporter', 'Second reporter']) {

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { cpSync, existsSync, rmSync } from 'node:fs';
 import { cliPath, pushRecords } from '@caravan/testkit';
 import { button, callApi, newEmail, openAs, openTab } from './fixtures';
 import { plainCaravan } from './records';
@@ -19,6 +20,21 @@ export async function newModerator(server, records?) {
   execFileSync(process.execPath, [cliPath, 'grant-moderator', user.email], { env: server.env });
   await server.start();
   return { token, user: await callApi(server, { token }, 'GET', '/me') };
+}
+
+/** For `beforeEach`, where tests count or list what is public: a worker's tests share a server. */
+export async function emptyDirectory({ server }) {
+  const [data, empty] = [server.env.DATA_DIR, `${server.env.DATA_DIR}-empty`];
+  await server.stop();
+  rmSync(data, { recursive: true });
+  // Copying a database is much quicker than making one.
+  if (existsSync(empty)) cpSync(empty, data, { recursive: true });
+  else {
+    await server.start();
+    await server.stop();
+    cpSync(data, empty, { recursive: true });
+  }
+  await server.start();
 }
 
 /** Tests share a server, so each pitch has a name of its own. */

@@ -58,6 +58,7 @@ export const pitches: typeof en = {
     saved_one: '{{shown}} gemerkter Platz',
     saved_other: '{{shown}} gemerkte Plätze',
     fromCentre: 'Ab Kartenmitte',
+    oneCurrency: 'Nur Preise in {{currency}}',
   },
   sort: {
     distance: 'Nächste',
@@ -112,7 +113,9 @@ export const pitches: typeof en = {
     rating: 'Bewertung der Camper',
     officialStars: 'Offizielle Sterne',
     price: 'Höchstens pro Nacht',
-    priceHelp: 'Zeigt nur Plätze mit bekanntem Preis und kostenlose.',
+    priceHelp:
+      'Zeigt nur kostenlose Plätze und solche mit bekanntem Preis in {{currency}}. Es wird nichts umgerechnet.',
+    currency: 'Währung',
     anyRating: 'Alle',
     stars: 'ab {{rating}}',
     atLeast: 'ab {{rating}} Sternen',

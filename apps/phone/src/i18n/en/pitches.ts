@@ -56,6 +56,7 @@ export const pitches = {
     saved_one: '{{shown}} saved pitch',
     saved_other: '{{shown}} saved pitches',
     fromCentre: 'From map centre',
+    oneCurrency: 'Only prices in {{currency}}',
   },
   sort: {
     distance: 'Nearest',
@@ -109,7 +110,9 @@ export const pitches = {
     rating: 'Campers’ rating',
     officialStars: 'Official stars',
     price: 'Most for a night',
-    priceHelp: 'Shows only places with a known price, and free ones.',
+    priceHelp:
+      'Shows only free places and those with a known price in {{currency}}. Nothing is converted.',
+    currency: 'Currency',
     anyRating: 'Any',
     stars: '{{rating}}+',
     atLeast: '{{rating}}+ stars',

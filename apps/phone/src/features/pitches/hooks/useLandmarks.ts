@@ -33,14 +33,19 @@ export function positionsIn(text: string): Position[] {
 // It is large, so it is read only once it is wanted.
 export const loadPlaces = () => import('@caravan/rules/places');
 
-/** Gives what a text may stand for: a position, or towns and lakes of the bundled map. */
-export function useLandmarks(near: Position | null, isWanted: boolean) {
-  const { language } = useFormat();
+export function usePlaces(isWanted: boolean) {
   const [places, setPlaces] = useState<typeof Places>();
   useEffect(() => {
     // A browser may be offline. Names of pitches are searched all the same.
     if (isWanted) loadPlaces().then(setPlaces, () => undefined);
   }, [isWanted]);
+  return places;
+}
+
+/** Gives what a text may stand for: a position, or towns and lakes of the bundled map. */
+export function useLandmarks(near: Position | null, isWanted: boolean) {
+  const { language } = useFormat();
+  const places = usePlaces(isWanted);
 
   return (text: string, limit: number): Suggestion[] => {
     const positions = positionsIn(text);

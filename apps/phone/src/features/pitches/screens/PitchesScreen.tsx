@@ -1,4 +1,4 @@
-import { boundsCentre, boundsContain, currencyIn, foldText } from '@caravan/rules';
+import { boundsCentre, boundsContain, foldText } from '@caravan/rules';
 import type { Pitch } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
@@ -171,13 +171,7 @@ export function PitchesScreen() {
           </>
         )}
       </View>
-      {sheet === 'filters' && (
-        <FilterSheet
-          query={query}
-          localCurrency={currencyIn(finder.rows[0]?.country ?? null)}
-          onClose={closeSheet}
-        />
-      )}
+      {sheet === 'filters' && <FilterSheet query={query} rows={finder.rows} onClose={closeSheet} />}
       {sheet === 'dates' && (
         <DatesSheet
           dates={query.choice.dates}

@@ -1,11 +1,9 @@
-import { facilities, pitchTypes } from '@caravan/schema';
-import { useState } from 'react';
+import { facilities, pitchTypes, type Pitch } from '@caravan/schema';
 import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { Chip } from '@/components/Chip';
 import { Choice } from '@/components/Choice';
 import { Labelled } from '@/components/form/Labelled';
-import { NumberField } from '@/components/form/NumberField';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,32 +11,22 @@ import { usePitchWords } from '@/hooks/usePitchWords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { countOf, noFilters, toggled } from '../../filters';
 import type { PitchQuery } from '../../hooks/usePitchQuery';
+import { PriceLimit } from './PriceLimit';
 
 const ratings = [3, 4, 4.5];
-
 const officialStars = [2, 3, 4];
-const priceRange = { min: 0, max: 100_000 };
 
 interface Props {
   query: PitchQuery;
-  /** That of the country which the list is about. */
-  localCurrency: string;
+  rows: readonly Pitch[];
   onClose: () => void;
 }
 
-export function FilterSheet({ query: { choice, changeChoice }, localCurrency, onClose }: Props) {
+export function FilterSheet({ query, rows, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePitchWords();
-  const [currency] = useState(choice.maxPrice?.currency ?? localCurrency);
-  // Text that is no price yet stays in its field, and filters nothing.
-  const [isMistyped, setMistyped] = useState(false);
-  const setPrice = (amount: number | null) => {
-    setMistyped(Number.isNaN(amount));
-    changeChoice({
-      maxPrice: amount === null || Number.isNaN(amount) ? null : { amount, currency },
-    });
-  };
+  const { choice, changeChoice } = query;
   const footer = <Button label={t('pitches.filters.show')} onPress={onClose} />;
 
   return (
@@ -101,14 +89,7 @@ export function FilterSheet({ query: { choice, changeChoice }, localCurrency, on
           ))}
         </Row>
       </Labelled>
-      <NumberField
-        label={t('pitches.filters.price')}
-        hint={t('pitches.filters.priceHelp')}
-        symbol={currency}
-        range={priceRange}
-        value={choice.maxPrice?.amount ?? (isMistyped ? NaN : null)}
-        onChange={setPrice}
-      />
+      <PriceLimit query={query} rows={rows} />
       <Button
         compact
         kind="quiet"

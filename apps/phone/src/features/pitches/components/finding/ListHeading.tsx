@@ -36,13 +36,17 @@ function useTitle({ query, results }: PitchFinder): string {
 export function ListHeading({ finder, onMore }: { finder: PitchFinder; onMore: () => void }) {
   const { t } = useTranslation();
   const title = useTitle(finder);
-  const { sort, setSort, scope, way } = finder.query;
+  const { sort, setSort, scope, way, choice } = finder.query;
   const sortName = t(`pitches.sort.${way && sort === 'distance' ? 'travel' : sort}`);
   const isFromCentre =
     scope?.isFromUser === false && (!scope.name || scope.bounds !== null) && finder.rows.length > 0;
-  const note = way
-    ? t('pitches.heading.straight')
-    : isFromCentre && t('pitches.heading.fromCentre');
+  const note = [
+    way ? t('pitches.heading.straight') : isFromCentre && t('pitches.heading.fromCentre'),
+    // The limit is remembered, and beyond a border it would hide cheap pitches without a word.
+    choice.maxPrice && t('pitches.heading.oneCurrency', { currency: choice.maxPrice.currency }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const isWaiting = !finder.results.isCurrent && finder.rows.length > 0;
   return (
     <Row wrap style={styles.heading}>
@@ -50,7 +54,7 @@ export function ListHeading({ finder, onMore }: { finder: PitchFinder; onMore: (
         <AppText variant="heading" role="heading" aria-live="polite" maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
-        {note && (
+        {note !== '' && (
           <AppText variant="note" tone="muted" maxFontSizeMultiplier={1.2}>
             {note}
           </AppText>

@@ -55,7 +55,7 @@ function Facts({ pitch, words }: Pick<Props, 'pitch' | 'words'>) {
                 variant="captionStrong"
                 tone="warning"
               >{`★\u00a0${words.rating(pitch.avgRating)} `}</AppText>
-              {words.reviews(pitch.reviewCount)}
+              {`(${words.reviews(pitch.reviewCount)})`}
             </>
           )}
           {known.map(([text, tone], index) => (

@@ -10,7 +10,7 @@ import { layers, shapeSlicer } from './shapes.mjs';
 
 /** @type {{ placeKey: (name: string) => string }} */
 const { placeKey } = createRequire(import.meta.url)(
-  '../../packages/rules/dist/places/place-key.js',
+  '../../packages/rules/dist/text/place-names.js',
 );
 
 const tilesFolder = new URL('../../apps/phone/src/components/map/outline/data/', import.meta.url);

@@ -1,7 +1,7 @@
 import type { Language, Position } from '@caravan/schema';
 import { boundsAround, boundsCentre, type Bounds } from '../geo/bounds';
 import { distanceKm } from '../geo/distance';
-import { placeKey } from './place-key';
+import { placeKey } from '../text/place-names';
 import data from './places.json';
 import { readTown, townLines, type Town } from './towns';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { boundsAround, boundsContain, distanceKm } from '..';
 import { findPlaces, mainTownIn, nearestTown } from '.';
-import { placeKey } from './place-key';
+import { placeKey } from '../text/place-names';
 import data from './places.json';
 import { readTown, townLines } from './towns';
 
@@ -17,6 +17,9 @@ test.each([
   ['woerthersee', 'de', 'Wörthersee', 'AT'],
   ['Tuebingen', 'de', 'Tübingen', 'DE'],
   ['st malo', 'en', 'Saint-Malo', 'FR'],
+  ['St. Niklaas', 'en', 'Sint-Niklaas', 'BE'],
+  ['Ålborg', 'en', 'Aalborg', 'DK'],
+  ['aarhus', 'en', 'Århus', 'DK'],
   ['  LAZISE ', 'en', 'Lazise', 'IT'],
   ['stuttg', 'en', 'Stuttgart', 'DE'],
   ['paris', 'en', 'Paris', 'FR'],

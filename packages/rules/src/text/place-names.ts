@@ -15,6 +15,12 @@ const aliasesOf = (word: string) =>
       ? ['st']
       : [];
 
+/** A name as the bundled towns and lakes are searched by it. After a change, write the map anew. */
+export const placeKey = (name: string): string =>
+  wordsOf(name.replace(/['’]/g, ''))
+    .map((word) => (saint.test(word) ? 'st' : unspelled(word)))
+    .join(' ');
+
 /** All that a place is found by: its words, then after a bar each name run together. */
 export function searchTextOf(names: readonly string[]): string {
   const words = names.flatMap((name) =>

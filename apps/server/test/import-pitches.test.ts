@@ -162,7 +162,8 @@ test.each([
 test('reads coordinates written as text, but no empty one as 0', () => {
   const placed = (...coordinates) => readPlace(site({}, { geometry: { coordinates } })).place;
   expect(placed('10.5', '45')).toMatchObject({ lat: 45, lon: 10.5 });
-  expect(placed('', '45')).toBeUndefined();
+  expect(placed('10,5', '45')).toMatchObject({ lat: 45, lon: 10.5 });
+  expect([placed('', '45'), placed(0, 0)]).toEqual([undefined, undefined]);
 });
 
 test('places an outline by its middle, across 180° too', () => {
@@ -289,6 +290,11 @@ test.each([
     JSON.stringify({ elements: [{ type: 'way', id: 32, center: { lat: 61, lon: 32 }, tags }] }),
   ],
   ['QuickOSM', 33, collection({ properties: { ...tags, full_id: 'n33' }, ...at(33, 61) })],
+  [
+    'ids in two columns',
+    39,
+    collection({ properties: { ...tags, osm_type: 'way', osm_id: 39 }, ...at(39, 61) }),
+  ],
   ['a GeoJSON sequence', 34, `\u001e${featureLine(44)}\u001e${featureLine(34)}`],
   ['a list of features', 38, `[${featureLine(38)}]`],
   ['GeoJSON lines', 35, featureLine(45) + featureLine(35)],
@@ -310,8 +316,43 @@ test.each([
 });
 
 test.each([
+  [51, '<link href="https://a.de"><type>text/html</type></link><type>Aire</type>'],
+  [52, '<url>https://a.de</url><sym>Wohnmobilstellplatz</sym>'],
+])('keeps the elements of a waypoint apart (%#)', async (lon, inner) => {
+  const phones = ['+49 30 123', '+49 30 456'].map((n) => `<x:PhoneNumber>${n}</x:PhoneNumber>`);
+  await importing(
+    waypoint(
+      lon,
+      `<desc>Flat <br/>field</desc>${inner}<extensions>${phones.join('')}</extensions>`,
+    ),
+  );
+  const { items } = await read(await server.signIn(), '/pitches', { lat: 61, lon, radius: 1 });
+  expect(items).toMatchObject([
+    {
+      type: 'aire',
+      description: 'Flat field',
+      facts: { website: 'https://a.de', phone: '+49 30 123' },
+    },
+  ]);
+});
+
+test('says how to get a position for the outlines of an Overpass query', async () => {
+  const { skipped } = await importing(
+    JSON.stringify({ elements: [{ type: 'way', id: 9, nodes: [1, 2], tags }] }),
+  );
+  expect([...skipped.keys()]).toEqual([expect.stringContaining('out center')]);
+});
+
+test.each([
   ['an empty file', '', 'has no features'],
   ['OSM XML', '<?xml version="1.0"?><osm/>', 'It is OSM XML'],
+  ['a comment', `// Sites, 2027\n${collection(site())}`, 'It is not valid JSON: Unexpected "/".'],
+  ['a trailing comma', '{"features":[{"id":1,}]}', 'It is not valid JSON'],
+  [
+    'a query that timed out',
+    JSON.stringify({ elements: [{ type: 'node', id: 1 }], remark: 'runtime error: timed out' }),
+    'after feature 1: It is incomplete',
+  ],
   ['KML', '<kml/>', 'It is KML'],
   ['CSV', 'name;lat;lon\n', 'It is a CSV table'],
   ['PBF', '\0\0\0\r\n\tOSMHeader', 'It is an OSM PBF'],

@@ -64,6 +64,7 @@ function osmIdOf(featureId: unknown, tags: Tags): string | undefined {
     tags.id,
     tags.full_id,
     `${tags['@type'] ?? ''}${tags['@id'] ?? ''}`,
+    `${tags.osm_type ?? ''}${tags.osm_id ?? ''}`,
   ];
   for (const candidate of candidates) {
     const [, kind, digits] =
@@ -79,7 +80,7 @@ function osmIdOf(featureId: unknown, tags: Tags): string | undefined {
 
 /** Converters from spreadsheets write numbers as text. */
 const degreesOf = (value: unknown) =>
-  typeof value === 'string' && value.trim() ? Number(value) : value;
+  typeof value === 'string' && value.trim() ? Number(value.replace(',', '.')) : value;
 
 function verticesOf(coordinates: unknown[]): unknown[] {
   const [lon, lat] = coordinates;
@@ -94,7 +95,9 @@ function positionOf(geometry: unknown): Position | undefined {
   if (!vertices.every((vertex): vertex is Position => positionSchema.safeParse(vertex).success))
     return undefined;
   const bounds = vertices.length > 1 && boundsOf(vertices);
-  return bounds ? boundsCentre(bounds) : vertices[0];
+  const position = bounds ? boundsCentre(bounds) : vertices[0];
+  // Devices write 0, 0 when they have no fix.
+  return position?.lat === 0 && position.lon === 0 ? undefined : position;
 }
 
 /** "Camping" reads the same in English and German. */
@@ -154,6 +157,7 @@ export function readPlace(input: unknown): Reading {
     return feature.isWaypoint ? noPosition : { skipped: 'no OpenStreetMap id such as way/123' };
   const [reason] = Object.entries(notPublic).find(([, applies]) => applies(tags)) ?? [];
   if (reason) return { skipped: reason, key };
+  if (!feature.geometry) return { skipped: 'no position; end an Overpass query with "out center"' };
   if (!position) return noPosition;
 
   const name = cut(nameOf(tags, position), pitchLimits.nameLength);

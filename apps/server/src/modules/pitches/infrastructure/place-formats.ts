@@ -1,5 +1,5 @@
 // The formats that the importer reads. Each turns its entries into GeoJSON features with OSM's tags.
-import { JSONParser, TokenType } from '@streamparser/json';
+import { JSONParser, TokenizerError, TokenParserError, TokenType } from '@streamparser/json';
 import { Parser } from 'htmlparser2';
 import { z } from 'zod';
 
@@ -36,7 +36,7 @@ function featureOfElement(value: unknown): unknown {
   return {
     id: `${element.type}/${element.id}`,
     properties: element.tags,
-    geometry: { coordinates },
+    geometry: coordinates[0] === undefined ? null : { coordinates },
   };
 }
 
@@ -47,8 +47,18 @@ const recordSeparator = '\u001e';
 function jsonParser(paths: string[], onFeature: OnFeature): FeatureParser {
   const parser = new JSONParser({ paths, keepStack: false, separator: '' });
   let depth = 0;
-  parser.onValue = ({ value, stack }) =>
-    onFeature(stack[1]?.key === 'elements' ? featureOfElement(value) : value);
+  parser.onValue = ({ value, key, stack }) => {
+    if (key !== 'remark') onFeature(stack[1]?.key === 'elements' ? featureOfElement(value) : value);
+    // A query that ran out of time or memory still gives a well-formed file.
+    else if (typeof value === 'string' && value.startsWith('runtime error'))
+      throw new Error(`It is incomplete, so ask for a smaller area. Overpass says "${value}"`);
+  };
+  parser.onError = (error) => {
+    if (!(error instanceof TokenizerError || error instanceof TokenParserError)) throw error;
+    throw new Error(
+      `It is not valid JSON: ${error.message.replace(/ (at chunk|in state) .*/, '')}`,
+    );
+  };
   parser.onToken = ({ token }) => {
     if (closes.includes(token)) depth -= 1;
     if (opens.includes(token) && ++depth > mostDepth) throw tooDeep();
@@ -59,7 +69,7 @@ function jsonParser(paths: string[], onFeature: OnFeature): FeatureParser {
   };
 }
 
-/** Its attributes, and the text of the elements in it. */
+/** Its attributes, and the text of the first element of each name in it. */
 type Waypoint = Partial<Record<string, string>>;
 
 /** Overpass Turbo writes the object's address as the link, and its tags as the description. */
@@ -69,7 +79,8 @@ function featureOfWaypoint({
   name,
   desc,
   cmt,
-  href = '',
+  url = '',
+  href = url,
   type,
   sym,
   phonenumber,
@@ -80,7 +91,7 @@ function featureOfWaypoint({
     ([, key = '', value]) => [key, value] as const,
   );
   if (id && tags.length > 0) return { id, geometry, properties: Object.fromEntries(tags) };
-  const isAire = /\b(rv|aire|stellplatz|motorhome|caravan_site)\b/i.test(
+  const isAire = /\b(rv|aire|motorhome|caravan_site)\b|stellpl[aä]tz/i.test(
     `${type ?? ''} ${sym ?? ''}`,
   );
   const tourism = isAire ? 'caravan_site' : 'camp_site';
@@ -89,21 +100,26 @@ function featureOfWaypoint({
 }
 
 function gpxParser(onFeature: OnFeature): FeatureParser {
-  const open: string[] = [];
+  const open: { tag: string; text: string }[] = [];
   let waypoint: Waypoint | undefined;
   const parser = new Parser(
     {
-      onopentag(tag, attributes) {
-        if (open.push(tag.replace(/^.*:/, '')) > mostDepth) throw tooDeep();
-        if (open.at(-1) === 'wpt') waypoint = {};
+      onopentag(name, attributes) {
+        const tag = name.replace(/^.*:/, '');
+        if (open.push({ tag, text: '' }) > mostDepth) throw tooDeep();
+        if (tag === 'wpt') waypoint = {};
         if (waypoint) waypoint = { ...attributes, ...waypoint };
       },
       ontext(text) {
-        const tag = open.at(-1) ?? '';
-        if (waypoint) waypoint[tag] = (waypoint[tag] ?? '') + text;
+        const element = open.at(-1);
+        if (waypoint && element) element.text += text;
       },
       onclosetag() {
-        if (open.pop() !== 'wpt' || !waypoint) return;
+        const { tag = '', text = '' } = open.pop() ?? {};
+        if (!waypoint) return;
+        // The type of a link is that of its file.
+        if (open.at(-1)?.tag !== 'link' && text.trim()) waypoint[tag] ??= text;
+        if (tag !== 'wpt') return;
         onFeature(featureOfWaypoint(waypoint));
         waypoint = undefined;
       },
@@ -124,7 +140,7 @@ const otherFormats: [RegExp, string][] = [
   [/^SQLite/, 'a GeoPackage or another SQLite file'],
   [/^\0\0'\n/, 'a shapefile'],
   [/^(\xff\xfe|\xfe\xff)/, 'UTF-16 text'],
-  [/^[^{[<\n]*[,;\t]/, 'a CSV table'],
+  [/^(?!\/[/*])[^{[<\n]*[,;\t]/, 'a CSV table'],
 ];
 
 export function parserFor(firstBytes: Buffer, onFeature: OnFeature): FeatureParser {
@@ -134,5 +150,5 @@ export function parserFor(firstBytes: Buffer, onFeature: OnFeature): FeaturePars
   if (format) throw new Error(`It is ${format}`);
   if (/^[^{]*\[/.test(head)) return jsonParser(['$.*'], onFeature);
   const isSequence = head.includes('"Feature"') && !/"(features|elements)"\s*:/.test(head);
-  return jsonParser(isSequence ? ['$'] : ['$.features.*', '$.elements.*'], onFeature);
+  return jsonParser(isSequence ? ['$'] : ['$.features.*', '$.elements.*', '$.remark'], onFeature);
 }

@@ -19,9 +19,10 @@ export const databases = [
 export const runCommand = ({ env }, ...args) =>
   promisify(execFile)(process.execPath, [cliPath, ...args], { env });
 
-export const runBackup = (env, action, folder) =>
+export const runBackup = (env, action, folder, cwd?) =>
   execFileSync(join(__dirname, '../../../infrastructure/backup.sh'), [action, folder.path], {
     env: { PATH: process.env.PATH, ...env },
+    cwd,
     stdio: 'pipe',
   });
 

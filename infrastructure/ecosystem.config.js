@@ -7,8 +7,7 @@ module.exports = {
     script: join(__dirname, '../apps/server/release/bin/caravan-load.js'),
     args: 'serve',
     node_args: [`--env-file=${join(__dirname, '.env')}`],
-    // Without this, glibc keeps the memory that photos were unpacked in.
-    env: { PORT: port, MALLOC_MMAP_THRESHOLD_: 131072 },
+    env: { PORT: port },
     // Time to finish the requests under way.
     kill_timeout: 30_000,
   })),

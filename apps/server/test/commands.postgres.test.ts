@@ -1,5 +1,5 @@
 // The built commands as processes.
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -9,7 +9,10 @@ import { read, readAll } from './community';
 import { databases, onPostgres, runCommand, startBuiltServer } from './processes';
 
 let server;
-afterEach(() => server.close());
+afterEach(async () => {
+  await server?.close();
+  server = undefined;
+});
 
 test.each(databases)(
   'an import that is killed finishes when run again (%s)',
@@ -63,6 +66,27 @@ test('a server can fill its directory as it starts', async () => {
   expect(await readAll(await server.signIn(), '/pitches')).toMatchObject([
     { name: 'Olive Terrace', country: 'IT' },
   ]);
+});
+
+test('a wrong path or database is named in one line', async () => {
+  server = await startBuiltServer(await onPostgres());
+  const readOnly = `${(await onPostgres()).DATABASE_URL}?options=-c+default_transaction_read_only=on`;
+  for (const [settings, args, cause] of [
+    [{}, ['--import', 'missing.json'], /^There is no file \/.*missing.json.\n$/],
+    [{ DATABASE_URL: '', DATA_DIR: cliPath }, [], /^DATA_DIR must be a writable folder.*\n$/],
+    [{ DATABASE_URL: readOnly }, [], /^Cannot set up the database.*read-only.*\n$/],
+  ]) {
+    await expect(
+      runCommand({ env: { ...server.env, ...settings } }, 'serve', ...args),
+    ).rejects.toMatchObject({ code: 1, stderr: expect.stringMatching(cause) });
+  }
+});
+
+test('the allocator is set up wherever it is glibc’s', () => {
+  const module = JSON.stringify(join(cliPath, '../commands/allocator.js'));
+  const script = `require(${module}).releaseLargeBlocks().then(console.log)`;
+  const hasGlibc = 'glibcVersionRuntime' in process.report.getReport().header;
+  expect(String(execFileSync(process.execPath, ['-e', script], { env: {} }))).toBe(`${hasGlibc}\n`);
 });
 
 test('the demo has labelled samples and a packed caravan, apart from real data', async () => {

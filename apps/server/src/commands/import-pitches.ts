@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+import { resolve } from 'node:path';
 import type { Config } from '../core/config/config';
 import { OperatorError } from '../core/errors/operator-error';
 import {
@@ -14,6 +16,9 @@ function showProgress({ read, added, updated }: ImportSummary): void {
 }
 
 export async function importPitches(config: Config, file: string): Promise<void> {
+  // Before the database is opened, or even made.
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile())
+    throw new OperatorError(`There is no file ${resolve(file)}.`);
   const { read, added, updated, unchanged, delisted, merged, hasOsmData, skipped } =
     await withServices(config, (services) =>
       services.get(PitchImportService).import(file, showProgress),

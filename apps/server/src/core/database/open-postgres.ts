@@ -1,6 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client, Pool } from 'pg';
+import { Client, DatabaseError, Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config/config';
 import { OperatorError } from '../errors/operator-error';
@@ -43,6 +43,11 @@ export async function openPostgres(config: Config, log: Logger): Promise<Databas
     // it. A session's lock would stay behind on a connection of a pooler such as PgBouncer.
     await migrating.query("begin; select pg_advisory_xact_lock(hashtext('migrations'))");
     await migrate(drizzle(migrating), { migrationsFolder });
+  } catch (error) {
+    // Drizzle's own message is the whole statement. PostgreSQL's names what is missing.
+    const { cause = error } = error as Error;
+    if (!(cause instanceof DatabaseError)) throw error;
+    throw new OperatorError(`Cannot set up the database at DATABASE_URL: ${cause.message}`);
   } finally {
     await migrating.end();
   }

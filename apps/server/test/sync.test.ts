@@ -220,6 +220,36 @@ test('too many records are refused, and a full account still takes deletions', a
   ]);
 });
 
+test('what merging remembers counts towards the account, also when no record changes', async () => {
+  const journey = trip();
+  const sizes = async () => {
+    const { rows } = await server.orm.execute(sql`select account_bytes::int as counted,
+        (select sum(length(replace(concat(data, merge_state, last_sent), ' ', '')))::int
+          from records where owner_id = ${user.id}) as stored
+      from sync_commits where owner_id = ${user.id} order by version desc limit 1`);
+    return rows[0];
+  };
+  const sendAs = (deviceId) =>
+    push(api, deviceId, { ...journey, base: null, edit: { id: deviceId, at: {} } });
+  await sendAs('phone');
+  const first = await sizes();
+  for (const deviceId of ['tablet', 'laptop']) await sendAs(deviceId);
+  const later = await sizes();
+  expect(later.stored).toBeGreaterThan(first.stored);
+  expect(later.counted - first.counted).toBe(later.stored - first.stored);
+
+  for (const [share, status] of [
+    [1, 'accepted'],
+    [2, 'refused'],
+  ]) {
+    await server.orm.execute(
+      sql`update sync_commits set account_bytes = ${share * syncLimits.bytesPerAccount} where owner_id = ${user.id}`,
+    );
+    expect(await sendAs(`device ${share}`)).toMatchObject([{ status }]);
+  }
+  expect(await push(api, 'phone', deleted(journey, 1))).toMatchObject([{ status: 'accepted' }]);
+});
+
 test('huge, wide and deep pushes are refused', async () => {
   const send = (photoKeys) =>
     api
@@ -265,7 +295,7 @@ test('other modules read, write and hear of changes inside the push', async () =
   expect(await records.childrenOf(server.orm, ownerId, 'diaryEntry', [journey.id])).toHaveLength(1);
 
   const heard = [];
-  records.onChange(async (_transaction, owner, changes) => {
+  records.onChange(['trip', 'diaryEntry'], async (_transaction, owner, changes) => {
     if (owner !== ownerId) return;
     heard.push(...changes);
     throw new Error('The listener failed');

@@ -19,12 +19,9 @@ export interface RecordKey {
   id: string;
 }
 
-export interface RecordChange extends SyncedRecord {
-  /** The data before the change; null if the record is new or was deleted. */
-  before: SyncedRecord['data'];
-}
-
 const devicesRemembered = 20;
+/** Even an edit that adds no data adds to what merging remembers. */
+const mostBytesWithEdits = 1.1 * syncLimits.bytesPerAccount;
 const keyOf = ({ type, id }: RecordKey) => `${type}/${id}`;
 
 export function toSynced({ type, id, updatedAt, deviceId, data }: RecordState): SyncedRecord {
@@ -34,10 +31,12 @@ export function toSynced({ type, id, updatedAt, deviceId, data }: RecordState): 
 /** The part of an account that one push touches, changed in memory and then stored in bulk. */
 export class AccountDraft {
   version: number;
+  /** Of what has been taken to be stored. */
   accountBytes: number;
   private readonly rows = new Map<string, RecordRow>();
   private readonly unstored = new Map<string, RecordRow>();
-  private readonly changed = new Map<string, RecordChange>();
+  /** The data that each changed record had before the push. */
+  private readonly changed = new Map<string, Fields | null>();
   private readonly told = new Set<string>();
 
   constructor(
@@ -48,8 +47,12 @@ export class AccountDraft {
     this.accountBytes = head.accountBytes;
   }
 
-  get changes(): RecordChange[] {
-    return [...this.changed.values()];
+  get changedRows(): RecordRow[] {
+    return [...this.changed.keys()].flatMap((key) => this.rows.get(key) ?? []);
+  }
+
+  dataBefore(record: RecordKey): Fields | null {
+    return this.changed.get(keyOf(record)) ?? null;
   }
 
   learn(rows: readonly RecordRow[]): void {
@@ -67,14 +70,21 @@ export class AccountDraft {
 
   takeUnstored(): RecordRow[] {
     const rows = [...this.unstored.values()];
+    for (const row of rows) {
+      const bytes = bytesOf([row.data, row.mergeState, row.lastSent]);
+      this.accountBytes += bytes - row.bytes;
+      row.bytes = bytes;
+    }
     this.unstored.clear();
     return rows;
   }
 
   /** A full account still takes deletions and changes that do not grow it. */
   hasRoomFor(record: CheckedRecord): boolean {
-    const growth = bytesOf(record.data) - (this.held(record)?.bytes ?? 0);
-    return growth <= 0 || this.accountBytes + growth <= syncLimits.bytesPerAccount;
+    if (this.accountBytes < syncLimits.bytesPerAccount) return true;
+    const held = this.held(record);
+    if (!held || !record.data) return held !== undefined;
+    return this.accountBytes < mostBytesWithEdits && bytesOf(record.data) <= bytesOf(held.data);
   }
 
   /** True for a push that is repeated, or that arrives after its successor. */
@@ -118,25 +128,27 @@ export class AccountDraft {
   }
 
   put({ type, id, data, updatedAt, deviceId, mergeState }: RecordState): void {
-    const held = this.held({ type, id });
+    const key = keyOf({ type, id });
+    const held = this.rows.get(key);
+    if (!this.changed.has(key)) this.changed.set(key, held?.data ?? null);
     const { applied, parts } = held?.mergeState ?? {};
-    const row = {
-      ...{ type, id, data, updatedAt, deviceId },
-      mergeState: { ...mergeState, applied, parts },
+    this.keep({
+      type,
+      id,
+      data,
+      updatedAt,
+      deviceId,
+      mergeState: Object.assign({}, mergeState, { applied, parts }),
       parentId: (data && parentIdOf(type, data)) ?? null,
       lastSent: held?.lastSent ?? {},
       version: ++this.version,
-      bytes: bytesOf(data),
-    };
-    this.accountBytes += row.bytes - (held?.bytes ?? 0);
-    const earlier = this.changed.get(keyOf(row));
-    const before = earlier ? earlier.before : held ? toSynced(held).data : null;
-    this.changed.set(keyOf(row), { ...toSynced(row), before });
-    this.keep(row);
+      bytes: held?.bytes ?? 0,
+    });
   }
 
   private keep(row: RecordRow): void {
-    this.rows.set(keyOf(row), row);
-    this.unstored.set(keyOf(row), row);
+    const key = keyOf(row);
+    this.rows.set(key, row);
+    this.unstored.set(key, row);
   }
 }

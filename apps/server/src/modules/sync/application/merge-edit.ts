@@ -20,19 +20,22 @@ import type { RecordState } from './field-writes';
 /** A change, with only that part of its edit which no earlier push has brought. */
 export type FreshChange = Change & { edit: Edit };
 
-export function freshPart(held: RecordState | undefined, change: FreshChange, nowMs: number) {
+const latestOf = ({ at }: Edit, atLeast = '') =>
+  Object.values(at).reduce((latest, stamp) => (stamp > latest ? stamp : latest), atLeast);
+
+export function freshPart(held: RecordState | undefined, change: FreshChange, now: string) {
   const { type, data, edit } = change;
   const earlier = Object.values(held?.mergeState.applied ?? {}).find(({ id }) => id === edit.id);
-  const stamps = Object.entries(edit.at).filter(([, at]) => at > (earlier?.until ?? ''));
+  const heardUntil = earlier?.until ?? '';
+  const at: Edit['at'] = {};
   // No edit was made later than it arrived.
-  const bounded = (at: string) => new Date(Math.min(Date.parse(at), nowMs)).toISOString();
-  const at = Object.fromEntries(stamps.map(([field, stamp]) => [field, bounded(stamp)]));
-  const until = [earlier?.until ?? '', ...Object.values(edit.at)].sort().at(-1) ?? '';
+  for (const [field, stamp] of Object.entries(edit.at))
+    if (stamp > heardUntil) at[field] = stamp < now ? stamp : now;
   const isCountedOut = !data && mergeRulesOf(type).counter !== undefined;
   const applied: AppliedEdit = {
     id: edit.id,
     // A deletion brings no fields, and undoing it must still bring them.
-    until: isCountedOut ? (earlier?.until ?? '') : until,
+    until: isCountedOut ? heardUntil : latestOf(edit, heardUntil),
     from: startingValues(type, data),
   };
   return { applied, fresh: { ...change, edit: { ...edit, at, from: earlier?.from ?? edit.from } } };
@@ -43,7 +46,7 @@ export function replacement(held: RecordState | undefined, change: FreshChange):
   const { type, id, data, deviceId, edit } = change;
   // A winner from a slow clock still gets the later stamp.
   const updatedAt = stampAfter(held?.updatedAt, Date.parse(change.updatedAt));
-  const origin = { updatedAt, deviceId, at: Object.values(edit.at).sort().at(-1) ?? updatedAt };
+  const origin = { updatedAt, deviceId, at: latestOf(edit) || updatedAt };
   const defaults = Object.keys(data ?? {}).filter((field) => !held && !(field in edit.at));
   return { type, id, data, updatedAt, deviceId, mergeState: { origin, defaults } };
 }

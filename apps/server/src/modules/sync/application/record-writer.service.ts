@@ -1,15 +1,28 @@
 import { randomBytes } from 'node:crypto';
-import { depthOf, parentIdOf, parentTypes, recordParents } from '@caravan/schema';
+import type { Fields } from '@caravan/rules';
+import {
+  depthOf,
+  parentIdOf,
+  parentTypes,
+  recordParents,
+  type RecordType,
+  type SyncedRecord,
+} from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
 import { Database, type Orm } from '../../../core/database/database';
 import { Refusal } from '../../../core/errors/refusal';
 import { HistoryRepository, type Head } from '../infrastructure/history.repository';
 import { RecordsRepository } from '../infrastructure/records.repository';
-import { AccountDraft, type RecordChange } from './account-draft';
+import { AccountDraft, toSynced } from './account-draft';
 import type { CheckedRecord } from './check-record';
 import { withDefaults } from './field-writes';
 import { rescueIdOf } from './kept-writing';
 import { Settlement } from './settlement';
+
+export interface RecordChange extends SyncedRecord {
+  /** The data before the change; null if the record is new or was deleted. */
+  before: SyncedRecord['data'];
+}
 
 export type ChangeListener = (
   transaction: Orm,
@@ -51,15 +64,20 @@ function idsAround(records: readonly CheckedRecord[]): string[] {
   return [...ids, ...[...parentIds].map(rescueIdOf)];
 }
 
-function forListeners({ type, data, before, ...rest }: RecordChange): RecordChange {
-  const [now, then] = [data, before].map((fields) => fields && withDefaults(type, fields));
-  return { ...rest, type, data: now, before: then } as RecordChange;
+function changesOf(draft: AccountDraft, types: readonly RecordType[]): RecordChange[] {
+  return draft.changedRows
+    .filter(({ type }) => types.includes(type))
+    .map((row) => {
+      const whole = (fields: Fields | null) => fields && withDefaults(row.type, fields);
+      const before = whole(draft.dataBefore(row));
+      return { before, ...toSynced({ ...row, data: whole(row.data) }) } as RecordChange;
+    });
 }
 
 /** The one path by which records change. */
 @Injectable()
 export class RecordWriter {
-  readonly listeners: ChangeListener[] = [];
+  readonly listeners: { types: readonly RecordType[]; hear: ChangeListener }[] = [];
 
   constructor(
     private readonly database: Database,
@@ -94,11 +112,17 @@ export class RecordWriter {
     await this.storeWithDescendants(transaction, ownerId, draft, settlement);
 
     const { version, accountBytes } = draft;
-    if (version === before.version) return { draft, before, after: before, withoutRoom };
+    if (version === before.version) {
+      if (accountBytes !== before.accountBytes)
+        await this.history.resize(transaction, ownerId, { ...before, accountBytes });
+      return { draft, before, after: before, withoutRoom };
+    }
     const after = { version, accountBytes, nonce: randomBytes(9).toString('base64url') };
     await this.history.append(transaction, ownerId, after);
-    const changes = draft.changes.map(forListeners);
-    for (const listener of this.listeners) await listener(transaction, ownerId, changes);
+    for (const { types, hear } of this.listeners) {
+      const changes = changesOf(draft, types);
+      if (changes.length > 0) await hear(transaction, ownerId, changes);
+    }
     return { draft, before, after, withoutRoom };
   }
 

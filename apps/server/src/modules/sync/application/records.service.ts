@@ -41,8 +41,8 @@ export class RecordsService {
   }
 
   /** Called inside the transaction of each push or write, also for deleted children. */
-  onChange(listener: ChangeListener): void {
-    this.writer.listeners.push(listener);
+  onChange(types: readonly RecordType[], hear: ChangeListener): void {
+    this.writer.listeners.push({ types, hear });
   }
 
   async find<Type extends RecordType>(orm: Orm, ownerId: string, type: Type, id: string) {

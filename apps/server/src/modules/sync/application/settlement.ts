@@ -16,17 +16,20 @@ export class Settlement {
   private readonly overruledEntries = new Map<string, string>();
   /** Parents deleted by a device that has also deleted all that it knew of in them. */
   private readonly emptied = new Map<string, Fields>();
+  private readonly now: string;
 
   constructor(
     private readonly draft: AccountDraft,
     private readonly deviceId: string,
-  ) {}
+  ) {
+    this.now = new Date(draft.nowMs).toISOString();
+  }
 
   settle(record: CheckedRecord): void {
     const { draft, deviceId } = this;
     const held = draft.held(record);
     const sentAt = new Date(record.updatedAt).toISOString();
-    const change = { ...record, deviceId, updatedAt: boundStamp(sentAt, draft.nowMs) };
+    const change = { deviceId, ...record, updatedAt: boundStamp(sentAt, draft.nowMs) };
     if (record.base === undefined) {
       if (!held) draft.put({ ...change, mergeState: {} });
       else if (held.updatedAt !== change.updatedAt || !isSame(held.data, change.data))
@@ -59,7 +62,7 @@ export class Settlement {
       draft.noteHeard(change, this.deviceId, sentAt);
       return;
     }
-    const { fresh, applied } = freshPart(held, { ...change, edit }, draft.nowMs);
+    const { fresh, applied } = freshPart(held, { ...change, edit }, this.now);
     if (held?.data && parentTypes.has(held.type) && !change.data)
       this.emptied.set(held.id, held.data);
     if (held) {

@@ -43,7 +43,7 @@ function cursorAfter({ position }: Cursor, pushed: CheckedRecord[], written: Wri
   const knowsAll =
     position === before.version &&
     written.withoutRoom.size === 0 &&
-    draft.changes.every(({ type, id }) => answered.has(type + id));
+    draft.changedRows.every(({ type, id }) => answered.has(type + id));
   return { position: knowsAll ? after.version : position, seen: after };
 }
 

@@ -101,6 +101,14 @@ export class HistoryRepository {
       );
   }
 
+  /** For a push that changed no record, but what merging remembers. */
+  async resize(transaction: Orm, ownerId: string, { version, accountBytes }: Head): Promise<void> {
+    await transaction
+      .update(syncCommits)
+      .set({ accountBytes })
+      .where(and(eq(syncCommits.ownerId, ownerId), eq(syncCommits.version, version)));
+  }
+
   async pageAfter(ownerId: string, cursor: Cursor): Promise<HistoryPage> {
     const [page] = await rowsOf<Omit<HistoryPage, 'head'> & { head: Commit | null }>(
       this.database.orm,

@@ -51,7 +51,7 @@ export class TripSharingService {
     journal.onLoss(async (tx) => {
       for (const id of await trips.publicIds(tx)) await this.withdrawWhole(tx, id);
     });
-    records.onChange((tx, ownerId, changes) =>
+    records.onChange(['trip', 'diaryEntry', 'routePart'], (tx, ownerId, changes) =>
       this.withdraw(tx, ownerId, new TripWithdrawals(changes)),
     );
   }

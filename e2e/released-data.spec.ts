@@ -5,12 +5,21 @@ import { join } from 'node:path';
 import { scratchFolder, startServerProcess } from '@caravan/testkit';
 import { demoEmail } from './support/demo';
 import { entryCard, openTrip } from './support/diary';
-import { callApi, expect, openAs, test } from './support/fixtures';
+import { callApi, expect, openAs, openTab, test } from './support/fixtures';
 import { recordsOnServer } from './support/records';
 
 const releases = join(__dirname, 'releases');
 
+const packedOffline = { loadItem: { name: 'Packed with no signal', massKg: 7 } };
+
+/** What each release itself made of its load, and the changes that its device had not sent. */
+const stored = {
+  '0.1.0': { tongue: /\b31\skg/, total: /1370\skg/, unsent: packedOffline },
+  '0.2.0': { tongue: /\b31\skg/, total: /1370\skg/, unsent: packedOffline },
+};
+
 for (const version of readdirSync(releases)) {
+  const { tongue, total, unsent } = stored[version];
   const file = (name) => join(releases, version, name);
   const json = (name) => JSON.parse(readFileSync(file(name), 'utf8'));
 
@@ -33,8 +42,13 @@ for (const version of readdirSync(releases)) {
       const page = await device.newPage();
       await page.route('**/sync/**', (route) => route.abort());
       await openAs(page, server, account);
-      await expect(page.getByText('1 change is waiting')).toBeVisible();
+      await expect(page.getByText(/changes? (is|are) waiting/)).toContainText(
+        `${Object.keys(unsent).length} change`,
+      );
       await expect(page.getByText('could not be read')).toBeHidden();
+      await openTab(page, 'Load');
+      await expect(page.getByTestId('tongue-load')).toContainText(tongue);
+      await expect(page.getByTestId('total-mass')).toContainText(total);
       await openTrip(page);
       await expect(entryCard(page, 'Over the Brenner').locator('img')).not.toHaveJSProperty(
         'naturalWidth',
@@ -43,9 +57,11 @@ for (const version of readdirSync(releases)) {
 
       await page.unrouteAll();
       await page.reload();
-      await expect
-        .poll(() => recordsOnServer(server, account, 'loadItem'))
-        .toContainEqual(expect.objectContaining({ name: 'Packed with no signal', massKg: 7 }));
+      for (const [type, data] of Object.entries(unsent)) {
+        await expect
+          .poll(() => recordsOnServer(server, account, type))
+          .toContainEqual(expect.objectContaining(data));
+      }
     } finally {
       await device.close();
       await server.close();

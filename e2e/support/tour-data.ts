@@ -7,6 +7,7 @@ import { newCamper, newModerator, publishPitch, publishReview } from './reviews'
 
 export const own = {
   caravan: 'Hobby De Luxe 495 UL',
+  car: 'Passat Variant',
   plan: 'Sommer am Gardasee',
   pitch: 'Camping Olivenhain am Gardasee',
   trip: 'Über die Alpen nach Italien',
@@ -22,19 +23,27 @@ const items = [
   item('Campingstühle', 'Z5', 4, { qty: 4 }),
   item('Kleidung', 'Z7', 22),
 ];
-export const ownWords = [...Object.values(own), ...items.map(({ name }) => name)];
+const fittings = [
+  { kind: 'gas', name: 'Aluflasche', massKg: 16.5, spot: 'Z1' },
+  { kind: 'tank', name: 'Frischwassertank', massKg: 45, usual: 10, spot: 'Z4' },
+  { kind: 'equipment', name: 'Rangierhilfe', massKg: 34, spot: 'wheels' },
+];
+const car = { name: own.car, emptyMassKg: 1650, gvmKg: 2250, towingLimitKg: 2000, maxTongueKg: 75 };
+export const ownWords = [...Object.values(own), ...[...items, ...fittings].map(({ name }) => name)];
 
 function privateRecords(pitch, tripId) {
-  const [caravanId, planId, taskId, listId] = Array.from({ length: 4 }, () => randomUUID());
+  const [caravanId, planId, carId, taskId, listId] = Array.from({ length: 5 }, () => randomUUID());
   const route = [48.1, 47.3, 46.5, 45.9, 45.5].map((lat, step) => ({ lat, lon: 11.5 - step / 5 }));
   const { id: pitchId, name, lat, lon } = pitch;
   const record = (type, data, id = randomUUID()) => ({ type, data, id });
   return [
+    record('car', car, carId),
     record(
       'caravan',
-      plainCaravan({ name: own.caravan, layout: 'endBedroom', odometerKm: 18_400 }).data,
+      plainCaravan({ name: own.caravan, layout: 'endBedroom', odometerKm: 18_400, carId }).data,
       caravanId,
     ),
+    ...fittings.map((data) => record('fitting', { ...data, caravanId })),
     record('pitchList', { name: own.trip }, listId),
     record('plannedStay', {
       listId,

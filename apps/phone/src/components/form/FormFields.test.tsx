@@ -47,3 +47,15 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent(message);
   expect(screen.getByLabelText('Empty mass')).toHaveDisplayValue(text);
 });
+
+test('a form is the same object until something is entered', async () => {
+  const seen = new Map();
+  function MassForm() {
+    const form = useSchemaForm(schema, { emptyMassKg: 1234 });
+    seen.set(form, form.formState.isDirty);
+    return <FormNumber form={form} name="emptyMassKg" label="Empty mass" quantity="mass" />;
+  }
+  renderScreen(MassForm, { store: await signedInStore() });
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Empty mass'), '1300'));
+  expect([...seen.values()]).toEqual([false, true]);
+});

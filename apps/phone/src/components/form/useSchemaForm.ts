@@ -1,7 +1,7 @@
 import type { NumberRange } from '@caravan/rules';
 import { inLanguage } from '@caravan/schema';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useFormat } from '@/hooks/useFormat';
@@ -21,7 +21,9 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   'use no memo';
   const resolver = zodResolver(schema, inLanguage(useFormat().language));
   const form = useForm<Input, unknown, Output>({ resolver, defaultValues });
-  const { formState } = form;
+  // Its first update only says that it is ready, and would draw every form twice.
+  const [opened] = useState(form.formState);
+  const formState = form.formState.errors === opened.errors ? opened : form.formState;
   return useMemo(() => ({ ...form, formState, schema }), [form, formState, schema]);
 }
 

@@ -41,7 +41,8 @@ export function CarForm({ caravan, carId, planId }: Props) {
         name: usual ? '' : t('caravans.cars.firstName'),
       };
   // The limit that the owner entered for the caravan is this car's.
-  const knowsLimit = opened?.id === usual?.id && !caravan.estimates.includes('carMaxTongueKg');
+  const isUsual = opened?.id === usual?.id;
+  const knowsLimit = isUsual && !caravan.estimates.includes('carMaxTongueKg');
   const form = useSchemaForm(carEntrySchema, {
     ...start,
     maxTongueKg: start.maxTongueKg ?? (knowsLimit ? caravan.carMaxTongueKg : null),

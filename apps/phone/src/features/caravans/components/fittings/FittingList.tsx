@@ -36,7 +36,8 @@ export function FittingList({ caravan, add }: { caravan: Caravan; add?: string }
   const navigation = useNavigation();
   useKeptWeighing(caravan);
   const fittings = useChildRecords('fitting', caravan.id);
-  const outfit = outfitOf(useCaravanRecords(caravan));
+  const records = useCaravanRecords(caravan);
+  const outfit = outfitOf(records);
   const inPlans = useFittingsInPlans(caravan);
   const words = useFittingWords(outfit);
 
@@ -63,7 +64,11 @@ export function FittingList({ caravan, add }: { caravan: Caravan; add?: string }
   return (
     <Screen
       title={t('caravans.fittings.title')}
-      subtitle={t('caravans.fittings.adds', { mass: format.quantity(addedKg, 'mass') })}
+      subtitle={
+        fittings.length === 0
+          ? caravan.name
+          : t('caravans.fittings.adds', { mass: format.quantity(addedKg, 'mass') })
+      }
       footer={
         <Button icon={Plus} label={t('caravans.fittings.add')} onPress={() => show('picker')} />
       }

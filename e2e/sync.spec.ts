@@ -2,12 +2,13 @@ import { pushRecords } from '@caravan/testkit';
 import { expectAccessible } from './support/accessibility';
 import { textField } from './support/diary';
 import { button, callApi, expect, newEmail, openAs, openTab, test } from './support/fixtures';
-import { addToZone, item, openPlanner, seedCaravan } from './support/load';
+import { addToZone, field, item, openPlanner, seedCaravan } from './support/load';
 import { plainCaravan, recordsOnServer } from './support/records';
 import { addTask, signInWithCode, storedOnDevice } from './support/sync';
 import { openWithCaravan } from './support/upkeep';
 
 const synced = (page) => expect(page.getByText('Everything is synced').last()).toBeVisible();
+const tongue = (page) => page.getByTestId('tongue-load');
 const tasksOnServer = (server, account) => recordsOnServer(server, account, 'maintenanceTask');
 
 test('work done offline survives a restart and reaches an open second device within a minute', async ({
@@ -56,6 +57,45 @@ test('two people packing one plan offline both keep their work', async ({
   for (const device of [page, tablet]) {
     await expect(device.getByTestId('total-mass')).toContainText('1265 kg', { timeout: 60_000 });
   }
+  await tablet.close();
+});
+
+test('a mover removed offline while another device weighs takes nothing off until the owner says so', async ({
+  page,
+  browser,
+  server,
+  account,
+}) => {
+  const mover = { kind: 'equipment', name: 'Mover', massKg: 40, spot: 'wheels' };
+  await seedCaravan(server, account, { fittings: [mover], items: [item('Chairs', 'Z2', 8)] });
+  const tablet = await browser.newPage();
+  for (const device of [page, tablet]) await openAs(device, server, account);
+  await button(page, /On board/).click();
+  await page.context().setOffline(true);
+  await button(page, /^Mover/).click();
+  await button(page, 'Remove from the caravan').click();
+  await button(page, 'Delete').click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Load');
+
+  await button(tablet, 'Weigh').click();
+  await tablet.getByRole('radio', { name: /Summer/ }).click();
+  await field(tablet, 'Measured tongue load').fill('70');
+  await button(tablet, 'Correct my figures').click();
+  await expect.poll(() => recordsOnServer(server, account, 'weighing')).toHaveLength(1);
+
+  await page.context().setOffline(false);
+  await expect(button(page, 'Answer')).toBeVisible({ timeout: 60_000 });
+  await expect(tongue(page)).toHaveText('70 kg');
+  await button(page, 'Answer').click();
+  await expect(page.getByText('Was it already off the caravan')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'No, only afterwards').click();
+  await expect(tongue(page)).toHaveText('66 kg');
+  await expect(button(page, 'Answer')).toBeHidden();
+
+  await tablet.reload();
+  await expect(tablet.getByText('“Mover” was removed on another device').first()).toBeVisible();
   await tablet.close();
 });
 

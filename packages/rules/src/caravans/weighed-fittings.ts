@@ -9,7 +9,7 @@ export type ListedFitting = Fitted & { id: string };
 export type Weighed = Pick<Weighing, 'load' | 'fittingsSeen'>;
 
 /** A fitting that one device changed, added or (null) removed while another weighed. */
-export interface UnseenChange {
+interface UnseenChange {
   id: string;
   name: string;
   fitting: Fitted | null;

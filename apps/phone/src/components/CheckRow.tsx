@@ -75,5 +75,5 @@ const useStyles = themed(({ muted, primary, accent }) => ({
     borderColor: muted,
   },
   ticked: { borderColor: accent, backgroundColor: primary },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 }));

@@ -7,6 +7,8 @@ export interface ChoiceProps<Value> {
   label: string;
   /** Leaves the label to screen readers, where the options explain themselves. */
   hideLabel?: boolean;
+  /** At most two options in a line, where one would be left on its own. */
+  paired?: boolean;
   hint?: string;
   error?: string;
   options: readonly { value: Value; label: string }[];
@@ -18,6 +20,7 @@ export interface ChoiceProps<Value> {
 export function Choice<Value>({
   label,
   hideLabel,
+  paired,
   hint,
   error,
   options,
@@ -34,7 +37,7 @@ export function Choice<Value>({
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value)}
-            style={styles.option}
+            style={paired ? styles.half : styles.option}
           />
         ))}
       </Row>
@@ -42,4 +45,7 @@ export function Choice<Value>({
   );
 }
 
-const styles = StyleSheet.create({ option: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  option: { flexGrow: 1, flexShrink: 1 },
+  half: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
+});

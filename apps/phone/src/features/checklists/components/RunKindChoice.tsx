@@ -13,6 +13,7 @@ export function RunKindChoice({ checklist }: { checklist: Checklist }) {
   return (
     <Choice
       hideLabel
+      paired
       label={t('checklists.kind')}
       hint={kind === 'overnight' ? t('checklists.overnightHint') : undefined}
       options={runKindsOf(list).map((value) => ({ value, label: t(`checklists.kinds.${value}`) }))}

@@ -83,6 +83,7 @@ export function ChecklistsScreen() {
       onChange={setList}
     />
   );
+  const kinds = !isEditing && <RunKindChoice checklist={checklist} />;
   const started = run && t('checklists.started', { date: format.date(run.startedAt) });
 
   return (
@@ -112,7 +113,7 @@ export function ChecklistsScreen() {
             header={
               <>
                 {' '}
-                {!isEditing && <RunKindChoice checklist={checklist} />}
+                {!isWide && kinds}
                 <LateTicks checklist={checklist} />
                 {items.length === 0 && (
                   <EmptyState
@@ -128,6 +129,7 @@ export function ChecklistsScreen() {
         {isWide && (
           <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
             {lists}
+            {kinds}
             {controls}
           </ScrollView>
         )}

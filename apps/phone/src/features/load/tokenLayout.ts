@@ -21,11 +21,16 @@ const fullSizeKg = 30;
 
 const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
 
-/** The free cells of the densest grid whose cells are at least `side` wide, the middle first. */
-function cellsIn(area: Rect, side: number, taken: readonly Disc[]): Disc[] {
+/** The densest grid whose cells are at least `side` wide. */
+function gridOf(area: Rect, side: number) {
   const [width, height] = [area.width - 2 * inset, area.height - 2 * inset];
   const columns = Math.max(1, Math.floor(width / side));
-  const rows = Math.max(1, Math.floor(height / side));
+  return { width, height, columns, rows: Math.max(1, Math.floor(height / side)) };
+}
+
+/** That grid's free cells, the middle first. */
+function cellsIn(area: Rect, side: number, taken: readonly Disc[]): Disc[] {
+  const { width, height, columns, rows } = gridOf(area, side);
   const size = Math.min(width / columns, height / rows, side + 4) - 2;
   const middle = middleOf(area);
   return Array.from({ length: columns * rows }, (_, index) => ({
@@ -39,6 +44,8 @@ function cellsIn(area: Rect, side: number, taken: readonly Disc[]): Disc[] {
 
 function roomiestCells(area: Rect, count: number, taken: readonly Disc[]): Disc[] {
   for (let side = cell.most; side >= cell.least; side -= 2) {
+    const { columns, rows } = gridOf(area, side);
+    if (columns * rows < count) continue;
     const cells = cellsIn(area, side, taken);
     if (cells.length >= count) return cells;
   }

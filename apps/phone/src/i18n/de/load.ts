@@ -238,7 +238,7 @@ export const load: typeof en = {
   },
   item: {
     name: 'Name',
-    nameHint: 'Suchen oder selbst benennen',
+    nameHint: 'Suchen oder benennen',
     mass: 'Masse je Stück',
     qty: 'Anzahl',
     addHere: 'Hier zuladen',
@@ -252,6 +252,7 @@ export const load: typeof en = {
     catalogue: 'Katalog',
     inPlace: 'Hier geladen ({{count}})',
     emptyPlace: 'Hier liegt noch nichts. Gib oben etwas ein oder wähle aus dem Katalog.',
+    orOwn: 'Oder gib die Masse ein, um es als eigenen Posten zu laden.',
     noMatch: 'Nicht im Katalog. Gib die Masse ein, um es als eigenen Posten zu laden.',
     mayGo: 'Wohin Empfehlungen es legen dürfen',
     essential: 'Muss mit',

@@ -250,6 +250,7 @@ export const load = {
     catalogue: 'Catalogue',
     inPlace: 'Packed here ({{count}})',
     emptyPlace: 'Nothing here yet. Type an item above, or pick one from the catalogue.',
+    orOwn: 'Or enter its mass to add it as your own.',
     noMatch: 'Not in the catalogue. Enter its mass to add it as your own.',
     mayGo: 'Where advice may put it',
     essential: 'Must come along',

@@ -1,6 +1,6 @@
 import { placeOf, previewPlaces } from '@caravan/rules';
 import type { Place, Recommendation, SwayWord } from '@caravan/rules';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Button } from '@/components/Button';
@@ -19,7 +19,9 @@ import { Tray } from './tray/Tray';
 import { WorkbenchLayout } from './WorkbenchLayout';
 
 interface Props extends SheetProps {
-  /** The plan that `advice` was made for, a moment behind `planner`. */
+  /** `planner`, as it was when last in view. */
+  listed: Planner;
+  /** The plan that `advice` was made for, a moment behind `listed`. */
   advised: Planner;
   advice: readonly Recommendation[];
   sway: SwayWord;
@@ -31,7 +33,7 @@ function liftedFrom({ caravan, items, load }: Planner, id: string | undefined) {
 }
 
 /** The figures, the plan, the items and the advice, all in view together. */
-export function Workbench({ planner, advised, advice: [best], sway, show }: Props) {
+export function Workbench({ planner, listed, advised, advice: [best], sway, show }: Props) {
   const { t } = useTranslation();
   const steps = useSteps(advised);
   const { drag, liftedId } = useDrag((id, to) => {
@@ -39,8 +41,12 @@ export function Workbench({ planner, advised, advice: [best], sway, show }: Prop
     if (item && placeOf(planner.caravan, item) !== to) planner.moveItem(item, to);
   });
 
+  // Deferred, so that the previews yield to the drag's frames, and end together with the new plan.
+  const previewedId = useDeferredValue(liftedId);
+
   const { stage } = drag;
-  const lifted = liftedFrom(advised, liftedId);
+  const held = liftedId && planner.items.find(({ id }) => id === liftedId);
+  const lifted = liftedFrom(advised, previewedId);
   useEffect(() => {
     const tongues = Object.entries(lifted?.previews ?? {}).map(([to, after]) => [
       to,
@@ -71,7 +77,7 @@ export function Workbench({ planner, advised, advice: [best], sway, show }: Prop
         notes={<MergeNotes about="load" />}
         panel={panel}
         plan={plan}
-        tray={(isColumn) => <Tray {...{ planner, drag, show, isColumn }} />}
+        tray={(isColumn) => <Tray planner={listed} {...{ drag, show, isColumn }} />}
         advice={<AdviceBar planner={advised} {...{ advice, steps, show }} />}
         balance={
           <Button
@@ -82,7 +88,7 @@ export function Workbench({ planner, advised, advice: [best], sway, show }: Prop
           />
         }
       />
-      {lifted && <DraggedItem item={lifted.item} drag={drag} />}
+      {held ? <DraggedItem item={held} drag={drag} /> : null}
     </Animated.View>
   );
 }

@@ -7,6 +7,7 @@ import { NoCaravan } from '@/components/NoCaravan';
 import { Screen } from '@/components/Screen';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useKeptWeighing } from '@/hooks/useKeptWeighing';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { OpenSheet } from '../components/sheets/openSheet';
@@ -36,8 +37,11 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
   const { t } = useTranslation();
   const format = useFormat();
   const planner = usePlanner(caravan);
-  const { advice, sway, advised } = useAdvice(planner);
   const [sheet, show] = useState<OpenSheet>();
+  const isWide = useIsWide();
+  // Items are added and ticked off by the dozen, in sheets that fill a phone.
+  const isCovered = !isWide && (sheet?.kind === 'place' || sheet?.kind === 'list');
+  const { listed, advice, sway, advised } = useAdvice(planner, isCovered);
   const { weighedOn } = planner.caravan;
   const fact = weighedOn
     ? t('load.weighed', { date: format.date(weighedOn, 'dayAndMonth') })
@@ -64,7 +68,7 @@ function LoadPlanner({ caravan }: { caravan: Caravan }) {
         </>
       }
     >
-      <Workbench {...{ planner, advised, advice, sway, show }} />
+      <Workbench {...{ planner, listed, advised, advice, sway, show }} />
       {caravan.measurement && <KeptWeighing caravan={caravan} />}
       {sheet && <PlannerSheet {...{ sheet, show, planner, advised, advice }} />}
     </Screen>

@@ -1,6 +1,7 @@
 import { loadItemSchema, type LoadItem } from '@caravan/schema';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FormNumber, FormText } from '@/components/form/FormFields';
+import type { TextFieldProps } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Row } from '@/components/Row';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -10,34 +11,45 @@ export type ItemValues = Pick<LoadItem, 'name' | 'massKg' | 'qty'>;
 
 export const useItemForm = (values: Partial<ItemValues>) => useSchemaForm(itemFieldsSchema, values);
 
-interface Props {
-  form: ReturnType<typeof useItemForm>;
-  placeholder?: string;
+type ItemForm = ReturnType<typeof useItemForm>;
+
+export function ItemName({
+  form,
+  ...field
+}: { form: ItemForm } & Pick<
+  TextFieldProps,
+  'placeholder' | 'hideLabel' | 'before' | 'after' | 'onBlur'
+>) {
+  const { t } = useTranslation();
+  return (
+    <FormText
+      form={form}
+      name="name"
+      label={t('load.item.name')}
+      maxLength={60}
+      enterKeyHint="next"
+      onSubmitEditing={() => form.setFocus('massKg')}
+      {...field}
+    />
+  );
+}
+
+interface AmountsProps {
+  form: ItemForm;
   onBlur?: () => void;
   onSubmit: () => void;
 }
 
-export function ItemFields({ form, placeholder, onBlur, onSubmit }: Props) {
+export function ItemAmounts({ form, onBlur, onSubmit }: AmountsProps) {
   const { t } = useTranslation();
-  const style = { flexGrow: 1, flexBasis: 120 * useWindowDimensions().fontScale };
+  const { fontScale } = useWindowDimensions();
+  const style = { flexGrow: 1, flexBasis: 120 * fontScale };
   const number = { form, onBlur, onSubmitEditing: onSubmit, style };
   return (
-    <>
-      <FormText
-        form={form}
-        name="name"
-        label={t('load.item.name')}
-        placeholder={placeholder}
-        maxLength={60}
-        enterKeyHint="next"
-        onBlur={onBlur}
-        onSubmitEditing={() => form.setFocus('massKg')}
-      />
-      <Row wrap style={styles.numbers}>
-        <FormNumber {...number} name="massKg" label={t('load.item.mass')} quantity="mass" />
-        <FormNumber {...number} name="qty" label={t('load.item.qty')} />
-      </Row>
-    </>
+    <Row wrap style={styles.numbers}>
+      <FormNumber {...number} name="massKg" label={t('load.item.mass')} quantity="mass" />
+      <FormNumber {...number} name="qty" label={t('load.item.qty')} />
+    </Row>
   );
 }
 

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
@@ -18,7 +19,7 @@ interface Props {
   onAdd: (offer: Offer) => void;
 }
 
-export function OfferRow({ offer, placeName, packed, onPick, onAdd }: Props) {
+export const OfferRow = memo(function OfferRow({ offer, placeName, packed, onPick, onAdd }: Props) {
   const { name, massKg, typical } = offer;
   const { t } = useTranslation();
   const mass = useLoadWords().mass(massKg);
@@ -54,4 +55,4 @@ export function OfferRow({ offer, placeName, packed, onPick, onAdd }: Props) {
       }
     />
   );
-}
+});

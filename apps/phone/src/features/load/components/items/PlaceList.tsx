@@ -1,38 +1,41 @@
 import { massOf, type Place } from '@caravan/rules';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { List, type ListRef } from '@/components/List';
 import { useFormat } from '@/hooks/useFormat';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useLoadWords } from '@/hooks/useLoadWords';
 import type { PlanItem } from '@/hooks/useOutfit';
 import { useRecords } from '@/hooks/useRecords';
 import { useTranslation } from '@/hooks/useTranslation';
+import { space } from '@/theme';
 import type { Planner } from '../../hooks/usePlanner';
-import { offerKey, offerRows, ownOffers, type Offer } from '../../offers';
+import { offerRows, type Offer } from '../../offers';
 import { ItemRow, ListHeading } from './ItemRow';
 import { OfferRow } from './OfferRow';
 
-export type PlaceEntry = string | Offer | PlanItem;
+type PlaceEntry = string | Offer | PlanItem;
 
 interface Props {
-  ref: Ref<ListRef<PlaceEntry>>;
   planner: Planner;
   /** What the place holds. Without it, the list offers what can be added. */
   contents: readonly PlanItem[] | undefined;
   query: string;
-  header: ReactElement;
+  /** An offer is being filled in, so that others would be in the way. */
+  isPicked: boolean;
+  header: ReactElement | undefined;
+  footer: ReactElement | undefined;
   placeFor: (offer: Offer) => Place;
   onPick: (offer: Offer) => void;
   onAdd: (offer: Offer) => void;
   onOpen: (item: PlanItem) => void;
 }
 
-function countTaken(items: readonly PlanItem[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const item of items.filter(({ place }) => place !== 'home'))
-    counts.set(offerKey(item), (counts.get(offerKey(item)) ?? 0) + item.qty);
-  return counts;
-}
+const countTaken = (items: readonly PlanItem[], { name, massKg }: Offer) =>
+  items
+    .filter((item) => item.massKg === massKg && item.name === name && item.place !== 'home')
+    .reduce((count, { qty }) => count + qty, 0);
 
 const keyOf = (entry: PlaceEntry) =>
   typeof entry === 'string' ? entry : 'key' in entry ? entry.key : entry.id;
@@ -41,32 +44,43 @@ const kindOf = (entry: PlaceEntry) =>
 
 /** What a place holds, or what can be added to it. */
 export function PlaceList(props: Props) {
-  const { ref, planner, contents, query, header, placeFor, onPick, onAdd, onOpen } = props;
+  const { planner, contents, query, isPicked, header, footer, placeFor } = props;
   const { caravan, plan, items } = planner;
+  const onPick = useLatestCallback(props.onPick);
+  const onAdd = useLatestCallback(props.onAdd);
+  const onOpen = useLatestCallback(props.onOpen);
   const { t } = useTranslation();
   const { language } = useFormat();
   const words = useLoadWords();
-  const everPacked = useRecords('loadItem');
+  const everyItem = useRecords('loadItem');
   // Taken once, so that the rows do not reshuffle under the finger with each item added.
-  const [own] = useState(() => ownOffers(everPacked, language));
-  const offers = offerRows({
-    query,
-    own,
-    headings: { own: t('load.item.own'), fittings: t('load.onBoard.title') },
-    planId: plan.id,
-    language,
-  });
-  const taken = countTaken(items);
+  const [everPacked] = useState(everyItem);
+  const list = useRef<ListRef<PlaceEntry>>(null);
+  useEffect(() => {
+    if (query !== '') list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  const headings = { own: t('load.item.own'), fittings: t('load.onBoard.title') };
+  const rows = contents
+    ? [...contents].sort((a, b) => massOf(b) - massOf(a))
+    : isPicked
+      ? []
+      : offerRows({ query, everPacked, headings, planId: plan.id, language });
+  const remark =
+    rows.length > 0 ? footer && 'orOwn' : contents ? 'emptyPlace' : !isPicked && 'noMatch';
 
   return (
     <List<PlaceEntry>
-      ref={ref}
-      data={contents ? [...contents].sort((a, b) => massOf(b) - massOf(a)) : offers}
+      ref={list}
+      data={rows}
       keyExtractor={keyOf}
       getItemType={kindOf}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <AppText tone="muted">{t(`load.item.${contents ? 'emptyPlace' : 'noMatch'}`)}</AppText>
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {remark && <AppText tone="muted">{t(`load.item.${remark}`)}</AppText>}
+          {footer}
+        </View>
       }
       renderItem={({ item: entry }) =>
         typeof entry === 'string' ? (
@@ -75,7 +89,7 @@ export function PlaceList(props: Props) {
           <OfferRow
             offer={entry}
             placeName={words.place(caravan, placeFor(entry))}
-            packed={taken.get(entry.key) ?? 0}
+            packed={countTaken(items, entry)}
             onPick={onPick}
             onAdd={onAdd}
           />
@@ -86,3 +100,5 @@ export function PlaceList(props: Props) {
     />
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: space.sm, paddingTop: space.xs } });

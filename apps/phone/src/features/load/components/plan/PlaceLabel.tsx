@@ -1,13 +1,12 @@
 import type { Place } from '@caravan/rules';
 import Car from 'lucide-react-native/icons/car';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import type { Rect } from '@/components/floor-plan/planFrame';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
-import { radius, space, tint, usePalette, type Tone } from '@/theme';
-import type { Drag } from '../../hooks/useDrag';
+import { radius, space, usePalette, type Tone } from '@/theme';
 import type { PlanPlace } from '../../planPlaces';
 
 interface Props {
@@ -20,7 +19,6 @@ interface Props {
   figure: string;
   tone: Tone;
   code?: string;
-  drag: Drag;
   onOpen: (place: Place) => void;
 }
 
@@ -29,13 +27,19 @@ const narrowWidth = 100;
 // The plan cannot grow sideways, and each place's sheet has the same words at full size.
 const small = { maxFontSizeMultiplier: 1.1 };
 
-/** A place's name and mass beside the plan, and its glow under a dragged item. */
-export function PlaceLabel({ at, title, note, noteTone, figure, tone, code, drag, onOpen }: Props) {
+/** A place's name and mass beside the plan. */
+export const PlaceLabel = memo(function PlaceLabel({
+  at,
+  title,
+  note,
+  noteTone,
+  figure,
+  tone,
+  code,
+  onOpen,
+}: Props) {
   const palette = usePalette();
   const { place, area, label, isLeft } = at;
-  const { over } = drag;
-  const glow = useAnimatedStyle(() => ({ opacity: over.get() === place ? 1 : 0 }));
-  const color = palette[tone === 'text' ? 'accent' : tone];
   const isCar = place === 'car';
   const isNarrow = label.width < narrowWidth;
   const side = isLeft && styles.towardsPlan;
@@ -72,12 +76,9 @@ export function PlaceLabel({ at, title, note, noteTone, figure, tone, code, drag
           </AppText>
         </View>
       </Tappable>
-      <Animated.View
-        style={[styles.glow, box(area), { borderColor: color, backgroundColor: tint(color) }, glow]}
-      />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: { position: 'absolute', justifyContent: 'center' },
@@ -96,5 +97,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.badge,
     pointerEvents: 'none',
   },
-  glow: { position: 'absolute', borderWidth: 2, borderRadius: radius.chip, pointerEvents: 'none' },
 });

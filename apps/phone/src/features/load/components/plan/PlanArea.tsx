@@ -18,7 +18,7 @@ import { maxBodyWidthIn, planPlaces, rearRackRoom } from '../../planPlaces';
 import { statusLooks } from '../../status';
 import { PlaceLabel } from './PlaceLabel';
 import { PlanContents } from './PlanContents';
-import { CentreOfGravity } from './PlanMarks';
+import { CentreOfGravity, DropGlow } from './PlanMarks';
 
 interface Lifted {
   item: Planner['items'][number];
@@ -36,6 +36,7 @@ interface Props {
 
 /** With less, the labels beside the zones would touch; a smaller screen scrolls instead. */
 const leastHeight = 300;
+const noRoom = { width: 0, height: 0 };
 
 function Board({
   planner,
@@ -86,6 +87,7 @@ function Board({
     } as const;
   }
 
+  const labels = places.map((at) => ({ at, ...wordsAt(at.place) }));
   const centre = centreOfGravity(caravan, load);
   const rearRoom = places.some(({ place }) => place === 'rearRack') ? rearRackRoom : 0;
   return (
@@ -95,9 +97,15 @@ function Board({
         frame={frame}
         couplingColor={palette[statusLooks[load.tongueStatus].fill]}
       />
-      {places.map((at) => (
-        <PlaceLabel key={at.place} at={at} {...wordsAt(at.place)} drag={drag} onOpen={onOpen} />
+      {labels.map((label) => (
+        <PlaceLabel key={label.at.place} {...label} onOpen={onOpen} />
       ))}
+      {lifted && (
+        <DropGlow
+          drag={drag}
+          targets={labels.map(({ at, tone }) => ({ ...at, color: palette[tone] }))}
+        />
+      )}
       <View aria-hidden style={styles.centre}>
         <CentreOfGravity {...toScreen(frame, centre.xMm, centre.yMm)} />
       </View>
@@ -112,7 +120,7 @@ function Board({
 /** Takes the room that is left and fits the plan into it, with undo and redo beside the drawbar. */
 export function PlanArea({ undo, redo, ...props }: Props & Pick<Planner, 'undo' | 'redo'>) {
   const { t } = useTranslation();
-  const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
+  const [{ width, height }, setRoom] = useState(noRoom);
   const hasRearRack = props.planner.caravan.racks.some(({ code }) => code === 'rearRack');
   const rearRoom = hasRearRack ? rearRackRoom : 0;
   return (

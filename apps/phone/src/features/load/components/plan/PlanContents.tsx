@@ -9,7 +9,7 @@ import { size } from '@/theme';
 import { fittingGlyph, itemGlyph } from '../../glyphs';
 import { useItemPan, type Drag } from '../../hooks/useDrag';
 import type { PlanPlace } from '../../planPlaces';
-import { layOutTokens, setApart } from '../../tokenLayout';
+import { layOutTokens, setApart, type Tokens } from '../../tokenLayout';
 import { AdvisedMoves } from './PlanMarks';
 import { Token } from './Token';
 
@@ -77,17 +77,15 @@ function arrange({
   };
 }
 
-/** What is fitted and packed, and the advised moves. One gesture serves all items, by nearness. */
-export function PlanContents({ caravan, items, drawn, frame, places, ...props }: Props) {
-  const { drag, liftedId, onOpen } = props;
-  const { fittings, tokens, areas, arrow, advised, rests } = arrange({
-    caravan,
-    items,
-    drawn,
-    frame,
-    places,
-  });
-  const left = frame.body.x;
+/** One gesture serves all items, by nearness. */
+function PlanGrip({
+  tokens,
+  frame: { body },
+  places,
+  drag,
+  onOpen,
+}: Pick<Props, 'frame' | 'places' | 'drag' | 'onOpen'> & { tokens: Tokens['shown'] }) {
+  const left = body.x;
   const grips = tokens.map(({ item, x, y }) => ({ id: item.id, x: x - left, y }));
 
   const { pan, handle } = useItemPan(
@@ -108,6 +106,23 @@ export function PlanContents({ caravan, items, drawn, frame, places, ...props }:
     },
   );
 
+  return (
+    <GestureDetector gesture={pan}>
+      <Animated.View ref={handle} style={[styles.handle, { left, width: body.width }]} />
+    </GestureDetector>
+  );
+}
+
+/** What is fitted and packed, and the advised moves. */
+export function PlanContents({ caravan, items, drawn, frame, places, ...props }: Props) {
+  const { drag, liftedId, onOpen } = props;
+  const { fittings, tokens, areas, arrow, advised, rests } = arrange({
+    caravan,
+    items,
+    drawn,
+    frame,
+    places,
+  });
   const lookOf = ({ id, pinned }: LoadItem) =>
     id === liftedId ? 'lifted' : advised.has(id) ? 'advised' : pinned ? 'fixed' : 'loose';
   return (
@@ -135,9 +150,7 @@ export function PlanContents({ caravan, items, drawn, frame, places, ...props }:
         ))}
         {arrow && !liftedId && <AdvisedMoves areas={areas} arrow={arrow} />}
       </View>
-      <GestureDetector gesture={pan}>
-        <Animated.View ref={handle} style={[styles.handle, { left, width: frame.body.width }]} />
-      </GestureDetector>
+      <PlanGrip {...{ tokens, frame, places, drag, onOpen }} />
     </View>
   );
 }

@@ -1,8 +1,10 @@
+import type { Place } from '@caravan/rules';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path, Rect as Box } from 'react-native-svg';
 import type { Point, Rect } from '@/components/floor-plan/planFrame';
 import { radius, tint, usePalette } from '@/theme';
+import type { Drag } from '../../hooks/useDrag';
 import type { Disc } from '../../tokenLayout';
 
 const markSize = 10;
@@ -20,6 +22,26 @@ export function CentreOfGravity({ x, y }: Point) {
       </Svg>
     </Animated.View>
   );
+}
+
+interface Target {
+  place: Place;
+  area: Rect;
+  color: string;
+}
+
+/** Lights the place under a dragged item, in the colour of what a drop there gives. */
+export function DropGlow({ targets, drag: { over } }: { targets: readonly Target[]; drag: Drag }) {
+  const looks = targets.map(({ place, area: { x, y, width, height }, color }) => ({
+    place,
+    style: { left: x, top: y, width, height, borderColor: color, backgroundColor: tint(color) },
+  }));
+  const glow = useAnimatedStyle(() => {
+    const lit = over.get();
+    const look = looks.find(({ place }) => place === lit);
+    return { ...(look ?? looks[0])?.style, opacity: look ? 1 : 0 };
+  });
+  return <Animated.View testID="drop-glow" style={[styles.glow, glow]} />;
 }
 
 export interface Arrow {
@@ -75,5 +97,6 @@ export function AdvisedMoves({ areas, arrow }: { areas: readonly Rect[]; arrow: 
 }
 
 const styles = StyleSheet.create({
+  glow: { position: 'absolute', borderWidth: 2, borderRadius: radius.chip, pointerEvents: 'none' },
   centre: { position: 'absolute', left: -markSize / 2, top: -markSize / 2 },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type Glyph } from '@/components/Icon';
@@ -12,8 +13,8 @@ interface Props extends Disc {
   testID?: string;
 }
 
-/** A thing on the plan. */
-export function Token({ x, y, size, glyph, text, look, testID }: Props) {
+/** A thing on the plan. Memoised by hand, as the compiler does not look into a mapped list. */
+export const Token = memo(function Token({ x, y, size, glyph, text, look, testID }: Props) {
   const looks = useLooks();
   const disc = { left: x - size / 2, top: y - size / 2, width: size, height: size };
   return (
@@ -27,7 +28,7 @@ export function Token({ x, y, size, glyph, text, look, testID }: Props) {
       )}
     </View>
   );
-}
+});
 
 const tones = { loose: 'text', fixed: 'muted', advised: 'onPrimary', lifted: 'muted' } as const;
 

@@ -1,14 +1,16 @@
+import type { Place } from '@caravan/rules';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/sheet/Sheet';
-import { useTranslation } from '@/hooks/useTranslation';
-import { ItemFields, useItemForm, type ItemValues } from '../items/ItemFields';
-import { ItemHabits } from '../items/ItemHabits';
-import { MoveTo } from '../items/MoveTo';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useLoadWords } from '@/hooks/useLoadWords';
 import type { PlanItem } from '@/hooks/useOutfit';
+import { useTranslation } from '@/hooks/useTranslation';
+import { ItemAmounts, ItemName, useItemForm, type ItemValues } from '../items/ItemFields';
+import { ItemHabits } from '../items/ItemHabits';
+import { MoveTo } from '../items/MoveTo';
 import type { Planner } from '../../hooks/usePlanner';
 
 interface Props {
@@ -22,7 +24,8 @@ export function ItemSheet({ planner, item, onClose }: Props) {
   const { t } = useTranslation();
   const words = useLoadWords();
   const form = useItemForm({ name: item.name, massKg: item.massKg, qty: item.qty });
-  const typed = form.schema.safeParse(useWatch({ control: form.control }));
+  const values = useWatch({ control: form.control });
+  const typed = form.schema.safeParse(values);
   const { defaultValues: kept } = form.formState;
 
   // Only what was typed here is written, so an edit that arrives from another device survives.
@@ -31,7 +34,7 @@ export function ItemSheet({ planner, item, onClose }: Props) {
       ([field, value]) => value !== kept?.[field as keyof ItemValues],
     ),
   );
-  const edited = { ...item, ...edits };
+  const edited = Object.keys(edits).length > 0 ? { ...item, ...edits } : item;
 
   // At once, or the error would vanish at the next tap and move what is tapped.
   useEffect(() => {
@@ -40,11 +43,17 @@ export function ItemSheet({ planner, item, onClose }: Props) {
 
   function keep() {
     if (!typed.success) return void form.trigger();
-    if (Object.keys(edits).length === 0) return;
+    if (edited === item) return;
     // As it was shown, so that a typed quantity adds to what another device has added since.
     planner.changeItem({ ...item, ...kept }, edits);
     form.reset(typed.data as ItemValues, { keepValues: true });
   }
+
+  const move = useLatestCallback((to: Place, qty: number) => {
+    if (!typed.success) return void form.trigger();
+    planner.moveItem(edited, to, qty);
+    onClose();
+  });
 
   return (
     <Sheet
@@ -56,17 +65,10 @@ export function ItemSheet({ planner, item, onClose }: Props) {
         onClose();
       }}
     >
-      <ItemFields form={form} onBlur={keep} onSubmit={keep} />
+      <ItemName form={form} onBlur={keep} />
+      <ItemAmounts form={form} onBlur={keep} onSubmit={keep} />
+      <MoveTo planner={planner} item={edited} onMove={move} />
       <ItemHabits item={item} onChange={(fields) => planner.changeItem(item, fields)} />
-      <MoveTo
-        planner={planner}
-        item={edited}
-        onMove={(to, qty) => {
-          if (!typed.success) return void form.trigger();
-          planner.moveItem(edited, to, qty);
-          onClose();
-        }}
-      />
       <Button
         compact
         kind="danger"

@@ -1,21 +1,24 @@
 import { placeOf, usualPlace, type Place } from '@caravan/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
 import { confirmDiscard } from '@/components/form/discard';
-import type { ListRef } from '@/components/List';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useLoadWords } from '@/hooks/useLoadWords';
 import type { PlanItem } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 import { habitsOf, type Offer } from '../../offers';
-import { ItemFields, useItemForm } from '../items/ItemFields';
-import { PlaceList, type PlaceEntry } from '../items/PlaceList';
+import { ItemAmounts, ItemName, useItemForm } from '../items/ItemFields';
+import { PlaceList } from '../items/PlaceList';
 import type { SheetProps } from './openSheet';
 
 const blank = { name: '', massKg: null as unknown as number, qty: 1 };
@@ -26,14 +29,14 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
   const navigation = useNavigation();
   const words = useLoadWords();
   const { caravan, items, load } = planner;
-  const list = useRef<ListRef<PlaceEntry>>(null);
   const form = useItemForm(blank);
   const [query, massKg] = useWatch({ control: form.control, name: ['name', 'massKg'] });
   const [picked, setPicked] = useState<Offer>();
-  const source = picked && query.includes(picked.name) ? picked : undefined;
+  const [tab, setTab] = useState(place && load.placeKg[place] > 0 ? 'contents' : 'catalogue');
 
-  const contents = items.filter((item) => placeOf(caravan, item) === place);
-  const [tab, setTab] = useState(contents.length > 0 ? 'contents' : 'catalogue');
+  const isNamed = query.trim() !== '';
+  const source = picked && query.includes(picked.name) ? picked : undefined;
+  const contents = place ? items.filter((item) => placeOf(caravan, item) === place) : [];
   const placeFor = (offer?: Offer) => place ?? usualPlace(caravan, load, offer);
 
   const clear = () => {
@@ -54,7 +57,6 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
     }
     setPicked(offer);
     form.reset({ name: offer.name, massKg: offer.massKg, qty: 1 });
-    list.current?.scrollToOffset({ offset: 0, animated: false });
   }
   function onAdd(offer: Offer) {
     planner.addItem(
@@ -65,16 +67,26 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
   }
 
   // A word typed only to search is no loss; a mass is.
-  const isDirty = (massKg as number | null) !== null && massKg !== source?.massKg;
+  const isDirty = isNamed && (massKg as number | null) !== null && massKg !== source?.massKg;
   async function openItem({ id }: PlanItem) {
     if (isDirty && !(await confirmDiscard())) return;
     show({ kind: 'item', itemId: id, back: { kind: 'place', place } });
   }
 
   const limitKg = [...caravan.zones, ...caravan.racks].find(({ code }) => code === place)?.limitKg;
-  const header = (
+  const header = place && (
     <View style={styles.header}>
-      {place && limitKg ? (
+      <Choice
+        hideLabel
+        label={words.place(caravan, place)}
+        value={tab}
+        onChange={setTab}
+        options={[
+          { value: 'contents', label: t('load.item.inPlace', { count: contents.length }) },
+          { value: 'catalogue', label: t('load.item.catalogue') },
+        ]}
+      />
+      {limitKg ? (
         <AppText variant="caption" tone="muted">
           {t('load.item.holds', {
             mass: words.roundedUp(load.placeKg[place]),
@@ -82,7 +94,12 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
           })}
         </AppText>
       ) : null}
-      <ItemFields form={form} placeholder={t('load.item.nameHint')} onSubmit={submit} />
+    </View>
+  );
+  // Below the matches, which would otherwise lie under the keyboard.
+  const ownEntry = isNamed ? (
+    <>
+      <ItemAmounts form={form} onSubmit={submit} />
       <Button
         compact
         label={t(place ? 'load.item.addHere' : 'load.item.addTo', {
@@ -90,20 +107,8 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
         })}
         onPress={submit}
       />
-      {place && query === '' && (
-        <Choice
-          hideLabel
-          label={words.place(caravan, place)}
-          value={tab}
-          onChange={setTab}
-          options={[
-            { value: 'contents', label: t('load.item.inPlace', { count: contents.length }) },
-            { value: 'catalogue', label: t('load.item.catalogue') },
-          ]}
-        />
-      )}
-    </View>
-  );
+    </>
+  ) : undefined;
   return (
     <Sheet
       tall
@@ -112,11 +117,22 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
       subtitle={words.live(caravan, load)}
       onClose={() => show()}
     >
+      <ItemName
+        hideLabel
+        form={form}
+        placeholder={t('load.item.nameHint')}
+        before={<Icon glyph={Search} tone="muted" />}
+        after={
+          query !== '' && <IconButton bare icon={X} label={t('common.clear')} onPress={clear} />
+        }
+      />
       <PlaceList
-        ref={list}
-        contents={tab === 'contents' && query === '' ? contents : undefined}
+        contents={tab === 'contents' && !isNamed ? contents : undefined}
+        isPicked={source !== undefined}
+        header={isNamed ? undefined : header}
+        footer={ownEntry}
         onOpen={(item) => void openItem(item)}
-        {...{ planner, header, query, placeFor, onPick, onAdd }}
+        {...{ planner, query, placeFor, onPick, onAdd }}
       />
     </Sheet>
   );

@@ -38,10 +38,26 @@ export function WhySheet({ planner, show }: SheetProps) {
         xMm,
       };
     });
-  const packed = tongueTerms(caravan, items).map(({ item, xMm }) => {
-    const place = words.place(caravan, placeOf(caravan, item));
-    return { id: item.id, title: words.item(item), place, kg: massOf(item), xMm };
-  });
+  const packed = tongueTerms(caravan, items);
+
+  function termRow(of: (typeof fitted | typeof packed)[number]) {
+    const { title, place, kg } =
+      'item' in of
+        ? {
+            title: words.item(of.item),
+            place: words.place(caravan, placeOf(caravan, of.item)),
+            kg: massOf(of.item),
+          }
+        : of;
+    const { xMm } = of;
+    const tongueKg = (kg * xMm) / axleToCouplingMm;
+    const lever = t(`load.why.${xMm === 0 ? 'over' : xMm > 0 ? 'ahead' : 'behind'}`, {
+      mass: words.mass(Math.abs(kg)),
+      distance: distance(xMm),
+    });
+    const term = `${tongueKg < 0 ? '−' : '+'} ${words.mass(Math.abs(tongueKg))}`;
+    return <ListRow title={title} detail={`${place} · ${lever}`} aside={amount(term)} />;
+  }
 
   const facts = [
     band.hasGreen
@@ -74,24 +90,17 @@ export function WhySheet({ planner, show }: SheetProps) {
     >
       <List
         tabIndex={0}
-        data={[...fitted, ...packed]}
-        keyExtractor={({ id }) => id}
-        ListHeaderComponent={header}
+        // As a row, the tall header counts towards the view, and fewer rows are drawn unseen.
+        data={['header' as const, ...fitted, ...packed]}
+        keyExtractor={(row) => (row === 'header' ? row : ('item' in row ? row.item : row).id)}
+        getItemType={(row) => typeof row}
         ListFooterComponent={
           <ListRow
             title={words.tongueTerm(caravan)}
             aside={amount(`= ${words.mass(load.tongueKg)}`)}
           />
         }
-        renderItem={({ item: { title, place, kg, xMm } }) => {
-          const tongueKg = (kg * xMm) / axleToCouplingMm;
-          const lever = t(`load.why.${xMm === 0 ? 'over' : xMm > 0 ? 'ahead' : 'behind'}`, {
-            mass: words.mass(Math.abs(kg)),
-            distance: distance(xMm),
-          });
-          const term = `${tongueKg < 0 ? '−' : '+'} ${words.mass(Math.abs(tongueKg))}`;
-          return <ListRow title={title} detail={`${place} · ${lever}`} aside={amount(term)} />;
-        }}
+        renderItem={({ item: row }) => (row === 'header' ? header : termRow(row))}
       />
     </Sheet>
   );

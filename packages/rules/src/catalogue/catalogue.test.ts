@@ -57,6 +57,19 @@ test.each([
   expect(withHabits(item)).toMatchObject(habits);
 });
 
+test('fuel that the owner has named stays outside', () => {
+  const placementOf = (name: string) => withHabits({ name }).placement;
+  for (const name of [
+    'Gasflasche',
+    'Spare gas bottle',
+    'Alugasflaschen',
+    'Propane 6 kg',
+    'Benzinkanister',
+  ])
+    expect([name, placementOf(name)]).toEqual([name, 'outside']);
+  expect(['Gas lighter', 'Calorie book'].map(placementOf)).toEqual(['inside', 'inside']);
+});
+
 test('an icon goes by name', () => {
   expect(['Fahrrad', 'Awning', 'Trombone'].map(iconOf)).toEqual(['Bike', 'Tent', 'Package']);
 });

@@ -59,14 +59,21 @@ interface Habits {
   essential: boolean;
 }
 
-/** Fills in what an item does not say from the catalogue. The owner's own things stay inside. */
+const fuel = /gas\W?(bottle|cylinder|flasche)|\b(propan|butan|benzin|(lpg|calor|petrol)\b)/i;
+
+/** The owner's own things stay inside, but advice must never bring fuel into the living space. */
+const ownPlacement = (name: string): Placement => (fuel.test(name) ? 'outside' : 'inside');
+
+/** Fills in what an item does not say from the catalogue. */
 export function withHabits<Item extends Partial<Habits> & { name: string }>(
   item: Item,
 ): Item & Habits {
   const usual = catalogueItemNamed(item.name);
   return {
     ...item,
-    ...placedAs(item.pinned ? 'fixed' : (item.placement ?? usual?.placement ?? 'inside')),
+    ...placedAs(
+      item.pinned ? 'fixed' : (item.placement ?? usual?.placement ?? ownPlacement(item.name)),
+    ),
     essential: item.essential ?? usual?.essential ?? false,
   };
 }

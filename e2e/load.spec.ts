@@ -114,7 +114,7 @@ test('a new owner with gas, a mover, two e-bikes and the family kit reaches a lo
   ).toBe(0);
 
   await page.getByTestId('advice-words').tap();
-  await button(page, 'Balance for me').tap();
+  await button(page.getByRole('dialog'), 'Balance for me').tap();
   await expectAccessible(page);
   await button(page, 'Apply all').tap();
   await expect(panel(page)).toContainText('Looks fine: weigh the nose');
@@ -154,6 +154,8 @@ test('a dragged item is previewed at every place, rack and the car, and undo tak
   await expect(zone(page, 'drawbarRack').getByText('110 kg')).toHaveCSS('color', red);
   await expect(zone(page, 'Z2')).toContainText('not suitable→ 79 kg');
   await expect(zone(page, 'car')).toContainText('→ 67 kg');
+  await expect(page.getByTestId('drop-glow')).toHaveCSS('border-color', red);
+  await expect(page.getByTestId('drop-glow')).toHaveCSS('opacity', '1');
   await expect(page.getByTestId('gauge-preview')).toHaveCSS('opacity', '1');
   await expect(tongue(page)).toHaveText('67 kg');
   await drop();
@@ -232,7 +234,6 @@ test('the steps of Balance for me are ticked off one by one, and outlive a resta
   });
   await openPlanner(page, server, account);
   await expect(advice(page)).toContainText('Repack in 2 steps');
-  await page.getByTestId('advice-words').tap();
   await button(page, 'Balance for me').tap();
   await expect(page.getByTestId('outcome')).toContainText(/93\skg.*In the green/);
   await page.getByRole('checkbox').first().tap();

@@ -2,7 +2,7 @@ import { assessLoad } from '../assess';
 import { searchGreen, steadiestPlan } from '../balance/balance';
 import { isAboard, leverOf, leversOf, massOf, placementOf } from '../cargo';
 import type { Cargo, LoadCaravan, Spot } from '../model';
-import type { Move } from '../rearrange';
+import { indexOfNamed, type Move } from '../rearrange';
 import { compareSway } from './compare';
 import { calmOf, clearlyBetter, dampingOf, swaySlopes } from './estimate';
 
@@ -15,10 +15,11 @@ export function swayOutlook<Item extends Cargo>(caravan: LoadCaravan, items: rea
   const { word, damping, bestDamping } = compareSway(caravan, items, now);
   const [slopes, levers] = [swaySlopes(caravan, now), leversOf(caravan)];
   const calmAt = (spot: Spot) => (levers[spot] ? calmOf(slopes, levers[spot]) : 0);
-  const gainOf = ({ itemId, qty, from, to }: Move) =>
-    qty * (items.find(({ id }) => id === itemId)?.massKg ?? 0) * (calmAt(to) - calmAt(from));
 
   const plan = steadiestPlan(caravan, items, searchGreen(caravan, items, now));
+  const indexOf = indexOfNamed(items, plan?.moves ?? []);
+  const gainOf = ({ itemId, qty, from, to }: Move) =>
+    qty * (items[indexOf.get(itemId) ?? -1]?.massKg ?? 0) * (calmAt(to) - calmAt(from));
   const reachable = plan && { damping: dampingOf(caravan, plan.after), moves: plan.moves };
   // While green is out of reach there are no moves to name, only the best that the cargo allows.
   const rival = reachable ?? { damping: word === 'good' ? damping : bestDamping, moves: [] };

@@ -41,7 +41,7 @@ export function Workbench({ planner, listed, advised, advice: [best], sway, show
     if (item && placeOf(planner.caravan, item) !== to) planner.moveItem(item, to);
   });
 
-  // Deferred, so that the previews yield to the drag's frames, and end together with the new plan.
+  // After a drop, the previews give way to the new plan in one render.
   const previewedId = useDeferredValue(liftedId);
 
   const { stage } = drag;
@@ -80,12 +80,14 @@ export function Workbench({ planner, listed, advised, advice: [best], sway, show
         tray={(isColumn) => <Tray planner={listed} {...{ drag, show, isColumn }} />}
         advice={<AdviceBar planner={advised} {...{ advice, steps, show }} />}
         balance={
-          <Button
-            compact
-            kind="outline"
-            label={t('load.balance')}
-            onPress={() => show({ kind: 'balance' })}
-          />
+          (advice?.kind !== 'plan' || steps.begun) && (
+            <Button
+              compact
+              kind="outline"
+              label={t('load.balance')}
+              onPress={() => show({ kind: 'balance' })}
+            />
+          )
         }
       />
       {held ? <DraggedItem item={held} drag={drag} /> : null}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsWide } from '@/hooks/useIsWide';
 import { space } from '@/theme';
+import { useIsTight } from '../hooks/useIsTight';
 
 interface Props {
   notes: ReactNode;
@@ -9,23 +10,21 @@ interface Props {
   plan: ReactNode;
   tray: (isColumn: boolean) => ReactNode;
   advice: ReactNode;
-  /** Shown only where there is room to spare. */
+  /** Shown only where it takes no room from the plan. */
   balance: ReactNode;
 }
 
-/** Below this height, at the usual size of text, a phone has to scroll. */
-const roomyHeight = 740;
 const tabletHeight = 600;
 
 /** Places the parts of the planner for a phone or a tablet, upright or on its side. */
 export function WorkbenchLayout({ notes, panel, plan, tray, advice, balance }: Props) {
   const isWide = useIsWide();
-  const { width, height, fontScale } = useWindowDimensions();
+  const isTight = useIsTight();
+  const { width, height } = useWindowDimensions();
   const scrolling = { alwaysBounceVertical: false, contentContainerStyle: styles.stack };
 
   if (!isWide) {
     // Where not everything fits, the answer comes first.
-    const isTight = height < roomyHeight * Math.max(1, fontScale - 0.2);
     return (
       <ScrollView
         {...scrolling}
@@ -38,7 +37,7 @@ export function WorkbenchLayout({ notes, panel, plan, tray, advice, balance }: P
         {isTight && advice}
         {plan}
         <View style={styles.toEdge}>{tray(false)}</View>
-        {!isTight && advice}
+        {isTight ? balance : advice}
       </ScrollView>
     );
   }

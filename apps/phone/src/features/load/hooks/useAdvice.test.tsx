@@ -21,3 +21,16 @@ test('advice is not followed while the plan has moved on from it', () => {
   expect(offeredFor).toEqual([true, false, true]);
   expect(follow.mock.calls).toEqual([[true], [true]]);
 });
+
+test('advice waits while it is covered', () => {
+  const [before, after] = [[], []].map((items) => ({ caravan, items }));
+  const { result, rerender } = renderHook((props) => useAdvice(...props), {
+    initialProps: [before, false],
+  });
+  const { advice } = result.current;
+  rerender([before, true]);
+  rerender([after, true]);
+  expect(result.current.advice).toBe(advice);
+  rerender([after, false]);
+  expect(result.current.advised.items).toBe(after.items);
+});

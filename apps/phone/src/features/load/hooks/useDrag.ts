@@ -1,5 +1,5 @@
 import type { Place } from '@caravan/rules';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import type { View } from 'react-native';
 import { usePanGesture, type PanGestureConfig } from 'react-native-gesture-handler';
 import { measure, useAnimatedRef, useSharedValue } from 'react-native-reanimated';
@@ -24,7 +24,8 @@ export function useDrag(move: (itemId: string, to: Place) => void) {
     finger: useSharedValue<Point | null>(null),
     over: useSharedValue<Place | null>(null),
     tongueByPlace: useSharedValue<Partial<Record<Place, number>>>({}),
-    lift: useLatestCallback((id: string) => setLiftedId(id)),
+    // As a transition, drawing the previews yields to the frames of the drag.
+    lift: useLatestCallback((id: string) => startTransition(() => setLiftedId(id))),
     drop: useLatestCallback((id: string, to: Place | null) => {
       setLiftedId(undefined);
       if (to) move(id, to);

@@ -103,12 +103,10 @@ describe('advice', () => {
   test('that is refused gives way to the next best, until it is allowed again', async () => {
     const { table } = await openPlanner(heavyNose);
     const refused = within(screen.getByTestId('advice-bar')).queryByText(/Crate/) ? 'Crate' : 'Box';
-    fireEvent.press(screen.getByTestId('advice-words'));
-    fireEvent.press(screen.getAllByRole('button', { name: 'Not that one' })[0]);
+    press('Not that one');
     expect(screen.getByTestId('advice-bar')).not.toHaveTextContent(refused, { exact: false });
     expect(table('loadItem').find(({ name }) => name === refused).declined).toEqual(['move']);
 
-    press('Close');
     fireEvent.press(screen.getByTestId(`chip-${refused}`));
     press('Allow again');
     expectIn('advice-bar', refused);
@@ -146,7 +144,7 @@ describe('advice', () => {
   test('as steps can be unticked, and lapses once the load has outgrown it', async () => {
     const items = ['A', 'B', 'C'].map((name) => item(name, 'Z1', 15));
     const { planId } = await openPlanner({ items, carMaxTongueKg: 78 });
-    press('See steps');
+    press('Balance for me');
     const tick = () => fireEvent.press(screen.getAllByRole('checkbox')[0]);
     tick();
     expectIn('advice-bar', 'Step 2 of 2');
@@ -156,6 +154,38 @@ describe('advice', () => {
     expectIn('advice-bar', 'Step 1 of 2');
     act(() => void saveRecord('loadItem', { ...item('Anvil', 'Z1', 60), planId }));
     expect(screen.getByTestId('advice-bar')).not.toHaveTextContent(/Step \d/);
+  });
+
+  test('offers the steadiest packing beside the fewest moves, and it calms the sway', async () => {
+    const items = [
+      item('Awning', 'Z1', 40),
+      item('Tools', 'Z1', 35),
+      item('Crate', 'Z1', 20),
+      item('Beer', 'Z6', 70),
+      item('Books', 'Z7', 70),
+    ];
+    await openPlanner({ items });
+    expectIn('sway', 'Poor');
+    fireEvent.press(screen.getByTestId('advice-words'));
+    fireEvent.press(screen.getAllByRole('button', { name: 'Balance for me' }).at(-1));
+    expect(screen.getAllByTestId('step')).toHaveLength(1);
+
+    press('Steadiest', 'radio');
+    expect(screen.getAllByTestId('step').length).toBeGreaterThan(1);
+    const promised = within(screen.getByTestId('outcome')).getByText(/^Then/).props.children;
+    press('Apply all');
+    expectIn('tongue-load', /nose (\d+)/.exec(promised)[1]);
+    expectIn('load-panel', 'In the green');
+    expectIn('sway', 'Fair');
+  });
+
+  test('catches up with what was added while the catalogue covered it', async () => {
+    await openPlanner({ items: [item('Food', 'Z4', 5)] });
+    press('Add items');
+    for (let count = 0; count < 10; count++) press('Add Awning');
+    press('Close');
+    expectIn('chip-Awning', '10 × Awning');
+    expectIn('advice-bar', /Reduce load by 25\skg/);
   });
 });
 

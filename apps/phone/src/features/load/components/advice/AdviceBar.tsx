@@ -1,8 +1,11 @@
-import type { LoadAssessment, Recommendation } from '@caravan/rules';
-import { StyleSheet } from 'react-native';
+import { stepsOf, type LoadAssessment, type Recommendation } from '@caravan/rules';
+import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
 import { Tappable } from '@/components/Tappable';
 import { useLoadWords } from '@/hooks/useLoadWords';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -26,6 +29,7 @@ interface Content {
   title: string;
   detail: string;
   after?: LoadAssessment;
+  onRefuse?: () => void;
   action?: { label: string; kind?: 'outline'; onPress: () => void };
 }
 
@@ -94,26 +98,38 @@ function useContent({ planner, advice, steps: { begun, take }, show }: Props): C
       action: { label: t('load.advice.add'), onPress },
     };
   }
+  if (advice.kind === 'move') {
+    return {
+      ...words.advice(advice, items),
+      after,
+      action: { label: t('load.apply'), onPress: () => planner.follow(advice) },
+      onRefuse: () => stepsOf(caravan, items, advice).forEach((step) => planner.refuse(step)),
+    };
+  }
+  // The full search may need fewer moves than the quick one behind this card.
   const action =
-    advice.kind === 'move'
-      ? { label: t('load.apply'), onPress: () => planner.follow(advice) }
+    advice.kind === 'plan'
+      ? { label: t('load.balance'), onPress: () => show({ kind: 'balance' }) }
       : { label: t('load.advice.see'), onPress: () => show({ kind: 'steps' }) };
   return { ...words.advice(advice, items), after, action };
 }
+
+const leastWordsWidth = 150;
 
 /** The one thing to do next, with the way to the rest. */
 export function AdviceBar(props: Props) {
   const { planner, steps, show } = props;
   const { t } = useTranslation();
   const words = useLoadWords();
-  const { title, detail, after, action } = useContent(props);
+  const { fontScale } = useWindowDimensions();
+  const { title, detail, after, action, onRefuse } = useContent(props);
   const figure = planner.load.massStatus === 'red' ? 'total' : 'tongue';
   const isEmpty = planner.items.length === 0 && planner.load.verdict.status !== 'red';
   return (
     <Card testID="advice-bar" style={styles.bar}>
       <Tappable
         testID="advice-words"
-        style={styles.words}
+        style={[styles.words, { flexBasis: leastWordsWidth * fontScale }]}
         onPress={() => show({ kind: steps.begun ? 'steps' : isEmpty ? 'place' : 'advice' })}
       >
         <AppText variant="captionStrong">{title}</AppText>
@@ -125,11 +141,18 @@ export function AdviceBar(props: Props) {
             </AppText>
           )}
           {!isEmpty && (
-            <AppText variant="chip" tone="accent">{` ·\u00a0${t('load.advice.more')}`}</AppText>
+            <AppText variant="chip" tone="accent">{` ${t('load.advice.more')}\u00a0›`}</AppText>
           )}
         </AppText>
       </Tappable>
-      {action && <Button compact {...action} />}
+      {action && (
+        <Row style={styles.actions}>
+          {onRefuse && (
+            <IconButton icon={ThumbsDown} label={t('load.advice.notThat')} onPress={onRefuse} />
+          )}
+          <Button compact {...action} />
+        </Row>
+      )}
     </Card>
   );
 }
@@ -144,11 +167,11 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     paddingRight: space.sm,
   },
+  actions: { maxWidth: '100%', gap: space.xs },
   // Room for three lines, so that the plan keeps its size as the advice changes.
   words: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 150,
     minHeight: size.target + 8,
     justifyContent: 'center',
   },

@@ -1,5 +1,5 @@
 import type { Outfit, Step } from '@caravan/rules';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { Choice } from '@/components/Choice';
@@ -17,9 +17,12 @@ interface Props {
   onRefuse: () => void;
 }
 
+const leastWordsWidth = 165;
+
 export function StepRow({ caravan, step, isDone, onTick, onRedirect, onRefuse }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const words = useAdviceWords(caravan).step(step);
   const leavesCaravan =
     step.kind === 'carry' && step.from !== 'car' && (step.to === 'car' || step.to === 'home');
@@ -29,7 +32,7 @@ export function StepRow({ caravan, step, isDone, onTick, onRedirect, onRefuse }:
   return (
     <View testID="step" style={styles.step}>
       <Row wrap style={styles.line}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: leastWordsWidth * fontScale }]}>
           <CheckRow
             {...words}
             tone={isDone ? 'muted' : undefined}
@@ -65,6 +68,6 @@ const useStyles = themed(({ border }) => ({
     borderColor: border,
   },
   line: { gap: 0, justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  words: { flexGrow: 1, flexShrink: 1 },
   choices: { paddingLeft: space.xl + space.md, paddingBottom: space.xs, gap: 0 },
 }));

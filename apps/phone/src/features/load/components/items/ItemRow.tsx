@@ -1,13 +1,11 @@
 import { massOf } from '@caravan/rules';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useLoadWords } from '@/hooks/useLoadWords';
 import type { PlanItem } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
-import { space } from '@/theme';
+import { space, themed } from '@/theme';
 import { itemGlyph } from '../../glyphs';
 
 export function ItemRow({ item, onPress }: { item: PlanItem; onPress: () => void }) {
@@ -23,17 +21,13 @@ export function ItemRow({ item, onPress }: { item: PlanItem; onPress: () => void
       title={words.item(item)}
       detail={habits.filter(Boolean).join(' · ')}
       onPress={onPress}
-      aside={
-        <>
-          <AppText variant="strong">{words.mass(massOf(item))}</AppText>
-          <Icon glyph={ChevronRight} tone="muted" />
-        </>
-      }
+      aside={<AppText variant="strong">{words.mass(massOf(item))}</AppText>}
     />
   );
 }
 
 export function ListHeading({ text }: { text: string }) {
+  const styles = useStyles();
   return (
     <AppText variant="label" tone="muted" role="heading" style={styles.heading}>
       {text}
@@ -41,4 +35,12 @@ export function ListHeading({ text }: { text: string }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: space.md } });
+export function ListRule() {
+  const styles = useStyles();
+  return <View style={styles.rule} />;
+}
+
+const useStyles = themed(({ border }) => ({
+  heading: { paddingTop: space.md },
+  rule: { marginVertical: 6, height: StyleSheet.hairlineWidth, backgroundColor: border },
+}));

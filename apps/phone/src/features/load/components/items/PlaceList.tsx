@@ -12,7 +12,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 import type { Planner } from '../../hooks/usePlanner';
 import { offerRows, type Offer } from '../../offers';
-import { ItemRow, ListHeading } from './ItemRow';
+import { ItemRow, ListHeading, ListRule } from './ItemRow';
 import { OfferRow } from './OfferRow';
 
 type PlaceEntry = string | Offer | PlanItem;
@@ -74,6 +74,7 @@ export function PlaceList(props: Props) {
       ref={list}
       data={rows}
       keyExtractor={keyOf}
+      ItemSeparatorComponent={ListRule}
       getItemType={kindOf}
       ListHeaderComponent={header}
       ListFooterComponent={

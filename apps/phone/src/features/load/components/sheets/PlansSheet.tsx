@@ -1,5 +1,3 @@
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Circle from 'lucide-react-native/icons/circle';
 import Columns from 'lucide-react-native/icons/columns-2';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,14 +6,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { confirm } from '@/components/confirm';
-import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useLoadWords } from '@/hooks/useLoadWords';
 import { usePlanLoads } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
 import { dataOf } from '@/store/records';
+import { space } from '@/theme';
 import { ListHeading } from '../items/ItemRow';
 import { StatusText } from '../StatusText';
 import type { SheetProps } from './openSheet';
@@ -65,31 +64,30 @@ export function PlansSheet({ planner, show }: SheetProps) {
         />
       }
     >
-      <View role="radiogroup" aria-label={t('load.plans.title')}>
+      <View role="radiogroup" aria-label={t('load.plans.title')} style={styles.plans}>
         {plans.map(loadOf).map(({ plan: { id, name }, caravan: outfit, items: contents, load }) => {
           const facts = [
             t('load.items', { count: contents.length }),
             words.figures(outfit, load).total,
           ];
           return (
-            <ListRow
+            <Card
               key={id}
               role="radio"
               aria-checked={id === plan.id}
-              icon={id === plan.id ? CircleDot : Circle}
-              title={name}
-              detail={facts.join(' · ')}
-              aside={
-                <View style={styles.verdict}>
-                  <AppText variant="strong">{words.tongue(outfit, load)}</AppText>
-                  <StatusText {...words.verdict(outfit, load)} />
-                </View>
-              }
+              selected={id === plan.id}
+              style={styles.plan}
               onPress={() => {
                 planner.open(id);
                 show();
               }}
-            />
+            >
+              <AppText variant="strong">{name}</AppText>
+              <AppText variant="caption" tone="muted">
+                {facts.join(' · ')}
+              </AppText>
+              <StatusText {...words.verdict(outfit, load)} text={words.live(outfit, load)} />
+            </Card>
           );
         })}
       </View>
@@ -135,5 +133,6 @@ export function PlansSheet({ planner, show }: SheetProps) {
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1, minWidth: '45%' },
-  verdict: { maxWidth: '45%', alignItems: 'flex-end' },
+  plans: { gap: space.sm },
+  plan: { gap: 2, padding: space.md },
 });

@@ -1,17 +1,19 @@
 import { itemFor, leadingTo, planBalance, recommend, stepsOf } from '@caravan/rules';
 import type { Obstacle, Rearrangement, Step } from '@caravan/rules';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
+import { List } from '@/components/List';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useLoadWords } from '@/hooks/useLoadWords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 import { useAdviceWords } from '../../hooks/useAdviceWords';
+import { useIsTight } from '../../hooks/useIsTight';
 import type { Planner } from '../../hooks/usePlanner';
 import { progressOf, useSteps, type Progress } from '../../hooks/useSteps';
 import { Outcome } from '../advice/Outcome';
@@ -27,7 +29,7 @@ interface Ways {
   isUnproven?: boolean;
 }
 
-function waysFrom({ caravan, items }: Planner, source: Source): Ways {
+function waysFrom(caravan: Planner['caravan'], items: Planner['items'], source: Source): Ways {
   if (source !== 'balance') {
     const all = recommend(caravan, items);
     const advice = all[source] ?? all[0];
@@ -43,7 +45,15 @@ function waysFrom({ caravan, items }: Planner, source: Source): Ways {
   return { ways, obstacle, isUnproven: obstacle !== null && !proven };
 }
 
-const mostRows = 40;
+/** A hook of its own, so that the search is repeated only when the load changes. */
+function useWays({ caravan, items }: Planner, source: Source | undefined) {
+  const [chosen, choose] = useState(0);
+  const found: Ways = source === undefined ? { ways: [] } : waysFrom(caravan, items, source);
+  return { ...found, way: found.ways[chosen] ?? found.ways[0], choose };
+}
+
+/** More fill the screen, and go into a list. */
+const fewSteps = 5;
 
 /** Steps to tick off at the caravan. Each tick makes its move in the plan, so the figures stay true. */
 export function StepsSheet({ planner, show, source }: SheetProps & { source: Source }) {
@@ -51,14 +61,16 @@ export function StepsSheet({ planner, show, source }: SheetProps & { source: Sou
   const { caravan, items, load } = planner;
   const words = useLoadWords();
   const adviceWords = useAdviceWords(caravan);
+  const isTight = useIsTight();
   const { begun, keep, take } = useSteps(planner);
   // Held here too, so that the list stays in view with its last tick.
   const [held, hold] = useState(begun?.steps);
-  const [chosen, choose] = useState(0);
 
   const ongoing = held && progressOf(planner, held);
-  const { ways, obstacle, isUnproven }: Ways = ongoing ? { ways: [] } : waysFrom(planner, source);
-  const way = ways[chosen] ?? ways[0];
+  const { ways, way, choose, obstacle, isUnproven } = useWays(
+    planner,
+    ongoing ? undefined : source,
+  );
   const progress = ongoing ?? (way && progressOf(planner, stepsOf(caravan, items, way.changes)));
 
   function begin(next?: Progress) {
@@ -81,11 +93,10 @@ export function StepsSheet({ planner, show, source }: SheetProps & { source: Sou
 
   const isOpen = progress !== undefined && progress.open.length > 0;
   const action = { compact: true, style: styles.action };
+  const outcome = isOpen && <Outcome caravan={caravan} after={progress.rest.after} />;
   const footer = isOpen && (
-    <>
-      <View style={styles.outcome}>
-        <Outcome caravan={caravan} after={progress.rest.after} />
-      </View>
+    <View style={styles.footer}>
+      {!isTight && outcome}
       <Row wrap>
         <Button
           {...action}
@@ -105,16 +116,11 @@ export function StepsSheet({ planner, show, source }: SheetProps & { source: Sou
           }}
         />
       </Row>
-    </>
+    </View>
   );
   const hindrance = obstacle && adviceWords.obstacle(obstacle);
-  return (
-    <Sheet
-      title={t(source === 'balance' ? 'load.balance' : 'load.steps.title')}
-      subtitle={words.live(caravan, load)}
-      onClose={() => show()}
-      footer={footer}
-    >
+  const header = (
+    <View style={styles.header}>
       {hindrance && (
         <Banner
           tone="warning"
@@ -134,34 +140,54 @@ export function StepsSheet({ planner, show, source }: SheetProps & { source: Sou
       {!hindrance && !isOpen && (
         <Banner tone="good" message={t(`load.steps.${progress ? 'allDone' : 'already'}`)} />
       )}
+      {isTight && outcome}
       {isOpen && (
         <AppText variant="caption" tone="muted">
           {t(`load.steps.${way?.name === 'steadiest' ? 'steadiestHint' : 'hint'}`)}
         </AppText>
       )}
-      <View>
-        {progress?.steps.slice(0, mostRows).map((step, index) => (
-          <StepRow
-            key={index}
-            caravan={caravan}
-            step={step}
-            isDone={!progress.open.includes(step)}
-            onTick={(isDone) => tick(progress, step, isDone)}
-            onRedirect={(to) => redirect(progress, step, to)}
-            onRefuse={() => {
-              planner.refuse(step);
-              begin();
-            }}
-          />
-        ))}
-      </View>
-      {progress && progress.steps.length > mostRows && (
-        <AppText tone="muted">
-          {t('load.steps.more', { count: progress.steps.length - mostRows })}
-        </AppText>
+    </View>
+  );
+  const steps = progress?.steps ?? [];
+  const isLong = steps.length > fewSteps;
+  const stepRow = (step: Step) =>
+    progress ? (
+      <StepRow
+        caravan={caravan}
+        step={step}
+        isDone={!progress.open.includes(step)}
+        onTick={(isDone) => tick(progress, step, isDone)}
+        onRedirect={(to) => redirect(progress, step, to)}
+        onRefuse={() => {
+          planner.refuse(step);
+          begin();
+        }}
+      />
+    ) : null;
+  return (
+    <Sheet
+      tall={isLong}
+      title={t(source === 'balance' ? 'load.balance' : 'load.steps.title')}
+      subtitle={words.live(caravan, load)}
+      onClose={() => show()}
+      footer={footer}
+    >
+      {isLong ? (
+        <List data={steps} ListHeaderComponent={header} renderItem={({ item }) => stepRow(item)} />
+      ) : (
+        <View>
+          {header}
+          {steps.map((step, index) => (
+            <Fragment key={index}>{stepRow(step)}</Fragment>
+          ))}
+        </View>
       )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 }, outcome: { paddingTop: space.md } });
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  header: { gap: space.md, paddingBottom: space.md },
+  footer: { gap: space.md, paddingTop: space.sm },
+});

@@ -311,6 +311,33 @@ test('a map that was moved stays put when the signal drops or a filter changes',
   await expect(heading(page, '0 pitches here')).toBeVisible();
 });
 
+test('a filter moves the map only if it leaves the nearest pitch out of view', async ({
+  page,
+  server,
+  account,
+}) => {
+  const here = { lat: -40, lon: -68 };
+  await addPitches(server, account, [
+    { name: 'Near Aire', ...kmNorth(here, 1), type: 'aire' },
+    { name: 'Mid Camp', ...kmNorth(here, 20) },
+    { name: 'Far Wild', ...kmNorth(here, 300), type: 'free' },
+  ]);
+  await openPitches(page, server, account, here);
+  const before = await marker(page, /^Near Aire/).boundingBox();
+  await chip(page, 'Aire').click();
+  await expect(marker(page, /^Mid Camp/)).toHaveCount(0);
+  await expect(row(page, 'Mid Camp')).toHaveCount(0);
+  expect(await marker(page, /^Near Aire/).boundingBox()).toEqual(before);
+
+  // Under the raised list the map waits, and then catches up.
+  await button(page, 'Show more of the list').click();
+  await chip(page, 'Free').click();
+  await chip(page, 'Aire').click();
+  await expect(row(page, 'Near Aire')).toHaveCount(0);
+  await button(page, 'Show more of the map').click();
+  await expect(marker(page, /^Far Wild/)).toBeInViewport();
+});
+
 test('the panel is dragged up, and a long list loads page after page', async ({
   page,
   server,

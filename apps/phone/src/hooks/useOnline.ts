@@ -1,8 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { watchConnection } from '@/services/device/network.service';
 
-export function useOnline(): boolean {
-  const [online, setOnline] = useState(true);
-  useEffect(() => watchConnection(setOnline), []);
-  return online;
-}
+// Shared, so that a screen which opens with no signal is not first drawn as if there were one.
+let online = true;
+
+const watch = (onChange: () => void) =>
+  watchConnection((connected) => {
+    online = connected;
+    onChange();
+  });
+
+export const useOnline = (): boolean => useSyncExternalStore(watch, () => online);

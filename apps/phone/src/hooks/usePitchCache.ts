@@ -7,6 +7,7 @@ import type { PitchPage } from '@/services/storage/pitchCache';
 import { useAppSelector, type RootState } from '@/store';
 import { deviceApi, readOnce } from '@/store/community/deviceApi';
 import { pitchApi } from '@/store/community/pitchApi';
+import { useOnline } from './useOnline';
 
 /** All that is known of a pitch. With only its row, the rest is undefined, which is not "none". */
 export type KnownPitch = Pitch & Partial<PitchPage>;
@@ -73,6 +74,9 @@ export function usePitch(id: string | undefined) {
     id === undefined || pitch?.reviews ? skipToken : [id],
     readOnce,
   );
-  const { error, isFetching, refetch } = pitchApi.usePitchPageQuery(id ?? skipToken);
+  const online = useOnline();
+  const { error, isFetching, refetch } = pitchApi.usePitchPageQuery(id ?? skipToken, {
+    skip: !online && Boolean(pitch),
+  });
   return { pitch, query: { error, isFetching: isFetching || isReading, refetch } };
 }

@@ -108,39 +108,42 @@ export function PlaceMap({
   return (
     <View testID="map" style={[styles.map, { backgroundColor: land }, style]}>
       {/* Gestures inside a sheet need a root of their own. */}
-      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onLayout={({ nativeEvent: { layout } }) => {
-            // A screen that is out of sight reports no size.
-            if (layout.width > 0 && layout.height > 0)
-              setSize({ width: layout.width, height: layout.height });
-          }}
-        >
-          {size && start && (
-            <Suspense>
-              <Surface
-                ref={surface}
-                {...size}
-                label={props.label}
-                insets={{ top, bottom }}
-                start={view?.bounds ?? wanted ?? fitted ?? start}
-                markers={props.markers ?? none}
-                route={props.route ?? none}
-                here={props.here ?? null}
-                still={props.still ?? false}
-                onPress={props.onPress}
-                onMarkerPress={props.onMarkerPress}
-                onSettle={onSettle}
-              />
-            </Suspense>
-          )}
-        </View>
+      <GestureHandlerRootView
+        style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A screen that is out of sight reports no size.
+          if (layout.width > 0 && layout.height > 0)
+            setSize({ width: layout.width, height: layout.height });
+        }}
+      >
+        {size && start && (
+          <Suspense>
+            <Surface
+              ref={surface}
+              {...size}
+              label={props.label}
+              insets={{ top, bottom }}
+              start={view?.bounds ?? wanted ?? fitted ?? start}
+              markers={props.markers ?? none}
+              route={props.route ?? none}
+              here={props.here ?? null}
+              still={props.still ?? false}
+              onPress={props.onPress}
+              onMarkerPress={props.onMarkerPress}
+              onSettle={onSettle}
+            />
+          </Suspense>
+        )}
       </GestureHandlerRootView>
       {isOutline && (
         <View style={[styles.legend, { bottom }]}>
           {view && <ScaleBar {...view} />}
-          <AppText variant="credit" tone="muted" maxFontSizeMultiplier={1}>
+          <AppText
+            variant="credit"
+            tone="muted"
+            maxFontSizeMultiplier={1}
+            style={{ backgroundColor: `${land}DD` }}
+          >
             {t('map.credit')}
           </AppText>
         </View>
@@ -168,7 +171,7 @@ export function PlaceMap({
 
 const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
-  // On the very edge and without a ground, so that it hides no marker.
+  // On the very edge, so that it hides no marker.
   legend: { position: 'absolute', left: space.sm, gap: 2, pointerEvents: 'none' },
   controls: {
     position: 'absolute',

@@ -133,6 +133,7 @@ export const pitch: typeof en = {
     title: 'Dein Aufenthalt',
     optional: 'Alles freiwillig. So weiß das nächste Gespann, was es erwartet.',
     month: 'Monat des Aufenthalts',
+    earlier: 'Früher',
     price: 'Bezahlter Preis pro Nacht',
     priceHint: 'Für alle Mitreisenden, mit Strom und Abgaben.',
     currency: 'Währung',

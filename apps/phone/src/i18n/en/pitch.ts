@@ -128,6 +128,7 @@ export const pitch = {
     title: 'Your stay',
     optional: 'All optional. It tells the next caravan what to expect.',
     month: 'Month of the stay',
+    earlier: 'Earlier',
     price: 'Price paid for a night',
     priceHint: 'For everyone in your outfit, with power and taxes.',
     currency: 'Currency',

@@ -1,10 +1,5 @@
-import type { PlanePoint, ViewSize } from '@caravan/rules';
-import { startTransition, useCallback, useState } from 'react';
-import {
-  usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
-} from 'react-native-gesture-handler';
+import type { PlanePoint } from '@caravan/rules';
+import { startTransition, useState } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -23,10 +18,6 @@ export interface Drawing {
 }
 
 const glide = { duration: 280, easing: Easing.out(Easing.cubic) };
-const coast = { duration: 480, easing: Easing.out(Easing.cubic) };
-/** A flick carries on for as far as the finger would have gone in this many seconds. */
-const coastSeconds = 0.16;
-const slowestFlick = 250;
 /** Native transforms are single precision, so the layer must not stray far from its origin. */
 const farthestFromOrigin = 20_000;
 
@@ -40,7 +31,7 @@ function redrawn({ origin }: Drawing, camera: Camera, zoomSlack: number): Drawin
  * Gestures move `live` on the UI thread. React draws again only when the view nears the edge of
  * what is drawn, and when the map comes to rest.
  */
-export function useMapMotion(start: () => Camera, { width, height }: ViewSize, enabled: boolean) {
+export function useMapMotion(start: () => Camera, width: number, glides: boolean) {
   const [rest, setRest] = useState(() => ({ camera: start(), byUser: false }));
   const [drawing, setDrawing] = useState<Drawing>({ origin: rest.camera, middle: rest.camera });
   const live = useSharedValue(rest.camera);
@@ -50,20 +41,17 @@ export function useMapMotion(start: () => Camera, { width, height }: ViewSize, e
   const lastDragAt = useSharedValue(0);
   const gesturesUnderWay = useSharedValue(0);
 
-  const drawInPassing = useCallback((camera: Camera) => {
+  const drawInPassing = (camera: Camera) => {
     // As a transition, it yields to the frames of the drag.
     startTransition(() => setDrawing((before) => redrawn(before, camera, 1)));
-  }, []);
+  };
 
-  const settle = useCallback(
-    (camera: Camera, byUser: boolean) => {
-      heading.set(camera);
-      lastDrawn.set(camera);
-      setDrawing((before) => redrawn(before, camera, 0));
-      setRest({ camera, byUser });
-    },
-    [heading, lastDrawn],
-  );
+  const settle = (camera: Camera, byUser: boolean) => {
+    heading.set(camera);
+    lastDrawn.set(camera);
+    setDrawing((before) => redrawn(before, camera, 0));
+    setRest({ camera, byUser });
+  };
 
   useAnimatedReaction(
     () => live.get(),
@@ -77,88 +65,34 @@ export function useMapMotion(start: () => Camera, { width, height }: ViewSize, e
     [drawInPassing],
   );
 
-  const animateTo = useCallback(
-    (camera: Camera, byUser: boolean, timing: typeof glide) => {
-      'worklet';
-      heading.set(camera);
-      live.set(
-        withTiming(camera, timing, (finished) => {
-          if (finished) scheduleOnRN(settle, camera, byUser);
-        }),
-      );
-    },
-    [heading, live, settle],
-  );
+  const animateTo = (camera: Camera, byUser: boolean, timing: typeof glide) => {
+    'worklet';
+    heading.set(camera);
+    live.set(
+      withTiming(camera, timing, (finished) => {
+        if (finished) scheduleOnRN(settle, camera, byUser);
+      }),
+    );
+  };
 
   /** Glides to what is close by, and jumps to what is not. */
-  const moveTo = useCallback(
-    (camera: Camera, byUser: boolean) => {
-      const from = live.get();
-      const [steps, points] = [Math.abs(camera.zoom - from.zoom), drift(from, camera)];
-      if (steps + points > 0 && steps <= 2 && points < 2 * width) {
-        animateTo(camera, byUser, glide);
-      } else {
-        live.set(camera);
-        settle(camera, byUser);
-      }
-    },
-    [animateTo, live, settle, width],
-  );
-
-  const takeHold = () => {
-    'worklet';
-    cancelAnimation(live);
-    gesturesUnderWay.set(gesturesUnderWay.get() + 1);
+  const moveTo = (camera: Camera, byUser: boolean) => {
+    const from = live.get();
+    const [steps, points] = [Math.abs(camera.zoom - from.zoom), drift(from, camera)];
+    if (glides && steps + points > 0 && steps <= 2 && points < 2 * width) {
+      animateTo(camera, byUser, glide);
+    } else {
+      live.set(camera);
+      settle(camera, byUser);
+    }
   };
-
-  const letGo = (velocityX: number, velocityY: number) => {
-    'worklet';
-    lastDragAt.set(Date.now());
-    gesturesUnderWay.set(gesturesUnderWay.get() - 1);
-    if (gesturesUnderWay.get() > 0) return;
-    const camera = live.get();
-    if (Math.hypot(velocityX, velocityY) < slowestFlick) scheduleOnRN(settle, camera, true);
-    else
-      animateTo(dragged(camera, velocityX * coastSeconds, velocityY * coastSeconds), true, coast);
-  };
-
-  const pan = usePanGesture({
-    enabled,
-    averageTouches: true,
-    minDistance: 6,
-    onActivate: takeHold,
-    onUpdate: ({ changeX, changeY }) => {
-      'worklet';
-      live.set(dragged(live.get(), changeX, changeY));
-    },
-    onDeactivate: ({ velocityX, velocityY }) => {
-      'worklet';
-      letGo(velocityX, velocityY);
-    },
-  });
-
-  const pinch = usePinchGesture({
-    enabled,
-    onActivate: takeHold,
-    onUpdate: ({ scaleChange, focalX, focalY }) => {
-      'worklet';
-      if (!(scaleChange > 0)) return;
-      live.set(zoomed(live.get(), Math.log2(scaleChange), focalX - width / 2, focalY - height / 2));
-    },
-    onDeactivate: () => {
-      'worklet';
-      letGo(0, 0);
-    },
-  });
 
   /** A browser ends a drag that began on a marker with a click on it. */
-  const isDragging = useCallback(
-    () => gesturesUnderWay.get() > 0 || Date.now() - lastDragAt.get() < 100,
-    [gesturesUnderWay, lastDragAt],
-  );
+  const isDragging = () => gesturesUnderWay.get() > 0 || Date.now() - lastDragAt.get() < 100;
 
-  const gesture = useSimultaneousGestures(pan, pinch);
-  return { live, heading, drawing, rest, gesture, moveTo, settle, isDragging };
+  /** All that gestures need. It keeps its identity, so they are set up once. */
+  const grip = { live, lastDragAt, gesturesUnderWay, animateTo, settle, moveTo };
+  return { live, heading, drawing, rest, grip, moveTo, settle, isDragging };
 }
 
 export type MapMotion = ReturnType<typeof useMapMotion>;

@@ -21,16 +21,16 @@ const leastRadiusKm = 1.5;
 const firstAnswerMs = 500;
 
 /** Keeps the map and the list in step. */
-export function usePitchFinder() {
+export function usePitchFinder(isMapCovered: boolean) {
   const map = useRef<MapHandle>(null);
   const place = usePosition();
   const [lastArea, setLastArea] = usePreference('pitchArea', lastAreaSchema);
   const [lastView, setView] = useState<MapView | null>(null);
   const view = useByValue(lastView);
   const [hasStrayed, setStrayed] = useState(false);
-  const [selection, select] = useState<{ id: string; onTop: boolean }>();
+  const [selection, select] = useState<{ id: string; onTop: boolean; searchKey: string }>();
   const query = usePitchQuery(place.position, view?.bounds);
-  const results = usePitchResults(query, view?.bounds);
+  const results = usePitchResults(query, view?.bounds, isMapCovered);
   const { scope, search, filters, savedOnly, way } = query;
 
   const searchWithin = (bounds: Bounds) => {
@@ -73,17 +73,25 @@ export function usePitchFinder() {
   const isOverdue = useHasWaited(firstAnswerMs, isOpening);
   const firstArea = isOpening && !isOverdue ? null : (resultBounds ?? lastArea);
 
-  const showResults = useLatestCallback(() => {
-    select(undefined);
-    if (!followsResults) return;
-    if (resultBounds) map.current?.show(resultBounds);
-    setStrayed(false);
-  });
-  // Once for each search: a signal that comes and goes must not move the map.
   const [looks, setLooks] = useState(0);
   const searchKey = JSON.stringify([search, savedOnly, looks]);
+  if (selection && selection.searchKey !== searchKey) select(undefined);
+
+  const unfilteredKey = JSON.stringify([scope, query.sort, filters.q, way, savedOnly, looks]);
+  const shownUnfiltered = useRef<string>(null);
+  const showResults = useLatestCallback(() => {
+    const isRefined = shownUnfiltered.current === unfilteredKey;
+    shownUnfiltered.current = unfilteredKey;
+    if (!followsResults) return;
+    setStrayed(false);
+    // A filter leaves the map where it is, as long as the first result is on it.
+    const [first] = results.pitches;
+    if (isRefined && (!first || (view && boundsContain(view.bounds, first)))) return;
+    if (resultBounds) map.current?.show(resultBounds);
+  });
   // A quick answer can be there before the map is.
   const answered = results.isCurrent && view ? searchKey : null;
+  // Once for each search: a signal that comes and goes must not move the map.
   const shown = useRef<string>(null);
   useEffect(() => {
     if (answered === null || answered === shown.current) return;
@@ -117,7 +125,7 @@ export function usePitchFinder() {
 
   const searchThisArea = useLatestCallback(() => view && searchWithin(view.bounds));
   const selectMarker = useLatestCallback((id: string | undefined) =>
-    select(id === undefined ? undefined : { id, onTop: true }),
+    select(id === undefined ? undefined : { id, onTop: true, searchKey }),
   );
   const route = useMemo(() => (way ? lineOfWay(way.stops) : undefined), [way]);
   const { pitches } = results;
@@ -159,7 +167,7 @@ export function usePitchFinder() {
     selectRow: (pitch: Pitch) => {
       // A list of what the map shows must not change as the map moves to the pitch.
       if (scope?.bounds && query.target.kind === 'user') searchWithin(scope.bounds);
-      if (pitch.id !== selection?.id) select({ id: pitch.id, onTop: false });
+      if (pitch.id !== selection?.id) select({ id: pitch.id, onTop: false, searchKey });
       if (view && !boundsContain(view.bounds, pitch)) map.current?.centreOn(pitch);
     },
   };

@@ -1,6 +1,6 @@
 import { type Bounds, markersFor, orderedPitches } from '@caravan/rules';
-import type { Page, Pitch, PitchMarkers } from '@caravan/schema';
-import { useIsFocused } from '@react-navigation/native';
+import type { ClusterQuery, Page, Pitch, PitchMarkers } from '@caravan/schema';
+import { useFocusEffect } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 import { failureOf } from '@/api/http';
@@ -8,6 +8,7 @@ import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useOnline } from '@/hooks/useOnline';
 import { useHeldPitches, useLatest } from '@/hooks/usePitchCache';
 import { searchApi } from '@/store/community/searchApi';
+import { useByValue } from './useByValue';
 import type { PitchQuery } from './usePitchQuery';
 import { type ListedPitch, useSavedPitches } from './useSavedPitches';
 
@@ -21,24 +22,37 @@ function useListed(pages: Page<Pitch>[] | undefined) {
   return useLatest([...new Map(items.map((pitch) => [pitch.id, pitch])).values()]);
 }
 
+/** A map under the list keeps its markers, and catches up when it shows again. */
+function useUnlessCovered(query: ClusterQuery | null, isCovered: boolean) {
+  const wanted = useByValue(query);
+  const [held, hold] = useState<typeof wanted>(null);
+  const next = isCovered ? (held ?? wanted) : null;
+  if (next !== held) hold(next);
+  return next ?? wanted;
+}
+
 /** The list and the markers: from the server, or by the same rules from what the device holds. */
 export function usePitchResults(
   { search, scope, filters, savedOnly }: Omit<PitchQuery, 'changeChoice'>,
   mapBounds: Bounds | undefined,
+  isMapCovered: boolean,
 ) {
   const online = useOnline();
-  const isFocused = useIsFocused();
   // It outlasts the next request, so that filters answer at once while the server stays away.
   const [isUnreachable, setUnreachable] = useState(false);
   const found = searchApi.useFoundPitchesInfiniteQuery(
     search && online && !savedOnly ? search : skipToken,
-    {
-      pollingInterval: isUnreachable && isFocused ? retryEveryMs : 0,
-    },
   );
   const failure = found.isError ? failureOf(found.error) : undefined;
   const isOutage = failure !== undefined && (failure.status ?? 500) >= 500;
   if (!found.isFetching && isOutage !== isUnreachable) setUnreachable(isOutage);
+  const canRetry = online && !found.isUninitialized;
+  const retry = useLatestCallback(() => void (canRetry && found.refetch()));
+  useFocusEffect(() => {
+    if (!isUnreachable) return undefined;
+    const timer = setInterval(retry, retryEveryMs);
+    return () => clearInterval(timer);
+  });
 
   const isOffline = !online || isUnreachable;
   const isLocal = isOffline || savedOnly;
@@ -54,23 +68,21 @@ export function usePitchResults(
     [atHand, search, listed],
   );
 
-  const markersIn = (bounds: Bounds | null | undefined) =>
-    bounds && !isLocal ? { ...filters, ...bounds } : skipToken;
-  const { data: served } = searchApi.usePitchMarkersQuery(markersIn(mapBounds), {
+  const onMap = useUnlessCovered(mapBounds ? { ...filters, ...mapBounds } : null, isMapCovered);
+  const { data: served } = searchApi.usePitchMarkersQuery(onMap && !isLocal ? onMap : skipToken, {
     selectFromResult: ({ data }) => ({ data }),
   });
   const pins = useLatest(served?.pitches ?? none);
-  const markers: PitchMarkers | undefined = useMemo(
-    () =>
-      atHand && mapBounds
-        ? markersFor(atHand, { ...filters, ...mapBounds })
-        : served && { ...served, pitches: pins },
-    [atHand, filters, mapBounds, served, pins],
-  );
+  const markers: PitchMarkers | undefined =
+    atHand && onMap ? markersFor(atHand, onMap) : served && { ...served, pitches: pins };
 
   const hasMore = !isLocal && found.hasNextPage;
-  const { currentData: counted } = searchApi.usePitchMarkersQuery(
-    markersIn(hasMore ? (scope?.bounds ?? (filters.via && wholeWorld)) : null),
+  const toCount = hasMore && (scope?.bounds ?? (filters.via && wholeWorld));
+  const { counted } = searchApi.usePitchMarkersQuery(
+    toCount ? { ...filters, ...toCount } : skipToken,
+    {
+      selectFromResult: ({ currentData }) => ({ counted: currentData }),
+    },
   );
   const isCurrent = isLocal
     ? atHand !== undefined
@@ -94,6 +106,6 @@ export function usePitchResults(
     hasMore,
     isLoadingMore: found.isFetchingNextPage,
     loadMore,
-    retry: online && !found.isUninitialized ? () => void found.refetch() : undefined,
+    retry: canRetry ? retry : undefined,
   };
 }

@@ -1,6 +1,7 @@
 import type { Review } from '@caravan/schema';
 import { z } from 'zod';
 import { usePreference } from '@/hooks/usePreference';
+import { useAppSelector } from '@/store';
 
 const amount = z.number().nullable();
 /** Looser than a review: it may have no stars, or be too long to send. */
@@ -51,7 +52,13 @@ export function inputOfValues({ stars, text, tip, amount: paid, currency, ...res
   return { stars, text, tip, stay: Object.fromEntries(given) };
 }
 
+const draftName = (pitchId: string) => `reviewDraft/${pitchId}`;
+
 /** What was typed and not yet published. It stays on this device, through failures and restarts. */
 export function useReviewDraft(pitchId: string) {
-  return usePreference(`reviewDraft/${pitchId}`, draftSchema);
+  return usePreference(draftName(pitchId), draftSchema);
 }
+
+/** For the page under the form, which must not be drawn again at each keystroke. */
+export const useHasReviewDraft = (pitchId: string) =>
+  useAppSelector((state) => Boolean(state.preferences[draftName(pitchId)]));

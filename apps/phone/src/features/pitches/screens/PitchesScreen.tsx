@@ -16,7 +16,7 @@ import { DatesSheet } from '../components/finding/DatesSheet';
 import { FilterChips } from '../components/finding/FilterChips';
 import { FilterSheet } from '../components/finding/FilterSheet';
 import { ListHeading } from '../components/finding/ListHeading';
-import { ListPanel, type PanelStop } from '../components/finding/ListPanel';
+import { ListPanel, type PanelStop, usualGripHeight } from '../components/finding/ListPanel';
 import { MoreSheet } from '../components/finding/MoreSheet';
 import { PitchList } from '../components/finding/PitchList';
 import { PitchMap } from '../components/finding/PitchMap';
@@ -48,7 +48,8 @@ export function PitchesScreen() {
   const { width, height, fontScale } = useWindowDimensions();
   // Large text needs the whole width of an upright tablet. On its side there is no height to share.
   const isWide = width >= size.wideFrom * (width > height ? 1 : fontScale);
-  const finder = usePitchFinder();
+  const [stop, setStop] = useState<PanelStop>('half');
+  const finder = usePitchFinder(!isWide && stop === 'full');
   const kept = useKeptAreas();
   const [sheet, setSheet] = useState<'filters' | 'dates' | 'way' | 'more'>();
   const [hasFocused, setFocused] = useState(false);
@@ -56,10 +57,9 @@ export function PitchesScreen() {
   const user = finder.place.position;
   const hasSettled = useHasWaited(settlingMs, finder.view !== null);
   const landmarksFor = useLandmarks(user, hasFocused || hasSettled);
-  const [stop, setStop] = useState<PanelStop>('half');
   const [screenHeight, setScreenHeight] = useState(0);
   const [barHeight, setBarHeight] = useState(0);
-  const [gripHeight, setGripHeight] = useState(76);
+  const [gripHeight, setGripHeight] = useState(usualGripHeight);
 
   const room = Math.max(gripHeight, screenHeight - barHeight);
   const heights = {

@@ -11,6 +11,7 @@ import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/hooks/screenProps';
 import { useFormat } from '@/hooks/useFormat';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import type { KnownPitch } from '@/hooks/usePitchCache';
 import { useRequest } from '@/hooks/useRequest';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -22,6 +23,7 @@ import { WithPitch } from '../components/detail/WithPitch';
 import { changedFields } from '../components/editor/changes';
 import { StarPicker } from '../components/reviews/StarPicker';
 import { StayFields } from '../components/reviews/StayFields';
+import { useByValue } from '../hooks/useByValue';
 import {
   inputOfValues,
   useReviewDraft,
@@ -52,17 +54,18 @@ function ReviewForm({ pitch }: { pitch: KnownPitch }) {
   // The draft is the form's state, so that each keystroke is kept.
   const localCurrency = currencyIn(pitch.country);
   const published = valuesOfReview(myReview, localCurrency);
+  const currencies = useByValue([...new Set([localCurrency, published.currency, usualCurrency])]);
   const { basedOn, ...edits } = draft ?? {};
   const values = { ...published, ...edits, ...unreadable };
   const parsed = reviewInputSchema.safeParse(inputOfValues(values), inLanguage(language));
 
-  function edit(change: Partial<ReviewValues>) {
+  const edit = useLatestCallback((change: Partial<ReviewValues>) => {
     const next = { ...values, ...change };
     setUnreadable(Object.fromEntries(Object.entries(next).filter(([, one]) => Number.isNaN(one))));
     const changed = changedFields(published, next);
     const began = draft ? basedOn : myReview?.updatedAt;
     setDraft(Object.keys(changed).length > 0 ? { ...changed, basedOn: began } : undefined);
-  }
+  });
 
   function finish(notice: string) {
     if (navigation.isFocused()) navigation.goBack();
@@ -176,12 +179,7 @@ function ReviewForm({ pitch }: { pitch: KnownPitch }) {
       <StarPicker value={values.stars} onChange={(chosen) => edit({ stars: chosen })} />
       {textField('text')}
       {textField('tip')}
-      <StayFields
-        values={values}
-        onChange={edit}
-        currencies={[...new Set([localCurrency, published.currency, usualCurrency])]}
-        showsErrors={isChecked}
-      />
+      <StayFields values={values} onChange={edit} currencies={currencies} showsErrors={isChecked} />
       {myReview && (
         <Button
           compact

@@ -28,14 +28,15 @@ type Line = { key: string } & (
 export function SavedListsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [lists, stays] = [useRecords('pitchList'), useRecords('plannedStay')];
-  const loose = useRecords('savedPitch').filter(
-    ({ pitchId }) => !stays.some((stay) => stay.pitchId === pitchId),
-  );
+  const lists = useRecords('pitchList');
+  const stays = useRecords('plannedStay');
+  const bookmarks = useRecords('savedPitch');
   const [planning, setPlanning] = useState<StayTarget>();
   const [renaming, setRenaming] = useState<PitchList>();
   useSavedPitches(true);
 
+  const planned = new Set(stays.map(({ pitchId }) => pitchId));
+  const loose = bookmarks.filter(({ pitchId }) => !planned.has(pitchId));
   const lines = [...lists].reverse().flatMap((list): Line[] => {
     const own = inTravelOrder(stays.filter(({ listId }) => listId === list.id));
     const nights = own.reduce((sum, stay) => sum + nightsOf(stay), 0);

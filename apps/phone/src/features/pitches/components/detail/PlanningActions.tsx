@@ -12,7 +12,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { usePitchPhotoKeys } from '../../hooks/usePhotoEdits';
-import { useReviewDraft } from '../../hooks/useReviewDraft';
+import { useHasReviewDraft } from '../../hooks/useReviewDraft';
 import { inTravelOrder } from '../../savedLists';
 import { StayCard } from '../saved/StayCard';
 import type { StayTarget } from '../saved/StaySheet';
@@ -28,10 +28,11 @@ export function PlanningActions({ pitch, onPlan, onPhotos }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const [draft] = useReviewDraft(pitch.id);
+  const hasDraft = useHasReviewDraft(pitch.id);
+  const allStays = useRecords('plannedStay');
   const { keys, othersKeys } = usePitchPhotoKeys(pitch);
   const { id: pitchId, name, lat, lon } = pitch;
-  const stays = inTravelOrder(useRecords('plannedStay').filter((stay) => stay.pitchId === pitchId));
+  const stays = inTravelOrder(allStays.filter((stay) => stay.pitchId === pitchId));
   const next = stays.find(({ arrival, departure }) => (departure ?? arrival ?? '') >= today);
   const hasOwnPhotos = keys.length > othersKeys.length;
   const reviewing = pitch.myReview ? 'edit' : 'write';
@@ -61,7 +62,7 @@ export function PlanningActions({ pitch, onPlan, onPhotos }: Props) {
         <Button
           {...look}
           icon={PenLine}
-          label={t(`pitch.review.${draft ? 'continue' : reviewing}`)}
+          label={t(`pitch.review.${hasDraft ? 'continue' : reviewing}`)}
           onPress={() => navigation.navigate('ReviewEditor', { pitchId })}
         />
         {(hasOwnPhotos || keys.length < pitchLimits.photos) && (

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { Tappable } from '@/components/Tappable';
 import { useTranslation } from '@/hooks/useTranslation';
-import { radius, size, usePalette } from '@/theme';
+import { radius, size, space, usePalette } from '@/theme';
 
 export const panelStops = ['low', 'half', 'full'] as const;
 export type PanelStop = (typeof panelStops)[number];
@@ -108,6 +108,8 @@ export function ListPanel({ heights, stop, onStop, heading, onGripHeight, childr
 }
 
 const handleRoom = 22;
+/** With a heading of one line. A right guess saves laying the screen out again. */
+export const usualGripHeight = handleRoom + size.target + space.sm;
 
 const styles = StyleSheet.create({
   panel: {

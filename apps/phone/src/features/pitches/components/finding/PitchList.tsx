@@ -12,10 +12,11 @@ import { Loading } from '@/components/Loading';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
+import { useByValue } from '../../hooks/useByValue';
 import type { PitchFinder } from '../../hooks/usePitchFinder';
 import type { ListedPitch } from '../../hooks/useSavedPitches';
 import { NoPitches } from './NoPitches';
-import { PitchRow } from './PitchRow';
+import { PitchRow, SelectedPitchContext } from './PitchRow';
 
 interface Props {
   finder: PitchFinder;
@@ -25,6 +26,8 @@ interface Props {
   onAdd: () => void;
 }
 
+/** Rows that wait to be reused are still drawn anew whenever the list changes. */
+const spareRows = 4;
 const idOf = ({ id }: Pitch) => id;
 /** A row is reused for one of the same build, so that only its words change. */
 const buildOf = ({ photoKeys, topTip }: Pitch) => `${photoKeys.length > 0}/${topTip !== null}`;
@@ -32,7 +35,10 @@ const buildOf = ({ photoKeys, topTip }: Pitch) => `${photoKeys.length > 0}/${top
 function useDistanceWords(search: PitchSearch | null) {
   const { t } = useTranslation();
   const words = usePitchWords();
-  const distancesOf = distancesFor(search ?? {});
+  // Without the filters, so that a change of them leaves the rows as they are.
+  const { lat, lon, via, within } = search ?? {};
+  const origin = useByValue({ lat, lon, via, within });
+  const distancesOf = distancesFor(origin);
   return (pitch: Pitch) => {
     const { way, distanceKm } = distancesOf(pitch);
     if (!way) return distanceKm === null ? undefined : words.distance(distanceKm);
@@ -56,58 +62,54 @@ export function PitchList({ finder, suggestions, onOpen, onAdd }: Props) {
   );
 
   const distanceTo = useDistanceWords(search);
-  const selectedId = finder.selected?.id;
   const renderItem = ({ item }: { item: ListedPitch }) => (
-    <PitchRow
-      pitch={item}
-      distance={distanceTo(item)}
-      selected={item.id === selectedId}
-      words={words}
-      onOpen={onOpen}
-    />
+    <PitchRow pitch={item} distance={distanceTo(item)} words={words} onOpen={onOpen} />
   );
 
   return (
     <View aria-busy={!isCurrent} style={styles.list}>
-      <List
-        ref={list}
-        testID="pitch-list"
-        data={rows}
-        renderItem={renderItem}
-        keyExtractor={idOf}
-        getItemType={buildOf}
-        keyboardDismissMode="on-drag"
-        onEndReached={loadMore}
-        onEndReachedThreshold={3}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {suggestions}
-            {isOffline && (
-              <View style={styles.banner}>
-                <Banner tone="warning" icon={CloudOff} message={t('pitches.offline')} />
-              </View>
-            )}
-          </View>
-        }
-        ListEmptyComponent={suggestions || rows.length > 0 ? null : <NoPitches finder={finder} />}
-        ListFooterComponent={
-          hasMore ? (
-            <View style={styles.more}>{isLoadingMore && <Loading />}</View>
-          ) : (
-            <View style={styles.footer}>
-              {isCurrent && (
-                <Button
-                  compact
-                  kind="quiet"
-                  icon={MapPinPlus}
-                  label={t('pitches.add')}
-                  onPress={onAdd}
-                />
+      <SelectedPitchContext value={finder.selected?.id}>
+        <List
+          ref={list}
+          testID="pitch-list"
+          data={rows}
+          renderItem={renderItem}
+          keyExtractor={idOf}
+          getItemType={buildOf}
+          maxItemsInRecyclePool={spareRows}
+          keyboardDismissMode="on-drag"
+          onEndReached={loadMore}
+          onEndReachedThreshold={3}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {suggestions}
+              {isOffline && (
+                <View style={styles.banner}>
+                  <Banner tone="warning" icon={CloudOff} message={t('pitches.offline')} />
+                </View>
               )}
             </View>
-          )
-        }
-      />
+          }
+          ListEmptyComponent={suggestions || rows.length > 0 ? null : <NoPitches finder={finder} />}
+          ListFooterComponent={
+            hasMore ? (
+              <View style={styles.more}>{isLoadingMore && <Loading />}</View>
+            ) : (
+              <View style={styles.footer}>
+                {isCurrent && (
+                  <Button
+                    compact
+                    kind="quiet"
+                    icon={MapPinPlus}
+                    label={t('pitches.add')}
+                    onPress={onAdd}
+                  />
+                )}
+              </View>
+            )
+          }
+        />
+      </SelectedPitchContext>
       {rows.some(({ source }) => source === 'osm') && (
         <AppText variant="credit" tone="muted" maxFontSizeMultiplier={1.2} style={styles.credit}>
           {t('pitches.osmCredit')}

@@ -28,19 +28,11 @@ type Props = PitchFinder['mapProps'] & {
 
 const typeIcons: Record<PitchType, Glyph> = { campsite: Tent, aire: Caravan, free: TreePine };
 
-export const PitchMap = memo(function PitchMap({
-  map,
-  insets,
-  onSelect,
-  onOpen,
-  ...finder
-}: Props) {
+function useMarkers(found: Props['found'], view: Props['view'], selected: Props['selected']) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePitchWords();
-  const { selected, place, found, view } = finder;
-  const [isPicking, setPicking] = useState(false);
-
+  const unrated = words.reviews(0);
   const others = found && view ? spotsFor(found, view, selected?.id) : [];
   const spots = selected ? [...others, selected] : others;
 
@@ -62,10 +54,25 @@ export const PitchMap = memo(function PitchMap({
       look: 'badge',
       icon: rating ? Star : typeIcons[spot.type],
       text: rating,
-      label: [spot.name, rating ? t('pitches.rated', { rating }) : words.reviews(0)].join(', '),
+      label: [spot.name, rating ? t('pitches.rated', { rating }) : unrated].join(', '),
       selected: spot === selected,
     };
   }
+
+  return { spots, markers: spots.map(markerOf) };
+}
+
+export const PitchMap = memo(function PitchMap({
+  map,
+  insets,
+  onSelect,
+  onOpen,
+  ...finder
+}: Props) {
+  const { t } = useTranslation();
+  const { selected, place, found, view, lookAt, selectMarker } = finder;
+  const [isPicking, setPicking] = useState(false);
+  const { spots, markers } = useMarkers(found, view, selected);
 
   const pressMarker = (id: string) => {
     const spot = spots.find((candidate) => candidate.id === id);
@@ -73,14 +80,14 @@ export const PitchMap = memo(function PitchMap({
     if (inside) finder.goTo(inside);
     else if (id === selected?.id) onOpen(selected);
     else {
-      finder.selectMarker(id);
+      selectMarker(id);
       onSelect();
     }
   };
 
   const locate = async () => {
     const position = await place.locate();
-    if (position) finder.lookAt(null);
+    if (position) lookAt(null);
     else setPicking(true);
   };
 
@@ -91,10 +98,10 @@ export const PitchMap = memo(function PitchMap({
         label={t('pitches.map')}
         start={finder.start}
         insets={insets}
-        markers={spots.map(markerOf)}
+        markers={markers}
         route={finder.route}
         here={place.position}
-        onPress={() => finder.selectMarker(undefined)}
+        onPress={() => selectMarker(undefined)}
         onMarkerPress={pressMarker}
         onSettle={finder.onSettle}
         controls={
@@ -124,7 +131,7 @@ export const PitchMap = memo(function PitchMap({
         initial={place.position}
         onPick={(position) => {
           place.choose(position);
-          finder.lookAt(null);
+          lookAt(null);
         }}
         onClose={() => setPicking(false)}
       />

@@ -1,6 +1,6 @@
 import { facilities, type Pitch } from '@caravan/schema';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { Fragment, memo } from 'react';
+import { createContext, Fragment, type PropsWithChildren, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -17,10 +17,12 @@ import { facilityIcons } from '../detail/facilityIcons';
 interface Props {
   pitch: ListedPitch;
   distance: string | undefined;
-  selected: boolean;
   words: PitchWords;
   onOpen: (pitch: Pitch) => void;
 }
+
+/** The id of the chosen pitch. As a prop, it would make the list measure all its rows again. */
+export const SelectedPitchContext = createContext<string | undefined>(undefined);
 
 /** Only what is known, since most facts of most pitches are not. */
 function Facts({ pitch, words }: Pick<Props, 'pitch' | 'words'>) {
@@ -36,16 +38,15 @@ function Facts({ pitch, words }: Pick<Props, 'pitch' | 'words'>) {
   ];
   const known = said.filter(([text]) => text);
   const isRated = pitch.reviewCount > 0;
+  const where = [
+    words.place(pitch),
+    words.kind(pitch),
+    capacity && t('pitches.row.places', { count: capacity }),
+  ];
   return (
     <>
       <AppText variant="caption" tone="muted">
-        {[
-          words.place(pitch),
-          words.kind(pitch),
-          capacity && t('pitches.row.places', { count: capacity }),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        {where.filter(Boolean).join(' · ')}
       </AppText>
       {(isRated || known.length > 0) && (
         <AppText variant="caption">
@@ -76,40 +77,54 @@ function Facts({ pitch, words }: Pick<Props, 'pitch' | 'words'>) {
   );
 }
 
-export const PitchRow = memo(function PitchRow({
-  pitch,
-  distance,
-  selected,
-  words,
-  onOpen,
-}: Props) {
+function RowCard({
+  id,
+  onPress,
+  children,
+}: PropsWithChildren<{ id: string; onPress: () => void }>) {
+  const selected = useContext(SelectedPitchContext) === id;
+  return (
+    <Card
+      testID="pitch-row"
+      selected={selected}
+      onPress={onPress}
+      style={selected ? styles.selected : styles.card}
+    >
+      {children}
+    </Card>
+  );
+}
+
+export function PitchRow({ pitch, distance, words, onOpen }: Props) {
   const { t } = useTranslation();
   const { isSaved, toggle } = useSavedPitch(pitch);
   const [photoKey] = pitch.photoKeys;
   const offered = facilities.filter((facility) => pitch.facts[facility]);
+  const lead = (
+    <>
+      <AppText variant="strong" numberOfLines={3} style={styles.name}>
+        {pitch.name}
+      </AppText>
+      {pitch.isOutline ? (
+        <AppText variant="caption" tone="muted">
+          {t(pitch.isGone ? 'pitch.gone' : 'pitches.notLoaded')}
+        </AppText>
+      ) : (
+        <Facts pitch={pitch} words={words} />
+      )}
+    </>
+  );
   return (
-    <View style={styles.row}>
-      <Card
-        testID="pitch-row"
-        selected={selected}
-        onPress={() => onOpen(pitch)}
-        style={[styles.card, selected && styles.selected]}
-      >
-        <View style={styles.top}>
-          {photoKey && <Photo photoKey={photoKey} style={styles.photo} />}
-          <View style={styles.words}>
-            <AppText variant="strong" numberOfLines={3} style={styles.name}>
-              {pitch.name}
-            </AppText>
-            {pitch.isOutline ? (
-              <AppText variant="caption" tone="muted">
-                {t(pitch.isGone ? 'pitch.gone' : 'pitches.notLoaded')}
-              </AppText>
-            ) : (
-              <Facts pitch={pitch} words={words} />
-            )}
+    <>
+      <RowCard id={pitch.id} onPress={() => onOpen(pitch)}>
+        {photoKey ? (
+          <View style={styles.top}>
+            <Photo photoKey={photoKey} style={styles.photo} />
+            <View style={styles.words}>{lead}</View>
           </View>
-        </View>
+        ) : (
+          lead
+        )}
         {pitch.topTip !== null && (
           <AppText variant="caption" numberOfLines={2}>
             <AppText variant="label" tone="accent">{`${t('pitches.tip')}  `}</AppText>
@@ -133,7 +148,7 @@ export const PitchRow = memo(function PitchRow({
             {distance}
           </AppText>
         </View>
-      </Card>
+      </RowCard>
       <IconButton
         bare
         icon={Bookmark}
@@ -143,17 +158,18 @@ export const PitchRow = memo(function PitchRow({
         onPress={toggle}
         style={styles.bookmark}
       />
-    </View>
+    </>
   );
-});
+}
+
+const card = { marginHorizontal: space.lg, marginBottom: space.sm, padding: space.md, gap: 2 };
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  card: { padding: space.md, gap: 2 },
-  selected: { padding: space.md - 1 },
+  card,
+  selected: { ...card, padding: space.md - 1 },
   top: { flexDirection: 'row', gap: space.md },
   photo: { width: 60, height: 60, borderRadius: radius.chip, overflow: 'hidden' },
-  words: { flex: 1, gap: 1 },
+  words: { flex: 1, gap: 2 },
   name: { marginRight: size.target - space.lg },
   last: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   icons: { flexDirection: 'row', gap: space.sm },

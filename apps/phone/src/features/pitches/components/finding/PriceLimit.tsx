@@ -8,6 +8,8 @@ import { usePlaces } from '../../hooks/useLandmarks';
 import type { PitchQuery } from '../../hooks/usePitchQuery';
 
 const priceRange = { min: 0, max: 100_000 };
+/** Later rows may lie in far countries. */
+const rowsAsked = 20;
 
 const currencyOf = (pitch: Pitch) => nightlyPriceOf(pitch)?.currency ?? currencyIn(pitch.country);
 
@@ -22,7 +24,7 @@ export function PriceLimit({ query, rows }: { query: PitchQuery; rows: readonly 
   } = query;
   const [listed] = useState(() => [
     ...(maxPrice ? [maxPrice.currency] : []),
-    ...rows.map(currencyOf),
+    ...rows.slice(0, rowsAsked).map(currencyOf),
   ]);
   const [chosen, choose] = useState(listed[0]);
   // Text that is no price yet stays in its field, and filters nothing.

@@ -143,7 +143,7 @@ test('an owner finds the lake, what is open then, and a stop on the way', async 
   await button(page, /^Lake Garda.*Italy/).click();
   await expect(heading(page, '2 pitches at Lake Garda')).toBeVisible();
   await expect(row(page, 'Olive')).toContainText(
-    /Italy · 4-star campsite.*about\s€48 · open Apr–Oct/,
+    /Italy · 4-star campsite.*about\s€48\s· open Apr–Oct/,
   );
 
   await button(page, 'My dates').click();
@@ -426,6 +426,23 @@ test('a kept area is searched and read with no signal, also after a restart', as
   await button(page, 'Remove Around Christchurch').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('Around Christchurch')).toHaveCount(0);
+});
+
+test('the first pitches of a list open whole once the signal has gone', async ({
+  page,
+  context,
+  server,
+  account,
+}) => {
+  const here = { lat: -30, lon: 22 };
+  const [id] = await addPitches(server, account, [{ name: 'Karoo Stop', ...here }]);
+  await review(server, id, { stars: 5, text: 'Dark skies.' });
+  const loadedAhead = page.waitForResponse(/pitches\/pages/);
+  await openPitches(page, server, account, here);
+  await (await loadedAhead).finished();
+  await context.setOffline(true);
+  await row(page, 'Karoo Stop').click();
+  await expect(page.getByText('Dark skies.')).toBeAttached();
 });
 
 test('a saved pitch follows the account and opens offline', async ({

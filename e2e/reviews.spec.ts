@@ -135,11 +135,10 @@ test('a review tells of the stay, and the pitch sums it up', async ({ page, serv
   await button(page, 'Write a review').click();
   await radio(page, '5 stars').click();
   await radio(page, 'Quiet: 5 stars').click();
-  await page
-    .getByRole('radiogroup', { name: 'Month of the stay' })
-    .getByRole('radio')
-    .nth(1)
-    .click();
+  const months = page.getByRole('radiogroup', { name: 'Month of the stay' }).getByRole('radio');
+  await button(page, 'Earlier').click();
+  await expect(months).toHaveCount(18);
+  await months.nth(1).click();
   await textbox(page, 'Price paid for a night').fill('40,5');
   const outfit = textbox(page, 'Length of the outfit you got in with');
   for (const typed of ['1', '13,4']) {

@@ -42,7 +42,7 @@ test('a stay is planned on two devices, and opens with no signal', async ({
   await textbox(page, 'Name of the list').fill('Autumn');
   await page.getByLabel('Departure').fill('2027-10-12');
   await button(page, 'Save').click();
-  await expect(button(page, /list “Autumn”.*4 nights.*Listed as closed/)).toBeVisible();
+  await expect(button(page, /list “Autumn”.*4\snights.*Listed as closed/)).toBeVisible();
   await expect.poll(stays).toHaveLength(1);
 
   const tablet = await browser.newPage({ viewport: { width: 1180, height: 820 } });
@@ -64,7 +64,7 @@ test('a stay is planned on two devices, and opens with no signal', async ({
   await button(tablet, new RegExp(`^${pitch.name}`)).click();
   await expect(cardWith(tablet, 'Dark skies.')).toBeVisible();
   await tablet.context().setOffline(false);
-  await expect(button(tablet, /list “Autumn”.*2 nights.*No\. 4711/)).toBeVisible();
+  await expect(button(tablet, /list “Autumn”.*2\snights.*No\. 4711/)).toBeVisible();
   await expect.poll(stays).toMatchObject([{ departure: '2027-10-10', note: 'No. 4711, pitch 12' }]);
   await tablet.close();
 });

@@ -78,6 +78,8 @@ export function PlaceMap({
 }: Props) {
   const { t } = useTranslation();
   const { land } = mapColoursOf(usePalette());
+  // Keeps the names of towns from running through the legend.
+  const ground = { backgroundColor: `${land}DD`, borderRadius: 3 };
   const isOutline = !useOnline() || !buildSettings.mapsAvailable;
   const Surface = isOutline ? OutlineMap : PlatformMap;
   const surface = useRef<MapHandle>(null);
@@ -137,13 +139,8 @@ export function PlaceMap({
       </GestureHandlerRootView>
       {isOutline && (
         <View style={[styles.legend, { bottom }]}>
-          {view && <ScaleBar {...view} />}
-          <AppText
-            variant="credit"
-            tone="muted"
-            maxFontSizeMultiplier={1}
-            style={{ backgroundColor: `${land}DD` }}
-          >
+          {view && <ScaleBar {...view} style={ground} />}
+          <AppText variant="credit" tone="muted" maxFontSizeMultiplier={1} style={ground}>
             {t('map.credit')}
           </AppText>
         </View>

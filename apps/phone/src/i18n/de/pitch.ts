@@ -54,8 +54,8 @@ export const pitch: typeof en = {
     change: 'Fotos bearbeiten',
     save: 'Fotos speichern',
   },
-  nights_one: '{{count}} Nacht',
-  nights_other: '{{count}} Nächte',
+  nights_one: '{{count}}\u00a0Nacht',
+  nights_other: '{{count}}\u00a0Nächte',
   glance: { paid: 'Camper zahlten', listed: 'Preisangabe', aNight: 'pro Nacht', open: 'Geöffnet' },
   facts: {
     title: 'Angaben',

@@ -50,8 +50,8 @@ export const pitch = {
     change: 'Add or remove photos',
     save: 'Save photos',
   },
-  nights_one: '{{count}} night',
-  nights_other: '{{count}} nights',
+  nights_one: '{{count}}\u00a0night',
+  nights_other: '{{count}}\u00a0nights',
   glance: { paid: 'Campers paid', listed: 'Listed price', aNight: 'a night', open: 'Open' },
   facts: {
     title: 'Facts',

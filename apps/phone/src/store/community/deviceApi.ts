@@ -50,6 +50,13 @@ export const deviceApi = communityApi.injectEndpoints({
         await fetchPages(missing, api);
       }),
     }),
+    pagesAhead: build.query<boolean, string[]>({
+      queryFn: filling((ids, api) => {
+        const { pages } = api.getState().pitches;
+        const unread = ids.filter((id) => !(id in pages));
+        return fetchPages(unread, api);
+      }),
+    }),
     savedPages: build.query<boolean, undefined>({
       queryFn: filling((_none, api) => fetchPages(selectSavedIds(api.getState()), api)),
     }),

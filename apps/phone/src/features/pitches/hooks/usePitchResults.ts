@@ -9,6 +9,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { useHeldPitches, useLatest } from '@/hooks/usePitchCache';
 import { searchApi } from '@/store/community/searchApi';
 import { useByValue } from './useByValue';
+import { usePagesAhead } from './usePagesAhead';
 import type { PitchQuery } from './usePitchQuery';
 import { type ListedPitch, useSavedPitches } from './useSavedPitches';
 
@@ -67,6 +68,7 @@ export function usePitchResults(
     () => (atHand && search ? orderedPitches(atHand, search) : listed),
     [atHand, search, listed],
   );
+  usePagesAhead(isLocal ? none : listed);
 
   const onMap = useUnlessCovered(mapBounds ? { ...filters, ...mapBounds } : null, isMapCovered);
   const { data: served } = searchApi.usePitchMarkersQuery(onMap && !isLocal ? onMap : skipToken, {

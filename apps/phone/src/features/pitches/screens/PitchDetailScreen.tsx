@@ -1,6 +1,6 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
@@ -29,12 +29,14 @@ import { Reviews } from '../components/reviews/Reviews';
 import { Tips } from '../components/reviews/Tips';
 import { StaySheet, type StayTarget } from '../components/saved/StaySheet';
 
-const LONGEST_NAME_IN_HEADER = 28;
+/** About two lines between the header's buttons. A longer name scrolls with the page. */
+const longestNameInHeader = (width: number) => 2 * Math.floor((width - 136) / 13);
 
 function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
   const { t } = useTranslation();
   const words = usePitchWords();
   const isWide = useIsWide();
+  const { width, fontScale } = useWindowDimensions();
   const reducedMotion = useReducedMotion();
   const saved = useSavedPitch(pitch);
   const page = useRef<ScrollView>(null);
@@ -45,8 +47,7 @@ function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
   const [reporting, setReporting] = useState<ReportRequest>();
   const [planning, setPlanning] = useState<StayTarget>();
   const stopEditing = () => setEditing(undefined);
-  const nameFits = pitch.name.length <= LONGEST_NAME_IN_HEADER;
-  const kind = words.kind(pitch);
+  const nameFits = pitch.name.length <= longestNameInHeader(width / Math.min(fontScale, 1.4));
 
   const showReviews = () =>
     above.current?.measure((_x, _y, _width, y) =>
@@ -85,8 +86,8 @@ function Detail({ pitch, isStale }: { pitch: KnownPitch; isStale: boolean }) {
     <Screen
       wide={isWide}
       scroll={false}
-      title={nameFits ? pitch.name : kind}
-      subtitle={[words.place(pitch), nameFits && kind].filter(Boolean).join(' · ')}
+      title={nameFits ? pitch.name : t('pitch.title')}
+      subtitle={[words.place(pitch), words.kind(pitch)].filter(Boolean).join(' · ')}
       actions={
         <IconButton
           icon={Bookmark}

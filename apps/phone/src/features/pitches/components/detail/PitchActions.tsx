@@ -37,7 +37,7 @@ export function PitchActions({ pitch }: { pitch: Pitch }) {
         style={styles.main}
       />
       {(phone ?? website) !== null && (
-        <Row style={styles.row}>
+        <Row style={styles.others}>
           {phone !== null && (
             <Beside icon={Phone} label={t('pitch.handOver.call')} onPress={() => call(phone)} />
           )}
@@ -55,9 +55,12 @@ export function PitchActions({ pitch }: { pitch: Pitch }) {
 }
 
 const useStyles = themed(({ outline }) => ({
-  row: { alignItems: 'stretch', justifyContent: 'center' },
-  main: { flexGrow: 1 },
+  row: { alignItems: 'stretch' },
+  // The others only widen where large text gives them a line of their own.
+  main: { flexGrow: 1000 },
+  others: { flexGrow: 1, alignItems: 'stretch' },
   beside: {
+    flexGrow: 1,
     minWidth: 64,
     minHeight: size.control,
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { useNavigation, StackActions } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
+import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,6 +12,7 @@ import { Labelled } from '@/components/form/Labelled';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { PositionPickerModal } from '@/components/position/PositionPickerModal';
+import { Row } from '@/components/Row';
 import { useFormat } from '@/hooks/useFormat';
 import { usePitchWords } from '@/hooks/usePitchWords';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -63,12 +65,12 @@ export function PositionField({ pitchId, value, onChange, warnsOfOthers, error }
       {value ? (
         <Card>
           <PinMap {...value} />
-          <ListRow
-            title={formatCoordinates(value, language, 5)}
-            actions={
-              <Button compact kind="outline" label={t('pitch.editor.move')} onPress={pick} />
-            }
-          />
+          <Row wrap spread>
+            <AppText variant="strong">
+              {formatCoordinates(value, language, 5).replace(/([NS]) /, '$1\n')}
+            </AppText>
+            <Button compact kind="outline" label={t('pitch.editor.move')} onPress={pick} />
+          </Row>
           {warnsOfOthers && <CloseBy position={value} ownId={pitchId} />}
         </Card>
       ) : (

@@ -1,4 +1,5 @@
 import { facilities, pitchTypes, type Pitch } from '@caravan/schema';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { Chip } from '@/components/Chip';
@@ -49,6 +50,7 @@ export function FilterSheet({ query, rows, onClose }: Props) {
               label={words.type(type)}
               selected={choice.type.includes(type)}
               onPress={() => changeChoice({ type: toggled(choice.type, type) })}
+              style={styles.chip}
             />
           ))}
         </Row>
@@ -85,6 +87,7 @@ export function FilterSheet({ query, rows, onClose }: Props) {
               label={words.facility(facility)}
               selected={choice.facilities.includes(facility)}
               onPress={() => changeChoice({ facilities: toggled(choice.facilities, facility) })}
+              style={styles.chip}
             />
           ))}
         </Row>
@@ -100,3 +103,5 @@ export function FilterSheet({ query, rows, onClose }: Props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ chip: { flexGrow: 1 } });

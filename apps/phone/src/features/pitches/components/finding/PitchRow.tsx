@@ -61,7 +61,7 @@ function Facts({ pitch, words }: Pick<Props, 'pitch' | 'words'>) {
           )}
           {known.map(([text, tone], index) => (
             <Fragment key={index}>
-              {(isRated || index > 0) && ' · '}
+              {(isRated || index > 0) && '\u00a0· '}
               {tone === 'text' ? (
                 text
               ) : (

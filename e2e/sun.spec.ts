@@ -187,6 +187,28 @@ test('trees that are sighted and a house that is drawn change the shade, at this
   await expect(page.getByTestId('obstacle')).toHaveCount(0);
 });
 
+test('a long skyline folds, and a stray stroke or a removal is undone', async ({
+  page,
+  server,
+  account,
+}) => {
+  await openCompass({ page, server, account });
+  await button(page, 'Add trees').click();
+  await expect(page.getByText('Draw on the dial')).toBeVisible();
+  await page.getByTestId('dial').last().hover();
+  for (let deg = 0; deg < 280; deg += 40) await dragRound(page, deg, deg + 30);
+  const removers = button(page, /^Remove Trees/);
+  await expect(removers).toHaveCount(4);
+  await button(page, 'Show all 7').click();
+  await removers.last().click();
+  await expect(removers).toHaveCount(6);
+  await button(page, 'Undo').click();
+  await expect(removers).toHaveCount(7);
+  await button(page, 'Undo').click();
+  await button(page, 'Done').click();
+  await expect(button(page, 'Skyline (6)')).toBeVisible();
+});
+
 test('a sighting along a shadow takes out the compass error, and a mix-up is refused', async ({
   page,
   server,

@@ -18,7 +18,7 @@ import { confirm } from '../confirm';
 import { Sheet } from '../sheet/Sheet';
 import type { Compass } from './compass';
 import { usePaced } from './paced';
-import { useTrueNorth } from './useTrueNorth';
+import { useSunCorrection } from './useSunCorrection';
 
 interface Props {
   compass: Compass;
@@ -28,7 +28,7 @@ interface Props {
 
 export function AlignSheet({ compass, position, onClose }: Props) {
   const { t } = useTranslation();
-  const { correctionDeg, setCorrection } = useTrueNorth(position);
+  const { correctionDeg, setCorrection } = useSunCorrection(position);
   const tilted = usePaced(compass.reading, (reading) => reading.tilted);
   const [sighting, setSighting] = useState<Sighting>('shadow');
   const [isFarOff, setFarOff] = useState(false);

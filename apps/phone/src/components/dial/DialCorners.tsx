@@ -1,5 +1,5 @@
 import type { Position } from '@caravan/schema';
-import Crosshair from 'lucide-react-native/icons/crosshair';
+import Sun from 'lucide-react-native/icons/sun';
 import CompassIcon from 'lucide-react-native/icons/compass';
 import Navigation from 'lucide-react-native/icons/navigation-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -14,7 +14,7 @@ import { AlignSheet } from './AlignSheet';
 import { isTurnedByHand, type Compass } from './compass';
 import { usePaced } from './paced';
 import { useHeadingUp } from './useHeadingUp';
-import { useTrueNorth } from './useTrueNorth';
+import { useSunCorrection } from './useSunCorrection';
 
 interface CornerProps extends TappableProps {
   icon: Glyph;
@@ -46,7 +46,7 @@ export interface DialCornersProps {
 export function DialCorners({ compass, position, stepDeg, onTurned }: DialCornersProps) {
   const { t } = useTranslation();
   const [isHeadingUp, setHeadingUp] = useHeadingUp();
-  const { correctionDeg } = useTrueNorth(position);
+  const { correctionDeg } = useSunCorrection(position);
   const [isAligning, setAligning] = useState(false);
   const isLive = usePaced(compass.reading, ({ sensor }) => sensor === 'live');
   const isByHand = usePaced(compass.reading, isTurnedByHand);
@@ -63,7 +63,7 @@ export function DialCorners({ compass, position, stepDeg, onTurned }: DialCorner
     <>
       {isLive && (
         <Corner
-          icon={Crosshair}
+          icon={Sun}
           words={t('dial.align.short')}
           aria-label={t('dial.align.open')}
           isOn={correctionDeg !== null}

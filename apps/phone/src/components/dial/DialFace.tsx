@@ -1,10 +1,11 @@
 import { Circle, Path } from 'react-native-svg';
 import { useTranslation } from '@/hooks/useTranslation';
 import { usePalette } from '@/theme';
-import { AppText } from '../AppText';
+import type { Compass } from './compass';
 import { DialLayer } from './DialLayer';
-import { DialMark } from './DialMark';
+import { DialLabel } from './DialMark';
 import { HORIZON, pairOf, pointAt, RIM } from './geometry';
+import { usePaced } from './paced';
 
 const cardinals = ['N', 'E', 'S', 'W'] as const;
 const BAND_WIDTH = 13;
@@ -22,30 +23,41 @@ function band(targetDeg: number, bandDeg: number): string {
   return `M${edge(-1)}A${radius},${radius} 0 0 1 ${edge(1)}`;
 }
 
-interface Props {
-  targetDeg: number | null;
-  bandDeg: number;
-  onTarget: boolean;
+function Disc({ compass }: { compass: Compass }) {
+  const palette = usePalette();
+  const onTarget = usePaced(compass.reading, (reading) => reading.onTarget);
+  return (
+    <>
+      {' '}
+      <Circle
+        testID="dial-rim"
+        r={RIM}
+        fill={palette.surface}
+        stroke={onTarget ? palette.goodFill : palette.border}
+        strokeWidth={onTarget ? 4 : 1}
+      />
+      <Circle
+        r={HORIZON}
+        fill={onTarget ? palette.goodFill : palette.raised}
+        fillOpacity={onTarget ? 0.12 : 0.35}
+      />
+    </>
+  );
 }
 
-export function DialFace({ targetDeg, bandDeg, onTarget }: Props) {
+interface Props {
+  compass: Compass;
+  targetDeg: number | null;
+  bandDeg: number;
+}
+
+export function DialFace({ compass, targetDeg, bandDeg }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
     <>
       <DialLayer>
-        <Circle
-          testID="dial-rim"
-          r={RIM}
-          fill={palette.surface}
-          stroke={onTarget ? palette.goodFill : palette.border}
-          strokeWidth={onTarget ? 4 : 1}
-        />
-        <Circle
-          r={HORIZON}
-          fill={onTarget ? palette.goodFill : palette.raised}
-          fillOpacity={onTarget ? 0.12 : 0.35}
-        />
+        <Disc compass={compass} />
         <Path d={fineTicks} stroke={palette.outline} />
         <Path d={boldTicks} stroke={palette.muted} strokeWidth={1.5} />
         {targetDeg !== null && (
@@ -59,15 +71,14 @@ export function DialFace({ targetDeg, bandDeg, onTarget }: Props) {
         )}
       </DialLayer>
       {cardinals.map((point, quarter) => (
-        <DialMark key={point} at={pointAt(quarter * 90, 157)}>
-          <AppText
-            variant="captionStrong"
-            tone={point === 'N' ? 'bad' : 'text'}
-            maxFontSizeMultiplier={1}
-          >
-            {t(`dial.points.${point}`)}
-          </AppText>
-        </DialMark>
+        <DialLabel
+          key={point}
+          at={pointAt(quarter * 90, 157)}
+          variant="captionStrong"
+          tone={point === 'N' ? 'bad' : 'text'}
+        >
+          {t(`dial.points.${point}`)}
+        </DialLabel>
       ))}
     </>
   );

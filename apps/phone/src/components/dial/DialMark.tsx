@@ -1,10 +1,11 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../AppText';
 import type { Compass } from './compass';
 import { DIAL_UNITS, type DialPoint } from './geometry';
 import { useRestingHeading } from './useRestingHeading';
 
-const BOX = 32;
+const box = { width: 32, height: 18 };
 
 const TurnContext = createContext(0);
 
@@ -22,23 +23,35 @@ export function UprightMarks({ compass, isHeadingUp, children }: Props) {
 
 const share = (units: number) => `${50 + (100 * units) / DIAL_UNITS}%` as const;
 
-/** A letter or an icon at a point of the dial. */
-export function DialMark({ at, children }: { at: DialPoint; children: ReactNode }) {
-  const deg = useContext(TurnContext);
+/** How far to turn something on the dial so that it stands upright. */
+export const useUprightDeg = () => useContext(TurnContext);
+
+function usePlacement({ x, y }: DialPoint) {
+  const deg = useUprightDeg();
   const upright = deg !== 0 && { transform: [{ rotate: `${deg}deg` }] };
-  return (
-    <View style={[styles.mark, { left: share(at.x), top: share(at.y) }, upright]}>{children}</View>
-  );
+  return [styles.box, { left: share(x), top: share(y) }, upright];
+}
+
+/** A small view at a point of the dial. */
+export function DialMark({ at, children }: { at: DialPoint; children: ReactNode }) {
+  const placement = usePlacement(at);
+  return <View style={[placement, styles.mark]}>{children}</View>;
+}
+
+/** A letter or a number at a point of the dial. */
+export function DialLabel({ at, ...text }: { at: DialPoint } & ComponentProps<typeof AppText>) {
+  const placement = usePlacement(at);
+  return <AppText maxFontSizeMultiplier={1} style={[placement, styles.label]} {...text} />;
 }
 
 const styles = StyleSheet.create({
-  mark: {
+  box: {
     position: 'absolute',
-    width: BOX,
-    height: BOX,
-    margin: -BOX / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...box,
+    marginLeft: -box.width / 2,
+    marginTop: -box.height / 2,
     pointerEvents: 'none',
   },
+  mark: { alignItems: 'center', justifyContent: 'center' },
+  label: { textAlign: 'center', lineHeight: box.height },
 });

@@ -1,20 +1,26 @@
-import { useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Tone } from '@/theme';
 import { AppText } from '../AppText';
 
 const STEADY_MS = 700;
+/** More would push the dial out of view. */
+const MOST_HINT_SCALE = 1.4;
 
-/** The words once they have stopped changing, so that a screen reader does not chase every degree. */
-function useSpoken(words: string): string | undefined {
+/** Says the words of the screen in view once they hold still, so as not to chase every degree. */
+function Spoken({ words }: { words: string }) {
+  const navigation = useContext(NavigationContext);
   const [spoken, setSpoken] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => setSpoken(words), STEADY_MS);
+    const timer = setTimeout(() => {
+      if (navigation?.isFocused() !== false) setSpoken(words);
+    }, STEADY_MS);
     return () => clearTimeout(timer);
-  }, [words]);
+  }, [words, navigation]);
   useAnnouncement(spoken);
-  return spoken;
+  return <View role="status" aria-live="polite" aria-label={spoken} style={styles.unseen} />;
 }
 
 interface Props {
@@ -30,7 +36,7 @@ interface Props {
 export function Headline({ words, detail, tone, hint, warning }: Props) {
   return (
     <View style={styles.room}>
-      <View role="status" aria-live="polite" aria-label={useSpoken(words)} style={styles.unseen} />
+      <Spoken words={words} />
       <AppText testID="headline" variant="narrowHero" tone={tone} style={styles.centred}>
         {words}
       </AppText>
@@ -41,6 +47,7 @@ export function Headline({ words, detail, tone, hint, warning }: Props) {
         <AppText
           variant={warning ? 'captionStrong' : 'caption'}
           tone={warning ? 'warning' : 'muted'}
+          maxFontSizeMultiplier={MOST_HINT_SCALE}
           style={styles.centred}
         >
           {warning ?? hint}

@@ -1,11 +1,11 @@
-import { bandsDeg, earthFieldMicrotesla } from '@caravan/rules';
+import { bandsDeg, declinationDeg, earthFieldMicrotesla } from '@caravan/rules';
 import type { Position } from '@caravan/schema';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { watchHeading } from '@/services/device/heading.service';
 import { createCompass, type Compass } from './compass';
-import { useTrueNorth } from './useTrueNorth';
+import { useSunCorrection } from './useSunCorrection';
 
 interface Aim {
   targetDeg?: number | null;
@@ -21,16 +21,18 @@ export function useCompass(
 ): Compass {
   const drawnDeg = useSharedValue(heldDeg ?? 0);
   const [compass] = useState(() => createCompass(drawnDeg));
-  const { declinationDeg, correctionDeg } = useTrueNorth(position);
+  const { correctionDeg } = useSunCorrection(position);
+  const [openedAt] = useState(() => new Date());
   const expectedField = useRef<number>(null);
+  const declination = position ? declinationDeg(position, openedAt) : 0;
 
   useEffect(() => {
     expectedField.current = position && earthFieldMicrotesla(position, new Date());
   }, [position]);
   useEffect(() => {
     compass.holdAt(heldDeg);
-    compass.aim(declinationDeg + (correctionDeg ?? 0), targetDeg, bandDeg ?? bandsDeg.sun);
-  }, [compass, heldDeg, declinationDeg, correctionDeg, targetDeg, bandDeg]);
+    compass.aim(declination + (correctionDeg ?? 0), targetDeg, bandDeg ?? bandsDeg.sun);
+  }, [compass, heldDeg, declination, correctionDeg, targetDeg, bandDeg]);
 
   useFocusEffect(
     useCallback(

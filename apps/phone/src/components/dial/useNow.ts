@@ -4,6 +4,8 @@ import { useInForeground } from '@/hooks/useInForeground';
 
 /** The sun moves an eighth of a degree in this time. */
 const REFRESH_MS = 30_000;
+/** Spares a screen that has just opened a second render. */
+const STILL_NOW_MS = 10_000;
 
 export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
@@ -11,7 +13,10 @@ export function useNow(): Date {
   useFocusEffect(
     useCallback(() => {
       if (!inForeground) return;
-      const refresh = () => setNow(new Date());
+      const refresh = () => {
+        const fresh = new Date();
+        setNow((shown) => (Math.abs(+fresh - +shown) < STILL_NOW_MS ? shown : fresh));
+      };
       refresh();
       const timer = setInterval(refresh, REFRESH_MS);
       return () => clearInterval(timer);

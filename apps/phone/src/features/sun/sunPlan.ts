@@ -45,11 +45,16 @@ function aimPortable({ allSteps }: Stay, nowMinute: number | null) {
   return aim && { ...aim, isForRest: forRest !== null, isFlat: aim.tiltDeg < FLAT_DEG };
 }
 
-/** The sun and what follows from it: worked out once for each question, not for each turn. */
-export function planSun(question: SunQuestion) {
-  const { position, skyline, mode, hours, panelSide, mount, nowMinute } = question;
-  const stay = sunOfStay(position, question, skyline);
-  const events = sunDay(stay.day);
+/** The part of a plan that no wish changes. */
+export function skyOver(position: Position, dates: Dates, skyline: SkylinePart[]) {
+  const stay = sunOfStay(position, dates, skyline);
+  return { stay, events: sunDay(stay.day), path: sunPath(stay.day) };
+}
+
+/** What follows from the sun: worked out once for each question, not for each turn. */
+export function planSun(sky: ReturnType<typeof skyOver>, question: SunQuestion) {
+  const { mode, hours, panelSide, mount, nowMinute } = question;
+  const { stay, events } = sky;
   const isShade = mode === 'shade';
   const parking = isShade ? parkForShade(stay, question) : parkForSolar(stay, panelSide, mount);
   const isPortable = !isShade && panelSide === 'portable';
@@ -62,10 +67,8 @@ export function planSun(question: SunQuestion) {
   const bestDeg = typeof parking.best === 'number' ? parking.best : null;
 
   return {
+    ...sky,
     question,
-    stay,
-    events,
-    path: sunPath(stay.day),
     parking,
     isPortable,
     portable,

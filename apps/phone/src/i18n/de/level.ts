@@ -67,6 +67,7 @@ export const level: typeof en = {
   heightsNote:
     'Die Werte gelten ab der höchsten Ecke. Die Höhe am Rad ist aus der Breite geschätzt.',
   noCaravan: 'Leg deinen Wohnwagen an, um zu sehen, welches Rad wie weit hoch muss.',
+  waiting: { title: 'Warte auf den Sensor …', message: 'Leg das Gerät flach auf den Boden.' },
   noSensor: {
     title: 'Kein Bewegungssensor',
     message:

@@ -4,7 +4,7 @@ export const satellite: typeof en = {
   title: 'Sat-Finder',
   choose: 'Satellit',
   slot: { east: '{{deg}}°O', west: '{{deg}}°W' },
-  accuracy: 'Kompass bestenfalls auf {{deg}}° genau: Rest nach Signal',
+  accuracy: 'Bestenfalls auf {{deg}}° genau: Rest nach Signal',
   other: {
     title: 'Anderer Satellit',
     longitude: 'Sein Längengrad',

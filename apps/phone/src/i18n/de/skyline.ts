@@ -9,7 +9,7 @@ export const skyline: typeof en = {
   pointing: 'Schau am flachen Handy entlang: {{deg}}°',
   oneEnd: {
     title: 'Ein Ende anpeilen',
-    hint: 'Oder zeichne die Oberkante in den Kompass',
+    hint: 'Oder zeichne die Oberkante ein',
     mark: 'Dieses Ende',
   },
   otherEnd: { title: 'Das andere Ende', hint: 'Bleib an derselben Stelle', mark: 'Anderes Ende' },
@@ -29,6 +29,7 @@ export const skyline: typeof en = {
   full: 'Ein Platz fasst {{most}} Einträge. Entferne einen, um Platz zu schaffen.',
   extent: '{{fromDeg}}° bis {{toDeg}}°, {{heightDeg}}° hoch',
   remove: '{{name}} entfernen, {{detail}}',
+  showAll: 'Alle {{parts}} zeigen',
   enter: 'Winkel eingeben',
   angles: 'Winkel',
   anglesHint: 'Im Uhrzeigersinn ab Nord: 90° ist Osten',

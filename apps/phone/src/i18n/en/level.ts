@@ -62,6 +62,7 @@ export const level = {
   heightsNote:
     "Corners are measured from the highest one. The wheel's height is an estimate from the caravan's width.",
   noCaravan: 'Set up your caravan to see which wheel to raise, and by how much.',
+  waiting: { title: 'Waiting for the sensor…', message: 'Lay the phone face up on the floor.' },
   noSensor: {
     title: 'No motion sensor',
     message:

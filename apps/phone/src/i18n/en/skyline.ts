@@ -27,6 +27,7 @@ export const skyline = {
   full: 'A pitch holds {{most}} of these. Remove one to add another.',
   extent: '{{fromDeg}}° to {{toDeg}}°, {{heightDeg}}° high',
   remove: 'Remove {{name}}, {{detail}}',
+  showAll: 'Show all {{parts}}',
   enter: 'Enter angles',
   angles: 'Angles',
   anglesHint: 'Clockwise from true north: 90° is east',

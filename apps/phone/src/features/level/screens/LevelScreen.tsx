@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
-import { Loading } from '@/components/Loading';
 import { Screen } from '@/components/Screen';
 import { useActiveCaravan } from '@/hooks/useActiveCaravan';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -21,15 +20,11 @@ export function LevelScreen() {
   if (level.phone === 'waiting' || level.phone === 'noSensor') {
     return (
       <Screen title={t('level.title')}>
-        {level.phone === 'waiting' ? (
-          <Loading />
-        ) : (
-          <EmptyState
-            icon={Ruler}
-            title={t('level.noSensor.title')}
-            message={t('level.noSensor.message')}
-          />
-        )}
+        <EmptyState
+          icon={Ruler}
+          title={t(`level.${level.phone}.title`)}
+          message={t(`level.${level.phone}.message`)}
+        />
       </Screen>
     );
   }

@@ -1,15 +1,12 @@
 import { bandsDeg, dishAim, obstacleBefore, type SkyDirection } from '@caravan/rules';
-import { useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Dial } from '@/components/dial/Dial';
-import { dialButton, DialScreen } from '@/components/dial/DialScreen';
+import { DialScreen } from '@/components/dial/DialScreen';
 import { Grip } from '@/components/dial/Grip';
 import { Headline } from '@/components/dial/Headline';
 import { SkylineButton } from '@/components/dial/SkylineButton';
-import { SkylineDrawing } from '@/components/dial/SkylineDrawing';
 import { TurnInstruction } from '@/components/dial/TurnInstruction';
 import { useCompass } from '@/components/dial/useCompass';
 import type { Place } from '@/components/dial/usePlace';
@@ -18,7 +15,7 @@ import { PositionButton } from '@/components/position/PositionButton';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useSatellite } from '../hooks/useSatellite';
 import { DishAngles, DishNotes } from './DishAngles';
-import { SatelliteSheet } from './SatelliteSheet';
+import { SatelliteButton } from './SatelliteButton';
 import { SatelliteSky } from './SatelliteSky';
 import { TiltGauge } from './TiltGauge';
 
@@ -44,12 +41,11 @@ export function SatelliteFinder({ place }: { place: Place }) {
   const { position } = place;
   const { orbitalLonDeg, listed, nameAt } = useSatellite();
   const [skyline] = useSkyline(position);
-  const [isChoosing, setChoosing] = useState(false);
-  const name = nameAt(orbitalLonDeg);
   const aim = dishAim(position, orbitalLonDeg);
   const targetDeg = aim.elevationDeg < 0 ? null : aim.azimuthDeg;
   const bandDeg = bandsDeg.dish;
   const compass = useCompass(position, { targetDeg, bandDeg });
+  const name = nameAt(orbitalLonDeg);
 
   return (
     <DialScreen
@@ -81,20 +77,14 @@ export function SatelliteFinder({ place }: { place: Place }) {
           label={t('satellite.dial', { name })}
           overlay={<Grip compass={compass} size={size} />}
         >
-          <SkylineDrawing skyline={skyline} zenith={0} />
-          <SatelliteSky compass={compass} aim={targetDeg === null ? null : aim} />
+          <SatelliteSky compass={compass} skyline={skyline} aim={targetDeg === null ? null : aim} />
         </Dial>
       )}
       detailsHeight={CARD_HEIGHT}
       buttons={
         <>
           <SkylineButton position={position} />
-          <Button
-            {...dialButton}
-            testID="satellite"
-            label={name}
-            onPress={() => setChoosing(true)}
-          />
+          <SatelliteButton name={name} />
         </>
       }
     >
@@ -108,7 +98,6 @@ export function SatelliteFinder({ place }: { place: Place }) {
           <DishNotes skewDeg={aim.skewDeg} isAstra={listed?.name === 'Astra'} />
         </>
       )}
-      {isChoosing && <SatelliteSheet onClose={() => setChoosing(false)} />}
     </DialScreen>
   );
 }

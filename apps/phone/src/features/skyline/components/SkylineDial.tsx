@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import type { Compass } from '@/components/dial/compass';
 import { Dial } from '@/components/dial/Dial';
-import { DialLayer, TurningLayer } from '@/components/dial/DialLayer';
-import { ElevationRings } from '@/components/dial/ElevationRings';
+import { HeadingLayer } from '@/components/dial/DialLayer';
 import { HORIZON, obstaclePath, pairOf, pointAt } from '@/components/dial/geometry';
 import { paced, usePaced, type Paced } from '@/components/dial/paced';
-import { SkylineDrawing } from '@/components/dial/SkylineDrawing';
 import type { SkylinePart } from '@/components/dial/useSkyline';
+import { WholeSky } from '@/components/dial/WholeSky';
 import { useTranslation } from '@/hooks/useTranslation';
 import { usePalette } from '@/theme';
 import { Sketchpad } from './Sketchpad';
@@ -19,10 +18,10 @@ function Draft({ sketch, endsDeg }: { sketch: Paced<SkyObstacle | null>; endsDeg
   const drawn = usePaced(sketch, (obstacle) => obstacle);
   const ends = endsDeg.map((deg) => `M0,0L${pairOf(pointAt(deg, HORIZON))}`).join('');
   return (
-    <DialLayer>
+    <>
       {ends !== '' && <Path d={ends} stroke={accent} strokeWidth={3} strokeLinecap="round" />}
       {drawn && <Path d={obstaclePath(drawn, 0)} fill={accent} fillOpacity={0.4} />}
-    </DialLayer>
+    </>
   );
 }
 
@@ -46,13 +45,13 @@ export function SkylineDial({ compass, size, skyline, endsDeg, onDrawn }: Props)
       label={t('skyline.dial')}
       overlay={<Sketchpad compass={compass} size={size} sketch={sketch} onDrawn={onDrawn} />}
     >
-      <SkylineDrawing skyline={skyline} zenith={0} />
-      <ElevationRings />
-      <Draft sketch={sketch} endsDeg={endsDeg} />
-      <TurningLayer deg={compass.drawnDeg}>
+      <WholeSky skyline={skyline}>
+        <Draft sketch={sketch} endsDeg={endsDeg} />
+      </WholeSky>
+      <HeadingLayer deg={compass.drawnDeg}>
         <Path d={`M0,0V${-HORIZON}`} stroke={text} strokeWidth={1.5} strokeDasharray="6 5" />
         <Circle r={5} fill={text} />
-      </TurningLayer>
+      </HeadingLayer>
     </Dial>
   );
 }

@@ -1,20 +1,19 @@
 import { type SkyObstacle, type ObstacleKind } from '@caravan/rules';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { dialButton, DialScreen } from '@/components/dial/DialScreen';
 import { usePaced } from '@/components/dial/paced';
-import { obstacleIcons } from '@/components/dial/SkylineDrawing';
 import { useCompass } from '@/components/dial/useCompass';
-import { useSkyline } from '@/components/dial/useSkyline';
+import { useSkyline, type SkylinePart } from '@/components/dial/useSkyline';
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
 import type { ScreenProps } from '@/hooks/screenProps';
 import { useTranslation } from '@/hooks/useTranslation';
 import { KindChoice } from '../components/KindChoice';
+import { ObstacleList } from '../components/ObstacleList';
 import { ObstacleSheet } from '../components/ObstacleSheet';
 import { SightingHeadline } from '../components/SightingHeadline';
 import { SkylineDial } from '../components/SkylineDial';
@@ -29,9 +28,18 @@ export function SkylineScreen({ route: { params } }: ScreenProps<'Skyline'>) {
   const { position } = params;
   const compass = useCompass(position);
   const hasCompass = usePaced(compass.reading, ({ sensor }) => sensor !== 'missing');
-  const [skyline, save] = useSkyline(position);
+  const [skyline, store] = useSkyline(position);
+  const [earlier, setEarlier] = useState<SkylinePart[][]>([]);
   const [kind, setKind] = useState<ObstacleKind>('trees');
   const [edited, setEdited] = useState<number | 'new'>();
+  const save = (parts: SkylinePart[]) => {
+    setEarlier([skyline, ...earlier]);
+    store(parts);
+  };
+  const undo = () => {
+    setEarlier(earlier.slice(1));
+    store(earlier[0] ?? skyline);
+  };
   const isFull = skyline.length >= MOST_PARTS;
   const add = (obstacle: SkyObstacle) => {
     if (!isFull) save([{ kind, ...obstacle }, ...skyline]);
@@ -45,12 +53,15 @@ export function SkylineScreen({ route: { params } }: ScreenProps<'Skyline'>) {
       title={t('skyline.title')}
       subtitle={t('skyline.subtitle')}
       actions={
-        <IconButton
-          icon={Plus}
-          label={t('skyline.enter')}
-          disabled={isFull}
-          onPress={() => setEdited('new')}
-        />
+        <>
+          {earlier.length > 0 && <IconButton icon={Undo} label={t('common.undo')} onPress={undo} />}
+          <IconButton
+            icon={Plus}
+            label={t('skyline.enter')}
+            disabled={isFull}
+            onPress={() => setEdited('new')}
+          />
+        </>
       }
       position={position}
       compass={compass}
@@ -81,26 +92,11 @@ export function SkylineScreen({ route: { params } }: ScreenProps<'Skyline'>) {
     >
       {isFull && <Banner tone="warning" message={t('skyline.full', { most: MOST_PARTS })} />}
       {skyline.length === 0 && <Banner message={t('skyline.empty')} />}
-      {skyline.map((part, index) => {
-        const [name, detail] = [t(`skyline.kinds.${part.kind}`), t('skyline.extent', part)];
-        return (
-          <ListRow
-            key={index}
-            icon={obstacleIcons[part.kind]}
-            title={name}
-            detail={detail}
-            onPress={() => setEdited(index)}
-            actions={
-              <IconButton
-                bare
-                icon={Trash}
-                label={t('skyline.remove', { name, detail })}
-                onPress={() => save(skyline.filter((other) => other !== part))}
-              />
-            }
-          />
-        );
-      })}
+      <ObstacleList
+        skyline={skyline}
+        onEdit={setEdited}
+        onRemove={(part) => save(skyline.filter((other) => other !== part))}
+      />
       {edited !== undefined && (
         <ObstacleSheet
           initial={edited === 'new' ? blank : (skyline[edited] ?? blank)}

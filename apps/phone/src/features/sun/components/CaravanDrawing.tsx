@@ -1,7 +1,6 @@
 import type { DoorSide, PanelSide } from '@caravan/schema';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import type { Compass } from '@/components/dial/compass';
-import { DialLayer, TurningLayer } from '@/components/dial/DialLayer';
 import { usePaced } from '@/components/dial/paced';
 import { usePalette } from '@/theme';
 import type { CaravanShape } from './caravanShape';
@@ -50,7 +49,7 @@ export function CaravanDrawing({ compass, shape, doorSide, panelSide }: Props) {
   const edge = onTarget ? palette.goodFill : palette.outline;
 
   return (
-    <TurningLayer deg={compass.drawnDeg} testID="caravan-drawing">
+    <>
       <G transform={doorSideUp}>
         <Rect
           {...awning}
@@ -105,7 +104,7 @@ export function CaravanDrawing({ compass, shape, doorSide, panelSide }: Props) {
           />
         </G>
       )}
-    </TurningLayer>
+    </>
   );
 }
 
@@ -113,17 +112,15 @@ export function CaravanDrawing({ compass, shape, doorSide, panelSide }: Props) {
 export function GhostCaravan({ shape, headingDeg }: { shape: CaravanShape; headingDeg: number }) {
   const { goodFill } = usePalette();
   return (
-    <DialLayer>
-      <G
-        transform={`rotate(${headingDeg})`}
-        fill="none"
-        stroke={goodFill}
-        strokeWidth={2}
-        strokeDasharray="5 4"
-      >
-        <Rect {...shape.body} />
-        <Path d={shape.drawbar} />
-      </G>
-    </DialLayer>
+    <G
+      transform={`rotate(${headingDeg})`}
+      fill="none"
+      stroke={goodFill}
+      strokeWidth={2}
+      strokeDasharray="5 4"
+    >
+      <Rect {...shape.body} />
+      <Path d={shape.drawbar} />
+    </G>
   );
 }

@@ -37,7 +37,8 @@ function LiveBar({ plan, compass, time }: LiveProps) {
 function ShadeTimes({ plan, compass }: Omit<LiveProps, 'time'>) {
   const { t } = useTranslation();
   const format = useFormat();
-  const spells = joinedOverMidnight(plan.parking.spellsAt(useRestingHeading(compass)));
+  const headingDeg = useRestingHeading(compass);
+  const spells = joinedOverMidnight(plan.parking.spellsAt(headingDeg));
   const { steps } = plan.stay;
   const sets = plan.events.kind === 'normal';
   const wordsFor = ({ fromMinute, toMinute }: Spell) => {

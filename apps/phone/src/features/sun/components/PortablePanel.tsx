@@ -1,13 +1,11 @@
 import { Path } from 'react-native-svg';
-import type { Compass } from '@/components/dial/compass';
-import { TurningLayer } from '@/components/dial/DialLayer';
 import { usePalette } from '@/theme';
 
 /** A folding panel from above, leaning back on its legs and facing where the phone points. */
-export function PortablePanel({ compass }: { compass: Compass }) {
+export function PortablePanel() {
   const { solarPanel, caravanShell, outline } = usePalette();
   return (
-    <TurningLayer deg={compass.drawnDeg} testID="portable-panel">
+    <>
       <Path
         d="M-28,16v18M28,16v18M0,-30v-24M-8,-46l8,-9l8,9"
         fill="none"
@@ -28,6 +26,6 @@ export function PortablePanel({ compass }: { compass: Compass }) {
         stroke={caravanShell}
         strokeOpacity={0.4}
       />
-    </TurningLayer>
+    </>
   );
 }

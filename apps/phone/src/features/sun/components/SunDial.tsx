@@ -1,6 +1,7 @@
 import type { Caravan } from '@caravan/schema';
 import type { Compass } from '@/components/dial/compass';
 import { Dial } from '@/components/dial/Dial';
+import { DialLayer, HeadingLayer } from '@/components/dial/DialLayer';
 import { Grip } from '@/components/dial/Grip';
 import { SkylineDrawing } from '@/components/dial/SkylineDrawing';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -10,7 +11,7 @@ import { CaravanDrawing, GhostCaravan } from './CaravanDrawing';
 import { CaravanShadow } from './CaravanShadow';
 import { caravanShape } from './caravanShape';
 import { PortablePanel } from './PortablePanel';
-import { MovingSun, SunPathDrawing, ZENITH } from './SunPathDrawing';
+import { MovingSun, SunHours, SunNow, SunPathDrawing, ZENITH } from './SunPathDrawing';
 
 interface Props {
   size: number;
@@ -26,7 +27,7 @@ interface Props {
 export function SunDial(props: Props) {
   const { size, compass, plan, time, caravan, targetDeg, isToday, onTurned } = props;
   const { t } = useTranslation();
-  const { question, path, isPortable } = plan;
+  const { question, stay, path, isPortable } = plan;
   const shape = caravanShape(caravan);
   const hasSun = path.length > 0;
   return (
@@ -46,13 +47,20 @@ export function SunDial(props: Props) {
           minute={time.drawn}
         />
       )}
-      <SkylineDrawing skyline={question.skyline} zenith={ZENITH} />
-      {hasSun && <SunPathDrawing plan={plan} isToday={isToday} />}
-      {isPortable ? (
-        <PortablePanel compass={compass} />
-      ) : (
-        <>
-          {targetDeg !== null && <GhostCaravan shape={shape} headingDeg={targetDeg} />}
+      <DialLayer>
+        <SkylineDrawing skyline={question.skyline} zenith={ZENITH} />
+        {hasSun && <SunPathDrawing day={stay.day} path={path} />}
+        {!isPortable && targetDeg !== null && <GhostCaravan shape={shape} headingDeg={targetDeg} />}
+      </DialLayer>
+      <SunHours day={stay.day} />
+      {isToday && <SunNow plan={plan} />}
+      <HeadingLayer
+        deg={compass.drawnDeg}
+        testID={isPortable ? 'portable-panel' : 'caravan-drawing'}
+      >
+        {isPortable ? (
+          <PortablePanel />
+        ) : (
           <CaravanDrawing
             compass={compass}
             shape={shape}
@@ -60,8 +68,8 @@ export function SunDial(props: Props) {
             // Caravans from before "none" was a choice say "roof", so it is drawn only when asked about.
             panelSide={question.mode === 'solar' ? question.panelSide : 'none'}
           />
-        </>
-      )}
+        )}
+      </HeadingLayer>
       {hasSun && <MovingSun path={path} minute={time.drawn} size={size} />}
     </Dial>
   );

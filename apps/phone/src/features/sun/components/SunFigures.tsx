@@ -17,7 +17,8 @@ export function SunFigures({ plan: { stay, events, question } }: { plan: SunPlan
   const { t } = useTranslation();
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
-  const sun = sunPosition(day.position, useNow());
+  const now = useNow();
+  const sun = sunPosition(day.position, now);
   const clock = (minute: number | null) =>
     minute === null ? t('sun.never') : format.clock(minute);
   const inSun = stay.steps.filter(({ hidden }) => !hidden);

@@ -2,6 +2,7 @@ import {
   isSunUp,
   sunAtMinute,
   sunPosition,
+  type LocalDay,
   type SkyDirection,
   type SunPathPoint,
 } from '@caravan/rules';
@@ -9,8 +10,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Circle, Polyline } from 'react-native-svg';
 import { AppText } from '@/components/AppText';
-import { DialLayer, movesOften } from '@/components/dial/DialLayer';
-import { DialMark } from '@/components/dial/DialMark';
+import { movesOften } from '@/components/dial/DialLayer';
+import { DialLabel, DialMark } from '@/components/dial/DialMark';
 import { DIAL_UNITS, pairOf, skyPointAt } from '@/components/dial/geometry';
 import { useNow } from '@/components/dial/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -25,10 +26,11 @@ const SUN_UNITS = 38;
 
 const place = (sun: SkyDirection) => skyPointAt(sun, ZENITH);
 
-function SunNow({ plan }: { plan: SunPlan }) {
+export function SunNow({ plan }: { plan: SunPlan }) {
   const { t } = useTranslation();
   const { surface, sun } = usePalette();
-  const now = sunPosition(plan.question.position, useNow());
+  const instant = useNow();
+  const now = sunPosition(plan.question.position, instant);
   if (!isSunUp(now)) return null;
   return (
     <DialMark at={place(now)}>
@@ -41,36 +43,37 @@ function SunNow({ plan }: { plan: SunPlan }) {
   );
 }
 
-export function SunPathDrawing({ plan, isToday }: { plan: SunPlan; isToday: boolean }) {
-  const palette = usePalette();
-  const marks = MARKED_HOURS.map((hour) => ({ hour, sun: sunAtMinute(plan.stay.day, hour * 60) }))
+const hourMarks = (day: LocalDay) =>
+  MARKED_HOURS.map((hour) => ({ hour, sun: sunAtMinute(day, hour * 60) }))
     .filter(({ sun }) => isSunUp(sun))
     .map(({ hour, sun }) => ({ hour, at: place(sun) }));
+
+/** Shapes for a `DialLayer`, with gaps for the `SunHours`. */
+export function SunPathDrawing({ day, path }: { day: LocalDay; path: SunPathPoint[] }) {
+  const palette = usePalette();
   return (
     <>
-      <DialLayer>
-        <Polyline
-          points={plan.path.map(place).map(pairOf).join(' ')}
-          fill="none"
-          stroke={palette.sun}
-          strokeWidth={2.5}
-          strokeDasharray="0.1 6"
-          strokeLinecap="round"
-        />
-        {marks.map(({ hour, at }) => (
-          <Circle key={hour} cx={at.x} cy={at.y} r={10} fill={palette.surface} />
-        ))}
-      </DialLayer>
-      {marks.map(({ hour, at }) => (
-        <DialMark key={hour} at={at}>
-          <AppText variant="credit" tone="muted" maxFontSizeMultiplier={1}>
-            {hour}
-          </AppText>
-        </DialMark>
+      <Polyline
+        points={path.map(place).map(pairOf).join(' ')}
+        fill="none"
+        stroke={palette.sun}
+        strokeWidth={2.5}
+        strokeDasharray="0.1 6"
+        strokeLinecap="round"
+      />
+      {hourMarks(day).map(({ hour, at }) => (
+        <Circle key={hour} cx={at.x} cy={at.y} r={10} fill={palette.surface} />
       ))}
-      {isToday && <SunNow plan={plan} />}
     </>
   );
+}
+
+export function SunHours({ day }: { day: LocalDay }) {
+  return hourMarks(day).map(({ hour, at }) => (
+    <DialLabel key={hour} at={at} variant="credit" tone="muted">
+      {hour}
+    </DialLabel>
+  ));
 }
 
 interface MovingProps {

@@ -3,11 +3,17 @@ import type { Position } from '@caravan/schema';
 import { useDeferredValue } from 'react';
 import { useNow } from '@/components/dial/useNow';
 import { useSkyline } from '@/components/dial/useSkyline';
-import { planSun, type Dates, type SunPlan } from '../sunPlan';
+import { planSun, skyOver, type Dates, type SunPlan, type SunQuestion } from '../sunPlan';
 import type { SunChoices } from './useSunChoices';
 
 /** A portable panel's advice is renewed this often. */
 const RENEW_MINUTES = 15;
+
+/** Memoised by itself, so that a new wish neither works out nor draws the sun's path again. */
+function useSky({ position, from, to, skyline }: SunQuestion) {
+  'use memo';
+  return skyOver(position, { from, to }, skyline);
+}
 
 /** Without dates, the plan is for the day that it is at the place. */
 export function useSunPlan(
@@ -35,5 +41,6 @@ export function useSunPlan(
     sunAtBreakfast,
     nowMinute: isSetUpNow ? minute - (minute % RENEW_MINUTES) : null,
   });
-  return { plan: planSun(question), today };
+  const sky = useSky(question);
+  return { plan: planSun(sky, question), today };
 }

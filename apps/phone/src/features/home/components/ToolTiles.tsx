@@ -11,14 +11,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
 import { radius, space } from '@/theme';
 
 export function ToolTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const minWidth = useIsWide() ? '22%' : '45%';
   const tools = [
     { name: 'load', icon: Weight, open: () => navigation.navigate('Tabs', { screen: 'Load' }) },
     { name: 'sun', icon: Sun, open: () => navigation.navigate('Tabs', { screen: 'Compass' }) },
@@ -41,7 +39,7 @@ export function ToolTiles() {
           key={name}
           aria-label={`${t(`home.tools.${name}.title`)} ${t(`home.tools.${name}.detail`)}`}
           onPress={open}
-          style={[styles.tile, { minWidth }]}
+          style={styles.tile}
         >
           <Icon glyph={icon} tone="accent" />
           <AppText variant="captionStrong" style={styles.title}>
@@ -58,6 +56,7 @@ const styles = StyleSheet.create({
   // As wide as its title needs, so that large text takes a row of its own.
   tile: {
     flexGrow: 1,
+    minWidth: '45%',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,7 +10,8 @@ export function Byline({ trip }: { trip: SharedTrip }) {
   return (
     <View>
       <AppText variant="title">{trip.title}</AppText>
-      <AppText tone="muted">{`${words.dates(trip)} · ${t('diary.shared.by', { name: trip.authorName })}`}</AppText>
+      <AppText tone="muted">{words.dates(trip)}</AppText>
+      <AppText tone="muted">{t('diary.shared.by', { name: trip.authorName })}</AppText>
     </View>
   );
 }

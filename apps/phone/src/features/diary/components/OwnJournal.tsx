@@ -2,6 +2,7 @@ import type { Trip } from '@caravan/schema';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
@@ -71,10 +72,15 @@ export function OwnJournal({ trip, versionCount, onCompare }: Props) {
       }
       header={
         <>
-          <Row wrap spread>
-            <AppText tone="muted">{words.summary(trip, stored.length, journey.km, today)}</AppText>
-            <ShareBadge share={shares.find(({ id }) => id === trip.id)} />
-          </Row>
+          <View>
+            <Row wrap spread>
+              <AppText tone="muted">{words.dates(trip)}</AppText>
+              <ShareBadge share={shares.find(({ id }) => id === trip.id)} />
+            </Row>
+            <AppText variant="strong">
+              {words.figures(trip, stored.length, journey.km, today)}
+            </AppText>
+          </View>
           {versionCount > 0 && (
             <Banner
               message={t('diary.versions.banner', { count: versionCount })}

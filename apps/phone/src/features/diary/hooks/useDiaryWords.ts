@@ -17,7 +17,9 @@ export function useDiaryWords() {
   function dates({ startDate, endDate }: TripDays): string {
     const start = format.date(startDate);
     if (endDate === null) return t('diary.trip.since', { date: start });
-    return endDate === startDate ? start : `${start} – ${format.date(endDate)}`;
+    if (endDate === startDate) return start;
+    const isInOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+    return `${isInOneYear ? format.date(startDate, 'dayAndMonth') : start} – ${format.date(endDate)}`;
   }
   return {
     counted,
@@ -25,10 +27,9 @@ export function useDiaryWords() {
     entries,
     route: ({ count, km }: RouteOutline) =>
       joined(t('diary.route.points', counted(count)), distance(km)),
-    summary: (trip: TripDays, entryCount: number, km: number, today: string) => {
+    figures: (trip: TripDays, entryCount: number, km: number, today: string) => {
       const nights = nightsOf(trip, today);
       return joined(
-        dates(trip),
         nights > 0 && t('diary.trip.nights', counted(nights)),
         distance(km),
         entries(entryCount),

@@ -1,7 +1,7 @@
 import { usualTasksFormSchema, type Caravan } from '@caravan/schema';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
@@ -17,6 +17,7 @@ import { useUsualTasks } from '../hooks/useUsualTasks';
 
 export function UsualTasksSheet({ caravan, onClose }: { caravan: Caravan; onClose: () => void }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [offered] = useState(useUsualTasks(caravan));
   const form = useSchemaForm(usualTasksFormSchema(useToday()), {
     tasks: offered.map((task) => ({ ...task, isChosen: true })),
@@ -66,14 +67,14 @@ export function UsualTasksSheet({ caravan, onClose }: { caravan: Caravan; onClos
                 form={form}
                 name={`tasks.${index}.intervalMonths`}
                 label={t('maintenance.task.intervalMonths')}
-                style={styles.months}
+                style={{ flexGrow: 1, flexBasis: 130 * fontScale }}
               />
               <FormDate
                 form={form}
                 name={`tasks.${index}.lastDoneAt`}
                 clearable
                 label={t('maintenance.task.lastDoneAt')}
-                style={styles.date}
+                style={{ flexGrow: 2, flexShrink: 1, flexBasis: 200 * fontScale }}
               />
             </Row>
           )}
@@ -85,6 +86,4 @@ export function UsualTasksSheet({ caravan, onClose }: { caravan: Caravan; onClos
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
-  months: { flexGrow: 1, flexBasis: 130 },
-  date: { flexGrow: 2, flexBasis: 200 },
 });

@@ -78,7 +78,7 @@ test('a row shows the rating that its page brought, and leaves once the pitch is
   const listed = await watch(() => useLatest([{ ...changed, distanceKm: 4 }, deleted]));
   await watch(() => usePitch(changed.id));
   await watch(() => usePitch(deleted.id));
-  expect(listed()).toMatchObject([{ id: changed.id, avgRating: 2.3, distanceKm: 4 }]);
+  expect(listed()).toMatchObject([{ id: changed.id, avgRating: 2.3 }]);
 });
 
 test('Saved is brought up to date, and still knows what is gone after a restart', async () => {

@@ -37,7 +37,7 @@ function toPushed(record: LocalRecord, records: LocalRecords): PushedRecord {
   const whole = { type, id, updatedAt, deleted: !data, data: withUnknownFields(data, unknown) };
   // A resent record is no new edit. Without a base it wins only where it is the newest.
   if (record.isResent) return whole;
-  return { ...whole, base, edit, parent: parentToRescue(records, record) };
+  return { base, edit, parent: parentToRescue(records, record), ...whole };
 }
 
 const revisionOf = ({ updatedAt, deviceId }: SyncedRecord) => ({ updatedAt, deviceId });

@@ -13,6 +13,7 @@ import {
   type PushResult,
   type RecordType,
 } from '@caravan/schema';
+import type { ZodType } from 'zod';
 import type { RecordState } from './field-writes';
 
 /** A pushed record whose data fits its type, and has only the fields that it mentioned. */
@@ -67,22 +68,28 @@ export function refuse(pushed: unknown, message: string): RefusedRecord {
   return { type: echo(type), id: echo(id), status: 'refused', message };
 }
 
+/** Options slow each parse down, and only a refusal needs words. */
+function parsed<Value>(schema: ZodType<Value>, value: unknown, language: Language) {
+  const result = schema.safeParse(value);
+  return result.success ? result : schema.safeParse(value, inLanguage(language));
+}
+
 export function checkRecord(pushed: unknown, language: Language): CheckedRecord | RefusedRecord {
-  const envelope = pushedRecordSchema.safeParse(pushed, inLanguage(language));
+  const envelope = parsed(pushedRecordSchema, pushed, language);
   if (!envelope.success) return refuse(pushed, summarizeProblems(envelope.error));
   const { trip, parent: givenParent = trip, ...record } = envelope.data;
   if (record.edit && !fitsItsType(record.type, record.edit))
     return refuse(pushed, misfitEdit[language]);
   if (record.deleted) return { ...record, data: null };
 
-  const content = recordSchemas[record.type].safeParse(record.data, inLanguage(language));
+  const content = parsed<Fields>(recordSchemas[record.type], record.data, language);
   if (!content.success) return refuse(pushed, summarizeProblems(content.error));
   if (bytesOf(content.data) > syncLimits.bytesPerRecord) return refuse(pushed, tooLarge[language]);
   const data = pickFields(content.data, Object.keys(record.data as object));
 
   const parentType = recordParents[record.type]?.type;
   if (!parentType || givenParent === undefined) return { ...record, data };
-  const parent = recordSchemas[parentType].safeParse(givenParent, inLanguage(language));
+  const parent = parsed<Fields>(recordSchemas[parentType], givenParent, language);
   if (!parent.success) return refuse(pushed, `parent: ${summarizeProblems(parent.error)}`);
-  return { ...record, data, parent: parent.data };
+  return { parent: parent.data, ...record, data };
 }

@@ -46,7 +46,9 @@ export function replacement(held: RecordState | undefined, change: FreshChange):
   const { type, id, data, deviceId, edit } = change;
   // A winner from a slow clock still gets the later stamp.
   const updatedAt = stampAfter(held?.updatedAt, Date.parse(change.updatedAt));
-  const origin = { updatedAt, deviceId, at: latestOf(edit) || updatedAt };
+  const at = latestOf(edit) || updatedAt;
+  // Most records date from their revision, which needs no remembering.
+  const origin = at === updatedAt ? undefined : { updatedAt, deviceId, at };
   const defaults = Object.keys(data ?? {}).filter((field) => !held && !(field in edit.at));
   return { type, id, data, updatedAt, deviceId, mergeState: { origin, defaults } };
 }

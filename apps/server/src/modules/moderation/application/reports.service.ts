@@ -25,8 +25,8 @@ const noSuchItem = new Refusal(404, {
   de: 'Diesen Beitrag gibt es nicht mehr.',
 });
 const noSuchReport = new Refusal(404, {
-  en: 'This report is no longer there. Its sender has deleted their account.',
-  de: 'Diese Meldung gibt es nicht mehr. Die Person hat ihr Konto gelöscht.',
+  en: 'There is no such report. Its sender may have deleted their account.',
+  de: 'Diese Meldung gibt es nicht. Vielleicht hat die Person ihr Konto gelöscht.',
 });
 const ownItem = new Refusal(422, {
   en: 'This is yours, so edit or delete it instead of reporting it.',
@@ -122,17 +122,17 @@ export class ReportsService {
 
   /** For cases that have lost a report. Gives how many items are visible again. */
   private async reconsider(tx: Orm, affected: CaseRow[]): Promise<number> {
-    let restored = 0;
-    for (const one of affected) {
+    const restored: CaseRow[] = [];
+    for (const one of affected.filter(({ hidden }) => hidden)) {
       const isBacked = (await this.reports.voicesOn(tx, one.id)).length >= reportsToHide;
       // The case of a deleted item stays as it is, since the item is still hidden if it comes back.
-      if (one.hidden && (isBacked || !(await this.contentOf(tx, one)))) continue;
-      const isOpen = (await this.reports.openCategories(tx, one.id)).length > 0;
-      const change = one.hidden && (await this.setHidden(tx, one, false));
-      await this.cases.update(tx, one.id, { ...change, status: isOpen ? 'open' : 'closed' });
-      if (one.hidden) restored++;
+      if (isBacked || !(await this.contentOf(tx, one))) continue;
+      await this.cases.update(tx, one.id, await this.setHidden(tx, one, false));
+      restored.push(one);
     }
-    return restored;
+    const visible = [...affected.filter(({ hidden }) => !hidden), ...restored].map(({ id }) => id);
+    await this.reports.followReports(tx, visible);
+    return restored.length;
   }
 
   /** Gives the change to the case, which is what the item's author is told. */

@@ -88,6 +88,14 @@ export class ReportsRepository {
     return locked;
   }
 
+  /** Each of these cases is open if, and only if, it has an open report. */
+  async followReports(tx: Orm, caseIds: string[]): Promise<void> {
+    await tx.execute(sql`update moderation_cases set updated_at = now(),
+      status = case when exists (select from reports
+        where case_id = moderation_cases.id and reports.status = 'open') then 'open' else 'closed' end
+      where id = any(${idArray(caseIds)})`);
+  }
+
   closeOfAccount(tx: Orm, userId: string): Promise<CaseRow[]> {
     return this.closeWhere(tx, eq(reports.reporterId, userId));
   }
@@ -126,15 +134,20 @@ export class ReportsRepository {
   async latestOn(orm: Orm, caseIds: string[]): Promise<CaseReport[]> {
     const rows = await rowsOf<CaseReport>(
       orm,
-      sql`select id, "caseId", reason, category, status, to_json(created_at) as "createdAt",
-          (select count(distinct mailbox)::int from reports join users on users.id = reporter_id
-            where case_id = wanted and status = 'open') as "openReports",
-          (select count(distinct case_id)::int from reports where status = 'open'
+      sql`with latest as (
+          select shown.* from unnest(${idArray(caseIds)}) as wanted, lateral (
+            select * from reports where case_id = wanted
+            order by updated_at desc limit ${reportsShown}) as shown
+        ), senders as materialized (
+          select reporter_id, (select count(distinct case_id)::int from reports where status = 'open'
             and ${isSamePerson(sql`reporter_id`, sql`latest.reporter_id`)}) as "openByReporter"
-        from unnest(${idArray(caseIds)}) as wanted, lateral (
-          select *, case_id as "caseId" from reports
-          where case_id = wanted order by updated_at desc limit ${reportsShown}
-        ) as latest`,
+          from latest group by reporter_id
+        )
+        select id, case_id as "caseId", reason, category, status, "openByReporter",
+          to_json(created_at) as "createdAt",
+          (select count(distinct mailbox)::int from reports join users on users.id = reporter_id
+            where case_id = latest.case_id and status = 'open') as "openReports"
+        from latest join senders using (reporter_id) order by updated_at desc`,
     );
     return rows.map((row) => ({ ...row, createdAt: new Date(row.createdAt).toISOString() }));
   }

@@ -1,6 +1,6 @@
 import type { FactName } from '@caravan/schema';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, gt, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Orm } from '../../../core/database/database';
 import { isSamePerson } from '../../../core/database/mailboxes';
 import { idArray } from '../../../core/database/statements';
@@ -9,7 +9,7 @@ import { pitches } from './pitches.table';
 
 type NewClaim = Omit<typeof factClaims.$inferSelect, 'claimedAt'>;
 /** `isOwn` holds for every account of the viewer's mailbox. */
-export type FactClaim = typeof factClaims.$inferSelect & { isOwn: boolean };
+export type FactClaim = Omit<typeof factClaims.$inferSelect, 'authorId'> & { isOwn: boolean };
 
 const about = (pitchId: string, facts: FactName[]) =>
   and(eq(factClaims.pitchId, pitchId), inArray(factClaims.fact, facts));
@@ -17,14 +17,24 @@ const about = (pitchId: string, facts: FactName[]) =>
 /** Writes need the pitch's lock. */
 @Injectable()
 export class FactClaimsRepository {
-  /** Newest first. */
+  /** Newest first. Of others' equal confirmations, which pile up for years, only the newest. */
   of(orm: Orm, pitchIds: readonly string[], viewerId: string): Promise<FactClaim[]> {
     const isOwn = sql<boolean>`${isSamePerson(sql`author_id`, viewerId)}`;
+    const { pitchId, fact, claim, isSuggestion } = factClaims;
+    const claimedAt = sql`max(claimed_at)`.mapWith(factClaims.claimedAt);
     return orm
-      .select({ ...getTableColumns(factClaims), isOwn })
+      .select({ isOwn, pitchId, fact, claim, isSuggestion, claimedAt })
       .from(factClaims)
       .where(sql`pitch_id = any(${idArray(pitchIds)})`)
-      .orderBy(desc(factClaims.claimedAt));
+      .groupBy(
+        sql`1`,
+        pitchId,
+        fact,
+        claim,
+        isSuggestion,
+        sql`case when is_suggestion then author_id end`,
+      )
+      .orderBy(desc(claimedAt));
   }
 
   madeBy(orm: Orm, authorId: string) {

@@ -1,7 +1,7 @@
 // The built commands as processes.
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { assessLoad } from '@caravan/rules';
 import { cliPath, scratchFolder } from '@caravan/testkit';
@@ -68,10 +68,14 @@ test('a server can fill its directory as it starts', async () => {
   ]);
 });
 
-test('a wrong path or database is named in one line', async () => {
+test('a wrong path, setting or database is named without a stack trace', async () => {
   server = await startBuiltServer(await onPostgres());
   const readOnly = `${(await onPostgres()).DATABASE_URL}?options=-c+default_transaction_read_only=on`;
+  mkdirSync(join(server.env.DATA_DIR, 'database'), { recursive: true });
+  writeFileSync(join(server.env.DATA_DIR, 'database/PG_VERSION'), 'damaged');
   for (const [settings, args, cause] of [
+    [{ DATABASE_URL: '' }, [], /^Cannot open the database.*\n.*backup.\n$/],
+    [{ PHOTO_QUOTA_MB: '2GB' }, [], /without a unit/],
     [{}, ['--import', 'missing.json'], /^There is no file \/.*missing.json.\n$/],
     [{ DATABASE_URL: '', DATA_DIR: cliPath }, [], /^DATA_DIR must be a writable folder.*\n$/],
     [{ DATABASE_URL: readOnly }, [], /^Cannot set up the database.*read-only.*\n$/],

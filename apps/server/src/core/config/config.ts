@@ -4,11 +4,13 @@ import { OperatorError } from '../errors/operator-error';
 
 export const isLoopback = (host: string) => /^(127(\.\d+){3}|\[?::1\]?|localhost)$/i.test(host);
 
+const number = z.coerce.number({ error: 'Expected a number, without a unit or commas' });
+
 const environmentSchema = z
   .object({
     NODE_ENV: z.string().default('development'),
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PORT: number.int().min(0).max(65_535).default(3000),
     DATA_DIR: z
       .string()
       .default('data')
@@ -20,7 +22,7 @@ const environmentSchema = z
       })
       .optional(),
     /** How long a request waits for one query on PostgreSQL. 0 is without limit. */
-    DATABASE_TIMEOUT_SECONDS: z.coerce.number().min(0).max(3600).default(30),
+    DATABASE_TIMEOUT_SECONDS: number.min(0).max(3600).default(30),
     SMTP_URL: z
       .url({
         protocol: /^smtps?$/,
@@ -34,9 +36,9 @@ const environmentSchema = z
     S3_REGION: z.string().default('eu-central-1'),
     S3_ACCESS_KEY_ID: z.string().optional(),
     S3_SECRET_ACCESS_KEY: z.string().optional(),
-    PHOTO_QUOTA_MB: z.coerce.number().positive().default(2048),
+    PHOTO_QUOTA_MB: number.positive().default(2048),
     /** How many proxies stand in front, whose X-Forwarded-For entries are believed. */
-    TRUSTED_PROXIES: z.coerce.number().int().min(0).max(5).default(0),
+    TRUSTED_PROXIES: number.int().min(0).max(5).default(0),
     /** Where the browser preview sends crash reports. The phone app has it built in. */
     CARAVAN_SENTRY_DSN: z
       .url({ protocol: /^https?$/, error: 'Expected https://key@host/project' })

@@ -191,3 +191,14 @@ test('pages come for the pitches that the caller can see', async () => {
   ]);
   expect((await read(ann, '/pitches/pages', { ids })).items).toHaveLength(2);
 });
+
+test('filters are read as people write them, or refused with an example', async () => {
+  const { api } = await server.signIn();
+  for (const via of ['via=48.78,9.18;45.6,10.7;', 'via=48.78,9.18&via=45.6,10.7'])
+    await api.get(`/pitches?${via}`).expect(200);
+  await api
+    .get('/pitches')
+    .query({ currency: '€' })
+    .expect(422, /such as EUR/);
+  await server.stranger.get('/docs-json').expect(200, /great circles between these stops/);
+});

@@ -24,7 +24,7 @@ export function queryChoices<const Choice extends string>(choices: readonly Choi
   );
 }
 
-/** Positions in a query string, as `48.78,9.18;45.6,10.7`. */
+/** Positions in a query string, as `48.78,9.18;45.6,10.7` or as a repeated parameter. */
 export function queryPositions(least: number, most: number) {
   const position = z.strictObject({
     lat: queryNumber(latitudeField),
@@ -32,8 +32,11 @@ export function queryPositions(least: number, most: number) {
   });
   return z.preprocess(
     (value) =>
-      String(value)
+      [value]
+        .flat()
+        .join(';')
         .split(';')
+        .filter((pair) => pair.trim())
         .map((pair) => {
           const [lat, ...lon] = pair.split(',');
           return { lat, lon: lon.join(' ') };

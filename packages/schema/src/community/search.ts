@@ -18,26 +18,40 @@ export const areaLimits = { pitches: 3000, pageSize: 100, reviews: 20, tips: 10 
 
 /** Send a query through `toQueryParams`. */
 const filtersSchema = z.object({
-  /** Words in the pitch's names or town, in any order, as people type them. */
-  q: textField(0, searchLimits.queryLength).optional(),
-  /** Any of these. */
-  type: queryChoices(pitchTypes).optional(),
-  minRating: queryNumber(z.number().min(1).max(5)).optional(),
-  /** All of these, known to be there. */
-  facilities: queryChoices(facilities).optional(),
-  /** "Fits my caravan": leaves out what is known to refuse caravans or an outfit this long. */
-  outfitM: queryNumber(z.number().min(1).max(40)).optional(),
-  /** At least this many official stars, known to be there. */
-  minStars: queryNumber(z.int().min(1).max(5)).optional(),
-  /** Known to cost at most this a night, in `currency` or else euros. */
-  maxPrice: queryNumber(z.number().min(0).max(1_000_000)).optional(),
-  currency: currencyField.optional(),
-  /** Leaves out what is known to be closed on that day, or on any day up to `openUntil`. */
-  openOn: dateField.optional(),
-  openUntil: dateField.optional(),
-  /** "On the way": only what lies `within` so many km of the straight lines between these. */
-  via: queryPositions(2, searchLimits.stops).optional(),
-  within: queryNumber(z.number().positive().max(searchLimits.withinKm)).optional(),
+  q: textField(0, searchLimits.queryLength)
+    .optional()
+    .describe("Words in the pitch's names or town, in any order, as people type them."),
+  type: queryChoices(pitchTypes).optional().describe('Any of these.'),
+  minRating: queryNumber(z.number().min(1).max(5))
+    .optional()
+    .describe("The campers' rating as it is shown, from this up."),
+  facilities: queryChoices(facilities).optional().describe('All of these, known to be there.'),
+  outfitM: queryNumber(z.number().min(1).max(40))
+    .optional()
+    .describe(
+      'Leaves out what is known to refuse caravans or to be shorter, to 10 cm. A length that a reviewer got in with counts.',
+    ),
+  minStars: queryNumber(z.int().min(1).max(5))
+    .optional()
+    .describe('At least this many official stars, known to be there.'),
+  maxPrice: queryNumber(z.number().min(0).max(1_000_000))
+    .optional()
+    .describe(
+      'Free, or known to cost at most this a night. What reviewers paid counts before the listed price.',
+    ),
+  currency: currencyField.optional().describe('That of maxPrice; EUR unless given.'),
+  openOn: dateField.optional().describe('Leaves out what is known to be closed on this day.'),
+  openUntil: dateField
+    .optional()
+    .describe('With openOn, leaves out what is known to be closed on any day up to this one.'),
+  via: queryPositions(2, searchLimits.stops)
+    .optional()
+    .describe(
+      'Only what lies near the great circles between these stops, as 48.78,9.18;45.6,10.7.',
+    ),
+  within: queryNumber(z.number().positive().max(searchLimits.withinKm))
+    .optional()
+    .describe(`Km from the way of via; ${searchLimits.usualWithinKm} unless given.`),
 });
 export type PitchFilters = z.infer<typeof filtersSchema>;
 
@@ -73,8 +87,9 @@ export const pitchSearchSchema = z
     ...filtersSchema.shape,
     lat: queryNumber(latitudeField).optional(),
     lon: queryNumber(longitudeField).optional(),
-    /** In km around the position. Without it, distance is no limit. */
-    radius: queryNumber(z.number().positive().max(searchLimits.radiusKm)).optional(),
+    radius: queryNumber(z.number().positive().max(searchLimits.radiusKm))
+      .optional()
+      .describe('Km around the position. Without it, distance is no limit.'),
     /** "Search this area": only what lies within these edges. */
     ...edgesSchema.partial().shape,
     sort: z.enum(pitchSorts).optional(),

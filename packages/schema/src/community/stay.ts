@@ -6,7 +6,13 @@ export const currencyField = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/);
+  .refine(
+    (code) => /^[A-Z]{3}$/.test(code),
+    saying({
+      en: 'Give a currency’s code, such as EUR.',
+      de: 'Bitte einen Währungscode wie EUR angeben.',
+    }),
+  );
 
 /** What a review may rate besides the whole. `access` is the way in with a caravan. */
 export const aspects = ['access', 'quiet', 'sanitary'] as const;

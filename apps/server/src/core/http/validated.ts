@@ -46,7 +46,12 @@ export function ValidBody(schema: z.ZodType): ParameterDecorator {
 export function ValidQuery(schema: z.ZodType): ParameterDecorator {
   const { properties = {}, required = [] } = describe(schema, 'input');
   const documentation = Object.entries(properties).map(([name, property]) =>
-    ApiQuery({ name, required: required.includes(name), schema: property }),
+    ApiQuery({
+      name,
+      description: (property as SchemaObject).description ?? '',
+      required: required.includes(name),
+      schema: property,
+    }),
   );
   return validated(schema, (request) => request.query, documentation);
 }

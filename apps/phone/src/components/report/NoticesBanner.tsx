@@ -1,19 +1,25 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useCallback } from 'react';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useTranslation } from '@/hooks/useTranslation';
 import { trustApi } from '@/store/community/trustApi';
 import { Banner } from '../Banner';
 import { itemsOf } from '../QueryStates';
+
+/** Home is passed between any two tools, which should not wake the radio each time. */
+const freshMs = 60_000;
 
 /** Tells an author that something of theirs was hidden or is back, until they have read it. */
 export function NoticesBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notices = trustApi.useNoticesInfiniteQuery(undefined);
-  const { refetch } = notices;
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useFocusEffect(
+    useLatestCallback(() => {
+      if (Date.now() - (notices.startedTimeStamp ?? Infinity) > freshMs) void notices.refetch();
+    }),
+  );
 
   const unseen = itemsOf(notices, ({ id }) => id).filter(({ seen }) => !seen);
   if (unseen.length === 0) return null;

@@ -189,6 +189,26 @@ describe('advice', () => {
   });
 });
 
+describe('adding', () => {
+  test('twice from a search adds two of the same', async () => {
+    const { table } = await openPlanner();
+    press('Add items');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'camping chair');
+    for (let count = 0; count < 2; count++)
+      fireEvent.press(screen.getAllByRole('button', { name: /^Add (?!items)/ })[0]);
+    expect(table('loadItem')).toMatchObject([{ name: 'Camping chair', qty: 2 }]);
+  });
+
+  test('an item of one’s own says where it went', async () => {
+    await openPlanner();
+    press('Add items');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Guitar');
+    fireEvent.changeText(screen.getByLabelText('Mass of one'), '4');
+    press(/^Add to:/);
+    expect(await screen.findByText(/^Guitar → .*left$/)).toBeOnTheScreen();
+  });
+});
+
 describe('plans', () => {
   test('set their own tank level, and a new one keeps what is on board', async () => {
     await openPlanner({ fittings: [tank] });

@@ -141,7 +141,10 @@ export function AdviceBar(props: Props) {
             </AppText>
           )}
           {!isEmpty && (
-            <AppText variant="chip" tone="accent">{` ${t('load.advice.more')}\u00a0›`}</AppText>
+            <AppText
+              variant="chip"
+              tone="accent"
+            >{` ${t(`load.advice.${steps.begun ? 'see' : 'more'}`)}\u00a0›`}</AppText>
           )}
         </AppText>
       </Tappable>

@@ -8,7 +8,7 @@ import {
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
@@ -66,7 +66,7 @@ export function MoveTo({ planner: { caravan, items }, item, onMove }: Props) {
           <StatusText
             status={status}
             guessed={after.verdict.guessed}
-            text={objection ? `${figure}, ${objection}` : figure}
+            text={objection ? `${figure} · ${objection}` : figure}
           />
         )}
       </Card>
@@ -76,11 +76,16 @@ export function MoveTo({ planner: { caravan, items }, item, onMove }: Props) {
   return (
     <>
       <Row>
-        <AppText variant="heading" role="heading" style={styles.title}>
-          {item.qty > 1
-            ? t('load.item.howMany', { count: qty, of: item.qty })
-            : t('load.item.moveTo')}
-        </AppText>
+        <View style={styles.title}>
+          <AppText variant="heading" role="heading">
+            {item.qty > 1
+              ? t('load.item.howMany', { count: qty, of: item.qty })
+              : t('load.item.moveTo')}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {t('load.item.afterwards', { figure: words.tongueTerm(caravan) })}
+          </AppText>
+        </View>
         {item.qty > 1 && (
           <>
             <IconButton

@@ -12,6 +12,7 @@ import { confirmDiscard } from '@/components/form/discard';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/sheet/Sheet';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLoadWords } from '@/hooks/useLoadWords';
 import type { PlanItem } from '@/hooks/useOutfit';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -19,6 +20,7 @@ import { space } from '@/theme';
 import { habitsOf, type Offer } from '../../offers';
 import { ItemAmounts, ItemName, useItemForm } from '../items/ItemFields';
 import { PlaceList } from '../items/PlaceList';
+import { StatusText } from '../StatusText';
 import type { SheetProps } from './openSheet';
 
 const blank = { name: '', massKg: null as unknown as number, qty: 1 };
@@ -32,6 +34,8 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
   const form = useItemForm(blank);
   const [query, massKg] = useWatch({ control: form.control, name: ['name', 'massKg'] });
   const [picked, setPicked] = useState<Offer>();
+  const [added, setAdded] = useState<string>();
+  useAnnouncement(added);
   const [tab, setTab] = useState(place && load.placeKg[place] > 0 ? 'contents' : 'catalogue');
 
   const isNamed = query.trim() !== '';
@@ -42,12 +46,15 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
   const clear = () => {
     form.reset(blank);
     setPicked(undefined);
+    setAdded(undefined);
   };
   const submit = () =>
     void form.handleSubmit((values) => {
-      planner.addItem({ ...(source && habitsOf(source)), ...values }, placeFor(source));
+      const to = placeFor(source);
+      planner.addItem({ ...(source && habitsOf(source)), ...values }, to);
       clear();
       if (place) setTab('contents');
+      else setAdded(`${words.item(values)} → ${words.place(caravan, to)}`);
     })();
 
   function onPick(offer: Offer) {
@@ -58,12 +65,12 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
     setPicked(offer);
     form.reset({ name: offer.name, massKg: offer.massKg, qty: 1 });
   }
+  // The search stays, so that a second tap adds one more of the same.
   function onAdd(offer: Offer) {
     planner.addItem(
       { ...habitsOf(offer), name: offer.name, massKg: offer.massKg, qty: 1 },
       placeFor(offer),
     );
-    if (query !== '') clear();
   }
 
   // A word typed only to search is no loss; a mass is.
@@ -74,7 +81,7 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
   }
 
   const limitKg = [...caravan.zones, ...caravan.racks].find(({ code }) => code === place)?.limitKg;
-  const header = place && (
+  const header = place ? (
     <View style={styles.header}>
       <Choice
         hideLabel
@@ -95,7 +102,9 @@ export function PlaceSheet({ planner, show, place }: SheetProps & { place?: Plac
         </AppText>
       ) : null}
     </View>
-  );
+  ) : added ? (
+    <StatusText status="green" text={added} />
+  ) : undefined;
   // Below the matches, which would otherwise lie under the keyboard.
   const ownEntry = isNamed ? (
     <>

@@ -26,7 +26,8 @@ export function ItemSheet({ planner, item, onClose }: Props) {
   const form = useItemForm({ name: item.name, massKg: item.massKg, qty: item.qty });
   const values = useWatch({ control: form.control });
   const typed = form.schema.safeParse(values);
-  const { defaultValues: kept } = form.formState;
+  const { defaultValues: kept, errors } = form.formState;
+  const hasErrors = Object.keys(errors).length > 0;
 
   // Only what was typed here is written, so an edit that arrives from another device survives.
   const edits = Object.fromEntries(
@@ -37,9 +38,10 @@ export function ItemSheet({ planner, item, onClose }: Props) {
   const edited = Object.keys(edits).length > 0 ? { ...item, ...edits } : item;
 
   // At once, or the error would vanish at the next tap and move what is tapped.
+  const { clearErrors } = form;
   useEffect(() => {
-    if (typed.success) form.clearErrors();
-  }, [form, typed.success]);
+    if (typed.success && hasErrors) clearErrors();
+  }, [clearErrors, hasErrors, typed.success]);
 
   function keep() {
     if (!typed.success) return void form.trigger();

@@ -41,3 +41,17 @@ test('a double tap acts once, and a sheet is dragged shut by its handle', async 
   await finger.lift();
   await expect(sheet).toHaveCount(0);
 });
+
+test('a notice lets a tap through to what lies under it', async ({ page, server, account }) => {
+  await openWithCaravan(page, server, account, [{ name: 'Gas test', intervalMonths: 12 }]);
+  await button(page, /^Maintenance/)
+    .first()
+    .click();
+  await button(page, 'Mark done: Gas test').click();
+  await button(page, 'Save').click();
+  const takesTaps = await page.getByText('Added to the history').evaluate((words) => {
+    const { x, y } = words.getBoundingClientRect();
+    return words.closest('[aria-live]').contains(document.elementFromPoint(x + 5, y + 5));
+  });
+  expect(takesTaps).toBe(false);
+});

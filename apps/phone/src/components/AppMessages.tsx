@@ -44,6 +44,7 @@ export function Notice() {
       duration={4000}
       onDismiss={() => dispatch(showNotice(null))}
       wrapperStyle={styles.notice}
+      pointerEvents="none"
     >
       {notice}
     </Snackbar>

@@ -473,6 +473,19 @@ test('a saved pitch follows the account and opens offline', async ({
   await tablet.close();
 });
 
+test('the list comes back by itself once the server does', async ({ page, server, account }) => {
+  const here = { lat: 35, lon: 138 };
+  await addPitches(server, account, [{ name: 'Tea Field', ...here }]);
+  await page.clock.install();
+  await page.route(`${server.url}/pitches**`, (route) => route.abort());
+  await openPitches(page, server, account, here);
+  await expect(page.getByText(offlineBanner)).toBeVisible();
+  await page.unrouteAll();
+  await page.clock.fastForward('00:16');
+  await expect(row(page, 'Tea Field')).toBeVisible();
+  await expect(page.getByText(offlineBanner)).toHaveCount(0);
+});
+
 test('a refusal shows the message of the server, and can be retried', async ({
   page,
   server,

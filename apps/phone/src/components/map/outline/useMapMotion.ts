@@ -1,14 +1,8 @@
 import type { PlanePoint } from '@caravan/rules';
 import { startTransition, useState } from 'react';
-import {
-  cancelAnimation,
-  Easing,
-  useAnimatedReaction,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { type Camera, dragged, drift, overdraw, zoomed } from './camera';
+import { type Camera, drift, overdraw } from './camera';
 
 export interface Drawing {
   /** What is drawn is laid out from here. It outlasts drags, so they move nothing but the layer. */

@@ -13,7 +13,7 @@ export function usePagesAhead(pitches: readonly Pitch[]): void {
   const ids = useByValue(pitches.slice(0, firstRows).map(({ id }) => id));
   useEffect(() => {
     if (ids.length === 0) return undefined;
-    const timer = setTimeout(() => prefetch(ids), restMs);
+    const timer = setTimeout(() => void prefetch(ids), restMs);
     return () => clearTimeout(timer);
   }, [ids, prefetch]);
 }

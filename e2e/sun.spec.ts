@@ -220,6 +220,8 @@ test('a sighting along a shadow takes out the compass error, and a mix-up is ref
   await expect(page.getByText('Now 285°')).toBeVisible();
   await button(page, 'Align on sun').click();
   await page.getByRole('radio', { name: 'At the sun' }).click();
+  // A phone that is held flat easily turns its screen.
+  await page.setViewportSize({ width: 844, height: 390 });
   await button(page, 'It points that way now').click();
   await expect(page.getByRole('alert')).toContainText('sun or shadow');
   await expectAccessible(page);

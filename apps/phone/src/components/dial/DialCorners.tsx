@@ -4,13 +4,11 @@ import CompassIcon from 'lucide-react-native/icons/compass';
 import Navigation from 'lucide-react-native/icons/navigation-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
 import { Icon, type Glyph } from '../Icon';
 import { Tappable, type TappableProps } from '../Tappable';
-import { AlignSheet } from './AlignSheet';
 import { isTurnedByHand, type Compass } from './compass';
 import { usePaced } from './paced';
 import { useHeadingUp } from './useHeadingUp';
@@ -43,11 +41,11 @@ export interface DialCornersProps {
 }
 
 /** The dial's own controls, in the room that a circle leaves. */
-export function DialCorners({ compass, position, stepDeg, onTurned }: DialCornersProps) {
+export function DialCorners(props: DialCornersProps & { onAlign: () => void }) {
+  const { compass, position, stepDeg, onTurned, onAlign } = props;
   const { t } = useTranslation();
   const [isHeadingUp, setHeadingUp] = useHeadingUp();
   const { correctionDeg } = useSunCorrection(position);
-  const [isAligning, setAligning] = useState(false);
   const isLive = usePaced(compass.reading, ({ sensor }) => sensor === 'live');
   const isByHand = usePaced(compass.reading, isTurnedByHand);
   const step = (deg: number) => ({
@@ -67,7 +65,7 @@ export function DialCorners({ compass, position, stepDeg, onTurned }: DialCorner
           words={t('dial.align.short')}
           aria-label={t('dial.align.open')}
           isOn={correctionDeg !== null}
-          onPress={() => setAligning(true)}
+          onPress={onAlign}
           style={styles.topLeft}
         />
       )}
@@ -84,9 +82,6 @@ export function DialCorners({ compass, position, stepDeg, onTurned }: DialCorner
           <Corner icon={RotateCcw} {...step(-stepDeg)} style={styles.bottomLeft} />
           <Corner icon={RotateCw} {...step(stepDeg)} style={styles.bottomRight} />
         </>
-      )}
-      {isAligning && (
-        <AlignSheet compass={compass} position={position} onClose={() => setAligning(false)} />
       )}
     </>
   );

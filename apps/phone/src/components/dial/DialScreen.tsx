@@ -2,12 +2,13 @@ import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWide } from '@/hooks/useIsWide';
 import { space } from '@/theme';
 import { Row } from '../Row';
 import { Screen } from '../Screen';
+import { AlignSheet } from './AlignSheet';
 import { DialCorners, type DialCornersProps } from './DialCorners';
 import { NorthNote } from './NorthNote';
+import { useIsSideBySide } from './useIsSideBySide';
 
 /** What stands above and below the dial at the usual size of text, in points. */
 const heights = { header: 66, choice: 52, headline: 82, footer: 62, tabBar: 58 };
@@ -24,7 +25,7 @@ function useDialSize(isWide: boolean, detailsHeight: number, measuredRoom?: numb
   const down = height - top - bottom - heights.header - (isTab ? heights.tabBar : 0);
   if (isWide) return Math.min((across - space.xl) / 2, down - space.sm, 620);
   const room = down - heights.choice - heights.headline - heights.footer;
-  const wanted = Math.min(across, Math.max(SMALL_DIAL, room - detailsHeight), 460);
+  const wanted = Math.min(across, Math.max(SMALL_DIAL, room - detailsHeight), 560);
   return Math.min(wanted, Math.max(SMALLEST_DIAL, Math.floor(measuredRoom ?? room)));
 }
 
@@ -46,7 +47,9 @@ interface Props extends DialCornersProps {
 export function DialScreen(props: Props) {
   const { title, subtitle, actions, choice, headline, dial, detailsHeight, children } = props;
   const { compass, position, stepDeg, onTurned } = props;
-  const isWide = useIsWide();
+  const isWide = useIsSideBySide();
+  // Not kept by the corners, which are mounted anew when the screen turns.
+  const [isAligning, setAligning] = useState(false);
   const [viewHeight, setViewHeight] = useState(0);
   const [wordsHeight, setWordsHeight] = useState(0);
   const room = viewHeight && wordsHeight ? viewHeight - wordsHeight - space.sm : undefined;
@@ -54,7 +57,10 @@ export function DialScreen(props: Props) {
   const stage = (
     <View>
       {dial(size)}
-      <DialCorners compass={compass} position={position} stepDeg={stepDeg} onTurned={onTurned} />
+      <DialCorners
+        {...{ compass, position, stepDeg, onTurned }}
+        onAlign={() => setAligning(true)}
+      />
     </View>
   );
   const buttons = <Row style={styles.buttons}>{props.buttons}</Row>;
@@ -93,6 +99,9 @@ export function DialScreen(props: Props) {
           <NorthNote position={position} />
         </ScrollView>
       </View>
+      {isAligning && (
+        <AlignSheet compass={compass} position={position} onClose={() => setAligning(false)} />
+      )}
     </Screen>
   );
 }

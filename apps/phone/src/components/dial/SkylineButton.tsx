@@ -14,7 +14,7 @@ export function SkylineButton({ position }: { position: Position }) {
     <Button
       {...dialButton}
       kind="outline"
-      icon={Trees}
+      icon={length > 0 ? undefined : Trees}
       label={length > 0 ? t('dial.editSkyline', { parts: length }) : t('dial.addTrees')}
       onPress={() => navigation.navigate('Skyline', { position })}
     />

@@ -24,9 +24,9 @@ export const dial: typeof en = {
   goodEnough: 'Gut, wie es ist',
   gainsLittle: 'Drehen auf {{best}}° bringt fast nichts',
   turnFreely: 'Frei drehen',
-  northUp: 'Nord oben',
+  northUp: 'Genordet',
   headingUp: 'Dreht mit',
-  toHeadingUp: 'Nord oben. Kompass mitdrehen lassen',
+  toHeadingUp: 'Genordet. Kompass mitdrehen lassen',
   toNorthUp: 'Dreht mit. Norden oben lassen',
   lastPlace: 'Dein letzter Ort',
   noNewPosition:

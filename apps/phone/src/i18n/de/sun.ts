@@ -44,8 +44,8 @@ export const sun: typeof en = {
     },
   },
   portable: {
-    restOfDay: 'Für den Rest des Tages: {{deg}}° {{point}}, Neigung {{tilt}}°',
-    wholeDay: 'Für einen ganzen Tag: {{deg}}° {{point}}, Neigung {{tilt}}°',
+    restOfDay: 'Rest des Tages: {{deg}}° {{point}}, Neigung {{tilt}}°',
+    wholeDay: 'Ganzer Tag: {{deg}}° {{point}}, Neigung {{tilt}}°',
     hint: 'Halte das Handy in Blickrichtung des Moduls',
   },
   verdict: {

@@ -3,8 +3,8 @@ import type { Caravan } from '@caravan/schema';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { usePaced } from '@/components/dial/paced';
+import { useIsSideBySide } from '@/components/dial/useIsSideBySide';
 import { Row } from '@/components/Row';
-import { useIsWide } from '@/hooks/useIsWide';
 import { space, usePalette } from '@/theme';
 import type { Level } from '../hooks/useLevel';
 import { CornerHeights } from './CornerHeights';
@@ -39,7 +39,7 @@ function Supports({ level, caravan }: Props) {
 export function LevelDrawing({ level, caravan }: Props) {
   const palette = usePalette();
   const { width, height } = useWindowDimensions();
-  const isWide = useIsWide();
+  const isWide = useIsSideBySide();
   const columnWidth = isWide ? width / 2 : width;
   // Short enough to be seen whole on a phone that lies on its side.
   const scale = Math.min(260, columnWidth * 0.44, height * 0.35) / box.width;

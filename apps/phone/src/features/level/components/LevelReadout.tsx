@@ -6,8 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Choice } from '@/components/Choice';
 import { EmptyState } from '@/components/EmptyState';
+import { useIsSideBySide } from '@/components/dial/useIsSideBySide';
 import { Row } from '@/components/Row';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
 import { space } from '@/theme';
 import { useBeep } from '../hooks/useBeep';
@@ -20,7 +20,7 @@ const beepSteps = ['off', ...levelSteps] as const;
 
 export function LevelReadout({ level, caravan }: { level: Level; caravan: Caravan | undefined }) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const isWide = useIsSideBySide();
   const [beepStep, setBeepStep] = useBeep(level);
   const beep = (
     <Choice

@@ -1,9 +1,11 @@
 import { bandsDeg, dishAim, obstacleBefore, type SkyDirection } from '@caravan/rules';
+import { useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Dial } from '@/components/dial/Dial';
-import { DialScreen } from '@/components/dial/DialScreen';
+import { dialButton, DialScreen } from '@/components/dial/DialScreen';
 import { Grip } from '@/components/dial/Grip';
 import { Headline } from '@/components/dial/Headline';
 import { SkylineButton } from '@/components/dial/SkylineButton';
@@ -15,7 +17,7 @@ import { PositionButton } from '@/components/position/PositionButton';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useSatellite } from '../hooks/useSatellite';
 import { DishAngles, DishNotes } from './DishAngles';
-import { SatelliteButton } from './SatelliteButton';
+import { SatelliteSheet } from './SatelliteSheet';
 import { SatelliteSky } from './SatelliteSky';
 import { TiltGauge } from './TiltGauge';
 
@@ -41,6 +43,7 @@ export function SatelliteFinder({ place }: { place: Place }) {
   const { position } = place;
   const { orbitalLonDeg, listed, nameAt } = useSatellite();
   const [skyline] = useSkyline(position);
+  const [isChoosing, setChoosing] = useState(false);
   const aim = dishAim(position, orbitalLonDeg);
   const targetDeg = aim.elevationDeg < 0 ? null : aim.azimuthDeg;
   const bandDeg = bandsDeg.dish;
@@ -84,7 +87,12 @@ export function SatelliteFinder({ place }: { place: Place }) {
       buttons={
         <>
           <SkylineButton position={position} />
-          <SatelliteButton name={name} />
+          <Button
+            {...dialButton}
+            testID="satellite"
+            label={name}
+            onPress={() => setChoosing(true)}
+          />
         </>
       }
     >
@@ -98,6 +106,7 @@ export function SatelliteFinder({ place }: { place: Place }) {
           <DishNotes skewDeg={aim.skewDeg} isAstra={listed?.name === 'Astra'} />
         </>
       )}
+      {isChoosing && <SatelliteSheet onClose={() => setChoosing(false)} />}
     </DialScreen>
   );
 }

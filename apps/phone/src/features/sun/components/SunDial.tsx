@@ -53,7 +53,6 @@ export function SunDial(props: Props) {
         {!isPortable && targetDeg !== null && <GhostCaravan shape={shape} headingDeg={targetDeg} />}
       </DialLayer>
       <SunHours day={stay.day} />
-      {isToday && <SunNow plan={plan} />}
       <HeadingLayer
         deg={compass.drawnDeg}
         testID={isPortable ? 'portable-panel' : 'caravan-drawing'}
@@ -71,6 +70,7 @@ export function SunDial(props: Props) {
         )}
       </HeadingLayer>
       {hasSun && <MovingSun path={path} minute={time.drawn} size={size} />}
+      {isToday && <SunNow plan={plan} />}
     </Dial>
   );
 }

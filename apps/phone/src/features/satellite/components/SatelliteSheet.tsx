@@ -2,7 +2,6 @@ import { satellites } from '@caravan/rules';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
-import { dialButton } from '@/components/dial/DialScreen';
 import { NumberField } from '@/components/form/NumberField';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -10,7 +9,7 @@ import { useSatellite } from '../hooks/useSatellite';
 
 const range = { min: 0, max: 180 };
 
-function SatelliteSheet({ onClose }: { onClose: () => void }) {
+export function SatelliteSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { orbitalLonDeg, listed, nameAt, choose } = useSatellite();
   const [isOther, setOther] = useState(!listed);
@@ -68,15 +67,5 @@ function SatelliteSheet({ onClose }: { onClose: () => void }) {
         </>
       )}
     </Sheet>
-  );
-}
-
-export function SatelliteButton({ name }: { name: string }) {
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <>
-      <Button {...dialButton} testID="satellite" label={name} onPress={() => setOpen(true)} />
-      {isOpen && <SatelliteSheet onClose={() => setOpen(false)} />}
-    </>
   );
 }

@@ -132,6 +132,7 @@ describe('uploading', () => {
     jest.spyOn(os, 'tmpdir').mockReturnValue(join(server.config.DATA_DIR, 'missing'));
     await sendFile(api, await samplePhoto()).expect(503, /temporary files/);
     await api.get('/me/export/archive').expect(503, /temporary files/);
+    expect(server.logLines.join()).toContain('temporary files');
   });
 
   test('a request without the file, or with one over 5 MB, is told so', async () => {

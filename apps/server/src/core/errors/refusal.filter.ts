@@ -52,7 +52,9 @@ export class RefusalFilter implements ExceptionFilter {
     const request = host.switchToHttp().getRequest<FastifyRequest>();
     const reply = host.switchToHttp().getResponse<FastifyReply>();
     const { status, wording, retryAfterSeconds, details } = refusalFor(error);
-    if (status >= 500) request.log.error({ err: error }, 'request failed');
+    // A refusal is made once, so its stack says nothing. Its words name the cause.
+    const cause = error instanceof Refusal ? { reason: wording.en } : { err: error };
+    if (status >= 500) request.log.error(cause, 'request failed');
     // Fastify would hang up on a body that is still arriving, and its sender would miss the reason.
     reply.removeHeader('connection');
     if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);

@@ -11,7 +11,6 @@ ignoredBuiltDependencies:
   - '@sentry/cli'
   - '@swc/core'
   - esbuild
-  - koffi
   - sharp
 patchedDependencies:
   '@shopify/flash-list@2.3.3': patches/@shopify__flash-list@2.3.3.patch

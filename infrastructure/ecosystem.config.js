@@ -7,7 +7,8 @@ module.exports = {
     script: join(__dirname, '../apps/server/release/bin/caravan-load.js'),
     args: 'serve',
     node_args: [`--env-file=${join(__dirname, '.env')}`],
-    env: { PORT: port },
+    // Without this, glibc keeps the memory that photos were unpacked in.
+    env: { PORT: port, MALLOC_MMAP_THRESHOLD_: 131072 },
     // Time to finish the requests under way.
     kill_timeout: 30_000,
   })),

@@ -11,11 +11,9 @@ if (process.env.npm_config_user_agent?.startsWith('pnpm')) process.exit(0);
 // The output goes to stderr, because `npm pack` prints the file's name on stdout.
 runOrExit('npm run --silent build 1>&2', { npm_config_global: 'false' });
 
-/** @param {string} folder @returns {Record<string, string>} */
-function dependenciesOf(folder) {
-  const manifest = JSON.parse(readFileSync(join(repositoryRoot, folder, 'package.json'), 'utf8'));
-  return { ...manifest.dependencies, ...manifest.optionalDependencies };
-}
+/** @type {(folder: string) => Record<string, string>} */
+const dependenciesOf = (folder) =>
+  JSON.parse(readFileSync(join(repositoryRoot, folder, 'package.json'), 'utf8')).dependencies;
 
 // These carry native code, WebAssembly or static files.
 const unbundled = dependenciesOf('.');

@@ -1,5 +1,5 @@
 // The built commands as processes.
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -9,10 +9,7 @@ import { read, readAll } from './community';
 import { databases, onPostgres, runCommand, startBuiltServer } from './processes';
 
 let server;
-afterEach(async () => {
-  await server?.close();
-  server = undefined;
-});
+afterEach(() => server.close());
 
 test.each(databases)(
   'an import that is killed finishes when run again (%s)',
@@ -84,13 +81,6 @@ test('a wrong path, setting or database is named without a stack trace', async (
       runCommand({ env: { ...server.env, ...settings } }, 'serve', ...args),
     ).rejects.toMatchObject({ code: 1, stderr: expect.stringMatching(cause) });
   }
-});
-
-test('the allocator is set up wherever it is glibc’s', () => {
-  const module = JSON.stringify(join(cliPath, '../commands/allocator.js'));
-  const script = `require(${module}).releaseLargeBlocks().then(console.log)`;
-  const hasGlibc = 'glibcVersionRuntime' in process.report.getReport().header;
-  expect(String(execFileSync(process.execPath, ['-e', script], { env: {} }))).toBe(`${hasGlibc}\n`);
 });
 
 test('the demo has labelled samples and a packed caravan, apart from real data', async () => {

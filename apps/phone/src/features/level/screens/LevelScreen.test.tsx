@@ -1,6 +1,6 @@
 import { caravanFromTemplate, caravanTemplates } from '@caravan/rules';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Alert, AppState, Image, Platform } from 'react-native';
+import { ActivityIndicator, Alert, AppState, Image, Platform } from 'react-native';
 import { accelerometer } from 'react-native-sensors';
 import { renderScreen, signedInStore } from '../../../../test/render';
 import { speaker } from '../../../../test/sound';
@@ -11,6 +11,9 @@ jest.mock('react-native-sensors', () => ({
   accelerometer: new (require('rxjs').Subject)(),
   setUpdateIntervalForType: jest.fn(),
 }));
+
+// Loaded now: once a test poses as Android, it would ask for files that Jest does not resolve.
+void ActivityIndicator;
 
 let mockTurnScreen;
 jest.mock('@/services/device/screenRotation', () => ({

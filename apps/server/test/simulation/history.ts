@@ -15,9 +15,15 @@ export class History {
     }
   }
 
-  add({ type, id, data }, seen) {
+  /** Also for a copy that the server made, which goes with its parent like any other record. */
+  learn({ type, id, data }) {
     const record = this.records.get(id) ?? { type, edits: [], parentId: parentIdOf(type, data) };
     this.records.set(id, record);
+    return record;
+  }
+
+  add({ type, id, data }, seen) {
+    const record = this.learn({ type, id, data });
     const replaced = record.edits.findLast(({ mark }) => mark === (markOf(seen.data) ?? seen.mark));
     if (replaced) replaced.isReplaced = true;
     const edit = {

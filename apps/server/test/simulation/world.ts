@@ -137,6 +137,7 @@ export class World {
       .all()
       .filter((held) => held.data && held.type in markField && isFree(held));
     const target = this.pick(live);
+    if (target) this.history.learn(target);
     const undo = this.undoable.get(device);
     this.undoable.delete(device);
     const roll = this.random();

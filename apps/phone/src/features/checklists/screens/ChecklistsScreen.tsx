@@ -32,7 +32,7 @@ export function ChecklistsScreen() {
   const isWide = useIsWide();
   const [list, setList] = useOpenList();
   const checklist = useSeededChecklist(list);
-  const { items, asked, done, ticked, kind, run, runId } = checklist;
+  const { items, asked, done, ticked, run, runId } = checklist;
   const isComplete = done === asked.length;
   const [isEditing, setEditing] = useState(false);
   const [sheet, setSheet] = useState<{ itemId?: string }>();

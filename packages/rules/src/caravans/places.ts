@@ -38,15 +38,13 @@ const sides = {
   inside: { en: 'inside', de: 'innen' },
 } satisfies Record<string, Localized>;
 
+const washroomWords =
+  /\b(washroom|bathroom|shower|toilet|en ?suite|dusch|badezimmer|waschraum|nasszelle)|\b(wc|loo|klo|(heck)?bad)\b/;
+
 /** An owner's name for a zone overrules the layout, which is only the nearest family. */
 function roomCalled(label: string): Room | undefined {
   const words = foldText(label);
-  if (
-    /\b(washroom|bathroom|shower|toilet|en ?suite|dusch|badezimmer|waschraum|nasszelle)|\b(wc|loo|klo|(heck)?bad)\b/.test(
-      words,
-    )
-  )
-    return 'washroom';
+  if (washroomWords.test(words)) return 'washroom';
   return /kitchen|galley|kuche/.test(words) ? 'kitchen' : undefined;
 }
 

@@ -114,7 +114,7 @@ function useContent({ planner, advice, steps: { begun, take }, show }: Props): C
   return { ...words.advice(advice, items), after, action };
 }
 
-const leastWordsWidth = 150;
+const leastWordsWidth = 130;
 
 /** The one thing to do next, with the way to the rest. */
 export function AdviceBar(props: Props) {

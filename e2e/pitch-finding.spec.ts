@@ -69,6 +69,24 @@ async function dragMap(page, dx, dy) {
   await page.mouse.up();
 }
 
+test('typing goes on when the list jumps back to its top', async ({ page, server, account }) => {
+  const here = { lat: -31, lon: 140 };
+  const pitches = Array.from({ length: 12 }, (_, km) => ({
+    name: `Gum Flat ${km}`,
+    ...kmNorth(here, km),
+  }));
+  await addPitches(server, account, pitches);
+  await openPitches(page, server, account, here);
+  await expect(rows(page).first()).toBeVisible();
+  const list = page.getByTestId('pitch-list');
+  await list.evaluate((view) => view.scrollTo({ y: 200, animated: false }));
+  await expect(list).toHaveJSProperty('scrollTop', 200);
+  await searchField(page).fill('gum fl');
+  await expect(list).toHaveJSProperty('scrollTop', 0);
+  await page.keyboard.type('at', { delay: 150 });
+  await expect(searchField(page)).toHaveValue('gum flat');
+});
+
 test('finds what is near, fits and is good', async ({ page, server, account }) => {
   const here = { lat: -31, lon: 140 };
   const names = ['Gum Flat', 'Creek Bend', 'Bœuf Łąka', 'Ridge Rest'];

@@ -3,7 +3,7 @@ import type { Pitch, PitchSearch } from '@caravan/schema';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -77,7 +77,8 @@ export function PitchList({ finder, suggestions, onOpen, onAdd }: Props) {
           keyExtractor={idOf}
           getItemType={buildOf}
           maxItemsInRecyclePool={spareRows}
-          keyboardDismissMode="on-drag"
+          // In a browser, `keyboardDismissMode` would also end typing when the list jumps to its top.
+          onScrollBeginDrag={() => Keyboard.dismiss()}
           onEndReached={loadMore}
           onEndReachedThreshold={3}
           ListHeaderComponent={

@@ -16,6 +16,11 @@ const packedOffline = { loadItem: { name: 'Packed with no signal', massKg: 7 } }
 const stored = {
   '0.1.0': { tongue: /\b31\skg/, total: /1370\skg/, unsent: packedOffline },
   '0.2.0': { tongue: /\b31\skg/, total: /1370\skg/, unsent: packedOffline },
+  '0.3.0': {
+    tongue: /\b74\skg/,
+    total: /1427\skg/,
+    unsent: { ...packedOffline, caravan: { name: 'Renamed with no signal' } },
+  },
 };
 
 for (const version of readdirSync(releases)) {

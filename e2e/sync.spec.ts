@@ -22,7 +22,7 @@ test('work done offline survives a restart and reaches an open second device wit
   const tablet = await browser.newPage();
   await tablet.goto(server.url);
   await signInWithCode(tablet, server, account.user.email);
-  await expect(tablet.getByText('Family van')).toBeVisible();
+  await expect(tablet.getByTestId('active-caravan')).toContainText('Family van');
   await button(tablet, /^Maintenance/).click();
 
   await page.route('**/sync/**', (route) => route.abort());
@@ -112,7 +112,7 @@ test('a second device waits for its data rather than opening the caravan editor'
   await expect(page.getByText('Fetching your data')).toBeVisible();
   await expectAccessible(page);
   release();
-  await expect(page.getByText('Family van')).toBeVisible();
+  await expect(page.getByTestId('active-caravan')).toContainText('Family van');
   await expect(button(page, 'Back')).toBeHidden();
 });
 

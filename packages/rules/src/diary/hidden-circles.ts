@@ -62,6 +62,10 @@ export function endsOfTrip(entries: readonly Whereabouts[]): Position[] {
   ].filter((end) => !!end);
 }
 
+/** A tenth of a degree of latitude is 11 km, so most pairs need no trigonometry. */
+const kmIfNear = (centre: Position, position: Position) =>
+  Math.abs(centre.lat - position.lat) > 0.1 ? Infinity : distanceKm(centre, position);
+
 /**
  * The centres that hide these ends. A kept circle is used wherever it serves, oldest first: many
  * circles around one home would average out to it. Each place has an offset of its own, since one
@@ -74,9 +78,9 @@ export function circlesFor(
 ): { centres: Position[]; added: Position[] } {
   const added: Position[] = [];
   const centres = ends.map((end) => {
-    const serving = [...kept, ...added].find(
-      (centre) => distanceKm(centre, end) < hiddenKm.circle - hiddenKm.aroundEnds,
-    );
+    const serves = (centre: Position) =>
+      kmIfNear(centre, end) < hiddenKm.circle - hiddenKm.aroundEnds;
+    const serving = kept.find(serves) ?? added.find(serves);
     if (serving) return serving;
     const centre = destinationOf(end, 360 * random(), hiddenKm.offset * Math.sqrt(random()));
     added.push(centre);
@@ -86,5 +90,5 @@ export function circlesFor(
 }
 
 export function isOutside(centres: readonly Position[], position: Position): boolean {
-  return centres.every((centre) => distanceKm(centre, position) > hiddenKm.circle);
+  return centres.every((centre) => kmIfNear(centre, position) > hiddenKm.circle);
 }

@@ -53,7 +53,7 @@ export default tseslint.config(
         },
         {
           selector:
-            "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
+            ":matches(JSXElement[openingElement.name.name!=/Text$/], JSXFragment) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
           message: 'A phone shows text only inside AppText.',
         },
       ],

@@ -28,7 +28,6 @@ function Disc({ compass }: { compass: Compass }) {
   const onTarget = usePaced(compass.reading, (reading) => reading.onTarget);
   return (
     <>
-      {' '}
       <Circle
         testID="dial-rim"
         r={RIM}

@@ -112,7 +112,6 @@ export function ChecklistsScreen() {
             onEdit={(itemId) => setSheet({ itemId })}
             header={
               <>
-                {' '}
                 {!isWide && kinds}
                 <LateTicks checklist={checklist} />
                 {items.length === 0 && (

@@ -28,7 +28,6 @@ export function CreditsScreen() {
       <GrowingList
         header={
           <>
-            {' '}
             <Group title={t('settings.credits.data')}>
               {dataSources.map(({ key, url }) => (
                 <ListRow

@@ -12,3 +12,8 @@ export function usePreference<Value>(
   const text = useAppSelector((state) => state.preferences[name]);
   return [decodeJson(text, schema), (value) => void dispatch(setPreference(name, value))];
 }
+
+/** Whether a value is kept. Changing that value draws nothing again. */
+export function useHasPreference(name: string): boolean {
+  return useAppSelector((state) => Boolean(state.preferences[name]));
+}

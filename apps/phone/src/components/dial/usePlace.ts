@@ -23,8 +23,8 @@ export interface Place {
 /** Holds still while fixes wander, since each new position has the whole plan worked out again. */
 function useSteady(position: Position | null): Position | null {
   const [steady, setSteady] = useState(position);
-  if (!position || (steady && distanceKm(steady, position) <= SAME_SPOT_KM))
-    return position && steady;
+  if (!position) return null;
+  if (steady && distanceKm(steady, position) <= SAME_SPOT_KM) return steady;
   setSteady(position);
   return position;
 }

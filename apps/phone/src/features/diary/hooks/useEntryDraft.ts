@@ -2,8 +2,9 @@ import { diaryEntrySchema } from '@caravan/schema';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { z } from 'zod';
+import { useHasPreference } from '@/hooks/usePreference';
 import { decodeJson } from '@/services/storage/decodeJson';
-import { useAppDispatch, useAppSelector, type RootState } from '@/store';
+import { useAppDispatch, type RootState } from '@/store';
 import { setPreference } from '@/store/preferences';
 
 const draftSchema = z.object({
@@ -18,9 +19,7 @@ type Draft = z.infer<typeof draftSchema>;
 /** A draft goes by its entry's id, or by the trip's for a new entry. */
 export const draftName = (id: string) => `diaryDraft/${id}`;
 
-export function useHasDraft(id: string): boolean {
-  return useAppSelector((state) => Boolean(state.preferences[draftName(id)]));
-}
+export const useHasDraft = (id: string) => useHasPreference(draftName(id));
 
 /** What was written and not saved when the form opened. Keeping more redraws nothing. */
 export function useEntryDraft(id: string): [Draft | undefined, (draft: Draft | undefined) => void] {

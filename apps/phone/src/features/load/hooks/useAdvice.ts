@@ -1,16 +1,10 @@
 import { compareSway, recommend, type Recommendation } from '@caravan/rules';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
+import { useHeldValue } from '@/hooks/useHeldValue';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import type { Planner } from './usePlanner';
 
 export const isFineTuning = (advice: Recommendation) => advice.kind === 'move' && advice.fineTuning;
-
-/** `value`, except that it stays as it was for as long as it is held. */
-function useHeldValue<Value>(value: Value, isHeld: boolean): Value {
-  const [held, hold] = useState<{ value: Value }>();
-  if (isHeld !== (held !== undefined)) hold(isHeld ? { value } : undefined);
-  return isHeld && held ? held.value : value;
-}
 
 /**
  * Advice follows an edit a moment after the figures, and not at all while it is covered. `listed`

@@ -4,6 +4,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 import { failureOf } from '@/api/http';
+import { useHeldValue } from '@/hooks/useHeldValue';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useOnline } from '@/hooks/useOnline';
 import { useHeldPitches, useLatest } from '@/hooks/usePitchCache';
@@ -26,10 +27,7 @@ function useListed(pages: Page<Pitch>[] | undefined) {
 /** A map under the list keeps its markers, and catches up when it shows again. */
 function useUnlessCovered(query: ClusterQuery | null, isCovered: boolean) {
   const wanted = useByValue(query);
-  const [held, hold] = useState<typeof wanted>(null);
-  const next = isCovered ? (held ?? wanted) : null;
-  if (next !== held) hold(next);
-  return next ?? wanted;
+  return useHeldValue(wanted, isCovered && wanted !== null);
 }
 
 /** The list and the markers: from the server, or by the same rules from what the device holds. */

@@ -1,7 +1,6 @@
 import type { Review } from '@caravan/schema';
 import { z } from 'zod';
-import { usePreference } from '@/hooks/usePreference';
-import { useAppSelector } from '@/store';
+import { useHasPreference, usePreference } from '@/hooks/usePreference';
 
 const amount = z.number().nullable();
 /** Looser than a review: it may have no stars, or be too long to send. */
@@ -60,5 +59,4 @@ export function useReviewDraft(pitchId: string) {
 }
 
 /** For the page under the form, which must not be drawn again at each keystroke. */
-export const useHasReviewDraft = (pitchId: string) =>
-  useAppSelector((state) => Boolean(state.preferences[draftName(pitchId)]));
+export const useHasReviewDraft = (pitchId: string) => useHasPreference(draftName(pitchId));
